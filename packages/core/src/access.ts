@@ -1,0 +1,48 @@
+import type { Actor } from "./context";
+import { ForbiddenError, NotFoundError } from "./refusal";
+
+export interface Parties {
+  crewUserId: string;
+  companyId: string;
+}
+
+export function requireCrewUserId(actor: Actor): string {
+  if (actor.role !== "crew") throw new ForbiddenError("Only crew can do that.");
+  return actor.userId;
+}
+
+export function assertProductionRole(actor: Actor): void {
+  if (actor.role !== "production") throw new ForbiddenError("Only productions can do that.");
+}
+
+export function requireCompanyId(actor: Actor): string {
+  assertProductionRole(actor);
+  if (actor.companyId === null) throw new ForbiddenError("Set up your company first.");
+  return actor.companyId;
+}
+
+/** Returns the key that selects the actor's side of two-party records. */
+export function requireParty(actor: Actor): { crewUserId: string } | { companyId: string } {
+  if (actor.role === null) throw new ForbiddenError("Choose crew or production first.");
+  return actor.role === "crew"
+    ? { crewUserId: actor.userId }
+    : { companyId: requireCompanyId(actor) };
+}
+
+export function assertStaff(actor: Actor): void {
+  if (!actor.isStaff) throw new ForbiddenError("Only staff can do that.");
+}
+
+export function isParty(actor: Actor, record: Parties): boolean {
+  return record.crewUserId === actor.userId || record.companyId === actor.companyId;
+}
+
+/** Returns `record` if the actor is one of its parties or is staff. */
+export function requireReadable<Row extends Parties>(
+  actor: Actor,
+  record: Row | undefined,
+  resourceName: string,
+): Row {
+  if (record && (isParty(actor, record) || actor.isStaff)) return record;
+  throw new NotFoundError(resourceName);
+}

@@ -1,0 +1,12 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  headers?: Record<string, string>;
+}
+
+export interface Mailer {
+  /** Rejects unless the mail server accepted `mail`. Call it from a task, which is retried. */
+  sendMail(mail: Mail): Promise<void>;
+}

@@ -1,0 +1,38 @@
+export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429;
+
+/** An expected rejection of a request. `message` is shown to the user, beside `field` if set. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: RefusalStatus,
+    readonly code: string,
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+}
+
+export class InvalidFieldError extends Refusal {
+  constructor(field: string, message: string) {
+    super(400, "invalid_input", message, field);
+  }
+}
+
+export class ForbiddenError extends Refusal {
+  constructor(message: string) {
+    super(403, "forbidden", message);
+  }
+}
+
+/** Also thrown for another user's record, so that the response does not reveal its existence. */
+export class NotFoundError extends Refusal {
+  constructor(resourceName: string) {
+    super(404, "not_found", `We could not find that ${resourceName}.`);
+  }
+}
+
+export class ConflictError extends Refusal {
+  constructor(code: string, message: string, field?: string) {
+    super(409, code, message, field);
+  }
+}

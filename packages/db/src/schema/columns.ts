@@ -1,0 +1,17 @@
+import { bigint, timestamp, uuid } from "drizzle-orm/pg-core";
+import { v7 as uuidv7 } from "uuid";
+
+/** A time-ordered primary key, so that id order is creation order. */
+export const primaryId = () => uuid().primaryKey().$defaultFn(uuidv7);
+
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+
+/** A sum of money. The largest permitted booking overflows a 32-bit integer. */
+export const pence = () => bigint({ mode: "number" });
+
+export const priceColumns = () => ({
+  subtotalPence: pence().notNull(),
+  vatPence: pence().notNull(),
+  commissionPence: pence().notNull(),
+  totalPence: pence().notNull(),
+});

@@ -1,0 +1,9 @@
+export const JOB_STATUSES = ["draft", "open", "filled", "cancelled"] as const;
+export type JobStatus = (typeof JOB_STATUSES)[number];
+
+export const JOB_STATUS_LABELS: Record<JobStatus, string> = {
+  draft: "Draft",
+  open: "Open",
+  filled: "Filled",
+  cancelled: "Cancelled",
+};

@@ -1,0 +1,72 @@
+import { getDateBounds, HOUR_MS, type IsoDate } from "./dates";
+import { toLondonInstant } from "./london-time";
+import { formatOrdinal } from "./text";
+
+export const PENCIL_STATUSES = [
+  "offered",
+  "held",
+  "declined",
+  "expired",
+  "released",
+  "booked",
+] as const;
+export type PencilStatus = (typeof PENCIL_STATUSES)[number];
+
+export const PENCIL_STATUS_LABELS: Record<PencilStatus, string> = {
+  offered: "Offered",
+  held: "Held",
+  declined: "Declined",
+  expired: "Expired",
+  released: "Released",
+  booked: "Booked",
+};
+
+export const PENCIL_TRANSITIONS = {
+  accept: { from: ["offered"], to: "held" },
+  decline: { from: ["offered", "held"], to: "declined" },
+  release: { from: ["offered", "held"], to: "released" },
+  expire: { from: ["offered", "held"], to: "expired" },
+  book: { from: ["held"], to: "booked" },
+} as const satisfies Record<string, { from: PencilStatus[]; to: PencilStatus }>;
+export type PencilTransition = keyof typeof PENCIL_TRANSITIONS;
+
+export const EXPIRY_HOURS = [24, 48, 72] as const;
+export type ExpiryHours = (typeof EXPIRY_HOURS)[number];
+
+export function canTransitionPencil(status: PencilStatus, transition: PencilTransition): boolean {
+  return PENCIL_TRANSITIONS[transition].from.some((source) => source === status);
+}
+
+export function isPencilOpen(status: PencilStatus): boolean {
+  return status === "offered" || status === "held";
+}
+
+/** Applies expiry to a stored status. A pencil does not expire while its payment is capturing. */
+export function getPencilStatus(
+  pencil: { status: PencilStatus; expiresAt: Date; isCapturing: boolean },
+  now: Date,
+): PencilStatus {
+  const isExpired = isPencilOpen(pencil.status) && !pencil.isCapturing && pencil.expiresAt <= now;
+  return isExpired ? "expired" : pencil.status;
+}
+
+/**
+ * Returns the earlier of `now` plus `expiresInHours` and the start of the first date. For same-day
+ * cover, `callTime` replaces that start. Returns null when no such deadline is in the future.
+ */
+export function calculatePencilExpiry(
+  offer: { dates: readonly IsoDate[]; callTime: string | null; expiresInHours: number },
+  now: Date,
+): Date | null {
+  const firstDate = getDateBounds(offer.dates).from;
+  const midnight = toLondonInstant(firstDate);
+  const deadline =
+    midnight <= now && offer.callTime ? toLondonInstant(firstDate, offer.callTime) : midnight;
+  if (deadline <= now) return null;
+  return new Date(Math.min(deadline.getTime(), now.getTime() + offer.expiresInHours * HOUR_MS));
+}
+
+/** Example: "second pencil". */
+export function formatPencilRank(rank: number): string {
+  return `${["first", "second", "third"][rank - 1] ?? formatOrdinal(rank)} pencil`;
+}
