@@ -1,0 +1,38 @@
+import { implement } from "@orpc/server";
+
+import { contract } from "@dailies/api/contract";
+import type { Actor, Context } from "@dailies/core/context";
+import { Refusal } from "@dailies/core/refusal";
+
+export interface RequestContext extends Context {
+  headers: Headers;
+  /** Resolves the request's bearer token or session cookie, at most once per request. */
+  findActor(): Promise<Actor | null>;
+}
+
+export const os = implement(contract).$context<RequestContext>();
+
+export async function requireActorOrSuspended(context: RequestContext): Promise<Actor> {
+  const actor = await context.findActor();
+  if (!actor) throw new Refusal(401, "unauthenticated", "Sign in to continue.");
+  return actor;
+}
+
+export async function requireActor(context: RequestContext): Promise<Actor> {
+  const actor = await requireActorOrSuspended(context);
+  if (actor.isSuspended) {
+    const { email } = context.settings.operator;
+    throw new Refusal(403, "suspended", `Your account is suspended. Write to ${email} for help.`);
+  }
+  return actor;
+}
+
+// Middleware on the implementer runs before input validation.
+
+export const signedIn = os.use(async ({ context, next }) =>
+  next({ context: { actor: await requireActor(context) } }),
+);
+
+export const signedInOrSuspended = os.use(async ({ context, next }) =>
+  next({ context: { actor: await requireActorOrSuspended(context) } }),
+);
