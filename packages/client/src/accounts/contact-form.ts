@@ -1,0 +1,22 @@
+import { AccountInput } from "@dailies/api/accounts";
+
+import { useClient } from "../context";
+import { useApiForm } from "../forms/use-api-form";
+import { useAccount } from "./queries";
+
+export const CONTACT_PRIVACY_NOTE = "Shown only to the other side of a paid booking.";
+
+export function useContactForm(onSuccess: () => unknown) {
+  const { http } = useClient();
+  const account = useAccount();
+  // Crew edit their name on their profile.
+  const hasNameField = account.role !== "crew";
+  const form = useApiForm({
+    defaultValues: { name: account.name ?? "", phone: account.phone ?? "" },
+    schema: AccountInput,
+    toInput: ({ name, phone }) => (hasNameField ? { name: name.trim() || null, phone } : { phone }),
+    send: (body) => http.PATCH("/me", { body }),
+    onSuccess,
+  });
+  return { form, hasNameField };
+}

@@ -1,0 +1,21 @@
+import type { Account } from "@dailies/api/types.gen";
+
+type AccountProgress = Pick<Account, "role" | "isSetupComplete">;
+
+export const SETUP_PATHS = { crew: "/profile/edit", production: "/company" } as const;
+
+/** Sections that need neither a role nor a finished setup. */
+const UNGATED_PATH_PATTERN = /^\/(?:settings|staff)(?:\/|$)/;
+
+/** Returns the account's next sign-up step, or its home once sign-up is complete. */
+export function getStartPath({ role, isSetupComplete }: AccountProgress) {
+  if (role === null) return "/role";
+  return isSetupComplete ? "/home" : SETUP_PATHS[role];
+}
+
+/** Returns the path to open instead of `path`, or null when the account may stay there. */
+export function getRedirectPath(account: AccountProgress, path: string) {
+  const startPath = getStartPath(account);
+  if (path === startPath || UNGATED_PATH_PATTERN.test(path)) return null;
+  return startPath !== "/home" || path === "/role" ? startPath : null;
+}

@@ -1,0 +1,15 @@
+const MAX_DISPLAYED_COUNT = 99;
+
+export const NO_NOTIFICATIONS = {
+  title: "Nothing yet",
+  description: "News of your jobs, pencils and bookings will appear here.",
+};
+
+export function formatUnreadCount(unreadCount: number): string {
+  return unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(unreadCount);
+}
+
+export function getBellLabel(unreadCount: number): string {
+  if (unreadCount === 0) return "Notifications";
+  return `Notifications, ${formatUnreadCount(unreadCount)} unread`;
+}

@@ -1,0 +1,56 @@
+import { infiniteQueryOptions, type QueryKey, useInfiniteQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import type { Page } from "@dailies/api/paging";
+
+import { readData } from "./http/read-data";
+
+type FetchPage<Item> = (
+  cursor: string | undefined,
+  signal: AbortSignal,
+) => Promise<{ data?: Page<Item> }>;
+
+const FIRST_PAGE_CURSOR = "";
+
+/** Builds infinite-query options for a cursor-paged route. `key` must hold every filter. */
+export function definePagedQuery<Item>(key: QueryKey, fetchPage: FetchPage<Item>) {
+  return infiniteQueryOptions({
+    queryKey: ["paged", ...key],
+    queryFn: ({ pageParam, signal }) => readData(fetchPage(pageParam || undefined, signal)),
+    initialPageParam: FIRST_PAGE_CURSOR,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export interface PagedList<Item> {
+  items: Item[];
+  /** True until the first page has loaded or failed. */
+  isPending: boolean;
+  /** The failure of the first or the next page. A failed refetch keeps `items` and is not one. */
+  error: Error | null;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+  retry: () => void;
+}
+
+export function usePagedList<Item>(
+  options: ReturnType<typeof definePagedQuery<Item>>,
+): PagedList<Item> {
+  const query = useInfiniteQuery(options);
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return {
+    items,
+    isPending: query.isPending,
+    error: query.isLoadingError || query.isFetchNextPageError ? query.error : null,
+    hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore,
+    retry: query.isFetchNextPageError ? loadMore : () => void query.refetch(),
+  };
+}
