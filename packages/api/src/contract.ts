@@ -11,6 +11,7 @@ import { payoutsContract } from "./payouts";
 import { pencilsContract } from "./pencils";
 import { profilesContract } from "./profiles";
 import { rateMinimumsContract } from "./rate-minimums";
+import { sessionsContract } from "./sessions";
 
 export const contract = {
   accounts: accountsContract,
@@ -26,4 +27,5 @@ export const contract = {
   pencils: pencilsContract,
   profiles: profilesContract,
   rateMinimums: rateMinimumsContract,
+  sessions: sessionsContract,
 };

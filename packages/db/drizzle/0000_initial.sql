@@ -180,6 +180,36 @@ CREATE TABLE "rate_minimums" (
 	CONSTRAINT "rate_minimums_department_grade_effective_from_pk" PRIMARY KEY("department","grade","effective_from")
 );
 --> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"challenge" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_requests_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "verifications_identifier_unique" UNIQUE("identifier")
+);
+--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -206,6 +236,7 @@ ALTER TABLE "pencils" ADD CONSTRAINT "pencils_job_id_jobs_id_fk" FOREIGN KEY ("j
 ALTER TABLE "pencils" ADD CONSTRAINT "pencils_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pencils" ADD CONSTRAINT "pencils_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crew_profiles" ADD CONSTRAINT "crew_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "applications_job_id_id_index" ON "applications" USING btree ("job_id","id");--> statement-breakpoint
 CREATE INDEX "bookings_job_id_index" ON "bookings" USING btree ("job_id");--> statement-breakpoint
@@ -225,4 +256,6 @@ CREATE INDEX "pencils_job_id_id_index" ON "pencils" USING btree ("job_id","id");
 CREATE INDEX "pencils_company_id_id_index" ON "pencils" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "pencils_crew_user_id_id_index" ON "pencils" USING btree ("crew_user_id","id");--> statement-breakpoint
 CREATE INDEX "pencils_open_crew_index" ON "pencils" USING btree ("crew_user_id","sequence") WHERE status in ('offered', 'held');--> statement-breakpoint
-CREATE INDEX "pencils_open_expiry_index" ON "pencils" USING btree ("expires_at") WHERE status in ('offered', 'held');
+CREATE INDEX "pencils_open_expiry_index" ON "pencils" USING btree ("expires_at") WHERE status in ('offered', 'held');--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_requests_challenge_index" ON "sign_in_requests" USING btree ("challenge");

@@ -1,0 +1,16 @@
+import { replaceSignInRequest } from "@dailies/db/queries/sessions";
+import { SIGN_IN_CODE } from "@dailies/rules/sessions";
+
+import type { Context } from "../context";
+
+export interface SignInRequestInput {
+  email: string;
+  /** The app's PKCE challenge, or null for the website. */
+  challenge: string | null;
+}
+
+/** Records a request for a code. Every sign-in, on the website and in the app, starts here. */
+export function openSignInRequest(context: Context, { email, challenge }: SignInRequestInput) {
+  const expiresAt = new Date(Date.now() + SIGN_IN_CODE.lifetimeMinutes * 60_000);
+  return replaceSignInRequest(context.db, { email, challenge, expiresAt });
+}

@@ -1,0 +1,79 @@
+import { and, desc, eq, isNull, lte, sql } from "drizzle-orm";
+
+import type { Database } from "../client";
+import { requireRow } from "../rows";
+import { users } from "../schema/accounts";
+import { sessions, signInRequests, verifications } from "../schema/sessions";
+
+/** Selects the website's request by `email`, or the app's by its PKCE `challenge`. */
+export type SignInRequestKey = { email: string } | { challenge: string };
+
+/** Prepares the look-up that runs on every request. Its placeholder is `token`. */
+export function prepareSessionLookup(db: Database) {
+  return db
+    .select({
+      sessionId: sessions.id,
+      expiresAt: sessions.expiresAt,
+      userId: users.id,
+      role: users.role,
+      companyId: users.companyId,
+      isStaff: users.isStaff,
+      isSuspended: sql<boolean>`${users.suspendedAt} is not null`,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.token, sql.placeholder("token")), isNull(users.deletedAt)))
+    .prepare("find_session_by_token");
+}
+
+export async function updateSessionExpiry(db: Database, id: string, expiresAt: Date) {
+  await db.update(sessions).set({ expiresAt }).where(eq(sessions.id, id));
+}
+
+export async function deleteSession(db: Database, id: string) {
+  await db.delete(sessions).where(eq(sessions.id, id));
+}
+
+/** Replaces any request for `values.email` with one that has a new id, and locks it. */
+export async function replaceSignInRequest(
+  db: Database,
+  values: typeof signInRequests.$inferInsert,
+) {
+  const rows = await db
+    .insert(signInRequests)
+    .values(values)
+    .onConflictDoUpdate({ target: signInRequests.email, set: { ...values, id: sql`excluded.id` } })
+    .returning();
+  return requireRow(rows);
+}
+
+export async function findSignInRequest(db: Database, id: string) {
+  const [request] = await db.select().from(signInRequests).where(eq(signInRequests.id, id));
+  return request;
+}
+
+export async function lockSignInRequest(db: Database, key: SignInRequestKey) {
+  const matchesKey =
+    "challenge" in key
+      ? eq(signInRequests.challenge, key.challenge)
+      : and(eq(signInRequests.email, key.email), isNull(signInRequests.challenge));
+  // A challenge has several requests after the user corrects the address. The latest applies.
+  const [request] = await db
+    .select()
+    .from(signInRequests)
+    .where(matchesKey)
+    .orderBy(desc(signInRequests.id))
+    .limit(1)
+    .for("update");
+  return request;
+}
+
+export async function deleteSignInRequest(db: Database, id: string) {
+  await db.delete(signInRequests).where(eq(signInRequests.id, id));
+}
+
+export async function deleteExpiredCredentials(db: Database, now: Date) {
+  for (const table of [sessions, signInRequests, verifications]) {
+    await db.delete(table).where(lte(table.expiresAt, now));
+  }
+}
