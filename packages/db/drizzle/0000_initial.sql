@@ -172,6 +172,12 @@ CREATE TABLE "crew_profiles" (
 	"is_listed" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "rate_minimums" (
 	"department" text NOT NULL,
 	"grade" text NOT NULL,

@@ -1,0 +1,42 @@
+import type { contract } from "@dailies/api/contract";
+
+type Contract = typeof contract;
+type ProcedurePath = {
+  [Subject in keyof Contract]: `${Subject}.${keyof Contract[Subject] & string}`;
+}[keyof Contract];
+
+export interface RateLimit {
+  /** A user-facing plural noun. It also identifies the counter, so it must be unique. */
+  label: string;
+  max: number;
+  window: "minute" | "hour";
+  /** Signed-in procedures that count against this limit, per user. */
+  procedures?: ProcedurePath[];
+}
+
+/** A limit without `procedures` applies where its caller passes it to `RateLimiter.consume`. */
+export const RATE_LIMITS = {
+  codesPerEmail: { label: "sign-in codes for one address", max: 10, window: "hour" },
+  codesPerNetwork: { label: "sign-in codes from one network", max: 300, window: "hour" },
+  attemptsPerNetwork: { label: "sign-in attempts from one network", max: 1000, window: "hour" },
+  jobs: { label: "new jobs", max: 120, window: "hour", procedures: ["jobs.create"] },
+  pencils: { label: "pencils", max: 300, window: "hour", procedures: ["pencils.offer"] },
+  searches: {
+    label: "crew searches",
+    max: 300,
+    window: "minute",
+    procedures: ["crew.search", "crew.listSuggested"],
+  },
+  messages: { label: "messages", max: 120, window: "minute" },
+  uploads: { label: "uploads", max: 60, window: "hour", procedures: [] },
+} satisfies Record<string, RateLimit>;
+
+const LIMITS_BY_PROCEDURE = new Map<string, RateLimit>(
+  Object.values<RateLimit>(RATE_LIMITS).flatMap((limit) =>
+    (limit.procedures ?? []).map((procedure) => [procedure, limit] as const),
+  ),
+);
+
+export function findProcedureLimit(path: readonly string[]): RateLimit | undefined {
+  return LIMITS_BY_PROCEDURE.get(path.join("."));
+}
