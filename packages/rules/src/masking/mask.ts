@@ -1,9 +1,29 @@
+import { findEmailAddresses } from "./email-addresses";
+import { normaliseText, type Span, toSourceSpan } from "./normalise";
+import { findAmbiguousPhoneNumbers, findPhoneNumbers } from "./phone-numbers";
+
 export const HIDDEN_CONTACT = "[hidden until booked]";
 
-const EMAIL_ADDRESS = /[\w.+-]{1,64}@[a-z\d-]{1,63}(?:\.[a-z]{2,24}){1,3}/gi;
-const PHONE_NUMBER = /(?:\+44 ?|\b0)[127]\d{3} ?\d{3} ?\d{3}\b/g;
+/** `findSpans` receives normalised text and returns ascending spans that do not overlap. */
+function maskSpans(text: string, findSpans: (normalisedText: string) => Span[]): string {
+  const normalised = normaliseText(text);
+  let masked = "";
+  let index = 0;
+  for (const span of findSpans(normalised.text)) {
+    const { start, end } = toSourceSpan(normalised, span);
+    masked += text.slice(index, start) + HIDDEN_CONTACT;
+    index = end;
+  }
+  return masked + text.slice(index);
+}
 
-/** Replaces every phone number and e-mail address in `text` with `HIDDEN_CONTACT`. */
+/**
+ * Replaces every phone number and e-mail address in `text` with `HIDDEN_CONTACT`, and leaves all
+ * other characters as typed. Each candidate inspects a bounded window, so the time is linear.
+ */
 export function maskContactDetails(text: string): string {
-  return text.replace(EMAIL_ADDRESS, HIDDEN_CONTACT).replace(PHONE_NUMBER, HIDDEN_CONTACT);
+  // Addresses are first, because a local part can contain a phone number.
+  const withoutAddresses = maskSpans(text, findEmailAddresses);
+  const withoutNumbers = maskSpans(withoutAddresses, findPhoneNumbers);
+  return maskSpans(withoutNumbers, findAmbiguousPhoneNumbers);
 }

@@ -1,0 +1,108 @@
+import { hasReferenceLabel, isCallTime, isNumberList } from "./ordinary-numbers";
+import { buildAlternation, buildWordPattern } from "./patterns";
+
+export interface PhoneCandidate {
+  digits: string;
+  /** `digits`, split at the typed separators. */
+  groups: string[];
+  hasPlus: boolean;
+  isSpelled: boolean;
+  textBefore: string;
+}
+
+const UK_SUBSCRIBER = "(?:[137]\\d{9}|2[03489]\\d{8}|5[56]\\d{8}|8[047]\\d{8}|9[018]\\d{8})";
+const UK_NATIONAL = new RegExp(`^0${UK_SUBSCRIBER}$`);
+const UK_INTERNATIONAL = new RegExp(`^(?:00|011)?440?${UK_SUBSCRIBER}$`);
+const UK_GROUPING = buildWordPattern("11 5-6 5-3-3 5-2-2-2 4-3-4 4-7 3-4-4 3-8");
+
+/** Country codes with their national formats. A known length separates adjacent numbers. */
+const COUNTRY_FORMATS = [
+  { codes: "1", national: "[2-9]\\d{9}" },
+  { codes: "7 30 52 57 90 91 92 234", national: "[1-9]\\d{9}" },
+  { codes: "27 31 33 34 40 41 48 51 56 61 212 254 351 380 420 421", national: "[1-9]\\d{8}" },
+  { codes: "45 47 65 356 370 371 852 974", national: "[1-9]\\d{7}" },
+  { codes: "32 36 353 359 385 971 972", national: "[1-9]\\d{7,8}" },
+  { codes: "46 64 81 82", national: "[1-9]\\d{7,9}" },
+  { codes: "39 43 49 55 86 358", national: "[1-9]\\d{6,10}" },
+  { codes: "354", national: "[1-9]\\d{6}" },
+  { codes: "44", national: "[1-9]\\d{8,9}" },
+];
+const KNOWN_COUNTRY_CODE = new RegExp(
+  `^${buildAlternation(COUNTRY_FORMATS.map(({ codes }) => codes).join(" "))}`,
+);
+const KNOWN_COUNTRY_NUMBER = buildWordPattern(
+  COUNTRY_FORMATS.map(({ codes, national }) => `${buildAlternation(codes)}0?${national}`).join(" "),
+);
+
+/** Formats without a UK or international prefix, matched against hyphen-joined groups. */
+const UNPREFIXED_FORMATS = Object.values({
+  ukMobile: /^7(?:-?\d){9}$/,
+  ukLandline: /^(?:2[03489]-\d{4}-\d{4}|(?:1\d1|11\d)-\d{3}-\d{4}|1\d{3}-\d{6})$/,
+  northAmerican: /^(?:1-)?[2-9]\d\d-[2-9]\d\d-\d{4}$/,
+  otherNational:
+    /^0[1-9](?:(?:-\d\d){4}|\d\d-\d{3}-\d{3}|\d-\d{3}-\d{4}|-\d{4}-\d{4}|\d{3}-\d{5})$/,
+});
+
+const PHONE_WORD = buildAlternation(`call ring phone telephone tel text txt mobile mob cell dial
+  landline whatsapp signal sms fax office (?:my|his|her|our|new|contact)\\s(?:number|num|no)
+  (?:me|us|him|her|i'm)\\s(?:on|at)`);
+const PHONE_LABEL = new RegExp(
+  `\\b${PHONE_WORD}(?:'s| (?:me|us|on|at|is|number|no)){0,3}[ .:(-]{0,3}$`,
+  "i",
+);
+const JOINED_TO_NUMBER = /\d[._/:-]?$/;
+
+function isInternationalNumber({ digits, groups, hasPlus, textBefore }: PhoneCandidate): boolean {
+  const number = digits.replace(/^00/, "");
+  if (hasPlus) {
+    if (KNOWN_COUNTRY_CODE.test(number)) return KNOWN_COUNTRY_NUMBER.test(number);
+    return /^[2-9]\d{8,12}$/.test(number) && !isNumberList(groups);
+  }
+  // In "Oh, 07700 900123", the two zeros are not an exit code.
+  const hasExitCode = /^(?:00|0-0-)/.test(groups.join("-"));
+  const hasPrefix =
+    UK_INTERNATIONAL.test(digits) || (hasExitCode && KNOWN_COUNTRY_NUMBER.test(number));
+  const isList = isNumberList(groups) && !/^(?:00)?44$/.test(groups[0] ?? "");
+  return hasPrefix && !isList && !hasReferenceLabel(textBefore);
+}
+
+function isUkNumber({ digits, groups, isSpelled, textBefore }: PhoneCandidate): boolean {
+  if (!UK_NATIONAL.test(digits)) return false;
+  const [firstGroup = ""] = groups;
+  // Nobody spells out a reference or groups it like a mobile, so a label does not exempt these.
+  if (isSpelled || /^07\d{3}$/.test(firstGroup)) return true;
+  if (hasReferenceLabel(textBefore)) return false;
+  if (UK_GROUPING.test(groups.map((group) => group.length).join("-"))) return !isNumberList(groups);
+  return (
+    !isCallTime(firstGroup) &&
+    !isNumberList(groups.slice(0, 5)) &&
+    !JOINED_TO_NUMBER.test(textBefore)
+  );
+}
+
+function isUkMobileWithoutZero({ digits, groups, textBefore }: PhoneCandidate): boolean {
+  return (
+    digits.length === 10 &&
+    /^7[1-9]\d\d-?\d{3}-?\d{3}$/.test(groups.join("-")) &&
+    !(isNumberList(groups) && digits.endsWith("0")) &&
+    !JOINED_TO_NUMBER.test(textBefore) &&
+    !hasReferenceLabel(textBefore)
+  );
+}
+
+/** Detects formats that identify a phone number even when other numbers are adjacent. */
+export function isPhoneNumber(candidate: PhoneCandidate): boolean {
+  return (
+    isInternationalNumber(candidate) || isUkNumber(candidate) || isUkMobileWithoutZero(candidate)
+  );
+}
+
+/** Detects formats that part of a longer list of numbers could match by chance. */
+export function isAmbiguousPhoneNumber(candidate: PhoneCandidate): boolean {
+  const { digits, groups, hasPlus, isSpelled, textBefore } = candidate;
+  if (isNumberList(groups.slice(0, 5)) || hasReferenceLabel(textBefore)) return false;
+  if (isCallTime(groups[0] ?? "")) return false;
+  if (PHONE_LABEL.test(textBefore)) return true;
+  if (digits.length >= 10 && (hasPlus || (isSpelled && digits.startsWith("0")))) return true;
+  return UNPREFIXED_FORMATS.some((format) => format.test(groups.join("-")));
+}
