@@ -8,17 +8,21 @@ export interface RequestContext extends Context {
   headers: Headers;
   /** Resolves the request's bearer token or session cookie, at most once per request. */
   findActor(): Promise<Actor | null>;
+  /** Labels the request's log line and metrics with the matched procedure's path pattern. */
+  setRoutePattern(pattern: string): void;
 }
+
+type ActorSource = Pick<RequestContext, "findActor" | "settings">;
 
 export const os = implement(contract).$context<RequestContext>();
 
-export async function requireActorOrSuspended(context: RequestContext): Promise<Actor> {
+export async function requireActorOrSuspended(context: ActorSource): Promise<Actor> {
   const actor = await context.findActor();
   if (!actor) throw new Refusal(401, "unauthenticated", "Sign in to continue.");
   return actor;
 }
 
-export async function requireActor(context: RequestContext): Promise<Actor> {
+export async function requireActor(context: ActorSource): Promise<Actor> {
   const actor = await requireActorOrSuspended(context);
   if (actor.isSuspended) {
     const { email } = context.settings.operator;

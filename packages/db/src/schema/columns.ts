@@ -1,10 +1,12 @@
-import { bigint, timestamp, uuid } from "drizzle-orm/pg-core";
+import { bigint, customType, timestamp, uuid } from "drizzle-orm/pg-core";
 import { v7 as uuidv7 } from "uuid";
 
 /** A time-ordered primary key, so that id order is creation order. */
 export const primaryId = () => uuid().primaryKey().$defaultFn(uuidv7);
 
 export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const bytes = customType<{ data: Buffer }>({ dataType: () => "bytea" });
 
 /** A sum of money. The largest permitted booking overflows a 32-bit integer. */
 export const pence = () => bigint({ mode: "number" });

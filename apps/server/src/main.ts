@@ -1,0 +1,57 @@
+import { fileURLToPath } from "node:url";
+
+import { Config } from "@dailies/config/config";
+import { parseEnvironment } from "@dailies/config/environment";
+import { createLogger } from "@dailies/logger/logger";
+
+import { createSmtpMailer } from "./adapters/smtp-mailer";
+import { systemClock } from "./adapters/system-clock";
+import { openListener } from "./http/listener";
+import { createWebsiteRoutes } from "./http/website";
+import { serveMetrics } from "./metrics";
+import { exitOnUncaughtError, stopOnSignal } from "./process";
+import { startServer } from "./start-server";
+
+/** Relative to the bundle in apps/server/dist/js. */
+const WEBSITE_DIRECTORY = fileURLToPath(new URL("../../../web/dist", import.meta.url));
+
+exitOnUncaughtError();
+
+const config = parseEnvironment(Config, process.env);
+const logger = createLogger(config.LOG_LEVEL);
+
+const server = await startServer({
+  listener: await openListener(config.HOST, config.PORT),
+  databaseUrl: config.DATABASE_URL,
+  databasePoolSize: config.DATABASE_POOL_SIZE,
+  schedulesEnabled: true,
+  dependencies: {
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    paymentProvider: null,
+    settings: {
+      publicUrl: config.PUBLIC_URL,
+      secret: config.APP_SECRET,
+      operator: {
+        name: config.OPERATOR_NAME,
+        address: config.OPERATOR_ADDRESS,
+        email: config.OPERATOR_EMAIL,
+        vatNumber: config.OPERATOR_VAT_NUMBER ?? null,
+      },
+    },
+  },
+  createSiteRoutes: () => createWebsiteRoutes(WEBSITE_DIRECTORY),
+});
+
+if (config.METRICS_PORT !== undefined) {
+  const metricsListener = await openListener(config.METRICS_HOST, config.METRICS_PORT);
+  serveMetrics(metricsListener, server.metrics);
+  logger.info({ url: metricsListener.url }, "Metrics listening");
+}
+
+stopOnSignal(async () => {
+  logger.info("Server stopping");
+  await server.stop();
+});
+logger.info({ url: server.url }, "Server listening");

@@ -1,0 +1,17 @@
+import type * as z from "zod";
+
+/** Converts the last key of `path` to words: `["kit", 0, "dayRatePence"]` is "Day rate pence". */
+function formatFieldLabel(path: PropertyKey[]): string {
+  const key = path.findLast((segment) => typeof segment === "string") ?? "theRequest";
+  const words = key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/** Builds a user-facing sentence for an issue whose schema declares no message. */
+export function formatIssueMessage(issue: z.core.$ZodRawIssue): string {
+  const label = formatFieldLabel(issue.path ?? []);
+  if (issue.input === undefined) return `${label} is required.`;
+  if (issue.code === "too_big") return `${label} is over the limit of ${issue.maximum}.`;
+  if (issue.code === "too_small") return `${label} is under the minimum of ${issue.minimum}.`;
+  return `${label} is not valid.`;
+}

@@ -1,0 +1,94 @@
+import { getRequestListener } from "@hono/node-server";
+import type { Hono } from "hono";
+import type { Pool } from "pg";
+import type { PgBoss } from "pg-boss";
+
+import type { Context } from "@dailies/core/context";
+import { createDatabase } from "@dailies/db/client";
+import { migrateDatabase } from "@dailies/db/migrate";
+import { createPool } from "@dailies/db/pool";
+
+import { createApp } from "./app";
+import { type Auth, createAuth } from "./auth/create-auth";
+import type { AppEnv } from "./http/env";
+import type { Listener } from "./http/listener";
+import { acceptConnections } from "./live/connections";
+import { createLiveEvents } from "./live/live-events";
+import { createSocketServer } from "./live/socket-server";
+import { createMetrics, type Metrics } from "./metrics";
+import { createTaskQueue, startBoss } from "./tasks/queue";
+import { scheduledTasks, taskHandlers } from "./tasks/registry";
+import { startSchedule, startWorker } from "./tasks/workers";
+
+const TASK_SHUTDOWN_TIMEOUT_MS = 15_000;
+/** Socket.IO listens on one connection and publishes on the other, which keeps events in order. */
+const ADAPTER_POOL_SIZE = 2;
+
+export interface Services {
+  context: Context;
+  auth: Auth;
+  pool: Pool;
+  boss: PgBoss;
+  metrics: Metrics;
+}
+
+interface ServerOptions {
+  listener: Listener;
+  databaseUrl: string;
+  databasePoolSize: number;
+  /** The members of the use-case context that differ between entry points. */
+  dependencies: Omit<Context, "db" | "queue" | "liveEvents">;
+  schedulesEnabled: boolean;
+  /** Builds the routes outside /api, such as the website. */
+  createSiteRoutes(services: Services): Hono<AppEnv> | Promise<Hono<AppEnv>>;
+}
+
+export interface RunningServer extends Services {
+  url: string;
+  /** Finishes the requests and tasks in flight, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+/** Migrates the database, starts the task workers and serves HTTP and Socket.IO on `listener`. */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { listener, databaseUrl, dependencies } = options;
+  const { logger } = dependencies;
+
+  const onConnectionError = (error: Error) =>
+    logger.warn({ err: error }, "Database connection lost");
+  const pool = createPool({ databaseUrl, size: options.databasePoolSize, onConnectionError });
+  await migrateDatabase(pool);
+
+  const adapterPool = createPool({ databaseUrl, size: ADAPTER_POOL_SIZE, onConnectionError });
+  const io = createSocketServer(adapterPool, logger);
+  const boss = await startBoss(databaseUrl, logger);
+  const context: Context = {
+    ...dependencies,
+    db: createDatabase(pool),
+    queue: createTaskQueue(boss),
+    liveEvents: createLiveEvents(io),
+  };
+  const auth = createAuth(context);
+  const metrics = createMetrics(() => io.sockets.sockets.size);
+  const services = { context, auth, pool, boss, metrics };
+
+  const app = createApp({ ...services, siteRoutes: await options.createSiteRoutes(services) });
+  for (const handler of taskHandlers) await startWorker(services, handler);
+  acceptConnections(io, context, auth);
+  io.attach(listener.httpServer);
+  listener.setRequestHandler(getRequestListener(app.fetch));
+  if (options.schedulesEnabled) {
+    for (const task of scheduledTasks) await startSchedule(services, task);
+  }
+
+  return {
+    ...services,
+    url: listener.url,
+    async stop() {
+      // Requests in flight still enqueue tasks, so pg-boss keeps its pool until they are answered.
+      await boss.stop({ close: false, timeout: TASK_SHUTDOWN_TIMEOUT_MS });
+      await Promise.all([listener.close(), io.close()]);
+      await Promise.all([boss.stop(), adapterPool.end(), pool.end()]);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { ScheduledTask, TaskHandler } from "./definitions";
+
+export const taskHandlers: TaskHandler[] = [];
+
+export const scheduledTasks: ScheduledTask[] = [];

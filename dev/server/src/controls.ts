@@ -1,0 +1,35 @@
+import { grantStaffAccess } from "@dailies/db/queries/staff-access";
+import type { Services } from "@dailies/server/start-server";
+import { scheduledTasks } from "@dailies/server/tasks/registry";
+
+import type { MovableClock } from "./clock";
+import type { Mailbox } from "./mailbox";
+
+const DRAIN_TIMEOUT_SECONDS = 120;
+
+/** In-memory adapters. Servers in one process can share them. */
+export interface StandIns {
+  clock: MovableClock;
+  mailbox: Mailbox;
+}
+
+/** Runs queued tasks until none is ready, and returns their count. Delayed retries stay queued. */
+export async function drainTasks({ boss }: Services): Promise<number> {
+  const { processed, timedOut } = await boss.drain({ timeoutSeconds: DRAIN_TIMEOUT_SECONDS });
+  if (timedOut) throw new Error(`Task queues did not drain in ${DRAIN_TIMEOUT_SECONDS} seconds`);
+  return processed;
+}
+
+/** Runs every scheduled task once, in registry order, then the tasks that they enqueued. */
+export async function runDueWork(services: Services): Promise<void> {
+  for (const task of scheduledTasks) await task.run(services.context);
+  await drainTasks(services);
+}
+
+/** Signs `email` in without a code, creating its account if necessary. */
+export async function createDevSession({ auth, context }: Services, email: string, staff = false) {
+  const normalizedEmail = email.toLowerCase();
+  const session = await auth.createSession(normalizedEmail);
+  if (staff) await grantStaffAccess(context.db, normalizedEmail, context.clock.now());
+  return session;
+}

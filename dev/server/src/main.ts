@@ -1,0 +1,44 @@
+import { parseArgs } from "node:util";
+
+import pretty from "pino-pretty";
+import * as z from "zod";
+
+import { parseEnvironment } from "@dailies/config/environment";
+import { createLogger } from "@dailies/logger/logger";
+import { openListener } from "@dailies/server/http/listener";
+import { exitOnUncaughtError, stopOnSignal } from "@dailies/server/process";
+
+import { createMovableClock } from "./clock";
+import { DevConfig } from "./config";
+import { ensureDatabase } from "./database";
+import { createMailbox, printMail } from "./mailbox";
+import { startDevServer } from "./start-dev-server";
+import { openWebsite, WEBSITE_MODES } from "./website";
+
+exitOnUncaughtError();
+
+const { values: flags } = parseArgs({ options: { website: { type: "string", default: "none" } } });
+const config = parseEnvironment(DevConfig, process.env);
+
+await ensureDatabase(config.DATABASE_URL);
+const listener = await openListener(config.HOST, config.PORT);
+const website = await openWebsite(z.enum(WEBSITE_MODES).parse(flags.website), listener);
+const server = await startDevServer({
+  listener,
+  publicUrl: config.PUBLIC_URL,
+  databaseUrl: config.DATABASE_URL,
+  databasePoolSize: 10,
+  schedulesEnabled: true,
+  logger: createLogger(config.LOG_LEVEL, pretty({ ignore: "pid,hostname", sync: true })),
+  standIns: { clock: createMovableClock(), mailbox: createMailbox(printMail) },
+  websiteRoutes: website.routes,
+});
+
+stopOnSignal(async () => {
+  await website.close?.();
+  await server.stop();
+});
+
+const { publicUrl } = server.context.settings;
+console.log(`Dailies is running at ${publicUrl}`);
+console.log(`Test logins, mailbox and clock: ${publicUrl}/dev`);

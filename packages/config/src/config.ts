@@ -1,0 +1,33 @@
+import * as z from "zod";
+
+import { DatabaseUrl, Origin, Port, Secret } from "./environment";
+
+const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
+const POOL_SIZE_MESSAGE = "must be an integer of at least 2";
+
+const RequiredText = z.string("is required").trim();
+
+export const LogLevel = z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`);
+
+/** The production server's environment variables. `.env.example` documents each. */
+export const Config = z.object({
+  DATABASE_URL: DatabaseUrl,
+  DATABASE_POOL_SIZE: z.coerce
+    .number(POOL_SIZE_MESSAGE)
+    .pipe(z.int(POOL_SIZE_MESSAGE).min(2))
+    .default(10),
+  PUBLIC_URL: Origin,
+  APP_SECRET: Secret,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// URL" }),
+  MAIL_FROM: RequiredText.includes("@", "must contain an e-mail address"),
+  OPERATOR_NAME: RequiredText,
+  OPERATOR_ADDRESS: RequiredText,
+  OPERATOR_EMAIL: z.email("must be an e-mail address"),
+  OPERATOR_VAT_NUMBER: RequiredText.optional(),
+  HOST: RequiredText.default("127.0.0.1"),
+  PORT: Port.default(3000),
+  METRICS_HOST: RequiredText.default("127.0.0.1"),
+  METRICS_PORT: Port.optional(),
+  LOG_LEVEL: LogLevel.default("info"),
+});
+export type Config = z.infer<typeof Config>;

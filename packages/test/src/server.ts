@@ -1,0 +1,148 @@
+import { randomUUID } from "node:crypto";
+
+import type { Mail, Mailer } from "@dailies/core/ports/mailer";
+import { createMovableClock } from "@dailies/dev-server/clock";
+import {
+  createDevSession,
+  drainTasks,
+  runDueWork,
+  type StandIns,
+} from "@dailies/dev-server/controls";
+import { createMailbox } from "@dailies/dev-server/mailbox";
+import { type DevServerOptions, startDevServer } from "@dailies/dev-server/start-dev-server";
+import { createLogger, type Logger } from "@dailies/logger/logger";
+import { openListener } from "@dailies/server/http/listener";
+import type { RunningServer } from "@dailies/server/start-server";
+
+import { type ApiClient, createApiClient } from "./api-client";
+import { createTestDatabase, type TestDatabase } from "./database";
+import { connectSocket, type SocketCredentials, type TestSocket } from "./socket";
+
+/** A Monday. Every test server's clock starts here and keeps running. */
+export const TEST_START_TIME = "2027-02-15T09:00:00.000Z";
+
+/** With the queue's and Socket.IO's five connections, a server holds at most ten. */
+const DATABASE_POOL_SIZE = 5;
+
+export interface TestServerOptions extends Pick<DevServerOptions, "wrapPaymentProvider"> {
+  /** Defaults to the level in LOG_LEVEL, or `error`. */
+  logger?: Logger;
+  /** Receives each mail before the mailbox records it. */
+  mailer?: Mailer;
+  /** Defaults to a new migrated database. `stop` drops it. */
+  database?: TestDatabase;
+}
+
+export interface TestUser extends ApiClient {
+  email: string;
+  userId: string;
+  token: string;
+  /** The session as the value of a Cookie header. */
+  cookie: string;
+}
+
+export interface TestServer extends RunningServer, StandIns {
+  database: TestDatabase;
+  /** A client with no session. */
+  anonymous: ApiClient;
+  /** Signs `email` in, creating its account if necessary. The default address is unique. */
+  signIn(email?: string, options?: { staff?: boolean }): Promise<TestUser>;
+  /** Returns a client that sends the session of `user` to this server. */
+  createClient(user: { token: string }): ApiClient;
+  connectSocket(credentials: SocketCredentials): Promise<TestSocket>;
+  /** Moves the clock, then runs every scheduled task unless `runDueWork` is false. */
+  setClock(instant: string | Date, options?: { runDueWork?: boolean }): Promise<void>;
+  /** Waits until no server on the database has a task ready or running. */
+  drainTasks(): Promise<void>;
+  /** Drains the tasks, then returns the mail sent to the address `to`, oldest first. */
+  readMail(to?: string): Promise<Mail[]>;
+  /** Runs raw SQL and returns its rows. */
+  query<Row = any>(text: string, values?: unknown[]): Promise<Row[]>;
+  /** Starts another server with the same database and stand-ins. */
+  startSecondServer(): Promise<TestServer>;
+}
+
+/** What the servers on one database share. */
+interface Cluster {
+  database: TestDatabase;
+  standIns: StandIns;
+  options: TestServerOptions;
+  servers: Set<RunningServer>;
+}
+
+/** Repeats until a pass runs nothing, since one server can claim a task that another enqueued. */
+async function drainCluster({ servers }: Cluster): Promise<void> {
+  let taskCounts: number[];
+  do {
+    taskCounts = await Promise.all([...servers].map(drainTasks));
+  } while (taskCounts.some((count) => count > 0));
+}
+
+async function addServer(cluster: Cluster): Promise<TestServer> {
+  const { database, standIns, options, servers } = cluster;
+  const server = await startDevServer({
+    listener: await openListener("127.0.0.1", 0),
+    databaseUrl: database.url,
+    databasePoolSize: DATABASE_POOL_SIZE,
+    schedulesEnabled: false,
+    logger: options.logger ?? createLogger(process.env.LOG_LEVEL ?? "error"),
+    standIns,
+    wrapPaymentProvider: options.wrapPaymentProvider,
+  });
+  servers.add(server);
+
+  function createClient({ token }: { token: string }): ApiClient {
+    return createApiClient(server.url, { authorization: `Bearer ${token}` });
+  }
+
+  return {
+    ...server,
+    ...standIns,
+    database,
+    anonymous: createApiClient(server.url),
+    createClient,
+    async signIn(email = `user-${randomUUID()}@example.com`, { staff } = {}) {
+      const { token, userId, setCookie } = await createDevSession(server, email, staff);
+      const cookie = setCookie.replace(/;.*/, "");
+      return { ...createClient({ token }), email, userId, token, cookie };
+    },
+    connectSocket: (credentials) => connectSocket(server.url, credentials),
+    async setClock(instant, { runDueWork: shouldRunDueWork = true } = {}) {
+      await drainCluster(cluster);
+      standIns.clock.setTime(new Date(instant));
+      if (shouldRunDueWork) await runDueWork(server);
+      await drainCluster(cluster);
+    },
+    drainTasks: () => drainCluster(cluster),
+    async readMail(to) {
+      await drainCluster(cluster);
+      return standIns.mailbox.listMail(to);
+    },
+    query: async (text, values) => (await server.pool.query(text, values)).rows,
+    startSecondServer: () => addServer(cluster),
+    async stop() {
+      if (servers.delete(server)) await server.stop();
+    },
+  };
+}
+
+/**
+ * Starts the server in this process with the development stand-ins and no cron schedules. Its
+ * `stop` also stops any second server and drops the database.
+ */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const database = options.database ?? (await createTestDatabase());
+  const clock = createMovableClock();
+  clock.setTime(new Date(TEST_START_TIME));
+  const mailbox = createMailbox((mail) => options.mailer?.sendMail(mail));
+  const servers = new Set<RunningServer>();
+
+  return {
+    ...(await addServer({ database, standIns: { clock, mailbox }, options, servers })),
+    async stop() {
+      await Promise.all([...servers].map((server) => server.stop()));
+      servers.clear();
+      await database.drop();
+    },
+  };
+}
