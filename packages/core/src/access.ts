@@ -1,3 +1,5 @@
+import type { Party } from "@dailies/db/queries/parties";
+
 import type { Actor } from "./context";
 import { ForbiddenError, NotFoundError } from "./refusal";
 
@@ -22,7 +24,7 @@ export function requireCompanyId(actor: Actor): string {
 }
 
 /** Returns the key that selects the actor's side of two-party records. */
-export function requireParty(actor: Actor): { crewUserId: string } | { companyId: string } {
+export function requireParty(actor: Actor): Party {
   if (actor.role === null) throw new ForbiddenError("Choose crew or production first.");
   return actor.role === "crew"
     ? { crewUserId: actor.userId }

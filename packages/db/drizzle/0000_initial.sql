@@ -98,16 +98,34 @@ CREATE TABLE "jobs" (
 	"town" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"x" double precision GENERATED ALWAYS AS (cosd(lat) * cosd(lng)) STORED NOT NULL,
+	"y" double precision GENERATED ALWAYS AS (cosd(lat) * sind(lng)) STORED NOT NULL,
+	"z" double precision GENERATED ALWAYS AS (sind(lat)) STORED NOT NULL,
 	"day_rate_pence" integer NOT NULL,
 	"description" text NOT NULL,
 	"status" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"payload" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"job_id" uuid,
+	"pencil_id" uuid,
+	"booking_id" uuid,
+	"crew_user_id" uuid,
+	"dedupe_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "notifications_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "checkouts" (
@@ -169,12 +187,20 @@ CREATE TABLE "crew_profiles" (
 	"town" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"x" double precision GENERATED ALWAYS AS (cosd(lat) * cosd(lng)) STORED NOT NULL,
+	"y" double precision GENERATED ALWAYS AS (cosd(lat) * sind(lng)) STORED NOT NULL,
+	"z" double precision GENERATED ALWAYS AS (sind(lat)) STORED NOT NULL,
 	"travel_radius_miles" integer NOT NULL,
+	"min_dot_product" double precision GENERATED ALWAYS AS (cos(travel_radius_miles / 3958.7613::float8)) STORED NOT NULL,
 	"trading_name" text,
 	"trading_address" text,
 	"vat_number" text,
 	"rating_avg" double precision DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
+	"insurance_valid_through" date,
+	"dbs_valid_through" date,
+	"union_valid_through" date,
+	"licence_valid_through" date,
 	"is_listed" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
@@ -258,7 +284,8 @@ CREATE INDEX "secured_days_job_id_date_index" ON "secured_days" USING btree ("jo
 CREATE INDEX "secured_days_booking_id_index" ON "secured_days" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "history_events_pencil_id_id_index" ON "history_events" USING btree ("pencil_id","id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_id_index" ON "jobs" USING btree ("company_id","id");--> statement-breakpoint
-CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("department","id","last_date","lat") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("department","id","last_date","x","y","z") WHERE status = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_dedupe_index" ON "notifications" USING btree ("user_id","dedupe_key") WHERE dedupe_key is not null;--> statement-breakpoint
 CREATE INDEX "payments_checkout_id_index" ON "payments" USING btree ("checkout_id");--> statement-breakpoint
 CREATE INDEX "payments_booking_id_index" ON "payments" USING btree ("booking_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_live_booking_index" ON "payments" USING btree ("booking_id") WHERE status not in ('voiding', 'voided');--> statement-breakpoint

@@ -70,3 +70,7 @@ export function calculatePencilExpiry(
 export function formatPencilRank(rank: number): string {
   return `${["first", "second", "third"][rank - 1] ?? formatOrdinal(rank)} pencil`;
 }
+
+/** The user-facing refusal for a null result of `calculatePencilExpiry`. */
+export const NO_EXPIRY_MESSAGE =
+  "The first date has already begun. To pencil today, the job needs a call time that is still to come.";

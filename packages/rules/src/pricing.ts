@@ -40,3 +40,9 @@ export function calculatePrice(terms: PencilTerms, crew: { isVatRegistered: bool
 export function calculatePayeePence(price: Price): number {
   return price.subtotalPence + price.vatPence;
 }
+
+/** Copies the price properties of `record` and no others. */
+export function pickPrice(record: Price): Price {
+  const { subtotalPence, vatPence, commissionPence, totalPence } = record;
+  return { subtotalPence, vatPence, commissionPence, totalPence };
+}

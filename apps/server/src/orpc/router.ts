@@ -1,1 +1,30 @@
-export const router = {};
+import { accountsProcedures } from "../procedures/accounts";
+import { applicationsProcedures } from "../procedures/applications";
+import { bookingsProcedures } from "../procedures/bookings";
+import { calendarProcedures } from "../procedures/calendar";
+import { companiesProcedures } from "../procedures/companies";
+import { crewProcedures } from "../procedures/crew";
+import { jobsProcedures } from "../procedures/jobs";
+import { notificationsProcedures } from "../procedures/notifications";
+import { paymentsProcedures } from "../procedures/payments";
+import { payoutsProcedures } from "../procedures/payouts";
+import { pencilsProcedures } from "../procedures/pencils";
+import { profilesProcedures } from "../procedures/profiles";
+import { rateMinimumsProcedures } from "../procedures/rate-minimums";
+import { os } from "./context";
+
+export const router = os.router({
+  accounts: accountsProcedures,
+  applications: applicationsProcedures,
+  bookings: bookingsProcedures,
+  calendar: calendarProcedures,
+  companies: companiesProcedures,
+  crew: crewProcedures,
+  jobs: jobsProcedures,
+  notifications: notificationsProcedures,
+  payments: paymentsProcedures,
+  payouts: payoutsProcedures,
+  pencils: pencilsProcedures,
+  profiles: profilesProcedures,
+  rateMinimums: rateMinimumsProcedures,
+});

@@ -1,5 +1,22 @@
-import type { ScheduledTask, TaskHandler } from "./definitions";
+import { SEND_JOB_ALERTS_TASK, sendJobAlerts } from "@dailies/core/notifications/job-alerts";
+import { reconcilePayments, settlePayment } from "@dailies/core/payments/settle";
+import { SETTLE_PAYMENT_TASK } from "@dailies/core/payments/transition";
+import { reconcilePayoutAccounts } from "@dailies/core/payouts/refresh";
+import { expirePencils } from "@dailies/core/pencils/expire";
 
-export const taskHandlers: TaskHandler[] = [];
+import { defineScheduledTask, defineTaskHandler } from "./definitions";
 
-export const scheduledTasks: ScheduledTask[] = [];
+const EVERY_MINUTE = "* * * * *";
+
+export const taskHandlers = [
+  defineTaskHandler(SEND_JOB_ALERTS_TASK, sendJobAlerts),
+  defineTaskHandler(SETTLE_PAYMENT_TASK, (context, { paymentId }) =>
+    settlePayment(context, paymentId),
+  ),
+];
+
+export const scheduledTasks = [
+  defineScheduledTask("reconcile-payout-accounts", EVERY_MINUTE, reconcilePayoutAccounts),
+  defineScheduledTask("reconcile-payments", EVERY_MINUTE, reconcilePayments),
+  defineScheduledTask("expire-pencils", EVERY_MINUTE, expirePencils),
+];

@@ -1,4 +1,5 @@
-import { bigint, customType, timestamp, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { bigint, customType, doublePrecision, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import { v7 as uuidv7 } from "uuid";
 
 /** A time-ordered primary key, so that id order is creation order. */
@@ -16,4 +17,20 @@ export const priceColumns = () => ({
   vatPence: pence().notNull(),
   commissionPence: pence().notNull(),
   totalPence: pence().notNull(),
+});
+
+/** A position, also stored as a unit vector so that a radius test is one dot product. */
+export const locationColumns = () => ({
+  town: text().notNull(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  x: doublePrecision()
+    .notNull()
+    .generatedAlwaysAs(sql`cosd(lat) * cosd(lng)`),
+  y: doublePrecision()
+    .notNull()
+    .generatedAlwaysAs(sql`cosd(lat) * sind(lng)`),
+  z: doublePrecision()
+    .notNull()
+    .generatedAlwaysAs(sql`sind(lat)`),
 });

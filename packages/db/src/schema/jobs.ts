@@ -1,10 +1,10 @@
 import { sql } from "drizzle-orm";
-import { date, doublePrecision, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { JOB_STATUSES } from "@dailies/rules/jobs";
 
 import { companies } from "./accounts";
-import { instant, primaryId } from "./columns";
+import { instant, locationColumns, primaryId } from "./columns";
 
 export const jobs = pgTable(
   "jobs",
@@ -24,18 +24,18 @@ export const jobs = pgTable(
     callTime: text(),
     places: integer().notNull().default(1),
     postcode: text().notNull(),
-    town: text().notNull(),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
+    ...locationColumns(),
     dayRatePence: integer().notNull(),
     description: text().notNull(),
     status: text({ enum: JOB_STATUSES }).notNull(),
     createdAt: instant().notNull(),
+    /** Null for a draft, including a cancelled one. Crew see only published jobs. */
+    publishedAt: instant(),
   },
   (table) => [
     index().on(table.companyId, table.id),
     index("jobs_feed_index")
-      .on(table.department, table.id, table.lastDate, table.lat)
+      .on(table.department, table.id, table.lastDate, table.x, table.y, table.z)
       .where(sql`status = 'open'`),
   ],
 );

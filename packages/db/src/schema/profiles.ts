@@ -1,6 +1,19 @@
-import { boolean, doublePrecision, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  date,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { EARTH_RADIUS_MILES } from "@dailies/rules/distance";
 
 import { users } from "./accounts";
+import { locationColumns } from "./columns";
 
 export const crewProfiles = pgTable("crew_profiles", {
   userId: uuid()
@@ -14,15 +27,22 @@ export const crewProfiles = pgTable("crew_profiles", {
   showreelUrl: text(),
   photoUrl: text(),
   homePostcode: text().notNull(),
-  town: text().notNull(),
-  lat: doublePrecision().notNull(),
-  lng: doublePrecision().notNull(),
+  ...locationColumns(),
   travelRadiusMiles: integer().notNull(),
+  /** The dot product of home and a position at exactly the travel radius. */
+  minDotProduct: doublePrecision()
+    .notNull()
+    .generatedAlwaysAs(sql.raw(`cos(travel_radius_miles / ${EARTH_RADIUS_MILES}::float8)`)),
   tradingName: text(),
   tradingAddress: text(),
   vatNumber: text(),
   ratingAvg: doublePrecision().notNull().default(0),
   ratingCount: integer().notNull().default(0),
+  /** The last date on which each badge is verified. Null unless it is verified. */
+  insuranceValidThrough: date(),
+  dbsValidThrough: date(),
+  unionValidThrough: date(),
+  licenceValidThrough: date(),
   /** False for a suspended or deleted account: not found, alerted or pencilled. */
   isListed: boolean().notNull().default(true),
 });

@@ -1,0 +1,41 @@
+import type { Application, ApplicationInput } from "@dailies/api/applications";
+import { insertApplication } from "@dailies/db/queries/applications";
+import { findJob } from "@dailies/db/queries/jobs";
+import { lockDiaries } from "@dailies/db/queries/locks";
+import { maskContactDetails } from "@dailies/rules/masking/mask";
+
+import type { ActorContext } from "../context";
+import { assertJobStatus } from "../jobs/require-job";
+import { notifyCompany } from "../notifications/notify";
+import { getToday } from "../ports/clock";
+import { requireOwnProfile } from "../profiles/require-profile";
+import { ConflictError, NotFoundError } from "../refusal";
+import { runTransaction } from "../transaction";
+
+export async function applyToJob(
+  context: ActorContext,
+  { id: jobId, note }: ApplicationInput,
+): Promise<Application> {
+  const { userId: crewUserId } = await requireOwnProfile(context);
+  return runTransaction(context, async (tx) => {
+    await lockDiaries(tx.db, { jobIds: [jobId] });
+    const job = await findJob(tx.db, jobId);
+    if (!job?.publishedAt) throw new NotFoundError("job");
+    assertJobStatus(job, ["open"]);
+    if (job.lastDate < getToday(tx.clock))
+      throw new ConflictError("job_ended", "This job’s dates have passed.");
+
+    const application = await insertApplication(tx.db, {
+      jobId,
+      crewUserId,
+      note: note && maskContactDetails(note),
+      status: "applied",
+      createdAt: tx.clock.now(),
+    });
+    if (!application)
+      throw new ConflictError("already_applied", "You have already applied to this job.");
+    await notifyCompany(tx, job.companyId, { type: "application_received", jobId, crewUserId });
+    tx.liveEvents.emit([crewUserId], "data:update", {});
+    return application;
+  });
+}

@@ -1,0 +1,22 @@
+import type { Context } from "./context";
+
+const CONCURRENCY = 4;
+
+/** Runs `work` on each of `items`. A failure is logged under `operation` and stops no other item. */
+export async function processIndependently<Item>(
+  context: Context,
+  operation: string,
+  items: Item[],
+  work: (item: Item) => Promise<void>,
+): Promise<void> {
+  // The workers share one iterator, so each item goes to exactly one of them.
+  const iterator = items.values();
+  async function runWorker() {
+    for (const item of iterator) {
+      await work(item).catch((error: unknown) =>
+        context.logger.error({ err: error, item }, `${operation} failed`),
+      );
+    }
+  }
+  await Promise.all(Array.from({ length: CONCURRENCY }, runWorker));
+}

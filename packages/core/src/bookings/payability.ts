@@ -1,0 +1,30 @@
+import type { PaymentProblem } from "@dailies/api/bookings";
+import { countSecuredDays, countTakenPlaces } from "@dailies/db/queries/calendar";
+import { getJobRow } from "@dailies/db/queries/jobs";
+import { findPayoutAccount } from "@dailies/db/queries/payouts";
+import type { PencilRow } from "@dailies/db/queries/pencils";
+import { PAYMENT_FAILURE_MESSAGES, type PaymentFailure } from "@dailies/rules/payments";
+import { getPencilStatus } from "@dailies/rules/pencils";
+
+import type { Context } from "../context";
+
+/** Returns why `pencil` cannot be paid now, or null. Only a result under `lockDiaries` is binding. */
+export async function findPaymentFailure(
+  { db, clock }: Context,
+  pencil: PencilRow,
+): Promise<PaymentFailure | null> {
+  if (getPencilStatus(pencil, clock.now()) !== "held") return "pencil_not_held";
+
+  const payoutAccount = await findPayoutAccount(db, { crewUserId: pencil.crewUserId });
+  if (!payoutAccount?.payoutsEnabled) return "payouts_incomplete";
+
+  if ((await countSecuredDays(db, pencil.crewUserId, pencil.dates)) > 0) return "days_taken";
+
+  const { places } = await getJobRow(db, pencil.jobId);
+  const takenCounts = await countTakenPlaces(db, pencil.jobId, { paidOnly: false });
+  return pencil.dates.some((date) => (takenCounts.get(date) ?? 0) >= places) ? "job_full" : null;
+}
+
+export function toPaymentProblem(failure: PaymentFailure | null): PaymentProblem | null {
+  return failure && { code: failure, message: PAYMENT_FAILURE_MESSAGES[failure] };
+}

@@ -1,0 +1,69 @@
+import type { Contact } from "@dailies/api/accounts";
+import type { Booking, BookingDetail, BookingQuery } from "@dailies/api/bookings";
+import type { Page } from "@dailies/api/paging";
+import { type BookingRow, listBookingViews } from "@dailies/db/queries/bookings";
+import { findPencilView, type PencilView } from "@dailies/db/queries/pencils";
+
+import { isParty, requireParty, requireReadable } from "../access";
+import { findRevealedContact } from "../accounts/contacts";
+import type { ActorContext } from "../context";
+import { listHistory } from "../history/history";
+import { mapPage } from "../paging";
+import { toPencil } from "../pencils/read";
+import { findPaymentFailure, toPaymentProblem } from "./payability";
+
+type BookingView = BookingRow & { pencil: PencilView };
+
+export function toBooking(view: BookingView, now: Date): Booking {
+  const pencil = toPencil(view.pencil, now);
+  // The stored status lags an expiry until `expirePencils` has run.
+  return { ...view, pencil, status: pencil.status === "expired" ? "cancelled" : view.status };
+}
+
+/** Returns a booking that the actor may read: as one of its parties, or as staff. */
+export async function requireBookingView(
+  { db, actor, clock }: ActorContext,
+  bookingId: string,
+): Promise<BookingView> {
+  const pencil = await findPencilView(db, { bookingId }, clock.now());
+  return requireReadable(
+    actor,
+    pencil?.booking ? { ...pencil.booking, pencil } : undefined,
+    "booking",
+  );
+}
+
+async function findCounterpartContact(
+  context: ActorContext,
+  booking: BookingRow,
+): Promise<Contact | null> {
+  if (!booking.paidByUserId || !isParty(context.actor, booking)) return null;
+  const userId = context.actor.role === "crew" ? booking.paidByUserId : booking.crewUserId;
+  return findRevealedContact(context, userId, booking);
+}
+
+export async function getBooking(context: ActorContext, bookingId: string): Promise<BookingDetail> {
+  const view = await requireBookingView(context, bookingId);
+  const isActorToPay =
+    view.status === "awaiting_payment" &&
+    !view.pencil.isCapturing &&
+    view.companyId === context.actor.companyId;
+  return {
+    ...toBooking(view, context.clock.now()),
+    contact: await findCounterpartContact(context, view),
+    paymentProblem: isActorToPay
+      ? toPaymentProblem(await findPaymentFailure(context, view.pencil))
+      : null,
+    history: await listHistory(context, view.pencil),
+  };
+}
+
+export async function listBookings(
+  { db, actor, clock }: ActorContext,
+  query: BookingQuery,
+): Promise<Page<Booking>> {
+  const now = clock.now();
+  return mapPage(await listBookingViews(db, requireParty(actor), query, now), (view) =>
+    toBooking(view, now),
+  );
+}

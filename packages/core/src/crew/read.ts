@@ -1,0 +1,40 @@
+import type { CrewProfile, CrewProfileQuery } from "@dailies/api/crew";
+import { findProfile } from "@dailies/db/queries/profiles";
+import { requireRow } from "@dailies/db/rows";
+import { BADGE_TYPES } from "@dailies/rules/badges";
+import { addDays, listDates } from "@dailies/rules/dates";
+
+import { findRevealedContact } from "../accounts/contacts";
+import type { ActorContext } from "../context";
+import { requireOwnJob } from "../jobs/require-job";
+import { getToday } from "../ports/clock";
+import { NotFoundError } from "../refusal";
+import { buildCrewCards } from "./cards";
+
+const DEFAULT_AVAILABILITY_DAYS = 28;
+
+export async function getCrewProfile(
+  context: ActorContext,
+  { userId, jobId }: CrewProfileQuery,
+): Promise<CrewProfile> {
+  const profile = await findProfile(context.db, userId);
+  if (!profile?.isListed) throw new NotFoundError("crew member");
+
+  const job = jobId ? await requireOwnJob(context, jobId) : null;
+  const today = getToday(context.clock);
+  const dates = job?.dates ?? listDates(today, addDays(today, DEFAULT_AVAILABILITY_DAYS - 1));
+  const card = requireRow(await buildCrewCards(context, [profile], { dates, origin: job }));
+  const { companyId } = context.actor;
+  return {
+    ...card,
+    showreelUrl: profile.showreelUrl,
+    travelRadiusMiles: profile.travelRadiusMiles,
+    badges: BADGE_TYPES.map((type) => ({
+      type,
+      status: card.verifiedBadges.includes(type) ? "verified" : "none",
+    })),
+    contact: companyId
+      ? await findRevealedContact(context, userId, { crewUserId: userId, companyId })
+      : null,
+  };
+}

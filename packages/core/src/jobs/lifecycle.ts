@@ -1,0 +1,58 @@
+import type { Job } from "@dailies/api/jobs";
+import { listPendingApplicantIds } from "@dailies/db/queries/applications";
+import { countTakenPlaces } from "@dailies/db/queries/calendar";
+import { getJobRow, updateJobRow } from "@dailies/db/queries/jobs";
+import { listOpenPencils } from "@dailies/db/queries/pencils";
+
+import { broadcastCompanyUpdate } from "../companies/broadcast";
+import type { ActorContext, Context } from "../context";
+import { notifyUsers } from "../notifications/notify";
+import { transitionPencil } from "../pencils/transition";
+import { getToday } from "../ports/clock";
+import { ConflictError } from "../refusal";
+import { runTransaction } from "../transaction";
+import { getJob } from "./read";
+import { assertJobStatus, lockOwnJob } from "./require-job";
+
+/** Sets `status`, releases the job's open pencils and notifies its applicants. Needs the job's lock. */
+async function closeJob(
+  tx: Context,
+  jobId: string,
+  status: "filled" | "cancelled",
+  actorUserId?: string,
+): Promise<void> {
+  await updateJobRow(tx.db, jobId, { status });
+  for (const pencil of await listOpenPencils(tx.db, { jobId }, tx.clock.now())) {
+    await transitionPencil(tx, pencil, "release", { actorUserId });
+  }
+  await notifyUsers(tx, await listPendingApplicantIds(tx.db, jobId), {
+    type: `job_${status}`,
+    jobId,
+  });
+}
+
+/** Moves a job between `open` and `filled` to match its paid bookings. Needs the job's lock. */
+export async function refreshJobStatus(tx: Context, jobId: string): Promise<void> {
+  const job = await getJobRow(tx.db, jobId);
+  const paidCounts = await countTakenPlaces(tx.db, jobId, { paidOnly: true });
+  const isFilled = job.dates.every((date) => (paidCounts.get(date) ?? 0) >= job.places);
+  if (job.status === "open" && isFilled) await closeJob(tx, jobId, "filled");
+  if (job.status === "filled" && !isFilled) await updateJobRow(tx.db, jobId, { status: "open" });
+}
+
+export function cancelJob(context: ActorContext, jobId: string): Promise<Job> {
+  return runTransaction(context, async (tx) => {
+    const job = await lockOwnJob(tx, jobId);
+    assertJobStatus(job, ["draft", "open", "filled"]);
+    const paidCounts = await countTakenPlaces(tx.db, jobId, { paidOnly: true });
+    if ([...paidCounts.keys()].some((date) => date >= getToday(tx.clock))) {
+      throw new ConflictError(
+        "job_committed",
+        "This job has an upcoming paid booking. Ask to cancel that booking first.",
+      );
+    }
+    await closeJob(tx, jobId, "cancelled", tx.actor.userId);
+    await broadcastCompanyUpdate(tx, job.companyId);
+    return getJob(tx, jobId);
+  });
+}

@@ -1,0 +1,51 @@
+import type { Job, JobQuery } from "@dailies/api/jobs";
+import type { Page, PageQuery } from "@dailies/api/paging";
+import {
+  type CrewJobView,
+  findCompanyJob,
+  findCrewJob,
+  listAppliedJobs,
+  listCompanyJobs,
+  listFeedJobs,
+} from "@dailies/db/queries/jobs";
+import { calculateDistanceMiles, type Coordinates } from "@dailies/rules/distance";
+
+import { requireCompanyId } from "../access";
+import type { ActorContext } from "../context";
+import { mapPage } from "../paging";
+import { getToday } from "../ports/clock";
+import { requireOwnProfile } from "../profiles/require-profile";
+import { NotFoundError } from "../refusal";
+
+function toCrewJob(job: CrewJobView, home: Coordinates): Job {
+  return { ...job, distanceMiles: Math.round(calculateDistanceMiles(home, job)) };
+}
+
+export async function getJob(context: ActorContext, jobId: string): Promise<Job> {
+  const { db, actor, clock } = context;
+  if (actor.role === "crew") {
+    const profile = await requireOwnProfile(context);
+    const job = await findCrewJob(db, jobId, actor.userId);
+    if (!job?.publishedAt) throw new NotFoundError("job");
+    return toCrewJob(job, profile);
+  }
+  const job = await findCompanyJob(db, jobId, clock.now());
+  if (!job || (job.companyId !== actor.companyId && !actor.isStaff)) throw new NotFoundError("job");
+  return job;
+}
+
+export async function listJobs(context: ActorContext, query: JobQuery): Promise<Page<Job>> {
+  const { db, actor, clock } = context;
+  if (actor.role !== "crew")
+    return listCompanyJobs(db, requireCompanyId(actor), query, clock.now());
+  const profile = await requireOwnProfile(context);
+  return mapPage(await listAppliedJobs(db, profile.userId, query), (job) =>
+    toCrewJob(job, profile),
+  );
+}
+
+export async function listFeed(context: ActorContext, query: PageQuery): Promise<Page<Job>> {
+  const profile = await requireOwnProfile(context);
+  const page = await listFeedJobs(context.db, profile, query, getToday(context.clock));
+  return mapPage(page, (job) => toCrewJob(job, profile));
+}

@@ -1,0 +1,36 @@
+import { v7 as uuidv7 } from "uuid";
+import * as z from "zod";
+
+import { getJobRow } from "@dailies/db/queries/jobs";
+import { insertJobAlerts } from "@dailies/db/queries/notifications";
+
+import type { Context } from "../context";
+import type { Task } from "../ports/task-queue";
+
+/** `notificationId` is fixed at enqueue time, so that a retry alerts nobody twice. */
+const JobAlertsPayload = z.object({ jobId: z.uuid(), notificationId: z.uuid() });
+type JobAlertsPayload = z.infer<typeof JobAlertsPayload>;
+
+export const SEND_JOB_ALERTS_TASK: Task<JobAlertsPayload> = {
+  name: "send-job-alerts",
+  payloadSchema: JobAlertsPayload,
+};
+
+export function enqueueJobAlerts(tx: Context, jobId: string): Promise<void> {
+  return tx.queue.enqueue(tx.db, SEND_JOB_ALERTS_TASK, [{ jobId, notificationId: uuidv7() }]);
+}
+
+export async function sendJobAlerts(
+  context: Context,
+  { jobId, notificationId }: JobAlertsPayload,
+): Promise<void> {
+  const job = await getJobRow(context.db, jobId);
+  if (job.status !== "open") return;
+  const alertedUserIds = await insertJobAlerts(
+    context.db,
+    notificationId,
+    job,
+    context.clock.now(),
+  );
+  context.liveEvents.emit(alertedUserIds, "data:update", {});
+}

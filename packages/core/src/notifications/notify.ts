@@ -1,0 +1,48 @@
+import { v7 as uuidv7 } from "uuid";
+
+import { listMemberIds } from "@dailies/db/queries/companies";
+import { insertNotifications, type NewNotification } from "@dailies/db/queries/notifications";
+import type { PencilRow } from "@dailies/db/queries/pencils";
+
+import type { Context } from "../context";
+
+export type Side = "crew" | "company";
+type NotificationEvent = Omit<NewNotification, "id" | "userId" | "createdAt" | "readAt">;
+
+/** Stores `event` for each of `userIds`. Call it in the transaction that causes the event. */
+export async function notifyUsers(
+  tx: Context,
+  userIds: string[],
+  event: NotificationEvent,
+): Promise<void> {
+  const shared = { ...event, id: uuidv7(), createdAt: tx.clock.now() };
+  const notifiedUserIds = await insertNotifications(
+    tx.db,
+    userIds.map((userId) => ({ ...shared, userId })),
+  );
+  tx.liveEvents.emit(notifiedUserIds, "data:update", {});
+}
+
+export async function notifyCompany(
+  tx: Context,
+  companyId: string,
+  event: NotificationEvent,
+): Promise<void> {
+  await notifyUsers(tx, await listMemberIds(tx.db, companyId), event);
+}
+
+export async function notifyPencilParties(
+  tx: Context,
+  pencil: PencilRow,
+  sides: Side[],
+  event: NotificationEvent,
+): Promise<void> {
+  const pencilEvent = {
+    ...event,
+    pencilId: pencil.id,
+    jobId: pencil.jobId,
+    crewUserId: pencil.crewUserId,
+  };
+  if (sides.includes("crew")) await notifyUsers(tx, [pencil.crewUserId], pencilEvent);
+  if (sides.includes("company")) await notifyCompany(tx, pencil.companyId, pencilEvent);
+}

@@ -1,0 +1,32 @@
+import type { Notification } from "@dailies/api/notifications";
+import type { NotificationView } from "@dailies/db/queries/notifications";
+import { summariseDates } from "@dailies/rules/date-format";
+import { toLondonDate } from "@dailies/rules/london-time";
+import { formatRate } from "@dailies/rules/money";
+import type { NotificationType } from "@dailies/rules/notifications";
+
+import type { Template } from "./template";
+import { jobTemplates } from "./templates/jobs";
+import { paymentTemplates } from "./templates/payments";
+import { pencilTemplates } from "./templates/pencils";
+
+const TEMPLATES: Record<NotificationType, Template> = {
+  ...jobTemplates,
+  ...paymentTemplates,
+  ...pencilTemplates,
+};
+
+export function renderNotification(view: NotificationView, now: Date): Notification {
+  const terms = view.pencil ?? view.job;
+  const content = TEMPLATES[view.type]({
+    ...view,
+    jobTitle: view.job?.title ?? "",
+    companyName: view.companyName ?? "",
+    crewName: view.crewName ?? "",
+    dates: terms ? summariseDates(terms.dates, toLondonDate(now)) : "",
+    dayRate: terms ? formatRate(terms.dayRatePence) : "",
+    isForCrew: view.userId === view.crewUserId,
+    now,
+  });
+  return { ...view, ...content, isRead: view.readAt !== null };
+}

@@ -1,0 +1,29 @@
+import type { Template } from "../template";
+
+export const jobTemplates = {
+  job_alert: ({ jobId, job, jobTitle, companyName, dates, dayRate }) => ({
+    title: `New job: ${jobTitle}`,
+    body: `${companyName} · ${dates} · ${job?.town} · ${dayRate} a day`,
+    path: `/jobs/${jobId}`,
+  }),
+  job_filled: ({ jobId, jobTitle, companyName }) => ({
+    title: "A job you applied for has been filled",
+    body: `${companyName} has booked its crew for ${jobTitle}.`,
+    path: `/jobs/${jobId}`,
+  }),
+  job_cancelled: ({ jobId, jobTitle, companyName }) => ({
+    title: "A job you applied for has been cancelled",
+    body: `${companyName} has cancelled ${jobTitle}.`,
+    path: `/jobs/${jobId}`,
+  }),
+  application_received: ({ jobId, jobTitle, crewName }) => ({
+    title: `${crewName} has applied`,
+    body: `See their availability for ${jobTitle}.`,
+    path: `/jobs/${jobId}?tab=applicants`,
+  }),
+  application_declined: ({ jobId, jobTitle, companyName }) => ({
+    title: "Your application was not taken forward",
+    body: `${companyName} has declined your application for ${jobTitle}.`,
+    path: `/jobs/${jobId}`,
+  }),
+} satisfies Record<string, Template>;

@@ -1,0 +1,19 @@
+import type { Template } from "../template";
+
+export const paymentTemplates = {
+  payout_setup_needed: ({ companyName, jobTitle }) => ({
+    title: "Finish your payout setup to get booked",
+    body: `${companyName} tried to pay you for ${jobTitle}, and cannot until your payouts are set up.`,
+    path: "/payouts",
+  }),
+  payment_voided: ({ pencilId, crewName, jobTitle }) => ({
+    title: "You were not charged",
+    body: `We could not book ${crewName} for ${jobTitle}, so the card payment was cancelled.`,
+    path: `/pencils/${pencilId}`,
+  }),
+  booking_paid: ({ bookingId, isForCrew, companyName, crewName, jobTitle, dates }) => ({
+    title: isForCrew ? `${companyName} has booked and paid you` : `${crewName} is booked`,
+    body: `${jobTitle} · ${dates}. You can now see each other’s contact details.`,
+    path: `/bookings/${bookingId}`,
+  }),
+} satisfies Record<string, Template>;

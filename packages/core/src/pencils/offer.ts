@@ -1,0 +1,114 @@
+import type { PencilDetail, PencilInput } from "@dailies/api/pencils";
+import { markApplicationPencilled } from "@dailies/db/queries/applications";
+import type { JobRow } from "@dailies/db/queries/jobs";
+import { insertPencil, listOpenPencils } from "@dailies/db/queries/pencils";
+import { findProfile, type ProfileRow } from "@dailies/db/queries/profiles";
+import { canPencilDay } from "@dailies/rules/availability";
+import { formatDates } from "@dailies/rules/date-format";
+import { calculatePencilExpiry, NO_EXPIRY_MESSAGE } from "@dailies/rules/pencils";
+import type { KitLine } from "@dailies/rules/pricing";
+
+import { listCalendarDays } from "../calendar/read";
+import type { ActorContext, Context } from "../context";
+import { appendHistory } from "../history/history";
+import { assertJobStatus, lockOwnJob } from "../jobs/require-job";
+import { notifyPencilParties } from "../notifications/notify";
+import { assertRateMeetsMinimum } from "../rate-minimums/current";
+import { ConflictError, InvalidFieldError, NotFoundError } from "../refusal";
+import { runTransaction } from "../transaction";
+import { broadcastPencilUpdate } from "./broadcast";
+import { getPencil } from "./read";
+
+async function assertDatesOfferable(
+  tx: Context,
+  job: JobRow,
+  crew: ProfileRow,
+  dates: string[],
+): Promise<void> {
+  const foreignDates = dates.filter((date) => !job.dates.includes(date));
+  if (foreignDates.length > 0) {
+    throw new InvalidFieldError(
+      "dates",
+      `This job’s dates do not include ${formatDates(foreignDates)}.`,
+    );
+  }
+
+  const days = await listCalendarDays(tx, crew.userId, dates);
+  const blockedState = days.find((day) => !canPencilDay(day.state))?.state;
+  if (blockedState) {
+    const blockedDates = days.filter((day) => day.state === blockedState).map((day) => day.date);
+    throw new ConflictError(
+      `day_${blockedState}`,
+      `${crew.displayName} is ${blockedState} on ${formatDates(blockedDates)}.`,
+      "dates",
+    );
+  }
+
+  const openPencils = await listOpenPencils(tx.db, { crewUserId: crew.userId }, tx.clock.now());
+  const repeatedDates = openPencils
+    .filter((pencil) => pencil.jobId === job.id)
+    .flatMap((pencil) => pencil.dates.filter((date) => dates.includes(date)));
+  if (repeatedDates.length > 0) {
+    throw new ConflictError(
+      "already_pencilled",
+      `You have already pencilled ${crew.displayName} for this job on ${formatDates(repeatedDates)}.`,
+      "dates",
+    );
+  }
+}
+
+/** Prices `requestedKit` from the profile. Each profile item can be hired once. */
+function resolveKitLines(crew: ProfileRow, requestedKit: PencilInput["kit"]): KitLine[] {
+  const remainingKit = new Set(
+    crew.kit.map((item) => ({ name: item.name, dailyHirePence: item.dailyHirePence ?? 0 })),
+  );
+  return requestedKit.map(({ name, dailyHirePence }) => {
+    const line = [...remainingKit].find(
+      (item) =>
+        item.name === name && (dailyHirePence === null || item.dailyHirePence === dailyHirePence),
+    );
+    if (!line)
+      throw new ConflictError(
+        "kit_changed",
+        `${crew.displayName} does not list “${name}” at that price. Check the kit and try again.`,
+        "kit",
+      );
+    remainingKit.delete(line);
+    return line;
+  });
+}
+
+export function offerPencil(context: ActorContext, input: PencilInput): Promise<PencilDetail> {
+  const { jobId, crewUserId, dates, dayRatePence, expiresInHours } = input;
+  return runTransaction(context, async (tx) => {
+    const job = await lockOwnJob(tx, jobId, [crewUserId]);
+    const crew = await findProfile(tx.db, crewUserId);
+    if (!crew?.isListed) throw new NotFoundError("crew member");
+    await assertDatesOfferable(tx, job, crew, dates);
+    assertJobStatus(job, ["open"]);
+    await assertRateMeetsMinimum(tx, { ...job, dayRatePence });
+    const createdAt = tx.clock.now();
+    const expiresAt = calculatePencilExpiry(
+      { dates, callTime: job.callTime, expiresInHours },
+      createdAt,
+    );
+    if (!expiresAt) throw new InvalidFieldError("dates", NO_EXPIRY_MESSAGE);
+
+    const pencil = await insertPencil(tx.db, {
+      jobId,
+      crewUserId,
+      companyId: job.companyId,
+      dates,
+      dayRatePence,
+      kit: resolveKitLines(crew, input.kit),
+      status: "offered",
+      expiresAt,
+      createdAt,
+    });
+    await markApplicationPencilled(tx.db, pencil);
+    await appendHistory(tx, pencil.id, "pencil.offer", tx.actor.userId);
+    await notifyPencilParties(tx, pencil, ["crew"], { type: "pencil_offered" });
+    await broadcastPencilUpdate(tx, pencil);
+    return getPencil(tx, pencil.id);
+  });
+}

@@ -1,0 +1,33 @@
+import { eq, getTableColumns } from "drizzle-orm";
+
+import type { Database } from "../client";
+import { requireRow } from "../rows";
+import { companies, users } from "../schema/accounts";
+import { crewProfiles } from "../schema/profiles";
+
+export async function getUserView(db: Database, userId: string) {
+  const rows = await db
+    .select({
+      ...getTableColumns(users),
+      company: { id: companies.id, name: companies.name },
+      displayName: crewProfiles.displayName,
+    })
+    .from(users)
+    .leftJoin(companies, eq(companies.id, users.companyId))
+    .leftJoin(crewProfiles, eq(crewProfiles.userId, users.id))
+    .where(eq(users.id, userId));
+  return requireRow(rows);
+}
+
+/** Serialises changes to one account's role and company. Precedes `lockDiaries`. */
+export async function lockUser(db: Database, userId: string) {
+  return requireRow(await db.select().from(users).where(eq(users.id, userId)).for("no key update"));
+}
+
+export async function updateUser(
+  db: Database,
+  userId: string,
+  changes: Partial<typeof users.$inferInsert>,
+) {
+  await db.update(users).set(changes).where(eq(users.id, userId));
+}

@@ -1,0 +1,81 @@
+import { and, asc, desc, eq, gte, inArray, lt, sql } from "drizzle-orm";
+
+import type { Database } from "../client";
+import { type PageRequest, requireRow, toPage } from "../rows";
+import { bookings } from "../schema/bookings";
+import { hasParty, type Party } from "./parties";
+import { selectPencilViews } from "./pencils";
+
+export type BookingRow = typeof bookings.$inferSelect;
+type NewBooking = typeof bookings.$inferInsert;
+
+export async function insertBooking(db: Database, booking: NewBooking) {
+  return requireRow(await db.insert(bookings).values(booking).returning());
+}
+
+export async function updateBooking(db: Database, bookingId: string, changes: Partial<NewBooking>) {
+  await db.update(bookings).set(changes).where(eq(bookings.id, bookingId));
+}
+
+export async function findPencilBooking(
+  db: Database,
+  pencilId: string,
+): Promise<BookingRow | undefined> {
+  const [booking] = await db.select().from(bookings).where(eq(bookings.pencilId, pencilId));
+  return booking;
+}
+
+export function listCompanyBookingsByIds(db: Database, companyId: string, bookingIds: string[]) {
+  return db
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.companyId, companyId), inArray(bookings.id, bookingIds)))
+    .orderBy(bookings.id);
+}
+
+export async function hasPaidBooking(
+  db: Database,
+  parties: { crewUserId: string; companyId: string },
+): Promise<boolean> {
+  const rows = await db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.crewUserId, parties.crewUserId),
+        eq(bookings.companyId, parties.companyId),
+        eq(bookings.status, "paid"),
+      ),
+    )
+    .limit(1);
+  return rows.length > 0;
+}
+
+/** Lists paid and refunded bookings by last date: ascending if `endsFrom` is set, else descending. */
+export async function listBookingViews(
+  db: Database,
+  party: Party,
+  query: PageRequest & { endsFrom?: string; endsBefore?: string },
+  now: Date,
+) {
+  const { endsFrom, endsBefore, cursor } = query;
+  const [direction, comparison] = endsFrom ? [asc, sql`>`] : [desc, sql`<`];
+  const isAfterCursor = sql`(${bookings.lastDate}, ${bookings.id}) ${comparison}
+    (select previous.last_date, previous.id from ${bookings} as previous where previous.id = ${cursor})`;
+  const pencils = await selectPencilViews(db, now)
+    .where(
+      and(
+        hasParty(bookings, party),
+        inArray(bookings.status, ["paid", "refunded"]),
+        endsFrom ? gte(bookings.lastDate, endsFrom) : undefined,
+        endsBefore ? lt(bookings.lastDate, endsBefore) : undefined,
+        cursor ? isAfterCursor : undefined,
+      ),
+    )
+    .orderBy(direction(bookings.lastDate), direction(bookings.id))
+    .limit(query.limit + 1);
+  return toPage(
+    pencils.flatMap((pencil) => (pencil.booking ? { ...pencil.booking, pencil } : [])),
+    query,
+  );
+}

@@ -1,0 +1,74 @@
+import { type Column, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+
+import type { DayFacts } from "@dailies/rules/availability";
+
+import type { Database } from "../client";
+import { securedDays, unavailableDays } from "../schema/calendar";
+import { pencils } from "../schema/pencils";
+
+type PencilStateColumns = Record<"status" | "expiresAt" | "isCapturing", Column>;
+
+/** The statuses are literals so that the planner can match the partial indexes. */
+export function hasOpenStatus(pencil: PencilStateColumns): SQL {
+  return sql`${pencil.status} in ('offered', 'held')`;
+}
+
+/** The SQL counterpart of `isPencilOpen(getPencilStatus(pencil, now))`. */
+export function isOpenAt(pencil: PencilStateColumns, now: Date): SQL {
+  return sql`(${hasOpenStatus(pencil)} and (${pencil.expiresAt} > ${now.toISOString()} or ${pencil.isCapturing}))`;
+}
+
+const dayPencil = alias(pencils, "day_pencil");
+
+/**
+ * The only definition of a day's facts: a relation (date, booking_id, pencil_ids, is_unavailable)
+ * with one row for each of `dates` on which `crewUserId` is not free.
+ */
+export function selectDayFacts(crewUserId: SQLWrapper, dates: SQLWrapper, now: Date): SQL {
+  return sql`(
+    select date,
+      (array_remove(array_agg(booking_id), null))[1] as booking_id,
+      array_remove(array_agg(pencil_id order by sequence), null) as pencil_ids,
+      bool_or(is_unavailable) as is_unavailable
+    from (
+      select date, booking_id, null::uuid, null::bigint, false from ${securedDays}
+      where ${securedDays.crewUserId} = ${crewUserId} and ${securedDays.isPaid}
+      union all
+      select unnest(${dayPencil.dates}), null, ${dayPencil.id}, ${dayPencil.sequence}, false from ${pencils} ${dayPencil}
+      where ${dayPencil.crewUserId} = ${crewUserId} and ${isOpenAt(dayPencil, now)}
+      union all
+      select date, null, null, null, true from ${unavailableDays}
+      where ${unavailableDays.crewUserId} = ${crewUserId}
+    ) as fact (date, booking_id, pencil_id, sequence, is_unavailable)
+    where date = any(${dates})
+    group by date
+  )`;
+}
+
+/** Loads the facts of `crewUserIds`. The result maps a user id to one entry for each of `dates`. */
+export async function loadDayFacts(
+  db: Database,
+  query: { crewUserIds: string[]; dates: string[]; now: Date },
+): Promise<(crewUserId: string) => DayFacts[]> {
+  const { crewUserIds, dates, now } = query;
+  const { rows } = await db.execute<Pick<DayFacts, keyof DayFacts> & { crewUserId: string }>(sql`
+    select crew.id as "crewUserId", facts.date::text, facts.booking_id as "bookingId",
+      facts.pencil_ids as "pencilIds", facts.is_unavailable as "isUnavailable"
+    from unnest(${sql.param(crewUserIds)}::uuid[]) as crew (id)
+    cross join lateral ${selectDayFacts(sql`crew.id`, sql`${sql.param(dates)}::date[]`, now)} as facts
+  `);
+  const factsByKey = new Map(
+    rows.map(({ crewUserId, ...facts }) => [`${crewUserId} ${facts.date}`, facts]),
+  );
+  return (crewUserId) =>
+    dates.map(
+      (date) =>
+        factsByKey.get(`${crewUserId} ${date}`) ?? {
+          date,
+          bookingId: null,
+          pencilIds: [],
+          isUnavailable: false,
+        },
+    );
+}

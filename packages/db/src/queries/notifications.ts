@@ -1,0 +1,117 @@
+import { and, count, desc, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm";
+
+import type { Database } from "../client";
+import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
+import { companies } from "../schema/accounts";
+import { jobs } from "../schema/jobs";
+import { notifications } from "../schema/notifications";
+import { pencils } from "../schema/pencils";
+import { crewProfiles } from "../schema/profiles";
+import { isWithinRadius } from "./distance";
+import type { JobRow } from "./jobs";
+
+export type NewNotification = typeof notifications.$inferInsert;
+
+/** Returns the ids of the users for whom a row was stored. A duplicate `dedupeKey` stores none. */
+export async function insertNotifications(
+  db: Database,
+  rows: NewNotification[],
+): Promise<string[]> {
+  if (rows.length === 0) return [];
+  const inserted = await db
+    .insert(notifications)
+    .values(rows)
+    .onConflictDoNothing()
+    .returning({ userId: notifications.userId });
+  return inserted.map((row) => row.userId);
+}
+
+/** Alerts all matching crew to `job` and returns their ids. Repeating an `id` stores nothing. */
+export async function insertJobAlerts(
+  db: Database,
+  id: string,
+  job: JobRow,
+  now: Date,
+): Promise<string[]> {
+  const { rows } = await db.execute<{ userId: string }>(sql`
+    insert into ${notifications} (user_id, id, type, job_id, created_at)
+    select ${crewProfiles.userId}, ${id}, 'job_alert', ${job.id}, ${now.toISOString()} from ${crewProfiles}
+    where ${crewProfiles.isListed} and ${crewProfiles.department} = ${job.department} and ${isWithinRadius(job)}
+    on conflict do nothing
+    returning user_id as "userId"
+  `);
+  return rows.map((row) => row.userId);
+}
+
+function selectNotificationViews(db: Database) {
+  return db
+    .select({
+      ...getTableColumns(notifications),
+      job: {
+        title: jobs.title,
+        dates: jobs.dates,
+        town: jobs.town,
+        dayRatePence: jobs.dayRatePence,
+      },
+      pencil: {
+        dates: pencils.dates,
+        lostDates: pencils.lostDates,
+        dayRatePence: pencils.dayRatePence,
+        expiresAt: pencils.expiresAt,
+      },
+      companyName: companies.name,
+      crewName: crewProfiles.displayName,
+    })
+    .from(notifications)
+    .leftJoin(jobs, eq(jobs.id, notifications.jobId))
+    .leftJoin(companies, eq(companies.id, jobs.companyId))
+    .leftJoin(pencils, eq(pencils.id, notifications.pencilId))
+    .leftJoin(crewProfiles, eq(crewProfiles.userId, notifications.crewUserId));
+}
+
+export type NotificationView = Awaited<ReturnType<typeof selectNotificationViews>>[number];
+
+export async function listNotificationViews(db: Database, userId: string, page: PageRequest) {
+  const rows = await selectNotificationViews(db)
+    .where(and(eq(notifications.userId, userId), isBeforeCursor(notifications.id, page)))
+    .orderBy(desc(notifications.id))
+    .limit(page.limit + 1);
+  return toPage(rows, page);
+}
+
+/** Counts the unread rows among the user's `windowSize` newest notifications. */
+export async function countRecentUnread(
+  db: Database,
+  userId: string,
+  windowSize: number,
+): Promise<number> {
+  const recent = db
+    .select({ readAt: notifications.readAt })
+    .from(notifications)
+    .where(eq(notifications.userId, userId))
+    .orderBy(desc(notifications.id))
+    .limit(windowSize)
+    .as("recent");
+  return requireRow(
+    await db.select({ rowCount: count() }).from(recent).where(isNull(recent.readAt)),
+  ).rowCount;
+}
+
+/** Sets `readAt` on the user's unread notifications: those in `ids`, or all if it is undefined. */
+export async function setNotificationsRead(
+  db: Database,
+  userId: string,
+  ids: string[] | undefined,
+  readAt: Date,
+) {
+  await db
+    .update(notifications)
+    .set({ readAt })
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        isNull(notifications.readAt),
+        ids && inArray(notifications.id, ids),
+      ),
+    );
+}

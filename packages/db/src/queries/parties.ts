@@ -1,0 +1,10 @@
+import { type Column, eq, type SQL } from "drizzle-orm";
+
+/** One side of a two-party record. */
+export type Party = { crewUserId: string } | { companyId: string };
+
+export function hasParty(table: Record<"crewUserId" | "companyId", Column>, party: Party): SQL {
+  return "crewUserId" in party
+    ? eq(table.crewUserId, party.crewUserId)
+    : eq(table.companyId, party.companyId);
+}

@@ -1,0 +1,129 @@
+import { and, desc, eq, getTableColumns, inArray, lte, not, sql } from "drizzle-orm";
+
+import type { Database } from "../client";
+import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
+import { companies } from "../schema/accounts";
+import { bookings } from "../schema/bookings";
+import { jobs } from "../schema/jobs";
+import { pencils } from "../schema/pencils";
+import { crewProfiles } from "../schema/profiles";
+import { hasOpenStatus, isOpenAt, selectDayFacts } from "./day-facts";
+import { hasParty, type Party } from "./parties";
+import { companySummary, crewSummary, jobSummary } from "./summaries";
+
+export type PencilRow = typeof pencils.$inferSelect;
+type NewPencil = typeof pencils.$inferInsert;
+
+export async function insertPencil(db: Database, pencil: NewPencil) {
+  return requireRow(await db.insert(pencils).values(pencil).returning());
+}
+
+export async function findPencil(db: Database, pencilId: string): Promise<PencilRow | undefined> {
+  const [pencil] = await db.select().from(pencils).where(eq(pencils.id, pencilId));
+  return pencil;
+}
+
+export async function getPencilRow(db: Database, pencilId: string): Promise<PencilRow> {
+  return requireRow(await db.select().from(pencils).where(eq(pencils.id, pencilId)));
+}
+
+export async function updatePencil(db: Database, pencilId: string, changes: Partial<NewPencil>) {
+  return requireRow(
+    await db.update(pencils).set(changes).where(eq(pencils.id, pencilId)).returning(),
+  );
+}
+
+/** Lists the open pencils of a job or a party, oldest first. */
+export function listOpenPencils(db: Database, owner: { jobId: string } | Party, now: Date) {
+  return db
+    .select()
+    .from(pencils)
+    .where(
+      and(
+        "jobId" in owner ? eq(pencils.jobId, owner.jobId) : hasParty(pencils, owner),
+        isOpenAt(pencils, now),
+      ),
+    )
+    .orderBy(pencils.sequence);
+}
+
+/** Lists the pencils that have expired at `now` and still have an open stored status. */
+export function listOverduePencils(db: Database, now: Date) {
+  return db
+    .select({ id: pencils.id, crewUserId: pencils.crewUserId })
+    .from(pencils)
+    .where(and(hasOpenStatus(pencils), lte(pencils.expiresAt, now), not(pencils.isCapturing)));
+}
+
+/** Selects pencils with their job, parties, rank and booking. */
+export function selectPencilViews(db: Database, now: Date) {
+  const rank = sql<number | null>`case when ${isOpenAt(pencils, now)} then (
+    select max(array_position(facts.pencil_ids, ${pencils.id}))
+    from ${selectDayFacts(pencils.crewUserId, pencils.dates, now)} as facts
+  ) end`;
+  return db
+    .select({
+      ...getTableColumns(pencils),
+      rank,
+      job: jobSummary,
+      company: companySummary,
+      crew: crewSummary,
+      isVatRegistered: sql<boolean>`${crewProfiles.vatNumber} is not null`,
+      booking: getTableColumns(bookings),
+    })
+    .from(pencils)
+    .innerJoin(jobs, eq(jobs.id, pencils.jobId))
+    .innerJoin(companies, eq(companies.id, pencils.companyId))
+    .innerJoin(crewProfiles, eq(crewProfiles.userId, pencils.crewUserId))
+    .leftJoin(bookings, eq(bookings.pencilId, pencils.id));
+}
+
+export type PencilView = Awaited<ReturnType<typeof selectPencilViews>>[number];
+
+export async function findPencilView(
+  db: Database,
+  key: { pencilId: string } | { bookingId: string },
+  now: Date,
+) {
+  const [view] = await selectPencilViews(db, now).where(
+    "pencilId" in key ? eq(pencils.id, key.pencilId) : eq(bookings.id, key.bookingId),
+  );
+  return view;
+}
+
+export async function listPencilViews(
+  db: Database,
+  party: Party,
+  query: PageRequest & { jobId?: string; openOnly: boolean },
+  now: Date,
+) {
+  const rows = await selectPencilViews(db, now)
+    .where(
+      and(
+        hasParty(pencils, party),
+        query.jobId ? eq(pencils.jobId, query.jobId) : undefined,
+        query.openOnly ? isOpenAt(pencils, now) : undefined,
+        isBeforeCursor(pencils.id, query),
+      ),
+    )
+    .orderBy(desc(pencils.id))
+    .limit(query.limit + 1);
+  return toPage(rows, query);
+}
+
+/** Lists the pencils that have one of `pencilIds` or belong to one of `bookingIds`, oldest first. */
+export function listPencilViewsByIds(
+  db: Database,
+  keys: { pencilIds: string[]; bookingIds: string[] },
+  now: Date,
+) {
+  const bookedPencilIds = db
+    .select({ id: bookings.pencilId })
+    .from(bookings)
+    .where(inArray(bookings.id, keys.bookingIds));
+  return selectPencilViews(db, now)
+    .where(
+      sql`${pencils.id} = any(${sql.param(keys.pencilIds)}::uuid[] || array${bookedPencilIds})`,
+    )
+    .orderBy(pencils.sequence);
+}

@@ -1,0 +1,20 @@
+import { eq } from "drizzle-orm";
+
+import type { Database } from "../client";
+import { crewProfiles } from "../schema/profiles";
+
+export type ProfileRow = typeof crewProfiles.$inferSelect;
+
+export async function findProfile(db: Database, userId: string): Promise<ProfileRow | undefined> {
+  const [profile] = await db.select().from(crewProfiles).where(eq(crewProfiles.userId, userId));
+  return profile;
+}
+
+/** An undefined property of `profile` keeps its stored value. */
+export async function upsertProfile(db: Database, profile: typeof crewProfiles.$inferInsert) {
+  const { userId: _userId, ...changes } = profile;
+  await db
+    .insert(crewProfiles)
+    .values(profile)
+    .onConflictDoUpdate({ target: crewProfiles.userId, set: changes });
+}

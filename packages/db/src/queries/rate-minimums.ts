@@ -1,0 +1,34 @@
+import { and, desc, eq, lte } from "drizzle-orm";
+
+import type { Database } from "../client";
+import { rateMinimums } from "../schema/rate-minimums";
+
+const { department, grade, effectiveFrom } = rateMinimums;
+
+/** Lists the minimum in force on `today` for every role, or only for `role`. */
+export function listMinimumsInForce(
+  db: Database,
+  today: string,
+  role?: { department: string; grade: string },
+) {
+  return db
+    .selectDistinctOn([department, grade])
+    .from(rateMinimums)
+    .where(
+      and(
+        lte(effectiveFrom, today),
+        role && and(eq(department, role.department), eq(grade, role.grade)),
+      ),
+    )
+    .orderBy(department, grade, desc(effectiveFrom));
+}
+
+export async function upsertRateMinimum(db: Database, minimum: typeof rateMinimums.$inferInsert) {
+  await db
+    .insert(rateMinimums)
+    .values(minimum)
+    .onConflictDoUpdate({
+      target: [department, grade, effectiveFrom],
+      set: { minDayRatePence: minimum.minDayRatePence },
+    });
+}

@@ -1,0 +1,34 @@
+import { sql } from "drizzle-orm";
+import { pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+
+import type { NotificationType } from "@dailies/rules/notifications";
+
+import { instant } from "./columns";
+
+/**
+ * Stores ids and no names; the text is rendered on read. It has no foreign keys, because their
+ * per-row checks would dominate a job alert's fan-out and the referenced rows are never deleted.
+ */
+export const notifications = pgTable(
+  "notifications",
+  {
+    userId: uuid().notNull(),
+    /** Time-ordered, and shared by all recipients of one event. */
+    id: uuid().notNull(),
+    type: text().$type<NotificationType>().notNull(),
+    jobId: uuid(),
+    pencilId: uuid(),
+    bookingId: uuid(),
+    crewUserId: uuid(),
+    /** A user receives at most one notification per key. */
+    dedupeKey: text(),
+    createdAt: instant().notNull(),
+    readAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    uniqueIndex("notifications_dedupe_index")
+      .on(table.userId, table.dedupeKey)
+      .where(sql`dedupe_key is not null`),
+  ],
+);
