@@ -5,7 +5,7 @@ import { Refusal } from "@dailies/core/refusal";
 import type { AppEnv } from "@dailies/server/http/env";
 import type { Services } from "@dailies/server/start-server";
 
-import { createDevSession, drainTasks, runDueWork, type StandIns } from "./controls";
+import { createDevSession, drainTasks, moveClock, type StandIns } from "./controls";
 
 const SessionInput = z.object({ email: z.email(), staff: z.boolean().optional() });
 const ClockInput = z.object({ now: z.iso.datetime({ offset: true }) });
@@ -33,10 +33,7 @@ export function createControlRoutes(services: Services, { clock, mailbox }: Stan
 
   routes.post("/clock", async (c) => {
     const { now } = await parseInput(ClockInput, c.req.json());
-    // Tasks that are already queued belong to the time before the change.
-    await drainTasks(services);
-    clock.setTime(new Date(now));
-    await runDueWork(services);
+    await moveClock(services, clock, new Date(now));
     return c.json({ now: clock.now() });
   });
 

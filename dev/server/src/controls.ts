@@ -26,6 +26,14 @@ export async function runDueWork(services: Services): Promise<void> {
   await drainTasks(services);
 }
 
+/** Sets `clock` to `instant` and resolves once the work that fell due is done. */
+export async function moveClock(services: Services, clock: MovableClock, instant: Date) {
+  // Tasks that are already queued belong to the time before the change.
+  await drainTasks(services);
+  clock.setTime(instant);
+  await runDueWork(services);
+}
+
 /** Signs `email` in without a code, creating its account if necessary. */
 export async function createDevSession({ auth, context }: Services, email: string, staff = false) {
   const normalizedEmail = email.toLowerCase();
