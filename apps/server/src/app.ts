@@ -4,8 +4,13 @@ import { requestId } from "hono/request-id";
 import { API_BASE_PATH } from "@dailies/api/http";
 import type { Context } from "@dailies/core/context";
 import { NotFoundError } from "@dailies/core/refusal";
+import { APP_SIGN_IN_PATH } from "@dailies/rules/sessions";
 
 import type { Auth } from "./auth/create-auth";
+import { createHostedPageRoutes } from "./auth/hosted-page/routes";
+import { refuseCrossOriginWrites } from "./guards/cross-origin";
+import type { Guards } from "./guards/guards";
+import { setSecurityHeaders } from "./guards/security-headers";
 import { limitRequestBody } from "./http/body-limits";
 import type { AppEnv } from "./http/env";
 import { toErrorResponse } from "./http/errors";
@@ -17,16 +22,26 @@ import { serveProcedures } from "./orpc/handler";
 interface AppOptions {
   context: Context;
   auth: Auth;
+  guards: Guards;
   metrics: Metrics;
   /** Serves every path outside /api. */
   siteRoutes: Hono<AppEnv>;
 }
 
-export function createApp({ context, auth, metrics, siteRoutes }: AppOptions): Hono<AppEnv> {
+export function createApp({
+  context,
+  auth,
+  guards,
+  metrics,
+  siteRoutes,
+}: AppOptions): Hono<AppEnv> {
   const app = new Hono<AppEnv>();
 
-  app.use(requestId(), provideRequestContext(context, auth), observeRequests(metrics));
+  app.use(requestId(), provideRequestContext(context, auth, guards), observeRequests(metrics));
+  app.use(setSecurityHeaders);
+  if (guards.cors) app.use("/api/*", guards.cors);
   app.use("/api/*", setApiHeaders);
+  app.use("/api/*", refuseCrossOriginWrites);
   app.use(limitRequestBody);
 
   app.get("/api/health", checkHealth);
@@ -34,6 +49,7 @@ export function createApp({ context, auth, metrics, siteRoutes }: AppOptions): H
   app.all("/api/*", () => {
     throw new NotFoundError("address");
   });
+  app.route(APP_SIGN_IN_PATH, createHostedPageRoutes(guards));
   app.route("/", siteRoutes);
 
   app.onError((error, c) => {

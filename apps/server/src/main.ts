@@ -6,6 +6,8 @@ import { createLogger } from "@dailies/logger/logger";
 
 import { createSmtpMailer } from "./adapters/smtp-mailer";
 import { systemClock } from "./adapters/system-clock";
+import { isAppRedirectUri } from "./guards/guards";
+import { createPostgresRateLimiter } from "./guards/rate-limiter";
 import { openListener } from "./http/listener";
 import { createWebsiteRoutes } from "./http/website";
 import { serveMetrics } from "./metrics";
@@ -19,12 +21,18 @@ exitOnUncaughtError();
 
 const config = parseEnvironment(Config, process.env);
 const logger = createLogger(config.LOG_LEVEL);
+const rateLimiter = createPostgresRateLimiter(config.DATABASE_URL, config.APP_SECRET, logger);
 
 const server = await startServer({
   listener: await openListener(config.HOST, config.PORT),
   databaseUrl: config.DATABASE_URL,
   databasePoolSize: config.DATABASE_POOL_SIZE,
   schedulesEnabled: true,
+  guards: {
+    rateLimiter,
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    isRedirectAllowed: isAppRedirectUri,
+  },
   dependencies: {
     logger,
     clock: systemClock,
@@ -53,5 +61,6 @@ if (config.METRICS_PORT !== undefined) {
 stopOnSignal(async () => {
   logger.info("Server stopping");
   await server.stop();
+  await rateLimiter.close();
 });
 logger.info({ url: server.url }, "Server listening");

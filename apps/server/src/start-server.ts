@@ -10,6 +10,7 @@ import { createPool } from "@dailies/db/pool";
 
 import { createApp } from "./app";
 import { type Auth, createAuth } from "./auth/create-auth";
+import type { Guards } from "./guards/guards";
 import type { AppEnv } from "./http/env";
 import type { Listener } from "./http/listener";
 import { acceptConnections } from "./live/connections";
@@ -38,6 +39,7 @@ interface ServerOptions {
   databasePoolSize: number;
   /** The members of the use-case context that differ between entry points. */
   dependencies: Omit<Context, "db" | "queue" | "liveEvents">;
+  guards: Guards;
   schedulesEnabled: boolean;
   /** Builds the routes outside /api, such as the website. */
   createSiteRoutes(services: Services): Hono<AppEnv> | Promise<Hono<AppEnv>>;
@@ -72,7 +74,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const metrics = createMetrics(() => io.sockets.sockets.size);
   const services = { context, auth, pool, boss, metrics };
 
-  const app = createApp({ ...services, siteRoutes: await options.createSiteRoutes(services) });
+  const app = createApp({
+    ...services,
+    guards: options.guards,
+    siteRoutes: await options.createSiteRoutes(services),
+  });
   for (const handler of taskHandlers) await startWorker(services, handler);
   acceptConnections(io, context, auth);
   io.attach(listener.httpServer);

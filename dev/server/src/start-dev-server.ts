@@ -5,12 +5,14 @@ import type { PaymentProvider } from "@dailies/core/ports/payment-provider";
 import type { Logger } from "@dailies/logger/logger";
 import { CALLBACK_PATH } from "@dailies/server/adapters/payment-protocol";
 import { createPaymentProvider } from "@dailies/server/adapters/payment-provider";
+import type { Guards } from "@dailies/server/guards/guards";
 import type { AppEnv } from "@dailies/server/http/env";
 import type { Listener } from "@dailies/server/http/listener";
 import { type RunningServer, startServer } from "@dailies/server/start-server";
 
 import { createControlRoutes } from "./control-routes";
 import type { StandIns } from "./controls";
+import { DEV_GUARDS, setDevPagePolicy } from "./guards";
 import { createSandboxApp } from "./sandbox/app";
 import { createCallbackSender } from "./sandbox/callbacks";
 import { migrateSandbox } from "./sandbox/migrate";
@@ -39,6 +41,8 @@ export interface DevServerOptions {
   schedulesEnabled: boolean;
   logger: Logger;
   standIns: StandIns;
+  /** Defaults to `DEV_GUARDS`. */
+  guards?: Guards;
   websiteRoutes?: Hono<AppEnv>;
   /** Wraps or removes the adapter that calls the sandbox provider. */
   wrapPaymentProvider?(provider: PaymentProvider): PaymentProvider | null;
@@ -52,6 +56,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
 
   return startServer({
     ...rest,
+    guards: options.guards ?? DEV_GUARDS,
     dependencies: {
       logger,
       clock: standIns.clock,
@@ -77,6 +82,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
         ),
       });
       const routes = new Hono<AppEnv>();
+      routes.use("/dev/*", setDevPagePolicy);
       routes.route(SANDBOX_PATH, sandbox);
       routes.route("/dev", createControlRoutes(services, standIns));
       if (websiteRoutes) routes.route("/", websiteRoutes);

@@ -7,6 +7,8 @@ import { type AuthContext, createBetterAuth } from "./better-auth";
 
 export type CodeFailure = "incorrect" | "expired" | "exhausted";
 
+export type CodeResult<Value> = { failure: CodeFailure } | { failure: null; value: Value };
+
 export interface NewSession {
   userId: string;
   /** The signed bearer token. */
@@ -42,15 +44,17 @@ export async function checkCode(
   context: AuthContext,
   email: string,
   code: string,
-): Promise<{ failure: CodeFailure | null }> {
+): Promise<CodeResult<null>> {
   try {
     await createBetterAuth(context).api.checkVerificationOTP({
       body: { email, otp: code, type: "sign-in" },
     });
-    return { failure: null };
+    return { failure: null, value: null };
   } catch (error) {
     // Better Auth looks for the user after it has verified the code. A first sign-in has none.
-    return getErrorCode(error) === "USER_NOT_FOUND" ? { failure: null } : toFailure(error);
+    return getErrorCode(error) === "USER_NOT_FOUND"
+      ? { failure: null, value: null }
+      : toFailure(error);
   }
 }
 
@@ -59,7 +63,7 @@ export async function redeemCode(
   context: AuthContext,
   email: string,
   code: string,
-): Promise<{ failure: CodeFailure } | { failure: null; session: NewSession }> {
+): Promise<CodeResult<NewSession>> {
   try {
     const { headers, response } = await createBetterAuth(context).api.signInEmailOTP({
       body: { email, otp: code },
@@ -68,7 +72,7 @@ export async function redeemCode(
     const token = headers.get("set-auth-token");
     const setCookie = headers.get("set-cookie");
     if (!token || !setCookie) throw new Error("Expected set-auth-token and set-cookie headers");
-    return { failure: null, session: { userId: response.user.id, token, setCookie } };
+    return { failure: null, value: { userId: response.user.id, token, setCookie } };
   } catch (error) {
     return toFailure(error);
   }

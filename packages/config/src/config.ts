@@ -3,6 +3,7 @@ import * as z from "zod";
 import { DatabaseUrl, Origin, Port, Secret } from "./environment";
 
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
+const PROXY_COUNT_MESSAGE = "must be an integer of at least 0";
 const POOL_SIZE_MESSAGE = "must be an integer of at least 2";
 
 const RequiredText = z.string("is required").trim();
@@ -26,6 +27,10 @@ export const Config = z.object({
   OPERATOR_VAT_NUMBER: RequiredText.optional(),
   HOST: RequiredText.default("127.0.0.1"),
   PORT: Port.default(3000),
+  TRUSTED_PROXY_COUNT: z.coerce
+    .number(PROXY_COUNT_MESSAGE)
+    .pipe(z.int(PROXY_COUNT_MESSAGE).min(0))
+    .default(0),
   METRICS_HOST: RequiredText.default("127.0.0.1"),
   METRICS_PORT: Port.optional(),
   LOG_LEVEL: LogLevel.default("info"),

@@ -5,6 +5,8 @@ const CONNECTION_TIMEOUT_MS = 20_000;
 interface PoolOptions {
   databaseUrl: string;
   size: number;
+  /** PostgreSQL start-up options for each connection, such as `-c name=value`. */
+  options?: string;
   onConnectionError(error: Error): void;
 }
 
@@ -26,10 +28,11 @@ function releaseClientsOnEnd(pool: Pool): void {
   });
 }
 
-export function createPool({ databaseUrl, size, onConnectionError }: PoolOptions): Pool {
+export function createPool({ databaseUrl, size, options, onConnectionError }: PoolOptions): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: size,
+    options,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
   });

@@ -11,6 +11,7 @@ import {
 import { createMailbox } from "@dailies/dev-server/mailbox";
 import { type DevServerOptions, startDevServer } from "@dailies/dev-server/start-dev-server";
 import { createLogger, type Logger } from "@dailies/logger/logger";
+import type { Guards } from "@dailies/server/guards/guards";
 import { openListener } from "@dailies/server/http/listener";
 import type { RunningServer } from "@dailies/server/start-server";
 
@@ -31,6 +32,8 @@ export interface TestServerOptions extends Pick<DevServerOptions, "wrapPaymentPr
   mailer?: Mailer;
   /** Defaults to a new migrated database. `stop` drops it. */
   database?: TestDatabase;
+  /** Defaults to the development guards, which have no rate limits. */
+  guards?: Guards;
 }
 
 export interface TestUser extends ApiClient {
@@ -85,6 +88,7 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
     databaseUrl: database.url,
     databasePoolSize: DATABASE_POOL_SIZE,
     schedulesEnabled: false,
+    guards: options.guards,
     logger: options.logger ?? createLogger(process.env.LOG_LEVEL ?? "error"),
     standIns,
     wrapPaymentProvider: options.wrapPaymentProvider,

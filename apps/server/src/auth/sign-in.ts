@@ -1,6 +1,7 @@
 import {
   checkCode,
   type CodeFailure,
+  type CodeResult,
   createCode,
   encryptCode,
   type NewSession,
@@ -19,9 +20,6 @@ import {
   lockSignInRequest,
   type SignInRequestKey,
 } from "@dailies/db/queries/sessions";
-
-// Each operation locks the address's sign-in request, so concurrent attempts run one at a time.
-// A failure is thrown after the transaction, because a rollback would undo the attempt count.
 
 const FAILURE_MESSAGES: Record<CodeFailure, string> = {
   incorrect: "That code is not right. Check the latest e-mail and try again.",
@@ -46,27 +44,38 @@ export function requestSignInCode(context: Context, input: SignInRequestInput): 
   });
 }
 
-/** Throws unless `code` belongs to the request that `key` selects. The code stays usable. */
-export async function assertCodeValid(context: Context, key: SignInRequestKey, code: string) {
-  const { failure } = await runTransaction(context, async (tx) => {
+/** Runs `verify` with the request that `key` selects locked, which serialises concurrent attempts. */
+async function attemptCode<Value>(
+  context: Context,
+  key: SignInRequestKey,
+  verify: (tx: Context, request: { id: string; email: string }) => Promise<CodeResult<Value>>,
+): Promise<Value> {
+  const outcome = await runTransaction(context, async (tx): Promise<CodeResult<Value>> => {
     const request = await lockSignInRequest(tx.db, key);
-    return request ? checkCode(tx, request.email, code) : { failure: "expired" as const };
+    if (!request || request.expiresAt <= new Date()) return { failure: "expired" };
+
+    const result = await verify(tx, request);
+    if (result.failure === "exhausted") await deleteSignInRequest(tx.db, request.id);
+    return result;
   });
-  if (failure) throw new CodeRefusal(failure);
+  // Thrown after the commit, because a rollback would undo the attempt count.
+  if (outcome.failure) throw new CodeRefusal(outcome.failure);
+  return outcome.value;
 }
 
-export async function signInWithCode(
+/** Throws unless `code` belongs to the request that `key` selects. The code stays usable. */
+export async function assertCodeValid(context: Context, key: SignInRequestKey, code: string) {
+  await attemptCode(context, key, (tx, request) => checkCode(tx, request.email, code));
+}
+
+export function signInWithCode(
   context: Context,
   key: SignInRequestKey,
   code: string,
 ): Promise<NewSession> {
-  const result = await runTransaction(context, async (tx) => {
-    const request = await lockSignInRequest(tx.db, key);
-    if (!request) return { failure: "expired" as const };
-    const redemption = await redeemCode(tx, request.email, code);
-    if (!redemption.failure) await deleteSignInRequest(tx.db, request.id);
-    return redemption;
+  return attemptCode(context, key, async (tx, request) => {
+    const result = await redeemCode(tx, request.email, code);
+    if (!result.failure) await deleteSignInRequest(tx.db, request.id);
+    return result;
   });
-  if (result.failure) throw new CodeRefusal(result.failure);
-  return result.session;
 }

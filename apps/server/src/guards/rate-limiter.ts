@@ -1,9 +1,10 @@
 import { createHmac } from "node:crypto";
 
-import type { Pool } from "pg";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 
 import { Refusal } from "@dailies/core/refusal";
+import { createPool } from "@dailies/db/pool";
+import type { Logger } from "@dailies/logger/logger";
 import { formatCount, formatInteger } from "@dailies/rules/text";
 
 import type { RateLimit } from "./rate-limits";
@@ -13,6 +14,7 @@ export interface RateLimiter {
   consume(limit: RateLimit, subject: string): Promise<void>;
 }
 
+const POOL_SIZE = 2;
 const WINDOW_SECONDS = { minute: 60, hour: 3600 };
 
 class RateLimitRefusal extends Refusal {
@@ -27,7 +29,18 @@ class RateLimitRefusal extends Refusal {
 }
 
 /** Keeps the counters in PostgreSQL, so that all servers share them. */
-export function createPostgresRateLimiter(pool: Pool, secret: string): RateLimiter {
+export function createPostgresRateLimiter(
+  databaseUrl: string,
+  secret: string,
+  logger: Logger,
+): RateLimiter & { close(): Promise<void> } {
+  const pool = createPool({
+    databaseUrl,
+    size: POOL_SIZE,
+    // Requests do not wait for a disk flush. A database crash loses under a second of counts.
+    options: "-c synchronous_commit=off",
+    onConnectionError: (error) => logger.warn({ err: error }, "Rate limiter connection lost"),
+  });
   const limitersByLimit = new Map<RateLimit, RateLimiterPostgres>();
 
   function createLimiter(limit: RateLimit) {
@@ -56,5 +69,6 @@ export function createPostgresRateLimiter(pool: Pool, secret: string): RateLimit
         throw error;
       }
     },
+    close: () => pool.end(),
   };
 }

@@ -5,10 +5,16 @@ import { SERVER_TIME_HEADER } from "@dailies/api/http";
 import type { Actor, Context } from "@dailies/core/context";
 
 import type { Auth } from "../auth/create-auth";
+import { getClientAddress } from "../guards/client-address";
+import type { Guards } from "../guards/guards";
 import type { Metrics } from "../metrics";
 import type { AppEnv } from "./env";
 
-export function provideRequestContext(context: Context, auth: Auth): MiddlewareHandler<AppEnv> {
+export function provideRequestContext(
+  context: Context,
+  auth: Auth,
+  guards: Guards,
+): MiddlewareHandler<AppEnv> {
   return (c, next) => {
     const { headers } = c.req.raw;
     let actorLookup: Promise<Actor | null> | undefined;
@@ -17,6 +23,8 @@ export function provideRequestContext(context: Context, auth: Auth): MiddlewareH
       logger: context.logger.child({ requestId: c.get("requestId") }),
       headers,
       findActor: () => (actorLookup ??= auth.findActor(headers)),
+      rateLimiter: guards.rateLimiter,
+      getClientAddress: () => getClientAddress(c, guards.trustedProxyCount),
       setRoutePattern: (pattern) => c.set("routePattern", pattern),
     });
     return next();

@@ -1,6 +1,7 @@
 import type { Context } from "@dailies/core/context";
 
 import type { Auth } from "../auth/create-auth";
+import { isCrossOrigin } from "../guards/cross-origin";
 import { toErrorResponse } from "../http/errors";
 import { requireActor } from "../orpc/context";
 import { getSessionRoom, getUserRoom } from "./live-events";
@@ -11,9 +12,8 @@ function readCredentials({ auth, headers }: LiveSocket["handshake"], publicUrl: 
   if (typeof auth.token === "string" && /^[!-~]+$/.test(auth.token)) {
     return new Headers({ authorization: `Bearer ${auth.token}` });
   }
-  const { cookie, origin, host } = headers;
-  const isSameOrigin = [undefined, publicUrl, `http://${host}`].includes(origin);
-  return new Headers(cookie && isSameOrigin ? { cookie } : {});
+  const { cookie } = headers;
+  return new Headers(cookie && !isCrossOrigin(headers, publicUrl) ? { cookie } : {});
 }
 
 /** Authenticates each handshake. A refused client's `connect_error` has an ErrorBody as `data`. */

@@ -1,11 +1,17 @@
 import { implement } from "@orpc/server";
+import type { ResponseHeadersPluginContext } from "@orpc/server/plugins";
 
 import { contract } from "@dailies/api/contract";
 import type { Actor, Context } from "@dailies/core/context";
 import { Refusal } from "@dailies/core/refusal";
 
-export interface RequestContext extends Context {
+import type { RateLimiter } from "../guards/rate-limiter";
+import { findProcedureLimit } from "../guards/rate-limits";
+
+export interface RequestContext extends Context, ResponseHeadersPluginContext {
   headers: Headers;
+  rateLimiter: RateLimiter;
+  getClientAddress(): string;
   /** Resolves the request's bearer token or session cookie, at most once per request. */
   findActor(): Promise<Actor | null>;
   /** Labels the request's log line and metrics with the matched procedure's path pattern. */
@@ -33,9 +39,12 @@ export async function requireActor(context: ActorSource): Promise<Actor> {
 
 // Middleware on the implementer runs before input validation.
 
-export const signedIn = os.use(async ({ context, next }) =>
-  next({ context: { actor: await requireActor(context) } }),
-);
+export const signedIn = os.use(async ({ context, path, next }) => {
+  const actor = await requireActor(context);
+  const limit = findProcedureLimit(path);
+  if (limit) await context.rateLimiter.consume(limit, actor.userId);
+  return next({ context: { actor } });
+});
 
 export const signedInOrSuspended = os.use(async ({ context, next }) =>
   next({ context: { actor: await requireActorOrSuspended(context) } }),

@@ -1,5 +1,6 @@
 import { SmartCoercionPlugin } from "@orpc/json-schema";
 import { OpenAPIHandler } from "@orpc/openapi/fetch";
+import { ResponseHeadersPlugin } from "@orpc/server/plugins";
 import { ZodToJsonSchemaConverter } from "@orpc/zod/zod4";
 import type { MiddlewareHandler } from "hono";
 import * as z from "zod";
@@ -18,7 +19,10 @@ export function serveProcedures(): MiddlewareHandler<AppEnv> {
   z.config({ customError: formatIssueMessage });
 
   const handler = new OpenAPIHandler<RequestContext>(router, {
-    plugins: [new SmartCoercionPlugin({ schemaConverters: [new ZodToJsonSchemaConverter()] })],
+    plugins: [
+      new ResponseHeadersPlugin(),
+      new SmartCoercionPlugin({ schemaConverters: [new ZodToJsonSchemaConverter()] }),
+    ],
     interceptors: [
       async ({ context, next }) => {
         try {

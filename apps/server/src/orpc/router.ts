@@ -11,6 +11,7 @@ import { payoutsProcedures } from "../procedures/payouts";
 import { pencilsProcedures } from "../procedures/pencils";
 import { profilesProcedures } from "../procedures/profiles";
 import { rateMinimumsProcedures } from "../procedures/rate-minimums";
+import { sessionsProcedures } from "../procedures/sessions";
 import { os } from "./context";
 
 export const router = os.router({
@@ -27,4 +28,5 @@ export const router = os.router({
   pencils: pencilsProcedures,
   profiles: profilesProcedures,
   rateMinimums: rateMinimumsProcedures,
+  sessions: sessionsProcedures,
 });

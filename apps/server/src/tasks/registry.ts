@@ -5,10 +5,12 @@ import { reconcilePayoutAccounts } from "@dailies/core/payouts/refresh";
 import { expirePencils } from "@dailies/core/pencils/expire";
 
 import { defineScheduledTask, defineTaskHandler } from "./definitions";
+import { credentialCleanupTask, signInCodeHandler } from "./sessions";
 
 const EVERY_MINUTE = "* * * * *";
 
 export const taskHandlers = [
+  signInCodeHandler,
   defineTaskHandler(SEND_JOB_ALERTS_TASK, sendJobAlerts),
   defineTaskHandler(SETTLE_PAYMENT_TASK, (context, { paymentId }) =>
     settlePayment(context, paymentId),
@@ -16,6 +18,7 @@ export const taskHandlers = [
 ];
 
 export const scheduledTasks = [
+  credentialCleanupTask,
   defineScheduledTask("reconcile-payout-accounts", EVERY_MINUTE, reconcilePayoutAccounts),
   defineScheduledTask("reconcile-payments", EVERY_MINUTE, reconcilePayments),
   defineScheduledTask("expire-pencils", EVERY_MINUTE, expirePencils),

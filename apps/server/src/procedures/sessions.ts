@@ -1,0 +1,38 @@
+import { deleteCookie } from "@orpc/server/helpers";
+
+import { getSessionCookieConfig } from "@dailies/auth/better-auth";
+import { computeChallenge } from "@dailies/auth/codes";
+import { signOut } from "@dailies/core/sessions/sign-out";
+
+import { limitCodeAttempts, limitCodeRequests } from "../auth/limits";
+import { requestSignInCode, signInWithCode } from "../auth/sign-in";
+import { os, signedInOrSuspended } from "../orpc/context";
+
+export const sessionsProcedures = {
+  requestCode: os.sessions.requestCode.handler(async ({ context, input: { email } }) => {
+    await limitCodeRequests(context, email);
+    await requestSignInCode(context, { email, challenge: null });
+    return { email };
+  }),
+
+  signInBrowser: os.sessions.signInBrowser.handler(async ({ context, input: { email, code } }) => {
+    await limitCodeAttempts(context);
+    const { userId, setCookie } = await signInWithCode(context, { email }, code);
+    context.resHeaders?.append("set-cookie", setCookie);
+    return { userId };
+  }),
+
+  signInApp: os.sessions.signInApp.handler(async ({ context, input: { verifier, code } }) => {
+    await limitCodeAttempts(context);
+    const challenge = computeChallenge(verifier);
+    const { token } = await signInWithCode(context, { challenge }, code);
+    return { token };
+  }),
+
+  signOut: signedInOrSuspended.sessions.signOut.handler(async ({ context }) => {
+    await signOut(context);
+    const { name, attributes } = getSessionCookieConfig(context.settings);
+    deleteCookie(context.resHeaders, name, { secure: attributes.secure });
+    return {};
+  }),
+};
