@@ -6,6 +6,7 @@ import type { Context } from "@dailies/core/context";
 import { NotFoundError } from "@dailies/core/refusal";
 import { APP_SIGN_IN_PATH } from "@dailies/rules/sessions";
 
+import { CALLBACK_PATH } from "./adapters/payment-protocol";
 import type { Auth } from "./auth/create-auth";
 import { createHostedPageRoutes } from "./auth/hosted-page/routes";
 import { refuseCrossOriginWrites } from "./guards/cross-origin";
@@ -16,6 +17,7 @@ import type { AppEnv } from "./http/env";
 import { toErrorResponse } from "./http/errors";
 import { checkHealth } from "./http/health";
 import { observeRequests, provideRequestContext, setApiHeaders } from "./http/middleware";
+import { handlePaymentCallback } from "./http/payment-callback";
 import type { Metrics } from "./metrics";
 import { serveProcedures } from "./orpc/handler";
 
@@ -24,6 +26,7 @@ interface AppOptions {
   auth: Auth;
   guards: Guards;
   metrics: Metrics;
+  paymentCallbackSecret?: string;
   /** Serves every path outside /api. */
   siteRoutes: Hono<AppEnv>;
 }
@@ -33,6 +36,7 @@ export function createApp({
   auth,
   guards,
   metrics,
+  paymentCallbackSecret,
   siteRoutes,
 }: AppOptions): Hono<AppEnv> {
   const app = new Hono<AppEnv>();
@@ -45,6 +49,7 @@ export function createApp({
   app.use(limitRequestBody);
 
   app.get("/api/health", checkHealth);
+  if (paymentCallbackSecret) app.post(CALLBACK_PATH, handlePaymentCallback(paymentCallbackSecret));
   app.use(`${API_BASE_PATH}/*`, serveProcedures());
   app.all("/api/*", () => {
     throw new NotFoundError("address");

@@ -4,6 +4,7 @@ import { Config } from "@dailies/config/config";
 import { parseEnvironment } from "@dailies/config/environment";
 import { createLogger } from "@dailies/logger/logger";
 
+import { createPaymentProvider } from "./adapters/payment-provider";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
 import { systemClock } from "./adapters/system-clock";
 import { isAppRedirectUri } from "./guards/guards";
@@ -21,12 +22,14 @@ exitOnUncaughtError();
 
 const config = parseEnvironment(Config, process.env);
 const logger = createLogger(config.LOG_LEVEL);
+const { PAYMENT_PROVIDER_URL: providerUrl, PAYMENT_PROVIDER_API_KEY: apiKey } = config;
 const rateLimiter = createPostgresRateLimiter(config.DATABASE_URL, config.APP_SECRET, logger);
 
 const server = await startServer({
   listener: await openListener(config.HOST, config.PORT),
   databaseUrl: config.DATABASE_URL,
   databasePoolSize: config.DATABASE_POOL_SIZE,
+  paymentCallbackSecret: config.PAYMENT_PROVIDER_CALLBACK_SECRET,
   schedulesEnabled: true,
   guards: {
     rateLimiter,
@@ -37,7 +40,8 @@ const server = await startServer({
     logger,
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    paymentProvider: null,
+    paymentProvider:
+      providerUrl && apiKey ? createPaymentProvider({ url: providerUrl, apiKey }) : null,
     settings: {
       publicUrl: config.PUBLIC_URL,
       secret: config.APP_SECRET,

@@ -40,6 +40,8 @@ interface ServerOptions {
   /** The members of the use-case context that differ between entry points. */
   dependencies: Omit<Context, "db" | "queue" | "liveEvents">;
   guards: Guards;
+  /** Verifies the payment provider's callbacks. Without it there is no callback route. */
+  paymentCallbackSecret?: string;
   schedulesEnabled: boolean;
   /** Builds the routes outside /api, such as the website. */
   createSiteRoutes(services: Services): Hono<AppEnv> | Promise<Hono<AppEnv>>;
@@ -77,6 +79,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const app = createApp({
     ...services,
     guards: options.guards,
+    paymentCallbackSecret: options.paymentCallbackSecret,
     siteRoutes: await options.createSiteRoutes(services),
   });
   for (const handler of taskHandlers) await startWorker(services, handler);

@@ -19,7 +19,7 @@ import { migrateSandbox } from "./sandbox/migrate";
 
 const SANDBOX_PATH = "/dev/provider";
 const SANDBOX_API_KEY = "sandbox-placeholder-api-key";
-const SANDBOX_CALLBACK_SECRET = `whsec_${btoa("sandbox-placeholder-callback-secret")}`;
+export const SANDBOX_CALLBACK_SECRET = `whsec_${btoa("sandbox-placeholder-callback-secret")}`;
 
 const DEV_SETTINGS: Omit<Settings, "publicUrl"> = {
   // The production server refuses any secret that contains "placeholder".
@@ -56,6 +56,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
 
   return startServer({
     ...rest,
+    paymentCallbackSecret: SANDBOX_CALLBACK_SECRET,
     guards: options.guards ?? DEV_GUARDS,
     dependencies: {
       logger,

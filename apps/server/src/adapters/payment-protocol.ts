@@ -43,8 +43,8 @@ export const RefusalResponse = z.object({ code: z.literal("refused"), message: z
 /** The body of a 404. `code` distinguishes it from the response to a misconfigured URL. */
 export const UnknownPaymentResponse = z.object({ code: z.literal("unknown_payment") });
 
-export const ProviderCallback = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("payment.updated"), data: z.object({ id: z.uuid() }) }),
-  z.object({ type: z.literal("payout_account.updated"), data: z.object({ id: ProviderId }) }),
-]);
+export const ProviderCallback = z.object({
+  type: z.enum(["payment.updated", "payout_account.updated"]),
+  data: z.object({ id: ProviderId }),
+});
 export type ProviderCallback = z.infer<typeof ProviderCallback>;

@@ -12,7 +12,7 @@ export const TEST_CARDS: Record<TestCardName, { label: string; number: string }>
   declined: { label: "Declined card", number: "4000 0000 0000 0002" },
   capture_refused: { label: "Capture refused", number: "4000 0000 0000 0341" },
   refund_refused: { label: "Refund refused", number: "4000 0000 0000 5126" },
-  refund_pending: { label: "Refund takes a minute", number: "4000 0000 0000 7726" },
+  refund_pending: { label: "Slow refund", number: "4000 0000 0000 7726" },
 };
 
 /** Finds the test card with `cardNumber`, ignoring spaces. */
