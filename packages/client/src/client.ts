@@ -78,7 +78,7 @@ export function createClient({
     baseUrl,
     /** Typed calls that reject with an `ApiError`. */
     http,
-    /** The same calls as TanStack Query options and hooks. */
+    /** The same calls as TanStack Query options, through `api.queryOptions`. */
     api: createQueryHooks(http),
     queryClient,
     clock,

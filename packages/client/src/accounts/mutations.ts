@@ -11,3 +11,13 @@ export function useChooseRole() {
     mutationFn: (role: UserRole) => readData(http.PATCH("/me", { body: { role } })),
   });
 }
+
+/** Ends this device's session. `onSignedOut` discards the credentials and the cached data. */
+export function useSignOut(onSignedOut: () => unknown) {
+  const { http } = useClient();
+  return useMutation({
+    mutationFn: () => http.POST("/sign-out"),
+    meta: { skipsRefresh: true },
+    onSuccess: () => onSignedOut(),
+  });
+}

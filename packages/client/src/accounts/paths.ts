@@ -19,3 +19,8 @@ export function getRedirectPath(account: AccountProgress, path: string) {
   if (path === startPath || UNGATED_PATH_PATTERN.test(path)) return null;
   return startPath !== "/home" || path === "/role" ? startPath : null;
 }
+
+/** Accepts only a path on this site, so that a sign-in link cannot redirect to another origin. */
+export function parseReturnPath(value: unknown): string | undefined {
+  return typeof value === "string" && /^\/[a-z]/.test(value) ? value : undefined;
+}

@@ -1,0 +1,35 @@
+import { IconBell } from "@tabler/icons-react";
+
+import { CardList } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PagedList } from "@/components/ui/paged-list";
+import { useClient } from "@dailies/client/context";
+import { NO_NOTIFICATIONS } from "@dailies/client/notifications/labels";
+import { getNotificationsQuery } from "@dailies/client/notifications/queries";
+import { usePagedList } from "@dailies/client/paging";
+
+import { NotificationRow } from "./notification-row";
+
+export function NotificationList({
+  className,
+  onOpen,
+}: {
+  className?: string;
+  onOpen?: () => void;
+}) {
+  const list = usePagedList(getNotificationsQuery(useClient()));
+  return (
+    <PagedList
+      list={list}
+      empty={<EmptyState icon={IconBell} className={className} {...NO_NOTIFICATIONS} />}
+    >
+      {(notifications) => (
+        <CardList aria-label="Notifications" className={className}>
+          {notifications.map((notification) => (
+            <NotificationRow key={notification.id} notification={notification} onOpen={onOpen} />
+          ))}
+        </CardList>
+      )}
+    </PagedList>
+  );
+}

@@ -1,0 +1,28 @@
+import { IconPlus } from "@tabler/icons-react";
+
+import { NotificationBell } from "@/components/notifications/notification-bell";
+import { ButtonLink } from "@/components/ui/button";
+import { useAccount } from "@dailies/client/accounts/queries";
+
+import { AccountMenu } from "./account-menu";
+import { MainNavigation } from "./main-navigation";
+import { SearchButton } from "./search-button";
+
+export function AppHeader() {
+  const { role, isSetupComplete } = useAccount();
+  return (
+    <>
+      {isSetupComplete && <MainNavigation />}
+      <div className="ml-auto flex items-center gap-1 sm:gap-2">
+        {isSetupComplete && <SearchButton />}
+        {isSetupComplete && role === "production" && (
+          <ButtonLink to="/jobs/new" size="sm" icon={IconPlus} className="sm:ml-1.5">
+            <span className="max-sm:sr-only">Post job</span>
+          </ButtonLink>
+        )}
+        {isSetupComplete && <NotificationBell />}
+        <AccountMenu />
+      </div>
+    </>
+  );
+}

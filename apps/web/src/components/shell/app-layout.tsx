@@ -1,0 +1,39 @@
+import { Navigate, Outlet, useMatches } from "@tanstack/react-router";
+import { useEffect } from "react";
+
+import { saveSessionHint } from "@/lib/session-hint";
+import { getRedirectPath, getStartPath } from "@dailies/client/accounts/paths";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { useLiveUpdates } from "@dailies/client/live/use-live-updates";
+
+import { AppHeader } from "./app-header";
+import { PageLayout } from "./page-layout";
+import { Toaster } from "./toaster";
+
+/** Guards while rendering, because a `beforeLoad` guard would make every loader wait for `/me`. */
+function GuardedOutlet() {
+  const account = useAccount();
+  const redirectPath = useMatches({
+    select(matches) {
+      const isOtherRole = matches.some(
+        ({ staticData }) => staticData.role && staticData.role !== account.role,
+      );
+      if (isOtherRole) return getStartPath(account);
+      return getRedirectPath(account, matches.at(-1)?.pathname ?? "/");
+    },
+  });
+  return redirectPath === null ? <Outlet /> : <Navigate to={redirectPath} replace />;
+}
+
+export function AppLayout() {
+  const account = useAccount();
+  useEffect(() => saveSessionHint(account), [account]);
+  useLiveUpdates();
+
+  return (
+    <PageLayout logoPath="/home" header={<AppHeader />}>
+      <GuardedOutlet />
+      <Toaster />
+    </PageLayout>
+  );
+}

@@ -1,0 +1,55 @@
+import {
+  type Icon,
+  IconBuilding,
+  IconBuildingBank,
+  IconCalendar,
+  IconClipboardCheck,
+  IconHome,
+  IconMovie,
+  IconSettings,
+  IconUser,
+  IconUsers,
+} from "@tabler/icons-react";
+import type { LinkProps } from "@tanstack/react-router";
+import type { ComponentType } from "react";
+
+import type { Account } from "@dailies/api/types.gen";
+import type { UserRole } from "@dailies/rules/accounts";
+
+export interface NavigationItem {
+  to: LinkProps["to"];
+  label: string;
+  icon: Icon;
+  /** Paths, besides those under `to`, on which the item is the current one. */
+  pathPrefixes?: string[];
+  /** Rendered after the label, such as an unread count. */
+  Badge?: ComponentType;
+}
+
+const NAVIGATION_ITEMS: Record<UserRole, NavigationItem[]> = {
+  crew: [
+    { to: "/home", label: "Home", icon: IconHome, pathPrefixes: ["/jobs", "/pencils"] },
+    { to: "/calendar", label: "Calendar", icon: IconCalendar },
+    { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
+    { to: "/payouts", label: "Payouts", icon: IconBuildingBank },
+    { to: "/profile/edit", label: "Profile", icon: IconUser },
+  ],
+  production: [
+    { to: "/home", label: "Jobs", icon: IconMovie, pathPrefixes: ["/jobs", "/pencils"] },
+    { to: "/crew", label: "Find crew", icon: IconUsers },
+    { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
+  ],
+};
+
+export function listNavigationItems({ role, isSetupComplete }: Account): NavigationItem[] {
+  return role !== null && isSetupComplete ? NAVIGATION_ITEMS[role] : [];
+}
+
+/** Lists the links of the account menu. */
+export function listAccountItems(account: Account): NavigationItem[] {
+  const items: NavigationItem[] = [];
+  if (account.role === "production")
+    items.push({ to: "/company", label: "Company", icon: IconBuilding });
+  items.push({ to: "/settings", label: "Settings", icon: IconSettings });
+  return items;
+}

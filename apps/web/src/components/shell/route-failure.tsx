@@ -1,0 +1,32 @@
+import { useQueryErrorResetBoundary } from "@tanstack/react-query";
+import { type ErrorComponentProps, useRouter } from "@tanstack/react-router";
+import { useEffect } from "react";
+
+import { ErrorState } from "@/components/ui/error-state";
+import { useClient } from "@dailies/client/context";
+import { hasStatus } from "@dailies/client/http/api-error";
+
+import { NotFound } from "./not-found";
+
+export function RouteFailure({ error }: ErrorComponentProps) {
+  const router = useRouter();
+  const { connection } = useClient();
+  const queryErrorBoundary = useQueryErrorResetBoundary();
+
+  // Lets failed suspense queries fetch again when the route next renders.
+  useEffect(() => queryErrorBoundary.reset(), [queryErrorBoundary]);
+
+  useEffect(
+    () =>
+      connection.subscribe(() => {
+        if (connection.isOnline()) void router.invalidate();
+      }),
+    [connection, router],
+  );
+
+  // The client is already redirecting to the sign-in page.
+  if (hasStatus(error, 401)) return null;
+  // A loader receives a 400 when the address holds a malformed id.
+  if (hasStatus(error, 400, 404)) return <NotFound />;
+  return <ErrorState error={error} onRetry={() => router.invalidate()} />;
+}

@@ -1,0 +1,63 @@
+import { type Icon, IconBell, IconMovie, IconPlus, IconUser } from "@tabler/icons-react";
+import type { NavigateOptions } from "@tanstack/react-router";
+
+import type { Account, CrewCard, Job } from "@dailies/api/types.gen";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { useQuickSearch } from "@dailies/client/quick-search";
+import { summariseDates } from "@dailies/rules/date-format";
+import { getGradeName } from "@dailies/rules/roles";
+
+import { listAccountItems, listNavigationItems, type NavigationItem } from "./navigation";
+
+interface PaletteCommand {
+  id: string;
+  label: string;
+  detail?: string;
+  icon: Icon;
+  link: NavigateOptions;
+}
+
+const POST_JOB_ITEM: NavigationItem = { to: "/jobs/new", label: "Post job", icon: IconPlus };
+
+function listPageCommands(account: Account, query: string): PaletteCommand[] {
+  const items: NavigationItem[] = [
+    ...(account.role === "production" ? [POST_JOB_ITEM] : []),
+    ...listNavigationItems(account),
+    { to: "/notifications", label: "Notifications", icon: IconBell },
+    ...listAccountItems(account),
+  ];
+  return items
+    .filter(({ label }) => label.toLowerCase().includes(query.toLowerCase()))
+    .map(({ to, label, icon }) => ({ id: label, label, icon, link: { to } }));
+}
+
+function toJobCommand({ id, title, dates }: Job): PaletteCommand {
+  return {
+    id,
+    label: title,
+    detail: summariseDates(dates),
+    icon: IconMovie,
+    link: { to: "/jobs/$id", params: { id } },
+  };
+}
+
+function toCrewCommand({ userId, displayName, grade, town }: CrewCard): PaletteCommand {
+  return {
+    id: userId,
+    label: displayName,
+    detail: `${getGradeName(grade)} · ${town}`,
+    icon: IconUser,
+    link: { to: "/crew/$userId", params: { userId } },
+  };
+}
+
+export function useCommandGroups(query: string) {
+  const account = useAccount();
+  const { jobs, crew, emptyText } = useQuickSearch(query);
+  const groups = [
+    { heading: "Go to", commands: listPageCommands(account, query) },
+    { heading: "Recent jobs", commands: jobs.map(toJobCommand) },
+    { heading: "Crew", commands: crew.map(toCrewCommand) },
+  ];
+  return { groups: groups.filter(({ commands }) => commands.length > 0), emptyText };
+}

@@ -1,0 +1,99 @@
+import { IconChevronLeft, IconChevronRight } from "@tabler/icons-react";
+import { type ChevronProps, DayPicker } from "react-day-picker";
+
+import { DATE_SELECTION_MODES, useDateSelection } from "@dailies/client/forms/date-selection";
+import { useToday } from "@dailies/client/time/hooks";
+import { formatLongDay } from "@dailies/rules/date-format";
+import { addYears, getDateBounds, type IsoDate } from "@dailies/rules/dates";
+import { LIMITS } from "@dailies/rules/limits";
+
+import { Button } from "./button";
+import { RadioGroup } from "./radio-group";
+
+const NAVIGATION_BUTTON_CLASSES =
+  "flex size-11 items-center justify-center rounded-control text-muted hover:bg-raised hover:text-foreground aria-disabled:pointer-events-none aria-disabled:opacity-30";
+
+const CALENDAR_CLASSES = {
+  months: "relative",
+  nav: "absolute top-0 right-0 flex",
+  button_previous: NAVIGATION_BUTTON_CLASSES,
+  button_next: NAVIGATION_BUTTON_CLASSES,
+  month_caption: "flex h-11 items-center pl-1 font-display text-xl",
+  month_grid: "w-full table-fixed",
+  weekday: "eyebrow h-8 text-muted",
+  day: "group p-0.5",
+  day_button:
+    "h-10 w-full rounded-lg bg-raised -outline-offset-1 pointer-coarse:h-11 enabled:hover:brightness-125 group-data-disabled:bg-transparent group-data-disabled:text-muted/45 group-data-today:underline underline-offset-4 group-data-selected:bg-primary group-data-selected:font-semibold group-data-selected:text-background",
+};
+
+// The calendar runs in UTC, so that the device's time zone cannot shift a date.
+const toUtcDate = (date: IsoDate) => new Date(date);
+const toIsoDate = (date: Date) => new Date(date.getTime()).toISOString().slice(0, 10);
+
+const CALENDAR_LABELS = {
+  labelDayButton: (date: Date) => formatLongDay(toIsoDate(date)),
+  labelNav: () => "Months",
+  labelPrevious: () => "Previous month",
+  labelNext: () => "Next month",
+};
+
+function Chevron({ orientation }: ChevronProps) {
+  const ChevronIcon = orientation === "left" ? IconChevronLeft : IconChevronRight;
+  return <ChevronIcon aria-hidden className="size-5" />;
+}
+
+export interface DatePickerProps {
+  dates: readonly IsoDate[];
+  onChange: (dates: IsoDate[]) => void;
+  /** Defaults to every date from today to the booking horizon. */
+  allowedDates?: readonly IsoDate[];
+}
+
+export function DatePicker({ dates, onChange, allowedDates }: DatePickerProps) {
+  const today = useToday();
+  const lastDate = addYears(today, LIMITS.yearsAhead);
+  const bounds = getDateBounds([
+    ...dates,
+    ...(allowedDates?.length ? allowedDates : [today, lastDate]),
+  ]);
+  const isDateAllowed = (date: IsoDate) =>
+    allowedDates?.includes(date) ?? (date >= today && date <= lastDate);
+  const selection = useDateSelection({ dates, onChange, isDateAllowed });
+
+  return (
+    <div className="flex flex-col gap-2">
+      <RadioGroup
+        aria-label="How to pick"
+        options={DATE_SELECTION_MODES}
+        value={selection.mode}
+        onValueChange={selection.changeMode}
+      />
+      <DayPicker
+        mode="multiple"
+        timeZone="UTC"
+        weekStartsOn={1}
+        today={toUtcDate(today)}
+        defaultMonth={toUtcDate(dates[0] ?? bounds.from)}
+        startMonth={toUtcDate(bounds.from)}
+        endMonth={toUtcDate(bounds.to)}
+        selected={dates.map(toUtcDate)}
+        onSelect={(_dates, pressedDate) => selection.selectDate(toIsoDate(pressedDate))}
+        // A selected date stays enabled, so that it can be removed once it is no longer allowed.
+        disabled={(date) => !isDateAllowed(toIsoDate(date)) && !dates.includes(toIsoDate(date))}
+        classNames={CALENDAR_CLASSES}
+        labels={CALENDAR_LABELS}
+        components={{ Chevron }}
+      />
+      <div className="flex min-h-9 items-center justify-between gap-3 pl-1">
+        <p aria-live="polite" className="text-muted text-[0.8125rem]">
+          {selection.summary}
+        </p>
+        {dates.length > 0 && (
+          <Button variant="ghost" size="sm" onClick={selection.clearDates}>
+            Clear
+          </Button>
+        )}
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,23 @@
+import { IconAlertTriangle, IconRefresh } from "@tabler/icons-react";
+
+import { getErrorMessage } from "@dailies/client/http/api-error";
+
+import { Button } from "./button";
+import { EmptyState } from "./empty-state";
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  return (
+    <div role="alert">
+      <EmptyState
+        icon={IconAlertTriangle}
+        title="This didn’t load"
+        description={getErrorMessage(error)}
+        action={
+          <Button icon={IconRefresh} onClick={() => onRetry()}>
+            Try again
+          </Button>
+        }
+      />
+    </div>
+  );
+}

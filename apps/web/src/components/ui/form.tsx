@@ -1,0 +1,52 @@
+import { IconAlertCircle } from "@tabler/icons-react";
+import type { ComponentProps, SubmitEvent } from "react";
+
+import { cn } from "@/lib/cn";
+import type { FormStatus } from "@dailies/client/forms/field";
+
+import { Button, type ButtonProps } from "./button";
+import { Notice } from "./notice";
+
+interface FormProps {
+  /** The result of `useApiForm`. */
+  form: FormStatus;
+}
+
+/** Submits `form`, then moves the focus to the first invalid control. */
+export function Form({ form, className, ...props }: ComponentProps<"form"> & FormProps) {
+  async function handleSubmit(event: SubmitEvent<HTMLFormElement>) {
+    const formElement = event.currentTarget;
+    event.preventDefault();
+    // React bubbles events through portals, so a dialog's form would also submit the page's form.
+    event.stopPropagation();
+    await form.submit();
+    requestAnimationFrame(() =>
+      formElement
+        .querySelector<HTMLElement>("[data-invalid] :is(input, textarea, button, [tabindex='0'])")
+        ?.focus(),
+    );
+  }
+
+  return (
+    <form
+      noValidate
+      onSubmit={handleSubmit}
+      className={cn("flex flex-col gap-5", className)}
+      {...props}
+    />
+  );
+}
+
+/** Shows a refusal that belongs to no field. Every form needs one, above its submit button. */
+export function FormError({ form }: FormProps) {
+  if (form.errorMessage === undefined) return null;
+  return (
+    <Notice tone="danger" icon={IconAlertCircle}>
+      {form.errorMessage}
+    </Notice>
+  );
+}
+
+export function SubmitButton({ form, ...props }: Omit<ButtonProps, "form"> & FormProps) {
+  return <Button type="submit" variant="primary" isPending={form.isSubmitting} {...props} />;
+}

@@ -1,0 +1,40 @@
+import { type Icon, IconInfoCircle } from "@tabler/icons-react";
+import type { ReactNode } from "react";
+
+import { cn } from "@/lib/cn";
+
+import { type Tone, TONE_CLASSES } from "./status-tag";
+
+interface NoticeProps {
+  tone?: Tone;
+  icon?: Icon;
+  action?: ReactNode;
+  className?: string;
+  children: ReactNode;
+}
+
+/** An inline message. Screen readers announce a `danger` notice at once. */
+export function Notice({
+  tone = "neutral",
+  icon: NoticeIcon = IconInfoCircle,
+  action,
+  className,
+  children,
+}: NoticeProps) {
+  return (
+    <div
+      role={tone === "danger" ? "alert" : undefined}
+      className={cn(
+        "rounded-control flex flex-wrap items-center gap-3 px-3.5 py-3",
+        TONE_CLASSES[tone],
+        className,
+      )}
+    >
+      <div className="flex min-w-0 grow basis-56 gap-2.5">
+        <NoticeIcon aria-hidden className="mt-px size-4.5 shrink-0" />
+        <div className="text-foreground min-w-0">{children}</div>
+      </div>
+      {action}
+    </div>
+  );
+}

@@ -1,0 +1,32 @@
+import { Field as BaseField } from "@base-ui/react/field";
+import { Switch as BaseSwitch } from "@base-ui/react/switch";
+import type { ReactNode } from "react";
+
+import { cn } from "@/lib/cn";
+
+interface SwitchProps extends Omit<BaseSwitch.Root.Props, "className"> {
+  label: string;
+  description?: ReactNode;
+  className?: string;
+}
+
+export function Switch({ label, description, className, ...props }: SwitchProps) {
+  return (
+    <BaseField.Root className={cn("flex min-h-11 items-center justify-between gap-4", className)}>
+      <div className="min-w-0">
+        <BaseField.Label className="cursor-pointer font-medium">{label}</BaseField.Label>
+        {description && (
+          <BaseField.Description className="text-muted text-[0.8125rem]">
+            {description}
+          </BaseField.Description>
+        )}
+      </div>
+      <BaseSwitch.Root
+        className="bg-input data-checked:bg-primary relative flex h-6 w-11 shrink-0 cursor-pointer rounded-full p-0.5 transition-colors before:absolute before:inset-x-0 before:-inset-y-2.5 data-disabled:opacity-50"
+        {...props}
+      >
+        <BaseSwitch.Thumb className="bg-foreground data-checked:bg-background size-5 rounded-full data-checked:translate-x-5 motion-safe:transition-transform" />
+      </BaseSwitch.Root>
+    </BaseField.Root>
+  );
+}

@@ -1,0 +1,52 @@
+import { RouterProvider } from "@tanstack/react-router";
+import { StrictMode } from "react";
+import { createRoot } from "react-dom/client";
+
+import { clearSessionHint, subscribeToUserChange } from "@/lib/session-hint";
+import { createClient } from "@dailies/client/client";
+import { ClientProvider } from "@dailies/client/context";
+
+import { createAppRouter } from "./router";
+
+import "./styles/app.css";
+
+// The dynamic imports keep the socket and the toasts out of the first screen's JavaScript.
+const client = createClient({
+  baseUrl: window.location.origin,
+  onUnauthorized: redirectToSignIn,
+  async onMutationError(message) {
+    const { toast } = await import("sonner");
+    toast.error(message);
+  },
+  async openLiveTransport(options) {
+    const { openSocketTransport } = await import("@dailies/client/live/socket-transport");
+    return openSocketTransport(options);
+  },
+});
+const router = createAppRouter(client);
+
+async function redirectToSignIn(): Promise<void> {
+  const { pathname, href } = router.latestLocation;
+  clearSessionHint();
+  if (pathname === "/sign-in") return;
+  await router.navigate({
+    to: "/sign-in",
+    search: { returnTo: href },
+    replace: true,
+    ignoreBlocker: true,
+  });
+  client.queryClient.clear();
+}
+
+subscribeToUserChange(() => window.location.reload());
+
+const rootElement = document.getElementById("root");
+if (rootElement === null) throw new Error('index.html has no element with id "root".');
+
+createRoot(rootElement).render(
+  <StrictMode>
+    <ClientProvider client={client}>
+      <RouterProvider router={router} />
+    </ClientProvider>
+  </StrictMode>,
+);

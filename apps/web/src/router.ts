@@ -1,0 +1,35 @@
+import { createRouter } from "@tanstack/react-router";
+
+import { NotFound } from "@/components/shell/not-found";
+import { RouteFailure } from "@/components/shell/route-failure";
+import { PageSkeleton } from "@/components/ui/skeleton";
+import type { Client } from "@dailies/client/client";
+import type { UserRole } from "@dailies/rules/accounts";
+
+import { routeTree } from "./routeTree.gen";
+
+declare module "@tanstack/react-router" {
+  interface Register {
+    router: ReturnType<typeof createAppRouter>;
+  }
+  interface StaticDataRouteOption {
+    /** The only role that may open the route. Other users are sent home. */
+    role?: UserRole;
+  }
+}
+
+export function createAppRouter(client: Client) {
+  return createRouter({
+    routeTree,
+    context: { client },
+    scrollRestoration: true,
+    defaultPreload: "intent",
+    // TanStack Query decides what is stale.
+    defaultPreloadStaleTime: 0,
+    defaultPendingMs: 150,
+    defaultPendingMinMs: 0,
+    defaultPendingComponent: PageSkeleton,
+    defaultErrorComponent: RouteFailure,
+    defaultNotFoundComponent: NotFound,
+  });
+}

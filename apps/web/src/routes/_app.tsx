@@ -1,0 +1,26 @@
+import { createFileRoute } from "@tanstack/react-router";
+
+import { AppLayout } from "@/components/shell/app-layout";
+import { PageLayout } from "@/components/shell/page-layout";
+import { RouteFailure } from "@/components/shell/route-failure";
+import { PageSkeleton } from "@/components/ui/skeleton";
+import { getAccountQuery } from "@dailies/client/accounts/queries";
+import { getUnreadCountQuery } from "@dailies/client/notifications/queries";
+
+export const Route = createFileRoute("/_app")({
+  loader: async ({ context: { client } }) => {
+    void client.queryClient.prefetchQuery(getUnreadCountQuery(client));
+    await client.queryClient.ensureQueryData(getAccountQuery(client));
+  },
+  pendingComponent: () => (
+    <PageLayout>
+      <PageSkeleton />
+    </PageLayout>
+  ),
+  errorComponent: (props) => (
+    <PageLayout>
+      <RouteFailure {...props} />
+    </PageLayout>
+  ),
+  component: AppLayout,
+});

@@ -1,0 +1,11 @@
+import tailwindcss from "@tailwindcss/vite";
+import { tanstackRouter } from "@tanstack/router-plugin/vite";
+import react from "@vitejs/plugin-react";
+import { defineConfig } from "vite";
+
+export default defineConfig({
+  plugins: [tanstackRouter({ target: "react", autoCodeSplitting: true }), react(), tailwindcss()],
+  resolve: { tsconfigPaths: true },
+  // Inlined fonts would need `data:` in the content security policy.
+  build: { assetsInlineLimit: 0 },
+});
