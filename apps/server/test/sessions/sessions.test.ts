@@ -52,6 +52,19 @@ describe("look-up", () => {
   });
 });
 
+test("the clean-up task deletes only expired sessions", async () => {
+  const userIds = [(await server.signIn()).userId, (await server.signIn()).userId];
+  await server.query("update sessions set expires_at = created_at where user_id = $1", [
+    userIds[0],
+  ]);
+  await server.setClock(server.clock.now());
+
+  const rows = await server.query("select user_id from sessions where user_id = any($1)", [
+    userIds,
+  ]);
+  expect(rows).toEqual([{ user_id: userIds[1] }]);
+});
+
 describe("sign-out", () => {
   test("ends only the current session", async () => {
     const phone = await server.signIn();

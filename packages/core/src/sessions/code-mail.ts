@@ -27,7 +27,7 @@ export async function sendSignInCodeMail(context: Context, requestId: string, co
       ],
       code,
       footer:
-        "If you did not ask for this code, you can ignore this e-mail. Never share it: nobody from Dailies will ask you for it.",
+        "Never share this code: nobody from Dailies will ask you for it. If you did not ask to sign in, you can ignore this message.",
     }),
   });
 }

@@ -9,7 +9,7 @@ export interface SignInRequestInput {
   challenge: string | null;
 }
 
-/** Records a request for a code. Every sign-in, on the website and in the app, starts here. */
+/** Records a request for a code. Every sign-in starts here, so checks on `email` belong here. */
 export function openSignInRequest(context: Context, { email, challenge }: SignInRequestInput) {
   const expiresAt = new Date(Date.now() + SIGN_IN_CODE.lifetimeMinutes * 60_000);
   return replaceSignInRequest(context.db, { email, challenge, expiresAt });

@@ -19,7 +19,7 @@ p { color: var(--color-muted); }
 strong { color: var(--color-foreground); font-weight: 600; }
 
 .eyebrow { font: 0.75rem "Geist Mono", monospace; letter-spacing: 0.1em; text-transform: uppercase; }
-.hint { margin-top: 1.25rem; font-size: 0.875rem; text-align: center; }
+.hint { margin-top: 1.25rem; font-size: 0.875rem; text-align: center; text-wrap: balance; }
 .error { margin-top: 0.5rem; color: var(--color-danger); font-size: 0.875rem; }
 .notice {
   margin-top: 1rem;
