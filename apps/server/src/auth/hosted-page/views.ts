@@ -94,7 +94,7 @@ export function renderCodeStep(props: StepProps & { code?: string; isResent?: bo
         <p class="hint">Nothing yet? Look in your junk folder.</p>
         <div class="actions">
           <button class="button" name="intent" value="resend">Send a new code</button>
-          <button class="button" name="intent" value="edit">Change address</button>
+          <button class="button" name="intent" value="edit">Use another address</button>
         </div>
       </form>`,
   );
