@@ -11,6 +11,8 @@ export function parsePostcode(text: string): string | null {
 /** Returns a UK number in national format and any other number in E.164 format. */
 export function parsePhoneNumber(text: string): string | null {
   const compact = text
+    // After a country code, "(0)" is a trunk prefix that international callers omit.
+    .replace(/(\d)\s?\(0\)/, "$1")
     .replace(/[\s().\u2010-\u2015\u202a-\u202e-]/g, "")
     .replace(/^00/, "+")
     .replace(/^\+440?/, "0");

@@ -36,7 +36,7 @@ export function toLondonTime(instant: Date): string {
 
 /**
  * Returns the instant at which London clocks show `time` (`HH:MM`) on `date`.
- * A time that a clock change skips or repeats resolves as GMT.
+ * A time that a clock change skips resolves as GMT, and a repeated time as its first occurrence.
  */
 export function toLondonInstant(date: IsoDate, time = "00:00"): Date {
   const wallClockMs = Date.parse(`${date}T${time}:00Z`);

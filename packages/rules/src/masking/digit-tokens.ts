@@ -1,5 +1,5 @@
 import type { Span } from "./normalise";
-import { buildAlternation, getTextAfter } from "./patterns";
+import { buildAlternation, getTextAfter, getTextBefore } from "./patterns";
 
 /** A run of numerals, a number phrase ("double oh") or one look-alike letter. */
 export interface DigitToken extends Span {
@@ -11,7 +11,18 @@ const UNIT_WORDS = "zero one two three four five six seven eight nine";
 const TEEN_WORDS =
   "ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen";
 const TENS_WORDS = "twenty thirty forty fifty sixty seventy eighty ninety";
-const UNIT_ALIASES = { oh: 0, nought: 0, naught: 0, nil: 0, won: 1, ate: 8, niner: 9 };
+const UNIT_ALIASES = {
+  oh: 0,
+  nought: 0,
+  naught: 0,
+  nil: 0,
+  won: 1,
+  too: 2,
+  to: 2,
+  for: 4,
+  ate: 8,
+  niner: 9,
+};
 const LOOK_ALIKES = { o: 0, i: 1, l: 1, z: 2, s: 5, b: 8 };
 
 const WORD_VALUES = new Map<string, number>([
@@ -26,6 +37,9 @@ const TWO_DIGITS = `(?:${buildAlternation(TEEN_WORDS)}|${buildAlternation(TENS_W
 const LOOK_ALIKE = `[${Object.keys(LOOK_ALIKES).join("")}]`;
 
 const NUMBER_WORD = new RegExp(`double|treble|triple|hundred|and|${TWO_DIGITS}|${UNIT}`, "gi");
+const HOMOPHONE = /^(?:too?|for)$/i;
+const ENDS_WITH_UNIT = new RegExp(`\\b${UNIT} $`, "i");
+const STARTS_WITH_OTHER_WORD = new RegExp(`^ (?!(?:${UNIT}|double|treble|triple)\\b)`, "i");
 const LOOK_ALIKE_WORD = new RegExp(`^${LOOK_ALIKE}+$`, "i");
 const TOKEN = new RegExp(
   [
@@ -33,6 +47,8 @@ const TOKEN = new RegExp(
     `(${NON_ZERO_UNIT}|\\d)[ -]?hundred(?: and (${TWO_DIGITS}|${NON_ZERO_UNIT}))?`,
     TWO_DIGITS,
     UNIT,
+    // The first of two UK numbers that have no separator between them.
+    "0\\d{10}(?=0\\d{10}(?!\\d))",
     "\\d+",
     LOOK_ALIKE,
   ].join("|"),
@@ -41,8 +57,11 @@ const TOKEN = new RegExp(
 
 /** Returns `word` with each letter that cannot represent a digit replaced by a space. */
 function eraseNonNumericLetters(word: string, index: number, text: string): string {
-  if (word.replace(NUMBER_WORD, "") === "") return word;
   const textAfter = getTextAfter(text, index + word.length);
+  const isPreposition =
+    HOMOPHONE.test(word) &&
+    (!ENDS_WITH_UNIT.test(getTextBefore(text, index)) || STARTS_WITH_OTHER_WORD.test(textAfter));
+  if (!isPreposition && word.replace(NUMBER_WORD, "") === "") return word;
   const isBeforeDigit = /^\d/.test(textAfter);
   const isBesideDigit = isBeforeDigit || /\d/.test(text.charAt(index - 1));
   if (isBesideDigit && LOOK_ALIKE_WORD.test(word)) return word;

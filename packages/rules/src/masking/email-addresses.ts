@@ -3,7 +3,7 @@ import type { Span } from "./normalise";
 import { buildWordPattern, getTextBefore } from "./patterns";
 
 const AT_SIGN =
-  / {0,3}[([{<*] ?(?:at|@) ?[)\]}>*] {0,3}| {0,3}@ {0,3}| ?[_-]at[_-] ?| {1,3}at(?: sign| symbol)? {1,3}/gi;
+  / {0,3}[([{<*"] ?(?:at|@) ?[)\]}>*"] {0,3}| {0,3}@ {0,3}| ?[_-]at[_-] ?| {1,3}at(?: sign| symbol)? {1,3}/gi;
 /** Forms of the sign that are also a preposition, as in "reel at ..." and "2 days @ ...". */
 const PREPOSITION = /^(?: +(?:at +|@ *)|[_-]at[_-])$/i;
 
@@ -22,9 +22,16 @@ const NON_NAME_WORD = buildWordPattern(`i me us you him her them it we they this
   details specs? lists? rates prices? tickets? forms? links? files? maps? directions manual menu
   terms stock kit gear schedule sheets? forecast weather guidance updates? account lunch today
   tomorrow`);
-/** The start of a clause, or a word that introduces an address. */
+/** A plural or abstract noun, as in "Permits at example.org". */
+const NOUN_SUFFIX = /[a-z]{3}(?:[^aius]s|ing|tion|ment)$/i;
+/** Mailbox names that are ordinary nouns elsewhere, as in "email kit at example dot com". */
+const EMAIL_VERB_WITH_OBJECT = /\be-?mail:? (?:kit|hire|rates|work|stills|tickets)$/i;
+const CLAUSE_START = /(?:^|[^a-z ]) *$/i;
 const ADDRESS_INTRODUCTION =
-  /(?:^|[^a-z ]|\b(?:e-?mail|mail|address|contact|message|try|use|cc|ping|to|on|at|is|it'?s|i'm|or|and|me|via|from|just)(?:'s)?) *$/i;
+  /\b(?:e-?mail|mail|line|note|thanks|cheers|address|contact|message|try|use|cc|ping|to|on|at|is|it'?s|i'm|or|and|me|via|from|just)(?:'s)?[ :-]*$/i;
+/** Only the capitals divide this form, as in "samATexampleDOTcom". */
+const CAPITALISED_ADDRESS =
+  /(?<![\w.])[A-Z]?[a-z\d._]{1,64}AT[a-z\d-]{1,63}(?:(?:DOT|\.)[a-z]{2,12}){1,3}/g;
 
 /** Returns the local part at the end of `textBefore`, or "" when there is none. */
 function readLocalPart(textBefore: string): string {
@@ -49,14 +56,24 @@ function readAddress(text: string, match: RegExpExecArray, minStart: number): Sp
 
   const span = { start: match.index - localPart.length, end: domain.end };
   if (isExplicit) return span;
-  if (NON_NAME_WORD.test(localPart)) return null;
+  const isObjectOfEmail = EMAIL_VERB_WITH_OBJECT.test(getTextBefore(text, match.index));
+  if (NON_NAME_WORD.test(localPart) && !isObjectOfEmail) return null;
+  const textBefore = getTextBefore(text, span.start);
   // "sam at example.com" and "lenses at example.com" differ only in their context.
   const isAddress =
     domain.impliesEmail ||
     atSign.includes("@") ||
     /[a-z][._+\d]/i.test(localPart) ||
-    ADDRESS_INTRODUCTION.test(getTextBefore(text, span.start));
+    ADDRESS_INTRODUCTION.test(textBefore) ||
+    (CLAUSE_START.test(textBefore) && !NOUN_SUFFIX.test(localPart));
   return isAddress ? span : null;
+}
+
+export function findCapitalisedAddresses(text: string): Span[] {
+  return Array.from(text.matchAll(CAPITALISED_ADDRESS), (match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
 }
 
 export function findEmailAddresses(text: string): Span[] {

@@ -1,8 +1,16 @@
-import { findEmailAddresses } from "./email-addresses";
+import { findCapitalisedAddresses, findEmailAddresses } from "./email-addresses";
 import { normaliseText, type Span, toSourceSpan } from "./normalise";
 import { findAmbiguousPhoneNumbers, findPhoneNumbers } from "./phone-numbers";
 
 export const HIDDEN_CONTACT = "[hidden until booked]";
+
+/** Addresses are first, because a local part can contain a phone number. */
+const SPAN_FINDERS = [
+  findEmailAddresses,
+  findCapitalisedAddresses,
+  findPhoneNumbers,
+  findAmbiguousPhoneNumbers,
+];
 
 /** `findSpans` receives normalised text and returns ascending spans that do not overlap. */
 function maskSpans(text: string, findSpans: (normalisedText: string) => Span[]): string {
@@ -22,8 +30,5 @@ function maskSpans(text: string, findSpans: (normalisedText: string) => Span[]):
  * other characters as typed. Each candidate inspects a bounded window, so the time is linear.
  */
 export function maskContactDetails(text: string): string {
-  // Addresses are first, because a local part can contain a phone number.
-  const withoutAddresses = maskSpans(text, findEmailAddresses);
-  const withoutNumbers = maskSpans(withoutAddresses, findPhoneNumbers);
-  return maskSpans(withoutNumbers, findAmbiguousPhoneNumbers);
+  return SPAN_FINDERS.reduce(maskSpans, text);
 }

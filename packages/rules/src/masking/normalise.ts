@@ -16,7 +16,11 @@ const COMBINING_MARK = /\p{M}/u;
 const ASCII_EQUIVALENTS: [RegExp, string][] = [
   [/[\u2010-\u2015\u2212]/, "-"],
   [/[\u2018\u2019]/, "'"],
+  [/[\u201c\u201d]/, '"'],
   [/\u3002/, "."],
+  // Greek omicron and Cyrillic o.
+  [/[\u039f\u041e]/, "O"],
+  [/[\u03bf\u043e]/, "o"],
 ];
 /** Digit sets that Unicode compatibility decomposition does not map to ASCII. */
 const DIGIT_SETS = ["٠١٢٣٤٥٦٧٨٩", "۰۱۲۳۴۵۶۷۸۹", "०१२३४५६७८९", "⓿❶❷❸❹❺❻❼❽❾"];

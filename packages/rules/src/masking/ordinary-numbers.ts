@@ -6,9 +6,11 @@ const MONTH_NAME = buildAlternation(`jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?
   july? aug(?:ust)? sept?(?:ember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?`);
 /** Call times are multiples of five minutes, which few groups of a phone number are. */
 const CALL_TIME = "(?:[01]\\d|2[0-4])[0-5][05]";
-const UNIT = buildAlternation(`am pm st nd rd th hrs? hours? mins? days? nights? weeks? mm cm ft kg
+const SPELLED_CALL_TIME = "(?:oh|zero) [a-z]{3,5} (?:hundred|fifteen|thirty|forty[ -]five)";
+const UNIT = buildAlternation(`st nd rd th hrs? hours? mins? days? nights? weeks? mm cm ft kg
   fps [kmg]?hz [mgt]b kw miles? crew quid pounds gbp`);
-const FILE_EXTENSION = buildAlternation(`mov mp[34] mxf wav r3d braw ari dng jpe?g png tiff? pdf
+export const FILE_EXTENSION =
+  buildAlternation(`mov mp[34] mxf wav r3d braw ari dng jpe?g png tiff? pdf
   xlsx? docx? csv zip xml edl ale cube txt`);
 
 const ORDINARY_PATTERNS = Object.values({
@@ -19,15 +21,20 @@ const ORDINARY_PATTERNS = Object.values({
   iban: "\\b[a-z]{2}\\d{2} ?[a-z]{4}(?: ?\\d){14}\\b",
   money: "[£$€] ?[1-9]\\d{0,5}(?:,\\d{3}){0,3}(?:\\.\\d\\d)?(?!\\d)",
   dateWithYear: `(?<![\\d+])(?:${DAY}[./-]${MONTH}[./-]20\\d\\d|20\\d\\d[./-]${MONTH}[./-]${DAY})(?!\\d)`,
-  spacedDate: `(?<![\\d+])${DAY} ?(?:0[1-9]|1[0-2]) ?20[23]\\d(?=[ _-]${CALL_TIME}\\b)`,
+  spacedDate: `(?<![\\d+])${DAY} ${MONTH} 20[23]\\d(?!\\d)`,
+  compactDate: `(?<![\\d+])${DAY}(?:0[1-9]|1[0-2])20[23]\\d(?=[ _-]${CALL_TIME}\\b)`,
   slashedDate: `(?<!\\d/?)${DAY}/${MONTH}(?:/\\d\\d)?(?!/?\\d)`,
   dottedDate: `(?<!\\d\\.?)${DAY}\\.${MONTH}\\.\\d\\d(?!\\.?\\d)`,
   dashedDateOrSortCode: "(?<!\\d-?|\\d{3} )\\d\\d-\\d\\d-\\d\\d(?!-?\\d)",
   namedDate: `(?<!\\d)${DAY} ?${MONTH_NAME}\\b(?! (?:be|work))`,
   timeOrTimecode: "(?<!\\d:?)[0-2]?\\d(?:[:;][0-5]\\d){1,3}(?!:?\\d)",
+  twelveHourTime: "(?<!\\d)(?:[1-9]|1[0-2])(?:[0-5][05])? ?[ap]m\\b",
   dottedTime: "(?<!\\d\\.?)[0-2]?\\d\\.[0-5][05](?!\\.?\\d)",
-  // The lookbehind keeps the last two groups of "020 1230 1445" and "+61 2 1230 1445".
-  callTimes: `(?<![\\d+]|\\b02\\d |\\+\\d{1,3} (?:\\d{1,3} )?)${CALL_TIME}(?:[ ,/-]{1,3}${CALL_TIME}(?!\\d))+`,
+  // The lookbehind skips groups that follow an area code, as in "0115 496 0730 0800".
+  callTimes: `(?<![\\d+]|\\b02\\d |20 [378]\\d{3} |\\b0(?:1\\d1|11\\d|20[378]) \\d{3} |\\+\\d{1,3} (?:\\d{1,3} )?)${CALL_TIME}(?:[ ,/-]{1,3}${CALL_TIME}(?!\\d))+`,
+  spelledCallTimes: `\\b${SPELLED_CALL_TIME}(?:,? ${SPELLED_CALL_TIME})+`,
+  numberWordAsNoun: "\\b(?:the|a|this|that) (?:zero|one)(?=[,:.] ?\\d{3})",
+  decimalFraction: "(?<![\\d.])0\\.\\d{5,15}",
   decimalList: "(?<![\\d.+])\\d{1,3}\\.\\d{1,3}(?:[ ,/]{1,3}\\d{1,3}\\.\\d{1,3}(?!\\.?\\d)){2,}",
   coordinates: "(?<![\\d.])[1-9]\\d?\\.\\d{3,15}[ ,NS°]{1,5}[+-]?\\d{1,3}\\.\\d{3,15}(?!\\.?\\d)",
   quantity: `(?<!\\d)[1-9]\\d?\\s?${UNIT}\\b|(?<!\\d)\\d{3,4}${UNIT}\\b`,
@@ -39,13 +46,14 @@ const REFERENCE_NAME = buildAlternation(`p\\.?o\\.?s? order invoices? inv vat co
   carnet quote receipt ticket claim confirmation id code passcode pin scenes? slates? takes? rolls?
   clips? cards? shots? frames? channels? episodes? (?:job|booking|case|part)(?=\\s(?:no|num|#))`);
 const REFERENCE_FILLER = buildAlternation(`numbers? nos? num is was are reads will should be now
-  's gb xi (?:on|for|of)\\s(?:the|this|that|my)\\s[a-z]+`);
+  's gb xi (?:on|for|of)\\s(?:(?:the|this|that|my)\\s)?[a-z]+`);
 const REFERENCE_LABEL = new RegExp(
   `\\b${REFERENCE_NAME}(?:[ .:#]{0,3}${REFERENCE_FILLER}\\.?){0,4}[ :#=(/_-]{0,4}$`,
   "i",
 );
-/** The letters of a code such as "DLY-0123456789". */
-const CODE_PREFIX = /\b(?!TEL|MOB|CALL|RING|TEXT|ME|ON|WA|PH|UK)[A-Z]{2,4}[_/-]$/;
+const EXPLICIT_REFERENCE_LABEL =
+  /\b(?:po|ref|reference|serial|s\/n|(?:invoice|order|policy|tracking) (?:no|number))(?: no| number)?(?: is)?\W{0,4}$/i;
+const REFERENCE_MENTION = /\b(?:pos?|orders?|invoices?|serials?|ref|reference|policy|utr|vat)\b/i;
 const WHOLE_CALL_TIME = new RegExp(`^${CALL_TIME}$`);
 
 /** Overwrites dates, times, amounts and links with "%", keeping every index of `text`. */
@@ -58,7 +66,16 @@ export function eraseOrdinaryNumbers(text: string): string {
 
 /** Detects a label such as "PO" or "serial number is" at the end of `textBefore`. */
 export function hasReferenceLabel(textBefore: string): boolean {
-  return REFERENCE_LABEL.test(textBefore) || CODE_PREFIX.test(textBefore);
+  return REFERENCE_LABEL.test(textBefore);
+}
+
+/** Like `hasReferenceLabel`, but ignores nouns that can end a clause, such as "the invoice". */
+export function hasExplicitReferenceLabel(textBefore: string): boolean {
+  return EXPLICIT_REFERENCE_LABEL.test(textBefore);
+}
+
+export function mentionsReference(text: string): boolean {
+  return REFERENCE_MENTION.test(text);
 }
 
 export function isCallTime(group: string): boolean {

@@ -1,4 +1,10 @@
-import { hasReferenceLabel, isCallTime, isNumberList } from "./ordinary-numbers";
+import {
+  hasExplicitReferenceLabel,
+  hasReferenceLabel,
+  isCallTime,
+  isNumberList,
+  mentionsReference,
+} from "./ordinary-numbers";
 import { buildAlternation, buildWordPattern } from "./patterns";
 
 export interface PhoneCandidate {
@@ -7,12 +13,16 @@ export interface PhoneCandidate {
   groups: string[];
   hasPlus: boolean;
   isSpelled: boolean;
+  text: string;
   textBefore: string;
+  textAfter: string;
 }
 
 const UK_SUBSCRIBER = "(?:[137]\\d{9}|2[03489]\\d{8}|5[56]\\d{8}|8[047]\\d{8}|9[018]\\d{8})";
 const UK_NATIONAL = new RegExp(`^0${UK_SUBSCRIBER}$`);
 const UK_INTERNATIONAL = new RegExp(`^(?:00|011)?440?${UK_SUBSCRIBER}$`);
+const UK_LANDLINE_GROUPS =
+  /^0(?:2\d-\d{4}-\d{4}|(?:1\d1|11\d|20\d)-\d{3}-\d{4}|1\d{3}-\d{3}-?\d{3})$/;
 const UK_GROUPING = buildWordPattern("11 5-6 5-3-3 5-2-2-2 4-3-4 4-7 3-4-4 3-8");
 
 /** Country codes with their national formats. A known length separates adjacent numbers. */
@@ -34,10 +44,12 @@ const KNOWN_COUNTRY_NUMBER = buildWordPattern(
   COUNTRY_FORMATS.map(({ codes, national }) => `${buildAlternation(codes)}0?${national}`).join(" "),
 );
 
-/** Formats without a UK or international prefix, matched against hyphen-joined groups. */
-const UNPREFIXED_FORMATS = Object.values({
-  ukMobile: /^7(?:-?\d){9}$/,
-  ukLandline: /^(?:2[03489]-\d{4}-\d{4}|(?:1\d1|11\d)-\d{3}-\d{4}|1\d{3}-\d{6})$/,
+/** UK formats without the leading zero, matched against hyphen-joined groups. */
+const UNPREFIXED_UK_FORMATS = Object.values({
+  mobile: /^7(?:(?:-\d){9}|\d(?:-\d\d){4}|\d\d-\d{3}-\d{4})$/,
+  landline: /^(?:2[03489]-\d{4}-\d{4}|(?:1\d1|11\d)-\d{3}-\d{4}|1\d{3}-\d{6})$/,
+});
+const FOREIGN_NATIONAL_FORMATS = Object.values({
   northAmerican: /^(?:1-)?[2-9]\d\d-[2-9]\d\d-\d{4}$/,
   otherNational:
     /^0[1-9](?:(?:-\d\d){4}|\d\d-\d{3}-\d{3}|\d-\d{3}-\d{4}|-\d{4}-\d{4}|\d{3}-\d{5})$/,
@@ -50,6 +62,15 @@ const PHONE_LABEL = new RegExp(
   `\\b${PHONE_WORD}(?:'s| (?:me|us|on|at|is|number|no)){0,3}[ .:(-]{0,3}$`,
   "i",
 );
+const PHONE_CONTEXT = new RegExp(
+  `^\\W*$|\\b(?:${PHONE_WORD}|number|try|reach|contact|us|usa|la|nyc?|states)\\b`,
+  "i",
+);
+const TWO_CLOCK_TIMES = /^(?:[01]\d[0-5]\d-){2}/;
+/** The letters of a code such as "DLY-7123456789". */
+const CODE_PREFIX = /[A-Z][_/-]?$/;
+/** In this trade, "call" alone usually introduces a time. */
+const BARE_CALL_LABEL = /\bcall\W*$/i;
 const JOINED_TO_NUMBER = /\d[._/:-]?$/;
 
 function isInternationalNumber({ digits, groups, hasPlus, textBefore }: PhoneCandidate): boolean {
@@ -71,7 +92,8 @@ function isUkNumber({ digits, groups, isSpelled, textBefore }: PhoneCandidate): 
   const [firstGroup = ""] = groups;
   // Nobody spells out a reference or groups it like a mobile, so a label does not exempt these.
   if (isSpelled || /^07\d{3}$/.test(firstGroup)) return true;
-  if (hasReferenceLabel(textBefore)) return false;
+  if (UK_LANDLINE_GROUPS.test(groups.join("-"))) return !hasExplicitReferenceLabel(textBefore);
+  if (hasReferenceLabel(textBefore) || TWO_CLOCK_TIMES.test(groups.join("-"))) return false;
   if (UK_GROUPING.test(groups.map((group) => group.length).join("-"))) return !isNumberList(groups);
   return (
     !isCallTime(firstGroup) &&
@@ -80,13 +102,15 @@ function isUkNumber({ digits, groups, isSpelled, textBefore }: PhoneCandidate): 
   );
 }
 
-function isUkMobileWithoutZero({ digits, groups, textBefore }: PhoneCandidate): boolean {
+function isUkMobileWithoutZero({ digits, groups, textBefore, textAfter }: PhoneCandidate): boolean {
   return (
     digits.length === 10 &&
     /^7[1-9]\d\d-?\d{3}-?\d{3}$/.test(groups.join("-")) &&
     !(isNumberList(groups) && digits.endsWith("0")) &&
     !JOINED_TO_NUMBER.test(textBefore) &&
-    !hasReferenceLabel(textBefore)
+    !CODE_PREFIX.test(textBefore) &&
+    !hasReferenceLabel(textBefore) &&
+    (groups.length > 1 || !mentionsReference(`${textBefore} ${textAfter}`))
   );
 }
 
@@ -102,7 +126,11 @@ export function isAmbiguousPhoneNumber(candidate: PhoneCandidate): boolean {
   const { digits, groups, hasPlus, isSpelled, textBefore } = candidate;
   if (isNumberList(groups.slice(0, 5)) || hasReferenceLabel(textBefore)) return false;
   if (isCallTime(groups[0] ?? "")) return false;
-  if (PHONE_LABEL.test(textBefore)) return true;
-  if (digits.length >= 10 && (hasPlus || (isSpelled && digits.startsWith("0")))) return true;
-  return UNPREFIXED_FORMATS.some((format) => format.test(groups.join("-")));
+  const isCallTimeLabel = groups.length > 1 && BARE_CALL_LABEL.test(textBefore);
+  if (PHONE_LABEL.test(textBefore) && !isCallTimeLabel) return true;
+  if (digits.length >= 10 && (hasPlus || (isSpelled && /^[07]/.test(digits)))) return true;
+  const matchesFormat = (format: RegExp) => format.test(groups.join("-"));
+  if (UNPREFIXED_UK_FORMATS.some(matchesFormat)) return true;
+  const hasPhoneContext = /[.)-]/.test(candidate.text) || PHONE_CONTEXT.test(textBefore);
+  return hasPhoneContext && FOREIGN_NATIONAL_FORMATS.some(matchesFormat);
 }

@@ -1,7 +1,7 @@
 import { type DigitToken, findDigitTokens } from "./digit-tokens";
 import type { Span } from "./normalise";
 import { eraseOrdinaryNumbers } from "./ordinary-numbers";
-import { getTextBefore } from "./patterns";
+import { getTextAfter, getTextBefore } from "./patterns";
 import { isAmbiguousPhoneNumber, isPhoneNumber, type PhoneCandidate } from "./phone-formats";
 
 const MIN_DIGIT_COUNT = 9;
@@ -50,7 +50,17 @@ function listCandidates(text: string, tokens: readonly DigitToken[]): LocatedCan
     // Before a national number, "plus" is a conjunction.
     const hasPlus = plusPrefix !== "" && !/^0[1-9]/.test(digits);
     const start = hasPlus ? digitsStart - plusPrefix.length : digitsStart;
-    candidates.unshift({ start, end, digits, groups: [...groups], hasPlus, isSpelled, textBefore });
+    candidates.unshift({
+      start,
+      end,
+      digits,
+      groups: [...groups],
+      hasPlus,
+      isSpelled,
+      text: text.slice(start, end),
+      textBefore,
+      textAfter: getTextAfter(text, end),
+    });
   }
   return candidates;
 }
