@@ -1,0 +1,23 @@
+import { ComboboxField } from "@/components/ui/combobox";
+import { SelectField } from "@/components/ui/select";
+import {
+  DEPARTMENT_OPTIONS,
+  linkRoleFields,
+  type RoleFormFields,
+} from "@dailies/client/roles/role-fields";
+
+export function RoleFields(fields: RoleFormFields) {
+  const { departmentField, gradeField, gradeOptions, gradeHint } = linkRoleFields(fields);
+  return (
+    <div className="grid gap-5 sm:grid-cols-2">
+      <SelectField field={departmentField} label="Department" options={DEPARTMENT_OPTIONS} />
+      <ComboboxField
+        field={gradeField}
+        label="Grade"
+        placeholder="Choose or type a role"
+        options={gradeOptions}
+        hint={gradeHint}
+      />
+    </div>
+  );
+}
