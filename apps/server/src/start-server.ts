@@ -60,7 +60,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const onConnectionError = (error: Error) =>
     logger.warn({ err: error }, "Database connection lost");
-  const pool = createPool({ databaseUrl, size: options.databasePoolSize, onConnectionError });
+  const pool = createPool({
+    databaseUrl,
+    size: options.databasePoolSize,
+    // An overestimated plan triggers JIT compilation, which takes longer than any query here.
+    options: "-c jit=off",
+    onConnectionError,
+  });
   await migrateDatabase(pool);
 
   const adapterPool = createPool({ databaseUrl, size: ADAPTER_POOL_SIZE, onConnectionError });

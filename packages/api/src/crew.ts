@@ -36,6 +36,7 @@ export const CrewCard = CrewSummary.extend({
   ratingCount: z.number(),
   verifiedBadges: z.array(z.enum(BADGE_TYPES)),
   availability: z.array(DayAvailability),
+  diaryConfirmedAt: z.date(),
 }).meta({ id: "CrewCard" });
 export type CrewCard = z.infer<typeof CrewCard>;
 

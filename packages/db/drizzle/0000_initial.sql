@@ -177,6 +177,7 @@ CREATE TABLE "pencils" (
 CREATE TABLE "crew_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"display_name" text NOT NULL,
+	"name_vector" "tsvector" GENERATED ALWAYS AS (to_tsvector('simple', translate(regexp_replace(normalize(display_name, nfd), '[\u0300-\u036f''’]', '', 'g'), 'ŁłØø./-', 'LlOo   '))) STORED NOT NULL,
 	"department" text NOT NULL,
 	"grade" text NOT NULL,
 	"day_rate_pence" integer NOT NULL,
@@ -201,7 +202,10 @@ CREATE TABLE "crew_profiles" (
 	"dbs_valid_through" date,
 	"union_valid_through" date,
 	"licence_valid_through" date,
-	"is_listed" boolean DEFAULT true NOT NULL
+	"is_listed" boolean DEFAULT true NOT NULL,
+	"diary_confirmed_at" timestamp (3) with time zone NOT NULL,
+	"diary_confirmed_on" date GENERATED ALWAYS AS ((diary_confirmed_at at time zone 'Europe/London')::date) STORED NOT NULL,
+	"quality" integer GENERATED ALWAYS AS (round(1500 * (rating_avg * rating_count + 4.5 * 5) / (rating_count + 5))::integer + case when insurance_valid_through is null then 0 else 600 end) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -296,5 +300,8 @@ CREATE INDEX "pencils_company_id_id_index" ON "pencils" USING btree ("company_id
 CREATE INDEX "pencils_crew_user_id_id_index" ON "pencils" USING btree ("crew_user_id","id");--> statement-breakpoint
 CREATE INDEX "pencils_open_crew_index" ON "pencils" USING btree ("crew_user_id","sequence") WHERE status in ('offered', 'held');--> statement-breakpoint
 CREATE INDEX "pencils_open_expiry_index" ON "pencils" USING btree ("expires_at") WHERE status in ('offered', 'held');--> statement-breakpoint
+CREATE INDEX "crew_profiles_grade_quality_index" ON "crew_profiles" USING btree ("grade","quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id") WHERE is_listed;--> statement-breakpoint
+CREATE INDEX "crew_profiles_quality_index" ON "crew_profiles" USING btree ("quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id","grade","name_vector") WHERE is_listed;--> statement-breakpoint
+CREATE INDEX "crew_profiles_name_index" ON "crew_profiles" USING gin ("name_vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_requests_challenge_index" ON "sign_in_requests" USING btree ("challenge");

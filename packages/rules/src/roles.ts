@@ -39,13 +39,23 @@ export function getGradeName(gradeId: string): string {
   return gradesById.get(gradeId)?.name ?? gradeId;
 }
 
-/** Returns each grade whose name or alias contains `query`, ignoring case. */
+/** Lower-cases `text` and puts one space before each word, so that `includes` matches at word starts. */
+function normaliseWords(text: string): string {
+  return ` ${text
+    .trim()
+    .toLowerCase()
+    .replace(/[\s-]+/g, " ")}`;
+}
+
+/** Returns each grade whose name, alias or department contains `query` at the start of a word. */
 export function searchRoles(query: string): { department: Department; grade: Grade }[] {
-  const substring = query.trim().toLowerCase();
+  const substring = normaliseWords(query);
   return DEPARTMENTS.flatMap((department) =>
     department.grades
       .filter(({ name, aliases }) =>
-        [name, ...aliases].some((label) => label.toLowerCase().includes(substring)),
+        [name, ...aliases, department.name].some((label) =>
+          normaliseWords(label).includes(substring),
+        ),
       )
       .map((grade) => ({ department, grade })),
   );

@@ -36,5 +36,6 @@ export async function buildCrewCards(
       state: getDayState(facts),
       pencilCount: facts.pencilIds.length,
     })),
+    diaryConfirmedAt: profile.diaryConfirmedAt,
   }));
 }

@@ -28,6 +28,7 @@ export async function saveProfile(context: ActorContext, input: ProfileInput): P
     ...input,
     ...location,
     userId,
+    diaryConfirmedAt: context.clock.now(),
     displayName: maskContactDetails(input.displayName),
     kit: input.kit?.map((item) => ({ ...item, name: maskContactDetails(item.name) })),
   });

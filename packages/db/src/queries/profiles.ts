@@ -10,9 +10,9 @@ export async function findProfile(db: Database, userId: string): Promise<Profile
   return profile;
 }
 
-/** An undefined property of `profile` keeps its stored value. */
+/** An undefined property of `profile` keeps its stored value. `diaryConfirmedAt` is insert-only. */
 export async function upsertProfile(db: Database, profile: typeof crewProfiles.$inferInsert) {
-  const { userId: _userId, ...changes } = profile;
+  const { userId: _userId, diaryConfirmedAt: _diaryConfirmedAt, ...changes } = profile;
   await db
     .insert(crewProfiles)
     .values(profile)
