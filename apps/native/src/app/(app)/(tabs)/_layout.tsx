@@ -1,0 +1,41 @@
+import IconBuilding from "@tabler/icons-react-native/IconBuilding";
+import IconCalendar from "@tabler/icons-react-native/IconCalendar";
+import IconClipboardCheck from "@tabler/icons-react-native/IconClipboardCheck";
+import IconHome from "@tabler/icons-react-native/IconHome";
+import IconMovie from "@tabler/icons-react-native/IconMovie";
+import IconSearch from "@tabler/icons-react-native/IconSearch";
+import IconUser from "@tabler/icons-react-native/IconUser";
+import { Tabs } from "expo-router/js-tabs";
+
+import { defineTab, useTabBarOptions } from "@/components/navigation/tab-options";
+import { useDevice } from "@/device/device";
+import { useAccount } from "@dailies/client/accounts/queries";
+
+export default function TabsLayout() {
+  const { haptics } = useDevice();
+  const tabBarOptions = useTabBarOptions();
+  const isCrew = useAccount().role === "crew";
+
+  return (
+    <Tabs
+      screenOptions={tabBarOptions}
+      screenListeners={{ tabPress: () => haptics.play("selection") }}
+    >
+      <Tabs.Screen
+        name="home"
+        options={isCrew ? defineTab("Home", IconHome) : defineTab("Jobs", IconMovie)}
+      />
+      <Tabs.Protected guard={isCrew}>
+        <Tabs.Screen name="calendar" options={defineTab("Calendar", IconCalendar)} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={!isCrew}>
+        <Tabs.Screen name="crew" options={defineTab("Find crew", IconSearch)} />
+      </Tabs.Protected>
+      <Tabs.Screen name="bookings" options={defineTab("Bookings", IconClipboardCheck)} />
+      <Tabs.Screen
+        name="account"
+        options={isCrew ? defineTab("Profile", IconUser) : defineTab("Company", IconBuilding)}
+      />
+    </Tabs>
+  );
+}

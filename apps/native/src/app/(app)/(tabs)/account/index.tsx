@@ -1,0 +1,55 @@
+import IconBell from "@tabler/icons-react-native/IconBell";
+import IconBuilding from "@tabler/icons-react-native/IconBuilding";
+import IconPencil from "@tabler/icons-react-native/IconPencil";
+import IconSettings from "@tabler/icons-react-native/IconSettings";
+
+import { LinkRow } from "@/components/ui/link-row";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { getAccountName } from "@dailies/client/accounts/labels";
+import { useAccount } from "@dailies/client/accounts/queries";
+
+function CrewLinks() {
+  return (
+    <Section title="Your work">
+      <LinkRow
+        href="/profile/edit"
+        icon={IconPencil}
+        title="Edit profile"
+        subtitle="Grade, day rate, kit and travel"
+      />
+    </Section>
+  );
+}
+
+function ProductionLinks() {
+  return (
+    <Section title="Your company">
+      <LinkRow
+        href="/company"
+        icon={IconBuilding}
+        title="Company details"
+        subtitle="Name, billing address and VAT"
+      />
+    </Section>
+  );
+}
+
+export default function AccountScreen() {
+  const account = useAccount();
+  const isCrew = account.role === "crew";
+
+  return (
+    <Screen
+      overline={isCrew ? "Profile" : "Company"}
+      title={account.company?.name ?? getAccountName(account)}
+      subtitle={account.email}
+    >
+      {isCrew ? <CrewLinks /> : <ProductionLinks />}
+      <Section title="Account">
+        <LinkRow href="/notifications" icon={IconBell} title="Notifications" />
+        <LinkRow href="/settings" icon={IconSettings} title="Settings" />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import IconDatabase from "@tabler/icons-react-native/IconDatabase";
+
+import { ContactSection } from "@/components/accounts/contact-section";
+import { SignOutButton } from "@/components/accounts/sign-out-button";
+import { LinkRow } from "@/components/ui/link-row";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+
+export default function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <ContactSection />
+      <Section title="About">
+        <LinkRow href="/data-credits" icon={IconDatabase} title="Data credits" />
+      </Section>
+      <Section title="Account">
+        <SignOutButton variant="secondary" />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { BottomTabNavigationOptions } from "expo-router/js-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useResolveClassNames } from "uniwind";
+
+import { Icon, type IconComponent } from "@/components/ui/icon";
+import { useThemeColor } from "@/hooks/use-theme-color";
+
+const TAB_BAR_HEIGHT = 60;
+
+export function defineTab(title: string, icon: IconComponent): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon icon={icon} color={focused ? "primary" : "muted"} size={24} />
+    ),
+  };
+}
+
+export function useTabBarOptions(): BottomTabNavigationOptions {
+  const insets = useSafeAreaInsets();
+  return {
+    headerShown: false,
+    tabBarInactiveTintColor: useThemeColor("muted"),
+    tabBarLabelPosition: "below-icon",
+    tabBarLabelStyle: useResolveClassNames("font-sans text-xs"),
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+  };
+}

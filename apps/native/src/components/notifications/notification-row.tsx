@@ -1,0 +1,27 @@
+import { ListRow } from "@/components/ui/list-row";
+import { StatusTag } from "@/components/ui/status-tag";
+import { Text } from "@/components/ui/text";
+import type { Notification } from "@dailies/api/types.gen";
+import { useNow } from "@dailies/client/time/hooks";
+import { formatInstant } from "@dailies/rules/date-format";
+
+interface NotificationRowProps {
+  notification: Notification;
+  onPress: () => void;
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps) {
+  const now = useNow();
+  return (
+    <ListRow
+      title={notification.title}
+      subtitle={notification.body}
+      trailing={notification.isRead ? undefined : <StatusTag label="New" tone="primary" />}
+      onPress={onPress}
+    >
+      <Text variant="overline" className="pt-1.5">
+        {formatInstant(new Date(notification.createdAt), now)}
+      </Text>
+    </ListRow>
+  );
+}

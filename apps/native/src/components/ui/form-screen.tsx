@@ -1,0 +1,60 @@
+import { type ComponentRef, useRef, useState } from "react";
+import { View } from "react-native";
+import type { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
+import type { FormStatus } from "@dailies/client/forms/field";
+
+import { InvalidFieldsContext } from "./field";
+import { Screen, type ScreenProps } from "./screen";
+import { SubmitButton } from "./submit-button";
+
+interface FormScreenProps extends ScreenProps {
+  form: FormStatus;
+  submitLabel: string;
+}
+
+function measureTop(view: View, ancestor: View): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
+}
+
+/** A screen with a pinned submit button. It guards unsaved input and scrolls to the first error. */
+export function FormScreen({ form, submitLabel, footer, children, ...screen }: FormScreenProps) {
+  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const fieldsRef = useRef<View>(null);
+  const [invalidFields] = useState(() => new Set<View>());
+  useUnsavedChangesGuard(form.hasUnsavedChanges);
+
+  async function scrollToFirstError() {
+    const container = fieldsRef.current;
+    if (!container || invalidFields.size === 0) return;
+    const offsets = await Promise.all(
+      [...invalidFields].map((view) => measureTop(view, container)),
+    );
+    scrollRef.current?.scrollTo({ y: Math.min(...offsets) });
+  }
+
+  async function submitForm() {
+    await form.submit();
+    // The errors are committed by the next frame.
+    requestAnimationFrame(scrollToFirstError);
+  }
+
+  return (
+    <Screen
+      {...screen}
+      isRefreshable={false}
+      scrollRef={scrollRef}
+      footer={
+        <>
+          <SubmitButton form={form} label={submitLabel} onPress={submitForm} />
+          {footer}
+        </>
+      }
+    >
+      <View ref={fieldsRef} collapsable={false} className="gap-5">
+        <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+      </View>
+    </Screen>
+  );
+}

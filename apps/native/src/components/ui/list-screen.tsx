@@ -1,0 +1,73 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useRefreshControl } from "@/hooks/use-refresh-control";
+import type { PagedList } from "@dailies/client/paging";
+
+import { LoadingState } from "./query-boundary";
+import { RetryRow } from "./retry-row";
+import type { ScreenProps } from "./screen";
+import { ScreenFrame, useContentPadding } from "./screen-frame";
+import { ScreenHeader } from "./screen-header";
+import { Section } from "./section";
+import { Spinner } from "./spinner";
+
+interface ListScreenProps<Item> extends ScreenProps {
+  list: PagedList<Item>;
+  /** The section heading directly above the rows. */
+  listTitle?: string;
+  getKey: (item: Item) => string;
+  /** Rows are recycled, so a row with local state needs a `key` on the stateful component. */
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+}
+
+/** A screen that ends in a paged list. `children` scroll above the rows. */
+export function ListScreen<Item>({
+  list,
+  listTitle,
+  getKey,
+  renderItem,
+  empty,
+  topBar,
+  footer,
+  children,
+  ...header
+}: ListScreenProps<Item>) {
+  const refreshControl = useRefreshControl();
+  const contentPadding = useContentPadding();
+  const isEmpty = list.items.length === 0 && !list.isPending && !list.error;
+
+  return (
+    <ScreenFrame topBar={topBar} footer={footer}>
+      <FlashList
+        data={list.items}
+        keyExtractor={getKey}
+        renderItem={({ item }) => <View className="pb-2.5">{renderItem(item)}</View>}
+        onEndReached={list.loadMore}
+        // The default would hold the first visible row in place and hide new rows above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentPadding}
+        ListHeaderComponent={
+          <View className={listTitle ? "gap-5 pb-2.5" : "gap-5 pb-5"}>
+            <ScreenHeader {...header} />
+            {children}
+            {listTitle ? <Section title={listTitle} /> : null}
+          </View>
+        }
+        ListFooterComponent={
+          <View>
+            {isEmpty && empty}
+            {list.isPending && <LoadingState />}
+            {list.isLoadingMore && <Spinner />}
+            {list.error && <RetryRow error={list.error} onRetry={list.retry} />}
+          </View>
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,65 @@
+import { View } from "react-native";
+import { twJoin } from "tailwind-merge";
+
+import { getFieldError } from "@dailies/client/forms/field";
+
+import { type BoundFieldProps, Field, type Option } from "./field";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+interface SegmentedProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="border-line bg-card flex-row rounded-xl border p-0.5"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            haptic="selection"
+            className={twJoin(
+              "min-h-11 shrink grow justify-center rounded-control border px-2",
+              isSelected ? "border-input bg-raised" : "border-transparent",
+            )}
+            onPress={() => onChange(option.value)}
+          >
+            <Text variant={isSelected ? "strong" : "muted"} className="text-center text-sm">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function SegmentedField<Value>({
+  field,
+  label,
+  hint,
+  options,
+}: BoundFieldProps<Value> & { options: readonly Option<NoInfer<Value>>[] }) {
+  return (
+    <Field label={label} hint={hint} error={getFieldError(field)}>
+      <Segmented
+        label={label}
+        options={options}
+        value={field.state.value}
+        onChange={field.handleChange}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,57 @@
+import IconX from "@tabler/icons-react-native/IconX";
+import type { ReactNode } from "react";
+import { Modal, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  children: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      visible={isOpen}
+      onRequestClose={onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 bg-black/60" style={{ paddingTop: insets.top }}>
+          <Pressable aria-hidden tabIndex={-1} className="min-h-11 grow" onPress={onClose} />
+          <View
+            className="border-line bg-background shrink rounded-t-3xl border border-b-0"
+            style={{ paddingBottom: insets.bottom }}
+            onAccessibilityEscape={onClose}
+          >
+            <View className="flex-row items-center py-3 pr-2.5 pl-5">
+              <Text variant="heading" role="heading" className="flex-1">
+                {title}
+              </Text>
+              <IconButton label="Close" icon={IconX} onPress={onClose} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 px-5 pb-4"
+            >
+              {children}
+            </ScrollView>
+            {footer && <View className="gap-2 px-5 pt-2 pb-4">{footer}</View>}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

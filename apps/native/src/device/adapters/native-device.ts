@@ -1,0 +1,31 @@
+import { openSocketTransport } from "@dailies/client/live/socket-transport";
+
+import type { Device } from "../device";
+import { authBrowser } from "./auth-browser";
+import { dialogs } from "./dialogs";
+import { haptics } from "./haptics";
+import { createKeyValueStore } from "./key-value-store";
+import { network } from "./network";
+import { toasts } from "./toasts";
+import { tokenStore } from "./token-store";
+
+function readServerUrl(): string {
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!serverUrl) throw new Error("EXPO_PUBLIC_SERVER_URL must be set when the app is bundled.");
+  return new URL(serverUrl).origin;
+}
+
+export function createNativeDevice(): Device {
+  return {
+    serverUrl: readServerUrl(),
+    fetch,
+    openLiveTransport: openSocketTransport,
+    authBrowser,
+    dialogs,
+    haptics,
+    keyValueStore: createKeyValueStore(),
+    network,
+    toasts,
+    tokenStore,
+  };
+}

@@ -1,0 +1,35 @@
+import { createContext, use } from "react";
+
+import type { Fetch } from "@dailies/client/http/timeout";
+import type { OpenLiveTransport } from "@dailies/client/live/transport";
+
+import type { AuthBrowser } from "./auth-browser";
+import type { Dialogs } from "./dialogs";
+import type { Haptics } from "./haptics";
+import type { KeyValueStore } from "./key-value-store";
+import type { Network } from "./network";
+import type { Toasts } from "./toasts";
+import type { TokenStore } from "./token-store";
+
+/** The platform capabilities that screens use. The entry point provides the implementations. */
+export interface Device {
+  /** The server's origin, without a trailing slash. */
+  serverUrl: string;
+  fetch: Fetch;
+  openLiveTransport: OpenLiveTransport;
+  authBrowser: AuthBrowser;
+  dialogs: Dialogs;
+  haptics: Haptics;
+  keyValueStore: KeyValueStore;
+  network: Network;
+  toasts: Toasts;
+  tokenStore: TokenStore;
+}
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export function useDevice(): Device {
+  const device = use(DeviceContext);
+  if (!device) throw new Error("useDevice requires a DeviceContext ancestor.");
+  return device;
+}

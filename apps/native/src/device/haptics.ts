@@ -1,0 +1,5 @@
+export type HapticEffect = "press" | "selection";
+
+export interface Haptics {
+  play(effect: HapticEffect): void;
+}

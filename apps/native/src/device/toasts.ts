@@ -1,0 +1,4 @@
+export interface Toasts {
+  showSuccess(message: string): void;
+  showError(message: string): void;
+}

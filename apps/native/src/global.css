@@ -1,0 +1,12 @@
+@import "tailwindcss";
+@import "uniwind";
+@import "@dailies/theme/tokens.css";
+
+@theme static {
+  /* expo-font registers each weight as its own family, so weight utilities are disabled. */
+  --font-weight-*: initial;
+  --font-sans: "DMSans_400Regular";
+  --font-strong: "DMSans_600SemiBold";
+  --font-display: "DMSerifDisplay_400Regular";
+  --font-mono: "GeistMono_400Regular";
+}

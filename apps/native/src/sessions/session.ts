@@ -1,0 +1,59 @@
+import { createContext, use } from "react";
+
+import type { Device } from "@/device/device";
+import { type Client, createClient } from "@dailies/client/client";
+
+import { createHostedSignIn, type HostedSignIn } from "./hosted-sign-in";
+
+/** The state of one token. Sessions share no client, so no data passes between users. */
+export interface Session {
+  /** Null while signed out. */
+  token: string | null;
+  client: Client;
+  signIn: HostedSignIn;
+  /** Deletes the token and all stored data, which returns the app to Welcome. */
+  end: () => Promise<void>;
+}
+
+export function createSession(
+  device: Device,
+  token: string | null,
+  onTokenChange: (token: string | null) => void,
+): Session {
+  function startSession(newToken: string): void {
+    device.tokenStore.set(newToken);
+    device.keyValueStore.clear();
+    onTokenChange(newToken);
+  }
+
+  async function endSession(): Promise<void> {
+    // A late 401 from this session must not delete the next session's token.
+    if (token === null || device.tokenStore.get() !== token) return;
+    await device.tokenStore.delete();
+    device.keyValueStore.clear();
+    onTokenChange(null);
+  }
+
+  const client = createClient({
+    baseUrl: device.serverUrl,
+    fetch: device.fetch,
+    openLiveTransport: device.openLiveTransport,
+    getToken: () => token,
+    onUnauthorized: endSession,
+    onMutationError: device.toasts.showError,
+  });
+  return {
+    token,
+    client,
+    signIn: createHostedSignIn(device, client, startSession),
+    end: endSession,
+  };
+}
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = use(SessionContext);
+  if (!session) throw new Error("useSession requires a SessionProvider ancestor.");
+  return session;
+}

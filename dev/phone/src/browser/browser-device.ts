@@ -1,0 +1,33 @@
+import type { Device } from "@/device/device";
+import { openSocketTransport } from "@dailies/client/live/socket-transport";
+
+import { authBrowser } from "./auth-browser";
+import { dialogs } from "./dialogs";
+import { keyValueStore } from "./key-value-store";
+import { network } from "./network";
+import { SERVER_URL_KEY } from "./storage-keys";
+import { toasts } from "./toasts";
+import { tokenStore } from "./token-store";
+
+/** The stored value lets one exported preview serve journeys that each run their own server. */
+function readServerUrl(): string {
+  const serverUrl = localStorage.getItem(SERVER_URL_KEY) ?? process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!serverUrl)
+    throw new Error(`Set EXPO_PUBLIC_SERVER_URL or localStorage["${SERVER_URL_KEY}"].`);
+  return serverUrl;
+}
+
+export function createBrowserDevice(): Device {
+  return {
+    serverUrl: readServerUrl(),
+    fetch,
+    openLiveTransport: openSocketTransport,
+    authBrowser,
+    dialogs,
+    haptics: { play: () => {} },
+    keyValueStore,
+    network,
+    toasts,
+    tokenStore,
+  };
+}

@@ -1,0 +1,41 @@
+import type { Dialogs } from "@/device/dialogs";
+
+import { createElement } from "./elements";
+
+/** Shows a modal alert. Resolves with the pressed entry of `labels`, or "" if dismissed. */
+export function showAlert(title: string, message: string, labels: string[]): Promise<string> {
+  const dialog = createElement(
+    "dialog",
+    "m-auto w-72 rounded-card bg-raised text-center font-sans text-foreground backdrop:bg-black/60",
+  );
+  dialog.role = "alertdialog";
+  dialog.ariaLabel = title;
+  dialog.append(
+    createElement("h2", "px-5 pt-5 font-strong", title),
+    createElement("p", "px-5 pt-1 pb-4 text-sm text-muted", message),
+  );
+  for (const label of labels) {
+    const button = createElement(
+      "button",
+      "block min-h-11 w-full border-t border-line font-strong",
+      label,
+    );
+    button.addEventListener("click", () => dialog.close(label));
+    dialog.append(button);
+  }
+  document.body.append(dialog);
+  dialog.showModal();
+
+  return new Promise((resolve) => {
+    dialog.addEventListener("close", () => {
+      dialog.remove();
+      resolve(dialog.returnValue);
+    });
+  });
+}
+
+export const dialogs: Dialogs = {
+  async confirm({ title, message, confirmLabel, cancelLabel = "Go back" }) {
+    return (await showAlert(title, message, [confirmLabel, cancelLabel])) === confirmLabel;
+  },
+};

@@ -1,0 +1,14 @@
+import type { KeyValueStore } from "@/device/key-value-store";
+
+import { STORE_KEY_PREFIX } from "./storage-keys";
+
+export const keyValueStore: KeyValueStore = {
+  get: (key) => localStorage.getItem(STORE_KEY_PREFIX + key),
+  set: (key, value) => localStorage.setItem(STORE_KEY_PREFIX + key, value),
+  delete: (key) => localStorage.removeItem(STORE_KEY_PREFIX + key),
+  clear() {
+    for (const key of Object.keys(localStorage)) {
+      if (key.startsWith(STORE_KEY_PREFIX)) localStorage.removeItem(key);
+    }
+  },
+};

@@ -1,0 +1,12 @@
+import type { Network } from "@/device/network";
+
+export const network: Network = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener("online", reportState, { signal: controller.signal });
+    window.addEventListener("offline", reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};

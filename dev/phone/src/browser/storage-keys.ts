@@ -1,0 +1,3 @@
+export const SERVER_URL_KEY = "dailies.serverUrl";
+export const TOKEN_KEY = "dailies.token";
+export const STORE_KEY_PREFIX = "dailies.store.";

@@ -1,0 +1,28 @@
+@import "../../../apps/native/src/global.css";
+
+@source "../../../apps/native/src";
+
+html {
+  background: black;
+  color-scheme: dark;
+}
+
+/* Limits the preview to a phone's width. The transform also contains fixed-position modals. */
+body {
+  max-width: 430px;
+  margin-inline: auto !important;
+  transform: translateZ(0);
+}
+
+/* The browser's stand-in for the native picker is an unstyled select element. */
+select {
+  min-height: 46px;
+  margin-inline: 10px !important;
+  background: var(--color-card);
+  font: 16px var(--font-sans) !important;
+}
+
+input,
+textarea {
+  outline: none;
+}
