@@ -13,6 +13,7 @@ import { type RunningServer, startServer } from "@dailies/server/start-server";
 import { createControlRoutes } from "./control-routes";
 import type { StandIns } from "./controls";
 import { DEV_GUARDS, setDevPagePolicy } from "./guards";
+import { createDevPageRoutes } from "./page/routes";
 import { createSandboxApp } from "./sandbox/app";
 import { createCallbackSender } from "./sandbox/callbacks";
 import { migrateSandbox } from "./sandbox/migrate";
@@ -86,6 +87,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
       routes.use("/dev/*", setDevPagePolicy);
       routes.route(SANDBOX_PATH, sandbox);
       routes.route("/dev", createControlRoutes(services, standIns));
+      routes.route("/dev", createDevPageRoutes(services, standIns));
       if (websiteRoutes) routes.route("/", websiteRoutes);
       return routes;
     },

@@ -17,6 +17,8 @@ import { startBoss } from "@dailies/server/tasks/queue";
 /** Names the PostgreSQL server. Tests never open the database in this URL. */
 const SERVER_URL = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 
+const TERMINATION_TIMEOUT_MS = 5000;
+
 export interface TestDatabase {
   url: string;
   /** Terminates every connection to the database, as a PostgreSQL restart does. */
@@ -62,7 +64,7 @@ async function cloneDatabase(templateName: string): Promise<TestDatabase> {
     url: replaceDatabaseName(SERVER_URL, name),
     terminateConnections: () =>
       runStatements(
-        `select pg_terminate_backend(pid) from pg_stat_activity
+        `select pg_terminate_backend(pid, ${TERMINATION_TIMEOUT_MS}) from pg_stat_activity
          where datname = '${name}' and backend_type = 'client backend'`,
       ),
     drop: () => runStatements(`drop database ${name} with (force)`),

@@ -1,7 +1,7 @@
 import type { MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 
-import { Refusal } from "@dailies/core/refusal";
+import type { ErrorBody } from "@dailies/api/errors";
 import { LIMITS } from "@dailies/rules/limits";
 
 import { requireActorOrSuspended } from "../orpc/context";
@@ -12,12 +12,17 @@ const MEGABYTE = 1024 * KILOBYTE;
 const { jsonBodyBytes, uploadBytes, rateCardBytes, calendarFileBytes } = LIMITS;
 
 function defineBodyLimit(maxSize: number, message: string): MiddlewareHandler {
-  return bodyLimit({
+  const refusalBody: ErrorBody = { code: "too_large", message };
+  const limitChunkedBody = bodyLimit({
     maxSize,
-    onError: () => {
-      throw new Refusal(413, "too_large", message);
-    },
+    // The rest of a partly read body blocks the connection, so the client must not reuse it.
+    onError: (c) => c.json(refusalBody, 413, { connection: "close" }),
   });
+  return async (c, next) => {
+    if (c.req.header("transfer-encoding")) return limitChunkedBody(c, next);
+    // `bodyLimit` would open the body stream, after which Node cannot discard a refused body.
+    return Number(c.req.header("content-length")) > maxSize ? c.json(refusalBody, 413) : next();
+  };
 }
 
 const limitJsonBody = defineBodyLimit(
