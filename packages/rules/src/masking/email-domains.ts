@@ -95,7 +95,7 @@ export function readEmailDomain(
   const lastLabel = findLastLabel(labels, isExplicit);
   if (!lastLabel) return null;
   const hostName = labels[0]?.name ?? "";
-  const hasPathOrAtSign = /^[/@]\w/.test(getTextAfter(text, lastLabel.end));
+  const hasPathOrAtSign = /^(?:@\w|\/(?!0\d)\w)/.test(getTextAfter(text, lastLabel.end));
   // Alone, "uk" and "co" are more often words, as in "Jess at production.uk leg only".
   const endsWithWord = /^[a-z]+\.(?:uk|co)$/i.test(text.slice(start, lastLabel.end));
   if (!isExplicit && (WEBSITE.test(hostName) || hasPathOrAtSign || endsWithWord)) return null;

@@ -1,14 +1,25 @@
 import { findCapitalisedAddresses, findEmailAddresses } from "./email-addresses";
 import { normaliseText, type Span, toSourceSpan } from "./normalise";
-import { findAmbiguousPhoneNumbers, findPhoneNumbers } from "./phone-numbers";
+import {
+  findAmbiguousPhoneNumbers,
+  findDisguisedUkNumbers,
+  findPhoneNumbers,
+} from "./phone-numbers";
 
 export const HIDDEN_CONTACT = "[hidden until booked]";
 
-/** Addresses are first, because a local part can contain a phone number. */
+/** Masking one contact can delimit an adjacent one. The limit keeps the total time linear. */
+const MAX_PASS_COUNT = 4;
+
+/**
+ * Addresses are first, because a local part can contain a phone number. Stricter phone formats
+ * precede looser ones, which could otherwise match across a number and the date beside it.
+ */
 const SPAN_FINDERS = [
   findEmailAddresses,
   findCapitalisedAddresses,
   findPhoneNumbers,
+  findDisguisedUkNumbers,
   findAmbiguousPhoneNumbers,
 ];
 
@@ -30,5 +41,11 @@ function maskSpans(text: string, findSpans: (normalisedText: string) => Span[]):
  * other characters as typed. Each candidate inspects a bounded window, so the time is linear.
  */
 export function maskContactDetails(text: string): string {
-  return SPAN_FINDERS.reduce(maskSpans, text);
+  let masked = text;
+  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {
+    const previous = masked;
+    masked = SPAN_FINDERS.reduce(maskSpans, previous);
+    if (masked === previous) break;
+  }
+  return masked;
 }

@@ -7,6 +7,8 @@ const MONTH_NAME = buildAlternation(`jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?
 /** Call times are multiples of five minutes, which few groups of a phone number are. */
 const CALL_TIME = "(?:[01]\\d|2[0-4])[0-5][05]";
 const SPELLED_CALL_TIME = "(?:oh|zero) [a-z]{3,5} (?:hundred|fifteen|thirty|forty[ -]five)";
+const LANDLINE_START =
+  "(?:\\b0|44 ?(?:\\(0\\))?)(?:2\\d(?:[ .-]{1,3}\\d{4})?|(?:1\\d1|11\\d|20[378])[ .-]{1,3}\\d{3})[ .-]{1,3}";
 const UNIT = buildAlternation(`st nd rd th hrs? hours? mins? days? nights? weeks? mm cm ft kg
   fps [kmg]?hz [mgt]b kw miles? crew quid pounds gbp`);
 export const FILE_EXTENSION =
@@ -31,7 +33,7 @@ const ORDINARY_PATTERNS = Object.values({
   twelveHourTime: "(?<!\\d)(?:[1-9]|1[0-2])(?:[0-5][05])? ?[ap]m\\b",
   dottedTime: "(?<!\\d\\.?)[0-2]?\\d\\.[0-5][05](?!\\.?\\d)",
   // The lookbehind skips groups that follow an area code, as in "0115 496 0730 0800".
-  callTimes: `(?<![\\d+]|\\b02\\d |20 [378]\\d{3} |\\b0(?:1\\d1|11\\d|20[378]) \\d{3} |\\+\\d{1,3} (?:\\d{1,3} )?)${CALL_TIME}(?:[ ,/-]{1,3}${CALL_TIME}(?!\\d))+`,
+  callTimes: `(?<![\\d+]|${LANDLINE_START}|\\+\\d{1,3} (?:\\d{1,3} )?)${CALL_TIME}(?:[ ,/-]{1,3}${CALL_TIME}(?!\\d))+`,
   spelledCallTimes: `\\b${SPELLED_CALL_TIME}(?:,? ${SPELLED_CALL_TIME})+`,
   numberWordAsNoun: "\\b(?:the|a|this|that) (?:zero|one)(?=[,:.] ?\\d{3})",
   decimalFraction: "(?<![\\d.])0\\.\\d{5,15}",
@@ -82,6 +84,10 @@ export function isCallTime(group: string): boolean {
   return WHOLE_CALL_TIME.test(group);
 }
 
+function isRoundAmount(group: string): boolean {
+  return !group.startsWith("0") && Number(group) % 5 === 0;
+}
+
 /** Detects ascending lists (dates, focal lengths, slates) and lists of round amounts (rates). */
 export function isNumberList(groups: readonly string[]): boolean {
   if (groups.length < 3 || groups.some((group) => group.length > 4)) return false;
@@ -90,6 +96,7 @@ export function isNumberList(groups: readonly string[]): boolean {
   // Three groups of a phone number often ascend by chance, but seldom in small steps.
   const maxStep = groups.length === 3 ? 50 : Infinity;
   return (
-    steps.every((step) => step > 0 && step <= maxStep) || values.every((value) => value % 5 === 0)
+    steps.every((step) => step > 0 && step <= maxStep) ||
+    groups.every((group, index) => isRoundAmount(group) || (index === 0 && isCallTime(group)))
   );
 }

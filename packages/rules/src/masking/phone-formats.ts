@@ -23,6 +23,7 @@ const UK_NATIONAL = new RegExp(`^0${UK_SUBSCRIBER}$`);
 const UK_INTERNATIONAL = new RegExp(`^(?:00|011)?440?${UK_SUBSCRIBER}$`);
 const UK_LANDLINE_GROUPS =
   /^0(?:2\d-\d{4}-\d{4}|(?:1\d1|11\d|20\d)-\d{3}-\d{4}|1\d{3}-\d{3}-?\d{3})$/;
+const SPELLED_LEADING_ZERO = /^(?:oh|zero|nought)/i;
 const UK_GROUPING = buildWordPattern("11 5-6 5-3-3 5-2-2-2 4-3-4 4-7 3-4-4 3-8");
 
 /** Country codes with their national formats. A known length separates adjacent numbers. */
@@ -66,6 +67,11 @@ const PHONE_CONTEXT = new RegExp(
   `^\\W*$|\\b(?:${PHONE_WORD}|number|try|reach|contact|us|usa|la|nyc?|states)\\b`,
   "i",
 );
+/** A list can be followed by an unrelated number, so only its first groups are compared. */
+const LIST_SAMPLE_LENGTH = 5;
+/** Eleven digits in more groups than this are mostly single digits, not days of the month. */
+const MAX_DAY_LIST_LENGTH = 9;
+const DAY_OF_MONTH = /^(?:0?[1-9]|[12]\d|3[01])$/;
 const TWO_CLOCK_TIMES = /^(?:[01]\d[0-5]\d-){2}/;
 /** The letters of a code such as "DLY-7123456789". */
 const CODE_PREFIX = /[A-Z][_/-]?$/;
@@ -87,18 +93,27 @@ function isInternationalNumber({ digits, groups, hasPlus, textBefore }: PhoneCan
   return hasPrefix && !isList && !hasReferenceLabel(textBefore);
 }
 
-function isUkNumber({ digits, groups, isSpelled, textBefore }: PhoneCandidate): boolean {
+function isUkNumber({ digits, groups, text, textBefore }: PhoneCandidate): boolean {
   if (!UK_NATIONAL.test(digits)) return false;
-  const [firstGroup = ""] = groups;
-  // Nobody spells out a reference or groups it like a mobile, so a label does not exempt these.
-  if (isSpelled || /^07\d{3}$/.test(firstGroup)) return true;
+  if (SPELLED_LEADING_ZERO.test(text)) return true;
+  // Nobody groups a reference like a mobile number, so a label does not exempt this grouping.
+  if (/^07\d{3}-/.test(groups.join("-"))) return true;
   if (UK_LANDLINE_GROUPS.test(groups.join("-"))) return !hasExplicitReferenceLabel(textBefore);
-  if (hasReferenceLabel(textBefore) || TWO_CLOCK_TIMES.test(groups.join("-"))) return false;
-  if (UK_GROUPING.test(groups.map((group) => group.length).join("-"))) return !isNumberList(groups);
+  const grouping = groups.map((group) => group.length).join("-");
+  return UK_GROUPING.test(grouping) && !isNumberList(groups) && !hasReferenceLabel(textBefore);
+}
+
+function isRegroupedUkNumber({ digits, groups, isSpelled, textBefore }: PhoneCandidate): boolean {
+  if (!UK_NATIONAL.test(digits) || isCallTime(groups[0] ?? "")) return false;
+  if (isSpelled) return true;
+  const isDayList =
+    groups.length <= MAX_DAY_LIST_LENGTH && groups.every((group) => DAY_OF_MONTH.test(group));
   return (
-    !isCallTime(firstGroup) &&
-    !isNumberList(groups.slice(0, 5)) &&
-    !JOINED_TO_NUMBER.test(textBefore)
+    !isDayList &&
+    !isNumberList(groups.slice(0, LIST_SAMPLE_LENGTH)) &&
+    !TWO_CLOCK_TIMES.test(groups.join("-")) &&
+    !JOINED_TO_NUMBER.test(textBefore) &&
+    !hasReferenceLabel(textBefore)
   );
 }
 
@@ -116,15 +131,19 @@ function isUkMobileWithoutZero({ digits, groups, textBefore, textAfter }: PhoneC
 
 /** Detects formats that identify a phone number even when other numbers are adjacent. */
 export function isPhoneNumber(candidate: PhoneCandidate): boolean {
-  return (
-    isInternationalNumber(candidate) || isUkNumber(candidate) || isUkMobileWithoutZero(candidate)
-  );
+  return isInternationalNumber(candidate) || isUkNumber(candidate);
+}
+
+/** Detects a UK number that has an unconventional grouping or no leading zero. */
+export function isDisguisedUkNumber(candidate: PhoneCandidate): boolean {
+  return isRegroupedUkNumber(candidate) || isUkMobileWithoutZero(candidate);
 }
 
 /** Detects formats that part of a longer list of numbers could match by chance. */
 export function isAmbiguousPhoneNumber(candidate: PhoneCandidate): boolean {
   const { digits, groups, hasPlus, isSpelled, textBefore } = candidate;
-  if (isNumberList(groups.slice(0, 5)) || hasReferenceLabel(textBefore)) return false;
+  if (isNumberList(groups.slice(0, LIST_SAMPLE_LENGTH)) || hasReferenceLabel(textBefore))
+    return false;
   if (isCallTime(groups[0] ?? "")) return false;
   const isCallTimeLabel = groups.length > 1 && BARE_CALL_LABEL.test(textBefore);
   if (PHONE_LABEL.test(textBefore) && !isCallTimeLabel) return true;

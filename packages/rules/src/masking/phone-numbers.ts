@@ -2,7 +2,12 @@ import { type DigitToken, findDigitTokens } from "./digit-tokens";
 import type { Span } from "./normalise";
 import { eraseOrdinaryNumbers } from "./ordinary-numbers";
 import { getTextAfter, getTextBefore } from "./patterns";
-import { isAmbiguousPhoneNumber, isPhoneNumber, type PhoneCandidate } from "./phone-formats";
+import {
+  isAmbiguousPhoneNumber,
+  isDisguisedUkNumber,
+  isPhoneNumber,
+  type PhoneCandidate,
+} from "./phone-formats";
 
 const MIN_DIGIT_COUNT = 9;
 const MAX_DIGIT_COUNT = 16;
@@ -72,17 +77,28 @@ function includeOpeningBracket(text: string, { start, end }: Span): Span {
   return { start: hasBracket ? start - 1 : start, end };
 }
 
-export function findPhoneNumbers(text: string): Span[] {
+function findMatchingCandidates(
+  text: string,
+  isMatch: (candidate: PhoneCandidate) => boolean,
+): Span[] {
   const spans: Span[] = [];
   for (const tokens of findTokenSequences(text)) {
     for (const [index, token] of tokens.entries()) {
       if (token.start < (spans.at(-1)?.end ?? 0)) continue;
       const candidates = listCandidates(text, tokens.slice(index, index + MAX_DIGIT_COUNT));
-      const match = candidates.find(isPhoneNumber);
+      const match = candidates.find(isMatch);
       if (match) spans.push(includeOpeningBracket(text, match));
     }
   }
   return spans;
+}
+
+export function findPhoneNumbers(text: string): Span[] {
+  return findMatchingCandidates(text, isPhoneNumber);
+}
+
+export function findDisguisedUkNumbers(text: string): Span[] {
+  return findMatchingCandidates(text, isDisguisedUkNumber);
 }
 
 /** Finds numbers in ambiguous formats, which count only when they span a whole token sequence. */
