@@ -1,0 +1,24 @@
+import { IconBuildingBank } from "@tabler/icons-react";
+
+import { ButtonLink } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { PAYOUT_PROMPT } from "@dailies/client/payouts/labels";
+import { useNeedsPayoutSetup } from "@dailies/client/payouts/queries";
+
+/** Renders only for a crew member whose payouts are not ready. */
+export function PayoutPrompt() {
+  if (!useNeedsPayoutSetup()) return null;
+  return (
+    <Notice
+      tone="primary"
+      icon={IconBuildingBank}
+      action={
+        <ButtonLink to="/payouts" size="sm">
+          Set up payouts
+        </ButtonLink>
+      }
+    >
+      {PAYOUT_PROMPT}
+    </Notice>
+  );
+}

@@ -1,0 +1,23 @@
+import { Card } from "@/components/ui/card";
+import { DetailSection } from "@/components/ui/detail-layout";
+import { PagedList } from "@/components/ui/paged-list";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { NO_OPEN_PENCILS } from "@dailies/client/pencils/labels";
+import { useOpenPencils } from "@dailies/client/pencils/queries";
+
+import { PencilCard } from "./pencil-card";
+
+export function OpenPencils() {
+  const list = useOpenPencils();
+  return (
+    <DetailSection title="Open pencils">
+      <PagedList
+        list={list}
+        skeleton={<ListSkeleton rowCount={1} />}
+        empty={<Card className="text-muted">{NO_OPEN_PENCILS}</Card>}
+      >
+        {(pencils) => pencils.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />)}
+      </PagedList>
+    </DetailSection>
+  );
+}

@@ -1,0 +1,67 @@
+import { Button, ButtonLink } from "@/components/ui/button";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import type { Pencil } from "@dailies/api/types.gen";
+import {
+  getOfferAgainLabel,
+  isPencilActive,
+  usePrimaryAction,
+} from "@dailies/client/pencils/actions";
+import { useAcceptPencil, useEndPencil } from "@dailies/client/pencils/mutations";
+
+function EndPencilButton({ pencil }: { pencil: Pencil }) {
+  const { label, confirmation, mutation } = useEndPencil(pencil);
+  return (
+    <ConfirmDialog
+      trigger={<Button className="grow">{label}</Button>}
+      title={confirmation.title}
+      description={confirmation.message}
+      confirmLabel={confirmation.confirmLabel}
+      onConfirm={mutation.mutateAsync}
+    />
+  );
+}
+
+export function PencilActions({ pencil }: { pencil: Pencil }) {
+  const action = usePrimaryAction(pencil);
+  const accept = useAcceptPencil(pencil);
+  return (
+    <div className="flex flex-wrap gap-2 empty:hidden">
+      {isPencilActive(pencil) && <EndPencilButton pencil={pencil} />}
+      {action === "accept" && (
+        <Button
+          variant="primary"
+          className="grow-3"
+          isPending={accept.isPending}
+          onClick={() => accept.mutate()}
+        >
+          Accept hold
+        </Button>
+      )}
+      {action === "pay" && (
+        <ButtonLink
+          variant="primary"
+          className="grow-3"
+          to="/pencils/$id/pay"
+          params={{ id: pencil.id }}
+        >
+          Confirm and pay
+        </ButtonLink>
+      )}
+      {action === "viewBooking" && pencil.bookingId && (
+        <ButtonLink className="grow" to="/bookings/$id" params={{ id: pencil.bookingId }}>
+          View booking
+        </ButtonLink>
+      )}
+      {action === "offerAgain" && (
+        <ButtonLink
+          className="grow"
+          to="/crew/$userId"
+          params={{ userId: pencil.crewUserId }}
+          search={{ jobId: pencil.jobId }}
+        >
+          {getOfferAgainLabel(pencil)}
+        </ButtonLink>
+      )}
+    </div>
+  );
+}

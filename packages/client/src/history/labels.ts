@@ -1,0 +1,7 @@
+import type { HistoryEvent } from "@dailies/api/types.gen";
+import { formatInstant } from "@dailies/rules/date-format";
+
+/** Example: "Northlight · today, 09:00". */
+export function formatEventCaption({ actorName, createdAt }: HistoryEvent, now: Date): string {
+  return `${actorName ?? "Automatic"} · ${formatInstant(new Date(createdAt), now)}`;
+}

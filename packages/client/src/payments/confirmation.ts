@@ -1,0 +1,56 @@
+import type { BookingDetail } from "@dailies/api/types.gen";
+import { formatInstant } from "@dailies/rules/date-format";
+import { formatMoney } from "@dailies/rules/money";
+import { PAYMENT_FAILURE_MESSAGES } from "@dailies/rules/payments";
+import { calculatePayeePence } from "@dailies/rules/pricing";
+import { getGradeName } from "@dailies/rules/roles";
+
+import { ApiError, getErrorMessage } from "../http/api-error";
+import { useCountdown, useNow } from "../time/hooks";
+
+export interface PaymentNotice {
+  title: string;
+  description?: string;
+  canAddPlace?: boolean;
+}
+
+/** Returns what blocks payment of `booking`, or else why the last attempt failed with `error`. */
+export function getPaymentNotice(
+  { paymentProblem, pencil }: BookingDetail,
+  error: Error | null,
+): PaymentNotice | null {
+  const errorCode = error instanceof ApiError ? error.code : "";
+  if (paymentProblem?.code === "payouts_incomplete") {
+    const crewName = pencil.crew.displayName;
+    return {
+      title: paymentProblem.message,
+      description:
+        errorCode === paymentProblem.code
+          ? `Nothing was charged. We’ve asked ${crewName} to finish setup, and you can pay as soon as they have.`
+          : `${crewName} can’t be paid yet. Press Pay and we’ll ask them to finish setup, without charging you.`,
+    };
+  }
+  if (paymentProblem) {
+    return { title: paymentProblem.message, canAddPlace: paymentProblem.code === "job_full" };
+  }
+  // A refusal for a problem that `booking` no longer reports is out of date.
+  if (error === null || errorCode in PAYMENT_FAILURE_MESSAGES) return null;
+  return { title: getErrorMessage(error) };
+}
+
+/** Returns the text and state of Confirm and pay for a `booking` that awaits payment. */
+export function useConfirmation(booking: BookingDetail) {
+  const { pencil, paymentProblem } = booking;
+  const { isExpired } = useCountdown(pencil.expiresAt);
+  const expiry = formatInstant(new Date(pencil.expiresAt), useNow());
+  // An attempt that is refused for incomplete payouts is what notifies the crew member.
+  const isBlocked = paymentProblem !== null && paymentProblem.code !== "payouts_incomplete";
+  return {
+    caption: `${getGradeName(pencil.job.grade)} · ${pencil.job.title}`,
+    payeeNote: `${pencil.crew.displayName} receives the full ${formatMoney(calculatePayeePence(booking))}.`,
+    contactNote: "Phone and e-mail appear once you have paid.",
+    expiryNote: `Held until ${expiry}.`,
+    payLabel: `Pay ${formatMoney(booking.totalPence)}`,
+    canPay: !isBlocked && !isExpired,
+  };
+}

@@ -1,0 +1,10 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useClient } from "../context";
+
+export function useAddPlace(jobId: string) {
+  const { http } = useClient();
+  return useMutation({
+    mutationFn: () => http.POST("/jobs/{id}/places", { params: { path: { id: jobId } } }),
+  });
+}

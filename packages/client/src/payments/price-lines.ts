@@ -1,0 +1,135 @@
+import { useState } from "react";
+
+import { formatDay } from "@dailies/rules/date-format";
+import type { IsoDate } from "@dailies/rules/dates";
+import { formatMoney } from "@dailies/rules/money";
+import {
+  calculatePayeePence,
+  COMMISSION_PERCENT,
+  type PencilTerms,
+  type Price,
+  VAT_PERCENT,
+} from "@dailies/rules/pricing";
+import { formatCount } from "@dailies/rules/text";
+
+import { useIsCrew } from "../pencils/parties";
+import { useToday } from "../time/hooks";
+
+/** A longer job folds its later days into one line until the payer expands them. */
+const MAX_UNFOLDED_DAY_COUNT = 7;
+const FOLDED_DAY_COUNT = 3;
+
+interface PricedTerms extends PencilTerms {
+  price: Price;
+}
+
+interface PriceLine {
+  label: string;
+  /** Null shows as "None". */
+  pence: number | null;
+}
+
+export interface PriceTable {
+  /** A divider follows each group. */
+  groups: readonly (readonly PriceLine[])[];
+  totalLabel: string;
+  totalPence: number;
+}
+
+export function formatLineAmount({ pence }: PriceLine): string {
+  return pence === null ? "None" : formatMoney(pence);
+}
+
+function buildDaysLine(dayCount: number, dayRatePence: number, noun = "day"): PriceLine {
+  return {
+    label: `${formatCount(dayCount, noun)} × ${formatMoney(dayRatePence)}`,
+    pence: dayCount * dayRatePence,
+  };
+}
+
+function listKitLines({ kit, dates }: PencilTerms): PriceLine[] {
+  return kit.map(({ name, dailyHirePence }) => ({
+    label: `${name} × ${dates.length}`,
+    pence: dailyHirePence * dates.length,
+  }));
+}
+
+function listVatLines({ vatPence }: Price): PriceLine[] {
+  return vatPence > 0 ? [{ label: `VAT (${VAT_PERCENT}%)`, pence: vatPence }] : [];
+}
+
+function buildCommissionLine({ commissionPence }: Price): PriceLine {
+  return { label: `Commission (${COMMISSION_PERCENT}%)`, pence: commissionPence };
+}
+
+function listPayeeLines(terms: PricedTerms): PriceLine[] {
+  return [
+    buildDaysLine(terms.dates.length, terms.dayRatePence),
+    ...listKitLines(terms),
+    ...listVatLines(terms.price),
+  ];
+}
+
+/** Returns what the production pays, with all days on one line. */
+export function buildCostTable(terms: PricedTerms): PriceTable {
+  return {
+    groups: [[...listPayeeLines(terms), buildCommissionLine(terms.price)]],
+    totalLabel: "Total",
+    totalPence: terms.price.totalPence,
+  };
+}
+
+/** Returns what the crew member receives. */
+export function buildEarningsTable(terms: PricedTerms): PriceTable {
+  return {
+    groups: [listPayeeLines(terms)],
+    totalLabel: "You receive",
+    totalPence: calculatePayeePence(terms.price),
+  };
+}
+
+/** Returns what the production pays, with a line for each of the first `listedDayCount` days. */
+export function buildItemisedTable(
+  terms: PricedTerms,
+  listedDayCount: number,
+  today: IsoDate,
+): PriceTable {
+  const { dates, dayRatePence, kit, price } = terms;
+  const dayLines: PriceLine[] = dates
+    .slice(0, listedDayCount)
+    .map((date) => ({ label: formatDay(date, today), pence: dayRatePence }));
+  if (dates.length > listedDayCount) {
+    dayLines.push(buildDaysLine(dates.length - listedDayCount, dayRatePence, "more day"));
+  }
+  const kitLines = kit.length > 0 ? listKitLines(terms) : [{ label: "Kit hire", pence: null }];
+  return {
+    groups: [
+      [...dayLines, ...kitLines],
+      [
+        { label: "Subtotal", pence: price.subtotalPence },
+        ...listVatLines(price),
+        buildCommissionLine(price),
+      ],
+    ],
+    totalLabel: "Total",
+    totalPence: price.totalPence,
+  };
+}
+
+/** Returns the earnings for crew, and the cost for a production. */
+export function usePriceTable(terms: PricedTerms): PriceTable {
+  return useIsCrew() ? buildEarningsTable(terms) : buildCostTable(terms);
+}
+
+export function useItemisedTable(terms: PricedTerms) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const dayCount = terms.dates.length;
+  const isFoldable = dayCount > MAX_UNFOLDED_DAY_COUNT;
+  const listedDayCount = isFoldable && !isExpanded ? FOLDED_DAY_COUNT : dayCount;
+  return {
+    table: buildItemisedTable(terms, listedDayCount, useToday()),
+    isFoldable,
+    toggleLabel: isExpanded ? "Show fewer days" : `Show all ${dayCount} days`,
+    toggleDays: () => setIsExpanded(!isExpanded),
+  };
+}

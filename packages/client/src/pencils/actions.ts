@@ -1,0 +1,42 @@
+import type { Pencil } from "@dailies/api/types.gen";
+import type { IsoDate } from "@dailies/rules/dates";
+import { isPencilOpen } from "@dailies/rules/pencils";
+
+import { useToday } from "../time/hooks";
+import { useIsCrew } from "./parties";
+
+type PencilAction = "accept" | "pay" | "viewBooking" | "offerAgain";
+
+/** True while `pencil` is counting down. A payment being captured suspends its expiry. */
+export function isPencilActive(pencil: Pencil): boolean {
+  return isPencilOpen(pencil.status) && !pencil.isCapturing;
+}
+
+/** Returns the dates of an ended `pencil` that a new offer could still cover. */
+export function listRemainingDates(pencil: Pencil, today: IsoDate): IsoDate[] {
+  if (pencil.job.status !== "open") return [];
+  return pencil.dates.filter(
+    (date) => date >= today && pencil.job.dates.includes(date) && !pencil.lostDates.includes(date),
+  );
+}
+
+export function getPrimaryAction(
+  pencil: Pencil,
+  isCrew: boolean,
+  today: IsoDate,
+): PencilAction | null {
+  if (pencil.isCapturing) return null;
+  if (pencil.status === "booked") return "viewBooking";
+  if (pencil.status === "offered") return isCrew ? "accept" : null;
+  if (isCrew) return null;
+  if (pencil.status === "held") return "pay";
+  return listRemainingDates(pencil, today).length > 0 ? "offerAgain" : null;
+}
+
+export function usePrimaryAction(pencil: Pencil): PencilAction | null {
+  return getPrimaryAction(pencil, useIsCrew(), useToday());
+}
+
+export function getOfferAgainLabel(pencil: Pencil): string {
+  return pencil.lostDates.length > 0 ? "Pencil the other days" : "Pencil again";
+}

@@ -1,0 +1,20 @@
+import type { Pencil } from "@dailies/api/types.gen";
+
+import { useAccount } from "../accounts/queries";
+
+interface Counterpart {
+  id: string;
+  name: string;
+  photoUrl: string | null;
+}
+
+export function useIsCrew(): boolean {
+  return useAccount().role === "crew";
+}
+
+/** Returns the other party to `pencil`: the company for crew, the crew member for a production. */
+export function useCounterpart({ company, crew }: Pencil): Counterpart {
+  return useIsCrew()
+    ? { id: company.id, name: company.name, photoUrl: null }
+    : { id: crew.userId, name: crew.displayName, photoUrl: crew.photoUrl };
+}
