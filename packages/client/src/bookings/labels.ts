@@ -95,3 +95,8 @@ export function listContactLinks({ phone, email }: Contact): ContactLink[] {
     emailLink,
   ];
 }
+
+/** Names the person to contact, unless they go by `partyName`, which is already shown. */
+export function formatContactPerson(contact: Contact | null, partyName: string): string | null {
+  return contact && contact.name !== partyName ? `Your contact is ${contact.name}` : null;
+}

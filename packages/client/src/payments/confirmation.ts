@@ -1,4 +1,4 @@
-import type { BookingDetail } from "@dailies/api/types.gen";
+import type { BookingDetail, Pencil } from "@dailies/api/types.gen";
 import { formatInstant } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 import { PAYMENT_FAILURE_MESSAGES } from "@dailies/rules/payments";
@@ -12,6 +12,10 @@ export interface PaymentNotice {
   title: string;
   description?: string;
   canAddPlace?: boolean;
+}
+
+export function formatPayeeCaption({ job }: Pencil): string {
+  return `${getGradeName(job.grade)} · ${job.title}`;
 }
 
 /** Returns what blocks payment of `booking`, or else why the last attempt failed with `error`. */
@@ -46,7 +50,6 @@ export function useConfirmation(booking: BookingDetail) {
   // An attempt that is refused for incomplete payouts is what notifies the crew member.
   const isBlocked = paymentProblem !== null && paymentProblem.code !== "payouts_incomplete";
   return {
-    caption: `${getGradeName(pencil.job.grade)} · ${pencil.job.title}`,
     payeeNote: `${pencil.crew.displayName} receives the full ${formatMoney(calculatePayeePence(booking))}.`,
     contactNote: "Phone and e-mail appear once you have paid.",
     expiryNote: `Held until ${expiry}.`,

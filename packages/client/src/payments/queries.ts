@@ -38,7 +38,6 @@ export function getCheckoutQuery(client: Client, checkoutId: string) {
   return queryOptions({
     queryKey: ["checkout", checkoutId],
     queryFn: () => settleCheckout(client, checkoutId),
-    staleTime: 0,
     refetchInterval: ({ state }) =>
       state.data && hasUnfinishedPayment(state.data) ? SETTLE_INTERVAL_MS : false,
   });

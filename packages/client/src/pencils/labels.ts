@@ -2,7 +2,7 @@ import type { Pencil } from "@dailies/api/types.gen";
 import { formatDates, summariseDates } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { formatRate } from "@dailies/rules/money";
-import { formatPencilRank, PENCIL_STATUS_LABELS } from "@dailies/rules/pencils";
+import { formatPencilRank, PENCIL_STATUS_LABELS, type PencilStatus } from "@dailies/rules/pencils";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatCount, formatList } from "@dailies/rules/text";
 
@@ -10,9 +10,17 @@ export const CAPTURING_LABEL = "Payment is going through";
 export const NO_OPEN_PENCILS =
   "No open pencils. When a production pencils you, you answer it here.";
 
+export const PENCIL_STATUS_TONES = {
+  offered: "neutral",
+  held: "primary",
+  declined: "neutral",
+  expired: "neutral",
+  released: "neutral",
+  booked: "booked",
+} as const satisfies Record<PencilStatus, string>;
+
 /** Example: "Held · first pencil". */
-export function formatPencilStatus({ status, rank, isCapturing }: Pencil): string {
-  if (isCapturing) return CAPTURING_LABEL;
+export function formatPencilStatus({ status, rank }: Pencil): string {
   const label = PENCIL_STATUS_LABELS[status];
   return rank === null ? label : `${label} · ${formatPencilRank(rank)}`;
 }
@@ -42,6 +50,7 @@ export function listProductionCardLines(pencil: Pencil, today: IsoDate): string[
   const { crew, lostDates } = pencil;
   const lines = [`${getGradeName(crew.grade)} · ${formatCoverage(pencil, today)}`];
   if (pencil.status === "offered") lines.push("Waiting for an answer");
+  if (pencil.isCapturing) lines.push(CAPTURING_LABEL);
   if (lostDates.length > 0) lines.push(`Booked elsewhere on ${summariseDates(lostDates, today)}`);
   return lines;
 }

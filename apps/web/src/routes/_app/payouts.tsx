@@ -1,12 +1,55 @@
+import { IconBuildingBank, IconCurrencyPound, IconLock } from "@tabler/icons-react";
+import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { PageHeader } from "@/components/ui/page-header";
+import { PaymentSkeleton } from "@/components/payments/payment-skeleton";
+import { Button, ButtonLink } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Fact, PageHeader } from "@/components/ui/page-header";
+import { StatusTag } from "@/components/ui/status-tag";
+import { useClient } from "@dailies/client/context";
+import { PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
+import { useStartOnboarding } from "@dailies/client/payouts/mutations";
+import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
 
 export const Route = createFileRoute("/_app/payouts")({
   staticData: { role: "crew" },
+  loader: ({ context: { client } }) =>
+    client.queryClient.ensureQueryData(getPayoutStatusQuery(client)),
+  pendingComponent: PaymentSkeleton,
   component: PayoutsPage,
 });
 
 function PayoutsPage() {
-  return <PageHeader title="Payouts" />;
+  const { data: payouts } = useSuspenseQuery(getPayoutStatusQuery(useClient()));
+  const onboarding = useStartOnboarding("web", (url) => window.location.assign(url));
+  const { tone, status, title, description } = summarisePayouts(payouts);
+  return (
+    <div className="mx-auto max-w-lg">
+      <PageHeader title="Payouts" />
+      <Card className="flex flex-col gap-4">
+        <div aria-live="polite">
+          <StatusTag tone={tone}>{status}</StatusTag>
+          <h2 className="font-display mt-2.5 text-2xl">{title}</h2>
+          <p className="text-muted mt-1">{description}</p>
+        </div>
+        {payouts.payoutsEnabled ? (
+          <ButtonLink to="/bookings">View bookings</ButtonLink>
+        ) : (
+          <Button
+            variant="primary"
+            isPending={onboarding.isPending}
+            onClick={() => onboarding.mutate()}
+          >
+            Finish setup
+          </Button>
+        )}
+      </Card>
+      <div className="text-muted mt-5 space-y-2.5">
+        <Fact icon={IconCurrencyPound}>{PAYOUT_NOTES.fullRate}</Fact>
+        <Fact icon={IconBuildingBank}>{PAYOUT_NOTES.directPayment}</Fact>
+        <Fact icon={IconLock}>{PAYOUT_NOTES.privacy}</Fact>
+      </div>
+    </div>
+  );
 }

@@ -1,11 +1,34 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { PageHeader } from "@/components/ui/page-header";
+import { BookingSummary } from "@/components/bookings/booking-summary";
+import { HistorySection } from "@/components/history/history-section";
+import { CounterpartSection } from "@/components/pencils/counterpart-section";
+import { PencilHeader } from "@/components/pencils/pencil-header";
+import { TermsSection } from "@/components/pencils/terms-section";
+import { DetailLayout } from "@/components/ui/detail-layout";
+import { DetailSkeleton } from "@/components/ui/detail-skeleton";
+import { getBookingQuery } from "@dailies/client/bookings/queries";
+import { useClient } from "@dailies/client/context";
 
 export const Route = createFileRoute("/_app/bookings/$id")({
+  loader: ({ context: { client }, params }) =>
+    client.queryClient.ensureQueryData(getBookingQuery(client, params.id)),
+  pendingComponent: DetailSkeleton,
   component: BookingPage,
 });
 
 function BookingPage() {
-  return <PageHeader title="Booking" />;
+  const { id } = Route.useParams();
+  const { data: booking } = useSuspenseQuery(getBookingQuery(useClient(), id));
+  return (
+    <>
+      <PencilHeader pencil={booking.pencil} eyebrow="Booking" />
+      <DetailLayout summary={<BookingSummary booking={booking} />}>
+        <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
+        <TermsSection pencil={booking.pencil} />
+        <HistorySection events={booking.history} />
+      </DetailLayout>
+    </>
+  );
 }

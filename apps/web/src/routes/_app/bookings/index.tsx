@@ -1,11 +1,38 @@
 import { createFileRoute } from "@tanstack/react-router";
 
+import { BookingList } from "@/components/bookings/booking-list";
 import { PageHeader } from "@/components/ui/page-header";
+import { Tabs } from "@/components/ui/tabs";
+import { BOOKING_PERIODS } from "@dailies/client/bookings/labels";
+import { type BookingPeriod, getBookingsQuery } from "@dailies/client/bookings/queries";
+import { toLondonDate } from "@dailies/rules/london-time";
 
 export const Route = createFileRoute("/_app/bookings/")({
+  validateSearch: (search): { period?: BookingPeriod } => ({
+    period: search.period === "past" ? "past" : undefined,
+  }),
+  loaderDeps: ({ search: { period = "upcoming" } }) => ({ period }),
+  loader: ({ context: { client }, deps }) => {
+    const today = toLondonDate(client.clock.now());
+    void client.queryClient.prefetchInfiniteQuery(getBookingsQuery(client, deps.period, today));
+  },
   component: BookingsPage,
 });
 
 function BookingsPage() {
-  return <PageHeader title="Bookings" />;
+  const { period } = Route.useLoaderDeps();
+  const navigate = Route.useNavigate();
+  return (
+    <div className="mx-auto max-w-3xl">
+      <PageHeader title="Bookings" />
+      <Tabs
+        aria-label="Period"
+        tabs={BOOKING_PERIODS}
+        value={period}
+        onValueChange={(nextPeriod) => navigate({ search: { period: nextPeriod }, replace: true })}
+      >
+        <BookingList period={period} />
+      </Tabs>
+    </div>
+  );
 }

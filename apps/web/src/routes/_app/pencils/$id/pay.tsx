@@ -1,12 +1,72 @@
+import { IconChevronLeft, IconPencilOff } from "@tabler/icons-react";
+import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
+import { PaymentConfirmation } from "@/components/payments/payment-confirmation";
+import { PaymentResultCard } from "@/components/payments/payment-result-card";
+import { PaymentSkeleton } from "@/components/payments/payment-skeleton";
+import { ButtonLink } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
+import { useClient } from "@dailies/client/context";
+import { getQuoteQuery } from "@dailies/client/payments/queries";
+import {
+  findSecuredPayment,
+  NEXT_STEP_LABELS,
+  UNPAYABLE_TITLE,
+} from "@dailies/client/payments/results";
 
 export const Route = createFileRoute("/_app/pencils/$id/pay")({
   staticData: { role: "production" },
+  // The loader creates the booking, which hovering over a link must not do.
+  preload: false,
+  loader: ({ context: { client }, params }) =>
+    client.queryClient.fetchQuery(getQuoteQuery(client, params.id)),
+  pendingComponent: PaymentSkeleton,
   component: PayPage,
 });
 
+function Quote({ pencilId }: { pencilId: string }) {
+  const { data: quote } = useSuspenseQuery(getQuoteQuery(useClient(), pencilId));
+  if (quote.booking === null) {
+    return (
+      <EmptyState
+        icon={IconPencilOff}
+        title={UNPAYABLE_TITLE}
+        description={quote.refusalMessage}
+        action={
+          <ButtonLink variant="primary" to="/pencils/$id" params={{ id: pencilId }}>
+            {NEXT_STEP_LABELS.pencil}
+          </ButtonLink>
+        }
+      />
+    );
+  }
+  const payment = findSecuredPayment(quote.booking);
+  return payment ? (
+    <PaymentResultCard payment={payment} />
+  ) : (
+    <PaymentConfirmation booking={quote.booking} />
+  );
+}
+
 function PayPage() {
-  return <PageHeader title="Confirm and pay" />;
+  const { id } = Route.useParams();
+  return (
+    <div className="mx-auto max-w-lg">
+      <ButtonLink
+        to="/pencils/$id"
+        params={{ id }}
+        activeOptions={{ exact: true }}
+        variant="ghost"
+        size="sm"
+        icon={IconChevronLeft}
+        className="-ml-4"
+      >
+        Pencil
+      </ButtonLink>
+      <PageHeader title="Confirm and pay" />
+      <Quote key={id} pencilId={id} />
+    </div>
+  );
 }

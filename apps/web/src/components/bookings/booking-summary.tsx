@@ -1,0 +1,31 @@
+import { ButtonLink } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { PriceLines } from "@/components/ui/price-lines";
+import { StatusTag } from "@/components/ui/status-tag";
+import type { Booking } from "@dailies/api/types.gen";
+import { BOOKING_STATUS_TONES, useBookingSummary } from "@dailies/client/bookings/labels";
+import { useBookingPriceTable } from "@dailies/client/bookings/price";
+import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
+
+export function BookingSummary({ booking }: { booking: Booking }) {
+  const { title, description } = useBookingSummary(booking);
+  const priceTable = useBookingPriceTable(booking);
+  return (
+    <Card className="flex flex-col gap-4">
+      <div aria-live="polite">
+        <StatusTag tone={BOOKING_STATUS_TONES[booking.status]}>
+          {BOOKING_STATUS_LABELS[booking.status]}
+        </StatusTag>
+        <h2 className="font-display mt-2.5 text-xl">{title}</h2>
+        <p className="text-muted mt-1">{description}</p>
+      </div>
+      {booking.paidAt === null ? (
+        <ButtonLink to="/pencils/$id" params={{ id: booking.pencilId }}>
+          View pencil
+        </ButtonLink>
+      ) : (
+        <PriceLines {...priceTable} className="border-t pt-4" />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { Card } from "@/components/ui/card";
+import { DetailSection } from "@/components/ui/detail-layout";
+import type { HistoryEvent } from "@dailies/api/types.gen";
+import { formatEventCaption } from "@dailies/client/history/labels";
+import { useNow } from "@dailies/client/time/hooks";
+
+export function HistorySection({ events }: { events: HistoryEvent[] }) {
+  const now = useNow();
+  return (
+    <DetailSection title="History">
+      <Card>
+        <ol>
+          {events.map((event) => (
+            <li key={event.id} className="group flex gap-3.5">
+              <span aria-hidden className="flex translate-y-1.5 flex-col items-center">
+                <span className="bg-input group-last:bg-primary size-2 rounded-full" />
+                <span className="flex-1 border-l group-last:hidden" />
+              </span>
+              <div className="min-w-0 pb-3.5 group-last:pb-0">
+                <p>{event.label}</p>
+                <p className="text-muted text-[0.8125rem]">{formatEventCaption(event, now)}</p>
+              </div>
+            </li>
+          ))}
+        </ol>
+      </Card>
+    </DetailSection>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  IconAlertTriangle,
+  IconBuildingBank,
+  IconClock,
+  IconCreditCard,
+  IconLockOpen,
+} from "@tabler/icons-react";
+import { useMutation } from "@tanstack/react-query";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Notice } from "@/components/ui/notice";
+import { Fact } from "@/components/ui/page-header";
+import { PriceLines } from "@/components/ui/price-lines";
+import type { BookingDetail } from "@dailies/api/types.gen";
+import { useClient } from "@dailies/client/context";
+import { openCheckout } from "@dailies/client/payments/checkout-calls";
+import { getPaymentNotice, useConfirmation } from "@dailies/client/payments/confirmation";
+import { useAddPlace } from "@dailies/client/payments/mutations";
+import { useItemisedTable } from "@dailies/client/payments/price-lines";
+
+import { Payee } from "./payee";
+
+export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
+  const client = useClient();
+  const confirmation = useConfirmation(booking);
+  const price = useItemisedTable({ ...booking.pencil, price: booking });
+  const addPlace = useAddPlace(booking.pencil.jobId);
+  const pay = useMutation({
+    mutationFn: () =>
+      openCheckout(client, {
+        bookingIds: [booking.id],
+        expectedTotalPence: booking.totalPence,
+        client: "web",
+      }),
+    meta: { hasInlineError: true, skipsRefresh: true },
+    onSuccess: ({ url }) => window.location.assign(url),
+  });
+  const notice = getPaymentNotice(booking, pay.error);
+
+  return (
+    <div className="flex flex-col gap-5">
+      <Payee pencil={booking.pencil} />
+      <Card>
+        <PriceLines {...price.table} size="lg" />
+      </Card>
+      {price.isFoldable && (
+        <Button variant="ghost" className="-my-3" onClick={price.toggleDays}>
+          {price.toggleLabel}
+        </Button>
+      )}
+      <div className="text-muted space-y-2.5">
+        <Fact icon={IconBuildingBank}>{confirmation.payeeNote}</Fact>
+        <Fact icon={IconLockOpen}>{confirmation.contactNote}</Fact>
+        <Fact icon={IconClock}>{confirmation.expiryNote}</Fact>
+      </div>
+      {notice && (
+        <Notice
+          tone="danger"
+          icon={IconAlertTriangle}
+          action={
+            notice.canAddPlace && (
+              <Button size="sm" isPending={addPlace.isPending} onClick={() => addPlace.mutate()}>
+                Add a place
+              </Button>
+            )
+          }
+        >
+          <p className="font-semibold">{notice.title}</p>
+          {notice.description && <p>{notice.description}</p>}
+        </Notice>
+      )}
+      <Button
+        variant="primary"
+        size="lg"
+        icon={IconCreditCard}
+        disabled={!confirmation.canPay}
+        isPending={pay.isPending}
+        onClick={() => pay.mutate()}
+      >
+        {confirmation.payLabel}
+      </Button>
+    </div>
+  );
+}

@@ -1,0 +1,45 @@
+import { ContactDetails } from "@/components/bookings/contact-details";
+import { Avatar } from "@/components/ui/avatar";
+import { ButtonLink } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { DetailSection } from "@/components/ui/detail-layout";
+import { Rating } from "@/components/ui/rating";
+import type { Contact, Pencil } from "@dailies/api/types.gen";
+import { formatContactPerson } from "@dailies/client/bookings/labels";
+import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
+import { getGradeName } from "@dailies/rules/roles";
+
+interface CounterpartSectionProps {
+  pencil: Pencil;
+  contact?: Contact | null;
+}
+
+export function CounterpartSection({ pencil, contact = null }: CounterpartSectionProps) {
+  const isCrew = useIsCrew();
+  const counterpart = useCounterpart(pencil);
+  const contactPerson = formatContactPerson(contact, counterpart.name);
+  return (
+    <DetailSection title={isCrew ? "Production" : "Crew"}>
+      <Card className="flex flex-wrap items-center gap-3">
+        <Avatar {...counterpart} />
+        <div className="min-w-0 grow basis-28">
+          <p className="text-[0.9375rem] font-semibold">{counterpart.name}</p>
+          <p className="text-muted text-[0.8125rem]">
+            {isCrew ? (
+              <Rating average={pencil.company.ratingAvg} count={pencil.company.ratingCount} />
+            ) : (
+              getGradeName(pencil.crew.grade)
+            )}
+          </p>
+          {contactPerson && <p className="text-muted text-[0.8125rem]">{contactPerson}</p>}
+        </div>
+        {!isCrew && (
+          <ButtonLink to="/crew/$userId" params={{ userId: pencil.crewUserId }} size="sm">
+            View profile
+          </ButtonLink>
+        )}
+      </Card>
+      {contact && <ContactDetails contact={contact} />}
+    </DetailSection>
+  );
+}

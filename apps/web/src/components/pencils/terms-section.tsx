@@ -1,0 +1,23 @@
+import { Card } from "@/components/ui/card";
+import { DetailSection } from "@/components/ui/detail-layout";
+import type { Pencil } from "@dailies/api/types.gen";
+import { listPencilTerms } from "@dailies/client/pencils/labels";
+import { useToday } from "@dailies/client/time/hooks";
+
+export function TermsSection({ pencil }: { pencil: Pencil }) {
+  const terms = listPencilTerms(pencil, useToday());
+  return (
+    <DetailSection title="The work">
+      <Card>
+        <dl className="space-y-3">
+          {terms.map(({ label, value }) => (
+            <div key={label} className="flex gap-4">
+              <dt className="text-muted w-20 shrink-0 sm:w-28">{label}</dt>
+              <dd className="min-w-0">{value}</dd>
+            </div>
+          ))}
+        </dl>
+      </Card>
+    </DetailSection>
+  );
+}
