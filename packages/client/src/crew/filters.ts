@@ -1,0 +1,88 @@
+import { BADGE_TYPES, type BadgeType } from "@dailies/rules/badges";
+import type { IsoDate } from "@dailies/rules/dates";
+
+// An unset filter is undefined, so that it is left out of URLs and query keys.
+
+export interface CrewFilters {
+  grade?: string;
+  badges?: BadgeType[];
+  maxRatePence?: number;
+}
+
+export interface CrewSearchFilters extends CrewFilters {
+  query?: string;
+  department?: string;
+  postcode?: string;
+  dates?: IsoDate[];
+}
+
+export function parseTextParam(value: unknown): string | undefined {
+  return typeof value === "string" && value !== "" ? value : undefined;
+}
+
+function parseListParam<Item>(
+  value: unknown,
+  isItem: (item: unknown) => item is Item,
+): Item[] | undefined {
+  const items = Array.isArray(value) ? [...new Set(value.filter(isItem))] : [];
+  return items.length > 0 ? items : undefined;
+}
+
+function isBadgeType(value: unknown): value is BadgeType {
+  return BADGE_TYPES.some((type) => type === value);
+}
+
+function isIsoDate(value: unknown): value is IsoDate {
+  return (
+    typeof value === "string" && /^\d{4}-\d\d-\d\d$/.test(value) && !Number.isNaN(Date.parse(value))
+  );
+}
+
+function isPositiveInteger(value: unknown): value is number {
+  return typeof value === "number" && Number.isInteger(value) && value > 0;
+}
+
+/** Keeps the well-formed, non-empty filters of `params`, which may come from a typed URL. */
+export function parseCrewFilters(params: Partial<Record<keyof CrewFilters, unknown>>): CrewFilters {
+  return {
+    grade: parseTextParam(params.grade),
+    badges: parseListParam(params.badges, isBadgeType),
+    maxRatePence: isPositiveInteger(params.maxRatePence) ? params.maxRatePence : undefined,
+  };
+}
+
+export function parseCrewSearchFilters(
+  params: Partial<Record<keyof CrewSearchFilters, unknown>>,
+): CrewSearchFilters {
+  return {
+    ...parseCrewFilters(params),
+    query: parseTextParam(params.query),
+    department: parseTextParam(params.department),
+    postcode: parseTextParam(params.postcode),
+    dates: parseListParam(params.dates, isIsoDate),
+  };
+}
+
+export function hasActiveFilter(filters: CrewSearchFilters): boolean {
+  return Object.values(filters).some((value) => value !== undefined);
+}
+
+/** Applies `changes`, in which an empty string, an empty list or zero clears a filter. */
+export function updateFilters(
+  filters: CrewSearchFilters,
+  changes: CrewSearchFilters,
+): CrewSearchFilters {
+  return parseCrewSearchFilters({ ...filters, ...changes });
+}
+
+export function toggleBadgeFilter(filters: CrewSearchFilters, type: BadgeType): CrewSearchFilters {
+  const { badges = [] } = filters;
+  return updateFilters(filters, {
+    badges: badges.includes(type) ? badges.filter((other) => other !== type) : [...badges, type],
+  });
+}
+
+export interface CrewFilterProps {
+  filters: CrewSearchFilters;
+  onChange: (filters: CrewSearchFilters) => unknown;
+}

@@ -1,0 +1,84 @@
+import { useState } from "react";
+
+import { JobInput } from "@dailies/api/jobs";
+import type { Job } from "@dailies/api/types.gen";
+
+import { useClient } from "../context";
+import { useApiForm } from "../forms/use-api-form";
+import { readData } from "../http/read-data";
+import { useToday } from "../time/hooks";
+import {
+  EMPTY_JOB_VALUES,
+  type JobValues,
+  toDuplicateJobValues,
+  toJobInput,
+  toJobValues,
+} from "./job-values";
+
+export const JOB_FIELD_TEXT = {
+  title: { label: "Title", placeholder: "1st AC, three-day studio shoot" },
+  postcode: { label: "Location postcode", hint: "A district such as SL0 is enough." },
+  callTime: {
+    label: "Call time",
+    placeholder: "07:30",
+    hint: "Needed only to pencil crew on the day.",
+  },
+  places: { label: "Places", hint: "How many people you need each day." },
+  description: { label: "Description", hint: "Phone numbers and e-mail addresses are hidden." },
+};
+
+export interface JobFormSource {
+  /** The job to edit. Without it the form posts a new job. */
+  job?: Job;
+  /** The job that a new job duplicates. */
+  template?: Job;
+}
+
+export function useJobForm(
+  { job, template }: JobFormSource,
+  onSuccess: (savedJob: Job, message: string) => unknown,
+) {
+  const { http } = useClient();
+  const today = useToday();
+  // Read once, because `job` is refetched between saving and `onSuccess`.
+  const [isPublished] = useState(job !== undefined && job.status !== "draft");
+
+  function getDefaultValues(): JobValues {
+    if (job) return toJobValues(job);
+    return template ? toDuplicateJobValues(template, today) : EMPTY_JOB_VALUES;
+  }
+
+  function getSuccessMessage(savedJob: Job): string {
+    if (savedJob.status === "draft") return "Draft saved";
+    return isPublished ? "Job saved" : "Job published";
+  }
+
+  const form = useApiForm({
+    defaultValues: getDefaultValues(),
+    schema: JobInput,
+    toInput: toJobInput,
+    send: (body) =>
+      readData(
+        job
+          ? http.PUT("/jobs/{id}", { params: { path: { id: job.id } }, body })
+          : http.POST("/jobs", { body }),
+      ),
+    onSuccess: (savedJob) => onSuccess(savedJob, getSuccessMessage(savedJob)),
+  });
+
+  async function submitWithStatus(status: JobValues["status"]): Promise<void> {
+    if (form.isSubmitting) return;
+    form.setFieldValue("status", status);
+    await form.submit();
+  }
+
+  return {
+    form: { ...form, submit: () => submitWithStatus("open") },
+    title: job ? "Edit job" : "Post a job",
+    subtitle: isPublished
+      ? "Existing pencils and bookings keep their rate."
+      : "Publishing alerts matching crew nearby and shows you who is free.",
+    submitLabel: isPublished ? "Save changes" : "Publish",
+    saveDraft: isPublished ? null : () => submitWithStatus("draft"),
+  };
+}

@@ -1,0 +1,10 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useClient } from "../context";
+
+export function useCancelJob(id: string) {
+  const { http } = useClient();
+  return useMutation({
+    mutationFn: () => http.POST("/jobs/{id}/cancel", { params: { path: { id } } }),
+  });
+}

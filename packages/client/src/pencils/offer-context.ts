@@ -1,0 +1,46 @@
+import { queryOptions } from "@tanstack/react-query";
+
+import type { CrewCard, Job } from "@dailies/api/types.gen";
+import type { IsoDate } from "@dailies/rules/dates";
+import { LIMITS } from "@dailies/rules/limits";
+
+import type { Client } from "../client";
+import { readData } from "../http/read-data";
+
+export interface OfferContext {
+  job: Job;
+  crew: CrewCard;
+  /** The dates of this job's open pencils for the crew member. */
+  ownPencilDates: IsoDate[];
+}
+
+export const CHOOSE_JOB_TEXT = "Which job is this pencil for?";
+
+export const NO_OPEN_JOBS = {
+  title: "You have no open jobs",
+  description: "A pencil holds dates on a job, so post one first.",
+};
+
+export function getOfferContextQuery({ http }: Client, jobId: string, userId: string) {
+  return queryOptions({
+    queryKey: ["offer-context", jobId, userId],
+    async queryFn({ signal }): Promise<OfferContext> {
+      const [job, crew, pencils] = await Promise.all([
+        readData(http.GET("/jobs/{id}", { params: { path: { id: jobId } }, signal })),
+        readData(
+          http.GET("/crew/{userId}", { params: { path: { userId }, query: { jobId } }, signal }),
+        ),
+        readData(
+          http.GET("/pencils", {
+            params: { query: { jobId, openOnly: true, limit: LIMITS.pageSize } },
+            signal,
+          }),
+        ),
+      ]);
+      const ownPencils = pencils.items.filter((pencil) => pencil.crewUserId === userId);
+      return { job, crew, ownPencilDates: ownPencils.flatMap((pencil) => pencil.dates) };
+    },
+    // The form preselects dates when it opens, so it must not start from cached availability.
+    gcTime: 0,
+  });
+}

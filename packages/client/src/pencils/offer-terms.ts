@@ -1,0 +1,54 @@
+import type { DayAvailability } from "@dailies/api/types.gen";
+import { canPencilDay } from "@dailies/rules/availability";
+import { formatInstant } from "@dailies/rules/date-format";
+import { HOUR_MS, type IsoDate } from "@dailies/rules/dates";
+import {
+  calculatePencilExpiry,
+  EXPIRY_HOURS,
+  formatPencilRank,
+  NO_EXPIRY_MESSAGE,
+} from "@dailies/rules/pencils";
+
+import { formatDayState } from "../crew/availability";
+
+export interface OfferDay extends DayAvailability {
+  label: string;
+  isBlocked: boolean;
+}
+
+interface OfferDayOptions {
+  callTime: string | null;
+  ownPencilDates: readonly IsoDate[];
+  now: Date;
+}
+
+export function toOfferDay(
+  day: DayAvailability,
+  { callTime, ownPencilDates, now }: OfferDayOptions,
+): OfferDay {
+  if (!canPencilDay(day.state)) return { ...day, label: formatDayState(day), isBlocked: true };
+  if (ownPencilDates.includes(day.date)) return { ...day, label: "Your pencil", isBlocked: true };
+  const expiry = calculatePencilExpiry(
+    { dates: [day.date], callTime, expiresInHours: EXPIRY_HOURS[0] },
+    now,
+  );
+  if (expiry === null) return { ...day, state: "unavailable", label: "Too late", isBlocked: true };
+  return { ...day, label: formatDayState(day), isBlocked: false };
+}
+
+/** States the rank of a new pencil on `selectedDays`, which is its worst rank on any of them. */
+export function describeOfferRank(selectedDays: readonly DayAvailability[]): string {
+  const rank = 1 + Math.max(0, ...selectedDays.map((day) => day.pencilCount));
+  const sentence = `You will have ${formatPencilRank(rank)}.`;
+  return rank === 1 ? sentence : `${sentence} Whoever pays first books the dates.`;
+}
+
+export function describeOfferExpiry(
+  offer: Parameters<typeof calculatePencilExpiry>[0],
+  now: Date,
+): string {
+  const expiresAt = calculatePencilExpiry(offer, now);
+  if (expiresAt === null) return NO_EXPIRY_MESSAGE;
+  const isShortened = expiresAt.getTime() < now.getTime() + offer.expiresInHours * HOUR_MS;
+  return `Expires ${formatInstant(expiresAt, now)}${isShortened ? ", when the first date starts" : ""}.`;
+}
