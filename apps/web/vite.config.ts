@@ -12,6 +12,4 @@ export default defineConfig({
     compression(),
   ],
   resolve: { tsconfigPaths: true },
-  // Inlined fonts would need `data:` in the content security policy.
-  build: { assetsInlineLimit: 0 },
 });

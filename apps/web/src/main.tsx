@@ -38,6 +38,8 @@ async function redirectToSignIn(): Promise<void> {
   client.queryClient.clear();
 }
 
+window.addEventListener("online", () => client.connection.setNetworkAvailable(true));
+window.addEventListener("offline", () => client.connection.setNetworkAvailable(false));
 subscribeToUserChange(() => window.location.reload());
 
 const rootElement = document.getElementById("root");

@@ -25,7 +25,10 @@ export const TEST_START_TIME = "2027-02-15T09:00:00.000Z";
 /** With the queue's and Socket.IO's five connections, a server holds at most ten. */
 const DATABASE_POOL_SIZE = 5;
 
-export interface TestServerOptions extends Pick<DevServerOptions, "wrapPaymentProvider"> {
+export interface TestServerOptions extends Pick<
+  DevServerOptions,
+  "websiteRoutes" | "wrapPaymentProvider"
+> {
   /** Defaults to the level in LOG_LEVEL, or `error`. */
   logger?: Logger;
   /** Receives each mail before the mailbox records it. */
@@ -91,6 +94,7 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
     guards: options.guards,
     logger: options.logger ?? createLogger(process.env.LOG_LEVEL ?? "error"),
     standIns,
+    websiteRoutes: options.websiteRoutes,
     wrapPaymentProvider: options.wrapPaymentProvider,
   });
   servers.add(server);

@@ -1,31 +1,56 @@
 import { useMutation } from "@tanstack/react-query";
-
-import { BrowserSignInInput, SignInCodeInput } from "@dailies/api/sessions";
+import { useState } from "react";
 
 import { useClient } from "../context";
-import { useApiForm } from "../forms/use-api-form";
+import type { FormField, FormStatus } from "../forms/field";
+import { ApiError, getErrorMessage } from "../http/api-error";
+import { readData } from "../http/read-data";
+
+/** Leaves validation to the server, which keeps zod and TanStack Form out of the sign-in screen. */
+function useSingleFieldForm(
+  name: string,
+  defaultValue: string,
+  send: (value: string) => Promise<void>,
+) {
+  const [value, setValue] = useState(defaultValue);
+  const {
+    mutate,
+    isPending,
+    error,
+    variables: sentValue,
+  } = useMutation({ mutationFn: send, meta: { hasInlineError: true, skipsRefresh: true } });
+  const fieldError = error instanceof ApiError ? error.fields[name] : undefined;
+
+  const field: FormField<string> = {
+    name,
+    state: { value, meta: { errors: value === sentValue ? [fieldError] : [] } },
+    handleChange: setValue,
+    handleBlur: () => {},
+  };
+  const form: FormStatus = {
+    async submit() {
+      if (!isPending) await new Promise((resolve) => mutate(value, { onSettled: resolve }));
+    },
+    isSubmitting: isPending,
+    hasUnsavedChanges: false,
+    errorMessage: error && fieldError === undefined ? getErrorMessage(error) : undefined,
+  };
+  return { form, field };
+}
 
 export function useSignInEmailForm(defaultEmail: string, onCodeSent: (email: string) => void) {
   const { http } = useClient();
-  return useApiForm({
-    defaultValues: { email: defaultEmail },
-    schema: SignInCodeInput,
-    async send(body) {
-      await http.POST("/sign-in/codes", { body });
-      return body.email;
-    },
-    onSuccess: onCodeSent,
+  return useSingleFieldForm("email", defaultEmail, async (email) => {
+    const recipient = await readData(http.POST("/sign-in/codes", { body: { email } }));
+    onCodeSent(recipient.email);
   });
 }
 
 export function useSignInCodeForm(email: string, onSignedIn: () => unknown) {
   const { http } = useClient();
-  return useApiForm({
-    defaultValues: { code: "" },
-    schema: BrowserSignInInput,
-    toInput: ({ code }) => ({ email, code }),
-    send: (body) => http.POST("/sign-in/browser", { body }),
-    onSuccess: onSignedIn,
+  return useSingleFieldForm("code", "", async (code) => {
+    await http.POST("/sign-in/browser", { body: { email, code } });
+    await onSignedIn();
   });
 }
 

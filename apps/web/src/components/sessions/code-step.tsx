@@ -14,7 +14,7 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
-  const form = useSignInCodeForm(email, onSignedIn);
+  const { form, field } = useSignInCodeForm(email, onSignedIn);
   const resendCode = useResendSignInCode(email);
   return (
     <>
@@ -25,18 +25,14 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
         </p>
       </PageHeader>
       <Form form={form}>
-        <form.Field name="code">
-          {(field) => (
-            <TextField
-              ref={focusElement}
-              field={field}
-              label="Six-digit code"
-              inputMode="numeric"
-              autoComplete="one-time-code"
-              inputClassName="h-14 text-center font-mono text-2xl tracking-[0.4em] sm:text-2xl"
-            />
-          )}
-        </form.Field>
+        <TextField
+          ref={focusElement}
+          field={field}
+          label="Six-digit code"
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          inputClassName="h-14 text-center font-mono text-2xl tracking-[0.4em] sm:text-2xl"
+        />
         <FormError form={form} />
         <SubmitButton form={form} size="lg">
           Sign in
@@ -51,7 +47,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
           Send a new code
         </Button>
         <Button variant="ghost" onClick={onChangeEmail}>
-          Use another address
+          Change address
         </Button>
       </div>
       <div aria-live="polite">

@@ -10,25 +10,21 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps) {
-  const form = useSignInEmailForm(defaultEmail, onCodeSent);
+  const { form, field } = useSignInEmailForm(defaultEmail, onCodeSent);
   return (
     <>
       <PageHeader eyebrow="Crew and productions" title="Sign in">
         We’ll e-mail you a six-digit code. There’s no password to remember.
       </PageHeader>
       <Form form={form}>
-        <form.Field name="email">
-          {(field) => (
-            <TextField
-              ref={focusElement}
-              field={field}
-              label="E-mail address"
-              type="email"
-              autoComplete="email"
-              placeholder="you@example.com"
-            />
-          )}
-        </form.Field>
+        <TextField
+          ref={focusElement}
+          field={field}
+          label="E-mail address"
+          type="email"
+          autoComplete="email"
+          placeholder="you@example.com"
+        />
         <FormError form={form} />
         <SubmitButton form={form} size="lg">
           Send code

@@ -1,11 +1,11 @@
 import { IconChevronLeft, IconChevronRight } from "@tabler/icons-react";
 import { type ChevronProps, DayPicker } from "react-day-picker";
 
+import { useDateLimits } from "@dailies/client/forms/date-limits";
 import { DATE_SELECTION_MODES, useDateSelection } from "@dailies/client/forms/date-selection";
 import { useToday } from "@dailies/client/time/hooks";
 import { formatLongDay } from "@dailies/rules/date-format";
-import { addYears, getDateBounds, type IsoDate } from "@dailies/rules/dates";
-import { LIMITS } from "@dailies/rules/limits";
+import type { IsoDate } from "@dailies/rules/dates";
 
 import { Button } from "./button";
 import { RadioGroup } from "./radio-group";
@@ -51,13 +51,7 @@ export interface DatePickerProps {
 
 export function DatePicker({ dates, onChange, allowedDates }: DatePickerProps) {
   const today = useToday();
-  const lastDate = addYears(today, LIMITS.yearsAhead);
-  const bounds = getDateBounds([
-    ...dates,
-    ...(allowedDates?.length ? allowedDates : [today, lastDate]),
-  ]);
-  const isDateAllowed = (date: IsoDate) =>
-    allowedDates?.includes(date) ?? (date >= today && date <= lastDate);
+  const { bounds, isDateAllowed } = useDateLimits(dates, allowedDates);
   const selection = useDateSelection({ dates, onChange, isDateAllowed });
 
   return (

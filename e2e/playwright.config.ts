@@ -1,0 +1,25 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromiumPath } from "./support/chromium";
+import type { Surface } from "./support/surfaces";
+
+export default defineConfig<{ surface: Surface }>({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    actionTimeout: 20_000,
+    locale: "en-GB",
+    // Far from London, so that a date that depends on the device's time zone fails its journey.
+    timezoneId: "America/Los_Angeles",
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  projects: [
+    { name: "website", testMatch: "{shared,website}/*.spec.ts", use: { surface: "website" } },
+    { name: "phone", testMatch: "{shared,phone}/*.spec.ts", use: { surface: "phone" } },
+  ],
+});

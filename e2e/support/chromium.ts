@@ -1,0 +1,14 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function findChromiumPath(): string {
+  const { CHROMIUM_PATH, PATH = "" } = process.env;
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    PATH.split(delimiter).map((directory) => join(directory, name)),
+  );
+  const executablePath = CHROMIUM_PATH || candidatePaths.find((path) => existsSync(path));
+  if (!executablePath) throw new Error("Chromium is not on PATH. Install it or set CHROMIUM_PATH.");
+  return executablePath;
+}

@@ -1,0 +1,56 @@
+import { join } from "node:path";
+
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+const WCAG_22_AA_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+const NARROW_VIEWPORT = { width: 360, height: 780 };
+
+async function expectAccessible(page: Page, name: string): Promise<void> {
+  // Legacy mode skips the extra page that axe otherwise opens for cross-origin frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_22_AA_TAGS)
+    .analyze();
+  const problems = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
+  );
+  expect.soft(problems, `WCAG 2.2 AA violations on ${name}`).toEqual([]);
+}
+
+/** A half-finished fade would change the measured contrast. Spinners never finish. */
+async function waitForTransitions(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ playState, effect }) =>
+          playState !== "running" || effect?.getTiming().iterations === Infinity,
+      ),
+  );
+}
+
+async function saveScreenshot(page: Page, name: string): Promise<void> {
+  const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
+  if (!outputDirectory) return;
+  const path = join(outputDirectory, `${name}-${page.viewportSize()!.width}.png`);
+  await page.screenshot({ path, fullPage: true, animations: "disabled" });
+}
+
+/**
+ * Asserts that the screen meets WCAG 2.2 AA and does not scroll sideways at 360 pixels. Call it
+ * once the content is visible. With SCREENSHOT_DIRECTORY set, it saves a picture at both widths.
+ */
+export async function checkScreen(page: Page, name: string): Promise<void> {
+  const originalViewport = page.viewportSize()!;
+  await waitForTransitions(page);
+  await expectAccessible(page, name);
+  await saveScreenshot(page, name);
+
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await saveScreenshot(page, name);
+  await expect
+    .poll(() => page.evaluate(() => document.documentElement.scrollWidth), `width of ${name}`)
+    .toBeLessThanOrEqual(NARROW_VIEWPORT.width);
+  await page.setViewportSize(originalViewport);
+}
