@@ -12,7 +12,7 @@ import { type RunningServer, startServer } from "@dailies/server/start-server";
 
 import { createControlRoutes } from "./control-routes";
 import type { StandIns } from "./controls";
-import { DEV_GUARDS, setDevPagePolicy } from "./guards";
+import { allowLoopbackOrigins, DEV_GUARDS, setDevPagePolicy } from "./guards";
 import { createDevPageRoutes } from "./page/routes";
 import { createSandboxApp } from "./sandbox/app";
 import { createCallbackSender } from "./sandbox/callbacks";
@@ -85,6 +85,8 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
       });
       const routes = new Hono<AppEnv>();
       routes.use("/dev/*", setDevPagePolicy);
+      // The phone preview's payment sheet calls this route from its own port.
+      routes.use(`${SANDBOX_PATH}/complete`, allowLoopbackOrigins);
       routes.route(SANDBOX_PATH, sandbox);
       routes.route("/dev", createControlRoutes(services, standIns));
       routes.route("/dev", createDevPageRoutes(services, standIns));

@@ -8,6 +8,8 @@ import type { Dialogs } from "./dialogs";
 import type { Haptics } from "./haptics";
 import type { KeyValueStore } from "./key-value-store";
 import type { Network } from "./network";
+import type { CreatePaymentSheet } from "./payment-sheet";
+import type { PayoutOnboarding } from "./payout-onboarding";
 import type { Toasts } from "./toasts";
 import type { TokenStore } from "./token-store";
 
@@ -22,6 +24,8 @@ export interface Device {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   network: Network;
+  createPaymentSheet: CreatePaymentSheet;
+  payoutOnboarding: PayoutOnboarding;
   toasts: Toasts;
   tokenStore: TokenStore;
 }

@@ -5,6 +5,7 @@ import { authBrowser } from "./auth-browser";
 import { dialogs } from "./dialogs";
 import { keyValueStore } from "./key-value-store";
 import { network } from "./network";
+import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
 import { SERVER_URL_KEY } from "./storage-keys";
 import { toasts } from "./toasts";
 import { tokenStore } from "./token-store";
@@ -27,6 +28,8 @@ export function createBrowserDevice(): Device {
     haptics: { play: () => {} },
     keyValueStore,
     network,
+    createPaymentSheet,
+    payoutOnboarding,
     toasts,
     tokenStore,
   };

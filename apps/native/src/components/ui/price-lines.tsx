@@ -1,41 +1,40 @@
 import { View } from "react-native";
+import { twJoin } from "tailwind-merge";
 
-import { Card } from "./card";
+import { formatLineAmount, type PriceTable } from "@dailies/client/payments/price-lines";
+import { formatMoney } from "@dailies/rules/money";
+
 import { Text } from "./text";
 
-interface PriceLine {
-  label: string;
-  /** Formatted for display, such as "£400.00" or "None". */
-  value: string;
+const SIZE_CLASSES = {
+  md: { group: "mb-2.5 gap-1.5 pb-2.5", line: "text-sm", total: "font-strong" },
+  lg: { group: "mb-3 gap-3 pb-3", line: "", total: "font-display text-3xl" },
+};
+
+interface PriceLinesProps extends PriceTable {
+  size?: keyof typeof SIZE_CLASSES;
 }
 
-interface PriceLinesProps {
-  /** A divider follows each group. */
-  groups: readonly (readonly PriceLine[])[];
-  total: PriceLine;
-}
-
-export function PriceLines({ groups, total }: PriceLinesProps) {
+export function PriceLines({ groups, totalLabel, totalPence, size = "md" }: PriceLinesProps) {
+  const classes = SIZE_CLASSES[size];
   return (
-    <Card>
+    <View>
       {groups.map((lines, groupIndex) => (
-        <View key={groupIndex} className="border-line gap-3 border-b pb-3">
+        <View key={groupIndex} className={twJoin("border-line border-b", classes.group)}>
           {lines.map((line, lineIndex) => (
             <View key={lineIndex} accessible className="flex-row gap-4">
-              <Text variant="muted" className="flex-1">
+              <Text variant="muted" className={twJoin("flex-1", classes.line)}>
                 {line.label}
               </Text>
-              <Text className="tabular-nums">{line.value}</Text>
+              <Text className={twJoin("tabular-nums", classes.line)}>{formatLineAmount(line)}</Text>
             </View>
           ))}
         </View>
       ))}
       <View accessible className="flex-row flex-wrap items-center justify-between gap-x-4">
-        <Text variant="strong">{total.label}</Text>
-        <Text variant="heading" className="text-3xl tabular-nums">
-          {total.value}
-        </Text>
+        <Text variant="strong">{totalLabel}</Text>
+        <Text className={twJoin("tabular-nums", classes.total)}>{formatMoney(totalPence)}</Text>
       </View>
-    </Card>
+    </View>
   );
 }

@@ -6,6 +6,7 @@ import { dialogs } from "./dialogs";
 import { haptics } from "./haptics";
 import { createKeyValueStore } from "./key-value-store";
 import { network } from "./network";
+import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
 import { toasts } from "./toasts";
 import { tokenStore } from "./token-store";
 
@@ -25,6 +26,8 @@ export function createNativeDevice(): Device {
     haptics,
     keyValueStore: createKeyValueStore(),
     network,
+    createPaymentSheet,
+    payoutOnboarding,
     toasts,
     tokenStore,
   };

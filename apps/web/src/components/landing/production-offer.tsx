@@ -70,7 +70,7 @@ export function ProductionOffer() {
             <p className="text-muted text-[0.8125rem]">1st AC · all three days</p>
           </div>
         </div>
-        <PriceLines size="lg" groups={[lines]} totalPence={price.totalPence} />
+        <PriceLines size="lg" groups={[lines]} totalLabel="Total" totalPence={price.totalPence} />
         <Notice tone="free" icon={IconBuildingBank} className="text-sm">
           Priya receives the full {formatMoney(price.subtotalPence)}.
         </Notice>

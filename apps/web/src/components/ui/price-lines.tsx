@@ -1,17 +1,8 @@
 import { cn } from "@/lib/cn";
+import { formatLineAmount, type PriceTable } from "@dailies/client/payments/price-lines";
 import { formatMoney } from "@dailies/rules/money";
 
-interface PriceLine {
-  label: string;
-  /** Null shows as "None". */
-  pence: number | null;
-}
-
-interface PriceLinesProps {
-  /** Groups of lines, with a rule after each group. */
-  groups: readonly (readonly PriceLine[])[];
-  totalPence: number;
-  totalLabel?: string;
+interface PriceLinesProps extends PriceTable {
   size?: "md" | "lg";
   className?: string;
 }
@@ -19,7 +10,7 @@ interface PriceLinesProps {
 export function PriceLines({
   groups,
   totalPence,
-  totalLabel = "Total",
+  totalLabel,
   size = "md",
   className,
 }: PriceLinesProps) {
@@ -34,12 +25,10 @@ export function PriceLines({
             isLarge ? "mb-3.5 space-y-3 pb-3.5" : "mb-2.5 space-y-1.5 pb-2.5",
           )}
         >
-          {lines.map(({ label, pence }, lineIndex) => (
+          {lines.map((line, lineIndex) => (
             <div key={lineIndex} className="flex justify-between gap-4">
-              <dt className="text-muted min-w-0">{label}</dt>
-              <dd className="shrink-0 tabular-nums">
-                {pence === null ? "None" : formatMoney(pence)}
-              </dd>
+              <dt className="text-muted min-w-0">{line.label}</dt>
+              <dd className="shrink-0 tabular-nums">{formatLineAmount(line)}</dd>
             </div>
           ))}
         </dl>

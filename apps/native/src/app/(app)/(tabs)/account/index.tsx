@@ -1,5 +1,6 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
 import IconBuilding from "@tabler/icons-react-native/IconBuilding";
+import IconBuildingBank from "@tabler/icons-react-native/IconBuildingBank";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
 
@@ -17,6 +18,12 @@ function CrewLinks() {
         icon={IconPencil}
         title="Edit profile"
         subtitle="Grade, day rate, kit and travel"
+      />
+      <LinkRow
+        href="/payouts"
+        icon={IconBuildingBank}
+        title="Payouts"
+        subtitle="The account that you’re paid into"
       />
     </Section>
   );

@@ -1,0 +1,37 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { BookingSummary } from "@/components/bookings/booking-summary";
+import { HistorySection } from "@/components/history/history-section";
+import { PriceSection } from "@/components/payments/price-section";
+import { CounterpartSection } from "@/components/pencils/counterpart-section";
+import { TermsSection } from "@/components/pencils/terms-section";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import type { BookingDetail } from "@dailies/api/types.gen";
+import { useBookingPriceTable } from "@dailies/client/bookings/price";
+import { getBookingQuery } from "@dailies/client/bookings/queries";
+import { useClient } from "@dailies/client/context";
+
+function BookingSections({ booking }: { booking: BookingDetail }) {
+  const priceTable = useBookingPriceTable(booking);
+  return (
+    <Screen overline="Booking" title={booking.pencil.job.title}>
+      <BookingSummary booking={booking} />
+      <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
+      <TermsSection pencil={booking.pencil} />
+      {booking.paidAt !== null && <PriceSection table={priceTable} />}
+      <HistorySection events={booking.history} />
+    </Screen>
+  );
+}
+
+export default function BookingScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(getBookingQuery(useClient(), id));
+  return (
+    <QueryScreen title="Booking" query={query}>
+      {(booking) => <BookingSections booking={booking} />}
+    </QueryScreen>
+  );
+}

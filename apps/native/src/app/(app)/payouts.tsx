@@ -1,0 +1,61 @@
+import IconBuildingBank from "@tabler/icons-react-native/IconBuildingBank";
+import IconCurrencyPound from "@tabler/icons-react-native/IconCurrencyPound";
+import IconLock from "@tabler/icons-react-native/IconLock";
+import { useQuery } from "@tanstack/react-query";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Note } from "@/components/ui/note";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import { StatusTag } from "@/components/ui/status-tag";
+import { Text } from "@/components/ui/text";
+import { useDevice } from "@/device/device";
+import type { PayoutStatus } from "@dailies/api/types.gen";
+import { useClient } from "@dailies/client/context";
+import { PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
+import { useStartOnboarding } from "@dailies/client/payouts/mutations";
+import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
+
+function PayoutSections({ payouts }: { payouts: PayoutStatus }) {
+  const { payoutOnboarding } = useDevice();
+  const onboarding = useStartOnboarding("app", (url) => payoutOnboarding.open(url));
+  const { tone, status, title, description } = summarisePayouts(payouts);
+  return (
+    <Screen
+      title="Payouts"
+      footer={
+        !payouts.payoutsEnabled && (
+          <Button
+            label="Finish setup"
+            isPending={onboarding.isPending}
+            onPress={() => onboarding.mutate()}
+          />
+        )
+      }
+    >
+      <Card className="gap-2">
+        <StatusTag tone={tone} label={status} />
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        <Text variant="muted">{description}</Text>
+      </Card>
+      <View className="gap-2.5">
+        <Note icon={IconCurrencyPound}>{PAYOUT_NOTES.fullRate}</Note>
+        <Note icon={IconBuildingBank}>{PAYOUT_NOTES.directPayment}</Note>
+        <Note icon={IconLock}>{PAYOUT_NOTES.privacy}</Note>
+      </View>
+    </Screen>
+  );
+}
+
+export default function PayoutsScreen() {
+  const query = useQuery(getPayoutStatusQuery(useClient()));
+  return (
+    <QueryScreen title="Payouts" query={query}>
+      {(payouts) => <PayoutSections payouts={payouts} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import IconPencilOff from "@tabler/icons-react-native/IconPencilOff";
+import { useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+
+import { PayFooter } from "@/components/payments/pay-footer";
+import { PaymentConfirmation } from "@/components/payments/payment-confirmation";
+import { PaymentResultCard } from "@/components/payments/payment-result-card";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import type { BookingDetail } from "@dailies/api/types.gen";
+import { useClient } from "@dailies/client/context";
+import { getQuoteQuery } from "@dailies/client/payments/queries";
+import {
+  findSecuredPayment,
+  NEXT_STEP_LABELS,
+  UNPAYABLE_TITLE,
+} from "@dailies/client/payments/results";
+
+const TITLE = "Confirm and pay";
+
+function RefusalScreen({ pencilId, message }: { pencilId: string; message: string }) {
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon={IconPencilOff}
+        title={UNPAYABLE_TITLE}
+        description={message}
+        action={
+          <Button
+            label={NEXT_STEP_LABELS.pencil}
+            role="link"
+            onPress={() => router.dismissTo(`/pencils/${pencilId}`)}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function QuoteScreen({ booking }: { booking: BookingDetail }) {
+  const payment = findSecuredPayment(booking);
+  return (
+    <Screen title={TITLE} footer={!payment && <PayFooter booking={booking} />}>
+      {payment ? (
+        <PaymentResultCard payment={payment} />
+      ) : (
+        <PaymentConfirmation booking={booking} />
+      )}
+    </Screen>
+  );
+}
+
+export default function PayScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(getQuoteQuery(useClient(), id));
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(quote) =>
+        quote.booking === null ? (
+          <RefusalScreen pencilId={id} message={quote.refusalMessage} />
+        ) : (
+          <QuoteScreen booking={quote.booking} />
+        )
+      }
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { StatusTag } from "@/components/ui/status-tag";
+import { Text } from "@/components/ui/text";
+import type { Booking } from "@dailies/api/types.gen";
+import { BOOKING_STATUS_TONES, useBookingSummary } from "@dailies/client/bookings/labels";
+import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
+
+export function BookingSummary({ booking }: { booking: Booking }) {
+  const { title, description } = useBookingSummary(booking);
+  return (
+    <Card className="gap-2">
+      <StatusTag
+        tone={BOOKING_STATUS_TONES[booking.status]}
+        label={BOOKING_STATUS_LABELS[booking.status]}
+      />
+      <Text variant="heading" role="heading" className="text-xl">
+        {title}
+      </Text>
+      <Text variant="caption">{description}</Text>
+      {booking.paidAt === null && (
+        <Button
+          label="View pencil"
+          role="link"
+          variant="secondary"
+          size="small"
+          onPress={() => router.navigate(`/pencils/${booking.pencilId}`)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+
+import { ContactDetails } from "@/components/bookings/contact-details";
+import { Avatar } from "@/components/ui/avatar";
+import { ListRow } from "@/components/ui/list-row";
+import { Rating } from "@/components/ui/rating";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import type { Contact, Pencil } from "@dailies/api/types.gen";
+import { formatContactPerson } from "@dailies/client/bookings/labels";
+import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
+import { getGradeName } from "@dailies/rules/roles";
+
+interface CounterpartSectionProps {
+  pencil: Pencil;
+  contact?: Contact | null;
+}
+
+export function CounterpartSection({ pencil, contact = null }: CounterpartSectionProps) {
+  const isCrew = useIsCrew();
+  const counterpart = useCounterpart(pencil);
+  const contactPerson = formatContactPerson(contact, counterpart.name);
+  return (
+    <Section title={isCrew ? "Production" : "Crew"}>
+      <ListRow
+        leading={<Avatar {...counterpart} />}
+        title={counterpart.name}
+        onPress={isCrew ? undefined : () => router.navigate(`/crew/${pencil.crewUserId}`)}
+      >
+        {isCrew ? (
+          <Rating average={pencil.company.ratingAvg} count={pencil.company.ratingCount} />
+        ) : (
+          <Text variant="caption">{getGradeName(pencil.crew.grade)}</Text>
+        )}
+        {contactPerson ? <Text variant="caption">{contactPerson}</Text> : null}
+      </ListRow>
+      {contact && <ContactDetails contact={contact} />}
+    </Section>
+  );
+}

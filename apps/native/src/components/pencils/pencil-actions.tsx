@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { useDevice } from "@/device/device";
+import type { Pencil } from "@dailies/api/types.gen";
+import {
+  getOfferAgainLabel,
+  isPencilActive,
+  usePrimaryAction,
+} from "@dailies/client/pencils/actions";
+import { useAcceptPencil, useEndPencil } from "@dailies/client/pencils/mutations";
+
+export function PencilActions({ pencil, size }: { pencil: Pencil; size?: ButtonProps["size"] }) {
+  const { dialogs } = useDevice();
+  const action = usePrimaryAction(pencil);
+  const accept = useAcceptPencil(pencil);
+  const end = useEndPencil(pencil);
+  const canEnd = isPencilActive(pencil);
+  if (action === null && !canEnd) return null;
+
+  async function confirmEnd() {
+    if (await dialogs.confirm({ ...end.confirmation, isDestructive: true })) end.mutation.mutate();
+  }
+
+  const primaryButtons = {
+    accept: { label: "Accept hold", isPending: accept.isPending, onPress: () => accept.mutate() },
+    pay: {
+      label: "Confirm and pay",
+      role: "link",
+      onPress: () => router.navigate(`/pencils/${pencil.id}/pay`),
+    },
+    viewBooking: {
+      label: "View booking",
+      role: "link",
+      variant: "secondary",
+      onPress: () => router.navigate(`/bookings/${pencil.bookingId}`),
+    },
+    offerAgain: {
+      label: getOfferAgainLabel(pencil),
+      role: "link",
+      variant: "secondary",
+      onPress: () => router.navigate(`/crew/${pencil.crewUserId}?jobId=${pencil.jobId}`),
+    },
+  } satisfies Record<string, ButtonProps>;
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {canEnd && (
+        <Button
+          label={end.label}
+          variant="secondary"
+          size={size}
+          className="grow"
+          isPending={end.mutation.isPending}
+          onPress={confirmEnd}
+        />
+      )}
+      {action && <Button size={size} className="grow-2" {...primaryButtons[action]} />}
+    </View>
+  );
+}
