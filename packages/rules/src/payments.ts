@@ -34,6 +34,7 @@ export const PAYMENT_FAILURE_MESSAGES = {
   pencil_not_held: "This pencil is no longer held.",
   payouts_incomplete: "Crew payout setup incomplete",
   days_taken: "These days have been booked by someone else.",
+  days_repeated: "Two of these bookings are for the same person on the same day. Choose one.",
   job_full: "Every place on this job is taken on these days. Add a place to book another person.",
   capture_refused: "The card issuer refused the payment.",
 } as const;

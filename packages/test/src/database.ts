@@ -28,7 +28,8 @@ export interface TestDatabase {
 
 function getTemplateName(): string {
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
-  const hashes = migrations.map((migration) => migration.hash).join();
+  // Drizzle decides by timestamp which migrations have run, so the name depends on it too.
+  const hashes = migrations.map(({ hash, folderMillis }) => `${hash}:${folderMillis}`).join();
   return `dailies_template_${createHash("sha256").update(hashes).digest("hex").slice(0, 12)}`;
 }
 

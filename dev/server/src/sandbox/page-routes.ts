@@ -24,6 +24,12 @@ export function createPageRoutes(context: SandboxContext) {
   }
 
   return new Hono()
+    .use((c, next) => {
+      // Replaces the host server's policy, whose form-action blocks the redirect to dailies://.
+      c.header("content-security-policy", "default-src 'self'");
+      c.header("cross-origin-opener-policy", "unsafe-none");
+      return next();
+    })
     .get("/styles.css", async (c) =>
       c.body(await readFile(STYLESHEET_URL, "utf8"), 200, { "content-type": "text/css" }),
     )

@@ -1,5 +1,5 @@
 import type { Contact } from "@dailies/api/accounts";
-import type { Booking, BookingDetail, BookingQuery } from "@dailies/api/bookings";
+import type { Booking, BookingDetail, BookingQuery, PaymentProblem } from "@dailies/api/bookings";
 import type { Page } from "@dailies/api/paging";
 import { type BookingRow, listBookingViews } from "@dailies/db/queries/bookings";
 import { findPencilView, type PencilView } from "@dailies/db/queries/pencils";
@@ -9,6 +9,7 @@ import { findRevealedContact } from "../accounts/contacts";
 import type { ActorContext } from "../context";
 import { listHistory } from "../history/history";
 import { mapPage } from "../paging";
+import { NO_PROVIDER_PROBLEM } from "../payments/require-provider";
 import { toPencil } from "../pencils/read";
 import { findPaymentFailure, toPaymentProblem } from "./payability";
 
@@ -42,6 +43,14 @@ async function findCounterpartContact(
   return findRevealedContact(context, userId, booking);
 }
 
+async function findPaymentProblem(
+  context: ActorContext,
+  pencil: PencilView,
+): Promise<PaymentProblem | null> {
+  if (!context.paymentProvider) return NO_PROVIDER_PROBLEM;
+  return toPaymentProblem(await findPaymentFailure(context, pencil));
+}
+
 export async function getBooking(context: ActorContext, bookingId: string): Promise<BookingDetail> {
   const view = await requireBookingView(context, bookingId);
   const isActorToPay =
@@ -51,9 +60,7 @@ export async function getBooking(context: ActorContext, bookingId: string): Prom
   return {
     ...toBooking(view, context.clock.now()),
     contact: await findCounterpartContact(context, view),
-    paymentProblem: isActorToPay
-      ? toPaymentProblem(await findPaymentFailure(context, view.pencil))
-      : null,
+    paymentProblem: isActorToPay ? await findPaymentProblem(context, view.pencil) : null,
     history: await listHistory(context, view.pencil),
   };
 }

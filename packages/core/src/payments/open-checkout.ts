@@ -2,16 +2,19 @@ import type { CheckoutInput } from "@dailies/api/payments";
 import { listCompanyBookingsByIds, updateBooking } from "@dailies/db/queries/bookings";
 import { lockDiaries } from "@dailies/db/queries/locks";
 import { insertCheckout, insertPayment } from "@dailies/db/queries/payments";
-import { getPencilRow } from "@dailies/db/queries/pencils";
+import { listPayoutAccountIds } from "@dailies/db/queries/payouts";
+import { getPencilRow, type PencilRow } from "@dailies/db/queries/pencils";
 import { buildScreenUrl } from "@dailies/rules/links";
 import { formatMoney } from "@dailies/rules/money";
 import { PAYMENT_FAILURE_MESSAGES } from "@dailies/rules/payments";
+import { getPencilStatus } from "@dailies/rules/pencils";
 import { calculatePayeePence } from "@dailies/rules/pricing";
 
 import { requireCompanyId } from "../access";
 import { findPaymentFailure } from "../bookings/payability";
 import type { ActorContext } from "../context";
 import { appendHistory } from "../history/history";
+import { refreshPayoutAccounts } from "../payouts/refresh";
 import { requestPayoutSetup } from "../payouts/request-setup";
 import { assertNotCapturing, assertTransitionAllowed } from "../pencils/transition";
 import type { ProviderCheckoutRequest } from "../ports/payment-provider";
@@ -27,23 +30,18 @@ async function quoteBookings(
   companyId: string,
   input: CheckoutInput,
 ): Promise<Quote[] | Refusal> {
-  const unlocked = await listCompanyBookingsByIds(tx.db, companyId, input.bookingIds);
-  if (unlocked.length < new Set(input.bookingIds).size) throw new NotFoundError("booking");
-  requireProvider(tx);
-  await lockDiaries(tx.db, {
-    jobIds: unlocked.map((booking) => booking.jobId),
-    crewUserIds: unlocked.map((booking) => booking.crewUserId),
-  });
-
   const quotes: Quote[] = [];
+  const quotedPencils: PencilRow[] = [];
   for (const booking of await listCompanyBookingsByIds(tx.db, companyId, input.bookingIds)) {
-    const pencil = await getPencilRow(tx.db, booking.pencilId);
+    const storedPencil = await getPencilRow(tx.db, booking.pencilId);
+    const pencil = { ...storedPencil, status: getPencilStatus(storedPencil, tx.clock.now()) };
     assertTransitionAllowed(pencil, "book");
     assertNotCapturing(pencil);
-    const failure = await findPaymentFailure(tx, pencil);
+    const failure = await findPaymentFailure(tx, pencil, quotedPencils);
     if (failure === "payouts_incomplete") await requestPayoutSetup(tx, pencil);
     if (failure) return new ConflictError(failure, PAYMENT_FAILURE_MESSAGES[failure]);
     quotes.push(await loadQuote(tx, booking, pencil));
+    quotedPencils.push(pencil);
   }
 
   const changedQuotes = quotes.filter(
@@ -103,7 +101,15 @@ export async function openCheckout(
   input: CheckoutInput,
 ): Promise<{ id: string; url: string }> {
   const companyId = requireCompanyId(context.actor);
+  const bookings = await listCompanyBookingsByIds(context.db, companyId, input.bookingIds);
+  if (bookings.length < new Set(input.bookingIds).size) throw new NotFoundError("booking");
+  requireProvider(context);
+  const crewUserIds = bookings.map((booking) => booking.crewUserId);
+  // The stored readiness is stale if the provider's callback was lost.
+  await refreshPayoutAccounts(context, await listPayoutAccountIds(context.db, crewUserIds));
+
   const checkout = await runTransaction(context, async (tx) => {
+    await lockDiaries(tx.db, { jobIds: bookings.map((booking) => booking.jobId), crewUserIds });
     const quotes = await quoteBookings(tx, companyId, input);
     return quotes instanceof Refusal ? quotes : storeCheckout(tx, companyId, quotes);
   });

@@ -1,4 +1,4 @@
-import { and, eq, gt, not } from "drizzle-orm";
+import { and, eq, gt, inArray, not } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { payoutAccounts } from "../schema/payouts";
@@ -39,6 +39,14 @@ export async function setPayoutsEnabled(db: Database, crewUserId: string, payout
     .update(payoutAccounts)
     .set({ payoutsEnabled })
     .where(eq(payoutAccounts.crewUserId, crewUserId));
+}
+
+export async function listPayoutAccountIds(db: Database, crewUserIds: string[]): Promise<string[]> {
+  const accounts = await db
+    .select({ id: payoutAccounts.payoutAccountId })
+    .from(payoutAccounts)
+    .where(inArray(payoutAccounts.crewUserId, crewUserIds));
+  return accounts.map((account) => account.id);
 }
 
 export async function listOnboardingAccountIds(
