@@ -22,10 +22,11 @@ export async function findPaymentFailure(
   const payoutAccount = await findPayoutAccount(db, { crewUserId: pencil.crewUserId });
   if (!payoutAccount?.payoutsEnabled) return "payouts_incomplete";
 
-  const precedingCrewDates = precedingPencils
+  const repeatsDay = precedingPencils
     .filter(({ crewUserId }) => crewUserId === pencil.crewUserId)
-    .flatMap(({ dates }) => dates);
-  if (pencil.dates.some((date) => precedingCrewDates.includes(date))) return "days_repeated";
+    .flatMap(({ dates }) => dates)
+    .some((date) => pencil.dates.includes(date));
+  if (repeatsDay) return "days_repeated";
   if ((await countSecuredDays(db, pencil.crewUserId, pencil.dates)) > 0) return "days_taken";
 
   const { places } = await getJobRow(db, pencil.jobId);
