@@ -1,3 +1,5 @@
+import { summariseDates } from "@dailies/rules/date-format";
+import type { IsoDate } from "@dailies/rules/dates";
 import { formatRate } from "@dailies/rules/money";
 
 import { DEPARTMENT_OPTIONS, listGradeOptions } from "../roles/role-fields";
@@ -26,4 +28,8 @@ export function listMaxRateOptions(selectedPence: number) {
       value: pence,
       label: pence === 0 ? "Any rate" : `Up to ${formatRate(pence)}`,
     }));
+}
+
+export function formatDatesFilter(dates: readonly IsoDate[]): string {
+  return dates.length > 0 ? summariseDates(dates) : "Next 7 days";
 }

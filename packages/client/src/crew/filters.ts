@@ -1,6 +1,8 @@
 import { BADGE_TYPES, type BadgeType } from "@dailies/rules/badges";
 import type { IsoDate } from "@dailies/rules/dates";
 
+import { parseListParam, parseTextParam } from "../url-params";
+
 // An unset filter is undefined, so that it is left out of URLs and query keys.
 
 export interface CrewFilters {
@@ -14,18 +16,6 @@ export interface CrewSearchFilters extends CrewFilters {
   department?: string;
   postcode?: string;
   dates?: IsoDate[];
-}
-
-export function parseTextParam(value: unknown): string | undefined {
-  return typeof value === "string" && value !== "" ? value : undefined;
-}
-
-function parseListParam<Item>(
-  value: unknown,
-  isItem: (item: unknown) => item is Item,
-): Item[] | undefined {
-  const items = Array.isArray(value) ? [...new Set(value.filter(isItem))] : [];
-  return items.length > 0 ? items : undefined;
 }
 
 function isBadgeType(value: unknown): value is BadgeType {

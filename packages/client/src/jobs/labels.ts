@@ -2,12 +2,12 @@ import type { Job } from "@dailies/api/types.gen";
 import { formatDates, summariseDates } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { formatDistance } from "@dailies/rules/distance";
-import type { JobStatus } from "@dailies/rules/jobs";
+import { JOB_STATUS_LABELS, type JobStatus } from "@dailies/rules/jobs";
 import { formatRate } from "@dailies/rules/money";
 import { getDepartmentName, getGradeName } from "@dailies/rules/roles";
 import { formatCount } from "@dailies/rules/text";
 
-export const JOB_STATUS_TONES = {
+const JOB_STATUS_TONES = {
   draft: "neutral",
   open: "free",
   filled: "booked",
@@ -75,4 +75,8 @@ export function formatJobCounts({
   const counts = [formatCount(applicantCount, "applicant"), formatCount(pencilCount, "pencil")];
   if (bookingCount > 0) counts.push(`${bookingCount} booked`);
   return counts.join(" · ");
+}
+
+export function getJobStatusTag(status: JobStatus) {
+  return { label: JOB_STATUS_LABELS[status], tone: JOB_STATUS_TONES[status] };
 }

@@ -1,11 +1,46 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { PageHeader } from "@/components/ui/page-header";
+import { ProfileHeader } from "@/components/crew/profile-header";
+import {
+  AvailabilitySection,
+  BadgesSection,
+  ContactSection,
+  DetailsSection,
+  KitSection,
+  ShowreelSection,
+} from "@/components/crew/profile-sections";
+import { useClient } from "@dailies/client/context";
+import { getCrewProfileQuery } from "@dailies/client/crew/queries";
+import { parseTextParam } from "@dailies/client/url-params";
 
 export const Route = createFileRoute("/_app/crew/$userId")({
+  validateSearch: (search): { jobId?: string } => ({ jobId: parseTextParam(search.jobId) }),
+  loaderDeps: ({ search }) => search,
+  loader: ({ context: { client }, params, deps }) =>
+    client.queryClient.ensureQueryData(getCrewProfileQuery(client, params.userId, deps.jobId)),
   component: CrewProfilePage,
 });
 
 function CrewProfilePage() {
-  return <PageHeader title="Crew profile" />;
+  const { userId } = Route.useParams();
+  const { jobId } = Route.useSearch();
+  const { data: crew } = useSuspenseQuery(getCrewProfileQuery(useClient(), userId, jobId));
+  return (
+    <div className="mx-auto max-w-5xl">
+      <ProfileHeader crew={crew} jobId={jobId} />
+      <div className="grid grid-cols-1 items-start gap-3.5 md:grid-cols-[minmax(0,1fr)_20rem] md:gap-6">
+        <div className="flex flex-col gap-3.5">
+          <AvailabilitySection crew={crew} />
+          <ShowreelSection crew={crew} />
+          <KitSection crew={crew} />
+        </div>
+        <div className="flex flex-col gap-3.5">
+          <DetailsSection crew={crew} />
+          <BadgesSection crew={crew} />
+          <ContactSection crew={crew} />
+        </div>
+      </div>
+    </div>
+  );
 }

@@ -1,12 +1,24 @@
 import { createFileRoute } from "@tanstack/react-router";
 
-import { PageHeader } from "@/components/ui/page-header";
+import { JobForm } from "@/components/jobs/job-form";
+import { getJobQuery } from "@dailies/client/jobs/queries";
+import { getRateMinimumsQuery } from "@dailies/client/rate-minimums/queries";
+import { parseTextParam } from "@dailies/client/url-params";
 
 export const Route = createFileRoute("/_app/jobs/new")({
   staticData: { role: "production" },
+  validateSearch: (search): { templateId?: string } => ({
+    templateId: parseTextParam(search.templateId),
+  }),
+  loaderDeps: ({ search }) => search,
+  loader: ({ context: { client }, deps: { templateId } }) => {
+    void client.queryClient.prefetchQuery(getRateMinimumsQuery(client));
+    return templateId ? client.queryClient.fetchQuery(getJobQuery(client, templateId)) : undefined;
+  },
   component: PostJobPage,
 });
 
 function PostJobPage() {
-  return <PageHeader title="Post a job" />;
+  const template = Route.useLoaderData();
+  return <JobForm key={template?.id} template={template} />;
 }

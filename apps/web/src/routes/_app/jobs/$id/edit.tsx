@@ -1,12 +1,22 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { PageHeader } from "@/components/ui/page-header";
+import { JobForm } from "@/components/jobs/job-form";
+import { useClient } from "@dailies/client/context";
+import { getJobQuery } from "@dailies/client/jobs/queries";
+import { getRateMinimumsQuery } from "@dailies/client/rate-minimums/queries";
 
 export const Route = createFileRoute("/_app/jobs/$id/edit")({
   staticData: { role: "production" },
+  loader: async ({ context: { client }, params }) => {
+    void client.queryClient.prefetchQuery(getRateMinimumsQuery(client));
+    await client.queryClient.fetchQuery(getJobQuery(client, params.id));
+  },
   component: EditJobPage,
 });
 
 function EditJobPage() {
-  return <PageHeader title="Edit job" />;
+  const { id } = Route.useParams();
+  const { data: job } = useSuspenseQuery(getJobQuery(useClient(), id));
+  return <JobForm key={id} job={job} />;
 }

@@ -1,11 +1,35 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { PageHeader } from "@/components/ui/page-header";
+import { CrewJob } from "@/components/jobs/crew-job";
+import { ProductionJob } from "@/components/jobs/production-job";
+import { loadRole } from "@/lib/session-hint";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { useClient } from "@dailies/client/context";
+import { type CrewFilters, parseCrewFilters } from "@dailies/client/crew/filters";
+import { getJobQuery } from "@dailies/client/jobs/queries";
+import { type JobTab, parseJobTab, prefetchJobTab } from "@dailies/client/jobs/tabs";
+import { getPencilsQuery } from "@dailies/client/pencils/queries";
 
 export const Route = createFileRoute("/_app/jobs/$id/")({
+  validateSearch: (search): CrewFilters & { tab?: JobTab } => ({
+    tab: parseJobTab(search.tab),
+    ...parseCrewFilters(search),
+  }),
+  loaderDeps: ({ search }) => ({ tab: search.tab, filters: parseCrewFilters(search) }),
+  loader: async ({ context: { client }, params: { id: jobId }, deps }) => {
+    void client.queryClient.prefetchInfiniteQuery(
+      getPencilsQuery(client, { jobId, openOnly: true }),
+    );
+    if ((await loadRole(client)) === "production") void prefetchJobTab(client, jobId, deps);
+    await client.queryClient.ensureQueryData(getJobQuery(client, jobId));
+  },
   component: JobPage,
 });
 
 function JobPage() {
-  return <PageHeader title="Job" />;
+  const { id } = Route.useParams();
+  const { role } = useAccount();
+  const { data: job } = useSuspenseQuery(getJobQuery(useClient(), id));
+  return role === "crew" ? <CrewJob key={id} job={job} /> : <ProductionJob key={id} job={job} />;
 }

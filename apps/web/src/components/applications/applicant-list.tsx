@@ -1,0 +1,79 @@
+import { IconUsers } from "@tabler/icons-react";
+
+import { CrewRow } from "@/components/crew/crew-row";
+import { CrewTable, JOB_DATE_COLUMN_LIMIT } from "@/components/crew/crew-table";
+import { Button } from "@/components/ui/button";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PagedList } from "@/components/ui/paged-list";
+import { StatusTag } from "@/components/ui/status-tag";
+import type { Applicant, Job } from "@dailies/api/types.gen";
+import {
+  getApplicationTag,
+  getDeclineConfirmation,
+  NO_APPLICANTS,
+} from "@dailies/client/applications/labels";
+import { useDeclineApplication } from "@dailies/client/applications/mutations";
+import { getApplicantsQuery } from "@dailies/client/applications/queries";
+import { useClient } from "@dailies/client/context";
+import { usePagedList } from "@dailies/client/paging";
+
+import { ApplicationNote } from "./application-note";
+
+function ApplicantRow({
+  applicant: { id, crew, note, status },
+  job,
+}: {
+  applicant: Applicant;
+  job: Job;
+}) {
+  const decline = useDeclineApplication(id);
+  const tag = getApplicationTag(status);
+  const isAnswerable = job.status === "open" && status === "applied";
+  return (
+    <CrewRow crew={crew} jobId={job.id} canPencil={isAnswerable}>
+      <div className="flex flex-wrap items-center gap-3">
+        <StatusTag tone={tag.tone}>{tag.label}</StatusTag>
+        <div className="min-w-0 grow empty:hidden max-sm:order-first max-sm:w-full sm:basis-0">
+          {note && <ApplicationNote note={note} />}
+        </div>
+        {isAnswerable && (
+          <ConfirmDialog
+            trigger={
+              <Button
+                variant="ghost"
+                size="sm"
+                aria-label={`Decline ${crew.displayName}`}
+                className="ml-auto w-23"
+              >
+                Decline
+              </Button>
+            }
+            onConfirm={decline.mutateAsync}
+            {...getDeclineConfirmation(crew.displayName)}
+          />
+        )}
+      </div>
+    </CrewRow>
+  );
+}
+
+export function ApplicantList({ job }: { job: Job }) {
+  const list = usePagedList(getApplicantsQuery(useClient(), job.id));
+  return (
+    <PagedList list={list} empty={<EmptyState icon={IconUsers} {...NO_APPLICANTS} />}>
+      {(applicants) => (
+        <CrewTable
+          label="Applicants"
+          caption="Newest first"
+          dates={job.dates}
+          dateColumnLimit={JOB_DATE_COLUMN_LIMIT}
+        >
+          {applicants.map((applicant) => (
+            <ApplicantRow key={applicant.id} applicant={applicant} job={job} />
+          ))}
+        </CrewTable>
+      )}
+    </PagedList>
+  );
+}

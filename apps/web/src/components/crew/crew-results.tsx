@@ -1,0 +1,52 @@
+import { IconFilterOff } from "@tabler/icons-react";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PagedList } from "@/components/ui/paged-list";
+import type { CrewCard, Job } from "@dailies/api/types.gen";
+import { type CrewFilterProps, hasActiveFilter } from "@dailies/client/crew/filters";
+import { NO_FILTERED_CREW } from "@dailies/client/crew/labels";
+import type { PagedList as PagedListState } from "@dailies/client/paging";
+
+import { CrewRow } from "./crew-row";
+import { CrewTable, JOB_DATE_COLUMN_LIMIT } from "./crew-table";
+
+interface CrewResultsProps extends CrewFilterProps {
+  list: PagedListState<CrewCard>;
+  job?: Job;
+  /** Shown when the list is empty and no filter is set. */
+  empty: ReactNode;
+}
+
+export function CrewResults({ list, job, empty, filters, onChange }: CrewResultsProps) {
+  const filteredEmpty = (
+    <EmptyState
+      icon={IconFilterOff}
+      action={<Button onClick={() => onChange({})}>Clear filters</Button>}
+      {...NO_FILTERED_CREW}
+    />
+  );
+  const dates = list.items[0]?.availability.map((day) => day.date) ?? [];
+  return (
+    <PagedList list={list} empty={hasActiveFilter(filters) ? filteredEmpty : empty}>
+      {(items) => (
+        <CrewTable
+          label="Crew"
+          caption="Best match first"
+          dates={dates}
+          dateColumnLimit={job && JOB_DATE_COLUMN_LIMIT}
+        >
+          {items.map((crew) => (
+            <CrewRow
+              key={crew.userId}
+              crew={crew}
+              jobId={job?.id}
+              canPencil={!job || job.status === "open"}
+            />
+          ))}
+        </CrewTable>
+      )}
+    </PagedList>
+  );
+}

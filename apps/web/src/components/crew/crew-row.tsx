@@ -1,0 +1,59 @@
+import { Link } from "@tanstack/react-router";
+import type { ReactNode } from "react";
+
+import { OfferDialog } from "@/components/pencils/offer-dialog";
+import { Avatar } from "@/components/ui/avatar";
+import { Rating } from "@/components/ui/rating";
+import type { CrewCard } from "@dailies/api/types.gen";
+import { describeCrew } from "@dailies/client/crew/labels";
+import { formatRate } from "@dailies/rules/money";
+
+import { AvailabilityDays } from "./availability-days";
+import { VerifiedBadges } from "./verified-badges";
+
+interface CrewRowProps {
+  crew: CrewCard;
+  jobId?: string;
+  canPencil: boolean;
+  /** Rendered across the bottom of the row. */
+  children?: ReactNode;
+}
+
+export function CrewRow({ crew, jobId, canPencil, children }: CrewRowProps) {
+  const { userId, displayName } = crew;
+  return (
+    <li
+      aria-label={displayName}
+      className="flex flex-wrap items-center gap-x-4 gap-y-3 px-4 py-3.5"
+    >
+      <div className="flex min-w-0 flex-1 items-center gap-3">
+        <Avatar id={userId} name={displayName} photoUrl={crew.photoUrl} />
+        <div className="min-w-0">
+          <Link
+            to="/crew/$userId"
+            params={{ userId }}
+            search={{ jobId }}
+            className="mr-2 text-[0.9375rem] font-semibold underline-offset-4 hover:underline"
+          >
+            {displayName}
+          </Link>
+          <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+          <div className="text-muted flex flex-wrap items-center gap-x-2 text-[0.8125rem]">
+            {describeCrew(crew)}
+            <VerifiedBadges types={crew.verifiedBadges} />
+          </div>
+        </div>
+      </div>
+      <div className="order-2 w-full sm:pl-13.5 lg:group-data-columns:order-none lg:group-data-columns:w-auto lg:group-data-columns:pl-0">
+        <AvailabilityDays days={crew.availability} />
+      </div>
+      <span className="text-right font-semibold tabular-nums sm:min-w-16">
+        {formatRate(crew.dayRatePence)}
+      </span>
+      <div className="grid w-full max-sm:order-2 max-sm:empty:hidden sm:w-23">
+        {canPencil && <OfferDialog crew={crew} jobId={jobId} size="sm" />}
+      </div>
+      {children && <div className="order-2 w-full sm:pl-13.5">{children}</div>}
+    </li>
+  );
+}

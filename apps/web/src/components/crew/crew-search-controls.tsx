@@ -1,0 +1,88 @@
+import { IconCalendar, IconMapPin, IconSearch } from "@tabler/icons-react";
+import type { SubmitEvent } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { DatePicker } from "@/components/ui/date-picker";
+import { Popover } from "@/components/ui/popover";
+import { Select } from "@/components/ui/select";
+import { TextField } from "@/components/ui/text-field";
+import { DEPARTMENT_FILTER_OPTIONS, formatDatesFilter } from "@dailies/client/crew/filter-options";
+import { type CrewFilterProps, updateFilters } from "@dailies/client/crew/filters";
+import { useCrewSearchForm } from "@dailies/client/crew/search-form";
+import { LIMITS } from "@dailies/rules/limits";
+
+import { CrewFilterChips } from "./crew-filter-chips";
+
+export function CrewSearchControls({ filters, onChange }: CrewFilterProps) {
+  const form = useCrewSearchForm({ filters, onChange });
+  const { department = "", dates = [] } = filters;
+
+  function handleSubmit(event: SubmitEvent) {
+    event.preventDefault();
+    void form.handleSubmit();
+  }
+
+  return (
+    <search>
+      <form
+        onSubmit={handleSubmit}
+        className="mb-3.5 grid grid-cols-[1fr_auto] items-start gap-2 sm:grid-cols-[1fr_15rem_auto]"
+      >
+        <form.Field name="query">
+          {(field) => (
+            <TextField
+              field={field}
+              label="Name or role"
+              isLabelHidden
+              placeholder="Name or role, such as focus puller"
+              maxLength={LIMITS.nameLength}
+              adornment={<IconSearch />}
+              className="max-sm:col-span-2"
+            />
+          )}
+        </form.Field>
+        <form.Field name="postcode">
+          {(field) => (
+            <TextField
+              field={field}
+              label="Near postcode"
+              isLabelHidden
+              placeholder="Near postcode"
+              autoCapitalize="characters"
+              adornment={<IconMapPin />}
+            />
+          )}
+        </form.Field>
+        <Button type="submit" variant="primary" className="min-h-11">
+          Search
+        </Button>
+      </form>
+      <CrewFilterChips filters={filters} onChange={onChange} department={department}>
+        <Popover
+          aria-label="Dates"
+          trigger={
+            <Chip isActive={dates.length > 0}>
+              <IconCalendar aria-hidden />
+              {formatDatesFilter(dates)}
+            </Chip>
+          }
+        >
+          <DatePicker
+            dates={dates}
+            onChange={(value) => onChange(updateFilters(filters, { dates: value }))}
+          />
+        </Popover>
+        <Select
+          variant="chip"
+          aria-label="Department"
+          options={DEPARTMENT_FILTER_OPTIONS}
+          value={department}
+          onValueChange={(value) =>
+            onChange(updateFilters(filters, { department: value, grade: "" }))
+          }
+        />
+      </CrewFilterChips>
+    </search>
+  );
+}

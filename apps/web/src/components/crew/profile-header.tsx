@@ -1,0 +1,33 @@
+import { OfferDialog } from "@/components/pencils/offer-dialog";
+import { Avatar } from "@/components/ui/avatar";
+import { PageHeader } from "@/components/ui/page-header";
+import { Rating } from "@/components/ui/rating";
+import type { CrewProfile } from "@dailies/api/types.gen";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { describeCrew } from "@dailies/client/crew/labels";
+import { getDepartmentName } from "@dailies/rules/roles";
+
+export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: string }) {
+  const isProduction = useAccount().role === "production";
+  return (
+    <div className="grid grid-cols-1 gap-x-5 gap-y-3 sm:grid-cols-[auto_minmax(0,1fr)]">
+      <Avatar
+        id={crew.userId}
+        name={crew.displayName}
+        photoUrl={crew.photoUrl}
+        size="lg"
+        className="sm:mt-2.5"
+      />
+      <PageHeader
+        title={crew.displayName}
+        eyebrow={getDepartmentName(crew.department)}
+        actions={
+          isProduction && <OfferDialog crew={crew} jobId={jobId} variant="primary" size="lg" />
+        }
+      >
+        <span>{describeCrew(crew)}</span>
+        <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+      </PageHeader>
+    </div>
+  );
+}

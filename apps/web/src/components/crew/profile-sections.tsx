@@ -1,0 +1,91 @@
+import { IconLock, IconPlayerPlay } from "@tabler/icons-react";
+
+import { ContactDetails } from "@/components/bookings/contact-details";
+import { CardSection } from "@/components/ui/card-section";
+import { DayLegend } from "@/components/ui/day-cell";
+import { DetailList } from "@/components/ui/detail-list";
+import { Fact } from "@/components/ui/page-header";
+import type { CrewProfile } from "@dailies/api/types.gen";
+import {
+  formatShowreelUrl,
+  getAvailabilityHeading,
+  HIDDEN_CONTACT_TEXT,
+  listCrewDetails,
+  listKitDetails,
+  NO_BADGES_TEXT,
+  NO_KIT_TEXT,
+} from "@dailies/client/crew/labels";
+
+import { AvailabilityDays } from "./availability-days";
+import { VerifiedBadges } from "./verified-badges";
+
+interface SectionProps {
+  crew: CrewProfile;
+}
+
+export function AvailabilitySection({ crew }: SectionProps) {
+  return (
+    <CardSection title={getAvailabilityHeading(crew)}>
+      <AvailabilityDays days={crew.availability} />
+      <DayLegend />
+    </CardSection>
+  );
+}
+
+export function ShowreelSection({ crew: { showreelUrl } }: SectionProps) {
+  if (showreelUrl === null) return null;
+  return (
+    <CardSection title="Showreel">
+      <Fact icon={IconPlayerPlay}>
+        <a href={showreelUrl} target="_blank" rel="noreferrer nofollow ugc" className="link">
+          {formatShowreelUrl(showreelUrl)}
+        </a>
+      </Fact>
+    </CardSection>
+  );
+}
+
+export function KitSection({ crew }: SectionProps) {
+  return (
+    <CardSection title="Kit">
+      {crew.kit.length > 0 ? (
+        <DetailList details={listKitDetails(crew)} />
+      ) : (
+        <p className="text-muted">{NO_KIT_TEXT}</p>
+      )}
+    </CardSection>
+  );
+}
+
+export function DetailsSection({ crew }: SectionProps) {
+  return (
+    <CardSection title="At a glance">
+      <DetailList details={listCrewDetails(crew)} />
+    </CardSection>
+  );
+}
+
+export function BadgesSection({ crew: { verifiedBadges } }: SectionProps) {
+  return (
+    <CardSection title="Badges">
+      {verifiedBadges.length > 0 ? (
+        <div className="flex flex-wrap gap-x-4 gap-y-2">
+          <VerifiedBadges types={verifiedBadges} />
+        </div>
+      ) : (
+        <p className="text-muted">{NO_BADGES_TEXT}</p>
+      )}
+    </CardSection>
+  );
+}
+
+export function ContactSection({ crew: { contact } }: SectionProps) {
+  if (contact) return <ContactDetails contact={contact} />;
+  return (
+    <CardSection title="Contact">
+      <div className="text-muted">
+        <Fact icon={IconLock}>{HIDDEN_CONTACT_TEXT}</Fact>
+      </div>
+    </CardSection>
+  );
+}

@@ -1,0 +1,24 @@
+import { ApplicationPanel } from "@/components/applications/application-panel";
+import { PageHeader } from "@/components/ui/page-header";
+import type { Job } from "@dailies/api/types.gen";
+
+import { JobAbout } from "./job-about";
+import { JobFacts } from "./job-facts";
+import { OpenJobPencils } from "./job-pencils";
+
+export function CrewJob({ job }: { job: Job }) {
+  return (
+    <div className="mx-auto max-w-5xl">
+      <PageHeader title={job.title} eyebrow={job.company.name}>
+        <JobFacts job={job} />
+      </PageHeader>
+      <div className="grid grid-cols-1 items-start gap-6 md:grid-cols-[minmax(0,1fr)_23rem]">
+        <JobAbout job={job} />
+        <div className="flex flex-col gap-3">
+          <OpenJobPencils jobId={job.id} />
+          <ApplicationPanel job={job} />
+        </div>
+      </div>
+    </div>
+  );
+}

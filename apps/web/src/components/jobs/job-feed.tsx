@@ -1,0 +1,41 @@
+import { IconMovie } from "@tabler/icons-react";
+
+import { Button, ButtonLink } from "@/components/ui/button";
+import { CardList } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PagedList } from "@/components/ui/paged-list";
+import { SectionLabel } from "@/components/ui/section-label";
+import { Tabs } from "@/components/ui/tabs";
+import { getCrewJobTag } from "@dailies/client/applications/labels";
+import { CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/lists";
+
+import { JobRow } from "./job-row";
+
+export function JobFeed({ travelRadiusMiles }: { travelRadiusMiles: number }) {
+  const { view, setView, list, heading, emptyText } = useCrewJobs(travelRadiusMiles);
+  const emptyAction =
+    view === "matching" ? (
+      <ButtonLink to="/profile/edit">Change radius</ButtonLink>
+    ) : (
+      <Button onClick={() => setView("matching")}>See matching jobs</Button>
+    );
+  return (
+    <section aria-label="Jobs" className="min-w-0">
+      <SectionLabel>{heading}</SectionLabel>
+      <Tabs aria-label="Jobs to show" tabs={CREW_JOB_VIEWS} value={view} onValueChange={setView}>
+        <PagedList
+          list={list}
+          empty={<EmptyState icon={IconMovie} action={emptyAction} {...emptyText} />}
+        >
+          {(jobs) => (
+            <CardList>
+              {jobs.map((job) => (
+                <JobRow key={job.id} job={job} tag={getCrewJobTag(job)} />
+              ))}
+            </CardList>
+          )}
+        </PagedList>
+      </Tabs>
+    </section>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigate } from "@tanstack/react-router";
+import { toast } from "sonner";
+
+import { DayRateField } from "@/components/rate-minimums/day-rate-field";
+import { RoleFields } from "@/components/roles/role-fields";
+import { Button } from "@/components/ui/button";
+import { DatesField } from "@/components/ui/dates-field";
+import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { PageHeader } from "@/components/ui/page-header";
+import { TextareaField, TextField } from "@/components/ui/text-field";
+import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
+import { JOB_FIELD_TEXT, type JobFormSource, useJobForm } from "@dailies/client/jobs/job-form";
+
+export function JobForm(source: JobFormSource) {
+  const navigate = useNavigate();
+  const { form, title, subtitle, submitLabel, saveDraft } = useJobForm(
+    source,
+    ({ id }, message) => {
+      toast.success(message);
+      return navigate({ to: "/jobs/$id", params: { id }, replace: true });
+    },
+  );
+
+  return (
+    <div className="mx-auto max-w-5xl">
+      <PageHeader title={title} eyebrow="Jobs">
+        {subtitle}
+      </PageHeader>
+      <Form form={form} className="gap-x-10 lg:grid lg:grid-cols-[minmax(0,1fr)_24rem]">
+        <div className="flex flex-col gap-5">
+          <form.Field name="title">
+            {(field) => <TextField field={field} {...JOB_FIELD_TEXT.title} />}
+          </form.Field>
+          <form.Field name="department">
+            {(departmentField) => (
+              <form.Field name="grade">
+                {(gradeField) => (
+                  <RoleFields departmentField={departmentField} gradeField={gradeField} />
+                )}
+              </form.Field>
+            )}
+          </form.Field>
+          <div className="grid gap-5 sm:grid-cols-2">
+            <form.Field name="dayRatePence">
+              {(field) => <DayRateField field={field} grade={form.values.grade} />}
+            </form.Field>
+            <form.Field name="places">
+              {(field) => (
+                <TextField field={field} inputMode="numeric" {...JOB_FIELD_TEXT.places} />
+              )}
+            </form.Field>
+            <form.Field name="postcode">
+              {(field) => (
+                <TextField field={field} autoCapitalize="characters" {...JOB_FIELD_TEXT.postcode} />
+              )}
+            </form.Field>
+            <form.Field name="callTime">
+              {(field) => <TextField field={field} isOptional {...JOB_FIELD_TEXT.callTime} />}
+            </form.Field>
+          </div>
+          <form.Field name="description">
+            {(field) => <TextareaField field={field} isOptional {...JOB_FIELD_TEXT.description} />}
+          </form.Field>
+        </div>
+        <form.Field name="dates">
+          {(field) => <DatesField field={field} label="Dates" />}
+        </form.Field>
+        <div className="flex flex-col gap-4">
+          <FormError form={form} />
+          <div className="flex flex-col gap-2 sm:flex-row">
+            <SubmitButton form={form} className="sm:min-w-36">
+              {submitLabel}
+            </SubmitButton>
+            {saveDraft && (
+              <Button disabled={form.isSubmitting} onClick={saveDraft}>
+                Save draft
+              </Button>
+            )}
+          </div>
+        </div>
+      </Form>
+      <UnsavedChangesGuard form={form} />
+    </div>
+  );
+}

@@ -1,0 +1,43 @@
+import { IconPencil } from "@tabler/icons-react";
+
+import { PencilCard } from "@/components/pencils/pencil-card";
+import { ButtonLink } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PagedList } from "@/components/ui/paged-list";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { useClient } from "@dailies/client/context";
+import { NO_JOB_PENCILS } from "@dailies/client/jobs/labels";
+import { usePagedList } from "@dailies/client/paging";
+import { getPencilsQuery } from "@dailies/client/pencils/queries";
+
+export function JobPencils({ jobId }: { jobId: string }) {
+  const list = usePagedList(getPencilsQuery(useClient(), { jobId }));
+  const emptyAction = (
+    <ButtonLink to="/jobs/$id" params={{ id: jobId }} search={{ tab: "suggested" }}>
+      See suggested crew
+    </ButtonLink>
+  );
+  return (
+    <PagedList
+      list={list}
+      empty={<EmptyState icon={IconPencil} action={emptyAction} {...NO_JOB_PENCILS} />}
+    >
+      {(pencils) => (
+        <div className="grid grid-cols-1 items-start gap-3.5 md:grid-cols-2">
+          {pencils.map((pencil) => (
+            <PencilCard key={pencil.id} pencil={pencil} />
+          ))}
+        </div>
+      )}
+    </PagedList>
+  );
+}
+
+export function OpenJobPencils({ jobId }: { jobId: string }) {
+  const list = usePagedList(getPencilsQuery(useClient(), { jobId, openOnly: true }));
+  return (
+    <PagedList list={list} empty={null} skeleton={<ListSkeleton rowCount={1} />}>
+      {(pencils) => pencils.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />)}
+    </PagedList>
+  );
+}

@@ -1,0 +1,91 @@
+import { getRouteApi, Link } from "@tanstack/react-router";
+
+import { ApplicantList } from "@/components/applications/applicant-list";
+import { SuggestedCrew } from "@/components/crew/suggested-crew";
+import { ButtonLink } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { PageHeader } from "@/components/ui/page-header";
+import { Tabs } from "@/components/ui/tabs";
+import type { Job } from "@dailies/api/types.gen";
+import type { CrewFilters } from "@dailies/client/crew/filters";
+import { JOB_STATUS_NOTES } from "@dailies/client/jobs/labels";
+import { getDefaultJobTab, type JobTab, listJobTabs } from "@dailies/client/jobs/tabs";
+import { getDepartmentName } from "@dailies/rules/roles";
+
+import { JobAbout } from "./job-about";
+import { JobActions } from "./job-actions";
+import { JobFacts } from "./job-facts";
+import { JobPencils, OpenJobPencils } from "./job-pencils";
+
+const route = getRouteApi("/_app/jobs/$id/");
+
+function JobStatusNotice({ job: { id, status } }: { job: Job }) {
+  if (status === "open") return null;
+  const action = status === "draft" && (
+    <ButtonLink to="/jobs/$id/edit" params={{ id }} variant="primary" size="sm">
+      Review and publish
+    </ButtonLink>
+  );
+  return (
+    <Notice action={action} className="mb-6">
+      {JOB_STATUS_NOTES[status]}
+    </Notice>
+  );
+}
+
+export function ProductionJob({ job }: { job: Job }) {
+  const navigate = route.useNavigate();
+  const { tab = getDefaultJobTab(job), filters } = route.useLoaderDeps();
+
+  function updateSearch(nextTab: JobTab, nextFilters: CrewFilters): void {
+    void navigate({ search: { tab: nextTab, ...nextFilters }, replace: true, resetScroll: false });
+  }
+
+  return (
+    <>
+      <PageHeader
+        title={job.title}
+        eyebrow={
+          <>
+            <Link to="/home" className="hover:text-foreground">
+              Jobs
+            </Link>{" "}
+            / {getDepartmentName(job.department)}
+          </>
+        }
+        actions={<JobActions job={job} />}
+      >
+        <JobFacts job={job} />
+      </PageHeader>
+      <JobStatusNotice job={job} />
+      <div className="grid grid-cols-1 items-start gap-6 xl:grid-cols-[minmax(0,1fr)_20rem]">
+        <div className="-mt-3">
+          <Tabs
+            aria-label="Crew for this job"
+            tabs={listJobTabs(job)}
+            value={tab}
+            onValueChange={(nextTab) => updateSearch(nextTab, filters)}
+          >
+            {tab === "suggested" && (
+              <SuggestedCrew
+                job={job}
+                filters={filters}
+                onChange={(nextFilters) => updateSearch(tab, nextFilters)}
+              />
+            )}
+            {tab === "applicants" && <ApplicantList job={job} />}
+            {tab === "pencils" && <JobPencils jobId={job.id} />}
+          </Tabs>
+        </div>
+        <div className="flex flex-col gap-3">
+          {tab !== "pencils" && (
+            <section aria-label="Open pencils" className="empty:hidden max-xl:hidden">
+              <OpenJobPencils jobId={job.id} />
+            </section>
+          )}
+          <JobAbout job={job} />
+        </div>
+      </div>
+    </>
+  );
+}
