@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 import { DayCell } from "@/components/ui/day-cell";
 import type { DayAvailability } from "@dailies/api/types.gen";
 import {
@@ -13,15 +15,29 @@ interface DaysProps {
   days: readonly DayAvailability[];
 }
 
+interface DayItemProps {
+  day: DayAvailability;
+  className: string;
+  children: ReactNode;
+}
+
+function DayItem({ day, ...cellProps }: DayItemProps) {
+  return (
+    <li title={describeDay(day)} className="relative flex">
+      <span className="sr-only">{describeDay(day)}</span>
+      <DayCell aria-hidden state={day.state} {...cellProps} />
+    </li>
+  );
+}
+
+/** Inside a `CrewTable` with date columns, the column heading replaces each day's own date. */
 function LabelledDays({ days }: DaysProps) {
   return (
-    <div className="flex flex-wrap gap-1">
+    <ul className="flex flex-wrap gap-1">
       {days.map((day) => (
-        <DayCell
+        <DayItem
           key={day.date}
-          state={day.state}
-          role="img"
-          aria-label={describeDay(day)}
+          day={day}
           className="h-11 w-17.5 flex-col px-0 lg:group-data-columns:h-9"
         >
           <span className="font-normal lg:group-data-columns:hidden">
@@ -30,9 +46,9 @@ function LabelledDays({ days }: DaysProps) {
           <span className={day.state === "unavailable" ? "text-[0.6875rem]" : undefined}>
             {formatDayState(day)}
           </span>
-        </DayCell>
+        </DayItem>
       ))}
-    </div>
+    </ul>
   );
 }
 
@@ -44,19 +60,13 @@ function MonthlyDays({ days }: DaysProps) {
           <p className="text-muted mb-1 text-xs">
             {group.month}: {summariseAvailability(group.days)}
           </p>
-          <div className="flex flex-wrap gap-1">
+          <ul className="flex flex-wrap gap-1">
             {group.days.map((day) => (
-              <DayCell
-                key={day.date}
-                state={day.state}
-                role="img"
-                title={describeDay(day)}
-                className="size-7 min-w-0 rounded-md"
-              >
+              <DayItem key={day.date} day={day} className="size-7 min-w-0 rounded-md">
                 {getDayOfMonth(day.date)}
-              </DayCell>
+              </DayItem>
             ))}
-          </div>
+          </ul>
         </div>
       ))}
     </div>

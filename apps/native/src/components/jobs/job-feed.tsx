@@ -1,0 +1,60 @@
+import IconMovie from "@tabler/icons-react-native/IconMovie";
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListScreen } from "@/components/ui/list-screen";
+import type { ScreenProps } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { Segmented } from "@/components/ui/segmented";
+import { getCrewJobTag } from "@dailies/client/applications/labels";
+import { CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/lists";
+
+import { JobRow } from "./job-row";
+
+interface JobFeedProps extends ScreenProps {
+  travelRadiusMiles: number;
+}
+
+/** A screen that ends in the crew member's jobs. `children` scroll above them. */
+export function JobFeed({ travelRadiusMiles, children, ...screen }: JobFeedProps) {
+  const { view, setView, list, heading, emptyText } = useCrewJobs(travelRadiusMiles);
+  const emptyAction =
+    view === "matching" ? (
+      <Button
+        label="Change radius"
+        variant="secondary"
+        size="small"
+        onPress={() => router.navigate("/profile/edit")}
+      />
+    ) : (
+      <Button
+        label="See matching jobs"
+        variant="secondary"
+        size="small"
+        onPress={() => setView("matching")}
+      />
+    );
+  return (
+    <ListScreen
+      {...screen}
+      list={list}
+      getKey={(job) => job.id}
+      renderItem={(job) => <JobRow job={job} tag={getCrewJobTag(job)} />}
+      empty={<EmptyState icon={IconMovie} action={emptyAction} {...emptyText} />}
+    >
+      {children}
+      <View className="-mb-2.5">
+        <Section title={heading}>
+          <Segmented
+            label="Jobs to show"
+            options={CREW_JOB_VIEWS}
+            value={view}
+            onChange={setView}
+          />
+        </Section>
+      </View>
+    </ListScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import IconMovie from "@tabler/icons-react-native/IconMovie";
+
+import { NotificationsButton } from "@/components/notifications/notifications-button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListScreen } from "@/components/ui/list-screen";
+import { Segmented } from "@/components/ui/segmented";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { formatJobCounts, getJobStatusTag } from "@dailies/client/jobs/labels";
+import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/lists";
+
+import { JobRow } from "./job-row";
+import { PostJobButton } from "./post-job-button";
+
+export function ProductionHome() {
+  const { company } = useAccount();
+  const { status, setStatus, list, emptyText } = useProductionJobs();
+  return (
+    <ListScreen
+      overline={company?.name}
+      title="Jobs"
+      action={<NotificationsButton />}
+      list={list}
+      getKey={(job) => job.id}
+      renderItem={(job) => (
+        <JobRow job={job} tag={getJobStatusTag(job.status)} summary={formatJobCounts(job)} />
+      )}
+      empty={<EmptyState icon={IconMovie} {...emptyText} />}
+      footer={<PostJobButton />}
+    >
+      <Segmented label="Status" options={JOB_STATUS_FILTERS} value={status} onChange={setStatus} />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import { MoneyField } from "@/components/ui/text-field";
+import type { FormField } from "@dailies/client/forms/field";
+import { useMinimumRateHint } from "@dailies/client/rate-minimums/minimum-hint";
+
+export function DayRateField({ field, grade }: { field: FormField<string>; grade: string }) {
+  return <MoneyField field={field} label="Day rate" hint={useMinimumRateHint(grade)} />;
+}

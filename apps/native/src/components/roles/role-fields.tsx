@@ -1,0 +1,25 @@
+import { SelectField } from "@/components/ui/select";
+import {
+  DEPARTMENT_OPTIONS,
+  linkRoleFields,
+  type RoleFormFields,
+} from "@dailies/client/roles/role-fields";
+
+import { RoleSearch } from "./role-search";
+
+export function RoleFields(fields: RoleFormFields) {
+  const { departmentField, gradeField, gradeOptions, gradeHint } = linkRoleFields(fields);
+  return (
+    <>
+      <SelectField field={departmentField} label="Department" options={DEPARTMENT_OPTIONS} />
+      <SelectField
+        field={gradeField}
+        label="Grade"
+        options={gradeOptions}
+        hint={gradeHint}
+        disabled={departmentField.state.value === ""}
+      />
+      <RoleSearch onChoose={gradeField.handleChange} />
+    </>
+  );
+}
