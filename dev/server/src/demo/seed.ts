@@ -1,0 +1,48 @@
+import { eq } from "drizzle-orm";
+
+import type { Context } from "@dailies/core/context";
+import { runTransaction } from "@dailies/core/transaction";
+import { users } from "@dailies/db/schema/accounts";
+
+import type { MovableClock } from "../clock";
+import { seedApplications } from "./applications";
+import { seedBookings } from "./bookings";
+import { seedCalendars } from "./calendar";
+import { seedCompanies } from "./companies";
+import { createDemo, type Demo, getDemoEmail } from "./demo";
+import { seedJobs } from "./jobs";
+import { seedPencils } from "./pencils";
+import { seedProfiles } from "./profiles";
+import { seedRateMinimums, seedStaff, STAFF_LOGIN } from "./staff";
+
+const ACCOUNT_AGE_HOURS = 60 * 24;
+
+async function seedSubjects(demo: Demo): Promise<void> {
+  demo.setHoursAgo(ACCOUNT_AGE_HOURS);
+  await seedStaff(demo);
+  await seedCompanies(demo);
+  await seedProfiles(demo);
+  await seedBookings(demo);
+  const jobs = await seedJobs(demo);
+  await seedApplications(demo, jobs);
+  await seedPencils(demo, jobs);
+
+  demo.setHoursAgo(0);
+  await seedCalendars(demo);
+  await seedRateMinimums(demo);
+}
+
+/**
+ * Adds the demo data unless it exists, and returns whether it did. One transaction holds the whole
+ * run, so a failure leaves nothing behind and a running server cannot expire a backdated pencil.
+ */
+export function seedDemo(context: Context, clock: MovableClock): Promise<boolean> {
+  return runTransaction(context, async (tx) => {
+    const staffCount = await tx.db.$count(users, eq(users.email, getDemoEmail(STAFF_LOGIN)));
+    if (staffCount > 0) return false;
+    const demo = createDemo(tx, clock);
+    await seedSubjects(demo);
+    demo.setHoursAgo(0);
+    return true;
+  });
+}
