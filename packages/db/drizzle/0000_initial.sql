@@ -300,6 +300,7 @@ CREATE INDEX "pencils_company_id_id_index" ON "pencils" USING btree ("company_id
 CREATE INDEX "pencils_crew_user_id_id_index" ON "pencils" USING btree ("crew_user_id","id");--> statement-breakpoint
 CREATE INDEX "pencils_open_crew_index" ON "pencils" USING btree ("crew_user_id","sequence") WHERE status in ('offered', 'held');--> statement-breakpoint
 CREATE INDEX "pencils_open_expiry_index" ON "pencils" USING btree ("expires_at") WHERE status in ('offered', 'held');--> statement-breakpoint
+CREATE INDEX "crew_profiles_department_index" ON "crew_profiles" USING btree ("department");--> statement-breakpoint
 CREATE INDEX "crew_profiles_grade_quality_index" ON "crew_profiles" USING btree ("grade","quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id") WHERE is_listed;--> statement-breakpoint
 CREATE INDEX "crew_profiles_quality_index" ON "crew_profiles" USING btree ("quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id","grade","name_vector") WHERE is_listed;--> statement-breakpoint
 CREATE INDEX "crew_profiles_name_index" ON "crew_profiles" USING gin ("name_vector") WITH (fastupdate=false);--> statement-breakpoint

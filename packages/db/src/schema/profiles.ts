@@ -83,6 +83,7 @@ export const crewProfiles = pgTable(
       table.userId,
     ];
     return [
+      index().on(table.department),
       index("crew_profiles_grade_quality_index")
         .on(table.grade, table.quality, ...rankingColumns)
         .where(sql`is_listed`),
