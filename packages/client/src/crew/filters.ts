@@ -53,8 +53,8 @@ export function parseCrewSearchFilters(
   };
 }
 
-export function hasActiveFilter(filters: CrewSearchFilters): boolean {
-  return Object.values(filters).some((value) => value !== undefined);
+export function countActiveFilters({ badges = [], ...filters }: CrewSearchFilters): number {
+  return badges.length + Object.values(filters).filter((value) => value !== undefined).length;
 }
 
 /** Applies `changes`, in which an empty string, an empty list or zero clears a filter. */

@@ -81,7 +81,7 @@ export function useOfferForm(
   return {
     form,
     days,
-    canOffer: offerableDates.length > 0,
+    canOffer: hasDates || offerableDates.length > 0,
     summary: `For ${job.title}. Their usual rate is ${formatRate(crew.dayRatePence)} a day.`,
     datesHint: getDatesHint(),
     expiryHint: hasDates

@@ -1,6 +1,6 @@
 import type { DayAvailability } from "@dailies/api/types.gen";
 import { canPencilDay } from "@dailies/rules/availability";
-import { formatInstant } from "@dailies/rules/date-format";
+import { formatInstant, formatLongDay } from "@dailies/rules/date-format";
 import { HOUR_MS, type IsoDate } from "@dailies/rules/dates";
 import {
   calculatePencilExpiry,
@@ -10,6 +10,8 @@ import {
 } from "@dailies/rules/pencils";
 
 import { formatDayState } from "../crew/availability";
+import { toggleDate } from "../forms/date-selection";
+import type { FormField } from "../forms/field";
 
 export interface OfferDay extends DayAvailability {
   label: string;
@@ -34,6 +36,18 @@ export function toOfferDay(
   );
   if (expiry === null) return { ...day, state: "unavailable", label: "Too late", isBlocked: true };
   return { ...day, label: formatDayState(day), isBlocked: false };
+}
+
+/** Returns the state of the checkbox that adds `day` to the dates in `field`. */
+export function bindOfferDay(day: OfferDay, field: FormField<IsoDate[]>) {
+  const isSelected = field.state.value.includes(day.date);
+  return {
+    name: `${formatLongDay(day.date)}, ${day.label}`,
+    isSelected,
+    // A date that becomes blocked while it is selected must remain removable.
+    isDisabled: day.isBlocked && !isSelected,
+    toggleSelected: () => field.handleChange(toggleDate(field.state.value, day.date)),
+  };
 }
 
 /** States the rank of a new pencil on `selectedDays`, which is its worst rank on any of them. */

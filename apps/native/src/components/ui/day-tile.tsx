@@ -17,10 +17,11 @@ interface DayTileProps {
   state: DayState;
   text?: string;
   className?: string;
+  textClassName?: string;
 }
 
 /** A decorative square in the style of `state`. `DayCell` adds the date and accessible name. */
-export function DayTile({ state, text, className }: DayTileProps) {
+export function DayTile({ state, text, className, textClassName }: DayTileProps) {
   const classes = STATE_CLASSES[state];
   return (
     <View
@@ -31,7 +32,7 @@ export function DayTile({ state, text, className }: DayTileProps) {
       )}
     >
       {state === "pencilled" && <Hatching />}
-      <Text className={classes.text} maxFontSizeMultiplier={1.3}>
+      <Text className={twMerge(classes.text, textClassName)} maxFontSizeMultiplier={1.3}>
         {text}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import type { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import type { FormStatus } from "@dailies/client/forms/field";
 
+import { Button } from "./button";
 import { InvalidFieldsContext } from "./field";
 import { Screen, type ScreenProps } from "./screen";
 import { SubmitButton } from "./submit-button";
@@ -12,6 +13,8 @@ import { SubmitButton } from "./submit-button";
 interface FormScreenProps extends ScreenProps {
   form: FormStatus;
   submitLabel: string;
+  /** Another way to submit the form, offered after its last field. */
+  secondarySubmit?: { label: string; submit: FormStatus["submit"] };
 }
 
 function measureTop(view: View, ancestor: View): Promise<number> {
@@ -19,7 +22,14 @@ function measureTop(view: View, ancestor: View): Promise<number> {
 }
 
 /** A screen with a pinned submit button. It guards unsaved input and scrolls to the first error. */
-export function FormScreen({ form, submitLabel, footer, children, ...screen }: FormScreenProps) {
+export function FormScreen({
+  form,
+  submitLabel,
+  secondarySubmit,
+  footer,
+  children,
+  ...screen
+}: FormScreenProps) {
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const fieldsRef = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<View>());
@@ -34,8 +44,8 @@ export function FormScreen({ form, submitLabel, footer, children, ...screen }: F
     scrollRef.current?.scrollTo({ y: Math.min(...offsets) });
   }
 
-  async function submitForm() {
-    await form.submit();
+  async function submitForm(submit: FormStatus["submit"]) {
+    await submit();
     // The errors are committed by the next frame.
     requestAnimationFrame(scrollToFirstError);
   }
@@ -47,7 +57,7 @@ export function FormScreen({ form, submitLabel, footer, children, ...screen }: F
       scrollRef={scrollRef}
       footer={
         <>
-          <SubmitButton form={form} label={submitLabel} onPress={submitForm} />
+          <SubmitButton form={form} label={submitLabel} onPress={() => submitForm(form.submit)} />
           {footer}
         </>
       }
@@ -55,6 +65,14 @@ export function FormScreen({ form, submitLabel, footer, children, ...screen }: F
       <View ref={fieldsRef} collapsable={false} className="gap-5">
         <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
       </View>
+      {secondarySubmit && (
+        <Button
+          label={secondarySubmit.label}
+          variant="secondary"
+          disabled={form.isSubmitting}
+          onPress={() => submitForm(secondarySubmit.submit)}
+        />
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,10 @@ import {
   getDeclineConfirmation,
   NO_APPLICANTS,
 } from "@dailies/client/applications/labels";
-import { useDeclineApplication } from "@dailies/client/applications/mutations";
+import {
+  isApplicationPending,
+  useDeclineApplication,
+} from "@dailies/client/applications/mutations";
 import { getApplicantsQuery } from "@dailies/client/applications/queries";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
@@ -29,7 +32,7 @@ function ApplicantRow({
 }) {
   const decline = useDeclineApplication(id);
   const tag = getApplicationTag(status);
-  const isAnswerable = job.status === "open" && status === "applied";
+  const isAnswerable = isApplicationPending(job, { status });
   return (
     <CrewRow crew={crew} jobId={job.id} canPencil={isAnswerable}>
       <div className="flex flex-wrap items-center gap-3">

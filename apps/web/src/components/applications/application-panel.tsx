@@ -3,7 +3,10 @@ import { CardSection } from "@/components/ui/card-section";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Job } from "@dailies/api/types.gen";
 import { findApplicationNotice, WITHDRAW_CONFIRMATION } from "@dailies/client/applications/labels";
-import { useWithdrawApplication } from "@dailies/client/applications/mutations";
+import {
+  isApplicationPending,
+  useWithdrawApplication,
+} from "@dailies/client/applications/mutations";
 import { useToday } from "@dailies/client/time/hooks";
 
 import { ApplicationNote } from "./application-note";
@@ -27,7 +30,7 @@ export function ApplicationPanel({ job }: { job: Job }) {
     <CardSection title="Your application">
       {notice === null ? <ApplyForm job={job} /> : <p>{notice}</p>}
       {application?.note && <ApplicationNote note={application.note} />}
-      {job.status === "open" && application?.status === "applied" && (
+      {application && isApplicationPending(job, application) && (
         <WithdrawButton applicationId={application.id} />
       )}
     </CardSection>

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import type { CrewCard, Job } from "@dailies/api/types.gen";
-import { type CrewFilterProps, hasActiveFilter } from "@dailies/client/crew/filters";
+import { countActiveFilters, type CrewFilterProps } from "@dailies/client/crew/filters";
 import { NO_FILTERED_CREW } from "@dailies/client/crew/labels";
 import type { PagedList as PagedListState } from "@dailies/client/paging";
 
@@ -29,7 +29,7 @@ export function CrewResults({ list, job, empty, filters, onChange }: CrewResults
   );
   const dates = list.items[0]?.availability.map((day) => day.date) ?? [];
   return (
-    <PagedList list={list} empty={hasActiveFilter(filters) ? filteredEmpty : empty}>
+    <PagedList list={list} empty={countActiveFilters(filters) > 0 ? filteredEmpty : empty}>
       {(items) => (
         <CrewTable
           label="Crew"

@@ -5,21 +5,19 @@ import { DAY_STATE_CLASSES } from "@/components/ui/day-cell";
 import { FieldError } from "@/components/ui/field-error";
 import { cn } from "@/lib/cn";
 import { groupDaysByMonth } from "@dailies/client/crew/availability";
-import { toggleDate } from "@dailies/client/forms/date-selection";
 import { type FormField, getFieldError } from "@dailies/client/forms/field";
-import type { OfferDay } from "@dailies/client/pencils/offer-terms";
-import { formatLongDay, formatShortDay } from "@dailies/rules/date-format";
+import { bindOfferDay, type OfferDay } from "@dailies/client/pencils/offer-terms";
+import { formatShortDay } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 
 function DayCheckbox({ day, field }: { day: OfferDay; field: FormField<IsoDate[]> }) {
-  const isSelected = field.state.value.includes(day.date);
+  const { name, isSelected, isDisabled, toggleSelected } = bindOfferDay(day, field);
   return (
     <Checkbox.Root
-      aria-label={`${formatLongDay(day.date)}, ${day.label}`}
+      aria-label={name}
       checked={isSelected}
-      // A date that becomes blocked while it is selected must remain removable.
-      disabled={day.isBlocked && !isSelected}
-      onCheckedChange={() => field.handleChange(toggleDate(field.state.value, day.date))}
+      disabled={isDisabled}
+      onCheckedChange={toggleSelected}
       className={cn(
         "data-checked:inset-ring-foreground flex h-12 cursor-pointer flex-col items-center justify-center rounded-lg text-xs select-none data-checked:inset-ring-2 data-disabled:cursor-not-allowed",
         DAY_STATE_CLASSES[day.state],

@@ -1,0 +1,17 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { JobForm } from "@/components/jobs/job-form";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { useClient } from "@dailies/client/context";
+import { getJobQuery } from "@dailies/client/jobs/queries";
+
+export default function EditJobScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(getJobQuery(useClient(), id));
+  return (
+    <QueryScreen title="Edit job" query={query}>
+      {(job) => <JobForm key={id} job={job} />}
+    </QueryScreen>
+  );
+}

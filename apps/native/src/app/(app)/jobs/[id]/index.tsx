@@ -1,0 +1,35 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
+
+import { CrewJob } from "@/components/jobs/crew-job";
+import { ProductionJob } from "@/components/jobs/production-job";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { useClient } from "@dailies/client/context";
+import { getJobQuery } from "@dailies/client/jobs/queries";
+import { parseJobTab, prefetchJobTab } from "@dailies/client/jobs/tabs";
+import { getPencilsQuery } from "@dailies/client/pencils/queries";
+
+export default function JobScreen() {
+  const client = useClient();
+  const { id: jobId, tab: tabParam } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const tab = parseJobTab(tabParam);
+  const isCrew = useAccount().role === "crew";
+  const query = useQuery(getJobQuery(client, jobId));
+
+  // The lists mount only after the job has loaded, so their requests start here.
+  useEffect(() => {
+    if (isCrew)
+      void client.queryClient.prefetchInfiniteQuery(
+        getPencilsQuery(client, { jobId, openOnly: true }),
+      );
+    else void prefetchJobTab(client, jobId, { tab });
+  }, [client, isCrew, jobId, tab]);
+
+  return (
+    <QueryScreen key={jobId} title="Job" query={query}>
+      {(job) => (isCrew ? <CrewJob job={job} /> : <ProductionJob job={job} requestedTab={tab} />)}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+
+import { OfferForm } from "@/components/pencils/offer-form";
+import { OfferJobChooser } from "@/components/pencils/offer-job-chooser";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { useClient } from "@dailies/client/context";
+import { getOfferContextQuery } from "@dailies/client/pencils/offer-context";
+
+function OfferLoader({ jobId, userId }: { jobId: string; userId: string }) {
+  const query = useQuery(getOfferContextQuery(useClient(), jobId, userId));
+  return (
+    <QueryScreen title="Pencil" query={query}>
+      {(context) => <OfferForm context={context} />}
+    </QueryScreen>
+  );
+}
+
+export default function OfferPencilScreen() {
+  const { userId, jobId } = useLocalSearchParams<{ userId: string; jobId?: string }>();
+  if (jobId) return <OfferLoader jobId={jobId} userId={userId} />;
+  return <OfferJobChooser onChoose={(chosenJobId) => router.setParams({ jobId: chosenJobId })} />;
+}

@@ -1,0 +1,71 @@
+import IconUsers from "@tabler/icons-react-native/IconUsers";
+import { View } from "react-native";
+
+import { CrewRow } from "@/components/crew/crew-row";
+import { OfferButton } from "@/components/pencils/offer-button";
+import { ConfirmButton } from "@/components/ui/confirm-button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListScreen } from "@/components/ui/list-screen";
+import type { ScreenProps } from "@/components/ui/screen";
+import { StatusTag } from "@/components/ui/status-tag";
+import type { Applicant, Job } from "@dailies/api/types.gen";
+import {
+  getApplicationTag,
+  getDeclineConfirmation,
+  NO_APPLICANTS,
+} from "@dailies/client/applications/labels";
+import {
+  isApplicationPending,
+  useDeclineApplication,
+} from "@dailies/client/applications/mutations";
+import { getApplicantsQuery } from "@dailies/client/applications/queries";
+import { useClient } from "@dailies/client/context";
+import { usePagedList } from "@dailies/client/paging";
+
+import { ApplicationNote } from "./application-note";
+
+function ApplicantActions({ applicant: { id, jobId, crew } }: { applicant: Applicant }) {
+  const decline = useDeclineApplication(id);
+  return (
+    <View className="flex-row gap-2">
+      <ConfirmButton
+        label="Decline"
+        aria-label={`Decline ${crew.displayName}`}
+        variant="secondary"
+        size="small"
+        className="flex-2"
+        confirmation={getDeclineConfirmation(crew.displayName)}
+        isPending={decline.isPending}
+        onConfirm={decline.mutate}
+      />
+      <OfferButton crew={crew} jobId={jobId} size="small" className="flex-3" />
+    </View>
+  );
+}
+
+export function ApplicantList({ job, ...screen }: ScreenProps & { job: Job }) {
+  const list = usePagedList(getApplicantsQuery(useClient(), job.id));
+
+  function renderApplicant(applicant: Applicant) {
+    return (
+      <CrewRow crew={applicant.crew} jobId={job.id}>
+        {applicant.note ? <ApplicationNote note={applicant.note} /> : null}
+        {isApplicationPending(job, applicant) ? (
+          <ApplicantActions key={applicant.id} applicant={applicant} />
+        ) : (
+          <StatusTag {...getApplicationTag(applicant.status)} />
+        )}
+      </CrewRow>
+    );
+  }
+
+  return (
+    <ListScreen
+      {...screen}
+      list={list}
+      getKey={(applicant) => applicant.id}
+      renderItem={renderApplicant}
+      empty={<EmptyState icon={IconUsers} {...NO_APPLICANTS} />}
+    />
+  );
+}

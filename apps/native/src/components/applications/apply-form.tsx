@@ -1,0 +1,25 @@
+import IconBuildingBank from "@tabler/icons-react-native/IconBuildingBank";
+import type { ReactNode } from "react";
+
+import { FormScreen } from "@/components/ui/form-screen";
+import { Note } from "@/components/ui/note";
+import { TextField } from "@/components/ui/text-field";
+import { useDevice } from "@/device/device";
+import type { Job } from "@dailies/api/types.gen";
+import { useApplyForm } from "@dailies/client/applications/apply-form";
+import { describeJobPay } from "@dailies/client/applications/labels";
+
+/** The screen of a job that is open to an application. `children` describe the job. */
+export function ApplyForm({ job, children }: { job: Job; children: ReactNode }) {
+  const { toasts } = useDevice();
+  const { form, noteHint } = useApplyForm(job.id, toasts.showSuccess);
+  return (
+    <FormScreen overline={job.company.name} title={job.title} form={form} submitLabel="Apply">
+      {children}
+      <Note icon={IconBuildingBank}>{describeJobPay(job)}</Note>
+      <form.Field name="note">
+        {(field) => <TextField field={field} label="Note" hint={noteHint} multiline />}
+      </form.Field>
+    </FormScreen>
+  );
+}

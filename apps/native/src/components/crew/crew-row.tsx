@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
+import { Rating } from "@/components/ui/rating";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { CrewCard } from "@dailies/api/types.gen";
+import { describeCrew } from "@dailies/client/crew/labels";
+import { formatRate } from "@dailies/rules/money";
+
+import { AvailabilityDays } from "./availability-days";
+import { VerifiedBadges } from "./verified-badges";
+
+interface CrewRowProps {
+  crew: CrewCard;
+  jobId?: string;
+  /** Rendered beside the days, or below them when it does not fit. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function CrewRow({ crew, jobId, action, children }: CrewRowProps) {
+  const { userId, displayName } = crew;
+  return (
+    <Card>
+      <Touchable
+        role="link"
+        className="flex-row gap-3"
+        onPress={() => router.navigate({ pathname: "/crew/[userId]", params: { userId, jobId } })}
+      >
+        <Avatar id={userId} name={displayName} photoUrl={crew.photoUrl} />
+        <View className="flex-1">
+          <View className="flex-row gap-3">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+              <Text variant="strong" className="shrink">
+                {displayName}
+              </Text>
+              <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+            </View>
+            <Text variant="strong" className="tabular-nums">
+              {formatRate(crew.dayRatePence)}
+            </Text>
+          </View>
+          <Text variant="caption">{describeCrew(crew)}</Text>
+          <VerifiedBadges types={crew.verifiedBadges} />
+        </View>
+      </Touchable>
+      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+        <AvailabilityDays days={crew.availability} />
+        {action}
+      </View>
+      {children}
+    </Card>
+  );
+}

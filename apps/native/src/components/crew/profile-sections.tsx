@@ -1,0 +1,94 @@
+import IconLock from "@tabler/icons-react-native/IconLock";
+import IconPlayerPlay from "@tabler/icons-react-native/IconPlayerPlay";
+import { Linking } from "react-native";
+
+import { ContactDetails } from "@/components/bookings/contact-details";
+import { Card } from "@/components/ui/card";
+import { DayLegend } from "@/components/ui/day-legend";
+import { DetailList } from "@/components/ui/detail-list";
+import { ListRow } from "@/components/ui/list-row";
+import { Note } from "@/components/ui/note";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useDevice } from "@/device/device";
+import type { CrewProfile } from "@dailies/api/types.gen";
+import {
+  formatShowreelUrl,
+  getAvailabilityHeading,
+  HIDDEN_CONTACT_TEXT,
+  listKitDetails,
+  NO_BADGES_TEXT,
+  NO_KIT_TEXT,
+} from "@dailies/client/crew/labels";
+
+import { AvailabilityDays } from "./availability-days";
+import { VerifiedBadges } from "./verified-badges";
+
+interface SectionProps {
+  crew: CrewProfile;
+}
+
+export function AvailabilitySection({ crew }: SectionProps) {
+  return (
+    <Section title={getAvailabilityHeading(crew)}>
+      <Card>
+        <AvailabilityDays days={crew.availability} />
+        <DayLegend />
+      </Card>
+    </Section>
+  );
+}
+
+export function ShowreelSection({ crew: { showreelUrl } }: SectionProps) {
+  const { toasts } = useDevice();
+  if (showreelUrl === null) return null;
+  return (
+    <Section title="Showreel">
+      <ListRow
+        icon={IconPlayerPlay}
+        title={formatShowreelUrl(showreelUrl)}
+        onPress={() =>
+          Linking.openURL(showreelUrl).catch(() =>
+            toasts.showError("The showreel couldn’t be opened."),
+          )
+        }
+      />
+    </Section>
+  );
+}
+
+export function KitSection({ crew }: SectionProps) {
+  return (
+    <Section title="Kit">
+      {crew.kit.length > 0 ? (
+        <DetailList details={listKitDetails(crew)} />
+      ) : (
+        <Text variant="muted">{NO_KIT_TEXT}</Text>
+      )}
+    </Section>
+  );
+}
+
+export function BadgesSection({ crew: { verifiedBadges } }: SectionProps) {
+  return (
+    <Section title="Badges">
+      {verifiedBadges.length > 0 ? (
+        <VerifiedBadges types={verifiedBadges} />
+      ) : (
+        <Text variant="muted">{NO_BADGES_TEXT}</Text>
+      )}
+    </Section>
+  );
+}
+
+export function ContactSection({ crew: { contact } }: SectionProps) {
+  return (
+    <Section title="Contact">
+      {contact ? (
+        <ContactDetails contact={contact} />
+      ) : (
+        <Note icon={IconLock}>{HIDDEN_CONTACT_TEXT}</Note>
+      )}
+    </Section>
+  );
+}

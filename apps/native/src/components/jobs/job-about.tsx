@@ -1,0 +1,16 @@
+import { DetailList } from "@/components/ui/detail-list";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import type { Job } from "@dailies/api/types.gen";
+import { listJobDetails } from "@dailies/client/jobs/labels";
+import { useToday } from "@dailies/client/time/hooks";
+
+export function JobAbout({ job }: { job: Job }) {
+  const today = useToday();
+  return (
+    <Section title="About the job">
+      {job.description ? <Text selectable>{job.description}</Text> : null}
+      <DetailList details={listJobDetails(job, today)} />
+    </Section>
+  );
+}

@@ -1,0 +1,65 @@
+import IconDots from "@tabler/icons-react-native/IconDots";
+import { type Href, router } from "expo-router";
+import { useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { ConfirmButton } from "@/components/ui/confirm-button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Sheet } from "@/components/ui/sheet";
+import type { Job } from "@dailies/api/types.gen";
+import { CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/labels";
+import { useCancelJob } from "@dailies/client/jobs/mutations";
+
+import { JobAbout } from "./job-about";
+
+export function JobActions({ job }: { job: Job }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const cancelJob = useCancelJob(job.id);
+  const isEditable = job.status !== "cancelled";
+
+  function openScreen(href: Href): void {
+    setIsOpen(false);
+    router.navigate(href);
+  }
+
+  function handleCancel(): void {
+    // The sheet would cover the toast of a refusal.
+    setIsOpen(false);
+    cancelJob.mutate();
+  }
+
+  const buttons = (
+    <>
+      {isEditable && <Button label="Edit job" onPress={() => openScreen(`/jobs/${job.id}/edit`)} />}
+      <Button
+        label="Duplicate"
+        variant="secondary"
+        onPress={() => openScreen(`/jobs/new?templateId=${job.id}`)}
+      />
+      {isEditable && (
+        <ConfirmButton
+          label="Cancel job"
+          variant="danger"
+          confirmation={CANCEL_JOB_CONFIRMATION}
+          isPending={cancelJob.isPending}
+          onConfirm={handleCancel}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <IconButton
+        label="Manage job"
+        icon={IconDots}
+        color="foreground"
+        className="bg-raised rounded-control"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title="Manage job" isOpen={isOpen} onClose={() => setIsOpen(false)} footer={buttons}>
+        <JobAbout job={job} />
+      </Sheet>
+    </>
+  );
+}

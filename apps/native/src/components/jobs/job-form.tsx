@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+
+import { DayRateField } from "@/components/rate-minimums/day-rate-field";
+import { RoleFields } from "@/components/roles/role-fields";
+import { DatesField } from "@/components/ui/date-picker";
+import { FormScreen } from "@/components/ui/form-screen";
+import { TextField } from "@/components/ui/text-field";
+import { useDevice } from "@/device/device";
+import { JOB_FIELD_TEXT, type JobFormSource, useJobForm } from "@dailies/client/jobs/job-form";
+
+export function JobForm(source: JobFormSource) {
+  const { toasts } = useDevice();
+  const { form, saveDraft, ...screen } = useJobForm(source, ({ id }, message) => {
+    toasts.showSuccess(message);
+    if (source.job) router.dismissTo(`/jobs/${id}`);
+    else router.replace(`/jobs/${id}`);
+  });
+
+  return (
+    <FormScreen
+      {...screen}
+      form={form}
+      secondarySubmit={saveDraft ? { label: "Save draft", submit: saveDraft } : undefined}
+    >
+      <form.Field name="title">
+        {(field) => <TextField field={field} {...JOB_FIELD_TEXT.title} />}
+      </form.Field>
+      <form.Field name="department">
+        {(departmentField) => (
+          <form.Field name="grade">
+            {(gradeField) => (
+              <RoleFields departmentField={departmentField} gradeField={gradeField} />
+            )}
+          </form.Field>
+        )}
+      </form.Field>
+      <form.Field name="dayRatePence">
+        {(field) => <DayRateField field={field} grade={form.values.grade} />}
+      </form.Field>
+      <form.Field name="dates">{(field) => <DatesField field={field} label="Dates" />}</form.Field>
+      <form.Field name="postcode">
+        {(field) => (
+          <TextField
+            field={field}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            {...JOB_FIELD_TEXT.postcode}
+          />
+        )}
+      </form.Field>
+      <form.Field name="callTime">
+        {(field) => (
+          <TextField
+            field={field}
+            keyboardType="numbers-and-punctuation"
+            {...JOB_FIELD_TEXT.callTime}
+          />
+        )}
+      </form.Field>
+      <form.Field name="places">
+        {(field) => <TextField field={field} inputMode="numeric" {...JOB_FIELD_TEXT.places} />}
+      </form.Field>
+      <form.Field name="description">
+        {(field) => <TextField field={field} multiline {...JOB_FIELD_TEXT.description} />}
+      </form.Field>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
+import { router } from "expo-router";
+import { useState } from "react";
+
+import { ApplicantList } from "@/components/applications/applicant-list";
+import { SuggestedCrew } from "@/components/crew/suggested-crew";
+import { Button } from "@/components/ui/button";
+import { Note } from "@/components/ui/note";
+import type { ScreenProps } from "@/components/ui/screen";
+import { Segmented } from "@/components/ui/segmented";
+import type { Job } from "@dailies/api/types.gen";
+import type { CrewFilters } from "@dailies/client/crew/filters";
+import { JOB_STATUS_NOTES } from "@dailies/client/jobs/labels";
+import { getDefaultJobTab, type JobTab, listJobTabs } from "@dailies/client/jobs/tabs";
+
+import { JobActions } from "./job-actions";
+import { JobFacts } from "./job-facts";
+import { JobPencils } from "./job-pencils";
+
+export function ProductionJob({ job, requestedTab }: { job: Job; requestedTab?: JobTab }) {
+  const [filters, setFilters] = useState<CrewFilters>({});
+  const tab = requestedTab ?? getDefaultJobTab(job);
+  const screen: ScreenProps = {
+    title: job.title,
+    action: <JobActions job={job} />,
+    footer: job.status === "draft" && (
+      <Button label="Review and publish" onPress={() => router.navigate(`/jobs/${job.id}/edit`)} />
+    ),
+    children: (
+      <>
+        <JobFacts job={job} />
+        {job.status !== "open" && <Note icon={IconInfoCircle}>{JOB_STATUS_NOTES[job.status]}</Note>}
+        <Segmented
+          label="Crew for this job"
+          options={listJobTabs(job)}
+          value={tab}
+          onChange={(nextTab) => router.setParams({ tab: nextTab })}
+        />
+      </>
+    ),
+  };
+
+  if (tab === "applicants") return <ApplicantList job={job} {...screen} />;
+  if (tab === "pencils") return <JobPencils jobId={job.id} {...screen} />;
+  return <SuggestedCrew job={job} filters={filters} onChange={setFilters} {...screen} />;
+}

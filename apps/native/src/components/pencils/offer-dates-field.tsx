@@ -1,0 +1,59 @@
+import IconCheck from "@tabler/icons-react-native/IconCheck";
+import { View } from "react-native";
+
+import { LabelledDayTile } from "@/components/crew/availability-days";
+import { Field } from "@/components/ui/field";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { groupDaysByMonth } from "@dailies/client/crew/availability";
+import { type FormField, getFieldError } from "@dailies/client/forms/field";
+import { bindOfferDay, type OfferDay } from "@dailies/client/pencils/offer-terms";
+import type { IsoDate } from "@dailies/rules/dates";
+
+function DayCheckbox({ day, field }: { day: OfferDay; field: FormField<IsoDate[]> }) {
+  const { name, isSelected, isDisabled, toggleSelected } = bindOfferDay(day, field);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={name}
+      aria-checked={isSelected}
+      haptic="selection"
+      disabled={isDisabled}
+      className="min-w-20"
+      onPress={toggleSelected}
+    >
+      <LabelledDayTile date={day.date} state={day.state} label={day.label} />
+      {isSelected && (
+        <View className="border-foreground absolute inset-0 items-end rounded-lg border-2">
+          <View className="bg-foreground rounded-bl-md">
+            <Icon icon={IconCheck} color="background" size={14} />
+          </View>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+interface OfferDatesFieldProps {
+  field: FormField<IsoDate[]>;
+  days: readonly OfferDay[];
+  hint: string;
+}
+
+export function OfferDatesField({ field, days, hint }: OfferDatesFieldProps) {
+  return (
+    <Field label="Dates" hint={hint} error={getFieldError(field)}>
+      {groupDaysByMonth(days).map((group) => (
+        <View key={group.month} className="gap-1.5">
+          <Text variant="caption">{group.month}</Text>
+          <View className="flex-row flex-wrap gap-1.5">
+            {group.days.map((day) => (
+              <DayCheckbox key={day.date} day={day} field={field} />
+            ))}
+          </View>
+        </View>
+      ))}
+    </Field>
+  );
+}
