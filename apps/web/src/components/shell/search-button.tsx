@@ -24,7 +24,7 @@ export function SearchButton() {
   }, [isOnline]);
 
   return (
-    <>
+    <div className="relative flex items-center">
       <Button
         variant="ghost"
         size="icon"
@@ -36,11 +36,14 @@ export function SearchButton() {
       >
         <IconSearch aria-hidden />
         <span className="text-[0.8125rem] max-lg:hidden">Search</span>
-        <kbd aria-hidden className="ml-auto text-[0.6875rem] max-lg:hidden">
-          {SHORTCUT_LABEL}
-        </kbd>
       </Button>
+      <kbd
+        aria-hidden
+        className="text-muted pointer-events-none absolute right-3 text-[0.6875rem] max-lg:hidden"
+      >
+        {SHORTCUT_LABEL}
+      </kbd>
       <Suspense>{isOpen && <CommandPalette onClose={() => setIsOpen(false)} />}</Suspense>
-    </>
+    </div>
   );
 }
