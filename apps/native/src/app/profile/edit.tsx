@@ -1,6 +1,36 @@
-import { SetupTopBar } from "@/components/accounts/setup-top-bar";
-import { Screen } from "@/components/ui/screen";
+import { useQuery } from "@tanstack/react-query";
+
+import { SetupForm, useFinishSetup } from "@/components/accounts/setup-form";
+import { AboutSection } from "@/components/profiles/about-section";
+import { InvoicingSection } from "@/components/profiles/invoicing-section";
+import { KitSection } from "@/components/profiles/kit-section";
+import { TravelSection } from "@/components/profiles/travel-section";
+import { WorkSection } from "@/components/profiles/work-section";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import type { Profile } from "@dailies/api/types.gen";
+import { useClient } from "@dailies/client/context";
+import { PROFILE_TEXT } from "@dailies/client/profiles/labels";
+import { useProfileForm } from "@dailies/client/profiles/profile-form";
+import { getProfileQuery } from "@dailies/client/profiles/queries";
+
+function ProfileEditor({ profile }: { profile: Profile | null }) {
+  const form = useProfileForm(profile, useFinishSetup(PROFILE_TEXT.savedMessage));
+  return (
+    <SetupForm form={form} text={PROFILE_TEXT}>
+      <AboutSection form={form} />
+      <WorkSection form={form} />
+      <TravelSection form={form} />
+      <KitSection form={form} />
+      <InvoicingSection form={form} />
+    </SetupForm>
+  );
+}
 
 export default function ProfileEditScreen() {
-  return <Screen title="Your profile" topBar={<SetupTopBar />} />;
+  const query = useQuery(getProfileQuery(useClient()));
+  return (
+    <QueryScreen title={PROFILE_TEXT.title} query={query}>
+      {(profile) => <ProfileEditor profile={profile} />}
+    </QueryScreen>
+  );
 }

@@ -6,8 +6,10 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
-import { CONTACT_PRIVACY_NOTE, useContactForm } from "@dailies/client/accounts/contact-form";
+import { useContactForm } from "@dailies/client/accounts/contact-form";
 import { useAccount } from "@dailies/client/accounts/queries";
+
+import { PhoneField } from "./phone-field";
 
 export function ContactSection() {
   const { toasts } = useDevice();
@@ -33,17 +35,7 @@ export function ContactSection() {
             )}
           </form.Field>
         )}
-        <form.Field name="phone">
-          {(field) => (
-            <TextField
-              field={field}
-              label="Phone number"
-              hint={CONTACT_PRIVACY_NOTE}
-              inputMode="tel"
-              autoComplete="tel"
-            />
-          )}
-        </form.Field>
+        <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
         <SubmitButton form={form} label="Save contact details" variant="secondary" />
       </Card>
     </Section>

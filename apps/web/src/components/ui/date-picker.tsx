@@ -1,6 +1,7 @@
 import { IconChevronLeft, IconChevronRight } from "@tabler/icons-react";
 import { type ChevronProps, DayPicker } from "react-day-picker";
 
+import { toIsoDate, toUtcDate } from "@/lib/utc-dates";
 import { useDateLimits } from "@dailies/client/forms/date-limits";
 import { DATE_SELECTION_MODES, useDateSelection } from "@dailies/client/forms/date-selection";
 import { useToday } from "@dailies/client/time/hooks";
@@ -25,10 +26,6 @@ const CALENDAR_CLASSES = {
   day_button:
     "h-10 w-full rounded-lg bg-raised -outline-offset-1 pointer-coarse:h-11 enabled:hover:brightness-125 group-data-disabled:bg-transparent group-data-disabled:text-muted/45 group-data-today:underline underline-offset-4 group-data-selected:bg-primary group-data-selected:font-semibold group-data-selected:text-background",
 };
-
-// The calendar runs in UTC, so that the device's time zone cannot shift a date.
-const toUtcDate = (date: IsoDate) => new Date(date);
-const toIsoDate = (date: Date) => new Date(date.getTime()).toISOString().slice(0, 10);
 
 const CALENDAR_LABELS = {
   labelDayButton: (date: Date) => formatLongDay(toIsoDate(date)),

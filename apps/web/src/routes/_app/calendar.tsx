@@ -1,12 +1,60 @@
 import { createFileRoute } from "@tanstack/react-router";
+import { useState } from "react";
 
+import { DayDetails } from "@/components/calendar/day-details";
+import { MonthGrid } from "@/components/calendar/month-grid";
+import { MonthStepper } from "@/components/calendar/month-stepper";
+import { DayLegend } from "@/components/ui/day-cell";
+import { ErrorState } from "@/components/ui/error-state";
 import { PageHeader } from "@/components/ui/page-header";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { useMonthView } from "@dailies/client/calendar/month-view";
+import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
+import { formatMonth } from "@dailies/rules/date-format";
+import { getMonthEnd, type IsoDate } from "@dailies/rules/dates";
+
+const DATE_PATTERN = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
+function parseDateParameter(value: unknown): IsoDate | undefined {
+  const isValid =
+    typeof value === "string" && DATE_PATTERN.test(value) && value <= getMonthEnd(value);
+  return isValid ? value : undefined;
+}
 
 export const Route = createFileRoute("/_app/calendar")({
   staticData: { role: "crew" },
+  validateSearch: (search): { date?: IsoDate } => ({ date: parseDateParameter(search.date) }),
+  loader: ({ context: { client } }) => {
+    void client.queryClient.prefetchQuery(getRollingCalendarQuery(client));
+  },
   component: CalendarPage,
 });
 
 function CalendarPage() {
-  return <PageHeader title="Calendar" />;
+  const navigate = Route.useNavigate();
+  // Navigation is asynchronous, and the grid must change month in the same render as its focus.
+  const [selectedDate, setSelectedDate] = useState(Route.useSearch().date);
+  const view = useMonthView(selectedDate, (date) => {
+    setSelectedDate(date);
+    void navigate({ search: { date }, replace: true, resetScroll: false });
+  });
+  const { query, selectedDay } = view;
+
+  return (
+    <div className="grid grid-cols-1 items-start gap-x-7 lg:grid-cols-[minmax(0,1fr)_24rem]">
+      <PageHeader
+        title="Calendar"
+        eyebrow="Calendar"
+        heading={formatMonth(view.month)}
+        actions={<MonthStepper view={view} />}
+      />
+      <div className="mb-7 lg:col-start-1">
+        <MonthGrid view={view} />
+        <DayLegend className="mt-4" />
+      </div>
+      {query.data && selectedDay && <DayDetails calendar={query.data} day={selectedDay} />}
+      {query.isPending && <ListSkeleton rowCount={1} />}
+      {query.isLoadingError && <ErrorState error={query.error} onRetry={query.refetch} />}
+    </div>
+  );
 }

@@ -1,11 +1,21 @@
 import { createFileRoute } from "@tanstack/react-router";
 
-import { PageHeader } from "@/components/ui/page-header";
+import { CrewHome } from "@/components/home/crew-home";
+import { ProductionHome } from "@/components/jobs/production-home";
+import { loadRole } from "@/lib/session-hint";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { prefetchCrewHome } from "@dailies/client/home/queries";
+import { getJobsQuery } from "@dailies/client/jobs/queries";
 
 export const Route = createFileRoute("/_app/home")({
+  loader: async ({ context: { client } }) => {
+    const role = await loadRole(client);
+    if (role === "crew") prefetchCrewHome(client);
+    if (role === "production") void client.queryClient.prefetchInfiniteQuery(getJobsQuery(client));
+  },
   component: HomePage,
 });
 
 function HomePage() {
-  return <PageHeader title="Home" />;
+  return useAccount().role === "crew" ? <CrewHome /> : <ProductionHome />;
 }

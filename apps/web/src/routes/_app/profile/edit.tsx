@@ -1,12 +1,33 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { PageHeader } from "@/components/ui/page-header";
+import { SetupForm, useFinishSetup } from "@/components/accounts/setup-form";
+import { AboutSection } from "@/components/profiles/about-section";
+import { InvoicingSection } from "@/components/profiles/invoicing-section";
+import { KitSection } from "@/components/profiles/kit-section";
+import { TravelSection } from "@/components/profiles/travel-section";
+import { WorkSection } from "@/components/profiles/work-section";
+import { useClient } from "@dailies/client/context";
+import { PROFILE_TEXT } from "@dailies/client/profiles/labels";
+import { useProfileForm } from "@dailies/client/profiles/profile-form";
+import { getProfileQuery } from "@dailies/client/profiles/queries";
 
 export const Route = createFileRoute("/_app/profile/edit")({
   staticData: { role: "crew" },
+  loader: ({ context: { client } }) => client.queryClient.ensureQueryData(getProfileQuery(client)),
   component: ProfileEditPage,
 });
 
 function ProfileEditPage() {
-  return <PageHeader title="Your profile" />;
+  const { data: profile } = useSuspenseQuery(getProfileQuery(useClient()));
+  const form = useProfileForm(profile, useFinishSetup(PROFILE_TEXT.savedMessage));
+  return (
+    <SetupForm form={form} text={PROFILE_TEXT}>
+      <AboutSection form={form} />
+      <WorkSection form={form} />
+      <TravelSection form={form} />
+      <KitSection form={form} />
+      <InvoicingSection form={form} />
+    </SetupForm>
+  );
 }

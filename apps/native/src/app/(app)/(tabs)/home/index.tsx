@@ -1,6 +1,7 @@
-import { NotificationsButton } from "@/components/notifications/notifications-button";
-import { Screen } from "@/components/ui/screen";
+import { CrewHome } from "@/components/home/crew-home";
+import { ProductionHome } from "@/components/jobs/production-home";
+import { useAccount } from "@dailies/client/accounts/queries";
 
 export default function HomeScreen() {
-  return <Screen title="Home" action={<NotificationsButton />} />;
+  return useAccount().role === "crew" ? <CrewHome /> : <ProductionHome />;
 }

@@ -1,0 +1,48 @@
+import { PhoneField } from "@/components/accounts/phone-field";
+import { SetupSection } from "@/components/accounts/setup-form";
+import { TextField } from "@/components/ui/text-field";
+import type { CompanyForm } from "@dailies/client/companies/company-form";
+import { COMPANY_SECTIONS } from "@dailies/client/companies/labels";
+
+export function CompanySections({ form }: { form: CompanyForm }) {
+  return (
+    <>
+      <SetupSection {...COMPANY_SECTIONS.details}>
+        <form.Field name="name">
+          {(field) => (
+            <TextField
+              field={field}
+              label="Company name"
+              autoComplete="organization"
+              autoCapitalize="words"
+            />
+          )}
+        </form.Field>
+        <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
+      </SetupSection>
+      <SetupSection {...COMPANY_SECTIONS.billing}>
+        <form.Field name="billingAddress">
+          {(field) => (
+            <TextField
+              field={field}
+              label="Billing address"
+              autoComplete="street-address"
+              multiline
+            />
+          )}
+        </form.Field>
+        <form.Field name="vatNumber">
+          {(field) => (
+            <TextField
+              field={field}
+              label="VAT number"
+              placeholder="Optional"
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+          )}
+        </form.Field>
+      </SetupSection>
+    </>
+  );
+}

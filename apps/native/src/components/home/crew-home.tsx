@@ -1,0 +1,63 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { EntryRow } from "@/components/calendar/entry-row";
+import { JobFeed } from "@/components/jobs/job-feed";
+import { NotificationsButton } from "@/components/notifications/notifications-button";
+import { PayoutPrompt } from "@/components/payouts/payout-prompt";
+import { OpenPencils } from "@/components/pencils/open-pencils";
+import { RatePrompt } from "@/components/profiles/rate-prompt";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useClient } from "@dailies/client/context";
+import { useCrewHome } from "@dailies/client/home/crew-home";
+import { prefetchCrewHome } from "@dailies/client/home/queries";
+import { getProfileQuery } from "@dailies/client/profiles/queries";
+
+const STATUS_CLASSES = {
+  free: "text-free",
+  pencilled: "text-primary",
+  booked: "text-booked",
+  unavailable: "text-muted",
+};
+
+export function CrewHome() {
+  const client = useClient();
+  useEffect(() => prefetchCrewHome(client), [client]);
+  const profileQuery = useQuery(getProfileQuery(client));
+  const { dateLabel, status, nextBooking } = useCrewHome();
+  const title = status && (
+    <>
+      {status.prefix}{" "}
+      <Text variant="title" className={STATUS_CLASSES[status.state]}>
+        {status.word}
+      </Text>{" "}
+      {status.suffix}
+    </>
+  );
+
+  return (
+    <QueryScreen query={profileQuery} overline={dateLabel} title="Home">
+      {(profile) =>
+        profile && (
+          <JobFeed
+            travelRadiusMiles={profile.travelRadiusMiles}
+            overline={dateLabel}
+            title={title ?? "Home"}
+            action={<NotificationsButton />}
+          >
+            <RatePrompt profile={profile} />
+            <PayoutPrompt />
+            <OpenPencils />
+            {nextBooking && (
+              <Section title={nextBooking.heading}>
+                <EntryRow entry={nextBooking.entry} />
+              </Section>
+            )}
+          </JobFeed>
+        )
+      }
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { PhoneField } from "@/components/accounts/phone-field";
+import { SetupSection } from "@/components/accounts/setup-form";
+import { TextField } from "@/components/ui/text-field";
+import { PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import type { ProfileForm } from "@dailies/client/profiles/profile-form";
+
+export function AboutSection({ form }: { form: ProfileForm }) {
+  return (
+    <SetupSection {...PROFILE_SECTIONS.about}>
+      <form.Field name="displayName">
+        {(field) => (
+          <TextField
+            field={field}
+            label="Your name"
+            autoComplete="name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        )}
+      </form.Field>
+      <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
+    </SetupSection>
+  );
+}

@@ -1,0 +1,44 @@
+import { SetupSection } from "@/components/accounts/setup-form";
+import { TextField } from "@/components/ui/text-field";
+import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import type { ProfileForm } from "@dailies/client/profiles/profile-form";
+
+export function InvoicingSection({ form }: { form: ProfileForm }) {
+  return (
+    <SetupSection {...PROFILE_SECTIONS.invoicing}>
+      <form.Field name="tradingName">
+        {(field) => (
+          <TextField
+            field={field}
+            label="Trading name"
+            placeholder="Optional"
+            autoCapitalize="words"
+          />
+        )}
+      </form.Field>
+      <form.Field name="tradingAddress">
+        {(field) => (
+          <TextField
+            field={field}
+            label="Trading address"
+            placeholder="Optional"
+            autoComplete="street-address"
+            multiline
+          />
+        )}
+      </form.Field>
+      <form.Field name="vatNumber">
+        {(field) => (
+          <TextField
+            field={field}
+            label="VAT number"
+            placeholder="Optional"
+            hint={PROFILE_HINTS.vatNumber}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        )}
+      </form.Field>
+    </SetupSection>
+  );
+}

@@ -1,0 +1,32 @@
+import { SetupSection } from "@/components/accounts/setup-form";
+import { TextField } from "@/components/ui/text-field";
+import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import type { ProfileForm } from "@dailies/client/profiles/profile-form";
+
+export function TravelSection({ form }: { form: ProfileForm }) {
+  return (
+    <SetupSection {...PROFILE_SECTIONS.travel}>
+      <form.Field name="homePostcode">
+        {(field) => (
+          <TextField
+            field={field}
+            label="Home postcode"
+            autoComplete="postal-code"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        )}
+      </form.Field>
+      <form.Field name="travelRadiusMiles">
+        {(field) => (
+          <TextField
+            field={field}
+            label="Travel radius in miles"
+            hint={PROFILE_HINTS.travelRadiusMiles}
+            inputMode="numeric"
+          />
+        )}
+      </form.Field>
+    </SetupSection>
+  );
+}

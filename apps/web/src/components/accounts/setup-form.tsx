@@ -1,0 +1,47 @@
+import { useNavigate } from "@tanstack/react-router";
+import type { ReactNode } from "react";
+import { toast } from "sonner";
+
+import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { PageHeader } from "@/components/ui/page-header";
+import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
+import { useAccount } from "@dailies/client/accounts/queries";
+import type { FormStatus } from "@dailies/client/forms/field";
+
+interface SetupFormProps {
+  form: FormStatus;
+  text: { title: string; description: string; submitLabel: string };
+  /** `SettingsSection` elements. */
+  children: ReactNode;
+}
+
+/** Returns the success handler of a setup form, which shows `message` and opens the home page. */
+export function useFinishSetup(message: string) {
+  const navigate = useNavigate();
+  return async () => {
+    await navigate({ to: "/home" });
+    toast.success(message);
+  };
+}
+
+/** The page layout that Profile edit and Company setup share. */
+export function SetupForm({ form, text, children }: SetupFormProps) {
+  const { isSetupComplete } = useAccount();
+  return (
+    <div className="mx-auto max-w-4xl">
+      <PageHeader title={text.title} eyebrow={isSetupComplete ? undefined : "Last step"}>
+        {text.description}
+      </PageHeader>
+      <Form form={form} className="gap-0">
+        {children}
+        <div className="flex flex-col gap-4 border-t pt-7">
+          <FormError form={form} />
+          <SubmitButton form={form} size="lg" className="sm:self-end">
+            {text.submitLabel}
+          </SubmitButton>
+        </div>
+      </Form>
+      <UnsavedChangesGuard form={form} />
+    </div>
+  );
+}

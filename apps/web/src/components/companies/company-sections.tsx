@@ -1,0 +1,28 @@
+import { PhoneField } from "@/components/accounts/phone-field";
+import { SettingsSection } from "@/components/settings/settings-section";
+import { TextareaField, TextField } from "@/components/ui/text-field";
+import type { CompanyForm } from "@dailies/client/companies/company-form";
+import { COMPANY_SECTIONS } from "@dailies/client/companies/labels";
+
+export function CompanySections({ form }: { form: CompanyForm }) {
+  return (
+    <>
+      <SettingsSection {...COMPANY_SECTIONS.details}>
+        <form.Field name="name">
+          {(field) => <TextField field={field} label="Company name" autoComplete="organization" />}
+        </form.Field>
+        <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
+      </SettingsSection>
+      <SettingsSection {...COMPANY_SECTIONS.billing}>
+        <form.Field name="billingAddress">
+          {(field) => (
+            <TextareaField field={field} label="Billing address" autoComplete="street-address" />
+          )}
+        </form.Field>
+        <form.Field name="vatNumber">
+          {(field) => <TextField field={field} label="VAT number" autoComplete="off" isOptional />}
+        </form.Field>
+      </SettingsSection>
+    </>
+  );
+}

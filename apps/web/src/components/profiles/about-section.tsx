@@ -1,0 +1,18 @@
+import { PhoneField } from "@/components/accounts/phone-field";
+import { SettingsSection } from "@/components/settings/settings-section";
+import { TextField } from "@/components/ui/text-field";
+import { PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import type { ProfileForm } from "@dailies/client/profiles/profile-form";
+
+export function AboutSection({ form }: { form: ProfileForm }) {
+  return (
+    <SettingsSection {...PROFILE_SECTIONS.about}>
+      <div className="grid gap-5 sm:grid-cols-2">
+        <form.Field name="displayName">
+          {(field) => <TextField field={field} label="Your name" autoComplete="name" />}
+        </form.Field>
+        <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
+      </div>
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,37 @@
+import { SettingsSection } from "@/components/settings/settings-section";
+import { TextareaField, TextField } from "@/components/ui/text-field";
+import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import type { ProfileForm } from "@dailies/client/profiles/profile-form";
+
+export function InvoicingSection({ form }: { form: ProfileForm }) {
+  return (
+    <SettingsSection {...PROFILE_SECTIONS.invoicing}>
+      <form.Field name="tradingName">
+        {(field) => (
+          <TextField field={field} label="Trading name" autoComplete="organization" isOptional />
+        )}
+      </form.Field>
+      <form.Field name="tradingAddress">
+        {(field) => (
+          <TextareaField
+            field={field}
+            label="Trading address"
+            autoComplete="street-address"
+            isOptional
+          />
+        )}
+      </form.Field>
+      <form.Field name="vatNumber">
+        {(field) => (
+          <TextField
+            field={field}
+            label="VAT number"
+            hint={PROFILE_HINTS.vatNumber}
+            autoComplete="off"
+            isOptional
+          />
+        )}
+      </form.Field>
+    </SettingsSection>
+  );
+}

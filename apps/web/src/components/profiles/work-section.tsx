@@ -1,0 +1,39 @@
+import { DayRateField } from "@/components/rate-minimums/day-rate-field";
+import { RoleFields } from "@/components/roles/role-fields";
+import { SettingsSection } from "@/components/settings/settings-section";
+import { TextField } from "@/components/ui/text-field";
+import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import type { ProfileForm } from "@dailies/client/profiles/profile-form";
+
+export function WorkSection({ form }: { form: ProfileForm }) {
+  return (
+    <SettingsSection {...PROFILE_SECTIONS.work}>
+      <form.Field name="department">
+        {(departmentField) => (
+          <form.Field name="grade">
+            {(gradeField) => (
+              <RoleFields departmentField={departmentField} gradeField={gradeField} />
+            )}
+          </form.Field>
+        )}
+      </form.Field>
+      <div className="grid gap-5 sm:grid-cols-2">
+        <form.Field name="dayRatePence">
+          {(field) => <DayRateField field={field} grade={form.values.grade} />}
+        </form.Field>
+        <form.Field name="showreelUrl">
+          {(field) => (
+            <TextField
+              field={field}
+              label="Showreel"
+              hint={PROFILE_HINTS.showreelUrl}
+              inputMode="url"
+              autoComplete="url"
+              isOptional
+            />
+          )}
+        </form.Field>
+      </div>
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,16 @@
+import { getRollingCalendarQuery } from "../calendar/queries";
+import type { Client } from "../client";
+import { getFeedQuery } from "../jobs/queries";
+import { getPayoutStatusQuery } from "../payouts/queries";
+import { getOpenPencilsQuery } from "../pencils/queries";
+import { getProfileQuery } from "../profiles/queries";
+
+/** Starts every request of Crew home at once. Each section handles its own loading and failure. */
+export function prefetchCrewHome(client: Client): void {
+  const { queryClient } = client;
+  void queryClient.prefetchQuery(getProfileQuery(client));
+  void queryClient.prefetchQuery(getRollingCalendarQuery(client));
+  void queryClient.prefetchQuery(getPayoutStatusQuery(client));
+  void queryClient.prefetchInfiniteQuery(getOpenPencilsQuery(client));
+  void queryClient.prefetchInfiniteQuery(getFeedQuery(client));
+}

@@ -1,0 +1,44 @@
+import type { Profile } from "@dailies/api/types.gen";
+import { LIMITS } from "@dailies/rules/limits";
+import { formatRate } from "@dailies/rules/money";
+import { getGradeName } from "@dailies/rules/roles";
+
+export const PROFILE_TEXT = {
+  title: "Your profile",
+  description: "This is what productions see when they look for crew.",
+  submitLabel: "Save profile",
+  savedMessage: "Profile saved",
+};
+
+export const PROFILE_SECTIONS = {
+  about: { title: "About you", description: "Your name as it appears on a call sheet." },
+  work: {
+    title: "Your work",
+    description: "You receive your full rate. Dailies takes nothing from it.",
+  },
+  travel: {
+    title: "Travel",
+    description: "Productions see your town and distance, never your postcode.",
+  },
+  kit: {
+    title: "Kit",
+    description:
+      "What you can bring. Give an item a daily hire and productions can add it to a pencil.",
+  },
+  invoicing: {
+    title: "Invoicing",
+    description: "Optional details for the invoices that Dailies writes for you.",
+  },
+};
+
+export const PROFILE_HINTS = {
+  showreelUrl: "A link, such as vimeo.com/123.",
+  travelRadiusMiles: `${LIMITS.minTravelRadiusMiles} to ${LIMITS.maxTravelRadiusMiles} miles. You’ll see jobs within it.`,
+  vatNumber: "With a VAT number, VAT is added to your bookings and paid to you.",
+};
+
+/** Returns the prompt for a day rate that a raised minimum has overtaken, or null. */
+export function getRatePrompt({ dayRatePence, minDayRatePence, grade }: Profile): string | null {
+  if (minDayRatePence === null || dayRatePence >= minDayRatePence) return null;
+  return `Your day rate of ${formatRate(dayRatePence)} is now below the minimum of ${formatRate(minDayRatePence)} for ${getGradeName(grade)}.`;
+}
