@@ -4,6 +4,7 @@ import type { Fetch } from "@dailies/client/http/timeout";
 import type { OpenLiveTransport } from "@dailies/client/live/transport";
 
 import type { AuthBrowser } from "./auth-browser";
+import type { DeviceCalendar } from "./device-calendar";
 import type { Dialogs } from "./dialogs";
 import type { Haptics } from "./haptics";
 import type { KeyValueStore } from "./key-value-store";
@@ -20,6 +21,7 @@ export interface Device {
   fetch: Fetch;
   openLiveTransport: OpenLiveTransport;
   authBrowser: AuthBrowser;
+  deviceCalendar: DeviceCalendar;
   dialogs: Dialogs;
   haptics: Haptics;
   keyValueStore: KeyValueStore;

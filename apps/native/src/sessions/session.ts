@@ -1,5 +1,6 @@
 import { createContext, use } from "react";
 
+import { type CalendarSync, createCalendarSync } from "@/calendar/calendar-sync";
 import type { Device } from "@/device/device";
 import { type Client, createClient } from "@dailies/client/client";
 
@@ -11,6 +12,7 @@ export interface Session {
   token: string | null;
   client: Client;
   signIn: HostedSignIn;
+  calendarSync: CalendarSync;
   /** Deletes the token and all stored data, which returns the app to Welcome. */
   end: () => Promise<void>;
 }
@@ -20,6 +22,8 @@ export function createSession(
   token: string | null,
   onTokenChange: (token: string | null) => void,
 ): Session {
+  const calendarSync = createCalendarSync(device);
+
   function startSession(newToken: string): void {
     device.tokenStore.set(newToken);
     device.keyValueStore.clear();
@@ -30,6 +34,7 @@ export function createSession(
     // A late 401 from this session must not delete the next session's token.
     if (token === null || device.tokenStore.get() !== token) return;
     await device.tokenStore.delete();
+    await calendarSync.setEnabled(false);
     device.keyValueStore.clear();
     onTokenChange(null);
   }
@@ -46,6 +51,7 @@ export function createSession(
     token,
     client,
     signIn: createHostedSignIn(device, client, startSession),
+    calendarSync,
     end: endSession,
   };
 }

@@ -1,6 +1,7 @@
 import type { Device } from "@/device/device";
 import { openSocketTransport } from "@dailies/client/live/socket-transport";
 
+import { createInMemoryDeviceCalendar } from "../in-memory/device-calendar";
 import { authBrowser } from "./auth-browser";
 import { dialogs } from "./dialogs";
 import { keyValueStore } from "./key-value-store";
@@ -24,6 +25,7 @@ export function createBrowserDevice(): Device {
     fetch,
     openLiveTransport: openSocketTransport,
     authBrowser,
+    deviceCalendar: createInMemoryDeviceCalendar(),
     dialogs,
     haptics: { play: () => {} },
     keyValueStore,

@@ -2,6 +2,7 @@ import { openSocketTransport } from "@dailies/client/live/socket-transport";
 
 import type { Device } from "../device";
 import { authBrowser } from "./auth-browser";
+import { deviceCalendar } from "./device-calendar";
 import { dialogs } from "./dialogs";
 import { haptics } from "./haptics";
 import { createKeyValueStore } from "./key-value-store";
@@ -22,6 +23,7 @@ export function createNativeDevice(): Device {
     fetch,
     openLiveTransport: openSocketTransport,
     authBrowser,
+    deviceCalendar,
     dialogs,
     haptics,
     keyValueStore: createKeyValueStore(),
