@@ -15,10 +15,14 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND_COLOR,
   primaryColor: PRIMARY_COLOR,
   icon: "./assets/icon.png",
+  extra: { serverUrl: process.env.SERVER_URL },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     buildNumber: "1",
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: [

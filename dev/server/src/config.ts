@@ -10,6 +10,8 @@ export const DevConfig = z.object({
   DATABASE_URL: DatabaseUrl.default(DEFAULT_DATABASE_URL),
   HOST: z.string().default("127.0.0.1"),
   PORT: Port.default(3000),
+  /** Defaults to PORT + 1. */
+  PHONE_PORT: Port.optional(),
   PUBLIC_URL: Origin.optional(),
   LOG_LEVEL: LogLevel.default("warn"),
 });

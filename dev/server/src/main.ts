@@ -12,12 +12,15 @@ import { createMovableClock } from "./clock";
 import { DevConfig } from "./config";
 import { ensureDatabase } from "./database";
 import { createMailbox, printMail } from "./mailbox";
+import { startPhonePreview } from "./phone-preview";
 import { startDevServer } from "./start-dev-server";
 import { openWebsite, WEBSITE_MODES } from "./website";
 
 exitOnUncaughtError();
 
-const { values: flags } = parseArgs({ options: { website: { type: "string", default: "none" } } });
+const { values: flags } = parseArgs({
+  options: { website: { type: "string", default: "none" }, phone: { type: "boolean" } },
+});
 const config = parseEnvironment(DevConfig, process.env);
 
 await ensureDatabase(config.DATABASE_URL);
@@ -42,3 +45,7 @@ stopOnSignal(async () => {
 const { publicUrl } = server.context.settings;
 console.log(`Dailies is running at ${publicUrl}`);
 console.log(`Test logins, mailbox and clock: ${publicUrl}/dev`);
+if (flags.phone) {
+  const phoneUrl = startPhonePreview(publicUrl, config.PHONE_PORT ?? config.PORT + 1);
+  console.log(`The phone app in a browser: ${phoneUrl} (the first load compiles it)`);
+}

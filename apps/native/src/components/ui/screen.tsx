@@ -36,7 +36,7 @@ export function Screen({
         ref={scrollRef}
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         refreshControl={isRefreshable ? refreshControl : undefined}
       >
         <View className="gap-5" style={contentPadding}>

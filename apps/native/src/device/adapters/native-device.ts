@@ -1,3 +1,5 @@
+import Constants from "expo-constants";
+
 import { openSocketTransport } from "@dailies/client/live/socket-transport";
 
 import type { Device } from "../device";
@@ -12,8 +14,8 @@ import { toasts } from "./toasts";
 import { tokenStore } from "./token-store";
 
 function readServerUrl(): string {
-  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
-  if (!serverUrl) throw new Error("EXPO_PUBLIC_SERVER_URL must be set when the app is bundled.");
+  const serverUrl = Constants.expoConfig?.extra?.serverUrl;
+  if (!serverUrl) throw new Error("SERVER_URL must be set when the app is built.");
   return new URL(serverUrl).origin;
 }
 

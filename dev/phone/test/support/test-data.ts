@@ -1,0 +1,28 @@
+/** What scripts/seed-test-data.mts creates. Every test shares it, so tests must not modify it. */
+export interface TestData {
+  serverUrl: string;
+  tokens: {
+    /** Tom Okafor. */
+    crew: string;
+    /** Northlight. */
+    production: string;
+    withoutRole: string;
+    crewWithoutProfile: string;
+    productionWithoutCompany: string;
+  };
+  ids: {
+    crewUser: string;
+    openJob: string;
+    offeredPencil: string;
+    heldPencil: string;
+    paidBooking: string;
+    paidCheckout: string;
+  };
+}
+
+export function readTestData(): TestData {
+  const json = process.env.PHONE_TEST_DATA;
+  if (!json)
+    throw new Error("PHONE_TEST_DATA is not set. Run the tests with `npm run test:phone`.");
+  return JSON.parse(json);
+}

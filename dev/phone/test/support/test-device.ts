@@ -1,0 +1,24 @@
+import type { Device } from "@/device/device";
+
+import { createInMemoryKeyValueStore } from "../../src/in-memory/key-value-store";
+import { createInMemoryTokenStore } from "../../src/in-memory/token-store";
+import { readTestData } from "./test-data";
+
+/** Returns a device that calls the test server, signed in with `token` unless it is null. */
+export function createTestDevice(token: string | null, overrides: Partial<Device> = {}): Device {
+  return {
+    serverUrl: readTestData().serverUrl,
+    fetch,
+    openLiveTransport: () => ({ send: async () => ({}), close: () => {} }),
+    authBrowser: { createReturnUrl: (path) => `dailies:/${path}`, openSession: async () => null },
+    createPaymentSheet: () => ({ confirm: async () => "cancelled" }),
+    dialogs: { confirm: async () => true },
+    haptics: { play: () => {} },
+    keyValueStore: createInMemoryKeyValueStore(),
+    network: { subscribe: () => () => {} },
+    payoutOnboarding: { open: async () => {} },
+    toasts: { showSuccess: () => {}, showError: () => {} },
+    tokenStore: createInMemoryTokenStore(token),
+    ...overrides,
+  };
+}
