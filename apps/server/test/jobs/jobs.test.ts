@@ -21,7 +21,7 @@ const production = await createProduction(server);
 
 async function findFeedJob(crew: TestUser, jobId: string) {
   const { items } = await requireSuccess(crew.get("/feed?limit=100"));
-  return items.find((job) => job.id === jobId);
+  return items.find((job: any) => job.id === jobId);
 }
 
 async function createApplicant(jobId: string) {

@@ -42,7 +42,7 @@ export function createDevPageRoutes(services: Services, { clock, mailbox }: Stan
     const { email, staff } = await parseInput(SignInForm, c.req.parseBody());
     const { setCookie } = await createDevSession(services, email, staff);
     c.header("set-cookie", setCookie);
-    return c.redirect("/", 303);
+    return c.redirect("/home", 303);
   });
 
   routes.post("/forms/advance-clock", async (c) => {
