@@ -5,7 +5,7 @@ import { renderApp } from "./support/render-app";
 import { readTestData } from "./support/test-data";
 import { createTestDevice } from "./support/test-device";
 
-const { tokens } = readTestData();
+const { ids, tokens } = readTestData();
 
 /** `expectedText` appears only once the screen has loaded its data. */
 const SCREENS: [name: string, token: string | null, path: string, expectedText: string | RegExp][] =
@@ -14,6 +14,18 @@ const SCREENS: [name: string, token: string | null, path: string, expectedText: 
     ["Role", tokens.withoutRole, "/role", "I’m crew"],
     ["Profile tab", tokens.crew, "/account", "Tom Okafor"],
     ["Company tab", tokens.production, "/account", "Northlight"],
+    ["Post job", tokens.production, "/jobs/new", "Department"],
+    ["Edit job", tokens.production, `/jobs/${ids.openJob}/edit`, "Department"],
+    ["Job detail", tokens.crew, `/jobs/${ids.openJob}`, "Drama pick-ups"],
+    ["Suggested crew", tokens.production, `/jobs/${ids.openJob}`, /Tom Okafor/],
+    ["Search", tokens.production, "/crew", /Tom Okafor/],
+    ["Crew profile", tokens.production, `/crew/${ids.crewUser}`, /Tom Okafor/],
+    ["Pencil detail", tokens.crew, `/pencils/${ids.offeredPencil}`, "Accept hold"],
+    ["Confirm and pay", tokens.production, `/pencils/${ids.heldPencil}/pay`, "£880.00"],
+    ["Payment result", tokens.production, `/checkouts/${ids.paidCheckout}`, /Tom Okafor/],
+    ["Bookings", tokens.crew, "/bookings", /Studio shoot/],
+    ["Booking", tokens.crew, `/bookings/${ids.paidBooking}`, /Studio shoot/],
+    ["Payouts", tokens.crew, "/payouts", /ready/i],
     ["Notifications", tokens.crew, "/notifications", /Studio shoot/],
     ["Settings", tokens.crew, "/settings", "Save contact details"],
     ["Data credits", tokens.crew, "/data-credits", "Code-Point Open"],

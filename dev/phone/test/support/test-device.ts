@@ -1,5 +1,6 @@
 import type { Device } from "@/device/device";
 
+import { createInMemoryDeviceCalendar } from "../../src/in-memory/device-calendar";
 import { createInMemoryKeyValueStore } from "../../src/in-memory/key-value-store";
 import { createInMemoryTokenStore } from "../../src/in-memory/token-store";
 import { readTestData } from "./test-data";
@@ -12,6 +13,7 @@ export function createTestDevice(token: string | null, overrides: Partial<Device
     openLiveTransport: () => ({ send: async () => ({}), close: () => {} }),
     authBrowser: { createReturnUrl: (path) => `dailies:/${path}`, openSession: async () => null },
     createPaymentSheet: () => ({ confirm: async () => "cancelled" }),
+    deviceCalendar: createInMemoryDeviceCalendar(),
     dialogs: { confirm: async () => true },
     haptics: { play: () => {} },
     keyValueStore: createInMemoryKeyValueStore(),
