@@ -43,6 +43,8 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
  */
 export async function checkScreen(page: Page, name: string): Promise<void> {
   const originalViewport = page.viewportSize()!;
+  // axe would report a control that is scrolled under the sticky header as too small.
+  await page.evaluate(() => window.scrollTo(0, 0));
   await waitForTransitions(page);
   await expectAccessible(page, name);
   await saveScreenshot(page, name);

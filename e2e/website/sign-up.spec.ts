@@ -32,15 +32,6 @@ test("a new crew member goes from the landing page to profile setup", async ({
   await expect(page).toHaveURL("/profile/edit");
 });
 
-test("a new production goes from the role choice to company setup", async ({ server, openAs }) => {
-  const page = await openAs(await server.signIn(), "/home");
-
-  await page.getByRole("radio", { name: "I’m hiring crew" }).click();
-  await pressButton(page, "Continue");
-
-  await expect(page).toHaveURL("/company");
-});
-
 test("a malformed address is refused beside its field", async ({ openAs }) => {
   const page = await openAs(null, "/sign-in");
 

@@ -35,7 +35,7 @@ export function PageLayout({ logoPath = "/", header, footer, children }: PageLay
         <ButtonAnchor
           href="#main"
           variant="primary"
-          className="absolute top-2 left-2 z-10 not-focus:-translate-y-20"
+          className="absolute top-2 left-2 z-10 not-focus:-translate-y-20 not-focus:opacity-0"
         >
           Skip to content
         </ButtonAnchor>

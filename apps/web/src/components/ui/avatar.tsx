@@ -36,7 +36,8 @@ export function Avatar({ id, name, photoUrl, size = "md", className }: AvatarPro
       {photoUrl ? (
         <img src={photoUrl} alt="" loading="lazy" className="size-full object-cover" />
       ) : (
-        getInitials(name)
+        // Generated content keeps the initials out of the label of an enclosing control.
+        <span data-initials={getInitials(name)} className="before:content-[attr(data-initials)]" />
       )}
     </span>
   );
