@@ -89,7 +89,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     siteRoutes: await options.createSiteRoutes(services),
   });
   for (const handler of taskHandlers) await startWorker(services, handler);
-  acceptConnections(io, context, auth);
+  acceptConnections(io, { context, auth, rateLimiter: options.guards.rateLimiter });
   io.attach(listener.httpServer);
   listener.setRequestHandler(getRequestListener(app.fetch));
   if (options.schedulesEnabled) {

@@ -12,6 +12,7 @@ import { pencilsContract } from "./pencils";
 import { profilesContract } from "./profiles";
 import { rateMinimumsContract } from "./rate-minimums";
 import { sessionsContract } from "./sessions";
+import { threadsContract } from "./threads";
 
 export const contract = {
   accounts: accountsContract,
@@ -28,4 +29,5 @@ export const contract = {
   profiles: profilesContract,
   rateMinimums: rateMinimumsContract,
   sessions: sessionsContract,
+  threads: threadsContract,
 };

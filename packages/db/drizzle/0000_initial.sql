@@ -122,6 +122,7 @@ CREATE TABLE "notifications" (
 	"pencil_id" uuid,
 	"booking_id" uuid,
 	"crew_user_id" uuid,
+	"message_id" uuid,
 	"dedupe_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone,
@@ -252,6 +253,40 @@ CREATE TABLE "verifications" (
 	CONSTRAINT "verifications_identifier_unique" UNIQUE("identifier")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender_user_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"text" text NOT NULL,
+	"is_masked" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_sequence_unique" UNIQUE("thread_id","sequence"),
+	CONSTRAINT "messages_client_id_unique" UNIQUE("sender_user_id","thread_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_read_states" (
+	"user_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"read_sequence" integer NOT NULL,
+	"unread_count" integer NOT NULL,
+	"last_received_at" timestamp (3) with time zone NOT NULL,
+	"burst_message_id" uuid NOT NULL,
+	"notify_at" timestamp (3) with time zone,
+	CONSTRAINT "thread_read_states_user_id_thread_id_pk" PRIMARY KEY("user_id","thread_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"job_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"crew_user_id" uuid NOT NULL,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"last_message_id" uuid,
+	CONSTRAINT "threads_job_crew_unique" UNIQUE("job_id","crew_user_id")
+);
+--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -279,6 +314,13 @@ ALTER TABLE "pencils" ADD CONSTRAINT "pencils_company_id_companies_id_fk" FOREIG
 ALTER TABLE "pencils" ADD CONSTRAINT "pencils_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crew_profiles" ADD CONSTRAINT "crew_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_user_id_users_id_fk" FOREIGN KEY ("sender_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_read_states" ADD CONSTRAINT "thread_read_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_read_states" ADD CONSTRAINT "thread_read_states_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "applications_job_id_id_index" ON "applications" USING btree ("job_id","id");--> statement-breakpoint
 CREATE INDEX "bookings_job_id_index" ON "bookings" USING btree ("job_id");--> statement-breakpoint
@@ -289,6 +331,7 @@ CREATE INDEX "secured_days_booking_id_index" ON "secured_days" USING btree ("boo
 CREATE INDEX "history_events_pencil_id_id_index" ON "history_events" USING btree ("pencil_id","id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_id_index" ON "jobs" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("department","id","last_date","x","y","z") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "notifications_unread_message_index" ON "notifications" USING btree ("user_id") WHERE message_id is not null and read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_dedupe_index" ON "notifications" USING btree ("user_id","dedupe_key") WHERE dedupe_key is not null;--> statement-breakpoint
 CREATE INDEX "payments_checkout_id_index" ON "payments" USING btree ("checkout_id");--> statement-breakpoint
 CREATE INDEX "payments_booking_id_index" ON "payments" USING btree ("booking_id");--> statement-breakpoint
@@ -305,4 +348,8 @@ CREATE INDEX "crew_profiles_grade_quality_index" ON "crew_profiles" USING btree 
 CREATE INDEX "crew_profiles_quality_index" ON "crew_profiles" USING btree ("quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id","grade","name_vector") WHERE is_listed;--> statement-breakpoint
 CREATE INDEX "crew_profiles_name_index" ON "crew_profiles" USING gin ("name_vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sign_in_requests_challenge_index" ON "sign_in_requests" USING btree ("challenge");
+CREATE INDEX "sign_in_requests_challenge_index" ON "sign_in_requests" USING btree ("challenge");--> statement-breakpoint
+CREATE INDEX "thread_read_states_unread_index" ON "thread_read_states" USING btree ("user_id") WHERE unread_count > 0;--> statement-breakpoint
+CREATE INDEX "thread_read_states_due_index" ON "thread_read_states" USING btree ("notify_at") WHERE notify_at is not null;--> statement-breakpoint
+CREATE INDEX "threads_company_id_last_message_id_index" ON "threads" USING btree ("company_id","last_message_id");--> statement-breakpoint
+CREATE INDEX "threads_crew_user_id_last_message_id_index" ON "threads" USING btree ("crew_user_id","last_message_id");

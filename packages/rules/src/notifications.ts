@@ -9,6 +9,7 @@ export type NotificationType =
   | "pencil_declined"
   | "pencil_released"
   | "pencil_expired"
+  | "message_unread"
   | "payout_setup_needed"
   | "payment_voided"
   | "booking_paid";

@@ -1,11 +1,9 @@
-import type { Context } from "@dailies/core/context";
-
-import type { Auth } from "../auth/create-auth";
 import { isCrossOrigin } from "../guards/cross-origin";
 import { toErrorResponse } from "../http/errors";
 import { requireActor } from "../orpc/context";
 import { getSessionRoom, getUserRoom } from "./live-events";
 import type { LiveSocket, SocketServer } from "./socket-server";
+import { handleThreadEvents, type LiveDependencies } from "./threads";
 
 /** A browser attaches cookies to any page's WebSocket, so they count only from our own origin. */
 function readCredentials({ auth, headers }: LiveSocket["handshake"], publicUrl: string): Headers {
@@ -17,7 +15,8 @@ function readCredentials({ auth, headers }: LiveSocket["handshake"], publicUrl: 
 }
 
 /** Authenticates each handshake. A refused client's `connect_error` has an ErrorBody as `data`. */
-export function acceptConnections(io: SocketServer, context: Context, auth: Auth): void {
+export function acceptConnections(io: SocketServer, dependencies: LiveDependencies): void {
+  const { context, auth } = dependencies;
   const { settings, logger } = context;
 
   io.use(async (socket, next) => {
@@ -32,9 +31,9 @@ export function acceptConnections(io: SocketServer, context: Context, auth: Auth
     }
   });
 
-  // Handlers of client-to-server events are registered on `socket` in this listener.
   io.on("connection", (socket) => {
     const { userId, sessionId } = socket.data.actor;
     void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
+    handleThreadEvents(socket, dependencies);
   });
 }

@@ -12,6 +12,7 @@ import { pencilsProcedures } from "../procedures/pencils";
 import { profilesProcedures } from "../procedures/profiles";
 import { rateMinimumsProcedures } from "../procedures/rate-minimums";
 import { sessionsProcedures } from "../procedures/sessions";
+import { threadsProcedures } from "../procedures/threads";
 import { os } from "./context";
 
 export const router = os.router({
@@ -29,4 +30,5 @@ export const router = os.router({
   profiles: profilesProcedures,
   rateMinimums: rateMinimumsProcedures,
   sessions: sessionsProcedures,
+  threads: threadsProcedures,
 });

@@ -3,6 +3,7 @@ import type { Task } from "@dailies/core/ports/task-queue";
 
 export interface TaskHandler {
   name: string;
+  delaySeconds?: number;
   run(context: Context, payload: unknown): Promise<void>;
 }
 
@@ -20,6 +21,7 @@ export function defineTaskHandler<Payload extends object>(
 ): TaskHandler {
   return {
     name: task.name,
+    delaySeconds: task.delaySeconds,
     run: async (context, payload) => handle(context, task.payloadSchema.parse(payload)),
   };
 }

@@ -23,7 +23,7 @@ export function createTaskQueue(boss: PgBoss): TaskQueue {
   return {
     async enqueue(db, task, payloads) {
       if (payloads.length === 0) return;
-      const entries = payloads.map((data) => ({ data }));
+      const entries = payloads.map((data) => ({ data, startAfter: task.delaySeconds }));
       await boss.insert(task.name, entries, { db: fromDrizzle(db, sql) });
     },
   };

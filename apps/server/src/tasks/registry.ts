@@ -3,6 +3,10 @@ import { reconcilePayments, settlePayment } from "@dailies/core/payments/settle"
 import { SETTLE_PAYMENT_TASK } from "@dailies/core/payments/transition";
 import { reconcilePayoutAccounts } from "@dailies/core/payouts/refresh";
 import { expirePencils } from "@dailies/core/pencils/expire";
+import {
+  NOTIFY_UNREAD_THREAD_TASK,
+  notifyUnreadMessages,
+} from "@dailies/core/threads/notify-unread";
 
 import { defineScheduledTask, defineTaskHandler } from "./definitions";
 import { credentialCleanupTask, signInCodeHandler } from "./sessions";
@@ -11,6 +15,9 @@ const EVERY_MINUTE = "* * * * *";
 
 export const taskHandlers = [
   signInCodeHandler,
+  defineTaskHandler(NOTIFY_UNREAD_THREAD_TASK, (context, { threadId }) =>
+    notifyUnreadMessages(context, threadId),
+  ),
   defineTaskHandler(SEND_JOB_ALERTS_TASK, sendJobAlerts),
   defineTaskHandler(SETTLE_PAYMENT_TASK, (context, { paymentId }) =>
     settlePayment(context, paymentId),
@@ -22,4 +29,5 @@ export const scheduledTasks = [
   defineScheduledTask("reconcile-payout-accounts", EVERY_MINUTE, reconcilePayoutAccounts),
   defineScheduledTask("reconcile-payments", EVERY_MINUTE, reconcilePayments),
   defineScheduledTask("expire-pencils", EVERY_MINUTE, expirePencils),
+  defineScheduledTask("notify-unread-messages", EVERY_MINUTE, notifyUnreadMessages),
 ];

@@ -31,6 +31,9 @@ const SCHEDULED_QUEUE_OPTIONS: QueueOptions = {
 
 const WORK_OPTIONS = { batchSize: 10, burstWhenBatchFull: true, perJobResults: true } as const;
 
+/** No NOTIFY marks the end of a delay, and the default polling interval is 30 seconds. */
+const DELAYED_WORK_OPTIONS = { ...WORK_OPTIONS, notifyPollingIntervalSeconds: 2 } as const;
+
 interface WorkerDependencies {
   boss: PgBoss;
   context: Context;
@@ -62,7 +65,8 @@ export async function startWorker(
   queueOptions = EVENT_QUEUE_OPTIONS,
 ): Promise<void> {
   await dependencies.boss.createQueue(handler.name, queueOptions);
-  await dependencies.boss.work(handler.name, WORK_OPTIONS, (batch) =>
+  const workOptions = handler.delaySeconds ? DELAYED_WORK_OPTIONS : WORK_OPTIONS;
+  await dependencies.boss.work(handler.name, workOptions, (batch) =>
     Promise.all(batch.map((entry) => attemptTask(dependencies, handler, entry))),
   );
 }

@@ -9,11 +9,13 @@ import type { Template } from "./template";
 import { jobTemplates } from "./templates/jobs";
 import { paymentTemplates } from "./templates/payments";
 import { pencilTemplates } from "./templates/pencils";
+import { threadTemplates } from "./templates/threads";
 
 const TEMPLATES: Record<NotificationType, Template> = {
   ...jobTemplates,
   ...paymentTemplates,
   ...pencilTemplates,
+  ...threadTemplates,
 };
 
 export function renderNotification(view: NotificationView, now: Date): Notification {

@@ -7,6 +7,8 @@ export interface Task<Payload extends object> {
   name: string;
   /** Payloads hold ids and no personal data. */
   payloadSchema: ZodType<Payload>;
+  /** The system time that each payload waits before its first run. */
+  delaySeconds?: number;
 }
 
 export interface TaskQueue {

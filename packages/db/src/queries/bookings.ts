@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gte, inArray, lt, sql } from "drizzle-orm";
+import { and, asc, type Column, desc, eq, gte, inArray, lt, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { type PageRequest, requireRow, toPage } from "../rows";
@@ -33,6 +33,14 @@ export function listCompanyBookingsByIds(db: Database, companyId: string, bookin
     .orderBy(bookings.id);
 }
 
+export function isPaidBookingOf(parties: Record<"crewUserId" | "companyId", string | Column>) {
+  return and(
+    eq(bookings.crewUserId, parties.crewUserId),
+    eq(bookings.companyId, parties.companyId),
+    eq(bookings.status, "paid"),
+  );
+}
+
 export async function hasPaidBooking(
   db: Database,
   parties: { crewUserId: string; companyId: string },
@@ -40,13 +48,7 @@ export async function hasPaidBooking(
   const rows = await db
     .select({ id: bookings.id })
     .from(bookings)
-    .where(
-      and(
-        eq(bookings.crewUserId, parties.crewUserId),
-        eq(bookings.companyId, parties.companyId),
-        eq(bookings.status, "paid"),
-      ),
-    )
+    .where(isPaidBookingOf(parties))
     .limit(1);
   return rows.length > 0;
 }

@@ -1,4 +1,14 @@
-import { and, count, desc, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm";
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  sql,
+} from "drizzle-orm";
 
 import type { Database } from "../client";
 import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
@@ -7,6 +17,7 @@ import { jobs } from "../schema/jobs";
 import { notifications } from "../schema/notifications";
 import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
+import { messages } from "../schema/threads";
 import { isWithinRadius } from "./distance";
 import type { JobRow } from "./jobs";
 
@@ -59,6 +70,7 @@ function selectNotificationViews(db: Database) {
         dayRatePence: pencils.dayRatePence,
         expiresAt: pencils.expiresAt,
       },
+      message: { threadId: messages.threadId, text: messages.text },
       companyName: companies.name,
       crewName: crewProfiles.displayName,
     })
@@ -66,6 +78,7 @@ function selectNotificationViews(db: Database) {
     .leftJoin(jobs, eq(jobs.id, notifications.jobId))
     .leftJoin(companies, eq(companies.id, jobs.companyId))
     .leftJoin(pencils, eq(pencils.id, notifications.pencilId))
+    .leftJoin(messages, eq(messages.id, notifications.messageId))
     .leftJoin(crewProfiles, eq(crewProfiles.userId, notifications.crewUserId));
 }
 
@@ -114,4 +127,27 @@ export async function setNotificationsRead(
         ids && inArray(notifications.id, ids),
       ),
     );
+}
+
+/** Sets `readAt` on the user's unread notifications of `thread`, and returns their count. */
+export async function setMessageNotificationsRead(
+  db: Database,
+  userId: string,
+  thread: { jobId: string; crewUserId: string },
+  readAt: Date,
+): Promise<number> {
+  const rows = await db
+    .update(notifications)
+    .set({ readAt })
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        isNotNull(notifications.messageId),
+        isNull(notifications.readAt),
+        eq(notifications.jobId, thread.jobId),
+        eq(notifications.crewUserId, thread.crewUserId),
+      ),
+    )
+    .returning({ id: notifications.id });
+  return rows.length;
 }

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import type { NotificationType } from "@dailies/rules/notifications";
 
@@ -20,6 +20,7 @@ export const notifications = pgTable(
     pencilId: uuid(),
     bookingId: uuid(),
     crewUserId: uuid(),
+    messageId: uuid(),
     /** A user receives at most one notification per key. */
     dedupeKey: text(),
     createdAt: instant().notNull(),
@@ -27,6 +28,9 @@ export const notifications = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
+    index("notifications_unread_message_index")
+      .on(table.userId)
+      .where(sql`message_id is not null and read_at is null`),
     uniqueIndex("notifications_dedupe_index")
       .on(table.userId, table.dedupeKey)
       .where(sql`dedupe_key is not null`),

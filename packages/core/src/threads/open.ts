@@ -1,0 +1,38 @@
+import type { ThreadDetail, ThreadInput } from "@dailies/api/threads";
+import { findJob, type JobRow } from "@dailies/db/queries/jobs";
+import { findProfile } from "@dailies/db/queries/profiles";
+import { findThreadId, hasApplicationOrPencil, upsertThread } from "@dailies/db/queries/threads";
+
+import type { ActorContext } from "../context";
+import { requireOwnJob } from "../jobs/require-job";
+import { ConflictError, ForbiddenError, NotFoundError } from "../refusal";
+import { getThread } from "./read";
+
+/** Runs before any look-up of the thread, so that a refusal does not reveal whether it exists. */
+async function requireThreadJob(context: ActorContext, input: ThreadInput): Promise<JobRow> {
+  if (context.actor.role !== "crew") return requireOwnJob(context, input.jobId);
+  const job = await findJob(context.db, input.jobId);
+  if (!job?.publishedAt) throw new NotFoundError("job");
+  if (input.crewUserId !== context.actor.userId) throw new NotFoundError("conversation");
+  return job;
+}
+
+async function createThread({ db, actor }: ActorContext, job: JobRow, input: ThreadInput) {
+  if (actor.role === "crew" && !(await hasApplicationOrPencil(db, input))) {
+    throw new ForbiddenError("You can message a production once you’ve applied or been pencilled.");
+  }
+  if (!job.publishedAt) {
+    throw new ConflictError("job_draft", "Publish this job before you message crew about it.");
+  }
+  const profile = await findProfile(db, input.crewUserId);
+  if (!profile?.isListed) throw new NotFoundError("crew member");
+  return upsertThread(db, { ...input, companyId: job.companyId });
+}
+
+/** Returns the thread of a job and a crew member, creating it on first use. */
+export async function openThread(context: ActorContext, input: ThreadInput): Promise<ThreadDetail> {
+  const job = await requireThreadJob(context, input);
+  const threadId =
+    (await findThreadId(context.db, input)) ?? (await createThread(context, job, input));
+  return getThread(context, threadId);
+}
