@@ -1,15 +1,33 @@
-export type NotificationType =
-  | "job_alert"
-  | "job_filled"
-  | "job_cancelled"
-  | "application_received"
-  | "application_declined"
-  | "pencil_offered"
-  | "pencil_accepted"
-  | "pencil_declined"
-  | "pencil_released"
-  | "pencil_expired"
-  | "message_unread"
-  | "payout_setup_needed"
-  | "payment_voided"
-  | "booking_paid";
+/** The groups of notifications that a user turns on or off together. */
+export const ALERT_KINDS = [
+  "jobs",
+  "applications",
+  "pencils",
+  "bookings",
+  "messages",
+  "reviews",
+  "account",
+] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export const NOTIFICATION_KINDS = {
+  job_alert: "jobs",
+
+  job_filled: "applications",
+  job_cancelled: "applications",
+  application_received: "applications",
+  application_declined: "applications",
+
+  pencil_offered: "pencils",
+  pencil_accepted: "pencils",
+  pencil_declined: "pencils",
+  pencil_released: "pencils",
+  pencil_expired: "pencils",
+
+  payout_setup_needed: "bookings",
+  payment_voided: "bookings",
+  booking_paid: "bookings",
+
+  message_unread: "messages",
+} as const satisfies Record<string, AlertKind>;
+export type NotificationType = keyof typeof NOTIFICATION_KINDS;

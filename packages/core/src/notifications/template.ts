@@ -12,4 +12,14 @@ export interface TemplateValues extends NotificationView {
   now: Date;
 }
 
-export type Template = (values: TemplateValues) => { title: string; body: string; path: string };
+export interface NotificationContent {
+  title: string;
+  body: string;
+  path: string;
+  /** The label of the mail's button. */
+  action?: string;
+  /** True once later events have made the text wrong. Mail and push then drop it at delivery. */
+  isStale?: boolean;
+}
+
+export type Template = (values: TemplateValues) => NotificationContent;
