@@ -27,12 +27,13 @@ export interface GradePenalty {
   penalty: number;
 }
 
-/** `grades` is ordered by seniority. The penalty grows with the distance from `jobGrade`. */
+/** Returns `grades`, which are in seniority order, with the closest to `jobGrade` first. */
 export function listGradePenalties(grades: string[], jobGrade: string): GradePenalty[] {
   const jobGradeIndex = grades.indexOf(jobGrade);
-  return grades.map((grade, index) => {
+  const penalties = grades.map((grade, index) => {
     const stepCount = Math.abs(index - jobGradeIndex);
     const penalty = RANKING.otherGradePenalty + stepCount * RANKING.penaltyPerGradeStep;
     return { grade, penalty: stepCount === 0 ? 0 : penalty };
   });
+  return penalties.sort((first, second) => first.penalty - second.penalty);
 }

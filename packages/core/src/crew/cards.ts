@@ -1,6 +1,6 @@
 import type { CrewCard } from "@dailies/api/crew";
+import type { CrewCardRow } from "@dailies/db/queries/crew";
 import { loadDayFacts } from "@dailies/db/queries/day-facts";
-import type { ProfileRow } from "@dailies/db/queries/profiles";
 import { getDayState } from "@dailies/rules/availability";
 import { BADGE_TYPES } from "@dailies/rules/badges";
 import { calculateDistanceMiles, type Coordinates } from "@dailies/rules/distance";
@@ -11,7 +11,7 @@ import { getToday } from "../ports/clock";
 /** Builds the public card of each profile, with availability on `dates` and distance from `origin`. */
 export async function buildCrewCards(
   { db, clock }: Context,
-  profiles: ProfileRow[],
+  profiles: CrewCardRow[],
   { dates, origin }: { dates: string[]; origin: Coordinates | null },
 ): Promise<CrewCard[]> {
   const today = getToday(clock);

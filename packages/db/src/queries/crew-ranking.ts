@@ -5,15 +5,20 @@ import { toLondonDate } from "@dailies/rules/london-time";
 
 import type { Database } from "../client";
 import { crewProfiles } from "../schema/profiles";
+import { crewCardColumns } from "./crew";
 import { type CrewFilters, matchesCrewFilters } from "./crew-filters";
 import { calculateProfileScore, selectAvailabilityPenalty } from "./crew-score";
 
-/** Sample rows for each requested row. It affects speed only, never the result. */
-const SAMPLE_FACTOR = 3;
+/**
+ * For each requested row, the first pass reads `SCAN_FACTOR` index entries and shortlists the best
+ * `SHORTLIST_FACTOR`. They affect speed only, never the result.
+ */
+const SCAN_FACTOR = 12;
+const SHORTLIST_FACTOR = 1.6;
 
 export interface CrewRanking {
   filters: CrewFilters;
-  /** When set, only crew in these grades are ranked. */
+  /** When set, only crew in these grades are ranked. Ordered by penalty, ascending. */
   gradePenalties?: GradePenalty[];
   dates: string[];
   rankedAt: Date;
@@ -26,13 +31,13 @@ export interface CrewRanking {
 interface CandidateBounds {
   minScore?: number;
   belowScore?: number;
-  limitPerGrade?: number;
+  limit?: number;
 }
 
-/** A relation (user_id, max_score), read from an index in descending `quality` order. */
+/** A relation (user_id, max_score), read from an index grade by grade, in descending `quality` order. */
 function selectCandidates(ranking: CrewRanking, bounds: CandidateBounds): SQL {
   const { filters, gradePenalties } = ranking;
-  const { minScore, belowScore, limitPerGrade = null } = bounds;
+  const { minScore, belowScore, limit = null } = bounds;
   const today = toLondonDate(ranking.rankedAt);
   const gradePenalty = gradePenalties ? sql`ranked_grade.penalty` : sql`0`;
   const maxScore = sql`${calculateProfileScore(filters.origin, today)} - ${gradePenalty}`;
@@ -46,49 +51,56 @@ function selectCandidates(ranking: CrewRanking, bounds: CandidateBounds): SQL {
         : sql`${crewProfiles.quality} >= ${minScore} + ${gradePenalty} and ${maxScore} >= ${minScore}`,
       belowScore === undefined ? undefined : sql`${maxScore} < ${belowScore}`,
     )}
-    order by ${crewProfiles.quality} desc limit ${limitPerGrade}`;
+    order by ${crewProfiles.quality} desc limit ${limit}`;
   if (!gradePenalties) return sql`(${candidates})`;
 
   const grades = sql.param(gradePenalties.map(({ grade }) => grade));
   const penalties = sql.param(gradePenalties.map(({ penalty }) => penalty));
   return sql`(
     select candidate.* from unnest(${grades}::text[], ${penalties}::integer[]) as ranked_grade (grade, penalty)
-    cross join lateral (${candidates}) as candidate
+    cross join lateral (${candidates}) as candidate limit ${limit}
   )`;
 }
 
-/** A relation (user_id, score): the requested page of `candidates`, with availability counted. */
-function selectPage({ dates, rankedAt, after, limit }: CrewRanking, candidates: SQL): SQL {
-  const score = sql`candidate.max_score - availability.penalty`;
-  return sql`
-    select candidate.user_id, ${score} as score from ${candidates} as candidate
-    cross join lateral ${selectAvailabilityPenalty(sql`candidate.user_id`, dates, rankedAt)} as availability
-    where ${after ? sql`(${score}, candidate.user_id) < (${after.score}, ${after.userId})` : sql`true`}
-    order by score desc, candidate.user_id desc limit ${limit}`;
+/** Returns the lowest `max_score` on the shortlist, or undefined if too few crew match to fill one. */
+async function estimateMinScore(db: Database, ranking: CrewRanking): Promise<number | undefined> {
+  const { after, limit } = ranking;
+  const candidates = selectCandidates(ranking, {
+    belowScore: after?.score,
+    limit: limit * SCAN_FACTOR,
+  });
+  const { rows } = await db.execute<{ score: number }>(sql`
+    select max_score as score from ${candidates} as candidate
+    order by max_score desc offset ${Math.floor(limit * SHORTLIST_FACTOR)} limit 1`);
+  return rows[0]?.score;
 }
 
-/** Returns the lowest score on a full page of a sample, or undefined if the sample cannot fill one. */
-async function findMinScore(db: Database, ranking: CrewRanking): Promise<number | undefined> {
-  const sampleSize = ranking.limit * SAMPLE_FACTOR;
-  const candidates = selectCandidates(ranking, {
-    belowScore: ranking.after?.score,
-    limitPerGrade: sampleSize,
-  });
-  const sample = sql`(select * from ${candidates} as candidate order by max_score desc limit ${sampleSize})`;
-  const { rows } = await db.execute<{ score: number }>(selectPage(ranking, sample));
-  return rows[ranking.limit - 1]?.score;
+/** Counts the availability of everyone who could reach `minScore`, and returns the best page of them. */
+function listTopProfiles(db: Database, ranking: CrewRanking, minScore: number | undefined) {
+  const { dates, rankedAt, after, limit } = ranking;
+  const score = sql`candidate.max_score - availability.penalty`;
+  const page = sql`(
+    select candidate.user_id, ${score} as score from ${selectCandidates(ranking, { minScore })} as candidate
+    cross join lateral ${selectAvailabilityPenalty(sql`candidate.user_id`, dates, rankedAt)} as availability
+    where ${after ? sql`(${score}, candidate.user_id) < (${after.score}, ${after.userId})` : sql`true`}
+    order by score desc, candidate.user_id desc limit ${limit}
+  ) as page`;
+  return db
+    .select({ profile: crewCardColumns, score: sql<number>`page.score` })
+    .from(crewProfiles)
+    .innerJoin(page, eq(crewProfiles.userId, sql`page.user_id`))
+    .orderBy(sql`page.score desc, page.user_id desc`);
 }
 
 /**
- * Returns the same rows as scoring everyone, in two passes. The true page scores at least as well
- * as the page of any sample, so the second pass reads only the crew who can reach `minScore`.
+ * Returns the same rows as scoring everyone. The first pass estimates the page's lowest score, and
+ * the second scores only the crew who can reach it. If the page's last row reaches it too, nobody
+ * left out belongs on the page. Otherwise that row's score is a true lower bound to retry with.
  */
 export async function listRankedProfiles(db: Database, ranking: CrewRanking) {
-  const minScore = await findMinScore(db, ranking);
-  const page = selectPage(ranking, selectCandidates(ranking, { minScore }));
-  return db
-    .select({ profile: crewProfiles, score: sql<number>`page.score` })
-    .from(crewProfiles)
-    .innerJoin(sql`(${page}) as page`, eq(crewProfiles.userId, sql`page.user_id`))
-    .orderBy(sql`page.score desc, page.user_id desc`);
+  const estimate = await estimateMinScore(db, ranking);
+  const rows = await listTopProfiles(db, ranking, estimate);
+  const lastScore = rows[ranking.limit - 1]?.score;
+  const isExact = estimate === undefined || (lastScore !== undefined && lastScore >= estimate);
+  return isExact ? rows : listTopProfiles(db, ranking, lastScore);
 }
