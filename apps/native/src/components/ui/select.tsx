@@ -41,6 +41,8 @@ export function Select<Value>({
   const textColor = useThemeColor("foreground");
   const mutedColor = useThemeColor("muted");
   const selectedOption = options.find((option) => option.value === value);
+  // Native pickers select by index, so the placeholder item stays after the first choice.
+  const [wasInitiallyEmpty] = useState(!selectedOption);
   const closeSheet = () => setIsSheetOpen(false);
 
   function selectOption(pickerValue: string) {
@@ -59,7 +61,7 @@ export function Select<Value>({
       itemStyle={{ color: textColor }}
       dropdownIconColor={mutedColor}
     >
-      {!selectedOption && <Picker.Item label={placeholder} value="" />}
+      {(wasInitiallyEmpty || !selectedOption) && <Picker.Item label={placeholder} value="" />}
       {options.map((option) => (
         <Picker.Item key={String(option.value)} label={option.label} value={String(option.value)} />
       ))}
