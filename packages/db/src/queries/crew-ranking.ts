@@ -9,12 +9,10 @@ import { crewCardColumns } from "./crew";
 import { type CrewFilters, matchesCrewFilters } from "./crew-filters";
 import { calculateProfileScore, selectAvailabilityPenalty } from "./crew-score";
 
-/**
- * For each requested row, the first pass reads `SCAN_FACTOR` index entries and shortlists the best
- * `SHORTLIST_FACTOR`. They affect speed only, never the result.
- */
-const SCAN_FACTOR = 12;
-const SHORTLIST_FACTOR = 1.6;
+// These affect speed only, never the result.
+const SHORTLIST_SIZE_PER_ROW = 1.6;
+const INDEX_ENTRIES_PER_SHORTLIST_ROW = 8;
+const SHORTLIST_GROWTH_FACTOR = 3;
 
 export interface CrewRanking {
   filters: CrewFilters;
@@ -62,16 +60,15 @@ function selectCandidates(ranking: CrewRanking, bounds: CandidateBounds): SQL {
   )`;
 }
 
-/** Returns the lowest `max_score` on the shortlist, or undefined if too few crew match to fill one. */
-async function estimateMinScore(db: Database, ranking: CrewRanking): Promise<number | undefined> {
-  const { after, limit } = ranking;
+/** Returns the lowest `max_score` on a shortlist, or undefined if too few crew match to fill one. */
+async function estimateMinScore(db: Database, ranking: CrewRanking, shortlistSize: number) {
   const candidates = selectCandidates(ranking, {
-    belowScore: after?.score,
-    limit: limit * SCAN_FACTOR,
+    belowScore: ranking.after?.score,
+    limit: shortlistSize * INDEX_ENTRIES_PER_SHORTLIST_ROW,
   });
   const { rows } = await db.execute<{ score: number }>(sql`
     select max_score as score from ${candidates} as candidate
-    order by max_score desc offset ${Math.floor(limit * SHORTLIST_FACTOR)} limit 1`);
+    order by max_score desc offset ${shortlistSize - 1} limit 1`);
   return rows[0]?.score;
 }
 
@@ -95,12 +92,15 @@ function listTopProfiles(db: Database, ranking: CrewRanking, minScore: number | 
 /**
  * Returns the same rows as scoring everyone. The first pass estimates the page's lowest score, and
  * the second scores only the crew who can reach it. If the page's last row reaches it too, nobody
- * left out belongs on the page. Otherwise that row's score is a true lower bound to retry with.
+ * left out belongs on the page. Otherwise too many were busy, and a longer shortlist is tried.
  */
 export async function listRankedProfiles(db: Database, ranking: CrewRanking) {
-  const estimate = await estimateMinScore(db, ranking);
-  const rows = await listTopProfiles(db, ranking, estimate);
-  const lastScore = rows[ranking.limit - 1]?.score;
-  const isExact = estimate === undefined || (lastScore !== undefined && lastScore >= estimate);
-  return isExact ? rows : listTopProfiles(db, ranking, lastScore);
+  let shortlistSize = Math.ceil(ranking.limit * SHORTLIST_SIZE_PER_ROW);
+  while (true) {
+    const minScore = await estimateMinScore(db, ranking, shortlistSize);
+    const rows = await listTopProfiles(db, ranking, minScore);
+    const lastScore = rows[ranking.limit - 1]?.score ?? -Infinity;
+    if (minScore === undefined || lastScore >= minScore) return rows;
+    shortlistSize *= SHORTLIST_GROWTH_FACTOR;
+  }
 }
