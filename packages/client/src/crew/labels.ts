@@ -1,5 +1,4 @@
 import type { CrewCard, CrewProfile, KitItem } from "@dailies/api/types.gen";
-import { summariseDates } from "@dailies/rules/date-format";
 import { formatDistance } from "@dailies/rules/distance";
 import { formatRate } from "@dailies/rules/money";
 import { getDepartmentName, getGradeName } from "@dailies/rules/roles";
@@ -51,8 +50,4 @@ export function listCrewDetails(crew: CrewProfile) {
 /** Example: "vimeo.com/123". */
 export function formatShowreelUrl(url: string): string {
   return url.replace(/^https?:\/\/(?:www\.)?/, "").replace(/\/$/, "");
-}
-
-export function getAvailabilityHeading({ availability }: CrewCard): string {
-  return `Availability · ${summariseDates(availability.map((day) => day.date))}`;
 }

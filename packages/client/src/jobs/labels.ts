@@ -1,6 +1,6 @@
 import type { Job } from "@dailies/api/types.gen";
 import { formatDates, summariseDates } from "@dailies/rules/date-format";
-import type { IsoDate } from "@dailies/rules/dates";
+import { groupConsecutiveDates, type IsoDate, listDates } from "@dailies/rules/dates";
 import { formatDistance } from "@dailies/rules/distance";
 import { JOB_STATUS_LABELS, type JobStatus } from "@dailies/rules/jobs";
 import { formatRate } from "@dailies/rules/money";
@@ -57,10 +57,13 @@ export function listJobFacts(job: Job, today: IsoDate) {
 }
 
 export function listJobDetails(job: Job, today: IsoDate) {
+  const dateLines = groupConsecutiveDates(job.dates).map(({ from, to }) =>
+    formatDates(listDates(from, to), today),
+  );
   return [
     { label: "Department", value: getDepartmentName(job.department) },
     { label: "Grade", value: getGradeName(job.grade) },
-    { label: formatCount(job.dates.length, "day"), value: formatDates(job.dates, today) },
+    { label: formatCount(job.dates.length, "day"), value: dateLines.join("\n") },
     { label: "Postcode", value: job.postcode },
     { label: "Places", value: String(job.places) },
   ];

@@ -13,17 +13,21 @@ const GRADE_OPTIONS = DEPARTMENTS.flatMap((department) =>
   department.grades.map((grade) => ({
     value: grade.id,
     label: grade.name,
-    description: department.name,
     keywords: grade.aliases,
-    departmentId: department.id,
+    department,
   })),
 );
 
+const GRADE_OPTIONS_WITH_DEPARTMENT = GRADE_OPTIONS.map((option) => ({
+  ...option,
+  description: option.department.name,
+}));
+
 /** Lists the grades of `departmentId`, or of every department when it is empty. */
 export function listGradeOptions(departmentId: string) {
-  return GRADE_OPTIONS.filter(
-    (option) => departmentId === "" || option.departmentId === departmentId,
-  );
+  if (departmentId !== "")
+    return GRADE_OPTIONS.filter((option) => option.department.id === departmentId);
+  return GRADE_OPTIONS_WITH_DEPARTMENT;
 }
 
 function findGradeOption(gradeId: string) {
@@ -45,7 +49,7 @@ export function linkRoleFields({ departmentField, gradeField }: RoleFormFields) 
 
   function changeGrade(gradeId: string): void {
     const option = findGradeOption(gradeId);
-    if (option) departmentField.handleChange(option.departmentId);
+    if (option) departmentField.handleChange(option.department.id);
     gradeField.handleChange(gradeId);
   }
 

@@ -16,12 +16,21 @@ import { CrewRow } from "./crew-row";
 interface CrewResultsProps extends CrewFilterProps, ScreenProps {
   list: PagedList<CrewCard>;
   job?: Job;
+  /** The crew who have an open pencil on `job`. */
+  pencilledCrewIds?: string[];
   /** Shown when the list is empty and no filter is set. */
   empty: ReactElement;
 }
 
 /** A screen that ends in a list of crew. */
-export function CrewResults({ job, empty, filters, onChange, ...screen }: CrewResultsProps) {
+export function CrewResults({
+  job,
+  pencilledCrewIds,
+  empty,
+  filters,
+  onChange,
+  ...screen
+}: CrewResultsProps) {
   const canPencil = !job || job.status === "open";
   const clearButton = (
     <Button label="Clear filters" variant="secondary" size="small" onPress={() => onChange({})} />
@@ -34,7 +43,14 @@ export function CrewResults({ job, empty, filters, onChange, ...screen }: CrewRe
     const action = canPencil && (
       <OfferButton crew={crew} jobId={job?.id} variant="secondary" size="small" className="grow" />
     );
-    return <CrewRow crew={crew} jobId={job?.id} action={action} />;
+    return (
+      <CrewRow
+        crew={crew}
+        jobId={job?.id}
+        isPencilled={pencilledCrewIds?.includes(crew.userId)}
+        action={action}
+      />
+    );
   }
 
   return (

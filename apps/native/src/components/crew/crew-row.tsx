@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { Rating } from "@/components/ui/rating";
+import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { CrewCard } from "@dailies/api/types.gen";
@@ -17,12 +18,14 @@ import { VerifiedBadges } from "./verified-badges";
 interface CrewRowProps {
   crew: CrewCard;
   jobId?: string;
+  /** True when the crew member has an open pencil on the job. */
+  isPencilled?: boolean;
   /** Rendered beside the days, or below them when it does not fit. */
   action?: ReactNode;
   children?: ReactNode;
 }
 
-export function CrewRow({ crew, jobId, action, children }: CrewRowProps) {
+export function CrewRow({ crew, jobId, isPencilled, action, children }: CrewRowProps) {
   const { userId, displayName } = crew;
   return (
     <Card>
@@ -39,6 +42,7 @@ export function CrewRow({ crew, jobId, action, children }: CrewRowProps) {
                 {displayName}
               </Text>
               <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+              {isPencilled && <StatusTag tone="primary" label="Your pencil" />}
             </View>
             <Text variant="strong" className="tabular-nums">
               {formatRate(crew.dayRatePence)}

@@ -14,7 +14,6 @@ import { useDevice } from "@/device/device";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import {
   formatShowreelUrl,
-  getAvailabilityHeading,
   HIDDEN_CONTACT_TEXT,
   listKitDetails,
   NO_BADGES_TEXT,
@@ -30,7 +29,7 @@ interface SectionProps {
 
 export function AvailabilitySection({ crew }: SectionProps) {
   return (
-    <Section title={getAvailabilityHeading(crew)}>
+    <Section title="Availability">
       <Card>
         <AvailabilityDays days={crew.availability} />
         <DayLegend />

@@ -54,6 +54,7 @@ export function JobForm(source: JobFormSource) {
             field={field}
             keyboardType="numbers-and-punctuation"
             {...JOB_FIELD_TEXT.callTime}
+            hint={`Optional. ${JOB_FIELD_TEXT.callTime.hint}`}
           />
         )}
       </form.Field>
@@ -61,7 +62,14 @@ export function JobForm(source: JobFormSource) {
         {(field) => <TextField field={field} inputMode="numeric" {...JOB_FIELD_TEXT.places} />}
       </form.Field>
       <form.Field name="description">
-        {(field) => <TextField field={field} multiline {...JOB_FIELD_TEXT.description} />}
+        {(field) => (
+          <TextField
+            field={field}
+            multiline
+            {...JOB_FIELD_TEXT.description}
+            hint={`Optional. ${JOB_FIELD_TEXT.description.hint}`}
+          />
+        )}
       </form.Field>
     </FormScreen>
   );

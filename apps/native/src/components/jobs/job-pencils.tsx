@@ -6,6 +6,7 @@ import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
 import { useClient } from "@dailies/client/context";
 import { NO_JOB_PENCILS } from "@dailies/client/jobs/labels";
+import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
 import { usePagedList } from "@dailies/client/paging";
 import { getPencilsQuery } from "@dailies/client/pencils/queries";
 
@@ -23,6 +24,6 @@ export function JobPencils({ jobId, ...screen }: ScreenProps & { jobId: string }
 }
 
 export function OpenJobPencils({ jobId }: { jobId: string }) {
-  const { items } = usePagedList(getPencilsQuery(useClient(), { jobId, openOnly: true }));
+  const { items } = useOpenJobPencils(jobId);
   return items.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />);
 }

@@ -15,11 +15,20 @@ import { CrewTable, JOB_DATE_COLUMN_LIMIT } from "./crew-table";
 interface CrewResultsProps extends CrewFilterProps {
   list: PagedListState<CrewCard>;
   job?: Job;
+  /** The crew who have an open pencil on `job`. */
+  pencilledCrewIds?: string[];
   /** Shown when the list is empty and no filter is set. */
   empty: ReactNode;
 }
 
-export function CrewResults({ list, job, empty, filters, onChange }: CrewResultsProps) {
+export function CrewResults({
+  list,
+  job,
+  pencilledCrewIds,
+  empty,
+  filters,
+  onChange,
+}: CrewResultsProps) {
   const filteredEmpty = (
     <EmptyState
       icon={IconFilterOff}
@@ -42,6 +51,7 @@ export function CrewResults({ list, job, empty, filters, onChange }: CrewResults
               key={crew.userId}
               crew={crew}
               jobId={job?.id}
+              isPencilled={pencilledCrewIds?.includes(crew.userId)}
               canPencil={!job || job.status === "open"}
             />
           ))}

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { OfferDialog } from "@/components/pencils/offer-dialog";
 import { Avatar } from "@/components/ui/avatar";
 import { Rating } from "@/components/ui/rating";
+import { StatusTag } from "@/components/ui/status-tag";
 import type { CrewCard } from "@dailies/api/types.gen";
 import { describeCrew } from "@dailies/client/crew/labels";
 import { formatRate } from "@dailies/rules/money";
@@ -14,12 +15,14 @@ import { VerifiedBadges } from "./verified-badges";
 interface CrewRowProps {
   crew: CrewCard;
   jobId?: string;
+  /** True when the crew member has an open pencil on the job. */
+  isPencilled?: boolean;
   canPencil: boolean;
   /** Rendered across the bottom of the row. */
   children?: ReactNode;
 }
 
-export function CrewRow({ crew, jobId, canPencil, children }: CrewRowProps) {
+export function CrewRow({ crew, jobId, isPencilled, canPencil, children }: CrewRowProps) {
   const { userId, displayName } = crew;
   return (
     <li
@@ -38,6 +41,11 @@ export function CrewRow({ crew, jobId, canPencil, children }: CrewRowProps) {
             {displayName}
           </Link>
           <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+          {isPencilled && (
+            <StatusTag tone="primary" className="ml-2 py-0.5">
+              Your pencil
+            </StatusTag>
+          )}
           <div className="text-muted flex flex-wrap items-center gap-x-2 text-[0.8125rem]">
             {describeCrew(crew)}
             <VerifiedBadges types={crew.verifiedBadges} />

@@ -25,8 +25,10 @@ export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: stri
           isProduction && <OfferDialog crew={crew} jobId={jobId} variant="primary" size="lg" />
         }
       >
-        <span>{describeCrew(crew)}</span>
-        <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+        <p>
+          <span className="mr-3">{describeCrew(crew)}</span>
+          <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+        </p>
       </PageHeader>
     </div>
   );

@@ -8,7 +8,6 @@ import { Fact } from "@/components/ui/page-header";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import {
   formatShowreelUrl,
-  getAvailabilityHeading,
   HIDDEN_CONTACT_TEXT,
   listCrewDetails,
   listKitDetails,
@@ -25,7 +24,7 @@ interface SectionProps {
 
 export function AvailabilitySection({ crew }: SectionProps) {
   return (
-    <CardSection title={getAvailabilityHeading(crew)}>
+    <CardSection title="Availability">
       <AvailabilityDays days={crew.availability} />
       <DayLegend />
     </CardSection>

@@ -7,6 +7,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { useClient } from "@dailies/client/context";
 import { NO_JOB_PENCILS } from "@dailies/client/jobs/labels";
+import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
 import { usePagedList } from "@dailies/client/paging";
 import { getPencilsQuery } from "@dailies/client/pencils/queries";
 
@@ -34,7 +35,7 @@ export function JobPencils({ jobId }: { jobId: string }) {
 }
 
 export function OpenJobPencils({ jobId }: { jobId: string }) {
-  const list = usePagedList(getPencilsQuery(useClient(), { jobId, openOnly: true }));
+  const list = useOpenJobPencils(jobId);
   return (
     <PagedList list={list} empty={null} skeleton={<ListSkeleton rowCount={1} />}>
       {(pencils) => pencils.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />)}

@@ -20,11 +20,10 @@ export default function JobScreen() {
 
   // The lists mount only after the job has loaded, so their requests start here.
   useEffect(() => {
-    if (isCrew)
-      void client.queryClient.prefetchInfiniteQuery(
-        getPencilsQuery(client, { jobId, openOnly: true }),
-      );
-    else void prefetchJobTab(client, jobId, { tab });
+    void client.queryClient.prefetchInfiniteQuery(
+      getPencilsQuery(client, { jobId, openOnly: true }),
+    );
+    if (!isCrew) void prefetchJobTab(client, jobId, { tab });
   }, [client, isCrew, jobId, tab]);
 
   return (

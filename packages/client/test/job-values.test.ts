@@ -1,0 +1,34 @@
+import { expect, test } from "vitest";
+
+import { JobInput } from "@dailies/api/jobs";
+
+import { toDuplicateJobValues, toJobInput, toJobValues } from "../src/jobs/job-values";
+
+const JOB = {
+  title: "Brand film",
+  department: "camera",
+  grade: "1st-ac",
+  dates: ["2027-03-03", "2027-03-04"],
+  callTime: null,
+  postcode: "SL0 0NH",
+  dayRatePence: 1250_50,
+  description: "Two studio days.",
+  places: 2,
+};
+
+test("an unedited form submits the job unchanged", () => {
+  expect(JobInput.parse(toJobInput(toJobValues(JOB)))).toEqual({ ...JOB, status: "open" });
+});
+
+test.each(["07:30", "7:30", "7.30", "0730", " 730 "])("call time %j becomes 07:30", (callTime) => {
+  expect(toJobInput({ ...toJobValues(JOB), callTime }).callTime).toBe("07:30");
+});
+
+test.each(["7", "7:30pm", "25:00", "dawn"])("call time %j is refused", (callTime) => {
+  const result = JobInput.safeParse(toJobInput({ ...toJobValues(JOB), callTime }));
+  expect(result.error?.issues).toMatchObject([{ path: ["callTime"] }]);
+});
+
+test("a duplicate keeps only the dates from today onwards", () => {
+  expect(toDuplicateJobValues(JOB, "2027-03-04").dates).toEqual(["2027-03-04"]);
+});

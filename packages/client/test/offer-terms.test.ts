@@ -1,0 +1,66 @@
+import { describe, expect, test } from "vitest";
+
+import type { DayAvailability } from "@dailies/api/types.gen";
+
+import { describeOfferExpiry, describeOfferRank, toOfferDay } from "../src/pencils/offer-terms";
+
+const NOW = new Date("2027-03-01T09:00:00Z");
+const OPTIONS = { callTime: null, ownPencilDates: [], now: NOW };
+const FREE_DAY: DayAvailability = { date: "2027-03-03", state: "free", pencilCount: 0 };
+const PENCILLED_DAY: DayAvailability = { date: "2027-03-04", state: "pencilled", pencilCount: 2 };
+
+describe("toOfferDay", () => {
+  test("allows a day that other productions have pencilled", () => {
+    expect(toOfferDay(PENCILLED_DAY, OPTIONS)).toMatchObject({
+      label: "2 pencils",
+      isBlocked: false,
+    });
+  });
+
+  test.each(["booked", "unavailable"] as const)("blocks a day that is %s", (state) => {
+    expect(toOfferDay({ ...FREE_DAY, state }, OPTIONS).isBlocked).toBe(true);
+  });
+
+  test("blocks a day that the job has already pencilled", () => {
+    const options = { ...OPTIONS, ownPencilDates: [PENCILLED_DAY.date] };
+    expect(toOfferDay(PENCILLED_DAY, options)).toMatchObject({
+      label: "Your pencil",
+      isBlocked: true,
+    });
+  });
+
+  test.each([
+    { callTime: null, isBlocked: true },
+    { callTime: "08:00", isBlocked: true },
+    { callTime: "18:00", isBlocked: false },
+  ])("sets isBlocked to $isBlocked today with callTime $callTime", ({ callTime, isBlocked }) => {
+    const today = { ...FREE_DAY, date: "2027-03-01" };
+    expect(toOfferDay(today, { ...OPTIONS, callTime }).isBlocked).toBe(isBlocked);
+  });
+});
+
+describe("describeOfferRank", () => {
+  test("gives first pencil on free days", () => {
+    expect(describeOfferRank([FREE_DAY])).toBe("You will have first pencil.");
+  });
+
+  test("gives the worst rank of the selected days", () => {
+    expect(describeOfferRank([FREE_DAY, PENCILLED_DAY])).toContain("third pencil");
+  });
+});
+
+describe("describeOfferExpiry", () => {
+  const offer = { dates: ["2027-03-03"], callTime: null };
+
+  test("states the time after the chosen hours", () => {
+    expect(describeOfferExpiry({ ...offer, expiresInHours: 24 }, NOW)).toBe(
+      "Expires tomorrow, 09:00.",
+    );
+  });
+
+  test("explains an expiry that the first date shortens", () => {
+    expect(describeOfferExpiry({ ...offer, expiresInHours: 72 }, NOW)).toBe(
+      "Expires Wed 3 March, 00:00, when the first date starts.",
+    );
+  });
+});
