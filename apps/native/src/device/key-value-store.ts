@@ -1,7 +1,6 @@
+import type { KeyValueStore as ClientStore } from "@dailies/client/key-value-store";
+
 /** Persistent storage for the current session. Every key is cleared at sign-in and sign-out. */
-export interface KeyValueStore {
-  get(key: string): string | null;
-  set(key: string, value: string): void;
-  delete(key: string): void;
+export interface KeyValueStore extends ClientStore {
   clear(): void;
 }

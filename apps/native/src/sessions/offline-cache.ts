@@ -23,6 +23,10 @@ const OFFLINE_PATHS: (keyof paths)[] = [
   "/bookings",
   "/bookings/{id}",
   "/notifications",
+  "/threads",
+  "/threads/unread",
+  "/threads/{id}",
+  "/threads/{id}/messages",
 ];
 
 /** Tests `data` rather than `status`, because a refetch that fails offline sets "error". */

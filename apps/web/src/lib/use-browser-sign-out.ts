@@ -1,10 +1,13 @@
 import { useSignOut } from "@dailies/client/accounts/mutations";
+import { clearThreadStorage } from "@dailies/client/threads/storage";
 
+import { localStore } from "./local-store";
 import { clearSessionHint } from "./session-hint";
 
 export function useBrowserSignOut() {
   return useSignOut(() => {
     clearSessionHint();
+    clearThreadStorage(localStore);
     // A full page load discards everything that the user left in memory.
     window.location.replace("/");
   });

@@ -6,10 +6,12 @@ import { RouteFailure } from "@/components/shell/route-failure";
 import { PageSkeleton } from "@/components/ui/skeleton";
 import { getAccountQuery } from "@dailies/client/accounts/queries";
 import { getUnreadCountQuery } from "@dailies/client/notifications/queries";
+import { getUnreadMessageCountQuery } from "@dailies/client/threads/queries";
 
 export const Route = createFileRoute("/_app")({
   loader: async ({ context: { client } }) => {
     void client.queryClient.prefetchQuery(getUnreadCountQuery(client));
+    void client.queryClient.prefetchQuery(getUnreadMessageCountQuery(client));
     await client.queryClient.ensureQueryData(getAccountQuery(client));
   },
   pendingComponent: () => (

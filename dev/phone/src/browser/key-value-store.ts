@@ -6,9 +6,11 @@ export const keyValueStore: KeyValueStore = {
   get: (key) => localStorage.getItem(STORE_KEY_PREFIX + key),
   set: (key, value) => localStorage.setItem(STORE_KEY_PREFIX + key, value),
   delete: (key) => localStorage.removeItem(STORE_KEY_PREFIX + key),
+  listKeys: () =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith(STORE_KEY_PREFIX))
+      .map((key) => key.slice(STORE_KEY_PREFIX.length)),
   clear() {
-    for (const key of Object.keys(localStorage)) {
-      if (key.startsWith(STORE_KEY_PREFIX)) localStorage.removeItem(key);
-    }
+    for (const key of keyValueStore.listKeys()) keyValueStore.delete(key);
   },
 };

@@ -5,6 +5,7 @@ export function createInMemoryKeyValueStore(entries = new Map<string, string>())
     get: (key) => entries.get(key) ?? null,
     set: (key, value) => entries.set(key, value),
     delete: (key) => entries.delete(key),
+    listKeys: () => [...entries.keys()],
     clear: () => entries.clear(),
   };
 }

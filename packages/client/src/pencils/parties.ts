@@ -12,8 +12,8 @@ export function useIsCrew(): boolean {
   return useAccount().role === "crew";
 }
 
-/** Returns the other party to `pencil`: the company for crew, the crew member for a production. */
-export function useCounterpart({ company, crew }: Pencil): Counterpart {
+/** Returns the other party to a record: the company for crew, the crew member for a production. */
+export function useCounterpart({ company, crew }: Pick<Pencil, "company" | "crew">): Counterpart {
   return useIsCrew()
     ? { id: company.id, name: company.name, photoUrl: null }
     : { id: crew.userId, name: crew.displayName, photoUrl: crew.photoUrl };

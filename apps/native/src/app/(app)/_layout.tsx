@@ -1,10 +1,17 @@
 import { useCalendarSync } from "@/calendar/hooks";
 import { ScreenStack } from "@/components/navigation/screen-stack";
+import { useDevice } from "@/device/device";
+import { ThreadsProvider } from "@dailies/client/threads/provider";
 
 // A deep link opens on top of the tabs, so there is a screen to go back to after a cold start.
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function AppLayout() {
+  const { keyValueStore } = useDevice();
   useCalendarSync();
-  return <ScreenStack />;
+  return (
+    <ThreadsProvider store={keyValueStore}>
+      <ScreenStack />
+    </ThreadsProvider>
+  );
 }

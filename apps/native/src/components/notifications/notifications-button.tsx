@@ -2,9 +2,9 @@ import IconBell from "@tabler/icons-react-native/IconBell";
 import { router } from "expo-router";
 import { View } from "react-native";
 
+import { CountBadge } from "@/components/ui/count-badge";
 import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
-import { formatUnreadCount, getBellLabel } from "@dailies/client/notifications/labels";
+import { getBellLabel } from "@dailies/client/notifications/labels";
 import { useUnreadCount } from "@dailies/client/notifications/queries";
 
 export function NotificationsButton() {
@@ -16,20 +16,11 @@ export function NotificationsButton() {
         icon={IconBell}
         onPress={() => router.push("/notifications")}
       />
-      {unreadCount > 0 && (
-        <View
-          aria-hidden
-          className="bg-primary pointer-events-none absolute top-1 right-0.5 min-w-4 rounded-full px-1"
-        >
-          <Text
-            variant="strong"
-            className="text-background text-center text-xs"
-            maxFontSizeMultiplier={1.2}
-          >
-            {formatUnreadCount(unreadCount)}
-          </Text>
-        </View>
-      )}
+      <CountBadge
+        aria-hidden
+        count={unreadCount}
+        className="pointer-events-none absolute top-1 right-0.5"
+      />
     </View>
   );
 }

@@ -8,6 +8,7 @@ export function createKeyValueStore(): KeyValueStore {
     get: (key) => storage.getString(key) ?? null,
     set: (key, value) => storage.set(key, value),
     delete: (key) => storage.remove(key),
+    listKeys: () => storage.getAllKeys(),
     clear: () => storage.clearAll(),
   };
 }

@@ -1,10 +1,12 @@
 import { Navigate, Outlet, useMatches } from "@tanstack/react-router";
 import { useEffect } from "react";
 
+import { localStore } from "@/lib/local-store";
 import { saveSessionHint } from "@/lib/session-hint";
 import { getRedirectPath, getStartPath } from "@dailies/client/accounts/paths";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useLiveUpdates } from "@dailies/client/live/use-live-updates";
+import { ThreadsProvider } from "@dailies/client/threads/provider";
 
 import { AppHeader } from "./app-header";
 import { PageLayout } from "./page-layout";
@@ -32,7 +34,9 @@ export function AppLayout() {
 
   return (
     <PageLayout logoPath="/home" header={<AppHeader />}>
-      <GuardedOutlet />
+      <ThreadsProvider store={localStore}>
+        <GuardedOutlet />
+      </ThreadsProvider>
       <Toaster />
     </PageLayout>
   );

@@ -5,6 +5,7 @@ import {
   IconCalendar,
   IconClipboardCheck,
   IconHome,
+  IconMessages,
   IconMovie,
   IconSettings,
   IconUser,
@@ -13,6 +14,7 @@ import {
 import type { LinkProps } from "@tanstack/react-router";
 import type { ComponentType } from "react";
 
+import { InboxBadge } from "@/components/threads/unread-badge";
 import type { Account } from "@dailies/api/types.gen";
 import type { UserRole } from "@dailies/rules/accounts";
 
@@ -26,11 +28,20 @@ export interface NavigationItem {
   Badge?: ComponentType;
 }
 
+const INBOX_ITEM: NavigationItem = {
+  to: "/inbox",
+  label: "Inbox",
+  icon: IconMessages,
+  pathPrefixes: ["/threads"],
+  Badge: InboxBadge,
+};
+
 const NAVIGATION_ITEMS: Record<UserRole, NavigationItem[]> = {
   crew: [
     { to: "/home", label: "Home", icon: IconHome, pathPrefixes: ["/jobs", "/pencils"] },
     { to: "/calendar", label: "Calendar", icon: IconCalendar },
     { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
+    INBOX_ITEM,
     { to: "/payouts", label: "Payouts", icon: IconBuildingBank },
     { to: "/profile/edit", label: "Profile", icon: IconUser },
   ],
@@ -38,6 +49,7 @@ const NAVIGATION_ITEMS: Record<UserRole, NavigationItem[]> = {
     { to: "/home", label: "Jobs", icon: IconMovie, pathPrefixes: ["/jobs", "/pencils"] },
     { to: "/crew", label: "Find crew", icon: IconUsers },
     { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
+    INBOX_ITEM,
   ],
 };
 

@@ -2,6 +2,7 @@ import IconBuilding from "@tabler/icons-react-native/IconBuilding";
 import IconCalendar from "@tabler/icons-react-native/IconCalendar";
 import IconClipboardCheck from "@tabler/icons-react-native/IconClipboardCheck";
 import IconHome from "@tabler/icons-react-native/IconHome";
+import IconMessages from "@tabler/icons-react-native/IconMessages";
 import IconMovie from "@tabler/icons-react-native/IconMovie";
 import IconSearch from "@tabler/icons-react-native/IconSearch";
 import IconUser from "@tabler/icons-react-native/IconUser";
@@ -10,11 +11,13 @@ import { Tabs } from "expo-router/js-tabs";
 import { defineTab, useTabBarOptions } from "@/components/navigation/tab-options";
 import { useDevice } from "@/device/device";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { useUnreadMessageCount } from "@dailies/client/threads/queries";
 
 export default function TabsLayout() {
   const { haptics } = useDevice();
   const tabBarOptions = useTabBarOptions();
   const isCrew = useAccount().role === "crew";
+  const unreadCount = useUnreadMessageCount();
 
   return (
     <Tabs
@@ -32,6 +35,7 @@ export default function TabsLayout() {
         <Tabs.Screen name="crew" options={defineTab("Find crew", IconSearch)} />
       </Tabs.Protected>
       <Tabs.Screen name="bookings" options={defineTab("Bookings", IconClipboardCheck)} />
+      <Tabs.Screen name="inbox" options={defineTab("Inbox", IconMessages, unreadCount)} />
       <Tabs.Screen
         name="account"
         options={isCrew ? defineTab("Profile", IconUser) : defineTab("Company", IconBuilding)}

@@ -1,0 +1,27 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ComponentType } from "react";
+
+import { ThreadList } from "@/components/threads/thread-list";
+import type { ScreenProps } from "@/components/ui/screen";
+import { Segmented } from "@/components/ui/segmented";
+import { getInboxTab, INBOX_TABS, type InboxTab } from "@dailies/client/inbox/tabs";
+
+/** Each panel is a `ListScreen` that passes on the title and children that it receives. */
+const PANELS: Record<InboxTab, ComponentType<ScreenProps>> = {
+  messages: ThreadList,
+};
+
+export default function InboxScreen() {
+  const tab = getInboxTab(useLocalSearchParams().tab).value;
+  const Panel = PANELS[tab];
+  return (
+    <Panel title="Inbox">
+      <Segmented
+        label="Inbox sections"
+        options={INBOX_TABS}
+        value={tab}
+        onChange={(nextTab) => router.setParams({ tab: nextTab })}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,41 @@
+import { usePrefetchInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+
+import { Conversation } from "@/components/threads/conversation";
+import { ThreadHeader, type ThreadPane } from "@/components/threads/thread-header";
+import { ThreadSections } from "@/components/threads/thread-sections";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import type { ThreadDetail } from "@dailies/api/types.gen";
+import { useClient } from "@dailies/client/context";
+import { getMessagesQuery, getThreadQuery } from "@dailies/client/threads/queries";
+
+function ThreadPanes({ thread }: { thread: ThreadDetail }) {
+  const [pane, setPane] = useState<ThreadPane>("messages");
+  const header = <ThreadHeader thread={thread} pane={pane} onPaneChange={setPane} />;
+  return (
+    <ScreenFrame topBar={header}>
+      {pane === "messages" ? (
+        <Conversation thread={thread} />
+      ) : (
+        <Screen topBar={false}>
+          <ThreadSections thread={thread} />
+        </Screen>
+      )}
+    </ScreenFrame>
+  );
+}
+
+export default function ThreadScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const client = useClient();
+  const query = useQuery(getThreadQuery(client, id));
+  usePrefetchInfiniteQuery(getMessagesQuery(client, id));
+  return (
+    <QueryScreen title="Messages" query={query}>
+      {(thread) => <ThreadPanes key={thread.id} thread={thread} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,10 @@
+import { router, useLocalSearchParams } from "expo-router";
+
+import { OfferJobChooser } from "@/components/pencils/offer-job-chooser";
+import { useOpenThread } from "@dailies/client/threads/mutations";
+
+export default function NewThreadScreen() {
+  const { crewUserId } = useLocalSearchParams<{ crewUserId: string }>();
+  const openThread = useOpenThread((id) => router.replace(`/threads/${id}`));
+  return <OfferJobChooser onChoose={(jobId) => openThread.mutate({ jobId, crewUserId })} />;
+}

@@ -1,0 +1,75 @@
+import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
+import IconMessages from "@tabler/icons-react-native/IconMessages";
+import { useIsFocused } from "expo-router";
+import { useMemo, useRef } from "react";
+import { FlatList, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { Note } from "@/components/ui/note";
+import { LoadingState } from "@/components/ui/query-boundary";
+import { RetryRow } from "@/components/ui/retry-row";
+import { Spinner } from "@/components/ui/spinner";
+import { useBottomInset } from "@/hooks/use-tab-bar";
+import type { ThreadDetail } from "@dailies/api/types.gen";
+import { useCounterpart } from "@dailies/client/pencils/parties";
+import { useConversation } from "@dailies/client/threads/conversation";
+import { getEmptyThreadText } from "@dailies/client/threads/labels";
+import type { MessageRow } from "@dailies/client/threads/message-rows";
+
+import { Composer } from "./composer";
+import { MessageBubble } from "./message-bubble";
+
+export function Conversation({ thread }: { thread: ThreadDetail }) {
+  const list = useConversation(thread, useIsFocused());
+  const emptyText = getEmptyThreadText(useCounterpart(thread).name);
+  const bottomInset = useBottomInset();
+  const listRef = useRef<FlatList<MessageRow>>(null);
+  const newestFirst = useMemo(() => [...list.items].reverse(), [list.items]);
+  const isEmpty = list.items.length === 0 && !list.isPending && !list.error;
+
+  return (
+    // The open keyboard covers the bottom inset, so the offset removes that padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-bottomInset}
+      style={{ flex: 1 }}
+    >
+      {isEmpty ? (
+        <View className="flex-1 justify-center overflow-hidden px-5">
+          <EmptyState icon={IconMessages} {...emptyText} />
+        </View>
+      ) : (
+        // An inverted list is anchored to the latest message when the keyboard resizes it.
+        <FlatList
+          ref={listRef}
+          inverted
+          data={newestFirst}
+          renderItem={({ item }) => <MessageBubble row={item} />}
+          onEndReached={list.error ? undefined : list.loadMore}
+          maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="px-5 pb-3"
+          ListFooterComponent={
+            <View>
+              {list.isPending && <LoadingState />}
+              {list.isLoadingMore && <Spinner />}
+              {list.error && <RetryRow error={list.error} onRetry={list.retry} />}
+            </View>
+          }
+        />
+      )}
+      <View
+        className="border-line gap-2 border-t px-5 pt-2.5"
+        style={{ paddingBottom: bottomInset + 10 }}
+      >
+        {thread.closedReason === null ? (
+          <Composer thread={thread} onSend={() => listRef.current?.scrollToOffset({ offset: 0 })} />
+        ) : (
+          <Note icon={IconInfoCircle}>{thread.closedReason}</Note>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

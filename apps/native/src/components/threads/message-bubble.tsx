@@ -1,0 +1,60 @@
+import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { AlertText } from "@/components/ui/alert-text";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import type { MessageRow } from "@dailies/client/threads/message-rows";
+import { useThreadsContext } from "@dailies/client/threads/provider";
+
+export function MessageBubble({ row }: { row: MessageRow }) {
+  const { outbox } = useThreadsContext();
+  const { entry, isOwnSide } = row;
+  return (
+    <View className={twMerge("gap-1 pt-2.5", isOwnSide ? "items-end" : "items-start")}>
+      {row.dayLabel ? (
+        <Text variant="overline" className="my-2 self-center">
+          {row.dayLabel}
+        </Text>
+      ) : null}
+      <View
+        className={twMerge(
+          "max-w-[85%] rounded-2xl border border-transparent px-3.5 py-2",
+          isOwnSide ? "bg-primary-tint rounded-br-md" : "bg-raised rounded-bl-md",
+          entry && "border-input bg-transparent",
+          entry?.failure && "border-danger",
+        )}
+      >
+        <Text selectable accessibilityHint={`Sent by ${row.senderName}`}>
+          {row.text}
+        </Text>
+      </View>
+      {row.note ? (
+        <Text className="text-primary max-w-72 text-right text-xs">{row.note}</Text>
+      ) : null}
+      {entry?.failure ? (
+        <>
+          <AlertText message={row.caption} className="text-right" />
+          <View className="flex-row gap-2">
+            <Button
+              label="Discard"
+              variant="ghost"
+              size="small"
+              onPress={() => outbox.discard(entry.clientId)}
+            />
+            <Button
+              label="Retry"
+              variant="secondary"
+              size="small"
+              onPress={() => outbox.enqueue(entry)}
+            />
+          </View>
+        </>
+      ) : (
+        <Text variant="caption" className="px-1 text-xs">
+          {row.caption}
+        </Text>
+      )}
+    </View>
+  );
+}

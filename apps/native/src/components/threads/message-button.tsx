@@ -1,0 +1,31 @@
+import IconMessage from "@tabler/icons-react-native/IconMessage";
+import { router } from "expo-router";
+
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { useOpenThread } from "@dailies/client/threads/mutations";
+
+interface MessageButtonProps extends Omit<ButtonProps, "label" | "onPress"> {
+  crewUserId: string;
+  /** Without it, the user first chooses one of their open jobs. */
+  jobId?: string;
+}
+
+export function MessageButton({ crewUserId, jobId, ...button }: MessageButtonProps) {
+  const openThread = useOpenThread((id) => router.navigate(`/threads/${id}`));
+
+  function handlePress(): void {
+    if (jobId) openThread.mutate({ jobId, crewUserId });
+    else router.navigate({ pathname: "/threads/new", params: { crewUserId } });
+  }
+
+  return (
+    <Button
+      label="Message"
+      variant="secondary"
+      icon={IconMessage}
+      isPending={openThread.isPending}
+      onPress={handlePress}
+      {...button}
+    />
+  );
+}

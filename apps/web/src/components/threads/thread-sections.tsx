@@ -1,0 +1,81 @@
+import { Link } from "@tanstack/react-router";
+
+import { BookingSummary } from "@/components/bookings/booking-summary";
+import { ContactDetails } from "@/components/bookings/contact-details";
+import { HistorySection } from "@/components/history/history-section";
+import { OfferDialog } from "@/components/pencils/offer-dialog";
+import { PencilSummary } from "@/components/pencils/pencil-summary";
+import { ButtonLink } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { DetailSection } from "@/components/ui/detail-layout";
+import type { BookingDetail, ThreadDetail } from "@dailies/api/types.gen";
+import { useIsCrew } from "@dailies/client/pencils/parties";
+import {
+  canOfferFirstPencil,
+  formatJobLine,
+  formatPencilTitle,
+  listCurrentPencils,
+} from "@dailies/client/threads/sections";
+import { useToday } from "@dailies/client/time/hooks";
+
+export const SECTIONS_ID = "details";
+
+function BookingSections({ booking }: { booking: BookingDetail }) {
+  return (
+    <DetailSection title="Booking">
+      <BookingSummary booking={booking} />
+      {booking.contact && <ContactDetails contact={booking.contact} />}
+      <ButtonLink to="/bookings/$id" params={{ id: booking.id }}>
+        View booking
+      </ButtonLink>
+    </DetailSection>
+  );
+}
+
+function JobSection({ thread }: { thread: ThreadDetail }) {
+  const { job, crew } = thread;
+  const isCrew = useIsCrew();
+  const today = useToday();
+  return (
+    <DetailSection title="Job">
+      <Card>
+        <Link to="/jobs/$id" params={{ id: job.id }} className="link text-[0.9375rem]">
+          {job.title}
+        </Link>
+        <p className="text-muted mt-1 text-[0.8125rem]">{formatJobLine(job, today)}</p>
+        {!isCrew && (
+          <div className="mt-3.5 flex gap-2 *:grow">
+            <ButtonLink
+              to="/crew/$userId"
+              params={{ userId: crew.userId }}
+              search={{ jobId: job.id }}
+            >
+              View profile
+            </ButtonLink>
+            {canOfferFirstPencil(thread) && (
+              <OfferDialog crew={crew} jobId={job.id} variant="primary" />
+            )}
+          </div>
+        )}
+      </Card>
+    </DetailSection>
+  );
+}
+
+export function ThreadSections({ thread }: { thread: ThreadDetail }) {
+  const today = useToday();
+  return (
+    <div id={SECTIONS_ID} className="flex flex-col gap-7">
+      {listCurrentPencils(thread).map((pencil) => (
+        <DetailSection key={pencil.id} title={formatPencilTitle(pencil, today)}>
+          <PencilSummary pencil={pencil} />
+        </DetailSection>
+      ))}
+      {thread.bookings.map((booking) => (
+        <BookingSections key={booking.id} booking={booking} />
+      ))}
+      <JobSection thread={thread} />
+      {thread.history.length > 0 && <HistorySection events={thread.history} />}
+    </div>
+  );
+}

@@ -1,0 +1,39 @@
+import { createFileRoute } from "@tanstack/react-router";
+import type { ComponentType } from "react";
+
+import { ThreadList } from "@/components/threads/thread-list";
+import { PageHeader } from "@/components/ui/page-header";
+import { Tabs } from "@/components/ui/tabs";
+import { getInboxTab, INBOX_TABS, type InboxTab } from "@dailies/client/inbox/tabs";
+
+export const Route = createFileRoute("/_app/inbox")({
+  validateSearch: (search): { tab?: InboxTab } => ({
+    tab: search.tab ? getInboxTab(search.tab).value : undefined,
+  }),
+  loaderDeps: ({ search }) => search,
+  loader: ({ context: { client }, deps }) => void getInboxTab(deps.tab).prefetch(client),
+  component: InboxPage,
+});
+
+const PANELS: Record<InboxTab, ComponentType> = {
+  messages: ThreadList,
+};
+
+function InboxPage() {
+  const tab = getInboxTab(Route.useSearch().tab).value;
+  const navigate = Route.useNavigate();
+  const Panel = PANELS[tab];
+  return (
+    <div className="mx-auto max-w-3xl">
+      <PageHeader title="Inbox" />
+      <Tabs
+        aria-label="Inbox sections"
+        tabs={INBOX_TABS}
+        value={tab}
+        onValueChange={(nextTab) => navigate({ search: { tab: nextTab }, replace: true })}
+      >
+        <Panel />
+      </Tabs>
+    </div>
+  );
+}

@@ -1,0 +1,28 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
+import { createFileRoute } from "@tanstack/react-router";
+
+import { Conversation } from "@/components/threads/conversation";
+import { ThreadSections } from "@/components/threads/thread-sections";
+import { DetailSkeleton } from "@/components/ui/detail-skeleton";
+import { useClient } from "@dailies/client/context";
+import { getMessagesQuery, getThreadQuery } from "@dailies/client/threads/queries";
+
+export const Route = createFileRoute("/_app/threads/$id")({
+  loader: async ({ context: { client }, params }) => {
+    void client.queryClient.prefetchInfiniteQuery(getMessagesQuery(client, params.id));
+    await client.queryClient.ensureQueryData(getThreadQuery(client, params.id));
+  },
+  pendingComponent: DetailSkeleton,
+  component: ThreadPage,
+});
+
+function ThreadPage() {
+  const { id } = Route.useParams();
+  const { data: thread } = useSuspenseQuery(getThreadQuery(useClient(), id));
+  return (
+    <div className="grid grid-cols-1 items-start gap-7 lg:grid-cols-[minmax(0,1fr)_24rem]">
+      <Conversation key={thread.id} thread={thread} />
+      <ThreadSections thread={thread} />
+    </div>
+  );
+}

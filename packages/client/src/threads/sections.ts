@@ -1,0 +1,30 @@
+import type { JobSummary, Pencil, ThreadDetail } from "@dailies/api/types.gen";
+import { summariseDates } from "@dailies/rules/date-format";
+import type { IsoDate } from "@dailies/rules/dates";
+import { isPencilOpen } from "@dailies/rules/pencils";
+
+/** Lists the open pencils, and the latest one if it ended unbooked. The history covers the rest. */
+export function listCurrentPencils({ pencils }: ThreadDetail): Pencil[] {
+  return pencils.filter(
+    ({ status }, index) => isPencilOpen(status) || (index === 0 && status !== "booked"),
+  );
+}
+
+/** Names the thread's sections after the most advanced record among them. */
+export function getSectionsLabel({ pencils, bookings }: ThreadDetail): string {
+  if (bookings.length > 0) return "Booking";
+  return pencils.length > 0 ? "Pencil" : "Job";
+}
+
+/** After the first pencil, the latest pencil's own actions offer the next one. */
+export function canOfferFirstPencil({ job, pencils }: ThreadDetail): boolean {
+  return job.status === "open" && pencils.length === 0;
+}
+
+export function formatPencilTitle(pencil: Pencil, today: IsoDate): string {
+  return `Pencil · ${summariseDates(pencil.dates, today)}`;
+}
+
+export function formatJobLine(job: JobSummary, today: IsoDate): string {
+  return `${summariseDates(job.dates, today)} · ${job.town}`;
+}
