@@ -36,7 +36,7 @@ function formatPencilDetail({ status, expiresAt, isCapturing }: Pencil, now: Dat
 }
 
 function formatBookingDetail({ dates, job }: Pencil, now: Date): string {
-  const callTime = job.callTime && `${job.callTime} call`;
+  const callTime = job.callTime && `${job.callTime}\u00a0call`;
   return [summariseDates(dates, toLondonDate(now)), callTime, job.town].filter(Boolean).join(" · ");
 }
 

@@ -5,7 +5,7 @@ import { getGradeName } from "@dailies/rules/roles";
 
 export const PROFILE_TEXT = {
   title: "Your profile",
-  description: "This is what productions see when they look for crew.",
+  description: "Productions find you by your grade, rate and how far you travel.",
   submitLabel: "Save profile",
   savedMessage: "Profile saved",
 };

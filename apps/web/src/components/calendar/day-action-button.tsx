@@ -19,7 +19,7 @@ export function DayActionButton({ day, action }: { day: CalendarDay; action: Day
   }
   return (
     <ConfirmDialog
-      trigger={<Button disabled={!isOnline}>{label}</Button>}
+      trigger={<Button>{label}</Button>}
       title={confirmation.title}
       description={confirmation.message}
       confirmLabel={confirmation.confirmLabel}

@@ -26,7 +26,7 @@ function StateDayButton(props: DayButtonProps) {
     <DayButton
       {...props}
       className={cn(
-        "flex h-12 w-full flex-col items-center justify-center rounded-lg text-base tabular-nums transition hover:brightness-125 sm:h-20 sm:items-start sm:justify-between sm:px-2.5 sm:py-2",
+        "flex h-12 w-full flex-col items-center justify-center rounded-lg text-base tabular-nums hover:brightness-125 sm:h-20 sm:items-start sm:justify-between sm:px-2.5 sm:py-2",
         state ? DAY_STATE_CLASSES[state] : "bg-card text-muted",
         modifiers.selected && "ring-foreground ring-offset-background ring-2 ring-offset-1",
       )}

@@ -1,59 +1,36 @@
-import { type ReactElement, type ReactNode, useState, useTransition } from "react";
+import { cloneElement, lazy, type ReactElement, Suspense, useState } from "react";
 
-import { ApiError } from "@dailies/client/http/api-error";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 
-import { Button } from "./button";
-import { Dialog, DialogActions } from "./dialog";
+import type { ButtonProps } from "./button";
+import type { ConfirmPopupProps } from "./confirm-popup";
 
-interface ConfirmDialogProps {
-  trigger: ReactElement;
-  title: string;
-  /** What follows from confirming. */
-  description: ReactNode;
-  confirmLabel: string;
-  cancelLabel?: string;
-  variant?: "danger" | "primary";
-  /** Usually a `mutateAsync` call. The dialog closes when it resolves and stays open if it rejects. */
-  onConfirm: () => Promise<unknown>;
+// Loaded on first use, which keeps Base UI's dialog out of the home page's bundle.
+const ConfirmPopup = lazy(async () => ({
+  default: (await import("./confirm-popup")).ConfirmPopup,
+}));
+
+interface ConfirmDialogProps extends Omit<ConfirmPopupProps, "open" | "onOpenChange"> {
+  trigger: ReactElement<ButtonProps>;
 }
 
-export function ConfirmDialog({
-  confirmLabel,
-  cancelLabel = "Go back",
-  variant = "danger",
-  onConfirm,
-  ...dialogProps
-}: ConfirmDialogProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  const [isPending, startTransition] = useTransition();
-
-  async function confirmAndClose() {
-    try {
-      await onConfirm();
-      setIsOpen(false);
-    } catch (error) {
-      // The client has already shown an ApiError as a toast.
-      if (!(error instanceof ApiError)) throw error;
-    }
-  }
-
+export function ConfirmDialog({ trigger, ...popupProps }: ConfirmDialogProps) {
+  // Null until the first press.
+  const [isOpen, setIsOpen] = useState<boolean | null>(null);
+  // Offline, the popup cannot load and its write would be blocked.
+  const isOnline = useIsOnline();
   return (
-    <Dialog
-      role="alertdialog"
-      open={isOpen}
-      onOpenChange={setIsOpen}
-      className="sm:max-w-md"
-      {...dialogProps}
-    >
-      <DialogActions cancelLabel={cancelLabel}>
-        <Button
-          variant={variant}
-          isPending={isPending}
-          onClick={() => startTransition(confirmAndClose)}
-        >
-          {confirmLabel}
-        </Button>
-      </DialogActions>
-    </Dialog>
+    <>
+      {cloneElement(trigger, {
+        "aria-haspopup": "dialog",
+        disabled: trigger.props.disabled || !isOnline,
+        onClick: () => setIsOpen(true),
+      })}
+      {isOpen !== null && (
+        <Suspense>
+          <ConfirmPopup open={isOpen} onOpenChange={setIsOpen} {...popupProps} />
+        </Suspense>
+      )}
+    </>
   );
 }

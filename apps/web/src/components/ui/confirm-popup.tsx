@@ -1,12 +1,13 @@
-import { type ReactElement, type ReactNode, useState, useTransition } from "react";
+import { type ReactNode, useTransition } from "react";
 
 import { ApiError } from "@dailies/client/http/api-error";
 
 import { Button } from "./button";
 import { Dialog, DialogActions } from "./dialog";
 
-interface ConfirmDialogProps {
-  trigger: ReactElement;
+export interface ConfirmPopupProps {
+  open: boolean;
+  onOpenChange: (open: boolean) => void;
   title: string;
   /** What follows from confirming. */
   description: ReactNode;
@@ -17,20 +18,20 @@ interface ConfirmDialogProps {
   onConfirm: () => Promise<unknown>;
 }
 
-export function ConfirmDialog({
+export function ConfirmPopup({
+  onOpenChange,
   confirmLabel,
   cancelLabel = "Go back",
   variant = "danger",
   onConfirm,
   ...dialogProps
-}: ConfirmDialogProps) {
-  const [isOpen, setIsOpen] = useState(false);
+}: ConfirmPopupProps) {
   const [isPending, startTransition] = useTransition();
 
   async function confirmAndClose() {
     try {
       await onConfirm();
-      setIsOpen(false);
+      onOpenChange(false);
     } catch (error) {
       // The client has already shown an ApiError as a toast.
       if (!(error instanceof ApiError)) throw error;
@@ -38,13 +39,7 @@ export function ConfirmDialog({
   }
 
   return (
-    <Dialog
-      role="alertdialog"
-      open={isOpen}
-      onOpenChange={setIsOpen}
-      className="sm:max-w-md"
-      {...dialogProps}
-    >
+    <Dialog role="alertdialog" onOpenChange={onOpenChange} className="sm:max-w-md" {...dialogProps}>
       <DialogActions cancelLabel={cancelLabel}>
         <Button
           variant={variant}
