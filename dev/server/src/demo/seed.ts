@@ -14,6 +14,7 @@ import { seedJobs } from "./jobs";
 import { seedPencils } from "./pencils";
 import { seedProfiles } from "./profiles";
 import { seedRateMinimums, seedStaff, STAFF_LOGIN } from "./staff";
+import { seedThreads } from "./threads";
 
 const ACCOUNT_AGE_HOURS = 60 * 24;
 
@@ -26,6 +27,7 @@ async function seedSubjects(demo: Demo): Promise<void> {
   const jobs = await seedJobs(demo);
   await seedApplications(demo, jobs);
   await seedPencils(demo, jobs);
+  await seedThreads(demo, jobs);
 
   demo.setHoursAgo(0);
   await seedCalendars(demo);

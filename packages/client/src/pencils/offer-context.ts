@@ -14,7 +14,7 @@ export interface OfferContext {
   ownPencilDates: IsoDate[];
 }
 
-export const CHOOSE_JOB_TEXT = "Which job is this pencil for?";
+export const CHOOSE_JOB_TEXT = "Which job is this for?";
 
 export const NO_OPEN_JOBS = {
   title: "You have no open jobs",

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { CrewRow } from "@/components/crew/crew-row";
 import { OfferButton } from "@/components/pencils/offer-button";
+import { MessageButton } from "@/components/threads/message-button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
@@ -24,21 +25,34 @@ import { usePagedList } from "@dailies/client/paging";
 
 import { ApplicationNote } from "./application-note";
 
-function ApplicantActions({ applicant: { id, jobId, crew } }: { applicant: Applicant }) {
+function MessageApplicantButton({ applicant: { jobId, crew } }: { applicant: Applicant }) {
+  return (
+    <MessageButton
+      jobId={jobId}
+      crewUserId={crew.userId}
+      aria-label={`Message ${crew.displayName}`}
+      size="small"
+    />
+  );
+}
+
+function ApplicantActions({ applicant }: { applicant: Applicant }) {
+  const { id, jobId, crew } = applicant;
   const decline = useDeclineApplication(id);
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
+      <MessageApplicantButton applicant={applicant} />
       <ConfirmButton
         label="Decline"
         aria-label={`Decline ${crew.displayName}`}
         variant="secondary"
         size="small"
-        className="flex-2"
+        className="grow"
         confirmation={getDeclineConfirmation(crew.displayName)}
         isPending={decline.isPending}
         onConfirm={decline.mutate}
       />
-      <OfferButton crew={crew} jobId={jobId} size="small" className="flex-3" />
+      <OfferButton crew={crew} jobId={jobId} size="small" className="grow" />
     </View>
   );
 }
@@ -53,7 +67,12 @@ export function ApplicantList({ job, ...screen }: ScreenProps & { job: Job }) {
         {isApplicationPending(job, applicant) ? (
           <ApplicantActions key={applicant.id} applicant={applicant} />
         ) : (
-          <StatusTag {...getApplicationTag(applicant.status)} />
+          <View className="flex-row items-center justify-between gap-2">
+            <View>
+              <StatusTag {...getApplicationTag(applicant.status)} />
+            </View>
+            <MessageApplicantButton key={applicant.id} applicant={applicant} />
+          </View>
         )}
       </CrewRow>
     );

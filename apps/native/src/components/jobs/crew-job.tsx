@@ -1,5 +1,6 @@
 import { ApplicationNote } from "@/components/applications/application-note";
 import { ApplyForm } from "@/components/applications/apply-form";
+import { MessageProductionButton } from "@/components/threads/message-button";
 import { Card } from "@/components/ui/card";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { Screen } from "@/components/ui/screen";
@@ -39,6 +40,7 @@ export function CrewJob({ job }: { job: Job }) {
       <ApplyForm job={job}>
         <JobFacts job={job} />
         <OpenJobPencils jobId={job.id} />
+        <MessageProductionButton job={job} />
         <JobAbout job={job} />
       </ApplyForm>
     );
@@ -55,6 +57,7 @@ export function CrewJob({ job }: { job: Job }) {
         )}
       </Card>
       <OpenJobPencils jobId={job.id} />
+      <MessageProductionButton job={job} />
       <JobAbout job={job} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { ContactDetails } from "@/components/bookings/contact-details";
+import { MessageButton } from "@/components/threads/message-button";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { Rating } from "@/components/ui/rating";
@@ -35,6 +36,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
         {contactPerson ? <Text variant="caption">{contactPerson}</Text> : null}
       </ListRow>
       {contact && <ContactDetails contact={contact} />}
+      <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="small" />
     </Section>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button, type ButtonProps } from "@/components/ui/button";
@@ -11,13 +12,20 @@ import {
 } from "@dailies/client/pencils/actions";
 import { useAcceptPencil, useEndPencil } from "@dailies/client/pencils/mutations";
 
-export function PencilActions({ pencil, size }: { pencil: Pencil; size?: ButtonProps["size"] }) {
+interface PencilActionsProps {
+  pencil: Pencil;
+  size?: ButtonProps["size"];
+  /** Rendered before the actions. */
+  children?: ReactNode;
+}
+
+export function PencilActions({ pencil, size, children }: PencilActionsProps) {
   const { dialogs } = useDevice();
   const action = usePrimaryAction(pencil);
   const accept = useAcceptPencil(pencil);
   const end = useEndPencil(pencil);
   const canEnd = isPencilActive(pencil);
-  if (action === null && !canEnd) return null;
+  if (action === null && !canEnd && !children) return null;
 
   async function confirmEnd() {
     if (await dialogs.confirm({ ...end.confirmation, isDestructive: true })) end.mutation.mutate();
@@ -46,6 +54,7 @@ export function PencilActions({ pencil, size }: { pencil: Pencil; size?: ButtonP
 
   return (
     <View className="flex-row flex-wrap gap-2">
+      {children}
       {canEnd && (
         <Button
           label={end.label}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
+import { MessageButton } from "@/components/threads/message-button";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { CountdownRing } from "@/components/ui/countdown-ring";
@@ -98,7 +99,14 @@ function ProductionPencilCard({ pencil }: { pencil: Pencil }) {
         lines={lines}
       />
       {isHeld && <PriceLines {...buildCostTable(pencil)} />}
-      <PencilActions key={pencil.id} pencil={pencil} size="small" />
+      <PencilActions key={pencil.id} pencil={pencil} size="small">
+        <MessageButton
+          jobId={pencil.jobId}
+          crewUserId={pencil.crewUserId}
+          size="small"
+          className="grow"
+        />
+      </PencilActions>
     </Card>
   );
 }

@@ -2,6 +2,8 @@ import IconMessage from "@tabler/icons-react-native/IconMessage";
 import { router } from "expo-router";
 
 import { Button, type ButtonProps } from "@/components/ui/button";
+import type { Job } from "@dailies/api/types.gen";
+import { useCrewThreadInput } from "@dailies/client/threads/crew-thread";
 import { useOpenThread } from "@dailies/client/threads/mutations";
 
 interface MessageButtonProps extends Omit<ButtonProps, "label" | "onPress"> {
@@ -28,4 +30,9 @@ export function MessageButton({ crewUserId, jobId, ...button }: MessageButtonPro
       {...button}
     />
   );
+}
+
+export function MessageProductionButton({ job }: { job: Job }) {
+  const input = useCrewThreadInput(job);
+  return input && <MessageButton {...input} />;
 }

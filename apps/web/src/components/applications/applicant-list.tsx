@@ -2,6 +2,7 @@ import { IconUsers } from "@tabler/icons-react";
 
 import { CrewRow } from "@/components/crew/crew-row";
 import { CrewTable, JOB_DATE_COLUMN_LIMIT } from "@/components/crew/crew-table";
+import { MessageButton } from "@/components/threads/message-button";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -40,6 +41,14 @@ function ApplicantRow({
         <div className="min-w-0 grow empty:hidden max-sm:order-first max-sm:w-full sm:basis-0">
           {note && <ApplicationNote note={note} />}
         </div>
+        <MessageButton
+          jobId={job.id}
+          crewUserId={crew.userId}
+          variant="ghost"
+          size="sm"
+          aria-label={`Message ${crew.displayName}`}
+          className="ml-auto"
+        />
         {isAnswerable && (
           <ConfirmDialog
             trigger={
@@ -47,7 +56,7 @@ function ApplicantRow({
                 variant="ghost"
                 size="sm"
                 aria-label={`Decline ${crew.displayName}`}
-                className="ml-auto w-23"
+                className="w-23"
               >
                 Decline
               </Button>

@@ -1,4 +1,5 @@
 import { OfferDialog } from "@/components/pencils/offer-dialog";
+import { MessageButton } from "@/components/threads/message-button";
 import { Avatar } from "@/components/ui/avatar";
 import { PageHeader } from "@/components/ui/page-header";
 import { Rating } from "@/components/ui/rating";
@@ -22,7 +23,12 @@ export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: stri
         title={crew.displayName}
         eyebrow={getDepartmentName(crew.department)}
         actions={
-          isProduction && <OfferDialog crew={crew} jobId={jobId} variant="primary" size="lg" />
+          isProduction && (
+            <>
+              <MessageButton crewUserId={crew.userId} jobId={jobId} size="lg" />
+              <OfferDialog crew={crew} jobId={jobId} variant="primary" size="lg" />
+            </>
+          )
         }
       >
         <p>

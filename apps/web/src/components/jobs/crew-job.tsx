@@ -1,4 +1,5 @@
 import { ApplicationPanel } from "@/components/applications/application-panel";
+import { MessageProductionButton } from "@/components/threads/message-button";
 import { PageHeader } from "@/components/ui/page-header";
 import type { Job } from "@dailies/api/types.gen";
 
@@ -9,7 +10,11 @@ import { OpenJobPencils } from "./job-pencils";
 export function CrewJob({ job }: { job: Job }) {
   return (
     <div className="mx-auto max-w-5xl">
-      <PageHeader title={job.title} eyebrow={job.company.name}>
+      <PageHeader
+        title={job.title}
+        eyebrow={job.company.name}
+        actions={<MessageProductionButton job={job} />}
+      >
         <JobFacts job={job} />
       </PageHeader>
       <div className="grid grid-cols-1 items-start gap-6 md:grid-cols-[minmax(0,1fr)_23rem]">

@@ -1,4 +1,5 @@
 import { ContactDetails } from "@/components/bookings/contact-details";
+import { MessageButton } from "@/components/threads/message-button";
 import { Avatar } from "@/components/ui/avatar";
 import { ButtonLink } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -38,6 +39,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
             View profile
           </ButtonLink>
         )}
+        <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="sm" />
       </Card>
       {contact && <ContactDetails contact={contact} />}
     </DetailSection>

@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 import { Button, ButtonLink } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Pencil } from "@dailies/api/types.gen";
@@ -21,11 +23,12 @@ function EndPencilButton({ pencil }: { pencil: Pencil }) {
   );
 }
 
-export function PencilActions({ pencil }: { pencil: Pencil }) {
+export function PencilActions({ pencil, children }: { pencil: Pencil; children?: ReactNode }) {
   const action = usePrimaryAction(pencil);
   const accept = useAcceptPencil(pencil);
   return (
     <div className="flex flex-wrap gap-2 empty:hidden">
+      {children}
       {isPencilActive(pencil) && <EndPencilButton pencil={pencil} />}
       {action === "accept" && (
         <Button

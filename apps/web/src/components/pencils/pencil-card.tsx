@@ -1,6 +1,7 @@
 import { Link } from "@tanstack/react-router";
 import type { ReactNode } from "react";
 
+import { MessageButton } from "@/components/threads/message-button";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { CountdownRing } from "@/components/ui/countdown-ring";
@@ -96,7 +97,9 @@ function ProductionPencilCard({ pencil }: { pencil: Pencil }) {
         lines={lines}
       />
       {isHeld && <PriceLines {...buildCostTable(pencil)} />}
-      <PencilActions pencil={pencil} />
+      <PencilActions pencil={pencil}>
+        <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} className="grow" />
+      </PencilActions>
     </Card>
   );
 }

@@ -4,6 +4,8 @@ import { useNavigate } from "@tanstack/react-router";
 import { OfferJobChooser } from "@/components/pencils/offer-job-chooser";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
+import type { Job } from "@dailies/api/types.gen";
+import { useCrewThreadInput } from "@dailies/client/threads/crew-thread";
 import { useOpenThread } from "@dailies/client/threads/mutations";
 
 interface MessageButtonProps extends ButtonProps {
@@ -32,4 +34,9 @@ export function MessageButton({ crewUserId, jobId, ...buttonProps }: MessageButt
       <OfferJobChooser onChoose={openForJob} />
     </Dialog>
   );
+}
+
+export function MessageProductionButton({ job }: { job: Job }) {
+  const input = useCrewThreadInput(job);
+  return input && <MessageButton {...input} />;
 }

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
+import { View } from "react-native";
 
 import { ProfileHeader } from "@/components/crew/profile-header";
 import {
@@ -10,13 +11,24 @@ import {
   ShowreelSection,
 } from "@/components/crew/profile-sections";
 import { OfferButton } from "@/components/pencils/offer-button";
+import { MessageButton } from "@/components/threads/message-button";
 import { DetailList } from "@/components/ui/detail-list";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import type { CrewProfile } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import { listCrewDetails } from "@dailies/client/crew/labels";
 import { getCrewProfileQuery } from "@dailies/client/crew/queries";
+
+function ProfileActions({ crew, jobId }: { crew: CrewProfile; jobId?: string }) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <MessageButton crewUserId={crew.userId} jobId={jobId} className="grow" />
+      <OfferButton crew={crew} jobId={jobId} className="grow-2" />
+    </View>
+  );
+}
 
 export default function CrewProfileScreen() {
   const { userId, jobId } = useLocalSearchParams<{ userId: string; jobId?: string }>();
@@ -25,7 +37,7 @@ export default function CrewProfileScreen() {
   return (
     <QueryScreen title="Crew profile" query={query}>
       {(crew) => (
-        <Screen footer={isProduction && <OfferButton crew={crew} jobId={jobId} />}>
+        <Screen footer={isProduction && <ProfileActions crew={crew} jobId={jobId} />}>
           <ProfileHeader crew={crew} />
           <DetailList details={listCrewDetails(crew)} />
           <AvailabilitySection crew={crew} />
