@@ -2,6 +2,7 @@ import { Hono } from "hono";
 import { requestId } from "hono/request-id";
 
 import { API_BASE_PATH } from "@dailies/api/http";
+import { UNSUBSCRIBE_PATH } from "@dailies/core/alert-prefs/unsubscribe";
 import type { Context } from "@dailies/core/context";
 import { NotFoundError } from "@dailies/core/refusal";
 import { APP_SIGN_IN_PATH } from "@dailies/rules/sessions";
@@ -18,6 +19,7 @@ import { toErrorResponse } from "./http/errors";
 import { checkHealth } from "./http/health";
 import { observeRequests, provideRequestContext, setApiHeaders } from "./http/middleware";
 import { handlePaymentCallback } from "./http/payment-callback";
+import { createUnsubscribeRoutes } from "./http/unsubscribe";
 import type { Metrics } from "./metrics";
 import { serveProcedures } from "./orpc/handler";
 
@@ -46,6 +48,8 @@ export function createApp({
   if (guards.cors) app.use("/api/*", guards.cors);
   app.use("/api/*", setApiHeaders);
   app.use("/api/*", refuseCrossOriginWrites);
+  // Mail providers may post multipart data, which `limitRequestBody` refuses without a session.
+  app.route(UNSUBSCRIBE_PATH, createUnsubscribeRoutes());
   app.use(limitRequestBody);
 
   app.get("/api/health", checkHealth);

@@ -4,6 +4,7 @@ import { Config } from "@dailies/config/config";
 import { parseEnvironment } from "@dailies/config/environment";
 import { createLogger } from "@dailies/logger/logger";
 
+import { createGorushPushSender } from "./adapters/gorush-push-sender";
 import { createPaymentProvider } from "./adapters/payment-provider";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
 import { systemClock } from "./adapters/system-clock";
@@ -42,6 +43,14 @@ const server = await startServer({
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     paymentProvider:
       providerUrl && apiKey ? createPaymentProvider({ url: providerUrl, apiKey }) : null,
+    pushSender: config.PUSH_RELAY_URL
+      ? createGorushPushSender({
+          url: config.PUSH_RELAY_URL,
+          accessToken: config.PUSH_RELAY_TOKEN,
+          iosBundleId: config.APP_IDENTIFIER,
+          logger,
+        })
+      : null,
     settings: {
       publicUrl: config.PUBLIC_URL,
       secret: config.APP_SECRET,

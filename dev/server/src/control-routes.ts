@@ -6,6 +6,7 @@ import type { AppEnv } from "@dailies/server/http/env";
 import type { Services } from "@dailies/server/start-server";
 
 import { createDevSession, drainTasks, moveClock, type StandIns } from "./controls";
+import { listAddressedPushes } from "./push-recorder";
 
 const SessionInput = z.object({ email: z.email(), staff: z.boolean().optional() });
 const ClockInput = z.object({ now: z.iso.datetime({ offset: true }) });
@@ -22,7 +23,10 @@ export async function parseInput<Input>(
 }
 
 /** The JSON development controls, mounted at /dev. */
-export function createControlRoutes(services: Services, { clock, mailbox }: StandIns) {
+export function createControlRoutes(
+  services: Services,
+  { clock, mailbox, pushRecorder }: StandIns,
+) {
   const routes = new Hono<AppEnv>();
 
   routes.post("/sessions", async (c) => {
@@ -42,7 +46,11 @@ export function createControlRoutes(services: Services, { clock, mailbox }: Stan
     return c.json({ items: mailbox.listMail(c.req.query("to")), nextCursor: null });
   });
 
-  routes.get("/push", (c) => c.json({ items: [], nextCursor: null }));
+  routes.get("/push", async (c) => {
+    await drainTasks(services);
+    const items = await listAddressedPushes(services.context.db, pushRecorder, c.req.query("to"));
+    return c.json({ items, nextCursor: null });
+  });
 
   return routes;
 }

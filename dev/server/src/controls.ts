@@ -4,6 +4,7 @@ import { scheduledTasks } from "@dailies/server/tasks/registry";
 
 import type { MovableClock } from "./clock";
 import type { Mailbox } from "./mailbox";
+import type { PushRecorder } from "./push-recorder";
 
 const DRAIN_TIMEOUT_SECONDS = 120;
 
@@ -11,6 +12,7 @@ const DRAIN_TIMEOUT_SECONDS = 120;
 export interface StandIns {
   clock: MovableClock;
   mailbox: Mailbox;
+  pushRecorder: PushRecorder;
 }
 
 /** Runs queued tasks until none is ready, and returns their count. Delayed retries stay queued. */

@@ -13,6 +13,7 @@ import { DevConfig } from "./config";
 import { ensureDatabase } from "./database";
 import { createMailbox, printMail } from "./mailbox";
 import { startPhonePreview } from "./phone-preview";
+import { createPushRecorder } from "./push-recorder";
 import { startDevServer } from "./start-dev-server";
 import { openWebsite, WEBSITE_MODES } from "./website";
 
@@ -33,7 +34,11 @@ const server = await startDevServer({
   databasePoolSize: 10,
   schedulesEnabled: true,
   logger: createLogger(config.LOG_LEVEL, pretty({ ignore: "pid,hostname", sync: true })),
-  standIns: { clock: createMovableClock(), mailbox: createMailbox(printMail) },
+  standIns: {
+    clock: createMovableClock(),
+    mailbox: createMailbox(printMail),
+    pushRecorder: createPushRecorder(),
+  },
   websiteRoutes: website.routes,
 });
 

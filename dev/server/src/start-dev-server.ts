@@ -63,6 +63,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
       logger,
       clock: standIns.clock,
       mailer: standIns.mailbox,
+      pushSender: standIns.pushRecorder,
       paymentProvider: wrapPaymentProvider(
         createPaymentProvider({
           url: options.listener.url + SANDBOX_PATH,

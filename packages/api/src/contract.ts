@@ -1,4 +1,5 @@
 import { accountsContract } from "./accounts";
+import { alertPrefsContract } from "./alert-prefs";
 import { applicationsContract } from "./applications";
 import { bookingsContract } from "./bookings";
 import { calendarContract } from "./calendar";
@@ -16,6 +17,7 @@ import { threadsContract } from "./threads";
 
 export const contract = {
   accounts: accountsContract,
+  alertPrefs: alertPrefsContract,
   applications: applicationsContract,
   bookings: bookingsContract,
   calendar: calendarContract,

@@ -50,6 +50,9 @@ export const Config = z
     PAYMENT_PROVIDER_URL: HttpUrl.optional(),
     PAYMENT_PROVIDER_API_KEY: Secret.optional(),
     PAYMENT_PROVIDER_CALLBACK_SECRET: CallbackSecret.optional(),
+    PUSH_RELAY_URL: HttpUrl.optional(),
+    PUSH_RELAY_TOKEN: Secret.optional(),
+    APP_IDENTIFIER: RequiredText.default("uk.dailies.app"),
     HOST: RequiredText.default("127.0.0.1"),
     PORT: Port.default(3000),
     TRUSTED_PROXY_COUNT: z.coerce

@@ -20,3 +20,9 @@ export async function processIndependently<Item>(
   }
   await Promise.all(Array.from({ length: CONCURRENCY }, runWorker));
 }
+
+export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

@@ -6,6 +6,7 @@ import type { Clock } from "./ports/clock";
 import type { LiveEvents } from "./ports/live-events";
 import type { Mailer } from "./ports/mailer";
 import type { PaymentProvider } from "./ports/payment-provider";
+import type { PushSender } from "./ports/push-sender";
 import type { TaskQueue } from "./ports/task-queue";
 
 export interface Settings {
@@ -25,6 +26,8 @@ export interface Context {
   mailer: Mailer;
   /** Null when the operator has configured no provider. */
   paymentProvider: PaymentProvider | null;
+  /** Null when the operator has configured no push relay. */
+  pushSender: PushSender | null;
   logger: Logger;
   settings: Settings;
 }

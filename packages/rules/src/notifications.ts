@@ -22,11 +22,13 @@ export const NOTIFICATION_KINDS = {
   pencil_accepted: "pencils",
   pencil_declined: "pencils",
   pencil_released: "pencils",
+  pencil_expiring: "pencils",
   pencil_expired: "pencils",
 
   payout_setup_needed: "bookings",
   payment_voided: "bookings",
   booking_paid: "bookings",
+  booking_reminder: "bookings",
 
   message_unread: "messages",
 } as const satisfies Record<string, AlertKind>;

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { Mail, Mailer } from "@dailies/core/ports/mailer";
+import type { Push, PushSender } from "@dailies/core/ports/push-sender";
 import { createMovableClock } from "@dailies/dev-server/clock";
 import {
   createDevSession,
@@ -9,6 +10,7 @@ import {
   type StandIns,
 } from "@dailies/dev-server/controls";
 import { createMailbox } from "@dailies/dev-server/mailbox";
+import { createPushRecorder } from "@dailies/dev-server/push-recorder";
 import { type DevServerOptions, startDevServer } from "@dailies/dev-server/start-dev-server";
 import { createLogger, type Logger } from "@dailies/logger/logger";
 import type { Guards } from "@dailies/server/guards/guards";
@@ -33,6 +35,8 @@ export interface TestServerOptions extends Pick<
   logger?: Logger;
   /** Receives each mail before the mailbox records it. */
   mailer?: Mailer;
+  /** Receives each batch of pushes before the recorder does. */
+  pushSender?: PushSender;
   /** Defaults to a new migrated database. `stop` drops it. */
   database?: TestDatabase;
   /** Defaults to the development guards, which have no rate limits. */
@@ -62,6 +66,8 @@ export interface TestServer extends RunningServer, StandIns {
   drainTasks(): Promise<void>;
   /** Drains the tasks, then returns the mail sent to the address `to`, oldest first. */
   readMail(to?: string): Promise<Mail[]>;
+  /** Drains the tasks, then returns the pushes sent to the device `token`, oldest first. */
+  readPushes(token: string): Promise<Push[]>;
   /** Runs raw SQL and returns its rows. */
   query<Row = any>(text: string, values?: unknown[]): Promise<Row[]>;
   /** Starts another server with the same database and stand-ins. */
@@ -126,6 +132,10 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
       await drainCluster(cluster);
       return standIns.mailbox.listMail(to);
     },
+    async readPushes(token) {
+      await drainCluster(cluster);
+      return standIns.pushRecorder.listPushes().filter((push) => push.token === token);
+    },
     query: async (text, values) => (await server.pool.query(text, values)).rows,
     startSecondServer: () => addServer(cluster),
     async stop() {
@@ -143,10 +153,11 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const clock = createMovableClock();
   clock.setTime(new Date(TEST_START_TIME));
   const mailbox = createMailbox((mail) => options.mailer?.sendMail(mail));
+  const standIns = { clock, mailbox, pushRecorder: createPushRecorder(options.pushSender) };
   const servers = new Set<RunningServer>();
 
   return {
-    ...(await addServer({ database, standIns: { clock, mailbox }, options, servers })),
+    ...(await addServer({ database, standIns, options, servers })),
     async stop() {
       await Promise.all([...servers].map((server) => server.stop()));
       servers.clear();

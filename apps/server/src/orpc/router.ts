@@ -1,4 +1,5 @@
 import { accountsProcedures } from "../procedures/accounts";
+import { alertPrefsProcedures } from "../procedures/alert-prefs";
 import { applicationsProcedures } from "../procedures/applications";
 import { bookingsProcedures } from "../procedures/bookings";
 import { calendarProcedures } from "../procedures/calendar";
@@ -17,6 +18,7 @@ import { os } from "./context";
 
 export const router = os.router({
   accounts: accountsProcedures,
+  alertPrefs: alertPrefsProcedures,
   applications: applicationsProcedures,
   bookings: bookingsProcedures,
   calendar: calendarProcedures,

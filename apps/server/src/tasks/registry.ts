@@ -1,4 +1,3 @@
-import { SEND_JOB_ALERTS_TASK, sendJobAlerts } from "@dailies/core/notifications/job-alerts";
 import { reconcilePayments, settlePayment } from "@dailies/core/payments/settle";
 import { SETTLE_PAYMENT_TASK } from "@dailies/core/payments/transition";
 import { reconcilePayoutAccounts } from "@dailies/core/payouts/refresh";
@@ -9,6 +8,7 @@ import {
 } from "@dailies/core/threads/notify-unread";
 
 import { defineScheduledTask, defineTaskHandler } from "./definitions";
+import { notificationHandlers, notificationSchedules } from "./notifications";
 import { credentialCleanupTask, signInCodeHandler } from "./sessions";
 
 const EVERY_MINUTE = "* * * * *";
@@ -18,7 +18,7 @@ export const taskHandlers = [
   defineTaskHandler(NOTIFY_UNREAD_THREAD_TASK, (context, { threadId }) =>
     notifyUnreadMessages(context, threadId),
   ),
-  defineTaskHandler(SEND_JOB_ALERTS_TASK, sendJobAlerts),
+  ...notificationHandlers,
   defineTaskHandler(SETTLE_PAYMENT_TASK, (context, { paymentId }) =>
     settlePayment(context, paymentId),
   ),
@@ -30,4 +30,5 @@ export const scheduledTasks = [
   defineScheduledTask("reconcile-payments", EVERY_MINUTE, reconcilePayments),
   defineScheduledTask("expire-pencils", EVERY_MINUTE, expirePencils),
   defineScheduledTask("notify-unread-messages", EVERY_MINUTE, notifyUnreadMessages),
+  ...notificationSchedules,
 ];

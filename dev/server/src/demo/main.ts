@@ -8,6 +8,7 @@ import { DevConfig } from "../config";
 import { drainTasks } from "../controls";
 import { ensureDatabase } from "../database";
 import { createMailbox } from "../mailbox";
+import { createPushRecorder } from "../push-recorder";
 import { startDevServer } from "../start-dev-server";
 import { getDemoEmail } from "./demo";
 import { seedDemo } from "./seed";
@@ -26,7 +27,7 @@ const server = await startDevServer({
   databasePoolSize: 5,
   schedulesEnabled: false,
   logger: createLogger(config.LOG_LEVEL),
-  standIns: { clock, mailbox: createMailbox() },
+  standIns: { clock, mailbox: createMailbox(), pushRecorder: createPushRecorder() },
 });
 const wasSeeded = await seedDemo(server.context, clock);
 await drainTasks(server);

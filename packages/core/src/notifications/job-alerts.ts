@@ -6,6 +6,8 @@ import { insertJobAlerts } from "@dailies/db/queries/notifications";
 
 import type { Context } from "../context";
 import type { Task } from "../ports/task-queue";
+import { runTransaction } from "../transaction";
+import { dispatchNotification } from "./deliveries";
 
 /** `notificationId` is fixed at enqueue time, so that a retry alerts nobody twice. */
 const JobAlertsPayload = z.object({ jobId: z.uuid(), notificationId: z.uuid() });
@@ -26,11 +28,8 @@ export async function sendJobAlerts(
 ): Promise<void> {
   const job = await getJobRow(context.db, jobId);
   if (job.status !== "open") return;
-  const alertedUserIds = await insertJobAlerts(
-    context.db,
-    notificationId,
-    job,
-    context.clock.now(),
-  );
-  context.liveEvents.emit(alertedUserIds, "data:update", {});
+  await runTransaction(context, async (tx) => {
+    const alertedUserIds = await insertJobAlerts(tx.db, notificationId, job, tx.clock.now());
+    await dispatchNotification(tx, { id: notificationId, type: "job_alert" }, alertedUserIds);
+  });
 }

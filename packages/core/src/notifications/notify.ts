@@ -5,11 +5,12 @@ import { insertNotifications, type NewNotification } from "@dailies/db/queries/n
 import type { PencilRow } from "@dailies/db/queries/pencils";
 
 import type { Context } from "../context";
+import { dispatchNotification } from "./deliveries";
 
 export type Side = "crew" | "company";
 type NotificationEvent = Omit<NewNotification, "id" | "userId" | "createdAt" | "readAt">;
 
-/** Stores `event` for each of `userIds`. Call it in the transaction that causes the event. */
+/** Stores, mails and pushes `event` to `userIds`. Call it in the transaction that causes it. */
 export async function notifyUsers(
   tx: Context,
   userIds: string[],
@@ -20,7 +21,7 @@ export async function notifyUsers(
     tx.db,
     userIds.map((userId) => ({ ...shared, userId })),
   );
-  tx.liveEvents.emit(notifiedUserIds, "data:update", {});
+  await dispatchNotification(tx, shared, notifiedUserIds);
 }
 
 export async function notifyCompany(

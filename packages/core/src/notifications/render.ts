@@ -4,21 +4,27 @@ import { summariseDates } from "@dailies/rules/date-format";
 import { toLondonDate } from "@dailies/rules/london-time";
 import { formatRate } from "@dailies/rules/money";
 import type { NotificationType } from "@dailies/rules/notifications";
+import { getPencilStatus } from "@dailies/rules/pencils";
 
-import type { Template } from "./template";
+import type { NotificationContent, Template } from "./template";
 import { jobTemplates } from "./templates/jobs";
 import { paymentTemplates } from "./templates/payments";
 import { pencilTemplates } from "./templates/pencils";
+import { reminderTemplates } from "./templates/reminders";
 import { threadTemplates } from "./templates/threads";
 
 const TEMPLATES: Record<NotificationType, Template> = {
   ...jobTemplates,
   ...paymentTemplates,
   ...pencilTemplates,
+  ...reminderTemplates,
   ...threadTemplates,
 };
 
-export function renderNotification(view: NotificationView, now: Date): Notification {
+export function renderNotification(
+  view: NotificationView,
+  now: Date,
+): Notification & NotificationContent {
   const terms = view.pencil ?? view.job;
   const content = TEMPLATES[view.type]({
     ...view,
@@ -27,6 +33,7 @@ export function renderNotification(view: NotificationView, now: Date): Notificat
     crewName: view.crewName ?? "",
     dates: terms ? summariseDates(terms.dates, toLondonDate(now)) : "",
     dayRate: terms ? formatRate(terms.dayRatePence) : "",
+    pencilStatus: view.pencil && getPencilStatus(view.pencil, now),
     isForCrew: view.userId === view.crewUserId,
     now,
   });

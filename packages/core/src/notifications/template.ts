@@ -1,4 +1,5 @@
 import type { NotificationView } from "@dailies/db/queries/notifications";
+import type { PencilStatus } from "@dailies/rules/pencils";
 
 /** A stored notification with its display strings. A string is empty if its record is not referenced. */
 export interface TemplateValues extends NotificationView {
@@ -8,6 +9,8 @@ export interface TemplateValues extends NotificationView {
   /** The pencil's dates and day rate or, without a pencil, the job's. */
   dates: string;
   dayRate: string;
+  /** The status at `now`, with expiry applied. */
+  pencilStatus: PencilStatus | null;
   isForCrew: boolean;
   now: Date;
 }

@@ -13,6 +13,8 @@ import {
 import type { Database } from "../client";
 import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
 import { companies } from "../schema/accounts";
+import { alertPrefs } from "../schema/alert-prefs";
+import { bookings } from "../schema/bookings";
 import { jobs } from "../schema/jobs";
 import { notifications } from "../schema/notifications";
 import { pencils } from "../schema/pencils";
@@ -48,6 +50,7 @@ export async function insertJobAlerts(
     insert into ${notifications} (user_id, id, type, job_id, created_at)
     select ${crewProfiles.userId}, ${id}, 'job_alert', ${job.id}, ${now.toISOString()} from ${crewProfiles}
     where ${crewProfiles.isListed} and ${crewProfiles.department} = ${job.department} and ${isWithinRadius(job)}
+      and ${crewProfiles.userId} not in (select ${alertPrefs.userId} from ${alertPrefs} where not ${alertPrefs.enabled})
     on conflict do nothing
     returning user_id as "userId"
   `);
@@ -62,6 +65,8 @@ function selectNotificationViews(db: Database) {
         title: jobs.title,
         dates: jobs.dates,
         town: jobs.town,
+        callTime: jobs.callTime,
+        status: jobs.status,
         dayRatePence: jobs.dayRatePence,
       },
       pencil: {
@@ -69,7 +74,10 @@ function selectNotificationViews(db: Database) {
         lostDates: pencils.lostDates,
         dayRatePence: pencils.dayRatePence,
         expiresAt: pencils.expiresAt,
+        status: pencils.status,
+        isCapturing: pencils.isCapturing,
       },
+      bookingStatus: bookings.status,
       message: { threadId: messages.threadId, text: messages.text },
       companyName: companies.name,
       crewName: crewProfiles.displayName,
@@ -78,6 +86,7 @@ function selectNotificationViews(db: Database) {
     .leftJoin(jobs, eq(jobs.id, notifications.jobId))
     .leftJoin(companies, eq(companies.id, jobs.companyId))
     .leftJoin(pencils, eq(pencils.id, notifications.pencilId))
+    .leftJoin(bookings, eq(bookings.id, notifications.bookingId))
     .leftJoin(messages, eq(messages.id, notifications.messageId))
     .leftJoin(crewProfiles, eq(crewProfiles.userId, notifications.crewUserId));
 }
@@ -90,6 +99,13 @@ export async function listNotificationViews(db: Database, userId: string, page: 
     .orderBy(desc(notifications.id))
     .limit(page.limit + 1);
   return toPage(rows, page);
+}
+
+/** Returns notification `id` as each of `userIds` has it. */
+export function listRecipientViews(db: Database, id: string, userIds: string[]) {
+  return selectNotificationViews(db).where(
+    and(inArray(notifications.userId, userIds), eq(notifications.id, id)),
+  );
 }
 
 /** Counts the unread rows among the user's `windowSize` newest notifications. */

@@ -25,6 +25,10 @@ export const notifications = pgTable(
     dedupeKey: text(),
     createdAt: instant().notNull(),
     readAt: instant(),
+    /** Set while the notification's mail is delayed. */
+    mailDueAt: instant(),
+    mailedAt: instant(),
+    pushedTokenIds: uuid().array(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
@@ -34,5 +38,8 @@ export const notifications = pgTable(
     uniqueIndex("notifications_dedupe_index")
       .on(table.userId, table.dedupeKey)
       .where(sql`dedupe_key is not null`),
+    index("notifications_mail_due_index")
+      .on(table.mailDueAt)
+      .where(sql`mail_due_at is not null`),
   ],
 );

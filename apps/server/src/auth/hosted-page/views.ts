@@ -11,7 +11,7 @@ interface StepProps {
   error?: string;
 }
 
-function renderPage(title: string, content: Markup): Markup {
+export function renderPage(title: string, content: Markup): Markup {
   return html`<!doctype html>
     <html lang="en-GB">
       <head>

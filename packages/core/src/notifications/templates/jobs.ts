@@ -5,6 +5,8 @@ export const jobTemplates = {
     title: `New job: ${jobTitle}`,
     body: `${companyName} · ${dates} · ${job?.town} · ${dayRate} a day`,
     path: `/jobs/${jobId}`,
+    action: "View the job",
+    isStale: job?.status !== "open",
   }),
   job_filled: ({ jobId, jobTitle, companyName }) => ({
     title: "A job you applied for has been filled",
@@ -20,6 +22,7 @@ export const jobTemplates = {
     title: `${crewName} has applied`,
     body: `See their availability for ${jobTitle}.`,
     path: `/jobs/${jobId}?tab=applicants`,
+    action: "View applicants",
   }),
   application_declined: ({ jobId, jobTitle, companyName }) => ({
     title: "Your application was not taken forward",

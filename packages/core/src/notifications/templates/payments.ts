@@ -1,19 +1,33 @@
 import type { Template } from "../template";
 
 export const paymentTemplates = {
-  payout_setup_needed: ({ companyName, jobTitle }) => ({
+  payout_setup_needed: ({ companyName, jobTitle, pencilStatus }) => ({
     title: "Finish your payout setup to get booked",
     body: `${companyName} tried to pay you for ${jobTitle}, and cannot until your payouts are set up.`,
     path: "/payouts",
+    action: "Finish setup",
+    isStale: pencilStatus !== "held",
   }),
-  payment_voided: ({ pencilId, crewName, jobTitle }) => ({
+  payment_voided: ({ pencilId, crewName, jobTitle, pencilStatus }) => ({
     title: "You were not charged",
     body: `We could not book ${crewName} for ${jobTitle}, so the card payment was cancelled.`,
     path: `/pencils/${pencilId}`,
+    action: "View the pencil",
+    isStale: pencilStatus === "booked",
   }),
-  booking_paid: ({ bookingId, isForCrew, companyName, crewName, jobTitle, dates }) => ({
+  booking_paid: ({
+    bookingId,
+    isForCrew,
+    companyName,
+    crewName,
+    jobTitle,
+    dates,
+    bookingStatus,
+  }) => ({
     title: isForCrew ? `${companyName} has booked and paid you` : `${crewName} is booked`,
     body: `${jobTitle} · ${dates}. You can now see each other’s contact details.`,
     path: `/bookings/${bookingId}`,
+    action: "View the booking",
+    isStale: bookingStatus === "refunded",
   }),
 } satisfies Record<string, Template>;

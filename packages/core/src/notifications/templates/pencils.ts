@@ -13,20 +13,25 @@ function describeClash({ pencil, crewName, jobTitle }: TemplateValues): string {
 }
 
 export const pencilTemplates = {
-  pencil_offered: ({ pencilId, companyName, jobTitle, dates, dayRate }) => ({
+  pencil_offered: ({ pencilId, companyName, jobTitle, dates, dayRate, pencilStatus }) => ({
     title: `${companyName} has pencilled you`,
     body: `${jobTitle} · ${dates} · ${dayRate} a day. Accept the hold or decline.`,
     path: `/pencils/${pencilId}`,
+    action: "Answer the pencil",
+    isStale: pencilStatus !== "offered",
   }),
-  pencil_accepted: ({ pencilId, crewName, jobTitle, dates }) => ({
+  pencil_accepted: ({ pencilId, crewName, jobTitle, dates, pencilStatus }) => ({
     title: `${crewName} has accepted your hold`,
     body: `${jobTitle} · ${dates}. Confirm and pay to book them.`,
     path: `/pencils/${pencilId}`,
+    action: "View the pencil",
+    isStale: pencilStatus !== "held",
   }),
   pencil_declined: ({ jobId, crewName, jobTitle, dates }) => ({
     title: `${crewName} has declined your pencil`,
     body: `${jobTitle} · ${dates}. See who else is free.`,
     path: `/jobs/${jobId}`,
+    action: "Find other crew",
   }),
   pencil_released: (values) => ({
     title: `Your pencil ${values.isForCrew ? `from ${values.companyName}` : `on ${values.crewName}`} was released`,

@@ -1,0 +1,41 @@
+import { formatInstant } from "@dailies/rules/date-format";
+import { toLondonDate } from "@dailies/rules/london-time";
+
+import type { Template, TemplateValues } from "../template";
+
+function describeExpiry({ pencil, pencilStatus, isForCrew, now }: TemplateValues): string {
+  const expiry = pencil && formatInstant(pencil.expiresAt, now);
+  if (pencilStatus === "offered") {
+    const nextStep = isForCrew ? "Accept the hold or decline." : "They have not answered yet.";
+    return `It expires ${expiry}. ${nextStep}`;
+  }
+  if (pencilStatus === "held") {
+    const nextStep = isForCrew ? "They have not confirmed yet." : "Confirm and pay to book them.";
+    return `It expires ${expiry}. ${nextStep}`;
+  }
+  return pencilStatus === "booked" ? "It has since been booked." : "It has since ended.";
+}
+
+export const reminderTemplates = {
+  pencil_expiring: (values) => ({
+    title: `Your pencil ${values.isForCrew ? `from ${values.companyName}` : `on ${values.crewName}`} expires soon`,
+    body: `${values.jobTitle} · ${values.dates}. ${describeExpiry(values)}`,
+    path: `/pencils/${values.pencilId}`,
+    action: "View the pencil",
+    isStale: values.pencilStatus !== "offered" && values.pencilStatus !== "held",
+  }),
+  booking_reminder: (values) => {
+    const { job, jobTitle, isForCrew, companyName, crewName, dates } = values;
+    const isDayBefore = toLondonDate(values.createdAt) === toLondonDate(values.now);
+    const callTime = job?.callTime && `Call time ${job.callTime}`;
+    return {
+      title: isDayBefore ? `${jobTitle} starts tomorrow` : `Booking reminder: ${jobTitle}`,
+      body: [isForCrew ? companyName : crewName, dates, job?.town, callTime]
+        .filter(Boolean)
+        .join(" · "),
+      path: `/bookings/${values.bookingId}`,
+      action: "View the booking",
+      isStale: !isDayBefore || values.bookingStatus !== "paid",
+    };
+  },
+} satisfies Record<string, Template>;
