@@ -2,6 +2,7 @@ import IconDatabase from "@tabler/icons-react-native/IconDatabase";
 
 import { ContactSection } from "@/components/accounts/contact-section";
 import { SignOutButton } from "@/components/accounts/sign-out-button";
+import { AlertsSection } from "@/components/alert-prefs/alerts-section";
 import { CalendarSyncSection } from "@/components/calendar/calendar-sync-section";
 import { LinkRow } from "@/components/ui/link-row";
 import { Screen } from "@/components/ui/screen";
@@ -11,6 +12,7 @@ export default function SettingsScreen() {
   return (
     <Screen title="Settings">
       <ContactSection />
+      <AlertsSection />
       <CalendarSyncSection />
       <Section title="About">
         <LinkRow href="/data-credits" icon={IconDatabase} title="Data credits" />

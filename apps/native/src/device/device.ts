@@ -11,6 +11,7 @@ import type { KeyValueStore } from "./key-value-store";
 import type { Network } from "./network";
 import type { CreatePaymentSheet } from "./payment-sheet";
 import type { PayoutOnboarding } from "./payout-onboarding";
+import type { PushNotifications } from "./push-notifications";
 import type { Toasts } from "./toasts";
 import type { TokenStore } from "./token-store";
 
@@ -28,6 +29,7 @@ export interface Device {
   network: Network;
   createPaymentSheet: CreatePaymentSheet;
   payoutOnboarding: PayoutOnboarding;
+  pushNotifications: PushNotifications;
   toasts: Toasts;
   tokenStore: TokenStore;
 }

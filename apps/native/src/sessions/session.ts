@@ -35,6 +35,8 @@ export function createSession(
     if (token === null || device.tokenStore.get() !== token) return;
     await device.tokenStore.delete();
     await calendarSync.setEnabled(false);
+    // Not awaited: on Android it waits for the network.
+    void device.pushNotifications.unregister();
     device.keyValueStore.clear();
     onTokenChange(null);
   }

@@ -2,6 +2,7 @@ import type { Device } from "@/device/device";
 import { openSocketTransport } from "@dailies/client/live/socket-transport";
 
 import { createInMemoryDeviceCalendar } from "../in-memory/device-calendar";
+import { createInMemoryPushNotifications } from "../in-memory/push-notifications";
 import { authBrowser } from "./auth-browser";
 import { dialogs } from "./dialogs";
 import { keyValueStore } from "./key-value-store";
@@ -32,6 +33,7 @@ export function createBrowserDevice(): Device {
     network,
     createPaymentSheet,
     payoutOnboarding,
+    pushNotifications: createInMemoryPushNotifications({ permission: "requestable" }),
     toasts,
     tokenStore,
   };

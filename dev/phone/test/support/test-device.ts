@@ -2,6 +2,7 @@ import type { Device } from "@/device/device";
 
 import { createInMemoryDeviceCalendar } from "../../src/in-memory/device-calendar";
 import { createInMemoryKeyValueStore } from "../../src/in-memory/key-value-store";
+import { createInMemoryPushNotifications } from "../../src/in-memory/push-notifications";
 import { createInMemoryTokenStore } from "../../src/in-memory/token-store";
 import { readTestData } from "./test-data";
 
@@ -19,6 +20,7 @@ export function createTestDevice(token: string | null, overrides: Partial<Device
     keyValueStore: createInMemoryKeyValueStore(),
     network: { subscribe: () => () => {} },
     payoutOnboarding: { open: async () => {} },
+    pushNotifications: createInMemoryPushNotifications({ permission: "requestable" }),
     toasts: { showSuccess: () => {}, showError: () => {} },
     tokenStore: createInMemoryTokenStore(token),
     ...overrides,

@@ -1,6 +1,8 @@
 import { useCalendarSync } from "@/calendar/hooks";
 import { ScreenStack } from "@/components/navigation/screen-stack";
 import { useDevice } from "@/device/device";
+import { usePushRegistration } from "@/notifications/push-status";
+import { usePushTaps } from "@/notifications/push-taps";
 import { ThreadsProvider } from "@dailies/client/threads/provider";
 
 // A deep link opens on top of the tabs, so there is a screen to go back to after a cold start.
@@ -9,6 +11,8 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function AppLayout() {
   const { keyValueStore } = useDevice();
   useCalendarSync();
+  usePushRegistration();
+  usePushTaps();
   return (
     <ThreadsProvider store={keyValueStore}>
       <ScreenStack />

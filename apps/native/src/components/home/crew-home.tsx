@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { PushPrompt } from "@/components/alert-prefs/push-prompt";
 import { EntryRow } from "@/components/calendar/entry-row";
 import { JobFeed } from "@/components/jobs/job-feed";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
@@ -50,6 +51,7 @@ export function CrewHome() {
             <RatePrompt profile={profile} />
             <PayoutPrompt />
             <OpenPencils />
+            <PushPrompt reason="Get new jobs, pencils and messages the moment they arrive." />
             {nextBooking && (
               <Section title={nextBooking.heading}>
                 <EntryRow entry={nextBooking.entry} />

@@ -1,5 +1,6 @@
 import IconMovie from "@tabler/icons-react-native/IconMovie";
 
+import { PushPrompt } from "@/components/alert-prefs/push-prompt";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
@@ -27,6 +28,7 @@ export function ProductionHome() {
       empty={<EmptyState icon={IconMovie} {...emptyText} />}
       footer={<PostJobButton />}
     >
+      <PushPrompt reason="Know the moment crew apply, answer a pencil or send a message." />
       <Segmented label="Status" options={JOB_STATUS_FILTERS} value={status} onChange={setStatus} />
     </ListScreen>
   );

@@ -14,27 +14,28 @@ export interface ToggleProps {
   disabled?: boolean;
 }
 
-export function Switch({ label, hint, value, onChange, disabled }: ToggleProps) {
+/** The control alone. Only screen readers present its `label`. */
+export function SwitchControl({ label, value, onChange, disabled }: Omit<ToggleProps, "hint">) {
   const trackColor = { false: useThemeColor("input"), true: useThemeColor("primary") };
   const thumbColor = useThemeColor("foreground");
   return (
-    <ListRow
-      title={label}
-      subtitle={hint}
-      trailing={
-        <View>
-          <NativeSwitch
-            accessibilityLabel={label}
-            value={value}
-            onValueChange={onChange}
-            disabled={disabled}
-            trackColor={trackColor}
-            thumbColor={thumbColor}
-            ios_backgroundColor={trackColor.false}
-          />
-        </View>
-      }
-    />
+    <View>
+      <NativeSwitch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={trackColor}
+        thumbColor={thumbColor}
+        ios_backgroundColor={trackColor.false}
+      />
+    </View>
+  );
+}
+
+export function Switch({ hint, ...control }: ToggleProps) {
+  return (
+    <ListRow title={control.label} subtitle={hint} trailing={<SwitchControl {...control} />} />
   );
 }
 

@@ -10,6 +10,7 @@ import { haptics } from "./haptics";
 import { createKeyValueStore } from "./key-value-store";
 import { network } from "./network";
 import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
+import { createPushNotifications } from "./push-notifications";
 import { toasts } from "./toasts";
 import { tokenStore } from "./token-store";
 
@@ -32,6 +33,7 @@ export function createNativeDevice(): Device {
     network,
     createPaymentSheet,
     payoutOnboarding,
+    pushNotifications: createPushNotifications(),
     toasts,
     tokenStore,
   };

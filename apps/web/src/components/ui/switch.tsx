@@ -10,6 +10,18 @@ interface SwitchProps extends Omit<BaseSwitch.Root.Props, "className"> {
   className?: string;
 }
 
+/** The control alone. Outside a field it needs an `aria-label`. */
+export function SwitchControl(props: Omit<BaseSwitch.Root.Props, "className">) {
+  return (
+    <BaseSwitch.Root
+      className="bg-input data-checked:bg-primary relative flex h-6 w-11 shrink-0 cursor-pointer rounded-full p-0.5 transition-colors before:absolute before:inset-x-0 before:-inset-y-2.5 data-disabled:opacity-50"
+      {...props}
+    >
+      <BaseSwitch.Thumb className="bg-foreground data-checked:bg-background size-5 rounded-full data-checked:translate-x-5 motion-safe:transition-transform" />
+    </BaseSwitch.Root>
+  );
+}
+
 export function Switch({ label, description, className, ...props }: SwitchProps) {
   return (
     <BaseField.Root className={cn("flex min-h-11 items-center justify-between gap-4", className)}>
@@ -21,12 +33,7 @@ export function Switch({ label, description, className, ...props }: SwitchProps)
           </BaseField.Description>
         )}
       </div>
-      <BaseSwitch.Root
-        className="bg-input data-checked:bg-primary relative flex h-6 w-11 shrink-0 cursor-pointer rounded-full p-0.5 transition-colors before:absolute before:inset-x-0 before:-inset-y-2.5 data-disabled:opacity-50"
-        {...props}
-      >
-        <BaseSwitch.Thumb className="bg-foreground data-checked:bg-background size-5 rounded-full data-checked:translate-x-5 motion-safe:transition-transform" />
-      </BaseSwitch.Root>
+      <SwitchControl {...props} />
     </BaseField.Root>
   );
 }

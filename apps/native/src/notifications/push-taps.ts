@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+
+import { useDevice } from "@/device/device";
+import { PushData } from "@dailies/api/alert-prefs";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { useMarkNotificationsRead } from "@dailies/client/notifications/mutations";
+
+/** Opens a tapped push's screen, if the push was sent to the signed-in user. */
+export function usePushTaps(): void {
+  const { pushNotifications, keyValueStore } = useDevice();
+  const { id: userId } = useAccount();
+  const { mutate: markRead } = useMarkNotificationsRead();
+
+  useEffect(
+    () =>
+      pushNotifications.subscribeToTaps((payload) => {
+        const { data } = PushData.safeParse(payload);
+        if (data?.userId !== userId) return;
+        // Stored, because Android repeats the launching tap when it restores the app from Recents.
+        const openedKey = `opened-push:${data.notificationId}`;
+        if (keyValueStore.get(openedKey)) return;
+        keyValueStore.set(openedKey, "true");
+        router.navigate(data.path);
+        markRead({ ids: [data.notificationId] });
+      }),
+    [pushNotifications, keyValueStore, userId, markRead],
+  );
+}

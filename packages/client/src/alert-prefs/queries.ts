@@ -1,0 +1,5 @@
+import type { Client } from "../client";
+
+export function getAlertPrefsQuery({ api }: Client) {
+  return api.queryOptions("get", "/alert-prefs");
+}
