@@ -1,9 +1,14 @@
+import { IconCalendar, IconMapPin } from "@tabler/icons-react";
+
 import { ButtonLink } from "@/components/ui/button";
-import { PageHeader } from "@/components/ui/page-header";
+import { Fact, PageHeader } from "@/components/ui/page-header";
 import type { Pencil } from "@dailies/api/types.gen";
+import { useToday } from "@dailies/client/time/hooks";
+import { summariseDates } from "@dailies/rules/date-format";
 
 /** The header of a pencil's page and of its booking's page. */
 export function PencilHeader({ pencil, eyebrow }: { pencil: Pencil; eyebrow: string }) {
+  const dates = summariseDates(pencil.dates, useToday());
   return (
     <PageHeader
       eyebrow={eyebrow}
@@ -13,6 +18,9 @@ export function PencilHeader({ pencil, eyebrow }: { pencil: Pencil; eyebrow: str
           View job
         </ButtonLink>
       }
-    />
+    >
+      <Fact icon={IconCalendar}>{dates}</Fact>
+      <Fact icon={IconMapPin}>{pencil.job.town}</Fact>
+    </PageHeader>
   );
 }

@@ -13,7 +13,7 @@ export function TermsSection({ pencil }: { pencil: Pencil }) {
           {terms.map(({ label, value }) => (
             <div key={label} className="flex gap-4">
               <dt className="text-muted w-20 shrink-0 sm:w-28">{label}</dt>
-              <dd className="min-w-0">{value}</dd>
+              <dd className="min-w-0 whitespace-pre-line">{value}</dd>
             </div>
           ))}
         </dl>

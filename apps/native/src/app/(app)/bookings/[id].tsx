@@ -12,11 +12,14 @@ import type { BookingDetail } from "@dailies/api/types.gen";
 import { useBookingPriceTable } from "@dailies/client/bookings/price";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
+import { useToday } from "@dailies/client/time/hooks";
+import { summariseDates } from "@dailies/rules/date-format";
 
 function BookingSections({ booking }: { booking: BookingDetail }) {
+  const dates = summariseDates(booking.pencil.dates, useToday());
   const priceTable = useBookingPriceTable(booking);
   return (
-    <Screen overline="Booking" title={booking.pencil.job.title}>
+    <Screen overline="Booking" title={booking.pencil.job.title} subtitle={dates}>
       <BookingSummary booking={booking} />
       <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
       <TermsSection pencil={booking.pencil} />

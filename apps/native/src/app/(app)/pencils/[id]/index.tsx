@@ -15,9 +15,12 @@ import { useClient } from "@dailies/client/context";
 import { usePriceTable } from "@dailies/client/payments/price-lines";
 import { isPencilActive, usePrimaryAction } from "@dailies/client/pencils/actions";
 import { getPencilQuery } from "@dailies/client/pencils/queries";
+import { useToday } from "@dailies/client/time/hooks";
+import { summariseDates } from "@dailies/rules/date-format";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
 function PencilSections({ pencil }: { pencil: PencilDetail }) {
+  const dates = summariseDates(pencil.dates, useToday());
   const priceTable = usePriceTable(pencil);
   const hasActions = usePrimaryAction(pencil) !== null || isPencilActive(pencil);
   const isOpen = isPencilOpen(pencil.status);
@@ -25,6 +28,7 @@ function PencilSections({ pencil }: { pencil: PencilDetail }) {
     <Screen
       overline="Pencil"
       title={pencil.job.title}
+      subtitle={dates}
       footer={hasActions && <PencilActions pencil={pencil} />}
     >
       <PencilSummary pencil={pencil} />

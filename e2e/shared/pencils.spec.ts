@@ -1,0 +1,81 @@
+import { expect } from "@playwright/test";
+
+import { createHeldPencil, createOfferedPencil, createProduction } from "@dailies/test/fixtures";
+
+import { expectText, followLink } from "../support/content";
+import { pressButton } from "../support/controls";
+import { submitCard } from "../support/payment-provider";
+import { checkScreen } from "../support/screens";
+import { test } from "../support/test";
+
+test("an unanswered pencil expires after 24 hours and frees its days", async ({
+  server,
+  openAs,
+}) => {
+  await server.setClock("2027-03-01T09:00:00Z");
+  const { crew, pencil } = await createOfferedPencil(server);
+  const page = await openAs(crew, `/pencils/${pencil.id}`);
+  await expectText(page, "Answer by tomorrow");
+  await checkScreen(page, "pencil-offered");
+
+  await server.setClock(pencil.expiresAt);
+
+  await expect(page.getByRole("heading", { name: "Pencil expired" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Accept hold" })).toBeHidden();
+  await page.goto("/calendar");
+  await expect(page.getByRole("button", { name: "Wednesday 3 March, Free" })).toBeVisible();
+});
+
+test("an accepted hold reaches the production's open page without a reload", async ({
+  server,
+  openAs,
+}) => {
+  const { crew, production, pencil } = await createOfferedPencil(server);
+  const productionPage = await openAs(production, `/pencils/${pencil.id}`);
+  await expectText(productionPage, "Waiting for an answer");
+  const crewPage = await openAs(crew, `/pencils/${pencil.id}`);
+
+  await pressButton(crewPage, "Accept hold");
+
+  await expect(productionPage.getByRole("link", { name: "Confirm and pay" })).toBeVisible();
+  await checkScreen(productionPage, "pencil-held");
+});
+
+test("a production releases a pencil after confirming", async ({ server, openAs }) => {
+  const { production, pencil } = await createHeldPencil(server);
+  const page = await openAs(production, `/pencils/${pencil.id}`);
+
+  await pressButton(page, "Release");
+  await pressButton(page.getByRole("alertdialog"), "Release pencil");
+
+  await expect(page.getByRole("heading", { name: "Pencil released" })).toBeVisible();
+});
+
+test("paying releases a clashing pencil, whose production is told and offered the rest", async ({
+  server,
+  surface,
+  openAs,
+}) => {
+  const { crew, production, pencil } = await createHeldPencil(server);
+  const clash = await createHeldPencil(server, {
+    crew,
+    production: await createProduction(server, { name: "Quayside Pictures" }),
+    jobInput: { title: "Music video", dates: ["2027-03-04", "2027-03-05"] },
+  });
+  const payerPage = await openAs(production, `/pencils/${pencil.id}/pay`);
+
+  await pressButton(payerPage, "Pay £880.00");
+  await submitCard(payerPage, surface, "Successful card");
+  await expectText(payerPage, "Tom Okafor is booked");
+  await server.drainTasks();
+
+  const page = await openAs(clash.production, "/notifications");
+  await followLink(page, "released");
+  await expectText(
+    page,
+    "Tom Okafor was booked elsewhere on Thu 4 March. You can pencil Fri 5 March again.",
+  );
+  await checkScreen(page, "pencil-released");
+  await followLink(page, "Pencil the other days");
+  await expect(page).toHaveURL(`/crew/${crew.userId}?jobId=${clash.job.id}`);
+});

@@ -1,0 +1,15 @@
+import { expect, type Page } from "@playwright/test";
+
+export async function followLink(page: Page, name: string): Promise<void> {
+  await page.getByRole("link", { name }).click();
+}
+
+/** Ignores hidden matches, because the phone keeps the screens below the top one mounted. */
+export async function expectText(page: Page, text: string | RegExp): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+export async function expectPriceLine(page: Page, label: string, amount: string): Promise<void> {
+  const line = page.getByText(label, { exact: true }).filter({ visible: true }).locator("..");
+  await expect(line).toHaveText(`${label}${amount}`);
+}

@@ -1,0 +1,104 @@
+import { describe, expect, test } from "vitest";
+
+import { listDates } from "@dailies/rules/dates";
+import { calculatePrice } from "@dailies/rules/pricing";
+
+import { ApiError } from "../src/http/api-error";
+import { getPaymentNotice } from "../src/payments/confirmation";
+import {
+  buildCostTable,
+  buildEarningsTable,
+  buildItemisedTable,
+} from "../src/payments/price-lines";
+import { describePayment } from "../src/payments/results";
+import { buildBooking, buildPencil, NOW } from "./support/records";
+
+function sumLines(lines: readonly { pence: number | null }[]): number {
+  return lines.reduce((sum, line) => sum + (line.pence ?? 0), 0);
+}
+
+describe("price tables", () => {
+  const terms = {
+    dates: listDates("2027-03-01", "2027-04-09"),
+    dayRatePence: 333_35,
+    kit: [{ name: "Focus kit", dailyHirePence: 75_00 }],
+  };
+  const pricedTerms = { ...terms, price: calculatePrice(terms, { isVatRegistered: true }) };
+
+  test("the production's lines add up to the amount charged", () => {
+    expect(sumLines(buildCostTable(pricedTerms).groups.flat())).toBe(pricedTerms.price.totalPence);
+  });
+
+  test("crew receive days, kit and VAT with no commission", () => {
+    expect(buildEarningsTable(pricedTerms)).toEqual({
+      groups: [
+        [
+          { label: "40 days × £333.35", pence: 13_334_00 },
+          { label: "Focus kit × 40", pence: 3_000_00 },
+          { label: "VAT (20%)", pence: 3_266_80 },
+        ],
+      ],
+      totalLabel: "You receive",
+      totalPence: 19_600_80,
+    });
+  });
+
+  test.each([3, 40])(
+    "with %i of 40 days listed, the lines add up to the subtotal",
+    (listedDayCount) => {
+      const { groups } = buildItemisedTable(pricedTerms, listedDayCount, "2027-02-15");
+
+      expect(sumLines(groups[0]!)).toBe(pricedTerms.price.subtotalPence);
+    },
+  );
+});
+
+describe("describePayment", () => {
+  test("offers a retry after a cancelled card page", () => {
+    const result = describePayment(
+      { booking: buildBooking(), outcome: "cancelled", problem: null },
+      NOW,
+    );
+
+    expect(result).toMatchObject({ title: "Payment cancelled", nextStep: "retry" });
+  });
+
+  test("offers no retry while the payment is processing", () => {
+    const result = describePayment(
+      { booking: buildBooking(), outcome: "processing", problem: null },
+      NOW,
+    );
+
+    expect(result).toMatchObject({ kind: "processing", nextStep: null });
+  });
+
+  test("offers no retry once a declined card's pencil has expired", () => {
+    const booking = buildBooking({
+      status: "cancelled",
+      pencil: buildPencil({ status: "expired" }),
+    });
+
+    expect(describePayment({ booking, outcome: "declined", problem: null }, NOW)).toMatchObject({
+      description: "This pencil is no longer held.",
+      nextStep: "pencil",
+    });
+  });
+
+  test("leads to the booking when a later checkout paid for it", () => {
+    const booking = buildBooking({ status: "paid" });
+
+    expect(describePayment({ booking, outcome: "not_charged", problem: null }, NOW)).toMatchObject({
+      title: "Already booked",
+      nextStep: "booking",
+    });
+  });
+});
+
+test("a refusal is no longer shown once the booking stops reporting its problem", () => {
+  const error = new ApiError(409, {
+    code: "payouts_incomplete",
+    message: "Crew payout setup incomplete",
+  });
+
+  expect(getPaymentNotice(buildBooking({ paymentProblem: null }), error)).toBeNull();
+});

@@ -1,0 +1,34 @@
+import { expect, test } from "vitest";
+
+import { getPrimaryAction, isPencilActive, listRemainingDates } from "../src/pencils/actions";
+import { summarisePencil } from "../src/pencils/summary";
+import { buildPencil, NOW } from "./support/records";
+
+test("a pencil whose payment is being captured offers no action", () => {
+  const pencil = buildPencil({ isCapturing: true });
+
+  expect(isPencilActive(pencil)).toBe(false);
+  expect(getPrimaryAction(pencil, false, "2027-03-01")).toBeNull();
+});
+
+test("a pencil whose payment is being captured says so in place of its expiry", () => {
+  expect(summarisePencil(buildPencil({ isCapturing: true }), true, NOW).title).toBe(
+    "Payment is going through",
+  );
+});
+
+test("the remaining dates exclude lost and past dates", () => {
+  const pencil = buildPencil({
+    status: "released",
+    dates: ["2027-03-03", "2027-03-04", "2027-03-05"],
+    lostDates: ["2027-03-05"],
+  });
+
+  expect(listRemainingDates(pencil, "2027-03-04")).toEqual(["2027-03-04"]);
+});
+
+test("a clash on every date offers nothing again", () => {
+  const pencil = buildPencil({ status: "released", lostDates: ["2027-03-03", "2027-03-04"] });
+
+  expect(getPrimaryAction(pencil, false, "2027-03-01")).toBeNull();
+});
