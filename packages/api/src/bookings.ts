@@ -4,8 +4,10 @@ import * as z from "zod";
 import { BOOKING_STATUSES } from "@dailies/rules/bookings";
 
 import { Contact } from "./accounts";
+import { Cancellation } from "./cancellations";
 import { DateField, Id, IdParam } from "./fields";
 import { HistoryEvent } from "./history";
+import { Invoice } from "./invoices";
 import { definePage, PageQuery } from "./paging";
 import { Pencil, Price } from "./pencils";
 
@@ -29,6 +31,12 @@ export const BookingDetail = Booking.extend({
   paymentProblem: PaymentProblem.nullable().describe(
     "Production only: why payment would be refused now.",
   ),
+  invoices: z.array(Invoice),
+  cancellations: z.array(Cancellation).describe("Requests to cancel, newest first."),
+  refund: z
+    .object({ reason: z.string().nullable() })
+    .nullable()
+    .describe("Set once staff refund the booking. It stays paid until the provider confirms."),
   history: z.array(HistoryEvent),
 }).meta({ id: "BookingDetail" });
 export type BookingDetail = z.infer<typeof BookingDetail>;

@@ -3,8 +3,10 @@ import { alertPrefsContract } from "./alert-prefs";
 import { applicationsContract } from "./applications";
 import { bookingsContract } from "./bookings";
 import { calendarContract } from "./calendar";
+import { cancellationsContract } from "./cancellations";
 import { companiesContract } from "./companies";
 import { crewContract } from "./crew";
+import { invoicesContract } from "./invoices";
 import { jobsContract } from "./jobs";
 import { notificationsContract } from "./notifications";
 import { paymentsContract } from "./payments";
@@ -12,6 +14,7 @@ import { payoutsContract } from "./payouts";
 import { pencilsContract } from "./pencils";
 import { profilesContract } from "./profiles";
 import { rateMinimumsContract } from "./rate-minimums";
+import { refundsContract } from "./refunds";
 import { sessionsContract } from "./sessions";
 import { threadsContract } from "./threads";
 
@@ -21,8 +24,10 @@ export const contract = {
   applications: applicationsContract,
   bookings: bookingsContract,
   calendar: calendarContract,
+  cancellations: cancellationsContract,
   companies: companiesContract,
   crew: crewContract,
+  invoices: invoicesContract,
   jobs: jobsContract,
   notifications: notificationsContract,
   payments: paymentsContract,
@@ -30,6 +35,7 @@ export const contract = {
   pencils: pencilsContract,
   profiles: profilesContract,
   rateMinimums: rateMinimumsContract,
+  refunds: refundsContract,
   sessions: sessionsContract,
   threads: threadsContract,
 };

@@ -36,12 +36,23 @@ export function defineRequiredText(label: string, maxLength: number) {
   return defineText(label, maxLength).min(1, `${label} is required.`);
 }
 
-/** Required text without line breaks. */
-export function defineLine(label: string, maxLength: number = LIMITS.nameLength) {
-  return defineRequiredText(label, maxLength).refine(
+function refuseLineBreaks(schema: z.ZodString, label: string) {
+  return schema.refine(
     (text) => !/[\n\r\u2028\u2029]/.test(text),
     `${label} cannot contain a line break.`,
   );
+}
+
+/** Required text without line breaks. */
+export function defineLine(label: string, maxLength: number = LIMITS.nameLength) {
+  return refuseLineBreaks(defineRequiredText(label, maxLength), label);
+}
+
+/** Optional text without line breaks. An empty string becomes null. */
+export function defineOptionalLine(label: string, maxLength: number) {
+  return refuseLineBreaks(defineText(label, maxLength), label)
+    .transform((text) => text || null)
+    .nullish();
 }
 
 type Parser = (text: string) => string | null;

@@ -10,6 +10,7 @@ import {
   DateListField,
   DayRateField,
   defineLine,
+  defineOptionalLine,
   defineText,
   DepartmentId,
   GradeId,
@@ -43,6 +44,7 @@ export const Job = JobSummary.extend({
   dayRatePence: z.number(),
   description: z.string(),
   places: z.number(),
+  poNumber: z.string().nullish().describe("Production only. Crew see it on their invoice."),
   createdAt: z.date(),
   distanceMiles: z.number().optional().describe("Crew only: whole miles from home."),
   application: z
@@ -73,6 +75,7 @@ export const JobInput = z
       .min(1, PLACES_MESSAGE)
       .max(LIMITS.jobPlaceCount, PLACES_MESSAGE)
       .optional(),
+    poNumber: defineOptionalLine("PO number", LIMITS.poNumberLength),
     status: z.enum(["draft", "open"], "Save the job as a draft or publish it."),
   })
   .check(gradeInDepartmentCheck);

@@ -92,12 +92,51 @@ CREATE TABLE "unavailable_days" (
 	CONSTRAINT "unavailable_days_crew_user_id_date_pk" PRIMARY KEY("crew_user_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "cancellations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"requested_by" text NOT NULL,
+	"requested_by_user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"answered_by_user_id" uuid,
+	"is_agreed" boolean,
+	"answer" text,
+	"decline_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "history_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "history_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"pencil_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"actor_user_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_counters" (
+	"series_key" text PRIMARY KEY NOT NULL,
+	"last_sequence" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"crew_user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"issuer" text NOT NULL,
+	"series_key" text NOT NULL,
+	"sequence" integer NOT NULL,
+	"number" text NOT NULL,
+	"snapshot" jsonb NOT NULL,
+	"lines" jsonb NOT NULL,
+	"net_pence" bigint NOT NULL,
+	"vat_pence" bigint NOT NULL,
+	"total_pence" bigint NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"issued_on" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "jobs" (
@@ -119,6 +158,7 @@ CREATE TABLE "jobs" (
 	"z" double precision GENERATED ALWAYS AS (sind(lat)) STORED NOT NULL,
 	"day_rate_pence" integer NOT NULL,
 	"description" text NOT NULL,
+	"po_number" text,
 	"status" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"published_at" timestamp (3) with time zone
@@ -137,6 +177,7 @@ CREATE TABLE "notifications" (
 	"job_id" uuid,
 	"pencil_id" uuid,
 	"booking_id" uuid,
+	"cancellation_id" uuid,
 	"crew_user_id" uuid,
 	"message_id" uuid,
 	"dedupe_key" text,
@@ -167,6 +208,8 @@ CREATE TABLE "payments" (
 	"status" text NOT NULL,
 	"failed_attempt" text,
 	"failure" text,
+	"refund_reason" text,
+	"refund_refusal" text,
 	"status_changed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -323,8 +366,15 @@ ALTER TABLE "secured_days" ADD CONSTRAINT "secured_days_crew_user_id_crew_profil
 ALTER TABLE "secured_days" ADD CONSTRAINT "secured_days_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "secured_days" ADD CONSTRAINT "secured_days_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unavailable_days" ADD CONSTRAINT "unavailable_days_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_requested_by_user_id_users_id_fk" FOREIGN KEY ("requested_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_answered_by_user_id_users_id_fk" FOREIGN KEY ("answered_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_pencil_id_pencils_id_fk" FOREIGN KEY ("pencil_id") REFERENCES "public"."pencils"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_payer_user_id_users_id_fk" FOREIGN KEY ("payer_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -352,7 +402,13 @@ CREATE INDEX "bookings_company_id_last_date_id_index" ON "bookings" USING btree 
 CREATE INDEX "bookings_crew_user_id_last_date_id_index" ON "bookings" USING btree ("crew_user_id","last_date","id");--> statement-breakpoint
 CREATE INDEX "secured_days_job_id_date_index" ON "secured_days" USING btree ("job_id","date");--> statement-breakpoint
 CREATE INDEX "secured_days_booking_id_index" ON "secured_days" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "cancellations_booking_id_id_index" ON "cancellations" USING btree ("booking_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cancellations_open_index" ON "cancellations" USING btree ("booking_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "history_events_pencil_id_id_index" ON "history_events" USING btree ("pencil_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_booking_index" ON "invoices" USING btree ("booking_id","kind","issuer");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_sequence_index" ON "invoices" USING btree ("series_key","sequence");--> statement-breakpoint
+CREATE INDEX "invoices_company_id_id_index" ON "invoices" USING btree ("company_id","id");--> statement-breakpoint
+CREATE INDEX "invoices_crew_user_id_issuer_id_index" ON "invoices" USING btree ("crew_user_id","issuer","id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_id_index" ON "jobs" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("department","id","last_date","x","y","z") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "notifications_unread_message_index" ON "notifications" USING btree ("user_id") WHERE message_id is not null and read_at is null;--> statement-breakpoint
@@ -361,6 +417,7 @@ CREATE INDEX "notifications_mail_due_index" ON "notifications" USING btree ("mai
 CREATE INDEX "payments_checkout_id_index" ON "payments" USING btree ("checkout_id");--> statement-breakpoint
 CREATE INDEX "payments_booking_id_index" ON "payments" USING btree ("booking_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_live_booking_index" ON "payments" USING btree ("booking_id") WHERE status not in ('voiding', 'voided');--> statement-breakpoint
+CREATE INDEX "payments_refund_refused_index" ON "payments" USING btree ("booking_id") WHERE refund_refusal is not null;--> statement-breakpoint
 CREATE INDEX "payments_unfinished_index" ON "payments" USING btree ("id") WHERE status in ('open', 'capturing', 'voiding', 'refunding');--> statement-breakpoint
 CREATE INDEX "payout_accounts_onboarding_index" ON "payout_accounts" USING btree ("onboarding_started_at") WHERE not payouts_enabled;--> statement-breakpoint
 CREATE INDEX "pencils_job_id_id_index" ON "pencils" USING btree ("job_id","id");--> statement-breakpoint

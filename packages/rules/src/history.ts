@@ -3,7 +3,14 @@ import type { PencilTransition } from "./pencils";
 
 export type HistoryEventType =
   | `pencil.${"offer" | PencilTransition}`
-  | `payment.${"open" | PaymentTransition}`;
+  | `payment.${"open" | PaymentTransition}`
+  | `cancellation.${"request" | "answer" | "withdraw" | "decline"}`;
+
+/** The events that only staff cause. History does not name the member of staff. */
+export const STAFF_EVENT_TYPES: HistoryEventType[] = [
+  "payment.startRefund",
+  "cancellation.decline",
+];
 
 export const HISTORY_EVENT_LABELS: Record<HistoryEventType, string> = {
   "pencil.offer": "Pencil offered",
@@ -21,4 +28,8 @@ export const HISTORY_EVENT_LABELS: Record<HistoryEventType, string> = {
   "payment.startRefund": "Refund started",
   "payment.finishRefund": "Refunded in full",
   "payment.abortRefund": "Refund did not go through",
+  "cancellation.request": "Cancellation requested",
+  "cancellation.answer": "Cancellation request answered",
+  "cancellation.withdraw": "Cancellation request withdrawn",
+  "cancellation.decline": "Cancellation declined",
 };

@@ -20,6 +20,7 @@ export const LIMITS = {
   kitItemCount: 100,
   creditCount: 300,
   nameLength: 120,
+  poNumberLength: 40,
   addressLength: 500,
   urlLength: 500,
   noteLength: 500,

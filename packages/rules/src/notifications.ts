@@ -28,6 +28,11 @@ export const NOTIFICATION_KINDS = {
   payout_setup_needed: "bookings",
   payment_voided: "bookings",
   booking_paid: "bookings",
+  booking_refunded: "bookings",
+  cancellation_requested: "bookings",
+  cancellation_answered: "bookings",
+  cancellation_withdrawn: "bookings",
+  cancellation_declined: "bookings",
   booking_reminder: "bookings",
 
   message_unread: "messages",

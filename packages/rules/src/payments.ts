@@ -81,5 +81,7 @@ export interface BillingParty {
 
 export interface BillingParties {
   crew: BillingParty;
+  /** Differs from `crew.name` when the crew member has a trading name. */
+  crewDisplayName: string;
   company: BillingParty;
 }

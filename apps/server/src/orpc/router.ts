@@ -3,8 +3,10 @@ import { alertPrefsProcedures } from "../procedures/alert-prefs";
 import { applicationsProcedures } from "../procedures/applications";
 import { bookingsProcedures } from "../procedures/bookings";
 import { calendarProcedures } from "../procedures/calendar";
+import { cancellationsProcedures } from "../procedures/cancellations";
 import { companiesProcedures } from "../procedures/companies";
 import { crewProcedures } from "../procedures/crew";
+import { invoicesProcedures } from "../procedures/invoices";
 import { jobsProcedures } from "../procedures/jobs";
 import { notificationsProcedures } from "../procedures/notifications";
 import { paymentsProcedures } from "../procedures/payments";
@@ -12,6 +14,7 @@ import { payoutsProcedures } from "../procedures/payouts";
 import { pencilsProcedures } from "../procedures/pencils";
 import { profilesProcedures } from "../procedures/profiles";
 import { rateMinimumsProcedures } from "../procedures/rate-minimums";
+import { refundsProcedures } from "../procedures/refunds";
 import { sessionsProcedures } from "../procedures/sessions";
 import { threadsProcedures } from "../procedures/threads";
 import { os } from "./context";
@@ -22,8 +25,10 @@ export const router = os.router({
   applications: applicationsProcedures,
   bookings: bookingsProcedures,
   calendar: calendarProcedures,
+  cancellations: cancellationsProcedures,
   companies: companiesProcedures,
   crew: crewProcedures,
+  invoices: invoicesProcedures,
   jobs: jobsProcedures,
   notifications: notificationsProcedures,
   payments: paymentsProcedures,
@@ -31,6 +36,7 @@ export const router = os.router({
   pencils: pencilsProcedures,
   profiles: profilesProcedures,
   rateMinimums: rateMinimumsProcedures,
+  refunds: refundsProcedures,
   sessions: sessionsProcedures,
   threads: threadsProcedures,
 });

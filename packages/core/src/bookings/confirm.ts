@@ -4,6 +4,7 @@ import type { PaymentView } from "@dailies/db/queries/payments";
 import { getPencilRow, listOpenPencils, type PencilRow } from "@dailies/db/queries/pencils";
 
 import type { Context } from "../context";
+import { issueInvoices } from "../invoices/issue";
 import { refreshJobStatus } from "../jobs/lifecycle";
 import { notifyPencilParties } from "../notifications/notify";
 import { transitionPencil } from "../pencils/transition";
@@ -34,4 +35,5 @@ export async function confirmBooking(tx: Context, payment: PaymentView): Promise
   await transitionPencil(tx, pencil, "book", { actorUserId: payment.payerUserId });
   await releaseClashingPencils(tx, pencil);
   await refreshJobStatus(tx, payment.jobId);
+  await issueInvoices(tx, payment, pencil);
 }

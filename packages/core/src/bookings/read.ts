@@ -2,18 +2,21 @@ import type { Contact } from "@dailies/api/accounts";
 import type { Booking, BookingDetail, BookingQuery, PaymentProblem } from "@dailies/api/bookings";
 import type { Page } from "@dailies/api/paging";
 import { type BookingRow, listBookingViews } from "@dailies/db/queries/bookings";
+import { listCancellations } from "@dailies/db/queries/cancellations";
+import { findPayment } from "@dailies/db/queries/payments";
 import { findPencilView, type PencilView } from "@dailies/db/queries/pencils";
 
 import { isParty, requireParty, requireReadable } from "../access";
 import { findRevealedContact } from "../accounts/contacts";
 import type { ActorContext } from "../context";
 import { listHistory } from "../history/history";
+import { listBookingInvoices } from "../invoices/read";
 import { mapPage } from "../paging";
 import { NO_PROVIDER_PROBLEM } from "../payments/require-provider";
 import { toPencil } from "../pencils/read";
 import { findPaymentFailure, toPaymentProblem } from "./payability";
 
-type BookingView = BookingRow & { pencil: PencilView };
+export type BookingView = BookingRow & { pencil: PencilView };
 
 export function toBooking(view: BookingView, now: Date): Booking {
   const pencil = toPencil(view.pencil, now);
@@ -51,6 +54,14 @@ async function findPaymentProblem(
   return toPaymentProblem(await findPaymentFailure(context, pencil));
 }
 
+async function findRefund(
+  { db }: ActorContext,
+  { paymentId }: BookingRow,
+): Promise<BookingDetail["refund"]> {
+  const payment = paymentId && (await findPayment(db, paymentId));
+  return payment && payment.status !== "captured" ? { reason: payment.refundReason } : null;
+}
+
 export async function getBooking(context: ActorContext, bookingId: string): Promise<BookingDetail> {
   const view = await requireBookingView(context, bookingId);
   const isActorToPay =
@@ -61,6 +72,9 @@ export async function getBooking(context: ActorContext, bookingId: string): Prom
     ...toBooking(view, context.clock.now()),
     contact: await findCounterpartContact(context, view),
     paymentProblem: isActorToPay ? await findPaymentProblem(context, view.pencil) : null,
+    invoices: await listBookingInvoices(context, bookingId),
+    cancellations: await listCancellations(context.db, bookingId),
+    refund: await findRefund(context, view),
     history: await listHistory(context, view.pencil),
   };
 }

@@ -5,7 +5,11 @@ import {
   listHistoryEvents,
 } from "@dailies/db/queries/history";
 import type { PencilView } from "@dailies/db/queries/pencils";
-import { HISTORY_EVENT_LABELS, type HistoryEventType } from "@dailies/rules/history";
+import {
+  HISTORY_EVENT_LABELS,
+  type HistoryEventType,
+  STAFF_EVENT_TYPES,
+} from "@dailies/rules/history";
 
 import type { Context } from "../context";
 
@@ -20,6 +24,7 @@ export function appendHistory(
 }
 
 function getActorName(event: HistoryEventView, pencil: PencilView): string | null {
+  if (STAFF_EVENT_TYPES.includes(event.type)) return "Dailies staff";
   if (event.actorUserId === null) return null;
   if (event.actorUserId === pencil.crewUserId) return pencil.crew.displayName;
   return event.typedName || pencil.company.name;

@@ -17,7 +17,7 @@ import { getToday } from "../ports/clock";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { NotFoundError } from "../refusal";
 
-function toCrewJob(job: CrewJobView, home: Coordinates): Job {
+function toCrewJob({ poNumber: _poNumber, ...job }: CrewJobView, home: Coordinates): Job {
   return { ...job, distanceMiles: Math.round(calculateDistanceMiles(home, job)) };
 }
 

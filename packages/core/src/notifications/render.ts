@@ -7,6 +7,7 @@ import type { NotificationType } from "@dailies/rules/notifications";
 import { getPencilStatus } from "@dailies/rules/pencils";
 
 import type { NotificationContent, Template } from "./template";
+import { cancellationTemplates } from "./templates/cancellations";
 import { jobTemplates } from "./templates/jobs";
 import { paymentTemplates } from "./templates/payments";
 import { pencilTemplates } from "./templates/pencils";
@@ -14,6 +15,7 @@ import { reminderTemplates } from "./templates/reminders";
 import { threadTemplates } from "./templates/threads";
 
 const TEMPLATES: Record<NotificationType, Template> = {
+  ...cancellationTemplates,
   ...jobTemplates,
   ...paymentTemplates,
   ...pencilTemplates,

@@ -35,9 +35,10 @@ export async function loadQuote(
     parties: {
       crew: {
         name: crew.tradingName ?? crew.displayName,
-        address: crew.tradingAddress,
+        address: crew.tradingAddress ?? crew.town,
         vatNumber: crew.vatNumber,
       },
+      crewDisplayName: crew.displayName,
       company: {
         name: company.name,
         address: company.billingAddress,

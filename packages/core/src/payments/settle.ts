@@ -14,6 +14,7 @@ import { processIndependently } from "../batches";
 import { toPaymentProblem } from "../bookings/payability";
 import { requireBookingView, toBooking } from "../bookings/read";
 import type { ActorContext, Context } from "../context";
+import { refundPayment } from "../refunds/settle";
 import { NotFoundError } from "../refusal";
 import { checkAuthorisation } from "./authorise";
 import { capturePayment } from "./capture";
@@ -25,6 +26,7 @@ const SETTLEMENT_STEPS: Partial<
   open: checkAuthorisation,
   capturing: capturePayment,
   voiding: voidPayment,
+  refunding: refundPayment,
 };
 
 /**
@@ -42,7 +44,8 @@ export async function settlePayment(context: Context, paymentId: string): Promis
   }
 }
 
-function settlePayments(context: Context, paymentIds: string[]): Promise<void> {
+/** A payment that fails to settle is logged and left to the reconciler. */
+export function settlePayments(context: Context, paymentIds: string[]): Promise<void> {
   return processIndependently(context, "settlePayment", paymentIds, (paymentId) =>
     settlePayment(context, paymentId),
   );

@@ -36,8 +36,11 @@ export async function transitionPayment(
       `Payment ${payment.id} has status "${payment.status}", which does not allow transition "${transition}"`,
     );
   }
+  const status = PAYMENT_TRANSITIONS[transition].to;
   await updatePayment(tx.db, payment.id, {
-    status: PAYMENT_TRANSITIONS[transition].to,
+    status,
+    // Only a payment that may still be invoiced keeps the parties' names.
+    parties: status === "capturing" ? payment.parties : null,
     failure,
     statusChangedAt: tx.clock.now(),
   });

@@ -4,7 +4,7 @@ import type { Database } from "../client";
 import { type PageRequest, requireRow, toPage } from "../rows";
 import { bookings } from "../schema/bookings";
 import { hasParty, type Party } from "./parties";
-import { selectPencilViews } from "./pencils";
+import { type PencilView, selectPencilViews } from "./pencils";
 
 export type BookingRow = typeof bookings.$inferSelect;
 type NewBooking = typeof bookings.$inferInsert;
@@ -53,6 +53,10 @@ export async function hasPaidBooking(
   return rows.length > 0;
 }
 
+export function toBookingViews(pencils: PencilView[]) {
+  return pencils.flatMap((pencil) => (pencil.booking ? { ...pencil.booking, pencil } : []));
+}
+
 /** Lists paid and refunded bookings by last date: ascending if `endsFrom` is set, else descending. */
 export async function listBookingViews(
   db: Database,
@@ -76,8 +80,5 @@ export async function listBookingViews(
     )
     .orderBy(direction(bookings.lastDate), direction(bookings.id))
     .limit(query.limit + 1);
-  return toPage(
-    pencils.flatMap((pencil) => (pencil.booking ? { ...pencil.booking, pencil } : [])),
-    query,
-  );
+  return toPage(toBookingViews(pencils), query);
 }

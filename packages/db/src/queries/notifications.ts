@@ -15,6 +15,7 @@ import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
 import { companies } from "../schema/accounts";
 import { alertPrefs } from "../schema/alert-prefs";
 import { bookings } from "../schema/bookings";
+import { cancellations } from "../schema/cancellations";
 import { jobs } from "../schema/jobs";
 import { notifications } from "../schema/notifications";
 import { pencils } from "../schema/pencils";
@@ -78,6 +79,7 @@ function selectNotificationViews(db: Database) {
         isCapturing: pencils.isCapturing,
       },
       bookingStatus: bookings.status,
+      cancellation: { status: cancellations.status, isAgreed: cancellations.isAgreed },
       message: { threadId: messages.threadId, text: messages.text },
       companyName: companies.name,
       crewName: crewProfiles.displayName,
@@ -87,6 +89,7 @@ function selectNotificationViews(db: Database) {
     .leftJoin(companies, eq(companies.id, jobs.companyId))
     .leftJoin(pencils, eq(pencils.id, notifications.pencilId))
     .leftJoin(bookings, eq(bookings.id, notifications.bookingId))
+    .leftJoin(cancellations, eq(cancellations.id, notifications.cancellationId))
     .leftJoin(messages, eq(messages.id, notifications.messageId))
     .leftJoin(crewProfiles, eq(crewProfiles.userId, notifications.crewUserId));
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { requireRow } from "../rows";
@@ -59,6 +59,15 @@ export function listCheckoutPayments(db: Database, companyId: string, checkoutId
   return selectPaymentViews(db)
     .where(and(eq(payments.checkoutId, checkoutId), eq(checkouts.companyId, companyId)))
     .orderBy(payments.id);
+}
+
+/** Lists the booking's payments, newest first. */
+export function listBookingPayments(db: Database, bookingId: string) {
+  return db
+    .select()
+    .from(payments)
+    .where(eq(payments.bookingId, bookingId))
+    .orderBy(desc(payments.id));
 }
 
 export async function listUnfinishedPaymentIds(db: Database): Promise<string[]> {

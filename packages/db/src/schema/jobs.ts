@@ -27,6 +27,7 @@ export const jobs = pgTable(
     ...locationColumns(),
     dayRatePence: integer().notNull(),
     description: text().notNull(),
+    poNumber: text(),
     status: text({ enum: JOB_STATUSES }).notNull(),
     createdAt: instant().notNull(),
     /** Null for a draft, including a cancelled one. Crew see only published jobs. */

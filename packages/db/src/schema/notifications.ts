@@ -19,6 +19,7 @@ export const notifications = pgTable(
     jobId: uuid(),
     pencilId: uuid(),
     bookingId: uuid(),
+    cancellationId: uuid(),
     crewUserId: uuid(),
     messageId: uuid(),
     /** A user receives at most one notification per key. */

@@ -36,10 +36,14 @@ export const payments = pgTable(
       .references(() => bookings.id),
     /** The amounts and parties are frozen when the checkout opens. */
     ...priceColumns(),
+    /** Cleared once the payment is captured or voided, so that only invoices keep the names. */
     parties: jsonb().$type<BillingParties>(),
     status: text({ enum: PAYMENT_STATUSES }).notNull(),
     failedAttempt: text().$type<FailedAttempt>(),
     failure: text().$type<PaymentFailure>(),
+    refundReason: text(),
+    /** The provider's message, until staff retry the refund or dismiss it. */
+    refundRefusal: text(),
     statusChangedAt: instant().notNull(),
   },
   (table) => [
@@ -48,6 +52,9 @@ export const payments = pgTable(
     uniqueIndex("payments_live_booking_index")
       .on(table.bookingId)
       .where(sql`status not in ('voiding', 'voided')`),
+    index("payments_refund_refused_index")
+      .on(table.bookingId)
+      .where(sql`refund_refusal is not null`),
     index("payments_unfinished_index")
       .on(table.id)
       .where(sql`status in ('open', 'capturing', 'voiding', 'refunding')`),
