@@ -97,6 +97,10 @@ export function formatPeriod({ from, to }: DateRange): string {
   return from === to ? formatFullDate(to) : `${formatFullDate(from)} – ${formatFullDate(to)}`;
 }
 
+export function getInvoicePdfPath(invoiceId: string): string {
+  return `/api/v1/invoices/${invoiceId}/pdf`;
+}
+
 export function getExportFileName({ from, to }: DateRange): string {
   return `dailies-invoices-${from}-to-${to}.csv`;
 }

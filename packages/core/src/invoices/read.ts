@@ -1,4 +1,3 @@
-import { API_BASE_PATH } from "@dailies/api/http";
 import type { Invoice, TaxYearTotal } from "@dailies/api/invoices";
 import type { Page, PageQuery } from "@dailies/api/paging";
 import {
@@ -9,6 +8,7 @@ import {
   listInvoiceSummaries,
   sumInvoicesByTaxYear,
 } from "@dailies/db/queries/invoices";
+import { getInvoicePdfPath } from "@dailies/rules/invoices";
 
 import { requireParty } from "../access";
 import type { Actor, ActorContext, Context } from "../context";
@@ -27,7 +27,7 @@ function toInvoice({ settings }: Context, { snapshot, ...row }: InvoiceSummaryRo
     customerName: snapshot.customer.name,
     jobTitle: snapshot.jobTitle,
     poNumber: snapshot.poNumber,
-    pdfUrl: `${settings.publicUrl}${API_BASE_PATH}/invoices/${row.id}/pdf`,
+    pdfUrl: `${settings.publicUrl}${getInvoicePdfPath(row.id)}`,
   };
 }
 
