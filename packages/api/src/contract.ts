@@ -1,6 +1,7 @@
 import { accountsContract } from "./accounts";
 import { alertPrefsContract } from "./alert-prefs";
 import { applicationsContract } from "./applications";
+import { auditContract } from "./audit";
 import { bookingsContract } from "./bookings";
 import { calendarContract } from "./calendar";
 import { cancellationsContract } from "./cancellations";
@@ -22,6 +23,7 @@ export const contract = {
   accounts: accountsContract,
   alertPrefs: alertPrefsContract,
   applications: applicationsContract,
+  audit: auditContract,
   bookings: bookingsContract,
   calendar: calendarContract,
   cancellations: cancellationsContract,

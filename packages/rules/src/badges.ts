@@ -11,3 +11,10 @@ export const BADGE_LABELS: Record<BadgeType, string> = {
   union: "Union",
   licence: "Licence",
 };
+
+export const BADGE_NAMES: Record<BadgeType, string> = {
+  insurance: "Insurance",
+  dbs: "DBS check",
+  union: "Union card",
+  licence: "Licence",
+};

@@ -1,6 +1,7 @@
 import { accountsProcedures } from "../procedures/accounts";
 import { alertPrefsProcedures } from "../procedures/alert-prefs";
 import { applicationsProcedures } from "../procedures/applications";
+import { auditProcedures } from "../procedures/audit";
 import { bookingsProcedures } from "../procedures/bookings";
 import { calendarProcedures } from "../procedures/calendar";
 import { cancellationsProcedures } from "../procedures/cancellations";
@@ -23,6 +24,7 @@ export const router = os.router({
   accounts: accountsProcedures,
   alertPrefs: alertPrefsProcedures,
   applications: applicationsProcedures,
+  audit: auditProcedures,
   bookings: bookingsProcedures,
   calendar: calendarProcedures,
   cancellations: cancellationsProcedures,

@@ -1,12 +1,13 @@
-import { insertAuditEntry, type NewAuditEntry } from "@dailies/db/queries/audit";
+import { insertAuditEntry } from "@dailies/db/queries/audit";
+import type { AuditAction, AuditDetails } from "@dailies/rules/audit";
 
 import type { ActorContext } from "../context";
 
 /** Call it in the transaction that performs `action`. */
 export function recordStaffAction(
   tx: ActorContext,
-  action: NewAuditEntry["action"],
-  details: NewAuditEntry["details"],
+  action: AuditAction,
+  details: AuditDetails,
 ): Promise<void> {
   return insertAuditEntry(tx.db, {
     staffUserId: tx.actor.userId,

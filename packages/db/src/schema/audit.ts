@@ -1,5 +1,7 @@
 import { jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
+import type { AuditAction, AuditDetails } from "@dailies/rules/audit";
+
 import { users } from "./accounts";
 import { instant, primaryId } from "./columns";
 
@@ -9,7 +11,7 @@ export const auditEntries = pgTable("audit_entries", {
   staffUserId: uuid()
     .notNull()
     .references(() => users.id),
-  action: text().notNull(),
-  details: jsonb().$type<Record<string, string | number | null>>().notNull(),
+  action: text().$type<AuditAction>().notNull(),
+  details: jsonb().$type<AuditDetails>().notNull(),
   createdAt: instant().notNull(),
 });

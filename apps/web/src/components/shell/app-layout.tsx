@@ -24,7 +24,10 @@ function GuardedOutlet() {
       return getRedirectPath(account, matches.at(-1)?.pathname ?? "/");
     },
   });
-  return redirectPath === null ? <Outlet /> : <Navigate to={redirectPath} replace />;
+  if (redirectPath === null) return <Outlet />;
+  // Staff need no role, so they start in the console.
+  const isStaffWithoutRole = account.isStaff && account.role === null;
+  return <Navigate to={isStaffWithoutRole ? "/staff" : redirectPath} replace />;
 }
 
 export function AppLayout() {

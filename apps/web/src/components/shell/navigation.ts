@@ -8,6 +8,7 @@ import {
   IconMessages,
   IconMovie,
   IconSettings,
+  IconShieldCheck,
   IconUser,
   IconUsers,
 } from "@tabler/icons-react";
@@ -62,6 +63,9 @@ export function listAccountItems(account: Account): NavigationItem[] {
   const items: NavigationItem[] = [];
   if (account.role === "production")
     items.push({ to: "/company", label: "Company", icon: IconBuilding });
+  if (account.isStaff) items.push({ to: "/staff", label: "Staff console", icon: IconShieldCheck });
+  if (account.isStaff && account.role === null)
+    items.push({ to: "/role", label: "Choose a role", icon: IconUser });
   items.push({ to: "/settings", label: "Settings", icon: IconSettings });
   return items;
 }

@@ -1,0 +1,60 @@
+import { IconHistory } from "@tabler/icons-react";
+import { Link } from "@tanstack/react-router";
+
+import { CardList } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PagedList } from "@/components/ui/paged-list";
+import type { AuditEntry } from "@dailies/api/types.gen";
+import { getAuditQuery } from "@dailies/client/audit/queries";
+import { useClient } from "@dailies/client/context";
+import { usePagedList } from "@dailies/client/paging";
+import { useNow } from "@dailies/client/time/hooks";
+import { formatInstant } from "@dailies/rules/date-format";
+
+function AuditRow({ entry, now }: { entry: AuditEntry; now: Date }) {
+  return (
+    <li className="flex flex-wrap justify-between gap-x-6 gap-y-1 px-4 py-3">
+      <div className="min-w-0 grow basis-64">
+        <p className="font-semibold">
+          {entry.path ? (
+            <Link to={entry.path} className="link">
+              {entry.label}
+            </Link>
+          ) : (
+            entry.label
+          )}
+        </p>
+        <p className="text-muted">{entry.summary}</p>
+      </div>
+      <div className="min-w-0 text-[0.8125rem]/5 sm:text-right">
+        <p>{entry.staffEmail ?? "Deleted account"}</p>
+        <p className="text-muted">{formatInstant(new Date(entry.createdAt), now)}</p>
+      </div>
+    </li>
+  );
+}
+
+export function AuditList() {
+  const list = usePagedList(getAuditQuery(useClient()));
+  const now = useNow();
+  return (
+    <PagedList
+      list={list}
+      empty={
+        <EmptyState
+          icon={IconHistory}
+          title="No staff actions yet"
+          description="Each decision and change made in this console is recorded here."
+        />
+      }
+    >
+      {(entries) => (
+        <CardList aria-label="Staff actions">
+          {entries.map((entry) => (
+            <AuditRow key={entry.id} entry={entry} now={now} />
+          ))}
+        </CardList>
+      )}
+    </PagedList>
+  );
+}

@@ -1,0 +1,8 @@
+import { IconHistory } from "@tabler/icons-react";
+
+import type { NavigationItem } from "@/components/shell/navigation";
+
+/** The console opens on the first section. */
+export const STAFF_SECTIONS = [
+  { to: "/staff/audit", label: "Audit log", icon: IconHistory },
+] as const satisfies NavigationItem[];

@@ -1,0 +1,33 @@
+import { BADGE_NAMES, BADGE_TYPES } from "./badges";
+import { formatFullDate } from "./date-format";
+import { formatRate } from "./money";
+import { getGradeName } from "./roles";
+
+/** Holds ids and no names. The log shows the name behind `userId`, and `reason`, for any action. */
+export type AuditDetails = Record<string, string | number | null>;
+
+export interface AuditActionDefinition {
+  label: string;
+  describe?: (details: AuditDetails) => string | undefined;
+  /** Returns the screen of the record that the action concerned. */
+  getPath?: (details: AuditDetails) => string;
+}
+
+function describeMinimum({ grade, minDayRatePence, effectiveFrom }: AuditDetails): string {
+  return `${getGradeName(String(grade))}, ${formatRate(Number(minDayRatePence))} from ${formatFullDate(String(effectiveFrom))}`;
+}
+
+function describeBadge(details: AuditDetails): string | undefined {
+  const type = BADGE_TYPES.find((candidate) => candidate === details.type);
+  return type && BADGE_NAMES[type];
+}
+
+export const AUDIT_ACTIONS = {
+  "badge.approve": { label: "Approved a badge", describe: describeBadge },
+  "badge.reject": { label: "Rejected a badge", describe: describeBadge },
+
+  "rate_minimum.save": { label: "Set a rate minimum", describe: describeMinimum },
+  "rate_minimum.import": { label: "Imported a rate minimum", describe: describeMinimum },
+  "rate_minimum.remove": { label: "Removed a rate minimum", describe: describeMinimum },
+} satisfies Record<string, AuditActionDefinition>;
+export type AuditAction = keyof typeof AUDIT_ACTIONS;
