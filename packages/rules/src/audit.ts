@@ -1,6 +1,6 @@
 import { BADGE_NAMES, BADGE_TYPES } from "./badges";
 import { formatFullDate } from "./date-format";
-import { formatRate } from "./money";
+import { formatMoney, formatRate } from "./money";
 import { getGradeName } from "./roles";
 
 /** Holds ids and no names. The log shows the name behind `userId`, and `reason`, for any action. */
@@ -22,9 +22,21 @@ function describeBadge(details: AuditDetails): string | undefined {
   return type && BADGE_NAMES[type];
 }
 
+function getBookingPath({ bookingId }: AuditDetails): string {
+  return `/staff/bookings/${bookingId}`;
+}
+
 export const AUDIT_ACTIONS = {
   "badge.approve": { label: "Approved a badge", describe: describeBadge },
   "badge.reject": { label: "Rejected a badge", describe: describeBadge },
+
+  "booking.refund": {
+    label: "Refunded a booking",
+    describe: ({ totalPence }) => formatMoney(Number(totalPence)),
+    getPath: getBookingPath,
+  },
+  "booking.dismiss_refusal": { label: "Dismissed a refused refund", getPath: getBookingPath },
+  "cancellation.decline": { label: "Declined a cancellation", getPath: getBookingPath },
 
   "rate_minimum.save": { label: "Set a rate minimum", describe: describeMinimum },
   "rate_minimum.import": { label: "Imported a rate minimum", describe: describeMinimum },
