@@ -14,14 +14,15 @@ export async function declineCancellation(
   input: BookingReasonInput,
 ): Promise<Cancellation> {
   assertStaff(context.actor);
+  const reason = maskContactDetails(input.reason);
   return runTransaction(context, async (tx) => {
     const booking = await lockPaidBooking(tx, input.id);
     const cancellation = await requireOpenCancellation(tx, booking);
-    await recordStaffAction(tx, "cancellation.decline", { bookingId: booking.id });
+    await recordStaffAction(tx, "cancellation.decline", { bookingId: booking.id, reason });
     await announceChange(tx, booking, cancellation, "decline", ["crew", "company"]);
     return updateCancellation(tx.db, cancellation.id, {
       status: "declined",
-      declineReason: maskContactDetails(input.reason),
+      declineReason: reason,
     });
   });
 }

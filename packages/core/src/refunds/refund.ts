@@ -18,13 +18,15 @@ export async function refundBooking(
   input: BookingReasonInput,
 ): Promise<StaffBookingDetail> {
   assertStaff(context.actor);
+  const reason = maskContactDetails(input.reason);
   const paymentId = await runTransaction(context, async (tx) => {
     const { payment } = await lockPaidBooking(tx, input.id);
     if (payment.status === "captured") {
-      await startRefund(tx, payment, maskContactDetails(input.reason));
+      await startRefund(tx, payment, reason);
       await recordStaffAction(tx, "booking.refund", {
         bookingId: input.id,
         totalPence: payment.totalPence,
+        reason,
       });
     }
     return payment.id;
