@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useNavigationState } from "expo-router/react-navigation";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { FormScreen } from "@/components/ui/form-screen";
@@ -25,9 +26,17 @@ interface SetupSectionProps {
 export function useFinishSetup(message: string) {
   const { toasts } = useDevice();
   const goBack = useGoBack();
+  const [isSaved, setIsSaved] = useState(false);
+  // After the first save, the router ignores the app's routes until their guard has re-rendered.
+  const canOpenApp = useNavigationState((state) => state.routeNames.includes("(app)"));
+
+  useEffect(() => {
+    if (isSaved && canOpenApp) goBack();
+  }, [isSaved, canOpenApp, goBack]);
+
   return () => {
     toasts.showSuccess(message);
-    goBack();
+    setIsSaved(true);
   };
 }
 

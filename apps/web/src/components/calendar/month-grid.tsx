@@ -25,8 +25,10 @@ function StateDayButton(props: DayButtonProps) {
   return (
     <DayButton
       {...props}
+      data-caption={state && state !== "free" ? DAY_STATE_LABELS[state] : undefined}
       className={cn(
         "flex h-12 w-full flex-col items-center justify-center rounded-lg text-base tabular-nums hover:brightness-125 sm:h-20 sm:items-start sm:justify-between sm:px-2.5 sm:py-2",
+        "after:text-xs after:font-medium sm:after:content-[attr(data-caption)]",
         state ? DAY_STATE_CLASSES[state] : "bg-card text-muted",
         modifiers.selected && "ring-foreground ring-offset-background ring-2 ring-offset-1",
       )}
@@ -34,9 +36,6 @@ function StateDayButton(props: DayButtonProps) {
       <span className={cn(modifiers.today && "font-semibold underline underline-offset-4")}>
         {children}
       </span>
-      {state && state !== "free" && (
-        <span className="text-xs font-medium max-sm:hidden">{DAY_STATE_LABELS[state]}</span>
-      )}
     </DayButton>
   );
 }

@@ -1,0 +1,54 @@
+import { expect, type Page } from "@playwright/test";
+
+import { createCrew, createPaidBooking } from "@dailies/test/fixtures";
+import { TEST_START_TIME, type TestServer } from "@dailies/test/server";
+
+import { expectText } from "../support/content";
+import { pressButton } from "../support/controls";
+import { fillFields, getField } from "../support/forms";
+import { checkScreen } from "../support/screens";
+import { test } from "../support/test";
+
+const QUERY_CACHE_KEY = "dailies.store.query-cache";
+const NEXT_MONTH_TIME = "2027-03-01T09:00:00Z";
+
+/** Opens only Home while online, then cold-starts at `path` in the next month with no server. */
+async function restartOffline(page: Page, server: TestServer, path: string): Promise<void> {
+  await page.clock.setSystemTime(TEST_START_TIME);
+  await page.goto("/home");
+  const readCache = () => page.evaluate((key) => localStorage.getItem(key) ?? "", QUERY_CACHE_KEY);
+  await expect.poll(readCache).toContain('"/calendar"');
+  await expect.poll(readCache).toContain('"/profile"');
+
+  await page.route(`${server.url}/**`, (route) => route.abort("internetdisconnected"));
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.clock.setSystemTime(NEXT_MONTH_TIME);
+  await page.goto(path);
+  await expectText(page, "You’re offline.");
+}
+
+test("the calendar is read-only after an offline cold start", async ({ server, openAs }) => {
+  const { crew } = await createPaidBooking(server);
+  const page = await openAs(crew, "about:blank");
+  await restartOffline(page, server, "/calendar");
+
+  await expect(page.getByRole("button", { name: "Mark unavailable" })).toBeDisabled();
+  await pressButton(page, "Wednesday 3 March, Booked");
+  await expectText(page, "Brand film");
+  await checkScreen(page, "phone-calendar-offline");
+});
+
+test("the profile is readable and cannot be saved after an offline cold start", async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await createCrew(server), "about:blank");
+  await restartOffline(page, server, "/profile/edit");
+  await expect(getField(page, "Your name")).toHaveValue("Tom Okafor");
+
+  await fillFields(page, { "Day rate": "500" });
+  await pressButton(page, "Save profile");
+
+  await expectText(page, "You’re offline, so nothing was changed.");
+  await expect(getField(page, "Day rate")).toHaveValue("500");
+});
