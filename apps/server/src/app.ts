@@ -1,6 +1,7 @@
 import { Hono } from "hono";
 import { requestId } from "hono/request-id";
 
+import { FILES_PATH } from "@dailies/api/files";
 import { API_BASE_PATH } from "@dailies/api/http";
 import { UNSUBSCRIBE_PATH } from "@dailies/core/alert-prefs/unsubscribe";
 import type { Context } from "@dailies/core/context";
@@ -16,6 +17,7 @@ import { setSecurityHeaders } from "./guards/security-headers";
 import { limitRequestBody } from "./http/body-limits";
 import type { AppEnv } from "./http/env";
 import { toErrorResponse } from "./http/errors";
+import { createFileRoutes } from "./http/files";
 import { checkHealth } from "./http/health";
 import { observeRequests, provideRequestContext, setApiHeaders } from "./http/middleware";
 import { handlePaymentCallback } from "./http/payment-callback";
@@ -54,6 +56,7 @@ export function createApp({
 
   app.get("/api/health", checkHealth);
   if (paymentCallbackSecret) app.post(CALLBACK_PATH, handlePaymentCallback(paymentCallbackSecret));
+  app.route(FILES_PATH, createFileRoutes());
   app.use(`${API_BASE_PATH}/*`, serveProcedures());
   app.all("/api/*", () => {
     throw new NotFoundError("address");

@@ -28,7 +28,7 @@ async function collectNamedSchemas() {
 }
 
 function overrideType(schema: SchemaObject): ts.TypeNode | undefined {
-  if ("contentMediaType" in schema) return ts.factory.createTypeReferenceNode("Blob");
+  if ("contentMediaType" in schema) return ts.factory.createTypeReferenceNode("ChosenFile");
   // Role ids are reference data, typed as string in every other layer.
   const isRoleId = [DEPARTMENT_IDS, GRADE_IDS].some((ids) => String(ids) === String(schema.enum));
   return isRoleId ? ts.factory.createKeywordTypeNode(ts.SyntaxKind.StringKeyword) : undefined;
@@ -57,6 +57,7 @@ for (const pathItem of Object.values(document.paths ?? {})) {
 const json = JSON.stringify(document, null, 2);
 const types = await openapiTS(json, {
   defaultNonNullable: false,
+  inject: 'import type { ChosenFile } from "./files";',
   rootTypes: true,
   rootTypesNoSchemaPrefix: true,
   transform: overrideType,

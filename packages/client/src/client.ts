@@ -45,10 +45,12 @@ export function createClient({
     const request = new Request(`${baseUrl}/api/health`);
     return (await fetchWithTimeout(fetch, request, PROBE_TIMEOUT_MS)).ok;
   });
+  const wrapFetch = (transport: Fetch) =>
+    createApiFetch({ fetch: transport, clock, connection, getToken, onUnauthorized });
   const http = createFetchClient<paths>({
     baseUrl: `${baseUrl}${API_BASE_PATH}`,
     querySerializer: serializeQuery,
-    fetch: createApiFetch({ fetch, clock, connection, getToken, onUnauthorized }),
+    fetch: wrapFetch(fetch),
   });
 
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
@@ -80,6 +82,8 @@ export function createClient({
     http,
     /** The same calls as TanStack Query options, through `api.queryOptions`. */
     api: createQueryHooks(http),
+    /** Adds the session and the error handling of `http` to another transport. */
+    wrapFetch,
     queryClient,
     clock,
     connection,

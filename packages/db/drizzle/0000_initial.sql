@@ -106,6 +106,14 @@ CREATE TABLE "cancellations" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_user_id" uuid NOT NULL,
+	"is_public" boolean NOT NULL,
+	"content_type" text NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "history_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "history_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"pencil_id" uuid NOT NULL,
@@ -369,6 +377,7 @@ ALTER TABLE "unavailable_days" ADD CONSTRAINT "unavailable_days_crew_user_id_cre
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_requested_by_user_id_users_id_fk" FOREIGN KEY ("requested_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_answered_by_user_id_users_id_fk" FOREIGN KEY ("answered_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_pencil_id_pencils_id_fk" FOREIGN KEY ("pencil_id") REFERENCES "public"."pencils"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -404,6 +413,7 @@ CREATE INDEX "secured_days_job_id_date_index" ON "secured_days" USING btree ("jo
 CREATE INDEX "secured_days_booking_id_index" ON "secured_days" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "cancellations_booking_id_id_index" ON "cancellations" USING btree ("booking_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cancellations_open_index" ON "cancellations" USING btree ("booking_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "files_owner_user_id_index" ON "files" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE INDEX "history_events_pencil_id_id_index" ON "history_events" USING btree ("pencil_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_booking_index" ON "invoices" USING btree ("booking_id","kind","issuer");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_sequence_index" ON "invoices" USING btree ("series_key","sequence");--> statement-breakpoint

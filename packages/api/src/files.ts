@@ -1,0 +1,32 @@
+import * as z from "zod";
+
+import { API_BASE_PATH } from "./http";
+
+const MEGABYTE = 1024 * 1024;
+const MISSING_FILE_MESSAGE = "Choose a file.";
+
+export const FILES_PATH = `${API_BASE_PATH}/files`;
+
+/** Returns the file's URL relative to the server's origin. */
+export function getFileUrl(fileId: string): string {
+  return `${FILES_PATH}/${fileId}`;
+}
+
+/** A file that a user has chosen: a browser's `File`, or React Native's form part with a `uri`. */
+export type ChosenFile = Pick<File, "name" | "type" | "size">;
+
+function formatSizeMessage(maxBytes: number): string {
+  return `That file is too large. The limit is ${maxBytes / MEGABYTE} MB.`;
+}
+
+/** A multipart file as the server receives it. */
+export function defineFile(maxBytes: number) {
+  return z.file(MISSING_FILE_MESSAGE).max(maxBytes, formatSizeMessage(maxBytes));
+}
+
+/** The rule of `defineFile` for a form, whose value is not a `File` on a phone. */
+export function defineChosenFile(maxBytes: number) {
+  return z
+    .custom<ChosenFile>((file) => file !== null, MISSING_FILE_MESSAGE)
+    .refine((file) => file.size <= maxBytes, formatSizeMessage(maxBytes));
+}
