@@ -1,11 +1,11 @@
 import { Hono } from "hono";
 import { requestId } from "hono/request-id";
 
-import { FILES_PATH } from "@dailies/api/files";
 import { API_BASE_PATH } from "@dailies/api/http";
 import { UNSUBSCRIBE_PATH } from "@dailies/core/alert-prefs/unsubscribe";
 import type { Context } from "@dailies/core/context";
 import { NotFoundError } from "@dailies/core/refusal";
+import { FILES_PATH } from "@dailies/rules/files";
 import { APP_SIGN_IN_PATH } from "@dailies/rules/sessions";
 
 import { CALLBACK_PATH } from "./adapters/payment-protocol";

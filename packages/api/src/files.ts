@@ -1,16 +1,7 @@
 import * as z from "zod";
 
-import { API_BASE_PATH } from "./http";
-
 const MEGABYTE = 1024 * 1024;
 const MISSING_FILE_MESSAGE = "Choose a file.";
-
-export const FILES_PATH = `${API_BASE_PATH}/files`;
-
-/** Returns the file's URL relative to the server's origin. */
-export function getFileUrl(fileId: string): string {
-  return `${FILES_PATH}/${fileId}`;
-}
 
 /** A file that a user has chosen: a browser's `File`, or React Native's form part with a `uri`. */
 export type ChosenFile = Pick<File, "name" | "type" | "size">;

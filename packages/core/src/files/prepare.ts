@@ -17,7 +17,7 @@ interface PrepareOptions {
 }
 
 /** Only these reach the decoder, which would otherwise also render SVG. */
-const PHOTO_CONTENT_TYPES = ["image/jpeg", "image/png", "image/webp", "image/avif"];
+const PHOTO_CONTENT_TYPES = new Set(["image/jpeg", "image/png", "image/webp", "image/avif"]);
 
 async function convertPhoto(content: Buffer, { field, resize }: PrepareOptions): Promise<Buffer> {
   // Loaded on first use, because its native library raises the server's idle memory.
@@ -50,7 +50,7 @@ export async function prepareFile(file: Blob, options: PrepareOptions): Promise<
   const content = Buffer.from(await file.arrayBuffer());
   const contentType = (await fileTypeFromBuffer(content))?.mime ?? "";
   if (options.acceptsPdf && contentType === "application/pdf") return { content, contentType };
-  if (!PHOTO_CONTENT_TYPES.includes(contentType)) {
+  if (!PHOTO_CONTENT_TYPES.has(contentType)) {
     const choices = `a JPEG or PNG photo${options.acceptsPdf ? ", or a PDF" : ""}`;
     throw new InvalidFieldError(options.field, `We can’t read that file. Choose ${choices}.`);
   }

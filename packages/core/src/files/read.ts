@@ -1,4 +1,5 @@
-import { Id } from "@dailies/api/fields";
+import { validate as isUuid } from "uuid";
+
 import { type FileRow, findFile } from "@dailies/db/queries/files";
 
 import type { Actor, Context } from "../context";
@@ -10,7 +11,7 @@ export async function requireReadableFile(
   id: string,
   requireActor: () => Promise<Actor>,
 ): Promise<FileRow> {
-  const file = Id.safeParse(id).success ? await findFile(db, id) : undefined;
+  const file = isUuid(id) ? await findFile(db, id) : undefined;
   if (file?.isPublic) return file;
   const actor = await requireActor();
   if (file && (file.ownerUserId === actor.userId || actor.isStaff)) return file;
