@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import {
   createCrew,
@@ -9,19 +9,10 @@ import {
 } from "@dailies/test/fixtures";
 
 import { chooseOption, pressButton } from "../support/controls";
+import { fillFields, pickDate } from "../support/forms";
 import { checkScreen } from "../support/screens";
 import { selectTab } from "../support/tabs";
 import { test } from "../support/test";
-
-async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
-  for (const [name, value] of Object.entries(valuesByLabel)) {
-    await page.getByRole("textbox", { name, exact: true }).fill(value);
-  }
-}
-
-async function pickDate(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name }).or(page.getByRole("checkbox", { name })).click();
-}
 
 test("a production posts a job, sees suggested crew and pencils one", async ({
   server,
