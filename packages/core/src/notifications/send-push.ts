@@ -1,7 +1,7 @@
 import { deletePushTokens } from "@dailies/db/queries/alert-prefs";
 import {
   appendPushedTokenIds,
-  listPendingPushTokens,
+  listActivePushTokens,
 } from "@dailies/db/queries/notification-deliveries";
 import { listRecipientViews } from "@dailies/db/queries/notifications";
 
@@ -11,7 +11,7 @@ import type { PushDelivery } from "./deliveries";
 import { renderNotification } from "./render";
 
 interface PendingPush {
-  tokenId: string;
+  tokenRow: { id: string; userId: string };
   push: Push;
 }
 
@@ -19,8 +19,8 @@ async function listPendingPushes(
   { db, clock }: Context,
   delivery: PushDelivery,
 ): Promise<PendingPush[]> {
-  const { notificationId } = delivery;
-  const tokens = await listPendingPushTokens(db, delivery);
+  const { notificationId, tokenIds, kind } = delivery;
+  const tokens = await listActivePushTokens(db, tokenIds, kind);
   const userIds = tokens.map((row) => row.userId);
   const views = await listRecipientViews(db, notificationId, userIds);
 
@@ -29,8 +29,8 @@ async function listPendingPushes(
     if (isStale) return [];
     const data = { notificationId, userId: view.userId, path };
     return tokens
-      .filter((row) => row.userId === view.userId)
-      .map(({ id, token }) => ({ tokenId: id, push: { token, title, text: body, data } }));
+      .filter((row) => row.userId === view.userId && !view.pushedTokenIds?.includes(row.id))
+      .map((row) => ({ tokenRow: row, push: { token: row.token, title, text: body, data } }));
   });
 }
 
@@ -43,11 +43,12 @@ export async function sendNotificationPush(
   if (!context.pushSender || pending.length === 0) return;
 
   const outcomes = await context.pushSender.sendPushes(pending.map(({ push }) => push));
-  const getTokenIds = (outcome: PushOutcome) =>
-    pending.filter((_, index) => outcomes[index] === outcome).map(({ tokenId }) => tokenId);
-  await appendPushedTokenIds(context.db, delivery.notificationId, getTokenIds("sent"));
-  await deletePushTokens(context.db, getTokenIds("unregistered"));
+  const getTokenRows = (outcome: PushOutcome) =>
+    pending.filter((_, index) => outcomes[index] === outcome).map(({ tokenRow }) => tokenRow);
+  await appendPushedTokenIds(context.db, delivery.notificationId, getTokenRows("sent"));
+  const unregisteredIds = getTokenRows("unregistered").map((row) => row.id);
+  await deletePushTokens(context.db, unregisteredIds);
 
-  const failureCount = getTokenIds("failed").length;
+  const failureCount = getTokenRows("failed").length;
   if (failureCount > 0) throw new Error(`${failureCount} of ${pending.length} pushes failed`);
 }

@@ -8,11 +8,6 @@ import { users } from "../schema/accounts";
 import { alertPrefs, pushTokens } from "../schema/alert-prefs";
 import { notifications } from "../schema/notifications";
 
-interface DeliveryKey {
-  notificationId: string;
-  kind: AlertKind;
-}
-
 /** Requires a left join to `alertPrefs`. */
 function isChannelOn(kind: AlertKind, channel: AlertChannel) {
   return sql`(${alertPrefs.enabled} is not false
@@ -49,7 +44,7 @@ export async function listPushTokenIds(db: Database, userIds: string[], kind: Al
 /** Returns undefined if the mail was sent, the user turned it off or the account was deleted. */
 export async function findPendingMailAddress(
   db: Database,
-  { notificationId, kind, userId }: DeliveryKey & { userId: string },
+  { notificationId, kind, userId }: { notificationId: string; kind: AlertKind; userId: string },
 ): Promise<string | undefined> {
   const [row] = await db
     .select({ email: users.email })
@@ -68,24 +63,13 @@ export async function findPendingMailAddress(
   return row?.email;
 }
 
-/** Returns those of `tokenIds` whose current user is still owed the push on that device. */
-export function listPendingPushTokens(
-  db: Database,
-  { notificationId, kind, tokenIds }: DeliveryKey & { tokenIds: string[] },
-) {
+/** Returns those of `tokenIds` whose current user receives push of `kind`. */
+export function listActivePushTokens(db: Database, tokenIds: string[], kind: AlertKind) {
   return db
     .select({ id: pushTokens.id, token: pushTokens.token, userId: pushTokens.userId })
     .from(pushTokens)
-    .innerJoin(notifications, eq(notifications.userId, pushTokens.userId))
     .leftJoin(alertPrefs, eq(alertPrefs.userId, pushTokens.userId))
-    .where(
-      and(
-        inArray(pushTokens.id, tokenIds),
-        eq(notifications.id, notificationId),
-        sql`(${pushTokens.id} = any(${notifications.pushedTokenIds})) is not true`,
-        isChannelOn(kind, "push"),
-      ),
-    );
+    .where(and(inArray(pushTokens.id, tokenIds), isChannelOn(kind, "push")));
 }
 
 export async function updateMailState(
@@ -109,20 +93,22 @@ export function claimDueMail(db: Database, now: Date) {
     .returning({ id: notifications.id, userId: notifications.userId, type: notifications.type });
 }
 
+/**
+ * Filters `notifications` by key instead of joining to it: just after a job alert its statistics
+ * are out of date, and the planner can scan the whole table once per token.
+ */
 export async function appendPushedTokenIds(
   db: Database,
   notificationId: string,
-  tokenIds: string[],
+  tokens: { id: string; userId: string }[],
 ) {
-  const pushed = db
-    .select({ userId: pushTokens.userId, ids: sql`array_agg(${pushTokens.id})`.as("ids") })
-    .from(pushTokens)
-    .where(inArray(pushTokens.id, tokenIds))
-    .groupBy(pushTokens.userId)
-    .as("pushed");
+  const userIds = tokens.map((token) => token.userId);
+  const ownTokenIds = sql`array(
+    select token_id from unnest(${toUuidArray(tokens.map((token) => token.id))}, ${toUuidArray(userIds)})
+      as pushed(token_id, owner_id)
+    where owner_id = ${notifications.userId})`;
   await db
     .update(notifications)
-    .set({ pushedTokenIds: sql`${notifications.pushedTokenIds} || ${pushed.ids}` })
-    .from(pushed)
-    .where(and(eq(notifications.userId, pushed.userId), eq(notifications.id, notificationId)));
+    .set({ pushedTokenIds: sql`${notifications.pushedTokenIds} || ${ownTokenIds}` })
+    .where(and(inArray(notifications.userId, userIds), eq(notifications.id, notificationId)));
 }
