@@ -1,4 +1,5 @@
 import { Hono } from "hono";
+import { compress } from "hono/compress";
 import { requestId } from "hono/request-id";
 
 import { API_BASE_PATH } from "@dailies/api/http";
@@ -57,6 +58,8 @@ export function createApp({
   app.get("/api/health", checkHealth);
   if (paymentCallbackSecret) app.post(CALLBACK_PATH, handlePaymentCallback(paymentCallbackSecret));
   app.route(FILES_PATH, createFileRoutes());
+  // Two years of days are about 60 KB of repetitive JSON.
+  app.use(`${API_BASE_PATH}/calendar`, compress());
   app.use(`${API_BASE_PATH}/*`, serveProcedures());
   app.all("/api/*", () => {
     throw new NotFoundError("address");
