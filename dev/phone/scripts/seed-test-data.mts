@@ -8,6 +8,7 @@ import {
   requireSuccess,
 } from "@dailies/test/fixtures";
 import type { TestServer } from "@dailies/test/server";
+import { openThread, sendMessages } from "@dailies/test/threads";
 
 import type { TestData } from "../test/support/test-data";
 
@@ -33,6 +34,8 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
     defineScenario("Brand film", ["2027-03-11", "2027-03-12"]),
   );
   const paid = await createPaidBooking(server, defineScenario("Studio shoot", ["2027-03-15"]));
+  const thread = await openThread(production, held);
+  await sendMessages(server, production, thread, "Call time is 07:30.");
   await server.drainTasks();
 
   return {
@@ -51,6 +54,8 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
       heldPencil: held.pencil.id,
       paidBooking: paid.booking.id,
       paidCheckout: paid.checkout.id,
+      thread: thread.id,
+      emptyThread: (await openThread(production, offered)).id,
     },
   };
 }

@@ -40,8 +40,15 @@ export function usePagedList<Item>(
   const query = useInfiniteQuery(options);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
+  /** A concurrent refetch takes precedence, so the request repeats until the page is added. */
+  async function fetchNextPage(): Promise<void> {
+    const result = await query.fetchNextPage({ cancelRefetch: false });
+    const wasSuperseded = result.data?.pages.length === query.data?.pages.length;
+    if (wasSuperseded && result.hasNextPage && !result.isError) await fetchNextPage();
+  }
+
   function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetchingNextPage) void fetchNextPage();
   }
 
   return {

@@ -9,7 +9,10 @@ import { afterAll, describe, expect, test } from "vitest";
 
 import { createApiClient } from "@dailies/test/api-client";
 import { createUnmigratedDatabase } from "@dailies/test/database";
+import { COMPANY_INPUT, JOB_INPUT, PROFILE_INPUT } from "@dailies/test/fixtures";
 import { startSmtpListener } from "@dailies/test/smtp-listener";
+import { connectSocket } from "@dailies/test/socket";
+import { buildMessageInput } from "@dailies/test/threads";
 
 import { ASSET_SOURCE, buildServer, INDEX_HTML, runCommand, spawnServer } from "./built-server";
 
@@ -151,6 +154,44 @@ describe("staff command", () => {
 test("a sign-in code is delivered over SMTP", async () => {
   await api.post("/sign-in/codes", { email: "tom@example.com" });
   await expect.poll(() => smtp.listMessages("tom@example.com")).toHaveLength(1);
+});
+
+async function signUp(email: string, role: string) {
+  await api.post("/sign-in/codes", { email });
+  await expect.poll(() => smtp.listMessages(email)).toHaveLength(1);
+  const code = /^Subject: (\d{6})/m.exec(smtp.listMessages(email)[0]!)![1];
+  const { body, headers } = await api.post("/sign-in/browser", { email, code });
+  const sessionHeaders = {
+    cookie: headers.getSetCookie()[0]!.replace(/;.*/, ""),
+    origin: environment.PUBLIC_URL,
+  };
+  const client = createApiClient(server.url, sessionHeaders);
+  await client.patch("/me", { role });
+  return { ...client, userId: body.userId, headers: sessionHeaders };
+}
+
+test("two users on two server processes chat with each other", async () => {
+  const crew = await signUp("crew@example.com", "crew");
+  const production = await signUp("production@example.com", "production");
+  await crew.put("/profile", PROFILE_INPUT);
+  await production.put("/company", COMPANY_INPUT);
+  const { body: job } = await production.post("/jobs", JOB_INPUT);
+  const { body: thread } = await production.post("/threads", {
+    jobId: job.id,
+    crewUserId: crew.userId,
+  });
+  const crewSocket = await connectSocket(server.url, crew);
+  const productionSocket = await connectSocket(secondServer.url, production);
+
+  crewSocket.emit("message:send", buildMessageInput(thread, "What time is call?"));
+  await expect
+    .poll(() => productionSocket.listEvents("message:new"))
+    .toMatchObject([{ text: "What time is call?" }]);
+  productionSocket.emit("message:send", buildMessageInput(thread, "07:30"));
+
+  await expect
+    .poll(() => crewSocket.listEvents("message:new"))
+    .toMatchObject([{ text: "What time is call?" }, { text: "07:30" }]);
 });
 
 test("SIGTERM lets a request in flight finish", async () => {

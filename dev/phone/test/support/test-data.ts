@@ -17,6 +17,9 @@ export interface TestData {
     heldPencil: string;
     paidBooking: string;
     paidCheckout: string;
+    /** Holds one message from the production. */
+    thread: string;
+    emptyThread: string;
   };
 }
 

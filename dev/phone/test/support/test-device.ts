@@ -1,5 +1,6 @@
 import type { Device } from "@/device/device";
 
+import { createInMemoryChat } from "../../src/in-memory/chat";
 import { createInMemoryDeviceCalendar } from "../../src/in-memory/device-calendar";
 import { createInMemoryKeyValueStore } from "../../src/in-memory/key-value-store";
 import { createInMemoryPushNotifications } from "../../src/in-memory/push-notifications";
@@ -11,7 +12,7 @@ export function createTestDevice(token: string | null, overrides: Partial<Device
   return {
     serverUrl: readTestData().serverUrl,
     fetch,
-    openLiveTransport: () => ({ send: async () => ({}), close: () => {} }),
+    openLiveTransport: createInMemoryChat(readTestData().ids.crewUser).openTransport,
     authBrowser: { createReturnUrl: (path) => `dailies:/${path}`, openSession: async () => null },
     createPaymentSheet: () => ({ confirm: async () => "cancelled" }),
     deviceCalendar: createInMemoryDeviceCalendar(),

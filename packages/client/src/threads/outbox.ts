@@ -69,6 +69,15 @@ export function createOutbox(client: Client, storage: ThreadStorage) {
     }
   }
 
+  function handleOtherTabChange(): void {
+    const previousCount = entries.length;
+    reloadEntries();
+    // This tab's socket may be disconnected, and miss the message that the other tab sent.
+    if (entries.length < previousCount) client.scheduleRefresh();
+    // The tab that queued an entry may close before it has sent it.
+    scheduleFlush();
+  }
+
   return {
     getEntries: () => entries,
     subscribe(listener: () => void): () => void {
@@ -92,11 +101,7 @@ export function createOutbox(client: Client, storage: ThreadStorage) {
       const subscriptions = [
         client.live.subscribe("connect", flushEntries),
         client.connection.subscribe(flushEntries),
-        storage.subscribe?.(() => {
-          reloadEntries();
-          // The tab that queued an entry may close before it has sent it.
-          scheduleFlush();
-        }),
+        storage.subscribe?.(handleOtherTabChange),
       ];
       void flushEntries();
       return () => {

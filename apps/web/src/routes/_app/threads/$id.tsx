@@ -20,7 +20,7 @@ function ThreadPage() {
   const { id } = Route.useParams();
   const { data: thread } = useSuspenseQuery(getThreadQuery(useClient(), id));
   return (
-    <div className="grid grid-cols-1 items-start gap-7 lg:grid-cols-[minmax(0,1fr)_24rem]">
+    <div className="grid grid-cols-1 items-start gap-7 md:-mb-20 lg:grid-cols-[minmax(0,1fr)_24rem]">
       <Conversation key={thread.id} thread={thread} />
       <ThreadSections thread={thread} />
     </div>
