@@ -1,5 +1,5 @@
 import { OfferDialog } from "@/components/pencils/offer-dialog";
-import { MessageButton } from "@/components/threads/message-button";
+import { MessageCrewButton } from "@/components/threads/message-crew-button";
 import { Avatar } from "@/components/ui/avatar";
 import { PageHeader } from "@/components/ui/page-header";
 import { Rating } from "@/components/ui/rating";
@@ -25,7 +25,7 @@ export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: stri
         actions={
           isProduction && (
             <>
-              <MessageButton crewUserId={crew.userId} jobId={jobId} size="lg" />
+              <MessageCrewButton crewUserId={crew.userId} jobId={jobId} size="lg" />
               <OfferDialog crew={crew} jobId={jobId} variant="primary" size="lg" />
             </>
           )

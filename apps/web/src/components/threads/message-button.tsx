@@ -1,38 +1,32 @@
 import { IconMessage } from "@tabler/icons-react";
 import { useNavigate } from "@tanstack/react-router";
 
-import { OfferJobChooser } from "@/components/pencils/offer-job-chooser";
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { Dialog } from "@/components/ui/dialog";
 import type { Job } from "@dailies/api/types.gen";
 import { useCrewThreadInput } from "@dailies/client/threads/crew-thread";
 import { useOpenThread } from "@dailies/client/threads/mutations";
 
-interface MessageButtonProps extends ButtonProps {
+export interface MessageButtonProps extends ButtonProps {
   crewUserId: string;
-  /** Without it, the user first chooses one of their open jobs. */
-  jobId?: string;
+  jobId: string;
+}
+
+export function useOpenThreadPage() {
+  const navigate = useNavigate();
+  return useOpenThread((id) => navigate({ to: "/threads/$id", params: { id } }));
 }
 
 export function MessageButton({ crewUserId, jobId, ...buttonProps }: MessageButtonProps) {
-  const navigate = useNavigate();
-  const openThread = useOpenThread((id) => navigate({ to: "/threads/$id", params: { id } }));
-  const openForJob = (id: string) => openThread.mutate({ jobId: id, crewUserId });
-  const button = (
+  const openThread = useOpenThreadPage();
+  return (
     <Button
       icon={IconMessage}
       isPending={openThread.isPending}
-      onClick={jobId ? () => openForJob(jobId) : undefined}
+      onClick={() => openThread.mutate({ jobId, crewUserId })}
       {...buttonProps}
     >
       Message
     </Button>
-  );
-  if (jobId) return button;
-  return (
-    <Dialog title="Choose a job" trigger={button}>
-      <OfferJobChooser onChoose={openForJob} />
-    </Dialog>
   );
 }
 
