@@ -22,6 +22,11 @@ select {
   font: 16px var(--font-sans) !important;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role="switch"]) {
+  background-color: var(--color-foreground) !important;
+}
+
 input,
 textarea {
   outline: none;

@@ -30,8 +30,8 @@ export function AlertToggles({ prefs, userRole }: { prefs: AlertPrefs; userRole:
       <Switch {...mainToggle} hint={describeAlertsSwitch(userRole)} />
       {mainToggle.value && prefs.isPushAvailable && <PushNote />}
       {mainToggle.value && (
-        <Card className="gap-0 py-0 pr-1">
-          <View className="flex-row py-3" aria-hidden>
+        <Card className="gap-0 p-0">
+          <View className="flex-row py-3 pr-1 pl-4" aria-hidden>
             <Text variant="overline" className="flex-1">
               Tell me about
             </Text>
@@ -42,7 +42,7 @@ export function AlertToggles({ prefs, userRole }: { prefs: AlertPrefs; userRole:
             ))}
           </View>
           {rows.map(({ kind, label, hint, toggles }) => (
-            <View key={kind} className="border-line flex-row items-center border-t py-3">
+            <View key={kind} className="border-line flex-row items-center border-t py-3 pr-1 pl-4">
               <View className="flex-1 gap-0.5">
                 <Text variant="strong">{label}</Text>
                 <Text variant="caption">{hint}</Text>

@@ -50,5 +50,6 @@ input[aria-invalid="true"] { border-color: var(--color-danger); outline-color: v
 }
 .button:active { opacity: 0.75; }
 .primary { margin-top: 1rem; background: var(--color-primary); color: var(--color-background); }
+form > .button:only-child { margin-top: 1.75rem; }
 .actions { display: grid; grid-template-columns: repeat(auto-fit, minmax(11.5rem, 1fr)); gap: 0.5rem; margin-top: 0.75rem; }
 `;

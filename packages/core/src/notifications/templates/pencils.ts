@@ -1,4 +1,4 @@
-import { formatDates } from "@dailies/rules/date-format";
+import { formatDates, formatInstant } from "@dailies/rules/date-format";
 
 import type { Template, TemplateValues } from "../template";
 
@@ -12,20 +12,34 @@ function describeClash({ pencil, crewName, jobTitle }: TemplateValues): string {
     : loss;
 }
 
+/** Gives an open pencil's deadline and the reader's next step, or how the pencil ended. */
+export function describeExpiry({ pencil, pencilStatus, isForCrew, now }: TemplateValues): string {
+  const expiry = pencil && formatInstant(pencil.expiresAt, now);
+  if (pencilStatus === "offered") {
+    const nextStep = isForCrew ? "Accept the hold or decline." : "They have not answered yet.";
+    return `It expires ${expiry}. ${nextStep}`;
+  }
+  if (pencilStatus === "held") {
+    const nextStep = isForCrew ? "They have not confirmed yet." : "Confirm and pay to book them.";
+    return `It expires ${expiry}. ${nextStep}`;
+  }
+  return pencilStatus === "booked" ? "It has since been booked." : "It has since ended.";
+}
+
 export const pencilTemplates = {
-  pencil_offered: ({ pencilId, companyName, jobTitle, dates, dayRate, pencilStatus }) => ({
-    title: `${companyName} has pencilled you`,
-    body: `${jobTitle} · ${dates} · ${dayRate} a day. Accept the hold or decline.`,
-    path: `/pencils/${pencilId}`,
+  pencil_offered: (values) => ({
+    title: `${values.companyName} has pencilled you`,
+    body: `${values.jobTitle} · ${values.dates} · ${values.dayRate} a day. ${describeExpiry(values)}`,
+    path: `/pencils/${values.pencilId}`,
     action: "Answer the pencil",
-    isStale: pencilStatus !== "offered",
+    isStale: values.pencilStatus !== "offered",
   }),
-  pencil_accepted: ({ pencilId, crewName, jobTitle, dates, pencilStatus }) => ({
-    title: `${crewName} has accepted your hold`,
-    body: `${jobTitle} · ${dates}. Confirm and pay to book them.`,
-    path: `/pencils/${pencilId}`,
+  pencil_accepted: (values) => ({
+    title: `${values.crewName} has accepted your hold`,
+    body: `${values.jobTitle} · ${values.dates}. ${describeExpiry(values)}`,
+    path: `/pencils/${values.pencilId}`,
     action: "View the pencil",
-    isStale: pencilStatus !== "held",
+    isStale: values.pencilStatus !== "held",
   }),
   pencil_declined: ({ jobId, crewName, jobTitle, dates }) => ({
     title: `${crewName} has declined your pencil`,

@@ -1,20 +1,7 @@
-import { formatInstant } from "@dailies/rules/date-format";
 import { toLondonDate } from "@dailies/rules/london-time";
 
-import type { Template, TemplateValues } from "../template";
-
-function describeExpiry({ pencil, pencilStatus, isForCrew, now }: TemplateValues): string {
-  const expiry = pencil && formatInstant(pencil.expiresAt, now);
-  if (pencilStatus === "offered") {
-    const nextStep = isForCrew ? "Accept the hold or decline." : "They have not answered yet.";
-    return `It expires ${expiry}. ${nextStep}`;
-  }
-  if (pencilStatus === "held") {
-    const nextStep = isForCrew ? "They have not confirmed yet." : "Confirm and pay to book them.";
-    return `It expires ${expiry}. ${nextStep}`;
-  }
-  return pencilStatus === "booked" ? "It has since been booked." : "It has since ended.";
-}
+import type { Template } from "../template";
+import { describeExpiry } from "./pencils";
 
 export const reminderTemplates = {
   pencil_expiring: (values) => ({
