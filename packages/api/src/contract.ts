@@ -17,6 +17,7 @@ import { profilesContract } from "./profiles";
 import { rateMinimumsContract } from "./rate-minimums";
 import { refundsContract } from "./refunds";
 import { sessionsContract } from "./sessions";
+import { shootsContract } from "./shoots";
 import { threadsContract } from "./threads";
 
 export const contract = {
@@ -39,5 +40,6 @@ export const contract = {
   rateMinimums: rateMinimumsContract,
   refunds: refundsContract,
   sessions: sessionsContract,
+  shoots: shootsContract,
   threads: threadsContract,
 };

@@ -27,6 +27,7 @@ const PLACES_MESSAGE = `Places must be between 1 and ${LIMITS.jobPlaceCount}.`;
 export const JobSummary = z
   .object({
     id: z.string(),
+    shootId: z.string().nullable(),
     title: z.string(),
     department: z.string(),
     grade: z.string(),
@@ -45,6 +46,7 @@ export const Job = JobSummary.extend({
   description: z.string(),
   places: z.number(),
   poNumber: z.string().nullish().describe("Production only. Crew see it on their invoice."),
+  shootName: z.string().nullish().describe("Production only."),
   createdAt: z.date(),
   distanceMiles: z.number().optional().describe("Crew only: whole miles from home."),
   application: z

@@ -36,3 +36,13 @@ export class ConflictError extends Refusal {
     super(409, code, message, field);
   }
 }
+
+/** Resolves to the result of `work`, or to its Refusal. Any other error is rethrown. */
+export async function catchRefusal<Result>(work: Promise<Result>): Promise<Result | Refusal> {
+  try {
+    return await work;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}

@@ -150,10 +150,13 @@ CREATE TABLE "invoices" (
 CREATE TABLE "jobs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
+	"shoot_id" uuid,
+	"template_job_id" uuid,
 	"title" text NOT NULL,
 	"department" text NOT NULL,
 	"grade" text NOT NULL,
 	"dates" date[] NOT NULL,
+	"superseded_dates" date[] DEFAULT '{}' NOT NULL,
 	"last_date" date GENERATED ALWAYS AS (dates[cardinality(dates)]) STORED NOT NULL,
 	"call_time" text,
 	"places" integer DEFAULT 1 NOT NULL,
@@ -323,6 +326,19 @@ CREATE TABLE "verifications" (
 	CONSTRAINT "verifications_identifier_unique" UNIQUE("identifier")
 );
 --> statement-breakpoint
+CREATE TABLE "shoots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"dates" date[] NOT NULL,
+	"call_time" text,
+	"postcode" text NOT NULL,
+	"town" text NOT NULL,
+	"description" text NOT NULL,
+	"po_number" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"thread_id" uuid NOT NULL,
@@ -385,6 +401,8 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_job_id_jobs_id_fk" FOREIGN KEY (
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_shoot_id_shoots_id_fk" FOREIGN KEY ("shoot_id") REFERENCES "public"."shoots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_template_job_id_jobs_id_fk" FOREIGN KEY ("template_job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_payer_user_id_users_id_fk" FOREIGN KEY ("payer_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -395,6 +413,7 @@ ALTER TABLE "pencils" ADD CONSTRAINT "pencils_company_id_companies_id_fk" FOREIG
 ALTER TABLE "pencils" ADD CONSTRAINT "pencils_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crew_profiles" ADD CONSTRAINT "crew_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shoots" ADD CONSTRAINT "shoots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_user_id_users_id_fk" FOREIGN KEY ("sender_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_read_states" ADD CONSTRAINT "thread_read_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -420,6 +439,7 @@ CREATE UNIQUE INDEX "invoices_sequence_index" ON "invoices" USING btree ("series
 CREATE INDEX "invoices_company_id_id_index" ON "invoices" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "invoices_crew_user_id_issuer_id_index" ON "invoices" USING btree ("crew_user_id","issuer","id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_id_index" ON "jobs" USING btree ("company_id","id");--> statement-breakpoint
+CREATE INDEX "jobs_shoot_id_id_index" ON "jobs" USING btree ("shoot_id","id");--> statement-breakpoint
 CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("department","id","last_date","x","y","z") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "notifications_unread_message_index" ON "notifications" USING btree ("user_id") WHERE message_id is not null and read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_dedupe_index" ON "notifications" USING btree ("user_id","dedupe_key") WHERE dedupe_key is not null;--> statement-breakpoint
@@ -441,6 +461,7 @@ CREATE INDEX "crew_profiles_quality_index" ON "crew_profiles" USING btree ("qual
 CREATE INDEX "crew_profiles_name_index" ON "crew_profiles" USING gin ("name_vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_requests_challenge_index" ON "sign_in_requests" USING btree ("challenge");--> statement-breakpoint
+CREATE INDEX "shoots_company_id_id_index" ON "shoots" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "thread_read_states_unread_index" ON "thread_read_states" USING btree ("user_id") WHERE unread_count > 0;--> statement-breakpoint
 CREATE INDEX "thread_read_states_due_index" ON "thread_read_states" USING btree ("notify_at") WHERE notify_at is not null;--> statement-breakpoint
 CREATE INDEX "threads_company_id_last_message_id_index" ON "threads" USING btree ("company_id","last_message_id");--> statement-breakpoint

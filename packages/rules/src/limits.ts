@@ -10,6 +10,9 @@ export const LIMITS = {
   calendarFileBytes: 20 * MEGABYTE,
   jobDateCount: 180,
   jobPlaceCount: 200,
+  shootRoleCount: 60,
+  /** Leaves room for a grade's name in the title of each of the shoot's jobs. */
+  shootNameLength: 80,
   yearsAhead: 2,
   calendarRangeDays: 800,
   minDayRatePence: 50_00,

@@ -10,8 +10,8 @@ import { formatCount, formatInteger } from "@dailies/rules/text";
 import type { RateLimit } from "./rate-limits";
 
 export interface RateLimiter {
-  /** Counts one use of `limit` by `subject`. Throws a 429 Refusal once the limit is exceeded. */
-  consume(limit: RateLimit, subject: string): Promise<void>;
+  /** Counts `useCount` uses (default 1) by `subject`. Throws a 429 Refusal past `limit`. */
+  consume(limit: RateLimit, subject: string, useCount?: number): Promise<void>;
 }
 
 const POOL_SIZE = 2;
@@ -58,12 +58,12 @@ export function createPostgresRateLimiter(
   }
 
   return {
-    async consume(limit, subject) {
+    async consume(limit, subject, useCount = 1) {
       const limiter = limitersByLimit.get(limit) ?? createLimiter(limit);
       // `subject` can be an e-mail or IP address, so only its keyed hash is stored.
       const key = createHmac("sha256", secret).update(`rate-limit:${subject}`).digest("base64url");
       try {
-        await limiter.consume(key);
+        await limiter.consume(key, useCount);
       } catch (error) {
         if (error instanceof RateLimiterRes) throw new RateLimitRefusal(limit, error.msBeforeNext);
         throw error;

@@ -17,6 +17,7 @@ import { profilesProcedures } from "../procedures/profiles";
 import { rateMinimumsProcedures } from "../procedures/rate-minimums";
 import { refundsProcedures } from "../procedures/refunds";
 import { sessionsProcedures } from "../procedures/sessions";
+import { shootsProcedures } from "../procedures/shoots";
 import { threadsProcedures } from "../procedures/threads";
 import { os } from "./context";
 
@@ -40,5 +41,6 @@ export const router = os.router({
   rateMinimums: rateMinimumsProcedures,
   refunds: refundsProcedures,
   sessions: sessionsProcedures,
+  shoots: shootsProcedures,
   threads: threadsProcedures,
 });

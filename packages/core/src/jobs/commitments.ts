@@ -42,6 +42,13 @@ export async function assertCommitmentsKept(
       "dates",
     );
   }
+  if (edit.dates.every((date) => job.supersededDates.includes(date))) {
+    throw new ConflictError(
+      "job_committed",
+      "The shoot has moved from these dates. Keep at least one of its new dates.",
+      "dates",
+    );
+  }
   const minPlaceCount = Math.min(job.places, Math.max(...countsByDate.values()));
   if ((edit.places ?? job.places) < minPlaceCount) {
     throw new ConflictError(

@@ -1,8 +1,9 @@
 import type { Job } from "@dailies/api/jobs";
 import { listPendingApplicantIds } from "@dailies/db/queries/applications";
 import { countTakenPlaces } from "@dailies/db/queries/calendar";
-import { getJobRow, updateJobRow } from "@dailies/db/queries/jobs";
+import { getJobRow, type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
 import { listOpenPencils } from "@dailies/db/queries/pencils";
+import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext, Context } from "../context";
@@ -31,11 +32,26 @@ async function closeJob(
   });
 }
 
+/** Removes each superseded date of `job` that is absent from `paidCounts`. */
+async function dropUnpaidSupersededDates(
+  tx: Context,
+  job: JobRow,
+  paidCounts: Map<string, number>,
+): Promise<void> {
+  const unpaidDates = job.supersededDates.filter((date) => !paidCounts.has(date));
+  if (unpaidDates.length === 0) return;
+  await updateJobRow(tx.db, job.id, {
+    dates: job.dates.filter((date) => !unpaidDates.includes(date)),
+    supersededDates: job.supersededDates.filter((date) => paidCounts.has(date)),
+  });
+}
+
 /** Moves a job between `open` and `filled` to match its paid bookings. Needs the job's lock. */
 export async function refreshJobStatus(tx: Context, jobId: string): Promise<void> {
   const job = await getJobRow(tx.db, jobId);
   const paidCounts = await countTakenPlaces(tx.db, jobId, { paidOnly: true });
-  const isFilled = job.dates.every((date) => (paidCounts.get(date) ?? 0) >= job.places);
+  await dropUnpaidSupersededDates(tx, job, paidCounts);
+  const isFilled = listCurrentDates(job).every((date) => (paidCounts.get(date) ?? 0) >= job.places);
   if (job.status === "open" && isFilled) await closeJob(tx, jobId, "filled");
   if (job.status === "filled" && !isFilled) await updateJobRow(tx.db, jobId, { status: "open" });
 }

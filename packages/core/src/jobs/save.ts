@@ -33,12 +33,17 @@ async function publishJob(tx: ActorContext, jobId: string, input: JobInput): Pro
   await enqueueJobAlerts(tx, jobId);
 }
 
-export async function createJob(context: ActorContext, input: JobInput): Promise<Job> {
+export async function createJob(
+  context: ActorContext,
+  input: JobInput,
+  shootRole?: { shootId: string; templateJobId?: string },
+): Promise<Job> {
   const companyId = requireCompanyId(context.actor);
   assertDatesInRange(context, input.dates, "dates");
   return runTransaction(context, async (tx) => {
     const job = await insertJob(tx.db, {
       ...toJobFields(input),
+      ...shootRole,
       companyId,
       status: "draft",
       createdAt: tx.clock.now(),

@@ -33,6 +33,14 @@ async function assertDatesOfferable(
     );
   }
 
+  const supersededDates = dates.filter((date) => job.supersededDates.includes(date));
+  if (supersededDates.length > 0) {
+    throw new InvalidFieldError(
+      "dates",
+      `The shoot has moved from ${formatDates(supersededDates)}.`,
+    );
+  }
+
   const days = await listCalendarDays(tx, crew.userId, dates);
   const blockedState = days.find((day) => !canPencilDay(day.state))?.state;
   if (blockedState) {

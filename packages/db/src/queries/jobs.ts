@@ -19,6 +19,7 @@ import { applications } from "../schema/applications";
 import { bookings } from "../schema/bookings";
 import { jobs } from "../schema/jobs";
 import { pencils } from "../schema/pencils";
+import { shoots } from "../schema/shoots";
 import { isOpenAt } from "./day-facts";
 import { isWithinRadius } from "./distance";
 import type { ProfileRow } from "./profiles";
@@ -50,6 +51,7 @@ function selectCompanyJobs(db: Database, now: Date) {
     .select({
       ...getTableColumns(jobs),
       company: companySummary,
+      shootName: shoots.name,
       applicantCount: db.$count(
         applications,
         and(
@@ -64,7 +66,8 @@ function selectCompanyJobs(db: Database, now: Date) {
       ),
     })
     .from(jobs)
-    .innerJoin(companies, eq(companies.id, jobs.companyId));
+    .innerJoin(companies, eq(companies.id, jobs.companyId))
+    .leftJoin(shoots, eq(shoots.id, jobs.shootId));
 }
 
 export async function findCompanyJob(db: Database, jobId: string, now: Date) {

@@ -20,6 +20,7 @@ export const crewSummary = {
 
 export const jobSummary = {
   id: jobs.id,
+  shootId: jobs.shootId,
   title: jobs.title,
   department: jobs.department,
   grade: jobs.grade,

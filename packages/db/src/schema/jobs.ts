@@ -1,10 +1,11 @@
 import { sql } from "drizzle-orm";
-import { date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { type AnyPgColumn, date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { JOB_STATUSES } from "@dailies/rules/jobs";
 
 import { companies } from "./accounts";
 import { instant, locationColumns, primaryId } from "./columns";
+import { shoots } from "./shoots";
 
 export const jobs = pgTable(
   "jobs",
@@ -13,11 +14,19 @@ export const jobs = pgTable(
     companyId: uuid()
       .notNull()
       .references(() => companies.id),
+    shootId: uuid().references(() => shoots.id),
+    /** The role of an earlier shoot that this job copies. Its crew are suggested first. */
+    templateJobId: uuid().references((): AnyPgColumn => jobs.id),
     title: text().notNull(),
     department: text().notNull(),
     grade: text().notNull(),
     /** Sorted and unique. */
     dates: date().array().notNull(),
+    /** Those of `dates` that the shoot has moved from, which remain only for a paid booking. */
+    supersededDates: date()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
     lastDate: date()
       .notNull()
       .generatedAlwaysAs(sql`dates[cardinality(dates)]`),
@@ -35,6 +44,7 @@ export const jobs = pgTable(
   },
   (table) => [
     index().on(table.companyId, table.id),
+    index().on(table.shootId, table.id),
     index("jobs_feed_index")
       .on(table.department, table.id, table.lastDate, table.x, table.y, table.z)
       .where(sql`status = 'open'`),

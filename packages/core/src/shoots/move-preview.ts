@@ -1,0 +1,77 @@
+import type { MovePreview, PencilMove } from "@dailies/api/shoots";
+import { loadDayFacts } from "@dailies/db/queries/day-facts";
+import type { JobRow } from "@dailies/db/queries/jobs";
+import type { PencilView } from "@dailies/db/queries/pencils";
+import { listShootJobs, listShootPencilViews } from "@dailies/db/queries/shoots";
+import { canPencilDay, type DayFacts, getDayState } from "@dailies/rules/availability";
+import { sortUniqueDates } from "@dailies/rules/dates";
+import { calculatePencilExpiry, EXPIRY_HOURS, isPencilOpen } from "@dailies/rules/pencils";
+import { type DateMove, listCurrentDates, moveDates } from "@dailies/rules/shoots";
+
+import { assertDatesInRange } from "../calendar/date-range";
+import type { ActorContext } from "../context";
+import { toPencil } from "../pencils/read";
+import { requireOwnShoot } from "./require-shoot";
+
+function isReplacedByMove(pencil: PencilView, move: DateMove): boolean {
+  return (
+    isPencilOpen(pencil.status) && moveDates(pencil.dates, move).join() !== pencil.dates.join()
+  );
+}
+
+function isBookedOnOldDates(pencil: PencilView, jobs: JobRow[], move: DateMove): boolean {
+  const newDates = jobs
+    .filter((job) => job.id === pencil.jobId)
+    .flatMap((job) => moveDates(listCurrentDates(job), move));
+  return pencil.status === "booked" && pencil.dates.some((date) => !newDates.includes(date));
+}
+
+/** Describes a day as it will be once the pencils in `releasedIds` have been released. */
+function toAvailability(facts: DayFacts, releasedIds: Set<string>) {
+  const pencilIds = facts.pencilIds.filter((pencilId) => !releasedIds.has(pencilId));
+  return {
+    date: facts.date,
+    state: getDayState({ ...facts, pencilIds }),
+    pencilCount: pencilIds.length,
+  };
+}
+
+export async function previewShootMove(
+  context: ActorContext,
+  { id, dates }: { id: string; dates: string[] },
+): Promise<MovePreview> {
+  const { db, clock } = context;
+  const shoot = await requireOwnShoot(context, id);
+  const addedDates = dates.filter((date) => !shoot.dates.includes(date));
+  assertDatesInRange(context, addedDates, "dates");
+
+  const now = clock.now();
+  const move = { from: shoot.dates, to: dates };
+  const jobs = await listShootJobs(db, id);
+  const pencils = await listShootPencilViews(db, id, now);
+  const replacedPencils = pencils.filter((pencil) => isReplacedByMove(pencil, move));
+  const releasedIds = new Set(replacedPencils.map((pencil) => pencil.id));
+  const getFacts = await loadDayFacts(db, {
+    crewUserIds: pencils.map((pencil) => pencil.crewUserId),
+    dates: sortUniqueDates(pencils.flatMap((pencil) => moveDates(pencil.dates, move))),
+    now,
+  });
+
+  function toPencilMove(pencil: PencilView): PencilMove {
+    const newDates = moveDates(pencil.dates, move);
+    const availability = getFacts(pencil.crewUserId)
+      .filter((facts) => newDates.includes(facts.date))
+      .map((facts) => toAvailability(facts, releasedIds));
+    const terms = { callTime: pencil.job.callTime, expiresInHours: EXPIRY_HOURS[0] };
+    const offerDates = availability
+      .filter((day) => canPencilDay(day.state))
+      .map((day) => day.date)
+      .filter((date) => calculatePencilExpiry({ ...terms, dates: [date] }, now) !== null);
+    return { pencil: toPencil(pencil, now), availability, offerDates };
+  }
+
+  return {
+    pencils: replacedPencils.map(toPencilMove),
+    bookings: pencils.filter((pencil) => isBookedOnOldDates(pencil, jobs, move)).map(toPencilMove),
+  };
+}

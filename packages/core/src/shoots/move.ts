@@ -1,0 +1,75 @@
+import type { MoveInput, PencilMove, PencilResult, PencilResults } from "@dailies/api/shoots";
+import { countTakenPlaces } from "@dailies/db/queries/calendar";
+import { type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
+import { listShootJobs, updateShootRow } from "@dailies/db/queries/shoots";
+import { sortUniqueDates } from "@dailies/rules/dates";
+import type { ExpiryHours } from "@dailies/rules/pencils";
+import { type DateMove, listCurrentDates, moveDates } from "@dailies/rules/shoots";
+
+import { broadcastCompanyUpdate } from "../companies/broadcast";
+import type { ActorContext } from "../context";
+import { refreshJobStatus } from "../jobs/lifecycle";
+import { offerPencil } from "../pencils/offer";
+import { releasePencil } from "../pencils/respond";
+import { catchRefusal, InvalidFieldError } from "../refusal";
+import { runTransaction } from "../transaction";
+import { previewShootMove } from "./move-preview";
+import { toProblem } from "./pencils";
+import { lockOwnShoot } from "./require-shoot";
+
+/** A date under a paid booking stays on `job`, as superseded, until that booking is refunded. */
+async function moveJob(tx: ActorContext, job: JobRow, move: DateMove): Promise<void> {
+  const newDates = moveDates(listCurrentDates(job), move);
+  const paidCounts = await countTakenPlaces(tx.db, job.id, { paidOnly: true });
+  const supersededDates = [...paidCounts.keys()].filter((date) => !newDates.includes(date));
+  await updateJobRow(tx.db, job.id, {
+    dates: sortUniqueDates([...newDates, ...supersededDates]),
+    supersededDates: sortUniqueDates(supersededDates),
+  });
+  await refreshJobStatus(tx, job.id);
+}
+
+/** Offers a released pencil again with the same rate and kit. A refusal leaves it released. */
+async function reofferPencil(
+  tx: ActorContext,
+  { pencil, offerDates }: PencilMove,
+  expiresInHours: ExpiryHours,
+): Promise<PencilResult> {
+  const { jobId, crewUserId, dayRatePence } = pencil;
+  const subject = { jobId, grade: pencil.job.grade, crew: pencil.crew };
+  if (offerDates.length === 0) {
+    const problem = { code: "not_free", message: "Not free on the new dates." };
+    return { ...subject, outcome: "released", dates: pencil.dates, problem };
+  }
+  const kit = pencil.kit.map(({ name }) => ({ name, dailyHirePence: null }));
+  const input = { jobId, crewUserId, dates: offerDates, dayRatePence, expiresInHours, kit };
+  const problem = toProblem(await catchRefusal(offerPencil(tx, input)));
+  return problem
+    ? { ...subject, outcome: "released", dates: pencil.dates, problem }
+    : { ...subject, outcome: "offered", dates: offerDates, problem };
+}
+
+/** Moves a shoot and its jobs, and replaces its open pencils, in one transaction. */
+export function moveShoot(
+  context: ActorContext,
+  { id, dates, expiresInHours }: MoveInput & { id: string },
+): Promise<PencilResults> {
+  return runTransaction(context, async (tx) => {
+    const shoot = await lockOwnShoot(tx, id);
+    if (dates.join() === shoot.dates.join())
+      throw new InvalidFieldError("dates", "The shoot is already on these dates.");
+    const preview = await previewShootMove(tx, { id, dates });
+
+    for (const { pencil } of preview.pencils) await releasePencil(tx, pencil.id);
+    await updateShootRow(tx.db, id, { dates });
+    for (const job of await listShootJobs(tx.db, id)) {
+      await moveJob(tx, job, { from: shoot.dates, to: dates });
+    }
+    const results: PencilResult[] = [];
+    for (const pencilMove of preview.pencils) {
+      results.push(await reofferPencil(tx, pencilMove, expiresInHours));
+    }
+    await broadcastCompanyUpdate(tx, shoot.companyId);
+    return { results };
+  });
+}

@@ -1,0 +1,71 @@
+import type { CrewCard } from "@dailies/api/crew";
+import type { Page, PageQuery } from "@dailies/api/paging";
+import type { Shoot, ShootSummary } from "@dailies/api/shoots";
+import type { JobRow } from "@dailies/db/queries/jobs";
+import {
+  listCompanyShoots,
+  listJobCrew,
+  listShootJobs,
+  listShootPencilViews,
+  type ShootRow,
+} from "@dailies/db/queries/shoots";
+import { sortUniqueDates } from "@dailies/rules/dates";
+
+import { requireCompanyId } from "../access";
+import type { ActorContext } from "../context";
+import { buildCrewCards } from "../crew/cards";
+import { toPencil } from "../pencils/read";
+import { getToday } from "../ports/clock";
+import { locatePostcode } from "../postcodes/locate";
+import { requireOwnShoot } from "./require-shoot";
+
+/** Loads the crew of the template of each of `jobs`. The result maps a job to their cards. */
+async function loadPreviousCrew(
+  context: ActorContext,
+  shoot: ShootRow,
+  jobs: JobRow[],
+): Promise<(job: JobRow) => CrewCard[]> {
+  const templateJobIds = jobs.flatMap((job) => job.templateJobId ?? []);
+  if (templateJobIds.length === 0) return () => [];
+  const today = getToday(context.clock);
+  const rows = await listJobCrew(context.db, templateJobIds, { origin: null }, today);
+  const cards = await buildCrewCards(
+    context,
+    rows.map((row) => row.profile),
+    {
+      dates: sortUniqueDates(jobs.flatMap((job) => job.dates)),
+      origin: locatePostcode(shoot.postcode, "postcode"),
+    },
+  );
+  return (job) => cards.filter((_, index) => rows[index]?.jobId === job.templateJobId);
+}
+
+export async function getShoot(context: ActorContext, shootId: string): Promise<Shoot> {
+  const now = context.clock.now();
+  const shoot = await requireOwnShoot(context, shootId);
+  const jobs = await listShootJobs(context.db, shootId);
+  const views = await listShootPencilViews(context.db, shootId, now);
+  const getPreviousCrew = await loadPreviousCrew(context, shoot, jobs);
+
+  function toRole(job: JobRow) {
+    const pencils = views
+      .filter((view) => view.jobId === job.id)
+      .map((view) => toPencil(view, now));
+    return {
+      ...job,
+      pencils: pencils.filter((pencil) => pencil.status !== "declined"),
+      declinedCrewUserIds: pencils
+        .filter((pencil) => pencil.status === "declined")
+        .map((pencil) => pencil.crewUserId),
+      previousCrew: getPreviousCrew(job),
+    };
+  }
+  return { ...shoot, roles: jobs.map(toRole) };
+}
+
+export async function listShoots(
+  { db, actor, clock }: ActorContext,
+  query: PageQuery,
+): Promise<Page<ShootSummary>> {
+  return listCompanyShoots(db, requireCompanyId(actor), query, clock.now());
+}

@@ -1,0 +1,37 @@
+import { type IsoDate, sortUniqueDates } from "./dates";
+import { getGradeName } from "./roles";
+
+/** Example: "1st AC, Spring car commercial". */
+export function formatRoleTitle(grade: string, shootName: string): string {
+  return `${getGradeName(grade)}, ${shootName}`;
+}
+
+/** Lists the dates on which `job` needs crew, which excludes those that its shoot has moved from. */
+export function listCurrentDates(job: {
+  dates: readonly IsoDate[];
+  supersededDates: readonly IsoDate[];
+}): IsoDate[] {
+  return job.dates.filter((date) => !job.supersededDates.includes(date));
+}
+
+/** A shoot's sorted dates before and after a move. */
+export interface DateMove {
+  from: readonly IsoDate[];
+  to: readonly IsoDate[];
+}
+
+function moveDate(date: IsoDate, { from, to }: DateMove): IsoDate {
+  const isKeptByResize = from.length !== to.length && to.includes(date);
+  if (!from.includes(date) || isKeptByResize) return date;
+  return to[Math.min(from.indexOf(date), to.length - 1)] ?? date;
+}
+
+/**
+ * Maps the `dates` of a job or a pencil through `move`. The whole shoot maps to the whole shoot,
+ * and a part maps by index, so day two stays day two. A date outside the shoot is unchanged.
+ */
+export function moveDates(dates: readonly IsoDate[], move: DateMove): IsoDate[] {
+  const coversShoot = move.from.every((date) => dates.includes(date));
+  const movedDates = dates.map((date) => moveDate(date, move));
+  return sortUniqueDates(coversShoot ? [...movedDates, ...move.to] : movedDates);
+}
