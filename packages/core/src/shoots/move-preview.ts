@@ -20,10 +20,10 @@ function isReplacedByMove(pencil: PencilView, move: DateMove): boolean {
 }
 
 function isBookedOnOldDates(pencil: PencilView, jobs: JobRow[], move: DateMove): boolean {
-  const newDates = jobs
-    .filter((job) => job.id === pencil.jobId)
-    .flatMap((job) => moveDates(listCurrentDates(job), move));
-  return pencil.status === "booked" && pencil.dates.some((date) => !newDates.includes(date));
+  const job = jobs.find(({ id }) => id === pencil.jobId);
+  if (!job || pencil.status !== "booked") return false;
+  const newDates = moveDates(listCurrentDates(job), move);
+  return pencil.dates.some((date) => !newDates.includes(date));
 }
 
 /** Describes a day as it will be once the pencils in `releasedIds` have been released. */
