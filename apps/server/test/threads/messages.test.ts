@@ -4,6 +4,8 @@ import {
   completeProviderPage,
   createOpenCheckout,
   createPaidBooking,
+  createStaff,
+  requireSuccess,
 } from "@dailies/test/fixtures";
 import { startTestServer } from "@dailies/test/server";
 import {
@@ -170,6 +172,19 @@ describe("masking", () => {
     });
     expect((await sendMessages(server, crew, thread, CONTACT_TEXT)).message.text).toBe(
       CONTACT_TEXT,
+    );
+  });
+
+  test("a refund masks later messages again", async () => {
+    const scenario = await createPaidBooking(server);
+    const thread = await openThread(scenario.crew, scenario);
+    const staff = await createStaff(server);
+    await requireSuccess(
+      staff.post(`/staff/bookings/${scenario.booking.id}/refund`, { reason: "Shoot cancelled." }),
+    );
+    await server.drainTasks();
+    expect((await sendMessages(server, scenario.crew, thread, CONTACT_TEXT)).message.text).toBe(
+      MASKED_TEXT,
     );
   });
 

@@ -74,12 +74,24 @@ describe("notifications", () => {
     ]);
   });
 
+  test("a burst yields one push and one mail", async () => {
+    const { crew, production, thread } = await createThread(server);
+    await requireSuccess(crew.put("/alert-prefs", { enabled: true, pushToken: "burst-device" }));
+    await sendMessages(server, production, thread, "One", "Two", "Three");
+    await advanceClock(1);
+    await advanceClock(30);
+
+    const expectedTitle = "New message from Northlight";
+    const pushes = await server.readPushes("burst-device");
+    const mails = await server.readMail(crew.email);
+    expect(pushes.filter((push) => push.title === expectedTitle)).toHaveLength(1);
+    expect(mails.filter((mail) => mail.subject === expectedTitle)).toHaveLength(1);
+  });
+
   test("the notification does not wait for the scheduled sweep", async () => {
     const { crew, production, thread } = await createThread(server);
     await sendMessages(server, production, thread, "Hello");
-    await expect
-      .poll(() => listMessageNotifications(crew), { timeout: 20_000, interval: 500 })
-      .toHaveLength(1);
+    await expect.poll(() => listMessageNotifications(crew), { interval: 500 }).toHaveLength(1);
   });
 
   test("a message that is read in time yields none", async () => {

@@ -50,7 +50,7 @@ export function Conversation({ thread }: { thread: ThreadDetail }) {
           onEndReached={list.error ? undefined : list.loadMore}
           maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="px-5 pb-3"
+          contentContainerClassName="px-5 py-3"
           ListFooterComponent={
             <View>
               {list.isPending && <LoadingState />}
