@@ -5,8 +5,10 @@ import { auditContract } from "./audit";
 import { bookingsContract } from "./bookings";
 import { calendarContract } from "./calendar";
 import { cancellationsContract } from "./cancellations";
+import { colleaguesContract } from "./colleagues";
 import { companiesContract } from "./companies";
 import { crewContract } from "./crew";
+import { crewListContract } from "./crew-list";
 import { invoicesContract } from "./invoices";
 import { jobsContract } from "./jobs";
 import { notificationsContract } from "./notifications";
@@ -28,8 +30,10 @@ export const contract = {
   bookings: bookingsContract,
   calendar: calendarContract,
   cancellations: cancellationsContract,
+  colleagues: colleaguesContract,
   companies: companiesContract,
   crew: crewContract,
+  crewList: crewListContract,
   invoices: invoicesContract,
   jobs: jobsContract,
   notifications: notificationsContract,

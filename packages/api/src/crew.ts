@@ -51,6 +51,7 @@ export type CrewProfile = z.infer<typeof CrewProfile>;
 const CrewFilters = PageQuery.extend({
   cursor: z.string().max(200).optional(),
   grade: GradeId.optional(),
+  isInCrewList: z.boolean().optional().describe("Only crew that the company saved or has booked."),
   badges: z.array(z.enum(BADGE_TYPES)).max(BADGE_TYPES.length).optional(),
   maxRatePence: z.int32("Enter a maximum rate in pounds.").min(0).optional(),
 });

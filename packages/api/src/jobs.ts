@@ -45,6 +45,7 @@ export const Job = JobSummary.extend({
   dayRatePence: z.number(),
   description: z.string(),
   places: z.number(),
+  isUnlisted: z.boolean().describe("For direct pencils only: no feed, alerts or applications."),
   poNumber: z.string().nullish().describe("Production only. Crew see it on their invoice."),
   shootName: z.string().nullish().describe("Production only."),
   createdAt: z.date(),
@@ -78,6 +79,7 @@ export const JobInput = z
       .max(LIMITS.jobPlaceCount, PLACES_MESSAGE)
       .optional(),
     poNumber: defineOptionalLine("PO number", LIMITS.poNumberLength),
+    isUnlisted: z.boolean().optional(),
     status: z.enum(["draft", "open"], "Save the job as a draft or publish it."),
   })
   .check(gradeInDepartmentCheck);

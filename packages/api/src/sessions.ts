@@ -8,7 +8,7 @@ const VERIFIER_MESSAGE = "Sign-in could not be finished. Please start again.";
 /** The longest address that SMTP can deliver (RFC 5321). */
 const MAX_EMAIL_LENGTH = 254;
 
-const EmailField = z
+export const EmailField = z
   .string(EMAIL_MESSAGE)
   .trim()
   .toLowerCase()

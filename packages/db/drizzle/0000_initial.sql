@@ -106,6 +106,21 @@ CREATE TABLE "cancellations" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_company_email_unique" UNIQUE("company_id","email")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_crew" (
+	"company_id" uuid NOT NULL,
+	"crew_user_id" uuid NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "saved_crew_company_id_crew_user_id_pk" PRIMARY KEY("company_id","crew_user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_user_id" uuid NOT NULL,
@@ -170,6 +185,7 @@ CREATE TABLE "jobs" (
 	"day_rate_pence" integer NOT NULL,
 	"description" text NOT NULL,
 	"po_number" text,
+	"is_unlisted" boolean DEFAULT false NOT NULL,
 	"status" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"published_at" timestamp (3) with time zone
@@ -393,6 +409,9 @@ ALTER TABLE "unavailable_days" ADD CONSTRAINT "unavailable_days_crew_user_id_cre
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_requested_by_user_id_users_id_fk" FOREIGN KEY ("requested_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_answered_by_user_id_users_id_fk" FOREIGN KEY ("answered_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_crew" ADD CONSTRAINT "saved_crew_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_crew" ADD CONSTRAINT "saved_crew_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_pencil_id_pencils_id_fk" FOREIGN KEY ("pencil_id") REFERENCES "public"."pencils"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -432,6 +451,8 @@ CREATE INDEX "secured_days_job_id_date_index" ON "secured_days" USING btree ("jo
 CREATE INDEX "secured_days_booking_id_index" ON "secured_days" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "cancellations_booking_id_id_index" ON "cancellations" USING btree ("booking_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cancellations_open_index" ON "cancellations" USING btree ("booking_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "saved_crew_crew_user_id_index" ON "saved_crew" USING btree ("crew_user_id");--> statement-breakpoint
 CREATE INDEX "files_owner_user_id_index" ON "files" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE INDEX "history_events_pencil_id_id_index" ON "history_events" USING btree ("pencil_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_booking_index" ON "invoices" USING btree ("booking_id","kind","issuer");--> statement-breakpoint
@@ -440,7 +461,7 @@ CREATE INDEX "invoices_company_id_id_index" ON "invoices" USING btree ("company_
 CREATE INDEX "invoices_crew_user_id_issuer_id_index" ON "invoices" USING btree ("crew_user_id","issuer","id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_id_index" ON "jobs" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "jobs_shoot_id_id_index" ON "jobs" USING btree ("shoot_id","id");--> statement-breakpoint
-CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("department","id","last_date","x","y","z") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("department","id","last_date","x","y","z") WHERE status = 'open' and not is_unlisted;--> statement-breakpoint
 CREATE INDEX "notifications_unread_message_index" ON "notifications" USING btree ("user_id") WHERE message_id is not null and read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_dedupe_index" ON "notifications" USING btree ("user_id","dedupe_key") WHERE dedupe_key is not null;--> statement-breakpoint
 CREATE INDEX "notifications_mail_due_index" ON "notifications" USING btree ("mail_due_at") WHERE mail_due_at is not null;--> statement-breakpoint

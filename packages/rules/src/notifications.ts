@@ -36,5 +36,9 @@ export const NOTIFICATION_KINDS = {
   booking_reminder: "bookings",
 
   message_unread: "messages",
+
+  colleague_joined: "account",
+  colleague_removed: "account",
+  ownership_transferred: "account",
 } as const satisfies Record<string, AlertKind>;
 export type NotificationType = keyof typeof NOTIFICATION_KINDS;

@@ -32,6 +32,7 @@ export const RATE_LIMITS = {
     window: "minute",
     procedures: ["crew.search", "crew.listSuggested", "shoots.previewMove"],
   },
+  invitations: { label: "invitations", max: 30, window: "hour", procedures: ["colleagues.invite"] },
   messages: { label: "messages", max: 120, window: "minute" },
   uploads: { label: "uploads", max: 60, window: "hour", procedures: [] },
 } satisfies Record<string, RateLimit>;

@@ -5,8 +5,10 @@ import { auditProcedures } from "../procedures/audit";
 import { bookingsProcedures } from "../procedures/bookings";
 import { calendarProcedures } from "../procedures/calendar";
 import { cancellationsProcedures } from "../procedures/cancellations";
+import { colleaguesProcedures } from "../procedures/colleagues";
 import { companiesProcedures } from "../procedures/companies";
 import { crewProcedures } from "../procedures/crew";
+import { crewListProcedures } from "../procedures/crew-list";
 import { invoicesProcedures } from "../procedures/invoices";
 import { jobsProcedures } from "../procedures/jobs";
 import { notificationsProcedures } from "../procedures/notifications";
@@ -29,8 +31,10 @@ export const router = os.router({
   bookings: bookingsProcedures,
   calendar: calendarProcedures,
   cancellations: cancellationsProcedures,
+  colleagues: colleaguesProcedures,
   companies: companiesProcedures,
   crew: crewProcedures,
+  crewList: crewListProcedures,
   invoices: invoicesProcedures,
   jobs: jobsProcedures,
   notifications: notificationsProcedures,

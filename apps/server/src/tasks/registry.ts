@@ -1,3 +1,8 @@
+import {
+  purgeInvitations,
+  SEND_INVITATION_TASK,
+  sendInvitationMail,
+} from "@dailies/core/colleagues/invite";
 import { reconcilePayments, settlePayment } from "@dailies/core/payments/settle";
 import { SETTLE_PAYMENT_TASK } from "@dailies/core/payments/transition";
 import { reconcilePayoutAccounts } from "@dailies/core/payouts/refresh";
@@ -19,6 +24,7 @@ export const taskHandlers = [
     notifyUnreadMessages(context, threadId),
   ),
   ...notificationHandlers,
+  defineTaskHandler(SEND_INVITATION_TASK, sendInvitationMail),
   defineTaskHandler(SETTLE_PAYMENT_TASK, (context, { paymentId }) =>
     settlePayment(context, paymentId),
   ),
@@ -30,5 +36,6 @@ export const scheduledTasks = [
   defineScheduledTask("reconcile-payments", EVERY_MINUTE, reconcilePayments),
   defineScheduledTask("expire-pencils", EVERY_MINUTE, expirePencils),
   defineScheduledTask("notify-unread-messages", EVERY_MINUTE, notifyUnreadMessages),
+  defineScheduledTask("purge-invitations", "30 3 * * *", purgeInvitations),
   ...notificationSchedules,
 ];

@@ -6,10 +6,11 @@ import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import type { ActorContext } from "../context";
 import { assertJobStatus } from "../jobs/require-job";
+import { requireVisibleJob } from "../jobs/visibility";
 import { notifyCompany } from "../notifications/notify";
 import { getToday } from "../ports/clock";
 import { requireOwnProfile } from "../profiles/require-profile";
-import { ConflictError, NotFoundError } from "../refusal";
+import { ConflictError } from "../refusal";
 import { runTransaction } from "../transaction";
 
 export async function applyToJob(
@@ -19,8 +20,9 @@ export async function applyToJob(
   const { userId: crewUserId } = await requireOwnProfile(context);
   return runTransaction(context, async (tx) => {
     await lockDiaries(tx.db, { jobIds: [jobId] });
-    const job = await findJob(tx.db, jobId);
-    if (!job?.publishedAt) throw new NotFoundError("job");
+    const job = await requireVisibleJob(tx, await findJob(tx.db, jobId));
+    if (job.isUnlisted)
+      throw new ConflictError("job_unlisted", "This job is not taking applications.");
     assertJobStatus(job, ["open"]);
     if (job.lastDate < getToday(tx.clock))
       throw new ConflictError("job_ended", "This job’s dates have passed.");

@@ -8,6 +8,7 @@ import { findPencilView, type PencilView } from "@dailies/db/queries/pencils";
 
 import { isParty, requireParty, requireReadable } from "../access";
 import { findRevealedContact } from "../accounts/contacts";
+import { findCompanyContactId } from "../colleagues/contact";
 import type { ActorContext } from "../context";
 import { listHistory } from "../history/history";
 import { listBookingInvoices } from "../invoices/read";
@@ -42,8 +43,11 @@ async function findCounterpartContact(
   booking: BookingRow,
 ): Promise<Contact | null> {
   if (!booking.paidByUserId || !isParty(context.actor, booking)) return null;
-  const userId = context.actor.role === "crew" ? booking.paidByUserId : booking.crewUserId;
-  return findRevealedContact(context, userId, booking);
+  const userId =
+    context.actor.role === "crew"
+      ? await findCompanyContactId(context, booking.companyId, booking.paidByUserId)
+      : booking.crewUserId;
+  return userId ? findRevealedContact(context, userId, booking) : null;
 }
 
 async function findPaymentProblem(

@@ -4,9 +4,11 @@ import { getCompanyRow, insertCompany, updateCompany } from "@dailies/db/queries
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import { assertProductionRole } from "../access";
+import { lockOwnedCompany } from "../colleagues/require-owner";
 import type { ActorContext } from "../context";
 import { NotFoundError } from "../refusal";
 import { runTransaction } from "../transaction";
+import { broadcastCompanyUpdate } from "./broadcast";
 
 export async function getCompany({ db, actor }: ActorContext): Promise<Company> {
   assertProductionRole(actor);
@@ -19,11 +21,15 @@ export async function saveCompany(context: ActorContext, input: CompanyInput): P
   const fields = { ...input, name: maskContactDetails(input.name) };
   return runTransaction(context, async (tx) => {
     const user = await lockUser(tx.db, tx.actor.userId);
-    tx.liveEvents.emit([user.id], "data:update", {});
-    if (user.companyId) return updateCompany(tx.db, user.companyId, fields);
+    if (user.companyId) {
+      await lockOwnedCompany(tx, user.companyId);
+      await broadcastCompanyUpdate(tx, user.companyId);
+      return updateCompany(tx.db, user.companyId, fields);
+    }
 
     const company = await insertCompany(tx.db, { ...fields, ownerUserId: user.id });
     await updateUser(tx.db, user.id, { companyId: company.id });
+    await broadcastCompanyUpdate(tx, company.id);
     return company;
   });
 }

@@ -48,12 +48,18 @@ async function listRankedCrew(
 
 export async function listSuggestedCrew(
   context: ActorContext,
-  { id, grade, badges, maxRatePence, limit, cursor }: SuggestedCrewQuery,
+  { id, grade, badges, maxRatePence, isInCrewList, limit, cursor }: SuggestedCrewQuery,
 ): Promise<Page<CrewCard>> {
   const job = await requireOwnJob(context, id);
   return listRankedCrew(context, {
     ...getPagePosition(context, cursor),
-    filters: { grades: grade ? [grade] : undefined, badges, maxRatePence, origin: job },
+    filters: {
+      grades: grade ? [grade] : undefined,
+      badges,
+      maxRatePence,
+      crewListCompanyId: isInCrewList ? job.companyId : undefined,
+      origin: job,
+    },
     gradePenalties: listGradePenalties(listGradeIds(job.department), job.grade),
     dates: job.dates,
     limit,
@@ -64,7 +70,7 @@ export async function searchCrew(
   context: ActorContext,
   search: CrewSearchQuery,
 ): Promise<Page<CrewCard>> {
-  requireCompanyId(context.actor);
+  const companyId = requireCompanyId(context.actor);
   const { query, badges, maxRatePence, postcode, dates, limit, cursor } = search;
   const position = getPagePosition(context, cursor);
   const today = toLondonDate(position.rankedAt);
@@ -77,6 +83,7 @@ export async function searchCrew(
         : undefined,
       badges,
       maxRatePence,
+      crewListCompanyId: search.isInCrewList ? companyId : undefined,
       origin: postcode ? locatePostcode(postcode, "postcode") : null,
     },
     dates: dates ?? listDates(today, addDays(today, DEFAULT_SEARCH_DAYS - 1)),

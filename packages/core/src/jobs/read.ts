@@ -16,6 +16,7 @@ import { mapPage } from "../paging";
 import { getToday } from "../ports/clock";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { NotFoundError } from "../refusal";
+import { requireVisibleJob } from "./visibility";
 
 function toCrewJob({ poNumber: _poNumber, ...job }: CrewJobView, home: Coordinates): Job {
   return { ...job, distanceMiles: Math.round(calculateDistanceMiles(home, job)) };
@@ -26,8 +27,7 @@ export async function getJob(context: ActorContext, jobId: string): Promise<Job>
   if (actor.role === "crew") {
     const profile = await requireOwnProfile(context);
     const job = await findCrewJob(db, jobId, actor.userId);
-    if (!job?.publishedAt) throw new NotFoundError("job");
-    return toCrewJob(job, profile);
+    return toCrewJob(await requireVisibleJob(context, job), profile);
   }
   const job = await findCompanyJob(db, jobId, clock.now());
   if (!job || (job.companyId !== actor.companyId && !actor.isStaff)) throw new NotFoundError("job");

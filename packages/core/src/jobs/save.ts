@@ -1,5 +1,5 @@
 import type { Job, JobInput } from "@dailies/api/jobs";
-import { insertJob, updateJobRow } from "@dailies/db/queries/jobs";
+import { getJobRow, insertJob, updateJobRow } from "@dailies/db/queries/jobs";
 import { LIMITS } from "@dailies/rules/limits";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
@@ -16,6 +16,7 @@ import { assertCommitmentsKept } from "./commitments";
 import { refreshJobStatus } from "./lifecycle";
 import { getJob } from "./read";
 import { assertJobStatus, lockOwnJob } from "./require-job";
+import { applyListingChange } from "./visibility";
 
 function toJobFields({ status: _status, ...input }: JobInput) {
   return {
@@ -30,7 +31,8 @@ async function publishJob(tx: ActorContext, jobId: string, input: JobInput): Pro
   assertDatesInRange(tx, input.dates, "dates");
   await assertRateMeetsMinimum(tx, input);
   await updateJobRow(tx.db, jobId, { status: "open", publishedAt: tx.clock.now() });
-  await enqueueJobAlerts(tx, jobId);
+  const { isUnlisted } = await getJobRow(tx.db, jobId);
+  if (!isUnlisted) await enqueueJobAlerts(tx, jobId);
 }
 
 export async function createJob(
@@ -67,6 +69,7 @@ export function updateJob(
       "dates",
     );
     await assertCommitmentsKept(tx, job, input);
+    await applyListingChange(tx, job, input.isUnlisted);
     const isRateEdited = input.dayRatePence !== job.dayRatePence || input.grade !== job.grade;
     if (job.status !== "draft" && isRateEdited) await assertRateMeetsMinimum(tx, input);
 

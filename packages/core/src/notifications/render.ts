@@ -8,6 +8,7 @@ import { getPencilStatus } from "@dailies/rules/pencils";
 
 import type { NotificationContent, Template } from "./template";
 import { cancellationTemplates } from "./templates/cancellations";
+import { colleagueTemplates } from "./templates/colleagues";
 import { jobTemplates } from "./templates/jobs";
 import { paymentTemplates } from "./templates/payments";
 import { pencilTemplates } from "./templates/pencils";
@@ -16,6 +17,7 @@ import { threadTemplates } from "./templates/threads";
 
 const TEMPLATES: Record<NotificationType, Template> = {
   ...cancellationTemplates,
+  ...colleagueTemplates,
   ...jobTemplates,
   ...paymentTemplates,
   ...pencilTemplates,

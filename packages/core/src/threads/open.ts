@@ -5,14 +5,14 @@ import { findThreadId, hasApplicationOrPencil, upsertThread } from "@dailies/db/
 
 import type { ActorContext } from "../context";
 import { requireOwnJob } from "../jobs/require-job";
+import { requireVisibleJob } from "../jobs/visibility";
 import { ConflictError, ForbiddenError, NotFoundError } from "../refusal";
 import { getThread } from "./read";
 
 /** Runs before any look-up of the thread, so that a refusal does not reveal whether it exists. */
 async function requireThreadJob(context: ActorContext, input: ThreadInput): Promise<JobRow> {
   if (context.actor.role !== "crew") return requireOwnJob(context, input.jobId);
-  const job = await findJob(context.db, input.jobId);
-  if (!job?.publishedAt) throw new NotFoundError("job");
+  const job = await requireVisibleJob(context, await findJob(context.db, input.jobId));
   if (input.crewUserId !== context.actor.userId) throw new NotFoundError("conversation");
   return job;
 }

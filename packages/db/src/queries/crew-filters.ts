@@ -5,6 +5,7 @@ import type { Coordinates } from "@dailies/rules/distance";
 
 import { toNameQuery } from "../schema/name-search";
 import { crewProfiles } from "../schema/profiles";
+import { isInCrewList } from "./crew-list";
 import { isWithinRadius, toUnitVector } from "./distance";
 
 export interface CrewFilters {
@@ -13,6 +14,8 @@ export interface CrewFilters {
   text?: { name: string; grades: string[] };
   badges?: BadgeType[];
   maxRatePence?: number;
+  /** Matches the crew list of this company. */
+  crewListCompanyId?: string;
   /** Matches crew whose travel radius includes this position. */
   origin: Coordinates | null;
 }
@@ -30,6 +33,7 @@ export function matchesCrewFilters(filters: CrewFilters, today: string): SQL | u
       ),
     ...badges.map((type) => gte(crewProfiles[`${type}ValidThrough`], today)),
     maxRatePence === undefined ? undefined : lte(crewProfiles.dayRatePence, maxRatePence),
+    filters.crewListCompanyId ? isInCrewList(filters.crewListCompanyId) : undefined,
     origin ? isWithinRadius(toUnitVector(origin)) : undefined,
   );
 }

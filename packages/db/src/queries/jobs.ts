@@ -131,7 +131,7 @@ async function listCrewJobs(
 
 export function listFeedJobs(db: Database, profile: ProfileRow, page: PageRequest, today: string) {
   const isMatch = and(
-    sql`${jobs.status} = 'open'`,
+    sql`${jobs.status} = 'open' and not ${jobs.isUnlisted}`,
     eq(jobs.department, profile.department),
     gte(jobs.lastDate, today),
     isWithinRadius(jobs, profile),

@@ -1,5 +1,14 @@
 import { sql } from "drizzle-orm";
-import { type AnyPgColumn, date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  type AnyPgColumn,
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { JOB_STATUSES } from "@dailies/rules/jobs";
 
@@ -37,6 +46,8 @@ export const jobs = pgTable(
     dayRatePence: integer().notNull(),
     description: text().notNull(),
     poNumber: text(),
+    /** An unlisted job has no feed entry, alerts or applications. */
+    isUnlisted: boolean().notNull().default(false),
     status: text({ enum: JOB_STATUSES }).notNull(),
     createdAt: instant().notNull(),
     /** Null for a draft, including a cancelled one. Crew see only published jobs. */
@@ -47,6 +58,6 @@ export const jobs = pgTable(
     index().on(table.shootId, table.id),
     index("jobs_feed_index")
       .on(table.department, table.id, table.lastDate, table.x, table.y, table.z)
-      .where(sql`status = 'open'`),
+      .where(sql`status = 'open' and not is_unlisted`),
   ],
 );
