@@ -16,5 +16,8 @@ export const signInCodeHandler = defineTaskHandler(
 export const credentialCleanupTask = defineScheduledTask(
   "delete-expired-credentials",
   "17 * * * *",
-  ({ db }) => deleteExpiredCredentials(db, new Date()),
+  async ({ db, liveEvents }) => {
+    const sessionIds = await deleteExpiredCredentials(db, new Date());
+    for (const sessionId of sessionIds) liveEvents.disconnect({ sessionId });
+  },
 );

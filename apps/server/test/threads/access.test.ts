@@ -144,6 +144,18 @@ describe("membership", () => {
     expect(result).toMatchObject({ ok: false, status: 401 });
   });
 
+  test("the credential clean-up closes an expired session's idle socket", async () => {
+    const user = await server.signIn();
+    const socket = await server.connectSocket(user);
+
+    await server.query("update sessions set expires_at = 'epoch' where user_id = $1", [
+      user.userId,
+    ]);
+    await server.setClock(server.clock.now());
+
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
   test("a message to a suspended crew member is refused", async () => {
     const { crew, production, thread } = await createThread(server);
     await suspendUser(server, crew);

@@ -72,8 +72,14 @@ export async function deleteSignInRequest(db: Database, id: string) {
   await db.delete(signInRequests).where(eq(signInRequests.id, id));
 }
 
-export async function deleteExpiredCredentials(db: Database, now: Date) {
-  for (const table of [sessions, signInRequests, verifications]) {
+/** Returns the ids of the deleted sessions. */
+export async function deleteExpiredCredentials(db: Database, now: Date): Promise<string[]> {
+  for (const table of [signInRequests, verifications]) {
     await db.delete(table).where(lte(table.expiresAt, now));
   }
+  const rows = await db
+    .delete(sessions)
+    .where(lte(sessions.expiresAt, now))
+    .returning({ id: sessions.id });
+  return rows.map((row) => row.id);
 }
