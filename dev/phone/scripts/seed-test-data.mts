@@ -36,6 +36,11 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
   const paid = await createPaidBooking(server, defineScenario("Studio shoot", ["2027-03-15"]));
   const thread = await openThread(production, held);
   await sendMessages(server, production, thread, "Call time is 07:30.");
+  await requireSuccess(
+    production.post(`/bookings/${paid.booking.id}/cancellation`, {
+      reason: "The shoot has moved.",
+    }),
+  );
   await server.drainTasks();
 
   return {
@@ -54,6 +59,7 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
       heldPencil: held.pencil.id,
       paidBooking: paid.booking.id,
       paidCheckout: paid.checkout.id,
+      invoice: paid.booking.invoices[0].id,
       thread: thread.id,
       emptyThread: (await openThread(production, offered)).id,
     },

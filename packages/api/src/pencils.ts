@@ -43,6 +43,9 @@ export const Pencil = z
       .array(z.string())
       .describe("The dates whose booking elsewhere released this pencil."),
     bookingId: z.string().nullable(),
+    isRefunded: z
+      .boolean()
+      .describe("True once its booking is refunded. The status stays `booked`."),
     expiresAt: z.date(),
     createdAt: z.date(),
   })

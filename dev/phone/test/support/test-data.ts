@@ -17,6 +17,7 @@ export interface TestData {
     heldPencil: string;
     paidBooking: string;
     paidCheckout: string;
+    invoice: string;
     /** Holds one message from the production. */
     thread: string;
     emptyThread: string;

@@ -1,4 +1,5 @@
 import type { Client } from "../client";
+import { getInvoicesQuery } from "../invoices/queries";
 import { getThreadsQuery } from "../threads/queries";
 
 export const INBOX_TABS = [
@@ -6,6 +7,12 @@ export const INBOX_TABS = [
     value: "messages",
     label: "Messages",
     prefetch: (client: Client) => client.queryClient.prefetchInfiniteQuery(getThreadsQuery(client)),
+  },
+  {
+    value: "invoices",
+    label: "Invoices",
+    prefetch: (client: Client) =>
+      client.queryClient.prefetchInfiniteQuery(getInvoicesQuery(client)),
   },
 ] as const;
 

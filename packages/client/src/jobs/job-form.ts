@@ -24,6 +24,10 @@ export const JOB_FIELD_TEXT = {
     hint: "Needed only to pencil crew on the day.",
   },
   places: { label: "Places", hint: "How many people you need each day." },
+  poNumber: {
+    label: "PO number",
+    hint: "Printed on the invoices of bookings that you pay from now on.",
+  },
   description: { label: "Description", hint: "Phone numbers and e-mail addresses are hidden." },
 };
 

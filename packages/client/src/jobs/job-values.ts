@@ -11,6 +11,7 @@ export interface JobValues extends Pick<
   callTime: string;
   dayRatePence: string;
   places: string;
+  poNumber: string;
 }
 
 type JobFields = Pick<Job, Exclude<keyof JobValues, "status">>;
@@ -25,6 +26,7 @@ export const EMPTY_JOB_VALUES: JobValues = {
   dayRatePence: "",
   description: "",
   places: "1",
+  poNumber: "",
   status: "open",
 };
 
@@ -39,6 +41,7 @@ export function toJobValues(job: JobFields): JobValues {
     dayRatePence: formatMoneyText(job.dayRatePence),
     description: job.description,
     places: String(job.places),
+    poNumber: job.poNumber ?? "",
     status: "open",
   };
 }

@@ -1,4 +1,5 @@
 import type { Pencil } from "@dailies/api/types.gen";
+import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 import { formatDates } from "@dailies/rules/date-format";
 import { groupConsecutiveDates, type IsoDate, listDates } from "@dailies/rules/dates";
 import { formatRate } from "@dailies/rules/money";
@@ -20,7 +21,8 @@ export const PENCIL_STATUS_TONES = {
 } as const satisfies Record<PencilStatus, string>;
 
 /** Example: "Held · first pencil". */
-export function formatPencilStatus({ status, rank }: Pencil): string {
+export function formatPencilStatus({ status, rank, isRefunded }: Pencil): string {
+  if (isRefunded) return BOOKING_STATUS_LABELS.refunded;
   const label = PENCIL_STATUS_LABELS[status];
   return rank === null ? label : `${label} · ${formatPencilRank(rank)}`;
 }

@@ -30,6 +30,9 @@ function describeRelease(pencil: Pencil, isCrew: boolean, today: IsoDate): strin
 
 /** Returns the state of `pencil` and what follows from it, worded for one of its parties. */
 export function summarisePencil(pencil: Pencil, isCrew: boolean, now: Date): PencilSummary {
+  if (pencil.isRefunded) {
+    return { title: "Cancelled and refunded", description: "These days are no longer booked." };
+  }
   if (pencil.isCapturing) {
     return {
       title: CAPTURING_LABEL,

@@ -20,6 +20,7 @@ export function toPencil({ booking, ...view }: PencilView, now: Date): Pencil {
         ? pickPrice(booking)
         : calculatePrice(view, { isVatRegistered: view.isVatRegistered }),
     bookingId: booking?.id ?? null,
+    isRefunded: booking?.status === "refunded",
   };
 }
 

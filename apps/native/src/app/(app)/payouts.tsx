@@ -1,9 +1,10 @@
 import IconBuildingBank from "@tabler/icons-react-native/IconBuildingBank";
 import IconCurrencyPound from "@tabler/icons-react-native/IconCurrencyPound";
 import IconLock from "@tabler/icons-react-native/IconLock";
-import { useQuery } from "@tanstack/react-query";
+import { usePrefetchQuery, useQuery } from "@tanstack/react-query";
 import { View } from "react-native";
 
+import { EarningsSection } from "@/components/invoices/earnings-section";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Note } from "@/components/ui/note";
@@ -14,6 +15,7 @@ import { Text } from "@/components/ui/text";
 import { useDevice } from "@/device/device";
 import type { PayoutStatus } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
+import { getInvoiceTotalsQuery } from "@dailies/client/invoices/queries";
 import { PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
 import { useStartOnboarding } from "@dailies/client/payouts/mutations";
 import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
@@ -42,6 +44,7 @@ function PayoutSections({ payouts }: { payouts: PayoutStatus }) {
         </Text>
         <Text variant="muted">{description}</Text>
       </Card>
+      <EarningsSection />
       <View className="gap-2.5">
         <Note icon={IconCurrencyPound}>{PAYOUT_NOTES.fullRate}</Note>
         <Note icon={IconBuildingBank}>{PAYOUT_NOTES.directPayment}</Note>
@@ -52,7 +55,9 @@ function PayoutSections({ payouts }: { payouts: PayoutStatus }) {
 }
 
 export default function PayoutsScreen() {
-  const query = useQuery(getPayoutStatusQuery(useClient()));
+  const client = useClient();
+  const query = useQuery(getPayoutStatusQuery(client));
+  usePrefetchQuery(getInvoiceTotalsQuery(client));
   return (
     <QueryScreen title="Payouts" query={query}>
       {(payouts) => <PayoutSections payouts={payouts} />}

@@ -71,6 +71,17 @@ export function JobForm(source: JobFormSource) {
           />
         )}
       </form.Field>
+      <form.Field name="poNumber">
+        {(field) => (
+          <TextField
+            field={field}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            {...JOB_FIELD_TEXT.poNumber}
+            hint={`Optional. ${JOB_FIELD_TEXT.poNumber.hint}`}
+          />
+        )}
+      </form.Field>
     </FormScreen>
   );
 }

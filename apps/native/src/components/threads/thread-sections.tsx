@@ -1,6 +1,8 @@
 import { BookingSummary } from "@/components/bookings/booking-summary";
 import { ContactDetails } from "@/components/bookings/contact-details";
+import { CancellationCard } from "@/components/cancellations/cancellation-card";
 import { HistorySection } from "@/components/history/history-section";
+import { InvoicesSection } from "@/components/invoices/invoice-row";
 import { OfferButton } from "@/components/pencils/offer-button";
 import { PencilActions } from "@/components/pencils/pencil-actions";
 import { PencilSummary } from "@/components/pencils/pencil-summary";
@@ -37,11 +39,15 @@ function PencilSection({ pencil }: { pencil: Pencil }) {
 
 function BookingSections({ booking }: { booking: BookingDetail }) {
   return (
-    <Section title="Booking">
-      <BookingSummary booking={booking} />
-      {booking.contact && <ContactDetails contact={booking.contact} />}
-      <LinkRow href={`/bookings/${booking.id}`} title="View booking" />
-    </Section>
+    <>
+      <Section title="Booking">
+        <BookingSummary booking={booking} />
+        <CancellationCard booking={booking} />
+        {booking.contact && <ContactDetails contact={booking.contact} />}
+        <LinkRow href={`/bookings/${booking.id}`} title="View booking" />
+      </Section>
+      <InvoicesSection invoices={booking.invoices} />
+    </>
   );
 }
 

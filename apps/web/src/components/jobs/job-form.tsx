@@ -61,6 +61,9 @@ export function JobForm(source: JobFormSource) {
           <form.Field name="description">
             {(field) => <TextareaField field={field} isOptional {...JOB_FIELD_TEXT.description} />}
           </form.Field>
+          <form.Field name="poNumber">
+            {(field) => <TextField field={field} isOptional {...JOB_FIELD_TEXT.poNumber} />}
+          </form.Field>
         </div>
         <form.Field name="dates">
           {(field) => <DatesField field={field} label="Dates" />}

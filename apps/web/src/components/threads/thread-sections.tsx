@@ -2,7 +2,9 @@ import { Link } from "@tanstack/react-router";
 
 import { BookingSummary } from "@/components/bookings/booking-summary";
 import { ContactDetails } from "@/components/bookings/contact-details";
+import { CancellationCard } from "@/components/cancellations/cancellation-card";
 import { HistorySection } from "@/components/history/history-section";
+import { InvoicesSection } from "@/components/invoices/invoice-rows";
 import { OfferDialog } from "@/components/pencils/offer-dialog";
 import { PencilSummary } from "@/components/pencils/pencil-summary";
 import { ButtonLink } from "@/components/ui/button";
@@ -22,13 +24,17 @@ export const SECTIONS_ID = "details";
 
 function BookingSections({ booking }: { booking: BookingDetail }) {
   return (
-    <DetailSection title="Booking">
-      <BookingSummary booking={booking} />
-      {booking.contact && <ContactDetails contact={booking.contact} />}
-      <ButtonLink to="/bookings/$id" params={{ id: booking.id }}>
-        View booking
-      </ButtonLink>
-    </DetailSection>
+    <>
+      <DetailSection title="Booking">
+        <BookingSummary booking={booking} />
+        <CancellationCard booking={booking} />
+        {booking.contact && <ContactDetails contact={booking.contact} />}
+        <ButtonLink to="/bookings/$id" params={{ id: booking.id }}>
+          View booking
+        </ButtonLink>
+      </DetailSection>
+      <InvoicesSection invoices={booking.invoices} />
+    </>
   );
 }
 

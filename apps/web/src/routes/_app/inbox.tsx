@@ -1,6 +1,7 @@
 import { createFileRoute } from "@tanstack/react-router";
 import type { ComponentType } from "react";
 
+import { InvoiceList } from "@/components/invoices/invoice-list";
 import { ThreadList } from "@/components/threads/thread-list";
 import { PageHeader } from "@/components/ui/page-header";
 import { Tabs } from "@/components/ui/tabs";
@@ -17,6 +18,7 @@ export const Route = createFileRoute("/_app/inbox")({
 
 const PANELS: Record<InboxTab, ComponentType> = {
   messages: ThreadList,
+  invoices: InvoiceList,
 };
 
 function InboxPage() {

@@ -2,12 +2,14 @@ import { IconBuildingBank, IconCurrencyPound, IconLock } from "@tabler/icons-rea
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
+import { EarningsSection } from "@/components/invoices/earnings-section";
 import { PaymentSkeleton } from "@/components/payments/payment-skeleton";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Fact, PageHeader } from "@/components/ui/page-header";
 import { StatusTag } from "@/components/ui/status-tag";
 import { useClient } from "@dailies/client/context";
+import { getInvoiceTotalsQuery } from "@dailies/client/invoices/queries";
 import { PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
 import { useStartOnboarding } from "@dailies/client/payouts/mutations";
 import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
@@ -15,7 +17,10 @@ import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
 export const Route = createFileRoute("/_app/payouts")({
   staticData: { role: "crew" },
   loader: ({ context: { client } }) =>
-    client.queryClient.ensureQueryData(getPayoutStatusQuery(client)),
+    Promise.all([
+      client.queryClient.ensureQueryData(getPayoutStatusQuery(client)),
+      client.queryClient.ensureQueryData(getInvoiceTotalsQuery(client)),
+    ]),
   pendingComponent: PaymentSkeleton,
   component: PayoutsPage,
 });
@@ -45,11 +50,12 @@ function PayoutsPage() {
           </Button>
         )}
       </Card>
-      <div className="text-muted mt-5 space-y-2.5">
+      <div className="text-muted mt-5 mb-8 space-y-2.5">
         <Fact icon={IconCurrencyPound}>{PAYOUT_NOTES.fullRate}</Fact>
         <Fact icon={IconBuildingBank}>{PAYOUT_NOTES.directPayment}</Fact>
         <Fact icon={IconLock}>{PAYOUT_NOTES.privacy}</Fact>
       </div>
+      <EarningsSection />
     </div>
   );
 }

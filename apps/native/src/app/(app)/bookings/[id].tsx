@@ -2,7 +2,10 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
 import { BookingSummary } from "@/components/bookings/booking-summary";
+import { CancellationCard } from "@/components/cancellations/cancellation-card";
+import { CancellationPrompt } from "@/components/cancellations/cancellation-prompt";
 import { HistorySection } from "@/components/history/history-section";
+import { InvoicesSection } from "@/components/invoices/invoice-row";
 import { PriceSection } from "@/components/payments/price-section";
 import { CounterpartSection } from "@/components/pencils/counterpart-section";
 import { TermsSection } from "@/components/pencils/terms-section";
@@ -21,9 +24,12 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
   return (
     <Screen overline="Booking" title={booking.pencil.job.title} subtitle={dates}>
       <BookingSummary booking={booking} />
+      <CancellationCard booking={booking} />
       <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
       <TermsSection pencil={booking.pencil} />
       {booking.paidAt !== null && <PriceSection table={priceTable} />}
+      <InvoicesSection invoices={booking.invoices} />
+      <CancellationPrompt booking={booking} />
       <HistorySection events={booking.history} />
     </Screen>
   );

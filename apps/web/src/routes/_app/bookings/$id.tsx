@@ -2,7 +2,10 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { BookingSummary } from "@/components/bookings/booking-summary";
+import { CancellationCard } from "@/components/cancellations/cancellation-card";
+import { CancellationPrompt } from "@/components/cancellations/cancellation-prompt";
 import { HistorySection } from "@/components/history/history-section";
+import { InvoicesSection } from "@/components/invoices/invoice-rows";
 import { CounterpartSection } from "@/components/pencils/counterpart-section";
 import { PencilHeader } from "@/components/pencils/pencil-header";
 import { TermsSection } from "@/components/pencils/terms-section";
@@ -24,9 +27,18 @@ function BookingPage() {
   return (
     <>
       <PencilHeader pencil={booking.pencil} eyebrow="Booking" />
-      <DetailLayout summary={<BookingSummary booking={booking} />}>
+      <DetailLayout
+        summary={
+          <>
+            <BookingSummary booking={booking} />
+            <CancellationCard booking={booking} />
+          </>
+        }
+      >
         <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
         <TermsSection pencil={booking.pencil} />
+        <InvoicesSection invoices={booking.invoices} />
+        <CancellationPrompt booking={booking} />
         <HistorySection events={booking.history} />
       </DetailLayout>
     </>

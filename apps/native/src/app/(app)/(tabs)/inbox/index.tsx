@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ComponentType } from "react";
 
+import { InvoiceList } from "@/components/invoices/invoice-list";
 import { ThreadList } from "@/components/threads/thread-list";
 import type { ScreenProps } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
@@ -9,6 +10,7 @@ import { getInboxTab, INBOX_TABS, type InboxTab } from "@dailies/client/inbox/ta
 /** Each panel is a `ListScreen` that passes on the title and children that it receives. */
 const PANELS: Record<InboxTab, ComponentType<ScreenProps>> = {
   messages: ThreadList,
+  invoices: InvoiceList,
 };
 
 export default function InboxScreen() {

@@ -1,0 +1,37 @@
+import { useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { SegmentedField } from "@/components/ui/segmented";
+import { Sheet } from "@/components/ui/sheet";
+import { SubmitButton } from "@/components/ui/submit-button";
+import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { useDevice } from "@/device/device";
+import { useAnswerForm } from "@dailies/client/cancellations/forms";
+import { ANSWER_TEXT } from "@dailies/client/cancellations/labels";
+
+export function AnswerButton({ bookingId }: { bookingId: string }) {
+  const { title, description, decisionField } = ANSWER_TEXT;
+  const { toasts } = useDevice();
+  const form = useAnswerForm(bookingId, toasts.showSuccess);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label={title} size="small" onPress={() => setIsOpen(true)} />
+      <Sheet
+        title={title}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        footer={<SubmitButton form={form} label="Send answer" />}
+      >
+        <Text variant="muted">{description}</Text>
+        <form.Field name="isAgreed">
+          {(field) => <SegmentedField field={field} {...decisionField} />}
+        </form.Field>
+        <form.Field name="answer">
+          {(field) => <TextField field={field} label="Note" hint="Optional." multiline />}
+        </form.Field>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Sheet } from "@/components/ui/sheet";
+import { SubmitButton } from "@/components/ui/submit-button";
+import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { useDevice } from "@/device/device";
+import type { BookingDetail } from "@dailies/api/types.gen";
+import { useReasonForm, useRequestAction } from "@dailies/client/cancellations/forms";
+import { canRequestCancellation, CANCELLATION_PROMPT } from "@dailies/client/cancellations/labels";
+
+function RequestButton({ booking }: { booking: BookingDetail }) {
+  const { toasts } = useDevice();
+  const [isOpen, setIsOpen] = useState(false);
+  const action = useRequestAction(booking);
+  const form = useReasonForm(action, (message) => message && toasts.showSuccess(message));
+  return (
+    <>
+      <Button
+        label={action.title}
+        variant="secondary"
+        size="small"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        title={action.title}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        footer={<SubmitButton form={form} label={action.submitLabel} />}
+      >
+        <Text variant="muted">{action.description}</Text>
+        <form.Field name="reason">
+          {(field) => <TextField field={field} label="Reason" hint={action.hint} multiline />}
+        </form.Field>
+      </Sheet>
+    </>
+  );
+}
+
+export function CancellationPrompt({ booking }: { booking: BookingDetail }) {
+  if (!canRequestCancellation(booking)) return null;
+  return (
+    <Card>
+      <Text variant="caption">{CANCELLATION_PROMPT}</Text>
+      <RequestButton booking={booking} />
+    </Card>
+  );
+}

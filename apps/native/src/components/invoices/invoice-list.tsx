@@ -1,0 +1,42 @@
+import IconDownload from "@tabler/icons-react-native/IconDownload";
+import IconFileInvoice from "@tabler/icons-react-native/IconFileInvoice";
+import { router } from "expo-router";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListScreen } from "@/components/ui/list-screen";
+import type { ScreenProps } from "@/components/ui/screen";
+import { useClient } from "@dailies/client/context";
+import { useEmptyInvoicesText } from "@dailies/client/invoices/labels";
+import { getInvoicesQuery } from "@dailies/client/invoices/queries";
+import { usePagedList } from "@dailies/client/paging";
+
+import { InvoiceRow } from "./invoice-row";
+
+export function InvoiceList({ children, ...screen }: ScreenProps) {
+  const list = usePagedList(getInvoicesQuery(useClient()));
+  const emptyText = useEmptyInvoicesText();
+  const action = (
+    <Button label="Go to jobs" role="link" size="small" onPress={() => router.navigate("/home")} />
+  );
+  return (
+    <ListScreen
+      {...screen}
+      list={list}
+      getKey={(invoice) => invoice.id}
+      renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
+      empty={<EmptyState icon={IconFileInvoice} action={action} {...emptyText} />}
+    >
+      {children}
+      {list.items.length > 0 && (
+        <Button
+          label="Export"
+          icon={IconDownload}
+          variant="secondary"
+          size="small"
+          onPress={() => router.navigate("/invoices/export")}
+        />
+      )}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { toast } from "sonner";
+
+import { Button } from "@/components/ui/button";
+import { Dialog, DialogActions } from "@/components/ui/dialog";
+import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { RadioField } from "@/components/ui/radio-group";
+import { TextareaField } from "@/components/ui/text-field";
+import { useAnswerForm } from "@dailies/client/cancellations/forms";
+import { ANSWER_TEXT } from "@dailies/client/cancellations/labels";
+
+export function AnswerDialog({ bookingId }: { bookingId: string }) {
+  const { title, description, decisionField } = ANSWER_TEXT;
+  const form = useAnswerForm(bookingId, toast.success);
+  return (
+    <Dialog
+      trigger={<Button variant="primary">{title}</Button>}
+      title={title}
+      description={description}
+    >
+      <Form form={form}>
+        <form.Field name="isAgreed">
+          {(field) => <RadioField field={field} {...decisionField} />}
+        </form.Field>
+        <form.Field name="answer">
+          {(field) => <TextareaField field={field} label="Note" isOptional />}
+        </form.Field>
+        <FormError form={form} />
+        <DialogActions cancelLabel="Go back">
+          <SubmitButton form={form}>Send answer</SubmitButton>
+        </DialogActions>
+      </Form>
+    </Dialog>
+  );
+}
