@@ -2,6 +2,7 @@ import { accountsContract } from "./accounts";
 import { alertPrefsContract } from "./alert-prefs";
 import { applicationsContract } from "./applications";
 import { auditContract } from "./audit";
+import { badgesContract } from "./badges";
 import { bookingsContract } from "./bookings";
 import { calendarContract } from "./calendar";
 import { cancellationsContract } from "./cancellations";
@@ -27,6 +28,7 @@ export const contract = {
   alertPrefs: alertPrefsContract,
   applications: applicationsContract,
   audit: auditContract,
+  badges: badgesContract,
   bookings: bookingsContract,
   calendar: calendarContract,
   cancellations: cancellationsContract,

@@ -59,6 +59,20 @@ CREATE TABLE "audit_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "badges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"crew_user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"is_current" boolean DEFAULT true NOT NULL,
+	"status" text NOT NULL,
+	"file_id" uuid,
+	"expires_on" date,
+	"reason" text,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"pencil_id" uuid NOT NULL,
@@ -207,6 +221,7 @@ CREATE TABLE "notifications" (
 	"cancellation_id" uuid,
 	"crew_user_id" uuid,
 	"message_id" uuid,
+	"badge_id" uuid,
 	"dedupe_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone,
@@ -397,6 +412,8 @@ ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk"
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "badges" ADD CONSTRAINT "badges_crew_user_id_users_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "badges" ADD CONSTRAINT "badges_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_pencil_id_pencils_id_fk" FOREIGN KEY ("pencil_id") REFERENCES "public"."pencils"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -444,6 +461,9 @@ CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> 
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "applications_job_id_id_index" ON "applications" USING btree ("job_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "badges_current_index" ON "badges" USING btree ("crew_user_id","type") WHERE is_current;--> statement-breakpoint
+CREATE INDEX "badges_queue_index" ON "badges" USING btree ("id") WHERE is_current and status = 'pending';--> statement-breakpoint
+CREATE INDEX "badges_file_id_index" ON "badges" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "bookings_job_id_index" ON "bookings" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "bookings_company_id_last_date_id_index" ON "bookings" USING btree ("company_id","last_date","id");--> statement-breakpoint
 CREATE INDEX "bookings_crew_user_id_last_date_id_index" ON "bookings" USING btree ("crew_user_id","last_date","id");--> statement-breakpoint

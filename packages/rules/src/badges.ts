@@ -1,3 +1,5 @@
+import type { IsoDate } from "./dates";
+
 export const BADGE_TYPES = ["insurance", "dbs", "union", "licence"] as const;
 export type BadgeType = (typeof BADGE_TYPES)[number];
 
@@ -18,3 +20,19 @@ export const BADGE_NAMES: Record<BadgeType, string> = {
   union: "Union card",
   licence: "Licence",
 };
+
+/** A badge's owner is reminded this many days before its expiry date. */
+export const BADGE_REMINDER_DAYS = 30;
+
+export function isExpiryOptional(type: BadgeType): boolean {
+  return type === "dbs";
+}
+
+/** Returns the status on `today`, whether or not the nightly task has recorded the expiry. */
+export function getBadgeStatus(
+  { status, expiresOn }: { status: BadgeStatus; expiresOn: IsoDate | null },
+  today: IsoDate,
+): BadgeStatus {
+  const canExpire = status === "pending" || status === "verified";
+  return canExpire && expiresOn !== null && expiresOn < today ? "expired" : status;
+}

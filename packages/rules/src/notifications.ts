@@ -40,5 +40,10 @@ export const NOTIFICATION_KINDS = {
   colleague_joined: "account",
   colleague_removed: "account",
   ownership_transferred: "account",
+
+  badge_verified: "account",
+  badge_rejected: "account",
+  badge_expiring: "account",
+  badge_expired: "account",
 } as const satisfies Record<string, AlertKind>;
 export type NotificationType = keyof typeof NOTIFICATION_KINDS;

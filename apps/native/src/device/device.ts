@@ -11,6 +11,7 @@ import type { KeyValueStore } from "./key-value-store";
 import type { Network } from "./network";
 import type { CreatePaymentSheet } from "./payment-sheet";
 import type { PayoutOnboarding } from "./payout-onboarding";
+import type { Pickers } from "./pickers";
 import type { PushNotifications } from "./push-notifications";
 import type { Toasts } from "./toasts";
 import type { TokenStore } from "./token-store";
@@ -29,6 +30,7 @@ export interface Device {
   network: Network;
   createPaymentSheet: CreatePaymentSheet;
   payoutOnboarding: PayoutOnboarding;
+  pickers: Pickers;
   pushNotifications: PushNotifications;
   toasts: Toasts;
   tokenStore: TokenStore;

@@ -2,6 +2,7 @@ import { accountsProcedures } from "../procedures/accounts";
 import { alertPrefsProcedures } from "../procedures/alert-prefs";
 import { applicationsProcedures } from "../procedures/applications";
 import { auditProcedures } from "../procedures/audit";
+import { badgesProcedures } from "../procedures/badges";
 import { bookingsProcedures } from "../procedures/bookings";
 import { calendarProcedures } from "../procedures/calendar";
 import { cancellationsProcedures } from "../procedures/cancellations";
@@ -28,6 +29,7 @@ export const router = os.router({
   alertPrefs: alertPrefsProcedures,
   applications: applicationsProcedures,
   audit: auditProcedures,
+  badges: badgesProcedures,
   bookings: bookingsProcedures,
   calendar: calendarProcedures,
   cancellations: cancellationsProcedures,

@@ -1,3 +1,4 @@
+import { expireBadges, sendBadgeReminders } from "@dailies/core/badges/expire";
 import {
   purgeInvitations,
   SEND_INVITATION_TASK,
@@ -37,5 +38,7 @@ export const scheduledTasks = [
   defineScheduledTask("expire-pencils", EVERY_MINUTE, expirePencils),
   defineScheduledTask("notify-unread-messages", EVERY_MINUTE, notifyUnreadMessages),
   defineScheduledTask("purge-invitations", "30 3 * * *", purgeInvitations),
+  defineScheduledTask("expire-badges", "5 0 * * *", expireBadges),
+  defineScheduledTask("send-badge-reminders", "0 9 * * *", sendBadgeReminders),
   ...notificationSchedules,
 ];

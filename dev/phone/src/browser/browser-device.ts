@@ -8,6 +8,7 @@ import { dialogs } from "./dialogs";
 import { keyValueStore } from "./key-value-store";
 import { network } from "./network";
 import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
+import { pickers } from "./pickers";
 import { SERVER_URL_KEY } from "./storage-keys";
 import { toasts } from "./toasts";
 import { tokenStore } from "./token-store";
@@ -33,6 +34,7 @@ export function createBrowserDevice(): Device {
     network,
     createPaymentSheet,
     payoutOnboarding,
+    pickers,
     pushNotifications: createInMemoryPushNotifications({ permission: "requestable" }),
     toasts,
     tokenStore,

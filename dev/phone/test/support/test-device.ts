@@ -21,6 +21,11 @@ export function createTestDevice(token: string | null, overrides: Partial<Device
     keyValueStore: createInMemoryKeyValueStore(),
     network: { subscribe: () => () => {} },
     payoutOnboarding: { open: async () => {} },
+    pickers: {
+      pickPhoto: async () => null,
+      pickDocument: async () => null,
+      DateDialog: () => null,
+    },
     pushNotifications: createInMemoryPushNotifications({ permission: "requestable" }),
     toasts: { showSuccess: () => {}, showError: () => {} },
     tokenStore: createInMemoryTokenStore(token),

@@ -7,6 +7,7 @@ import type { NotificationType } from "@dailies/rules/notifications";
 import { getPencilStatus } from "@dailies/rules/pencils";
 
 import type { NotificationContent, Template } from "./template";
+import { badgeTemplates } from "./templates/badges";
 import { cancellationTemplates } from "./templates/cancellations";
 import { colleagueTemplates } from "./templates/colleagues";
 import { jobTemplates } from "./templates/jobs";
@@ -16,6 +17,7 @@ import { reminderTemplates } from "./templates/reminders";
 import { threadTemplates } from "./templates/threads";
 
 const TEMPLATES: Record<NotificationType, Template> = {
+  ...badgeTemplates,
   ...cancellationTemplates,
   ...colleagueTemplates,
   ...jobTemplates,

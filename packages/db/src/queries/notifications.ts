@@ -14,6 +14,7 @@ import type { Database } from "../client";
 import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
 import { companies } from "../schema/accounts";
 import { alertPrefs } from "../schema/alert-prefs";
+import { badges } from "../schema/badges";
 import { bookings } from "../schema/bookings";
 import { cancellations } from "../schema/cancellations";
 import { jobs } from "../schema/jobs";
@@ -81,6 +82,12 @@ function selectNotificationViews(db: Database) {
       bookingStatus: bookings.status,
       cancellation: { status: cancellations.status, isAgreed: cancellations.isAgreed },
       message: { threadId: messages.threadId, text: messages.text },
+      badge: {
+        type: badges.type,
+        status: badges.status,
+        expiresOn: badges.expiresOn,
+        isCurrent: badges.isCurrent,
+      },
       companyName: companies.name,
       crewName: crewProfiles.displayName,
     })
@@ -90,6 +97,7 @@ function selectNotificationViews(db: Database) {
     .leftJoin(pencils, eq(pencils.id, notifications.pencilId))
     .leftJoin(bookings, eq(bookings.id, notifications.bookingId))
     .leftJoin(cancellations, eq(cancellations.id, notifications.cancellationId))
+    .leftJoin(badges, eq(badges.id, notifications.badgeId))
     .leftJoin(messages, eq(messages.id, notifications.messageId))
     .leftJoin(crewProfiles, eq(crewProfiles.userId, notifications.crewUserId));
 }

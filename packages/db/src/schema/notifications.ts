@@ -22,6 +22,7 @@ export const notifications = pgTable(
     cancellationId: uuid(),
     crewUserId: uuid(),
     messageId: uuid(),
+    badgeId: uuid(),
     /** A user receives at most one notification per key. */
     dedupeKey: text(),
     createdAt: instant().notNull(),

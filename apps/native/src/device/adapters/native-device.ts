@@ -10,6 +10,7 @@ import { haptics } from "./haptics";
 import { createKeyValueStore } from "./key-value-store";
 import { network } from "./network";
 import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
+import { pickers } from "./pickers";
 import { createPushNotifications } from "./push-notifications";
 import { toasts } from "./toasts";
 import { tokenStore } from "./token-store";
@@ -33,6 +34,7 @@ export function createNativeDevice(): Device {
     network,
     createPaymentSheet,
     payoutOnboarding,
+    pickers,
     pushNotifications: createPushNotifications(),
     toasts,
     tokenStore,

@@ -1,9 +1,10 @@
-import { IconHistory, IconReceiptRefund } from "@tabler/icons-react";
+import { IconHistory, IconRosetteDiscountCheck, IconReceiptRefund } from "@tabler/icons-react";
 
 import type { NavigationItem } from "@/components/shell/navigation";
 
 /** The console opens on the first section. */
 export const STAFF_SECTIONS = [
+  { to: "/staff/badges", label: "Badge queue", icon: IconRosetteDiscountCheck },
   { to: "/staff/bookings", label: "Bookings", icon: IconReceiptRefund },
   { to: "/staff/audit", label: "Audit log", icon: IconHistory },
 ] as const satisfies NavigationItem[];

@@ -1,0 +1,20 @@
+import { useQuery } from "@tanstack/react-query";
+import { Redirect, useLocalSearchParams } from "expo-router";
+
+import { BadgeForm } from "@/components/badges/badge-form";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { getBadgesQuery } from "@dailies/client/badges/queries";
+import { useClient } from "@dailies/client/context";
+
+export default function BadgeUploadScreen() {
+  const { type } = useLocalSearchParams<{ type: string }>();
+  const query = useQuery(getBadgesQuery(useClient()));
+  return (
+    <QueryScreen title="Badges" query={query}>
+      {({ items }) => {
+        const badge = items.find((candidate) => candidate.type === type);
+        return badge ? <BadgeForm badge={badge} /> : <Redirect href="/badges" />;
+      }}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { useDevice } from "@/device/device";
+import type { Badge } from "@dailies/api/types.gen";
+import { summariseBadge } from "@dailies/client/badges/labels";
+import { useRemoveBadge } from "@dailies/client/badges/mutations";
+import { useToday } from "@dailies/client/time/hooks";
+
+import { BadgeHeading } from "./badge-heading";
+
+export function BadgeCard({ badge }: { badge: Badge }) {
+  const router = useRouter();
+  const { dialogs } = useDevice();
+  const removeBadge = useRemoveBadge(badge.type);
+  const { name, tag, description, uploadLabel, needsNewDocument, removal } = summariseBadge(
+    badge,
+    useToday(),
+  );
+
+  async function confirmRemoval() {
+    if (await dialogs.confirm({ ...removal, isDestructive: true })) removeBadge.mutate();
+  }
+
+  return (
+    <Card className="gap-2.5">
+      <BadgeHeading type={badge.type} name={name} tag={tag} />
+      <Text variant="caption">{description}</Text>
+      <View className="flex-row gap-2">
+        <Button
+          label={uploadLabel}
+          aria-label={`${uploadLabel} ${name}`}
+          variant={needsNewDocument ? "primary" : "secondary"}
+          size="small"
+          className="flex-1"
+          onPress={() => router.push(`/badges/${badge.type}`)}
+        />
+        {badge.status !== "none" && (
+          <Button
+            label="Remove"
+            aria-label={`Remove ${name}`}
+            variant="ghost"
+            size="small"
+            isPending={removeBadge.isPending}
+            onPress={confirmRemoval}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

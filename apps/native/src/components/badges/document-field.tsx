@@ -1,0 +1,47 @@
+import IconFileCheck from "@tabler/icons-react-native/IconFileCheck";
+import IconFileText from "@tabler/icons-react-native/IconFileText";
+import IconPhoto from "@tabler/icons-react-native/IconPhoto";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { type BoundFieldProps, Field } from "@/components/ui/field";
+import { ListRow } from "@/components/ui/list-row";
+import { useDevice } from "@/device/device";
+import type { ChosenFile } from "@dailies/api/files";
+import { getFieldError } from "@dailies/client/forms/field";
+
+export function DocumentField({ field, label, hint }: BoundFieldProps<ChosenFile | null>) {
+  const { pickers, toasts } = useDevice();
+  const file = field.state.value;
+
+  async function chooseFile(pickFile: () => Promise<ChosenFile | null>) {
+    try {
+      const chosenFile = await pickFile();
+      if (chosenFile) field.handleChange(chosenFile);
+    } catch {
+      toasts.showError("That file couldn’t be opened.");
+    }
+  }
+
+  return (
+    <Field label={label} hint={hint} error={getFieldError(field)}>
+      {file && <ListRow icon={IconFileCheck} title={file.name} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Choose photo"
+          icon={IconPhoto}
+          variant="secondary"
+          className="grow px-3"
+          onPress={() => chooseFile(() => pickers.pickPhoto())}
+        />
+        <Button
+          label="Choose PDF"
+          icon={IconFileText}
+          variant="secondary"
+          className="grow px-3"
+          onPress={() => chooseFile(() => pickers.pickDocument(["application/pdf"]))}
+        />
+      </View>
+    </Field>
+  );
+}

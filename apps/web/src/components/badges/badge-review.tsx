@@ -1,0 +1,106 @@
+import { IconCheck, IconX } from "@tabler/icons-react";
+import { type KeyboardEvent, useEffect, useRef } from "react";
+import { toast } from "sonner";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { TextField } from "@/components/ui/text-field";
+import type { PendingBadge } from "@dailies/api/types.gen";
+import { useRejectBadgeForm } from "@dailies/client/badges/forms";
+import { useApproveBadge } from "@dailies/client/badges/mutations";
+import { BADGE_NAMES } from "@dailies/rules/badges";
+
+import { BadgeDetails } from "./badge-details";
+import { BadgeDocument } from "./badge-document";
+
+interface BadgeReviewProps {
+  badge: PendingBadge;
+  onMove: (offset: number) => void;
+}
+
+/** Takes the focus when it mounts. Its shortcuts apply only while the focus is inside it. */
+export function BadgeReview({ badge, onMove }: BadgeReviewProps) {
+  const label = `${BADGE_NAMES[badge.type]} for ${badge.crew.displayName}`;
+  const approval = useApproveBadge(badge.id, () => toast.success(`${label} approved`));
+  const form = useRejectBadgeForm(badge.id, () => toast.success(`${label} rejected`));
+  const sectionRef = useRef<HTMLElement>(null);
+  const reasonRef = useRef<HTMLInputElement>(null);
+  useEffect(() => sectionRef.current?.focus({ preventScroll: true }), []);
+
+  function approveBadge() {
+    if (!approval.isPending && !form.isSubmitting) approval.mutate();
+  }
+
+  const shortcuts = [
+    { key: "A", label: "Approve", run: approveBadge },
+    { key: "R", label: "Reject", run: () => reasonRef.current?.focus() },
+    { key: "J", label: "Next", run: () => onMove(1) },
+    { key: "K", label: "Previous", run: () => onMove(-1) },
+  ];
+
+  function handleKeyDown(event: KeyboardEvent) {
+    if (event.key === "Escape") sectionRef.current?.focus();
+    const hasModifier = event.ctrlKey || event.metaKey || event.altKey;
+    if (event.repeat || hasModifier || event.target === reasonRef.current) return;
+    const shortcut = shortcuts.find(({ key }) => key === event.key.toUpperCase());
+    if (!shortcut) return;
+    event.preventDefault();
+    shortcut.run();
+  }
+
+  return (
+    // oxlint-disable-next-line jsx-a11y/no-noninteractive-element-interactions -- Every shortcut has a button too.
+    <section
+      ref={sectionRef}
+      tabIndex={-1}
+      aria-label={label}
+      onKeyDown={handleKeyDown}
+      className="grid grid-cols-1 gap-4 outline-none md:grid-cols-[minmax(0,1fr)_20rem]"
+    >
+      <BadgeDocument badge={badge} />
+      <Card className="flex flex-col gap-4">
+        <BadgeDetails badge={badge} />
+        <Button
+          variant="primary"
+          icon={IconCheck}
+          isPending={approval.isPending}
+          // The second click of a double click could land on the next upload's button.
+          onClick={({ detail: clickCount }) => clickCount < 2 && approveBadge()}
+        >
+          Approve
+        </Button>
+        <Form form={form} className="gap-3 border-t pt-4">
+          <form.Field name="reason">
+            {(field) => (
+              <TextField
+                ref={reasonRef}
+                field={field}
+                label="Reason for rejecting"
+                hint="They see this, so say what to send instead."
+                autoComplete="off"
+              />
+            )}
+          </form.Field>
+          <FormError form={form} />
+          <SubmitButton form={form} variant="danger" icon={IconX}>
+            Reject
+          </SubmitButton>
+        </Form>
+        <ul
+          aria-label="Keyboard shortcuts"
+          className="text-muted mt-auto grid grid-cols-2 gap-2 text-[0.8125rem] max-md:hidden"
+        >
+          {shortcuts.map((shortcut) => (
+            <li key={shortcut.key}>
+              <kbd className="bg-raised mr-2 rounded border px-1.5 py-0.5 font-mono text-xs">
+                {shortcut.key}
+              </kbd>
+              {shortcut.label}
+            </li>
+          ))}
+        </ul>
+      </Card>
+    </section>
+  );
+}

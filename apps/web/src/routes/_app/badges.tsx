@@ -1,0 +1,31 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
+import { createFileRoute } from "@tanstack/react-router";
+
+import { BadgeRow } from "@/components/badges/badge-row";
+import { CardList } from "@/components/ui/card";
+import { PageHeader } from "@/components/ui/page-header";
+import { BADGES_INTRODUCTION } from "@dailies/client/badges/labels";
+import { getBadgesQuery } from "@dailies/client/badges/queries";
+import { useClient } from "@dailies/client/context";
+
+export const Route = createFileRoute("/_app/badges")({
+  staticData: { role: "crew" },
+  loader: ({ context: { client } }) => client.queryClient.ensureQueryData(getBadgesQuery(client)),
+  component: BadgesPage,
+});
+
+function BadgesPage() {
+  const { data: badges } = useSuspenseQuery(getBadgesQuery(useClient()));
+  return (
+    <div className="mx-auto max-w-3xl">
+      <PageHeader eyebrow="Profile" title="Badges">
+        {BADGES_INTRODUCTION}
+      </PageHeader>
+      <CardList>
+        {badges.items.map((badge) => (
+          <BadgeRow key={badge.type} badge={badge} />
+        ))}
+      </CardList>
+    </div>
+  );
+}
