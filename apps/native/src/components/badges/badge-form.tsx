@@ -1,6 +1,7 @@
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 
 import { UploadProgress } from "@/components/files/upload-progress";
+import { DateField } from "@/components/ui/date-field";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Note } from "@/components/ui/note";
 import { useDevice } from "@/device/device";
@@ -15,7 +16,6 @@ import {
 import { BADGE_NAMES, isExpiryOptional } from "@dailies/rules/badges";
 
 import { DocumentField } from "./document-field";
-import { ExpiryField } from "./expiry-field";
 
 export function BadgeForm({ badge }: { badge: Badge }) {
   const { toasts } = useDevice();
@@ -37,7 +37,9 @@ export function BadgeForm({ badge }: { badge: Badge }) {
         {(field) => <DocumentField field={field} label="Document" hint={DOCUMENT_HINT} />}
       </form.Field>
       <form.Field name="expiresOn">
-        {(field) => <ExpiryField field={field} isOptional={isExpiryOptional(badge.type)} />}
+        {(field) => (
+          <DateField field={field} label="Expiry date" isOptional={isExpiryOptional(badge.type)} />
+        )}
       </form.Field>
       {listUploadNotes(badge).map((note) => (
         <Note key={note} icon={IconInfoCircle}>

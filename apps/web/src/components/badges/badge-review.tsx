@@ -14,6 +14,13 @@ import { BADGE_NAMES } from "@dailies/rules/badges";
 import { BadgeDetails } from "./badge-details";
 import { BadgeDocument } from "./badge-document";
 
+const SHORTCUTS = [
+  { key: "A", label: "Approve" },
+  { key: "R", label: "Reject" },
+  { key: "J", label: "Next" },
+  { key: "K", label: "Previous" },
+] as const;
+
 interface BadgeReviewProps {
   badge: PendingBadge;
   onMove: (offset: number) => void;
@@ -32,21 +39,20 @@ export function BadgeReview({ badge, onMove }: BadgeReviewProps) {
     if (!approval.isPending && !form.isSubmitting) approval.mutate();
   }
 
-  const shortcuts = [
-    { key: "A", label: "Approve", run: approveBadge },
-    { key: "R", label: "Reject", run: () => reasonRef.current?.focus() },
-    { key: "J", label: "Next", run: () => onMove(1) },
-    { key: "K", label: "Previous", run: () => onMove(-1) },
-  ];
-
   function handleKeyDown(event: KeyboardEvent) {
     if (event.key === "Escape") sectionRef.current?.focus();
     const hasModifier = event.ctrlKey || event.metaKey || event.altKey;
     if (event.repeat || hasModifier || event.target === reasonRef.current) return;
-    const shortcut = shortcuts.find(({ key }) => key === event.key.toUpperCase());
+    const shortcut = SHORTCUTS.find(({ key }) => key === event.key.toUpperCase());
     if (!shortcut) return;
     event.preventDefault();
-    shortcut.run();
+    const actions = {
+      Approve: approveBadge,
+      Reject: () => reasonRef.current?.focus(),
+      Next: () => onMove(1),
+      Previous: () => onMove(-1),
+    };
+    actions[shortcut.label]();
   }
 
   return (
@@ -91,7 +97,7 @@ export function BadgeReview({ badge, onMove }: BadgeReviewProps) {
           aria-label="Keyboard shortcuts"
           className="text-muted mt-auto grid grid-cols-2 gap-2 text-[0.8125rem] max-md:hidden"
         >
-          {shortcuts.map((shortcut) => (
+          {SHORTCUTS.map((shortcut) => (
             <li key={shortcut.key}>
               <kbd className="bg-raised mr-2 rounded border px-1.5 py-0.5 font-mono text-xs">
                 {shortcut.key}

@@ -10,15 +10,17 @@ import { useToday } from "@dailies/client/time/hooks";
 import { formatFullDate } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 
-const LABEL = "Expiry date";
-
-export function ExpiryField({
-  field,
-  isOptional,
-}: {
+interface DateFieldProps {
+  /** Holds an ISO date, or an empty string. */
   field: FormField<string>;
-  isOptional: boolean;
-}) {
+  label: string;
+  /** Defaults to today. */
+  minDate?: IsoDate;
+  isOptional?: boolean;
+}
+
+/** One date, chosen in the system's date picker. */
+export function DateField({ field, label, minDate, isOptional = false }: DateFieldProps) {
   const { DateDialog } = useDevice().pickers;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const today = useToday();
@@ -31,9 +33,9 @@ export function ExpiryField({
   }
 
   return (
-    <Field label={LABEL} hint={isOptional ? "Optional." : undefined} error={error}>
+    <Field label={label} hint={isOptional ? "Optional." : undefined} error={error}>
       <DisclosureButton
-        label={LABEL}
+        label={label}
         valueText={date === "" ? undefined : formatFullDate(date)}
         placeholder="Choose a date"
         icon={IconCalendar}
@@ -50,9 +52,9 @@ export function ExpiryField({
       )}
       {isDialogOpen && (
         <DateDialog
-          title={LABEL}
+          title={label}
           initialDate={date || today}
-          minDate={today}
+          minDate={minDate ?? today}
           onClose={closeDialog}
         />
       )}
