@@ -1,4 +1,4 @@
-import { createContext, use } from "react";
+import { type ComponentType, createContext, use } from "react";
 
 import type { Fetch } from "@dailies/client/http/timeout";
 import type { OpenLiveTransport } from "@dailies/client/live/transport";
@@ -12,7 +12,9 @@ import type { Network } from "./network";
 import type { CreatePaymentSheet } from "./payment-sheet";
 import type { PayoutOnboarding } from "./payout-onboarding";
 import type { Pickers } from "./pickers";
+import type { PdfViewProps } from "./pdf-view";
 import type { PushNotifications } from "./push-notifications";
+import type { ShareSheet } from "./share-sheet";
 import type { Toasts } from "./toasts";
 import type { TokenStore } from "./token-store";
 
@@ -25,12 +27,14 @@ export interface Device {
   authBrowser: AuthBrowser;
   deviceCalendar: DeviceCalendar;
   dialogs: Dialogs;
+  shareSheet: ShareSheet;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   network: Network;
   createPaymentSheet: CreatePaymentSheet;
   payoutOnboarding: PayoutOnboarding;
   pickers: Pickers;
+  PdfView: ComponentType<PdfViewProps>;
   pushNotifications: PushNotifications;
   toasts: Toasts;
   tokenStore: TokenStore;

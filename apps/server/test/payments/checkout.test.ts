@@ -24,6 +24,7 @@ import {
   expectPaidOnce,
   getBooking,
   listDayStates,
+  listInvoiceTotals,
   listLedgerEntries,
   listLedgerStatuses,
   requestCheckout,
@@ -101,7 +102,12 @@ describe.each(["declined", "cancelled"])("a %s card entry", (outcome) => {
 
     await completeProviderPage(server, scenario.checkout.url, { outcome });
 
-    const expected = { status: "awaiting_payment", contact: null, pencil: { status: "held" } };
+    const expected = {
+      status: "awaiting_payment",
+      contact: null,
+      invoices: [],
+      pencil: { status: "held" },
+    };
     expect(await settleCheckout(scenario)).toMatchObject([{ outcome }]);
     expect(await getBooking(scenario)).toMatchObject(expected);
     expect(await getBooking(rival)).toMatchObject(expected);
@@ -203,7 +209,7 @@ describe("payout readiness", () => {
 });
 
 describe("amounts", () => {
-  test("the commission on £333.35 is £33.34 on the booking and at the provider", async () => {
+  test("the commission on £333.35 is £33.34 on the booking, at the provider and on the invoice", async () => {
     const scenario = await createPaidBooking(server, {
       jobInput: { dates: ["2027-03-03"], dayRatePence: 333_35 },
     });
@@ -212,6 +218,7 @@ describe("amounts", () => {
     expect(await listLedgerEntries(server, scenario)).toMatchObject([
       { payeePence: 333_35, feePence: 33_34 },
     ]);
+    expect(await listInvoiceTotals(scenario)).toEqual([333_35, 33_34]);
   });
 
   test("a rate and kit hire that change after pencilling do not change the charge", async () => {
@@ -229,6 +236,7 @@ describe("amounts", () => {
     expect(await listLedgerEntries(server, scenario)).toMatchObject([
       { payeePence: 900_00, feePence: 90_00 },
     ]);
+    expect(await listInvoiceTotals(scenario)).toEqual([900_00, 90_00]);
   });
 
   test.each([undefined, 880_00])(
@@ -265,6 +273,7 @@ describe("amounts", () => {
     await completeProviderPage(server, scenario.checkout.url);
 
     expect(await getBooking(scenario)).toMatchObject({ ...TWO_DAY_PRICE, status: "paid" });
+    expect(await listInvoiceTotals(scenario)).toEqual([800_00, 80_00]);
     expect(await listLedgerEntries(server, scenario)).toMatchObject([
       { payeePence: 800_00, feePence: 80_00 },
     ]);

@@ -80,10 +80,20 @@ export async function disablePayoutAccount(server: TestServer, { crew }: Scenari
   return account!.id;
 }
 
-/** Asserts one capture, no open authorisation, a paid booking and one notification per side. */
+/** Lists the totals of the booking's invoices: the crew member's, then the operator's. */
+export async function listInvoiceTotals(scenario: Scenario): Promise<number[]> {
+  return (await getBooking(scenario)).invoices.map((invoice: any) => invoice.totalPence);
+}
+
+/**
+ * Asserts one capture, no open authorisation, a paid booking, invoices that equal the capture, and
+ * one notification and mail per side.
+ */
 export async function expectPaidOnce(server: TestServer, scenario: Scenario) {
-  const statuses = await listLedgerStatuses(server, scenario);
-  expect(statuses.filter((status) => status !== "voided")).toEqual(["captured"]);
+  const entries = await listLedgerEntries(server, scenario);
+  const charges = entries.filter(({ status }) => status !== "voided");
+  expect(charges).toMatchObject([{ status: "captured" }]);
+  expect(await listInvoiceTotals(scenario)).toEqual([charges[0]!.payeePence, charges[0]!.feePence]);
   expect(await getBooking(scenario)).toMatchObject({
     status: "paid",
     pencil: { status: "booked" },
@@ -91,14 +101,19 @@ export async function expectPaidOnce(server: TestServer, scenario: Scenario) {
   for (const user of [scenario.crew, scenario.production]) {
     const notifications = await listNotifications(server, user, "booking_paid");
     expect(notifications.filter((item) => item.bookingId === scenario.booking.id)).toHaveLength(1);
+    const mails = await server.readMail(user.email);
+    const confirmations = mails.filter(
+      ({ subject, text }) => /(is|has) booked/.test(subject) && text.includes(scenario.booking.id),
+    );
+    expect(confirmations).toHaveLength(1);
   }
 }
 
-/** Asserts no capture, no open authorisation, and one notification that says so. */
+/** Asserts no capture, no open authorisation, no invoice, and one notification that says so. */
 export async function expectNotCharged(server: TestServer, scenario: Scenario) {
   const statuses = await listLedgerStatuses(server, scenario);
   expect(statuses.filter((status) => status !== "voided")).toEqual([]);
-  expect(await getBooking(scenario)).toMatchObject({ paidAt: null, contact: null });
+  expect(await getBooking(scenario)).toMatchObject({ paidAt: null, contact: null, invoices: [] });
   expect(await listNotifications(server, scenario.production, "payment_voided")).toMatchObject([
     { bookingId: scenario.booking.id, title: "You were not charged" },
   ]);

@@ -9,6 +9,8 @@ import { keyValueStore } from "./key-value-store";
 import { network } from "./network";
 import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
 import { pickers } from "./pickers";
+import { PdfView } from "./pdf-view";
+import { shareSheet } from "./share-sheet";
 import { SERVER_URL_KEY } from "./storage-keys";
 import { toasts } from "./toasts";
 import { tokenStore } from "./token-store";
@@ -29,12 +31,14 @@ export function createBrowserDevice(): Device {
     authBrowser,
     deviceCalendar: createInMemoryDeviceCalendar(),
     dialogs,
+    shareSheet,
     haptics: { play: () => {} },
     keyValueStore,
     network,
     createPaymentSheet,
     payoutOnboarding,
     pickers,
+    PdfView,
     pushNotifications: createInMemoryPushNotifications({ permission: "requestable" }),
     toasts,
     tokenStore,

@@ -39,12 +39,16 @@ async function createPaidBooking(demo: Demo, job: DemoJob, crewLogin: string) {
   return { id, job, production, crew: await demo.signIn(crewLogin) };
 }
 
-async function createBookedJob(demo: Demo, row: BookingRow) {
+export async function createBookedJob(demo: Demo, row: BookingRow) {
   const [productionLogin, crewLogin, title, firstDayOffset, dayCount] = row;
   const daysAgo = Math.max(0, -firstDayOffset) + 4;
   demo.setHoursAgo(daysAgo * 24);
   const dates = demo.listDates(firstDayOffset, dayCount);
-  return createPaidBooking(demo, await postJob(demo, productionLogin, { title, dates }), crewLogin);
+  return createPaidBooking(
+    demo,
+    await postJob(demo, productionLogin, { title, dates, poNumber: `PO-${2100 + firstDayOffset}` }),
+    crewLogin,
+  );
 }
 
 /** Creates jobs that are already filled. Returns their paid bookings with both parties' contexts. */

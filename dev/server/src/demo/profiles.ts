@@ -69,7 +69,12 @@ export async function seedProfiles(demo: Demo): Promise<void> {
     const profile = { displayName, department, grade, dayRatePence, homePostcode };
     await saveProfile(
       crew,
-      ProfileInput.parse({ ...profile, travelRadiusMiles: 40, ...PROFILE_DETAILS[login] }),
+      ProfileInput.parse({
+        ...profile,
+        travelRadiusMiles: 40,
+        tradingAddress: `12 Example Road\n${homePostcode}`,
+        ...PROFILE_DETAILS[login],
+      }),
     );
     if (login === LOGIN_WITHOUT_PAYOUTS) continue;
 

@@ -8,6 +8,7 @@ import type { MovableClock } from "../clock";
 import { seedApplications } from "./applications";
 import { seedBookings } from "./bookings";
 import { seedCalendars } from "./calendar";
+import { seedCancellations } from "./cancellations";
 import { seedCompanies } from "./companies";
 import { createDemo, type Demo, getDemoEmail } from "./demo";
 import { seedJobs } from "./jobs";
@@ -24,6 +25,7 @@ async function seedSubjects(demo: Demo): Promise<void> {
   await seedCompanies(demo);
   await seedProfiles(demo);
   await seedBookings(demo);
+  await seedCancellations(demo);
   const jobs = await seedJobs(demo);
   await seedApplications(demo, jobs);
   await seedPencils(demo, jobs);

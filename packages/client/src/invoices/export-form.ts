@@ -50,6 +50,7 @@ export function useExportForm(saveFile: (file: DownloadedFile) => unknown) {
   return {
     form,
     isCustomPeriod,
+    minDate: getTaxYearRange(currentYear - TAX_YEAR_COUNT + 1).from,
     periodField: {
       label: "Period",
       hint: isCustomPeriod ? undefined : formatPeriod(getTaxYearRange(Number(form.values.period))),

@@ -27,7 +27,8 @@ export const PROFILE_SECTIONS = {
   },
   invoicing: {
     title: "Invoicing",
-    description: "Optional details for the invoices that Dailies writes for you.",
+    description:
+      "Optional details for the invoices that Dailies writes for you. Without an address they show only your town, and most accountants need the full one.",
   },
 };
 

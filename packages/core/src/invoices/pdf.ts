@@ -20,7 +20,6 @@ import {
   drawRow,
   drawRule,
   drawTable,
-  ensureSpace,
   type TableColumn,
 } from "../pdf/layout";
 import { COLORS, type PdfText } from "../pdf/text";
@@ -28,8 +27,9 @@ import { requireInvoiceRow } from "./read";
 
 const SECTION_GAP = 20;
 const ROW_GAP = 6;
-/** Enough for the totals and the payment note, which stay on one page. */
-const TOTALS_HEIGHT = 180;
+/** Enough for the totals and the payment note, which stay with the last line. */
+const TOTALS_HEIGHT = 190;
+const MAX_ADDRESS_LINE_COUNT = 8;
 const TOTALS_START_RATIO = 0.5;
 
 const LINE_COLUMNS: TableColumn<InvoiceLine>[] = [
@@ -49,8 +49,16 @@ const LINE_COLUMNS: TableColumn<InvoiceLine>[] = [
   },
 ];
 
+/** Joins the lines of an `address` that would otherwise fill the page. */
+function formatAddress(address: string): string {
+  const lines = address.split(/\s*[\r\n]\s*/);
+  return lines.join(lines.length > MAX_ADDRESS_LINE_COUNT ? ", " : "\n");
+}
+
 function createPartyCell(label: string, { name, address, vatNumber }: BillingParty): Cell {
-  const details = [address, vatNumber && `VAT number ${vatNumber}`].filter(Boolean).join("\n");
+  const details = [address && formatAddress(address), vatNumber && `VAT number ${vatNumber}`]
+    .filter(Boolean)
+    .join("\n");
   return {
     widthRatio: 0.5,
     paragraphs: [createLabel(label), { text: name, style: "heading" }, { text: details }],
@@ -124,7 +132,10 @@ function drawTotals(document: PDFKit.PDFDocument, invoice: InvoiceRow): void {
   document.y += ROW_GAP;
   drawRule(document, { color: COLORS.text, startRatio: TOTALS_START_RATIO });
   drawAmount(document, "Total (GBP)", invoice.totalPence, "heading");
-  if (invoice.kind === "invoice") drawAmount(document, "Balance due", 0);
+  if (invoice.kind === "invoice") {
+    drawAmount(document, "Amount paid", invoice.totalPence);
+    drawAmount(document, "Balance due", 0);
+  }
 }
 
 function drawPaymentNote(document: PDFKit.PDFDocument, { issuedOn, snapshot }: InvoiceRow): void {
@@ -161,9 +172,8 @@ export async function renderInvoicePdf(context: ActorContext, invoiceId: string)
     document.y += SECTION_GAP;
     drawFacts(document, invoice);
     document.y += SECTION_GAP;
-    drawTable(document, LINE_COLUMNS, invoice.lines);
+    drawTable(document, LINE_COLUMNS, invoice.lines, { trailingHeight: TOTALS_HEIGHT });
     document.y += ROW_GAP;
-    ensureSpace(document, TOTALS_HEIGHT);
     drawTotals(document, invoice);
     document.y += SECTION_GAP;
     drawPaymentNote(document, invoice);

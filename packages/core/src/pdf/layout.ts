@@ -3,11 +3,11 @@ import { COLORS, drawText, measureTextHeight, type PdfText, type TextBox } from 
 // Lengths are in points.
 export const PAGE_MARGIN = 50;
 /** The width of an A4 page between its margins. */
-export const CONTENT_WIDTH = 495;
+const CONTENT_WIDTH = 495;
 const COLUMN_GAP = 12;
-const CELL_PADDING = 5;
+const CELL_PADDING = 4;
 
-export interface Column extends Pick<TextBox, "align"> {
+interface Column extends Pick<TextBox, "align"> {
   /** The fraction of `CONTENT_WIDTH` that the column takes. */
   widthRatio: number;
 }
@@ -32,7 +32,7 @@ function measureRowHeight(document: PDFKit.PDFDocument, cells: Cell[]): number {
 }
 
 /** Starts a new page unless `height` fits on the current one. Returns true if it started one. */
-export function ensureSpace(document: PDFKit.PDFDocument, height: number): boolean {
+function ensureSpace(document: PDFKit.PDFDocument, height: number): boolean {
   if (document.y + height <= document.page.maxY()) return false;
   document.addPage();
   return true;
@@ -76,11 +76,15 @@ export interface TableColumn<Row> extends Column {
   getText(row: Row): string;
 }
 
-/** Draws a table whose headings repeat on each page. A row is never split between pages. */
+/**
+ * Draws a table whose headings repeat on each page. A row is never split between pages, and the
+ * last row goes on a page that has `trailingHeight` left below it.
+ */
 export function drawTable<Row>(
   document: PDFKit.PDFDocument,
   columns: TableColumn<Row>[],
   rows: Row[],
+  { trailingHeight = 0 } = {},
 ): void {
   const headingCells = columns.map((column) => ({
     ...column,
@@ -102,7 +106,11 @@ export function drawTable<Row>(
       paragraphs: [{ text: column.getText(row) }],
     }));
     const headingHeight = index === 0 ? measurePaddedHeight(headingCells) : 0;
-    const isOnNewPage = ensureSpace(document, headingHeight + measurePaddedHeight(cells));
+    const reservedHeight = index === rows.length - 1 ? trailingHeight : 0;
+    const isOnNewPage = ensureSpace(
+      document,
+      headingHeight + measurePaddedHeight(cells) + reservedHeight,
+    );
     if (index === 0 || isOnNewPage) drawRuledRow(headingCells, COLORS.text);
     drawRuledRow(cells, COLORS.line);
   }

@@ -11,7 +11,9 @@ import { createKeyValueStore } from "./key-value-store";
 import { network } from "./network";
 import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
 import { pickers } from "./pickers";
+import { PdfView } from "./pdf-view";
 import { createPushNotifications } from "./push-notifications";
+import { shareSheet } from "./share-sheet";
 import { toasts } from "./toasts";
 import { tokenStore } from "./token-store";
 
@@ -29,12 +31,14 @@ export function createNativeDevice(): Device {
     authBrowser,
     deviceCalendar,
     dialogs,
+    shareSheet,
     haptics,
     keyValueStore: createKeyValueStore(),
     network,
     createPaymentSheet,
     payoutOnboarding,
     pickers,
+    PdfView,
     pushNotifications: createPushNotifications(),
     toasts,
     tokenStore,

@@ -5,7 +5,7 @@ import { DayRateField } from "@/components/rate-minimums/day-rate-field";
 import { RoleFields } from "@/components/roles/role-fields";
 import { Button } from "@/components/ui/button";
 import { DatesField } from "@/components/ui/dates-field";
-import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { focusFirstInvalidControl, Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { TextareaField, TextField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
@@ -75,7 +75,13 @@ export function JobForm(source: JobFormSource) {
               {submitLabel}
             </SubmitButton>
             {saveDraft && (
-              <Button disabled={form.isSubmitting} onClick={saveDraft}>
+              <Button
+                disabled={form.isSubmitting}
+                onClick={async ({ currentTarget }) => {
+                  await saveDraft();
+                  focusFirstInvalidControl(currentTarget.form);
+                }}
+              >
                 Save draft
               </Button>
             )}

@@ -12,6 +12,15 @@ interface FormProps {
   form: FormStatus;
 }
 
+/** Waits for the next frame, by which a submit's errors have been rendered. */
+export function focusFirstInvalidControl(formElement: HTMLFormElement | null): void {
+  requestAnimationFrame(() =>
+    formElement
+      ?.querySelector<HTMLElement>("[data-invalid] :is(input, textarea, button, [tabindex='0'])")
+      ?.focus(),
+  );
+}
+
 /** Submits `form`, then moves the focus to the first invalid control. */
 export function Form({ form, className, ...props }: ComponentProps<"form"> & FormProps) {
   async function handleSubmit(event: SubmitEvent<HTMLFormElement>) {
@@ -20,11 +29,7 @@ export function Form({ form, className, ...props }: ComponentProps<"form"> & For
     // React bubbles events through portals, so a dialog's form would also submit the page's form.
     event.stopPropagation();
     await form.submit();
-    requestAnimationFrame(() =>
-      formElement
-        .querySelector<HTMLElement>("[data-invalid] :is(input, textarea, button, [tabindex='0'])")
-        ?.focus(),
-    );
+    focusFirstInvalidControl(formElement);
   }
 
   return (
