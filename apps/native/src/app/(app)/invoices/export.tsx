@@ -1,7 +1,7 @@
+import { DateField } from "@/components/ui/date-field";
 import { Screen } from "@/components/ui/screen";
 import { SelectField } from "@/components/ui/select";
 import { SubmitButton } from "@/components/ui/submit-button";
-import { DateField } from "@/components/ui/date-field";
 import { useDevice } from "@/device/device";
 import { EXPORT_TEXT, useExportForm } from "@dailies/client/invoices/export-form";
 
