@@ -34,6 +34,7 @@ export type ShootSummary = z.infer<typeof ShootSummary>;
 /** One job of a shoot. `id` is the job's id. */
 export const ShootRole = JobSummary.extend({
   places: z.number(),
+  isUnlisted: z.boolean(),
   dayRatePence: z.number(),
   supersededDates: z
     .array(z.string())
@@ -100,6 +101,7 @@ export type ShootDetailsInput = z.infer<typeof ShootDetailsInput>;
 
 export const ShootInput = ShootDetailsInput.extend({
   dates: DateListField,
+  isUnlisted: jobFields.isUnlisted,
   roles: z
     .array(RoleInput)
     .min(1, "Add at least one role.")

@@ -5,11 +5,13 @@ export type PaymentSheetResult = "paid" | "declined" | "cancelled";
 export interface PaymentSheet {
   /** Rejects with `UnresolvedCheckoutError` if the card was submitted but no result applies. */
   confirm(bookingId: string): Promise<PaymentSheetResult>;
+  /** Takes one card entry. Resolves to the id of the checkout, which has a result per booking. */
+  confirmMany(bookingIds: string[]): Promise<string>;
 }
 
 /** The server calls that a sheet makes on behalf of the signed-in payer. */
 export interface CheckoutApi {
-  openCheckout(bookingId: string): Promise<{ id: string; url: string }>;
+  openCheckout(bookingIds: string[]): Promise<{ id: string; url: string }>;
   settleCheckout(checkoutId: string): Promise<{ payments: { outcome: PaymentOutcome }[] }>;
 }
 

@@ -11,19 +11,25 @@ export function createHostedPaymentSheet(
   api: CheckoutApi,
   openPage: OpenProviderPage,
 ): PaymentSheet {
+  async function requestCardEntry(bookingIds: string[]): Promise<string> {
+    const checkout = await api.openCheckout(bookingIds);
+    // The browser's result is ignored: a payer can dismiss the page after a successful payment.
+    await openPage(checkout.url, `/checkouts/${checkout.id}`);
+    return checkout.id;
+  }
+
   return {
+    confirmMany: requestCardEntry,
     async confirm(bookingId) {
-      const checkout = await api.openCheckout(bookingId);
-      // The browser's result is ignored: a payer can dismiss the page after a successful payment.
-      await openPage(checkout.url, `/checkouts/${checkout.id}`);
-      const { payments } = await api.settleCheckout(checkout.id).catch((error: unknown) => {
-        throw new UnresolvedCheckoutError(checkout.id, { cause: error });
+      const checkoutId = await requestCardEntry([bookingId]);
+      const { payments } = await api.settleCheckout(checkoutId).catch((error: unknown) => {
+        throw new UnresolvedCheckoutError(checkoutId, { cause: error });
       });
 
       const outcome = payments[0]?.outcome;
       if (outcome === "paid" || outcome === "declined") return outcome;
       if (outcome === "cancelled" || outcome === "pending") return "cancelled";
-      throw new UnresolvedCheckoutError(checkout.id);
+      throw new UnresolvedCheckoutError(checkoutId);
     },
   };
 }

@@ -52,7 +52,7 @@ export function toDuplicateJobValues(job: JobFields, today: IsoDate): JobValues 
 }
 
 /** Converts "7:30", "7.30" and "0730" to "07:30". Other text is left for the schema to refuse. */
-function normaliseTimeText(text: string): string {
+export function normaliseTimeText(text: string): string {
   const [, hours, minutes] = /^(\d{1,2})[:.]?(\d{2})$/.exec(text) ?? [];
   return hours === undefined ? text : `${hours.padStart(2, "0")}:${minutes}`;
 }

@@ -79,6 +79,16 @@ export function buildCostTable(terms: PricedTerms): PriceTable {
   };
 }
 
+/** Returns what the production pays for `bookingCount` bookings whose prices sum to `price`. */
+export function buildCombinedTable(bookingCount: number, price: Price): PriceTable {
+  const subtotalLine = { label: formatCount(bookingCount, "booking"), pence: price.subtotalPence };
+  return {
+    groups: [[subtotalLine, ...listVatLines(price), buildCommissionLine(price)]],
+    totalLabel: "Total",
+    totalPence: price.totalPence,
+  };
+}
+
 /** Returns what the crew member receives. */
 export function buildEarningsTable(terms: PricedTerms): PriceTable {
   return {

@@ -18,9 +18,14 @@ export function getShootQuery({ api }: Client, id: string) {
 export function getShootQuoteQuery({ http }: Client, id: string) {
   return queryOptions({
     queryKey: ["shoot-quote", id],
-    queryFn: ({ signal }) =>
-      readData(http.POST("/shoots/{id}/bookings", { params: { path: { id } }, signal })),
-    staleTime: 0,
+    async queryFn({ signal }) {
+      const request = { params: { path: { id } }, signal };
+      const [shoot, { bookings }] = await Promise.all([
+        readData(http.GET("/shoots/{id}", request)),
+        readData(http.POST("/shoots/{id}/bookings", request)),
+      ]);
+      return { shoot, bookings };
+    },
   });
 }
 

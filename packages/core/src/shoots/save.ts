@@ -37,7 +37,7 @@ function toShootFields(input: ShootDetailsInput) {
 async function createRoleJob(
   tx: ActorContext,
   shoot: ShootRow,
-  { templateJobId, ...role }: RoleInput,
+  { templateJobId, ...role }: RoleInput & Pick<JobInput, "isUnlisted">,
 ): Promise<void> {
   if (templateJobId) await requireOwnJob(tx, templateJobId);
   const dates = shoot.dates.filter((date) => date >= getToday(tx.clock));
@@ -63,7 +63,9 @@ export async function createShoot(context: ActorContext, input: ShootInput): Pro
       createdAt: tx.clock.now(),
     });
     for (const [index, role] of input.roles.entries()) {
-      const result = await catchRefusal(createRoleJob(tx, shoot, role));
+      const result = await catchRefusal(
+        createRoleJob(tx, shoot, { ...role, isUnlisted: input.isUnlisted }),
+      );
       if (result instanceof Refusal) {
         const field = result.field && `roles.${index}.${result.field}`;
         throw new Refusal(result.status, result.code, result.message, field);
@@ -79,13 +81,14 @@ export function addShootRole(
 ): Promise<Shoot> {
   return runTransaction(context, async (tx) => {
     const shoot = await lockOwnShoot(tx, id);
-    if ((await listShootJobs(tx.db, id)).length >= LIMITS.shootRoleCount) {
+    const jobs = await listShootJobs(tx.db, id);
+    if (jobs.length >= LIMITS.shootRoleCount) {
       throw new ConflictError(
         "shoot_full",
         `A shoot can have at most ${LIMITS.shootRoleCount} roles.`,
       );
     }
-    await createRoleJob(tx, shoot, role);
+    await createRoleJob(tx, shoot, { ...role, isUnlisted: jobs.some((job) => job.isUnlisted) });
     return getShoot(tx, id);
   });
 }

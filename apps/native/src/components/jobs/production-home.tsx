@@ -1,8 +1,10 @@
+import IconLayoutGrid from "@tabler/icons-react-native/IconLayoutGrid";
 import IconMovie from "@tabler/icons-react-native/IconMovie";
 
 import { PushPrompt } from "@/components/alert-prefs/push-prompt";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { LinkRow } from "@/components/ui/link-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Segmented } from "@/components/ui/segmented";
 import { useAccount } from "@dailies/client/accounts/queries";
@@ -29,6 +31,12 @@ export function ProductionHome() {
       footer={<PostJobButton />}
     >
       <PushPrompt reason="Know the moment crew apply, answer a pencil or send a message." />
+      <LinkRow
+        href="/shoots"
+        icon={IconLayoutGrid}
+        title="Shoots"
+        subtitle="Crew many roles at once"
+      />
       <Segmented label="Status" options={JOB_STATUS_FILTERS} value={status} onChange={setStatus} />
     </ListScreen>
   );

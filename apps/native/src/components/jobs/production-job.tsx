@@ -1,10 +1,12 @@
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
+import IconLayoutGrid from "@tabler/icons-react-native/IconLayoutGrid";
 import { router } from "expo-router";
 import { useState } from "react";
 
 import { ApplicantList } from "@/components/applications/applicant-list";
 import { SuggestedCrew } from "@/components/crew/suggested-crew";
 import { Button } from "@/components/ui/button";
+import { LinkRow } from "@/components/ui/link-row";
 import { Note } from "@/components/ui/note";
 import type { ScreenProps } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
@@ -29,6 +31,9 @@ export function ProductionJob({ job, requestedTab }: { job: Job; requestedTab?: 
     children: (
       <>
         <JobFacts job={job} />
+        {job.shootName ? (
+          <LinkRow href={`/shoots/${job.shootId}`} icon={IconLayoutGrid} title={job.shootName} />
+        ) : null}
         {job.status !== "open" && <Note icon={IconInfoCircle}>{JOB_STATUS_NOTES[job.status]}</Note>}
         <Segmented
           label="Crew for this job"

@@ -1,5 +1,6 @@
 import { IconMovie } from "@tabler/icons-react";
 
+import { NewShootLink } from "@/components/shoots/new-shoot-link";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
@@ -20,7 +21,12 @@ export function ProductionHome() {
       <PageHeader
         title="Jobs"
         eyebrow={company?.name}
-        actions={list.items.length > 0 && <PostJobLink />}
+        actions={
+          <>
+            <NewShootLink />
+            {list.items.length > 0 && <PostJobLink />}
+          </>
+        }
       />
       <Tabs aria-label="Status" tabs={JOB_STATUS_FILTERS} value={status} onValueChange={setStatus}>
         <PagedList

@@ -2,6 +2,7 @@ import { getRouteApi, Link } from "@tanstack/react-router";
 
 import { ApplicantList } from "@/components/applications/applicant-list";
 import { SuggestedCrew } from "@/components/crew/suggested-crew";
+import { ShootLink } from "@/components/shoots/shoot-link";
 import { ButtonLink } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { PageHeader } from "@/components/ui/page-header";
@@ -50,7 +51,12 @@ export function ProductionJob({ job }: { job: Job }) {
             <Link to="/home" className="hover:text-foreground">
               Jobs
             </Link>{" "}
-            / {getDepartmentName(job.department)}
+            /{" "}
+            {job.shootId && job.shootName ? (
+              <ShootLink id={job.shootId} name={job.shootName} />
+            ) : (
+              getDepartmentName(job.department)
+            )}
           </>
         }
         actions={<JobActions job={job} />}

@@ -5,7 +5,6 @@ import {
   IconCreditCard,
   IconLockOpen,
 } from "@tabler/icons-react";
-import { useMutation } from "@tanstack/react-query";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -13,29 +12,18 @@ import { Notice } from "@/components/ui/notice";
 import { Fact } from "@/components/ui/page-header";
 import { PriceLines } from "@/components/ui/price-lines";
 import type { BookingDetail } from "@dailies/api/types.gen";
-import { useClient } from "@dailies/client/context";
-import { openCheckout } from "@dailies/client/payments/checkout-calls";
 import { getPaymentNotice, useConfirmation } from "@dailies/client/payments/confirmation";
 import { useAddPlace } from "@dailies/client/payments/mutations";
 import { useItemisedTable } from "@dailies/client/payments/price-lines";
 
 import { Payee } from "./payee";
+import { useOpenCheckout } from "./use-open-checkout";
 
 export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
-  const client = useClient();
   const confirmation = useConfirmation(booking);
   const price = useItemisedTable({ ...booking.pencil, price: booking });
   const addPlace = useAddPlace(booking.pencil.jobId);
-  const pay = useMutation({
-    mutationFn: () =>
-      openCheckout(client, {
-        bookingIds: [booking.id],
-        expectedTotalPence: booking.totalPence,
-        client: "web",
-      }),
-    meta: { hasInlineError: true, skipsRefresh: true },
-    onSuccess: ({ url }) => window.location.assign(url),
-  });
+  const pay = useOpenCheckout({ bookingIds: [booking.id], expectedTotalPence: booking.totalPence });
   const notice = getPaymentNotice(booking, pay.error);
 
   return (

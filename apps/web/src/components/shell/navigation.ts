@@ -5,6 +5,7 @@ import {
   IconCalendar,
   IconClipboardCheck,
   IconHome,
+  IconLayoutGrid,
   IconMessages,
   IconMovie,
   IconSettings,
@@ -48,6 +49,7 @@ const NAVIGATION_ITEMS: Record<UserRole, NavigationItem[]> = {
   ],
   production: [
     { to: "/home", label: "Jobs", icon: IconMovie, pathPrefixes: ["/jobs", "/pencils"] },
+    { to: "/shoots", label: "Shoots", icon: IconLayoutGrid },
     { to: "/crew", label: "Find crew", icon: IconUsers },
     { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
     INBOX_ITEM,

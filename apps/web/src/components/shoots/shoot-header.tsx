@@ -1,14 +1,36 @@
+import { type Icon, IconCalendar, IconClock, IconMapPin, IconReceipt } from "@tabler/icons-react";
 import { Link } from "@tanstack/react-router";
+import type { ReactNode } from "react";
 
-import { PageHeader } from "@/components/ui/page-header";
+import { Fact, PageHeader } from "@/components/ui/page-header";
 import type { Shoot } from "@dailies/api/types.gen";
+import { listShootFacts, type ShootFactKind } from "@dailies/client/shoots/labels";
 import { useToday } from "@dailies/client/time/hooks";
-import { summariseDates } from "@dailies/rules/date-format";
 
-export function ShootHeader({ shoot }: { shoot: Shoot }) {
+const FACT_ICONS: Record<ShootFactKind, Icon> = {
+  dates: IconCalendar,
+  callTime: IconClock,
+  location: IconMapPin,
+  poNumber: IconReceipt,
+};
+
+export function ShootHeader({ shoot, actions }: { shoot: Shoot; actions?: ReactNode }) {
+  const facts = listShootFacts(shoot, useToday());
   return (
-    <PageHeader title={shoot.name} eyebrow={<Link to="/home">Jobs</Link>}>
-      {summariseDates(shoot.dates, useToday())}
+    <PageHeader
+      title={shoot.name}
+      eyebrow={
+        <Link to="/shoots" activeOptions={{ exact: true }} className="hover:text-foreground">
+          Shoots
+        </Link>
+      }
+      actions={actions}
+    >
+      {facts.map(({ kind, text }) => (
+        <Fact key={kind} icon={FACT_ICONS[kind]}>
+          {text}
+        </Fact>
+      ))}
     </PageHeader>
   );
 }

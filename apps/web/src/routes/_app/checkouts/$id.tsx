@@ -3,10 +3,13 @@ import { createFileRoute, Navigate } from "@tanstack/react-router";
 
 import { PaymentResultCard } from "@/components/payments/payment-result-card";
 import { PaymentSkeleton } from "@/components/payments/payment-skeleton";
+import { ShootCheckout } from "@/components/shoots/shoot-checkout";
 import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
 import { getCheckoutQuery } from "@dailies/client/payments/queries";
 import { findSolePaidBookingId } from "@dailies/client/payments/results";
+import { summariseShootCheckout } from "@dailies/client/shoots/payment";
+import { useNow } from "@dailies/client/time/hooks";
 
 export const Route = createFileRoute("/_app/checkouts/$id")({
   staticData: { role: "production" },
@@ -19,6 +22,8 @@ export const Route = createFileRoute("/_app/checkouts/$id")({
 function CheckoutPage() {
   const { id } = Route.useParams();
   const { data: checkout } = useSuspenseQuery(getCheckoutQuery(useClient(), id));
+  const shootSummary = summariseShootCheckout(checkout, useNow());
+  if (shootSummary) return <ShootCheckout summary={shootSummary} />;
   const bookingId = findSolePaidBookingId(checkout);
   if (bookingId) return <Navigate to="/bookings/$id" params={{ id: bookingId }} replace />;
   return (

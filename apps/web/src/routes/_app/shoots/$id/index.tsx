@@ -1,7 +1,7 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { ShootHeader } from "@/components/shoots/shoot-header";
+import { ShootOverview } from "@/components/shoots/shoot-overview";
 import { useClient } from "@dailies/client/context";
 import { getShootQuery } from "@dailies/client/shoots/queries";
 
@@ -15,5 +15,5 @@ export const Route = createFileRoute("/_app/shoots/$id/")({
 function ShootPage() {
   const { id } = Route.useParams();
   const { data: shoot } = useSuspenseQuery(getShootQuery(useClient(), id));
-  return <ShootHeader shoot={shoot} />;
+  return <ShootOverview key={id} shoot={shoot} />;
 }

@@ -1,0 +1,34 @@
+import { router, useLocalSearchParams } from "expo-router";
+
+import { DayRateField } from "@/components/rate-minimums/day-rate-field";
+import { RoleFields } from "@/components/roles/role-fields";
+import { FormScreen } from "@/components/ui/form-screen";
+import { TextField } from "@/components/ui/text-field";
+import { ADD_ROLE_TEXT, SHOOT_FIELD_TEXT, useAddRoleForm } from "@dailies/client/shoots/shoot-form";
+
+export default function AddRoleScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const form = useAddRoleForm(id, () => router.dismissTo(`/shoots/${id}`));
+  return (
+    <FormScreen
+      title={ADD_ROLE_TEXT.title}
+      subtitle={ADD_ROLE_TEXT.description}
+      form={form}
+      submitLabel="Add role"
+    >
+      <form.Field name="department">
+        {(department) => (
+          <form.Field name="grade">
+            {(grade) => <RoleFields departmentField={department} gradeField={grade} />}
+          </form.Field>
+        )}
+      </form.Field>
+      <form.Field name="places">
+        {(field) => <TextField field={field} inputMode="numeric" {...SHOOT_FIELD_TEXT.places} />}
+      </form.Field>
+      <form.Field name="dayRatePence">
+        {(field) => <DayRateField field={field} grade={form.values.grade} />}
+      </form.Field>
+    </FormScreen>
+  );
+}

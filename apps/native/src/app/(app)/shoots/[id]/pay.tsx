@@ -1,0 +1,18 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { PAYMENT_TITLE, ShootPayment } from "@/components/shoots/shoot-payment";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { useClient } from "@dailies/client/context";
+import { getShootQuoteQuery } from "@dailies/client/shoots/queries";
+
+export default function PayShootScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // The default selection is computed once, so each visit must wait for current holds.
+  const query = useQuery({ ...getShootQuoteQuery(useClient(), id), gcTime: 0 });
+  return (
+    <QueryScreen title={PAYMENT_TITLE} query={query}>
+      {(quote) => <ShootPayment {...quote} />}
+    </QueryScreen>
+  );
+}

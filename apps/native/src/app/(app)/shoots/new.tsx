@@ -1,0 +1,37 @@
+import { router, useLocalSearchParams } from "expo-router";
+
+import { OptionalFields, RequiredFields } from "@/components/shoots/details-fields";
+import { RolesEditor } from "@/components/shoots/roles-editor";
+import { ShootQueryScreen } from "@/components/shoots/shoot-query-screen";
+import { DatesField } from "@/components/ui/date-picker";
+import { FormScreen } from "@/components/ui/form-screen";
+import { SwitchField } from "@/components/ui/switch";
+import type { Shoot } from "@dailies/api/types.gen";
+import { SHOOT_FIELD_TEXT, useNewShootForm } from "@dailies/client/shoots/shoot-form";
+
+const TITLE = "New shoot";
+
+function NewShootForm({ template }: { template?: Shoot }) {
+  const { form, subtitle } = useNewShootForm(template, ({ id }) => router.replace(`/shoots/${id}`));
+  return (
+    <FormScreen title={TITLE} subtitle={subtitle} form={form} submitLabel="Create shoot">
+      <RequiredFields form={form} />
+      <form.Field name="dates">{(field) => <DatesField field={field} label="Dates" />}</form.Field>
+      <RolesEditor form={form} />
+      <OptionalFields form={form} />
+      <form.Field name="isUnlisted">
+        {(field) => <SwitchField field={field} {...SHOOT_FIELD_TEXT.isUnlisted} />}
+      </form.Field>
+    </FormScreen>
+  );
+}
+
+export default function NewShootScreen() {
+  const { templateId } = useLocalSearchParams<{ templateId?: string }>();
+  if (!templateId) return <NewShootForm />;
+  return (
+    <ShootQueryScreen id={templateId} title={TITLE}>
+      {(template) => <NewShootForm template={template} />}
+    </ShootQueryScreen>
+  );
+}

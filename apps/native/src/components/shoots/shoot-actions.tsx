@@ -1,0 +1,43 @@
+import IconCalendarShare from "@tabler/icons-react-native/IconCalendarShare";
+import IconCopy from "@tabler/icons-react-native/IconCopy";
+import IconDots from "@tabler/icons-react-native/IconDots";
+import IconEdit from "@tabler/icons-react-native/IconEdit";
+import { router } from "expo-router";
+import { useState } from "react";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { Sheet } from "@/components/ui/sheet";
+
+const TITLE = "Manage shoot";
+
+export function ShootActions({ id }: { id: string }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const links = [
+    { title: "Move dates", icon: IconCalendarShare, path: `/shoots/${id}/move` },
+    { title: "Edit shoot", icon: IconEdit, path: `/shoots/${id}/edit` },
+    { title: "Use again", icon: IconCopy, path: `/shoots/new?templateId=${id}` },
+  ];
+
+  function openScreen(path: string): void {
+    setIsOpen(false);
+    router.navigate(path);
+  }
+
+  return (
+    <>
+      <IconButton
+        label={TITLE}
+        icon={IconDots}
+        color="foreground"
+        className="bg-raised rounded-control"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title={TITLE} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        {links.map(({ path, ...row }) => (
+          <ListRow key={path} {...row} onPress={() => openScreen(path)} />
+        ))}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import IconCreditCard from "@tabler/icons-react-native/IconCreditCard";
+import IconPencilOff from "@tabler/icons-react-native/IconPencilOff";
+import { router } from "expo-router";
+
+import { AlertText } from "@/components/ui/alert-text";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Checkbox } from "@/components/ui/checkbox";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { Note } from "@/components/ui/note";
+import { PriceLines } from "@/components/ui/price-lines";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { usePayBookings } from "@/payments/use-pay-bookings";
+import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
+import { getErrorMessage } from "@dailies/client/http/api-error";
+import {
+  type HoldOption,
+  NO_HOLDS,
+  SHOOT_PAYMENT_NOTE,
+  SHOOT_PAYMENT_SUBTITLE,
+  useShootPayment,
+} from "@dailies/client/shoots/payment";
+
+export const PAYMENT_TITLE = "Confirm and pay";
+
+function HoldRow({ option }: { option: HoldOption }) {
+  const { id, crew } = option.pencil;
+  if (option.problem) {
+    return (
+      <ListRow
+        title={crew.displayName}
+        subtitle={option.caption}
+        onPress={() => router.navigate(`/pencils/${id}/pay`)}
+      >
+        <Text className="text-danger text-sm">{option.problem}</Text>
+      </ListRow>
+    );
+  }
+  return (
+    <ListRow
+      title={`${crew.displayName} · ${option.total}`}
+      subtitle={option.caption}
+      trailing={
+        <Checkbox
+          isLabelHidden
+          label={option.label}
+          value={option.isSelected}
+          onChange={option.setSelected}
+        />
+      }
+    >
+      <Text variant="caption">{option.priceDetail}</Text>
+    </ListRow>
+  );
+}
+
+export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: BookingDetail[] }) {
+  const { groups, table, checkoutInput, lostNotice, payLabel, canPay } = useShootPayment(
+    shoot,
+    bookings,
+  );
+  const pay = usePayBookings(checkoutInput);
+  const notice = lostNotice ?? (pay.error && getErrorMessage(pay.error));
+
+  if (groups.length === 0) {
+    return (
+      <Screen overline={shoot.name} title={PAYMENT_TITLE}>
+        <EmptyState icon={IconPencilOff} {...NO_HOLDS} />
+      </Screen>
+    );
+  }
+  const footer = (
+    <>
+      {notice ? <AlertText message={notice} /> : null}
+      <Button
+        label={payLabel}
+        icon={IconCreditCard}
+        disabled={!canPay}
+        isPending={pay.isPending}
+        onPress={() => pay.mutate()}
+      />
+    </>
+  );
+  return (
+    <Screen
+      overline={shoot.name}
+      title={PAYMENT_TITLE}
+      subtitle={SHOOT_PAYMENT_SUBTITLE}
+      footer={footer}
+    >
+      {groups.map(({ jobId, title, options }) => (
+        <Section key={jobId} title={title}>
+          {options.map((option) => (
+            <HoldRow key={option.pencil.id} option={option} />
+          ))}
+        </Section>
+      ))}
+      <Card>
+        <PriceLines {...table} size="lg" />
+      </Card>
+      <Note icon={IconCreditCard}>{SHOOT_PAYMENT_NOTE}</Note>
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { Checkbox } from "@/components/ui/checkbox";
+import { cn } from "@/lib/cn";
+import type { Crewing } from "@dailies/client/shoots/crewing";
+import type { GridRow } from "@dailies/client/shoots/grid";
+import { formatRoleTerms } from "@dailies/client/shoots/labels";
+import { formatLongDay, formatShortDay } from "@dailies/rules/date-format";
+import { getGradeName } from "@dailies/rules/roles";
+
+import { CrewLineCells, OpenLineCells } from "./grid-lines";
+
+/** With more days than this, cells show only their icon. */
+const MAX_LABELLED_DATE_COUNT = 3;
+
+interface RoleRowsProps {
+  row: GridRow;
+  crewing: Crewing;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+function RoleRows({ row, crewing, isSelected, onSelect }: RoleRowsProps) {
+  const { role, lines } = row;
+  const hasOpenLine = row.openCounts.size > 0;
+  const heading = (
+    <th
+      scope="rowgroup"
+      rowSpan={lines.length + (hasOpenLine ? 1 : 0)}
+      className={cn(
+        "sticky left-0 z-2 bg-inherit p-0 align-top",
+        isSelected && "shadow-[inset_3px_0_var(--color-primary)]",
+      )}
+    >
+      <button
+        type="button"
+        aria-pressed={isSelected}
+        className="hover:text-primary aria-pressed:text-primary block w-28 py-1.5 pr-2 pl-4 text-left -outline-offset-2 sm:w-44"
+        onClick={onSelect}
+      >
+        <span className="block font-semibold">{getGradeName(role.grade)}</span>{" "}
+        <span className="text-muted block text-xs font-normal">{formatRoleTerms(role)}</span>
+      </button>
+    </th>
+  );
+  return (
+    <tbody className={cn("border-t", isSelected ? "bg-raised" : "bg-card")}>
+      {lines.map((line, index) => (
+        <tr key={line.key} className="bg-inherit">
+          {index === 0 && heading}
+          <CrewLineCells line={line} row={row} crewing={crewing} />
+        </tr>
+      ))}
+      {hasOpenLine && (
+        <tr className="relative bg-inherit">
+          {lines.length === 0 && heading}
+          <OpenLineCells row={row} crewing={crewing} onSelect={onSelect} />
+        </tr>
+      )}
+    </tbody>
+  );
+}
+
+interface CrewGridProps {
+  crewing: Crewing;
+  selectedJobId: string | undefined;
+  onSelectRole: (jobId: string) => void;
+}
+
+export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps) {
+  const { grid, releases } = crewing;
+  return (
+    <div className="relative isolate overflow-x-auto">
+      <table
+        aria-label="Crew grid"
+        data-compact={grid.dates.length > MAX_LABELLED_DATE_COUNT ? "" : undefined}
+        className="group/grid w-full"
+      >
+        <thead>
+          <tr className="text-muted *:eyebrow h-10">
+            <th scope="col" className="bg-card sticky left-0 z-2 w-px pl-4 text-left">
+              Role
+            </th>
+            <th scope="col" className="w-px text-left">
+              Crew
+            </th>
+            {grid.dates.map((date) => (
+              <th key={date} scope="col" title={formatLongDay(date)} className="px-0.5">
+                {formatShortDay(date)}
+              </th>
+            ))}
+            <th scope="col" className="w-px pl-3 text-right">
+              Expires
+            </th>
+            <th scope="col" className="w-22 pl-3 text-right">
+              Cost
+            </th>
+            <td className="w-12">
+              {grid.openPencils.length > 0 && (
+                <Checkbox
+                  isLabelHidden
+                  label="Select all pencils"
+                  className="flex justify-center"
+                  checked={releases.isAllSelected}
+                  onCheckedChange={(isChecked) => releases.setAllSelected(isChecked)}
+                />
+              )}
+            </td>
+          </tr>
+        </thead>
+        {grid.rows.map((row) => (
+          <RoleRows
+            key={row.role.id}
+            row={row}
+            crewing={crewing}
+            isSelected={row.role.id === selectedJobId}
+            onSelect={() => onSelectRole(row.role.id)}
+          />
+        ))}
+      </table>
+    </div>
+  );
+}

@@ -1,0 +1,51 @@
+import { IconCalendarShare } from "@tabler/icons-react";
+
+import { AvailabilityDays } from "@/components/crew/availability-days";
+import { Avatar } from "@/components/ui/avatar";
+import { CardList } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { SectionLabel } from "@/components/ui/section-label";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { StatusTag } from "@/components/ui/status-tag";
+import type { PencilMove } from "@dailies/api/types.gen";
+import {
+  getMoveTag,
+  listMoveSections,
+  type MovePreviewQuery,
+  NO_MOVE_DATES,
+} from "@dailies/client/shoots/move-form";
+import { getGradeName } from "@dailies/rules/roles";
+
+function MoveItem({ move }: { move: PencilMove }) {
+  const { crew, job } = move.pencil;
+  const tag = getMoveTag(move);
+  return (
+    <li aria-label={crew.displayName} className="flex flex-wrap items-center gap-3 px-4 py-2.5">
+      <Avatar id={crew.userId} name={crew.displayName} photoUrl={crew.photoUrl} />
+      <div className="min-w-0 grow basis-24">
+        <p className="font-semibold">{crew.displayName}</p>
+        <p className="text-muted text-[0.8125rem]">{getGradeName(job.grade)}</p>
+      </div>
+      <StatusTag tone={tag.tone}>{tag.label}</StatusTag>
+      <AvailabilityDays days={move.availability} />
+    </li>
+  );
+}
+
+export function MovePreview({ query }: { query: MovePreviewQuery }) {
+  if (!query) return <EmptyState icon={IconCalendarShare} {...NO_MOVE_DATES} />;
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (!query.data) return <ListSkeleton />;
+  return listMoveSections(query.data).map(({ title, description, moves }) => (
+    <section key={title}>
+      <SectionLabel>{title}</SectionLabel>
+      <p className="text-muted mt-1 mb-3">{description}</p>
+      <CardList aria-label={title} className="empty:hidden">
+        {moves.map((move) => (
+          <MoveItem key={move.pencil.id} move={move} />
+        ))}
+      </CardList>
+    </section>
+  ));
+}

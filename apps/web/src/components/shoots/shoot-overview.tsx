@@ -1,0 +1,102 @@
+import { IconUsers, IconWand } from "@tabler/icons-react";
+import { useRef, useState } from "react";
+import { flushSync } from "react-dom";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Dialog } from "@/components/ui/dialog";
+import { EmptyState } from "@/components/ui/empty-state";
+import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
+import { cn } from "@/lib/cn";
+import type { Shoot } from "@dailies/api/types.gen";
+import { useCrewing } from "@dailies/client/shoots/crewing";
+import { NO_ROLES, summariseResults } from "@dailies/client/shoots/labels";
+
+import { AddRoleDialog } from "./add-role-dialog";
+import { BookingsToCancel } from "./bookings-to-cancel";
+import { CrewGrid } from "./crew-grid";
+import { ResultList } from "./result-list";
+import { RoleSuggestions } from "./role-suggestions";
+import { SelectionBar } from "./selection-bar";
+import { ShootActions } from "./shoot-actions";
+import { ShootHeader } from "./shoot-header";
+import { ShootSummary } from "./shoot-summary";
+
+export function ShootOverview({ shoot }: { shoot: Shoot }) {
+  const crewing = useCrewing(shoot);
+  const { grid, bestMatches, results } = crewing;
+  const panelRef = useRef<HTMLElement>(null);
+  const [selectedJobId, setSelectedJobId] = useState(
+    grid.rows.find((row) => row.openCounts.size > 0)?.role.id,
+  );
+  const selectedRow = grid.rows.find((row) => row.role.id === selectedJobId);
+
+  function selectRole(jobId: string): void {
+    flushSync(() => setSelectedJobId(jobId));
+    // On a narrow screen the panel is below the grid, and focusing scrolls to it.
+    panelRef.current?.focus();
+  }
+
+  return (
+    <>
+      <ShootHeader shoot={shoot} actions={<ShootActions id={shoot.id} grid={grid} />} />
+      <ShootSummary grid={grid} />
+      <BookingsToCancel pencils={grid.bookingsToCancel} />
+      <div
+        className={cn(
+          "grid grid-cols-1 items-start gap-4",
+          selectedRow && "xl:grid-cols-[minmax(0,1fr)_21rem]",
+        )}
+      >
+        <Card className="overflow-hidden p-0">
+          <div className="flex flex-wrap items-center gap-2 border-b px-4 py-3">
+            <p aria-live="polite" className="text-muted grow basis-56 text-[0.8125rem]">
+              {bestMatches.isAvailable
+                ? bestMatches.prompt
+                : "No open places. Select a role to see who else is free."}
+            </p>
+            <AddRoleDialog shootId={shoot.id} />
+            {bestMatches.isAvailable && (
+              <Button
+                size="sm"
+                variant={bestMatches.isNextStep ? "primary" : "secondary"}
+                icon={IconWand}
+                isPending={bestMatches.choose.isPending}
+                onClick={() => bestMatches.choose.mutate()}
+              >
+                Choose best matches
+              </Button>
+            )}
+          </div>
+          {grid.rows.length > 0 ? (
+            <CrewGrid crewing={crewing} selectedJobId={selectedJobId} onSelectRole={selectRole} />
+          ) : (
+            <EmptyState icon={IconUsers} className="border-0" {...NO_ROLES} />
+          )}
+        </Card>
+        {selectedRow && (
+          <section
+            key={selectedJobId}
+            ref={panelRef}
+            tabIndex={-1}
+            aria-label="Suggested crew"
+            className="rounded-card bg-card relative border p-4.5 outline-none xl:sticky xl:top-19 xl:max-h-[calc(100dvh-11rem)] xl:overflow-y-auto"
+          >
+            <RoleSuggestions
+              row={selectedRow}
+              crewing={crewing}
+              onClose={() => setSelectedJobId(undefined)}
+            />
+          </section>
+        )}
+      </div>
+      <SelectionBar crewing={crewing} />
+      <UnsavedChangesGuard form={{ hasUnsavedChanges: crewing.offers.drafts.length > 0 }} />
+      {results && (
+        <Dialog open onOpenChange={crewing.dismissResults} title={summariseResults(results)}>
+          <ResultList results={results} />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { createFileRoute, useNavigate } from "@tanstack/react-router";
+import { toast } from "sonner";
+
+import { DetailsFields } from "@/components/shoots/details-fields";
+import { ShootLink } from "@/components/shoots/shoot-link";
+import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { PageHeader } from "@/components/ui/page-header";
+import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
+import { getShootQuery } from "@dailies/client/shoots/queries";
+import { useEditShootForm } from "@dailies/client/shoots/shoot-form";
+
+export const Route = createFileRoute("/_app/shoots/$id/edit")({
+  staticData: { role: "production" },
+  loader: ({ context: { client }, params }) =>
+    client.queryClient.fetchQuery(getShootQuery(client, params.id)),
+  component: EditShootPage,
+});
+
+function EditShootPage() {
+  const shoot = Route.useLoaderData();
+  const navigate = useNavigate();
+  const { form, subtitle } = useEditShootForm(shoot, () => {
+    toast.success("Shoot saved");
+    return navigate({ to: "/shoots/$id", params: { id: shoot.id }, replace: true });
+  });
+  return (
+    <div className="mx-auto max-w-2xl">
+      <PageHeader title="Edit shoot" eyebrow={<ShootLink id={shoot.id} name={shoot.name} />}>
+        {subtitle}
+      </PageHeader>
+      <Form form={form}>
+        <DetailsFields form={form} />
+        <FormError form={form} />
+        <SubmitButton form={form} className="sm:self-start">
+          Save changes
+        </SubmitButton>
+      </Form>
+      <UnsavedChangesGuard form={form} />
+    </div>
+  );
+}

@@ -1,0 +1,72 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
+import { createFileRoute } from "@tanstack/react-router";
+
+import { BookingsToCancel } from "@/components/shoots/bookings-to-cancel";
+import { MovePreview } from "@/components/shoots/move-preview";
+import { ResultList } from "@/components/shoots/result-list";
+import { ShootLink } from "@/components/shoots/shoot-link";
+import { ButtonLink } from "@/components/ui/button";
+import { DatesField } from "@/components/ui/dates-field";
+import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { PageHeader } from "@/components/ui/page-header";
+import { RadioField } from "@/components/ui/radio-group";
+import { useClient } from "@dailies/client/context";
+import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-form";
+import { useMoveForm } from "@dailies/client/shoots/move-form";
+import { getShootQuery } from "@dailies/client/shoots/queries";
+
+export const Route = createFileRoute("/_app/shoots/$id/move")({
+  staticData: { role: "production" },
+  loader: ({ context: { client }, params }) =>
+    client.queryClient.ensureQueryData(getShootQuery(client, params.id)),
+  component: MoveShootPage,
+});
+
+function MoveShootPage() {
+  const { id } = Route.useParams();
+  const { data: shoot } = useSuspenseQuery(getShootQuery(useClient(), id));
+  const { form, preview, outcome, title, subtitle, submitLabel } = useMoveForm(shoot);
+  const header = (
+    <PageHeader title={title} eyebrow={<ShootLink id={id} name={shoot.name} />}>
+      <output>{subtitle}</output>
+    </PageHeader>
+  );
+
+  if (outcome) {
+    return (
+      <div className="mx-auto max-w-2xl">
+        {header}
+        <BookingsToCancel pencils={outcome.bookingsToCancel} />
+        <ResultList results={outcome.results} />
+        <ButtonLink to="/shoots/$id" params={{ id }} variant="primary">
+          Back to shoot
+        </ButtonLink>
+      </div>
+    );
+  }
+  return (
+    <div>
+      {header}
+      <Form
+        form={form}
+        className="gap-x-10 lg:grid lg:grid-cols-[24rem_minmax(0,1fr)] lg:grid-rows-[auto_1fr]"
+      >
+        <form.Field name="dates">
+          {(field) => <DatesField field={field} label="New dates" />}
+        </form.Field>
+        <div className="space-y-6 lg:row-span-2">
+          <MovePreview query={preview} />
+        </div>
+        <div className="flex flex-col gap-4">
+          <form.Field name="expiresInHours">
+            {(field) => <RadioField field={field} label="Hold for" options={EXPIRY_OPTIONS} />}
+          </form.Field>
+          <FormError form={form} />
+          <SubmitButton form={form} size="lg">
+            {submitLabel}
+          </SubmitButton>
+        </div>
+      </Form>
+    </div>
+  );
+}

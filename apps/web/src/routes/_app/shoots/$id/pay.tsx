@@ -1,0 +1,33 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
+import { createFileRoute } from "@tanstack/react-router";
+
+import { ShootLink } from "@/components/shoots/shoot-link";
+import { ShootPayment } from "@/components/shoots/shoot-payment";
+import { PageHeader } from "@/components/ui/page-header";
+import { useClient } from "@dailies/client/context";
+import { SHOOT_PAYMENT_SUBTITLE } from "@dailies/client/shoots/payment";
+import { getShootQuoteQuery } from "@dailies/client/shoots/queries";
+
+export const Route = createFileRoute("/_app/shoots/$id/pay")({
+  staticData: { role: "production" },
+  // The loader creates bookings, which hovering over a link must not do.
+  preload: false,
+  // The default selection is computed once, so each visit must wait for current holds.
+  gcTime: 0,
+  loader: ({ context: { client }, params }) =>
+    client.queryClient.fetchQuery(getShootQuoteQuery(client, params.id)),
+  component: PayShootPage,
+});
+
+function PayShootPage() {
+  const { id } = Route.useParams();
+  const { data: quote } = useSuspenseQuery(getShootQuoteQuery(useClient(), id));
+  return (
+    <>
+      <PageHeader title="Confirm and pay" eyebrow={<ShootLink id={id} name={quote.shoot.name} />}>
+        {SHOOT_PAYMENT_SUBTITLE}
+      </PageHeader>
+      <ShootPayment key={id} {...quote} />
+    </>
+  );
+}

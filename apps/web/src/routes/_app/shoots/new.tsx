@@ -1,0 +1,76 @@
+import { createFileRoute, useNavigate } from "@tanstack/react-router";
+
+import { DetailsFields } from "@/components/shoots/details-fields";
+import { RolesEditor } from "@/components/shoots/roles-editor";
+import { TemplateSelect } from "@/components/shoots/template-select";
+import { DatesField } from "@/components/ui/dates-field";
+import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { PageHeader } from "@/components/ui/page-header";
+import { Switch } from "@/components/ui/switch";
+import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
+import { getRateMinimumsQuery } from "@dailies/client/rate-minimums/queries";
+import { getShootQuery, getShootsQuery } from "@dailies/client/shoots/queries";
+import { SHOOT_FIELD_TEXT, useNewShootForm } from "@dailies/client/shoots/shoot-form";
+import { parseTextParam } from "@dailies/client/url-params";
+
+export const Route = createFileRoute("/_app/shoots/new")({
+  staticData: { role: "production" },
+  validateSearch: (search): { templateId?: string } => ({
+    templateId: parseTextParam(search.templateId),
+  }),
+  loaderDeps: ({ search }) => search,
+  remountDeps: ({ search }) => search,
+  loader: ({ context: { client }, deps: { templateId } }) => {
+    void client.queryClient.prefetchInfiniteQuery(getShootsQuery(client));
+    void client.queryClient.prefetchQuery(getRateMinimumsQuery(client));
+    return templateId
+      ? client.queryClient.fetchQuery(getShootQuery(client, templateId))
+      : undefined;
+  },
+  component: NewShootPage,
+});
+
+function NewShootPage() {
+  const template = Route.useLoaderData();
+  const navigate = useNavigate();
+  const { form, subtitle } = useNewShootForm(template, ({ id }) =>
+    navigate({ to: "/shoots/$id", params: { id }, replace: true }),
+  );
+  return (
+    <div className="mx-auto max-w-5xl">
+      <PageHeader
+        title="New shoot"
+        eyebrow="Shoots"
+        actions={<TemplateSelect templateId={template?.id} />}
+      >
+        {subtitle}
+      </PageHeader>
+      <Form form={form} className="gap-x-10 lg:grid lg:grid-cols-[minmax(0,1fr)_24rem]">
+        <div className="flex flex-col gap-5">
+          <DetailsFields form={form} />
+          <form.Field name="isUnlisted">
+            {(field) => (
+              <Switch
+                label={SHOOT_FIELD_TEXT.isUnlisted.label}
+                description={SHOOT_FIELD_TEXT.isUnlisted.hint}
+                checked={field.state.value}
+                onCheckedChange={(isChecked) => field.handleChange(isChecked)}
+              />
+            )}
+          </form.Field>
+        </div>
+        <form.Field name="dates">
+          {(field) => <DatesField field={field} label="Dates" />}
+        </form.Field>
+        <RolesEditor form={form} />
+        <div className="flex flex-col gap-4">
+          <FormError form={form} />
+          <SubmitButton form={form} className="sm:min-w-36 sm:self-start">
+            Create shoot
+          </SubmitButton>
+        </div>
+      </Form>
+      <UnsavedChangesGuard form={form} />
+    </div>
+  );
+}

@@ -1,0 +1,73 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { MoveInput } from "@dailies/api/shoots";
+import type { MovePreview, PencilMove, PencilResult, Shoot } from "@dailies/api/types.gen";
+import { summariseDates } from "@dailies/rules/date-format";
+import { formatCount } from "@dailies/rules/text";
+
+import { useClient } from "../context";
+import { useApiForm } from "../forms/use-api-form";
+import { readData } from "../http/read-data";
+import { useToday } from "../time/hooks";
+import { buildGrid } from "./grid";
+import { BOOKINGS_TO_CANCEL } from "./labels";
+import { getMovePreviewQuery } from "./queries";
+
+export const NO_MOVE_DATES = {
+  title: "Pick the new dates",
+  description: "You will see who is free on them before anything changes.",
+};
+
+const DEFAULT_VALUES: MoveInput = { dates: [], expiresInHours: 48 };
+
+export function getMoveTag({ pencil, offerDates, availability }: PencilMove) {
+  if (pencil.status === "booked") return { label: "Stays booked", tone: "booked" } as const;
+  if (offerDates.length === 0) return { label: "Not free", tone: "danger" } as const;
+  if (offerDates.length === availability.length)
+    return { label: "Can move", tone: "free" } as const;
+  return { label: `${offerDates.length} of ${availability.length} days`, tone: "primary" } as const;
+}
+
+export function listMoveSections({ pencils, bookings }: MovePreview) {
+  const description =
+    pencils.length === 0
+      ? "No open pencil is affected."
+      : "Each is released, then offered at the same rate for the days that the person can do. They need to accept again.";
+  const sections = [{ title: "Open pencils", description, moves: pencils }];
+  return bookings.length > 0 ? [...sections, { ...BOOKINGS_TO_CANCEL, moves: bookings }] : sections;
+}
+
+export function useMoveForm(shoot: Shoot) {
+  const client = useClient();
+  const [results, setResults] = useState<PencilResult[] | null>(null);
+  const form = useApiForm({
+    defaultValues: DEFAULT_VALUES,
+    schema: MoveInput,
+    send: (body) =>
+      readData(client.http.POST("/shoots/{id}/move", { params: { path: { id: shoot.id } }, body })),
+    onSuccess: (response) => setResults(response.results),
+  });
+  const { dates } = form.values;
+  const preview = useQuery({
+    ...getMovePreviewQuery(client, shoot.id, dates),
+    enabled: dates.length > 0 && !form.isSubmitting && results === null,
+  });
+  const offerCount = preview.data?.pencils.filter((move) => move.offerDates.length > 0).length;
+  const shootDates = summariseDates(shoot.dates, useToday());
+
+  return {
+    form,
+    title: results ? "Dates moved" : "Move dates",
+    subtitle: results ? `The shoot is now on ${shootDates}.` : `Currently ${shootDates}.`,
+    /** Null until a date is picked. */
+    preview: dates.length > 0 ? preview : null,
+    /** Null until the shoot has moved. */
+    outcome: results && { results, bookingsToCancel: buildGrid(shoot).bookingsToCancel },
+    submitLabel: offerCount
+      ? `Move and re-offer ${formatCount(offerCount, "pencil")}`
+      : "Move shoot",
+  };
+}
+
+export type MovePreviewQuery = ReturnType<typeof useMoveForm>["preview"];

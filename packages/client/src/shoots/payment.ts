@@ -1,0 +1,145 @@
+import { useState } from "react";
+
+import type { BookingDetail, Checkout, Shoot } from "@dailies/api/types.gen";
+import { summariseDates } from "@dailies/rules/date-format";
+import { formatMoney, formatRate } from "@dailies/rules/money";
+import type { Price } from "@dailies/rules/pricing";
+import { getGradeName } from "@dailies/rules/roles";
+import { formatList } from "@dailies/rules/text";
+
+import { buildCombinedTable } from "../payments/price-lines";
+import { describePayment } from "../payments/results";
+import { CAPTURING_LABEL } from "../pencils/labels";
+import { useToday } from "../time/hooks";
+import { buildGridRow, type CrewLine, type GridRow } from "./grid";
+import { describeLineRank } from "./labels";
+import { dropConflicts, isPayable, selectFirstChoices } from "./payment-selection";
+
+export const NO_HOLDS = {
+  title: "No holds to pay for",
+  description: "A pencil can be paid once the crew member accepts it.",
+};
+
+export const SHOOT_PAYMENT_SUBTITLE =
+  "Tick a backup to book them instead of your first choice. Once a role is full, its other pencils are released.";
+
+export const SHOOT_PAYMENT_NOTE =
+  "One card entry. Each booking has its own payment and invoices, and one that is lost meanwhile is not charged.";
+
+function sumPrices(prices: readonly Price[]): Price {
+  const sumBy = (key: keyof Price) => prices.reduce((sum, price) => sum + price[key], 0);
+  return {
+    subtotalPence: sumBy("subtotalPence"),
+    vatPence: sumBy("vatPence"),
+    commissionPence: sumBy("commissionPence"),
+    totalPence: sumBy("totalPence"),
+  };
+}
+
+/** Example: "3 × £480 + £225 kit + £166.50 commission". */
+function describePrice({ pencil, vatPence, commissionPence }: BookingDetail): string {
+  const parts = [`${pencil.dates.length} × ${formatRate(pencil.dayRatePence)}`];
+  if (pencil.kitPence > 0) parts.push(`${formatRate(pencil.kitPence)} kit`);
+  if (vatPence > 0) parts.push(`${formatRate(vatPence)} VAT`);
+  return [...parts, `${formatRate(commissionPence)} commission`].join(" + ");
+}
+
+/** The holds to pay for. Only the payer adds to the selection, so a refetch never adds a charge. */
+export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
+  const today = useToday();
+  const [chosen, setChosen] = useState(() => selectFirstChoices(bookings, roles));
+  const chosenIds = new Set(chosen.map((booking) => booking.id));
+  const selected = bookings.filter((booking) => chosenIds.has(booking.id) && isPayable(booking));
+  const securedPencilIds = new Set(
+    roles
+      .flatMap((role) => role.pencils)
+      .filter((pencil) => pencil.status === "booked" || pencil.isCapturing)
+      .map((pencil) => pencil.id),
+  );
+  const lostNames = chosen
+    .filter(
+      ({ id, pencilId }) =>
+        !securedPencilIds.has(pencilId) && !selected.some((booking) => booking.id === id),
+    )
+    .map((booking) => booking.pencil.crew.displayName);
+  const price = sumPrices(selected);
+
+  function toOption(line: CrewLine, row: GridRow) {
+    const booking = bookings.find(({ pencilId }) => pencilId === line.pencil?.id);
+    if (!booking) return [];
+    const { pencil, paymentProblem } = booking;
+    const others = selected.filter(({ id }) => id !== booking.id);
+    return {
+      pencil,
+      label: `Pay for ${pencil.crew.displayName}`,
+      caption: [describeLineRank(line, row), summariseDates(pencil.dates, today)]
+        .filter(Boolean)
+        .join(" · "),
+      priceDetail: describePrice(booking),
+      total: formatMoney(booking.totalPence),
+      problem: pencil.isCapturing ? CAPTURING_LABEL : paymentProblem?.message,
+      isSelected: selected.includes(booking),
+      // Selecting a backup deselects the first choice for its place, and the reverse.
+      setSelected: (isSelected: boolean) =>
+        setChosen(isSelected ? dropConflicts([booking, ...others], roles) : others),
+    };
+  }
+
+  return {
+    groups: roles
+      .map((role) => buildGridRow(role))
+      .map((row) => ({
+        jobId: row.role.id,
+        title: getGradeName(row.role.grade),
+        options: row.lines.flatMap((line) => toOption(line, row)),
+      }))
+      .filter((group) => group.options.length > 0),
+    lostNotice:
+      lostNames.length > 0
+        ? `${formatList(lostNames)} can no longer be booked, and will not be charged. You can still pay for the rest.`
+        : null,
+    table: buildCombinedTable(selected.length, price),
+    checkoutInput: {
+      bookingIds: selected.map((booking) => booking.id),
+      expectedTotalPence: price.totalPence,
+    },
+    payLabel: `Pay ${formatMoney(price.totalPence)}`,
+    canPay: selected.length > 0,
+  };
+}
+
+export type HoldOption = ReturnType<typeof useShootPayment>["groups"][number]["options"][number];
+
+/** Words the result of a checkout for several bookings of a shoot. Null for any other checkout. */
+export function summariseShootCheckout({ payments }: Checkout, now: Date) {
+  const shootId = payments[0]?.booking.pencil.job.shootId;
+  if (!shootId || payments.length < 2) return null;
+  const rows = payments.map((payment) => ({
+    booking: payment.booking,
+    result: describePayment(payment, now),
+  }));
+  const bookedCount = rows.filter(({ result }) => result.kind === "paid").length;
+  const { totalPence } = sumPrices(
+    payments.filter(({ outcome }) => outcome === "paid").map(({ booking }) => booking),
+  );
+  const chargeNote =
+    totalPence > 0
+      ? `You paid ${formatMoney(totalPence)}.`
+      : "Nothing has been taken from your card.";
+  const isProcessing = rows.some(({ result }) => result.kind === "processing");
+  return {
+    shootId,
+    rows,
+    title: `${bookedCount} of ${payments.length} booked`,
+    description: isProcessing ? `${CAPTURING_LABEL}. There’s no need to pay again.` : chargeNote,
+    canRetry: rows.some(({ result }) => result.nextStep === "retry"),
+  };
+}
+
+export type ShootCheckoutSummary = NonNullable<ReturnType<typeof summariseShootCheckout>>;
+
+export const PAYMENT_RESULT_TONES = {
+  paid: "booked",
+  processing: "primary",
+  unpaid: "danger",
+} as const;
