@@ -8,6 +8,7 @@ import {
   requireSuccess,
 } from "@dailies/test/fixtures";
 import type { TestServer } from "@dailies/test/server";
+import { createRoleHold, createShoot } from "@dailies/test/shoots";
 import { openThread, sendMessages } from "@dailies/test/threads";
 
 import type { TestData } from "../test/support/test-data";
@@ -27,6 +28,8 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
     jobInput: { title, dates },
   });
 
+  const shoot = await createShoot(production);
+  await createRoleHold(server, production, shoot.roles[1], "Niamh O'Neill");
   const openJob = await createJob(production, { title: "Drama pick-ups", dates: ["2027-03-22"] });
   const offered = await createOfferedPencil(server, defineScenario("Music video", ["2027-03-09"]));
   const held = await createHeldPencil(
@@ -55,6 +58,7 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
     ids: {
       crewUser: crew.userId,
       openJob: openJob.id,
+      shoot: shoot.id,
       offeredPencil: offered.pencil.id,
       heldPencil: held.pencil.id,
       paidBooking: paid.booking.id,

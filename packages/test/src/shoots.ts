@@ -42,3 +42,8 @@ export async function openShootCheckout(production: TestUser, shoot: { id: strin
   const bookingIds = bookings.map((booking: { id: string }) => booking.id);
   return requireSuccess(production.post("/checkouts", { bookingIds }));
 }
+
+export async function acceptOpenPencil(crew: TestUser): Promise<void> {
+  const { items } = await requireSuccess(crew.get("/pencils?openOnly=true"));
+  await requireSuccess(crew.post(`/pencils/${items[0].id}/accept`));
+}

@@ -13,6 +13,8 @@ export interface TestData {
   ids: {
     crewUser: string;
     openJob: string;
+    /** Has an open 1st AC role and a held Gaffer. */
+    shoot: string;
     offeredPencil: string;
     heldPencil: string;
     paidBooking: string;

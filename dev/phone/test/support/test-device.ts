@@ -14,7 +14,10 @@ export function createTestDevice(token: string | null, overrides: Partial<Device
     fetch,
     openLiveTransport: createInMemoryChat(readTestData().ids.crewUser).openTransport,
     authBrowser: { createReturnUrl: (path) => `dailies:/${path}`, openSession: async () => null },
-    createPaymentSheet: () => ({ confirm: async () => "cancelled" }),
+    createPaymentSheet: () => ({
+      confirm: async () => "cancelled",
+      confirmMany: async () => "checkout-id",
+    }),
     deviceCalendar: createInMemoryDeviceCalendar(),
     dialogs: { confirm: async () => true },
     shareSheet: { shareFile: async () => {} },

@@ -29,7 +29,7 @@ const UPCOMING_BOOKINGS: BookingRow[] = [
   ["northlight", "tom", "Comedy pilot, studio week", 14, 4],
 ];
 
-async function createPaidBooking(demo: Demo, job: DemoJob, crewLogin: string) {
+export async function createPaidBooking(demo: Demo, job: DemoJob, crewLogin: string) {
   const { production } = job;
   const pencil = await createHeldPencil(demo, job, crewLogin);
   const { id } = await openBooking(production, pencil.id);

@@ -6,7 +6,7 @@ import { acceptPencil, declinePencil, releasePencil } from "@dailies/core/pencil
 import type { Demo } from "./demo";
 import type { DemoJob, DemoJobs } from "./jobs";
 
-async function createOfferedPencil(
+export async function createOfferedPencil(
   demo: Demo,
   job: DemoJob,
   crewLogin: string,

@@ -14,6 +14,7 @@ import { createDemo, type Demo, getDemoEmail } from "./demo";
 import { seedJobs } from "./jobs";
 import { seedPencils } from "./pencils";
 import { seedProfiles } from "./profiles";
+import { seedShoots } from "./shoots";
 import { seedRateMinimums, seedStaff, STAFF_LOGIN } from "./staff";
 import { seedThreads } from "./threads";
 
@@ -29,6 +30,7 @@ async function seedSubjects(demo: Demo): Promise<void> {
   const jobs = await seedJobs(demo);
   await seedApplications(demo, jobs);
   await seedPencils(demo, jobs);
+  await seedShoots(demo);
   await seedThreads(demo, jobs);
 
   demo.setHoursAgo(0);

@@ -17,6 +17,7 @@ export function buildPencil(overrides: Partial<Pencil> = {}): Pencil {
     crewUserId: "crew-id",
     job: {
       id: "job-id",
+      shootId: null,
       title: "Brand film",
       department: "camera",
       grade: "1st-ac",

@@ -1,0 +1,214 @@
+import { afterAll, describe, expect, test } from "vitest";
+
+import { DEV_GUARDS } from "@dailies/dev-server/guards";
+import { createLogger } from "@dailies/logger/logger";
+import { createTestDatabase } from "@dailies/test/database";
+import {
+  createCrew,
+  createHeldPencil,
+  createPaidBooking,
+  createProduction,
+  createStaff,
+  requireSuccess,
+} from "@dailies/test/fixtures";
+import { startTestServer } from "@dailies/test/server";
+import { createShoot, SHOOT_INPUT } from "@dailies/test/shoots";
+
+import { createPostgresRateLimiter } from "../../src/guards/rate-limiter";
+import { RATE_LIMITS } from "../../src/guards/rate-limits";
+
+const database = await createTestDatabase();
+const rateLimiter = createPostgresRateLimiter(database.url, "key", createLogger("error"));
+const server = await startTestServer({ database, guards: { ...DEV_GUARDS, rateLimiter } });
+afterAll(async () => {
+  await rateLimiter.close();
+  await server.stop();
+});
+
+const NEW_DATES = ["2027-03-10", "2027-03-11", "2027-03-12"];
+
+async function setUpShoot() {
+  const production = await createProduction(server);
+  const shoot = await createShoot(production);
+  const path = `/shoots/${shoot.id}`;
+  return {
+    production,
+    path,
+    job: shoot.roles[0],
+    move: (dates = NEW_DATES) => production.post(`${path}/move`, { dates, expiresInHours: 48 }),
+    preview: (dates = NEW_DATES) =>
+      requireSuccess(
+        production.get(`${path}/move?${dates.map((date) => `dates[]=${date}`).join("&")}`),
+      ),
+    getRole: async () => (await requireSuccess(production.get(path))).roles[0],
+  };
+}
+
+describe("previewing a move", () => {
+  test("shows the days that each person can do, and changes nothing", async () => {
+    const scenario = await setUpShoot();
+    const { crew } = await createHeldPencil(server, scenario);
+    await requireSuccess(crew.put("/unavailable/2027-03-11"));
+
+    expect((await scenario.preview()).pencils).toMatchObject([
+      {
+        availability: [{ state: "free" }, { state: "unavailable" }, { state: "free" }],
+        offerDates: ["2027-03-10", "2027-03-12"],
+      },
+    ]);
+    expect(await scenario.getRole()).toMatchObject({
+      dates: SHOOT_INPUT.dates,
+      pencils: [{ status: "held" }],
+    });
+  });
+
+  test("does not count the moved pencil on overlapping dates", async () => {
+    const scenario = await setUpShoot();
+    await createHeldPencil(server, scenario);
+    const { pencils } = await scenario.preview(["2027-03-04", "2027-03-05", "2027-03-06"]);
+    expect(pencils[0].availability.map((day: any) => day.state)).toEqual(["free", "free", "free"]);
+  });
+});
+
+describe("moving open pencils", () => {
+  test("a hold is released and offered again with its rate and kit", async () => {
+    const scenario = await setUpShoot();
+    const terms = { dayRatePence: 425_00, kit: [{ name: "Focus kit", dailyHirePence: 75_00 }] };
+    const crew = await createCrew(server, { kit: terms.kit });
+    await createHeldPencil(server, { ...scenario, crew, pencilInput: terms });
+
+    await requireSuccess(scenario.move());
+
+    expect((await crew.get("/pencils")).body.items).toMatchObject([
+      { ...terms, status: "offered", dates: NEW_DATES },
+      { status: "released", dates: SHOOT_INPUT.dates },
+    ]);
+  });
+
+  test("someone booked elsewhere on every new date is only released", async () => {
+    const scenario = await setUpShoot();
+    const { crew } = await createHeldPencil(server, scenario);
+    await createPaidBooking(server, { crew, jobInput: { dates: NEW_DATES } });
+
+    const { body } = await scenario.move();
+
+    expect(body.results).toMatchObject([{ outcome: "released", problem: { code: "not_free" } }]);
+    expect(await scenario.getRole()).toMatchObject({ dates: NEW_DATES, pencils: [] });
+  });
+
+  test("a hold on a date that does not move stays held", async () => {
+    const scenario = await setUpShoot();
+    const { pencil } = await createHeldPencil(server, {
+      ...scenario,
+      pencilInput: { dates: ["2027-03-03"] },
+    });
+    await requireSuccess(scenario.move(["2027-03-03", "2027-03-04", "2027-03-08"]));
+    expect((await scenario.getRole()).pencils).toMatchObject([{ id: pencil.id, status: "held" }]);
+  });
+
+  test("a payment in progress refuses the whole move", async () => {
+    const scenario = await setUpShoot();
+    await createHeldPencil(server, scenario);
+    const { pencil } = await createHeldPencil(server, scenario);
+    await server.query("update pencils set is_capturing = true where id = $1", [pencil.id]);
+
+    expect((await scenario.move()).body.code).toBe("payment_in_progress");
+    expect(await scenario.getRole()).toMatchObject({
+      dates: SHOOT_INPUT.dates,
+      pencils: [{ status: "held" }, { status: "held" }],
+    });
+  });
+
+  test("two concurrent moves to the same dates offer one pencil", async () => {
+    const scenario = await setUpShoot();
+    await createHeldPencil(server, scenario);
+    const responses = await Promise.all([scenario.move(), scenario.move()]);
+    expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([200, 400]));
+    expect((await scenario.getRole()).pencils).toHaveLength(1);
+  });
+
+  test("a past date is refused", async () => {
+    const { move } = await setUpShoot();
+    expect((await move(["2027-02-01"])).body.fields.dates).toContain("has already passed");
+  });
+});
+
+describe("moving a shoot with a paid booking", () => {
+  test("the preview lists the booking", async () => {
+    const scenario = await setUpShoot();
+    const { booking } = await createPaidBooking(server, scenario);
+    expect(await scenario.preview()).toMatchObject({
+      pencils: [],
+      bookings: [{ pencil: { bookingId: booking.id } }],
+    });
+  });
+
+  test("the booking keeps its dates and the role reopens", async () => {
+    const scenario = await setUpShoot();
+    await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move());
+    expect(await scenario.getRole()).toMatchObject({
+      status: "open",
+      supersededDates: SHOOT_INPUT.dates,
+      pencils: [{ status: "booked", dates: SHOOT_INPUT.dates }],
+    });
+  });
+
+  test("a refund removes the old dates from the job", async () => {
+    const scenario = await setUpShoot();
+    const { booking } = await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move());
+    const staff = await createStaff(server);
+
+    await requireSuccess(staff.post(`/staff/bookings/${booking.id}/refund`, { reason: "Moved." }));
+    await server.drainTasks();
+
+    expect(await scenario.getRole()).toMatchObject({
+      dates: NEW_DATES,
+      supersededDates: [],
+      pencils: [],
+    });
+  });
+
+  test("moving back fills the role again", async () => {
+    const scenario = await setUpShoot();
+    await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move());
+    await requireSuccess(scenario.move(SHOOT_INPUT.dates));
+    expect(await scenario.getRole()).toMatchObject({
+      status: "filled",
+      dates: SHOOT_INPUT.dates,
+      supersededDates: [],
+    });
+  });
+});
+
+describe("rate limits of bulk routes", () => {
+  test("each role counts as a new job", async () => {
+    const production = await createProduction(server);
+    await rateLimiter.consume(RATE_LIMITS.jobs, production.userId, RATE_LIMITS.jobs.max - 1);
+    expect((await production.post("/shoots", SHOOT_INPUT)).status).toBe(429);
+  });
+
+  test("each offer counts as a pencil", async () => {
+    const { production, path, job } = await setUpShoot();
+    const { userId: crewUserId } = await createCrew(server);
+    const offers = job.dates.map((date: string) => ({ jobId: job.id, crewUserId, dates: [date] }));
+    await rateLimiter.consume(RATE_LIMITS.pencils, production.userId, RATE_LIMITS.pencils.max - 2);
+    expect((await production.post(`${path}/pencils`, { offers, expiresInHours: 24 })).status).toBe(
+      429,
+    );
+  });
+
+  test("each moved pencil counts as a pencil", async () => {
+    const scenario = await setUpShoot();
+    await createHeldPencil(server, scenario);
+    await createHeldPencil(server, scenario);
+    await rateLimiter.consume(
+      RATE_LIMITS.pencils,
+      scenario.production.userId,
+      RATE_LIMITS.pencils.max - 3,
+    );
+    expect((await scenario.move()).status).toBe(429);
+  });
+});

@@ -1,0 +1,112 @@
+import { describe, expect, test } from "vitest";
+
+import type { CrewCard, Pencil, ShootRole } from "@dailies/api/types.gen";
+
+import { chooseBestMatches, listCandidates } from "../src/shoots/candidates";
+import { buildGrid, buildGridRow } from "../src/shoots/grid";
+import { dropConflicts, selectFirstChoices } from "../src/shoots/payment-selection";
+import { buildPencil, NOW } from "./support/records";
+
+const { job: JOB } = buildPencil();
+
+function buildRole(overrides: Partial<ShootRole> = {}): ShootRole {
+  return {
+    ...JOB,
+    places: 1,
+    isUnlisted: false,
+    dayRatePence: 400_00,
+    supersededDates: [],
+    pencils: [],
+    declinedCrewUserIds: [],
+    previousCrew: [],
+    ...overrides,
+  };
+}
+
+function buildCard(userId: string, bookedDate?: string): CrewCard {
+  const availability = JOB.dates.map((date) => ({
+    date,
+    state: date === bookedDate ? "booked" : "free",
+    pencilCount: 0,
+  }));
+  // Choosing reads only these properties.
+  return { userId, grade: JOB.grade, availability } as CrewCard;
+}
+
+function buildHold(id: string, overrides: Partial<Pencil> = {}) {
+  return { id, paymentProblem: null, pencil: buildPencil({ id, crewUserId: id, ...overrides }) };
+}
+
+/** Returns the best matches from `suggestedCrew`, each as "jobId:userId". */
+function listBestMatches(roles: ShootRole[], suggestedCrew: CrewCard[]): string[] {
+  const roleCandidates = roles.map((role) => ({
+    role,
+    candidates: listCandidates(role, suggestedCrew, NOW),
+  }));
+  return chooseBestMatches(roleCandidates, []).map(({ jobId, crew }) => `${jobId}:${crew.userId}`);
+}
+
+describe("the grid", () => {
+  test("the pencilled cost excludes backups", () => {
+    const role = buildRole({ pencils: [buildPencil(), buildPencil({ dayRatePence: 900_00 })] });
+    expect(buildGrid({ dates: JOB.dates, roles: [role] }).pencilledPence).toBe(880_00);
+  });
+
+  test("the next pencil to expire is never a booked one", () => {
+    const pencils = [
+      buildPencil({ id: "booked", status: "booked", expiresAt: "2027-03-01T10:00:00.000Z" }),
+      buildPencil({ id: "later" }),
+      buildPencil({ id: "sooner", expiresAt: "2027-03-01T12:00:00.000Z" }),
+    ];
+    const grid = buildGrid({ dates: JOB.dates, roles: [buildRole({ places: 3, pencils })] });
+    expect(grid.nextToExpire?.id).toBe("sooner");
+  });
+
+  test("a pencil for one day leaves the other open", () => {
+    const row = buildGridRow(buildRole({ pencils: [buildPencil({ dates: ["2027-03-03"] })] }));
+    expect([...row.openCounts]).toEqual([["2027-03-04", 1]]);
+  });
+});
+
+describe("best matches", () => {
+  test("fill each place, and give nobody two roles", () => {
+    const roles = [buildRole({ id: "a", places: 2 }), buildRole({ id: "b" })];
+    const crew = ["tom", "dana", "priya", "marek"].map((userId) => buildCard(userId));
+    expect(listBestMatches(roles, crew)).toEqual(["a:tom", "a:dana", "b:priya"]);
+  });
+
+  test("keep previous crew for their own role", () => {
+    const [tom, dana] = [buildCard("tom"), buildCard("dana")];
+    const roles = [buildRole({ id: "a" }), buildRole({ id: "b", previousCrew: [tom] })];
+    expect(listBestMatches(roles, [tom, dana])).toEqual(["b:tom", "a:dana"]);
+  });
+
+  test("skip someone who is booked on one date", () => {
+    const crew = [buildCard("tom", "2027-03-04"), buildCard("dana")];
+    expect(listBestMatches([buildRole({ id: "a" })], crew)).toEqual(["a:dana"]);
+  });
+
+  test("skip someone who declined the role", () => {
+    const role = buildRole({ id: "a", declinedCrewUserIds: ["tom"] });
+    expect(listBestMatches([role], [buildCard("tom"), buildCard("dana")])).toEqual(["a:dana"]);
+  });
+});
+
+describe("the holds to pay for", () => {
+  test("a backup is not selected while the first choice has not answered", () => {
+    const backup = buildHold("backup");
+    const role = buildRole({ pencils: [buildPencil({ status: "offered" }), backup.pencil] });
+    expect(selectFirstChoices([backup], [role])).toEqual([]);
+  });
+
+  test("a backup displaces only as many holds as it must", () => {
+    const holds = [buildHold("backup"), buildHold("first"), buildHold("second")];
+    expect(dropConflicts(holds, [buildRole({ places: 2 })])).toEqual(holds.slice(0, 2));
+  });
+
+  test("one person is not selected for two roles on one day", () => {
+    const holds = ["a", "b"].map((jobId) => buildHold(jobId, { jobId, crewUserId: "tom" }));
+    const roles = [buildRole({ id: "a" }), buildRole({ id: "b" })];
+    expect(dropConflicts(holds, roles)).toEqual(holds.slice(0, 1));
+  });
+});

@@ -1,0 +1,28 @@
+import { expect, test } from "vitest";
+
+import { moveDates } from "../src/shoots";
+
+function toMarchDates(days: number[]): string[] {
+  return days.map((day) => `2027-03-${String(day).padStart(2, "0")}`);
+}
+
+test.each([
+  {
+    name: "the whole shoot takes every new date",
+    dates: [3, 4, 5],
+    to: [10, 11, 12, 13],
+    expected: [10, 11, 12, 13],
+  },
+  { name: "day two stays day two", dates: [4], to: [4, 5, 6], expected: [5] },
+  { name: "an added day moves no other", dates: [4], to: [2, 3, 4, 5], expected: [4] },
+  { name: "a removed last day maps to the new last day", dates: [5], to: [10, 11], expected: [11] },
+  {
+    name: "a date outside the shoot is unchanged",
+    dates: [1, 3],
+    to: [10, 11, 12],
+    expected: [1, 10],
+  },
+])("moveDates: $name", ({ dates, to, expected }) => {
+  const move = { from: toMarchDates([3, 4, 5]), to: toMarchDates(to) };
+  expect(moveDates(toMarchDates(dates), move)).toEqual(toMarchDates(expected));
+});
