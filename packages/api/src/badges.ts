@@ -6,7 +6,7 @@ import { LIMITS } from "@dailies/rules/limits";
 
 import { CrewSummary } from "./crew";
 import { DateField, defineRequiredText, IdParam } from "./fields";
-import { defineChosenFile, defineFile } from "./files";
+import { defineChosenFile, defineFile, OptionalDatePart } from "./files";
 import { definePage, PageQuery } from "./paging";
 
 export const Badge = z
@@ -40,12 +40,7 @@ export type PendingBadge = z.infer<typeof PendingBadge>;
 const BadgeTypeParam = z.object({ type: z.enum(BADGE_TYPES, "That is not a type of badge.") });
 
 const BadgeDetails = BadgeTypeParam.extend({
-  expiresOn: z
-    .string()
-    .transform((text) => text || undefined)
-    .pipe(DateField.optional())
-    .optional()
-    .describe("A date. Only a DBS check may have none."),
+  expiresOn: OptionalDatePart.describe("A date. Only a DBS check may have none."),
 }).refine(({ type, expiresOn }) => expiresOn !== undefined || isExpiryOptional(type), {
   path: ["expiresOn"],
   error: "Enter the expiry date on the document.",

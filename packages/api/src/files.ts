@@ -1,5 +1,7 @@
 import * as z from "zod";
 
+import { DateField } from "./fields";
+
 const MEGABYTE = 1024 * 1024;
 const MISSING_FILE_MESSAGE = "Choose a file.";
 
@@ -21,3 +23,10 @@ export function defineChosenFile(maxBytes: number) {
     .custom<ChosenFile>((file) => file !== null, MISSING_FILE_MESSAGE)
     .refine((file) => file.size <= maxBytes, formatSizeMessage(maxBytes));
 }
+
+/** An optional date beside a file. A multipart form sends a blank one as an empty string. */
+export const OptionalDatePart = z
+  .string()
+  .transform((text) => text || undefined)
+  .pipe(DateField.optional())
+  .optional();

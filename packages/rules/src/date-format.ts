@@ -13,7 +13,7 @@ import { formatCount, formatList } from "./text";
 
 export const WEEKDAY_NAMES = "Monday Tuesday Wednesday Thursday Friday Saturday Sunday".split(" ");
 
-const MONTH_NAMES =
+export const MONTH_NAMES =
   "January February March April May June July August September October November December".split(
     " ",
   );

@@ -1,6 +1,9 @@
 import { formatRate } from "./money";
 import { getDepartmentName, getGradeName } from "./roles";
 
+/** Small enough that a whole card fits in one JSON request. */
+export const MAX_RATE_CARD_ROW_COUNT = 1000;
+
 /** Returns the user-facing refusal if `rate.dayRatePence` is below `minDayRatePence`, else null. */
 export function findRateProblem(
   rate: { department: string; grade: string; dayRatePence: number },

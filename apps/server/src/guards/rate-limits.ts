@@ -34,7 +34,12 @@ export const RATE_LIMITS = {
   },
   invitations: { label: "invitations", max: 30, window: "hour", procedures: ["colleagues.invite"] },
   messages: { label: "messages", max: 120, window: "minute" },
-  uploads: { label: "uploads", max: 60, window: "hour", procedures: ["badges.upload"] },
+  uploads: {
+    label: "uploads",
+    max: 60,
+    window: "hour",
+    procedures: ["badges.upload", "rateMinimums.preview"],
+  },
 } satisfies Record<string, RateLimit>;
 
 const LIMITS_BY_PROCEDURE = new Map<string, RateLimit>(

@@ -1,10 +1,10 @@
 import type { CrewProfile, CrewProfileQuery } from "@dailies/api/crew";
 import { findProfile } from "@dailies/db/queries/profiles";
 import { requireRow } from "@dailies/db/rows";
-import { BADGE_TYPES } from "@dailies/rules/badges";
 import { addDays, listDates } from "@dailies/rules/dates";
 
 import { findRevealedContact } from "../accounts/contacts";
+import { listPublicBadges } from "../badges/read";
 import type { ActorContext } from "../context";
 import { requireOwnJob } from "../jobs/require-job";
 import { getToday } from "../ports/clock";
@@ -29,10 +29,7 @@ export async function getCrewProfile(
     ...card,
     showreelUrl: profile.showreelUrl,
     travelRadiusMiles: profile.travelRadiusMiles,
-    badges: BADGE_TYPES.map((type) => ({
-      type,
-      status: card.verifiedBadges.includes(type) ? "verified" : "none",
-    })),
+    badges: await listPublicBadges(context, userId),
     contact: companyId
       ? await findRevealedContact(context, userId, { crewUserId: userId, companyId })
       : null,

@@ -1,4 +1,4 @@
-import { and, desc, eq, lte } from "drizzle-orm";
+import { and, desc, eq, gt, lte } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { rateMinimums } from "../schema/rate-minimums";
@@ -21,6 +21,22 @@ export function listMinimumsInForce(
       ),
     )
     .orderBy(department, grade, desc(effectiveFrom));
+}
+
+export function listFutureMinimums(db: Database, today: string) {
+  return db.select().from(rateMinimums).where(gt(effectiveFrom, today)).orderBy(effectiveFrom);
+}
+
+/** Returns the deleted row, if there was one. */
+export async function deleteRateMinimum(
+  db: Database,
+  key: { grade: string; effectiveFrom: string },
+) {
+  const [minimum] = await db
+    .delete(rateMinimums)
+    .where(and(eq(grade, key.grade), eq(effectiveFrom, key.effectiveFrom)))
+    .returning();
+  return minimum;
 }
 
 export async function upsertRateMinimum(db: Database, minimum: typeof rateMinimums.$inferInsert) {

@@ -16,12 +16,10 @@ import {
   formatShowreelUrl,
   HIDDEN_CONTACT_TEXT,
   listKitDetails,
-  NO_BADGES_TEXT,
   NO_KIT_TEXT,
 } from "@dailies/client/crew/labels";
 
 import { AvailabilityDays } from "./availability-days";
-import { VerifiedBadges } from "./verified-badges";
 
 interface SectionProps {
   crew: CrewProfile;
@@ -63,18 +61,6 @@ export function KitSection({ crew }: SectionProps) {
         <DetailList details={listKitDetails(crew)} />
       ) : (
         <Text variant="muted">{NO_KIT_TEXT}</Text>
-      )}
-    </Section>
-  );
-}
-
-export function BadgesSection({ crew: { verifiedBadges } }: SectionProps) {
-  return (
-    <Section title="Badges">
-      {verifiedBadges.length > 0 ? (
-        <VerifiedBadges types={verifiedBadges} />
-      ) : (
-        <Text variant="muted">{NO_BADGES_TEXT}</Text>
       )}
     </Section>
   );

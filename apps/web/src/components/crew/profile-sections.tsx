@@ -11,12 +11,10 @@ import {
   HIDDEN_CONTACT_TEXT,
   listCrewDetails,
   listKitDetails,
-  NO_BADGES_TEXT,
   NO_KIT_TEXT,
 } from "@dailies/client/crew/labels";
 
 import { AvailabilityDays } from "./availability-days";
-import { VerifiedBadges } from "./verified-badges";
 
 interface SectionProps {
   crew: CrewProfile;
@@ -60,20 +58,6 @@ export function DetailsSection({ crew }: SectionProps) {
   return (
     <CardSection title="At a glance">
       <DetailList details={listCrewDetails(crew)} />
-    </CardSection>
-  );
-}
-
-export function BadgesSection({ crew: { verifiedBadges } }: SectionProps) {
-  return (
-    <CardSection title="Badges">
-      {verifiedBadges.length > 0 ? (
-        <div className="flex flex-wrap gap-x-4 gap-y-2">
-          <VerifiedBadges types={verifiedBadges} />
-        </div>
-      ) : (
-        <p className="text-muted">{NO_BADGES_TEXT}</p>
-      )}
     </CardSection>
   );
 }

@@ -8,6 +8,7 @@ import {
   IconLayoutGrid,
   IconMessages,
   IconMovie,
+  IconRosetteDiscountCheck,
   IconSettings,
   IconShieldCheck,
   IconUser,
@@ -63,6 +64,8 @@ export function listNavigationItems({ role, isSetupComplete }: Account): Navigat
 /** Lists the links of the account menu. */
 export function listAccountItems(account: Account): NavigationItem[] {
   const items: NavigationItem[] = [];
+  if (account.role === "crew" && account.isSetupComplete)
+    items.push({ to: "/badges", label: "Badges", icon: IconRosetteDiscountCheck });
   if (account.role === "production")
     items.push({ to: "/company", label: "Company", icon: IconBuilding });
   if (account.isStaff) items.push({ to: "/staff", label: "Staff console", icon: IconShieldCheck });

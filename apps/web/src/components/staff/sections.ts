@@ -1,4 +1,9 @@
-import { IconHistory, IconRosetteDiscountCheck, IconReceiptRefund } from "@tabler/icons-react";
+import {
+  IconCurrencyPound,
+  IconHistory,
+  IconRosetteDiscountCheck,
+  IconReceiptRefund,
+} from "@tabler/icons-react";
 
 import type { NavigationItem } from "@/components/shell/navigation";
 
@@ -6,5 +11,6 @@ import type { NavigationItem } from "@/components/shell/navigation";
 export const STAFF_SECTIONS = [
   { to: "/staff/badges", label: "Badge queue", icon: IconRosetteDiscountCheck },
   { to: "/staff/bookings", label: "Bookings", icon: IconReceiptRefund },
+  { to: "/staff/rate-minimums", label: "Rate minimums", icon: IconCurrencyPound },
   { to: "/staff/audit", label: "Audit log", icon: IconHistory },
 ] as const satisfies NavigationItem[];

@@ -2,10 +2,10 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 
+import { BadgesSection } from "@/components/badges/profile-badges";
 import { ProfileHeader } from "@/components/crew/profile-header";
 import {
   AvailabilitySection,
-  BadgesSection,
   ContactSection,
   KitSection,
   ShowreelSection,

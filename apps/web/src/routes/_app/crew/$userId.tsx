@@ -1,10 +1,10 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
+import { BadgesSection } from "@/components/badges/profile-badges";
 import { ProfileHeader } from "@/components/crew/profile-header";
 import {
   AvailabilitySection,
-  BadgesSection,
   ContactSection,
   DetailsSection,
   KitSection,

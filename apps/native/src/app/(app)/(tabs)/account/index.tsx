@@ -2,6 +2,7 @@ import IconBell from "@tabler/icons-react-native/IconBell";
 import IconBuilding from "@tabler/icons-react-native/IconBuilding";
 import IconBuildingBank from "@tabler/icons-react-native/IconBuildingBank";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
+import IconRosetteDiscountCheck from "@tabler/icons-react-native/IconRosetteDiscountCheck";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
 
 import { LinkRow } from "@/components/ui/link-row";
@@ -18,6 +19,12 @@ function CrewLinks() {
         icon={IconPencil}
         title="Edit profile"
         subtitle="Grade, day rate, kit and travel"
+      />
+      <LinkRow
+        href="/badges"
+        icon={IconRosetteDiscountCheck}
+        title="Badges"
+        subtitle="Insurance, DBS, union card and licence"
       />
       <LinkRow
         href="/payouts"

@@ -1,0 +1,43 @@
+import type { RateMinimum } from "@dailies/api/types.gen";
+import type { IsoDate } from "@dailies/rules/dates";
+import { formatRate } from "@dailies/rules/money";
+import { DEPARTMENTS } from "@dailies/rules/roles";
+
+export function getMinimumKey({ grade, effectiveFrom }: RateMinimum): string {
+  return `${grade}:${effectiveFrom}`;
+}
+
+/** Groups `minimums` by department, with grades in order of seniority. */
+export function groupByDepartment(minimums: RateMinimum[]) {
+  return DEPARTMENTS.map(({ name, grades }) => ({
+    name,
+    minimums: grades.flatMap(({ id }) => minimums.filter((minimum) => minimum.grade === id)),
+  })).filter((group) => group.minimums.length > 0);
+}
+
+/** Describes the effect of importing `row`. `schedule` lists each grade's minimums in date order. */
+export function describeChange(row: RateMinimum, schedule: RateMinimum[], today: IsoDate) {
+  const gradeMinimums = schedule.filter(({ grade }) => grade === row.grade);
+  if (
+    gradeMinimums.some(
+      ({ effectiveFrom }) => effectiveFrom > row.effectiveFrom && effectiveFrom <= today,
+    )
+  ) {
+    return { label: "Superseded", tone: "neutral", isChange: false } as const;
+  }
+  const previous = gradeMinimums
+    .filter(({ effectiveFrom }) => effectiveFrom <= row.effectiveFrom)
+    .at(-1);
+  if (!previous) return { label: "New", tone: "free", isChange: true } as const;
+  if (
+    previous.effectiveFrom === row.effectiveFrom &&
+    previous.minDayRatePence === row.minDayRatePence
+  ) {
+    return { label: "No change", tone: "neutral", isChange: false } as const;
+  }
+  return {
+    label: `Was ${formatRate(previous.minDayRatePence)}`,
+    tone: "primary",
+    isChange: true,
+  } as const;
+}

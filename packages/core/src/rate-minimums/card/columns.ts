@@ -1,0 +1,93 @@
+import { formatList } from "@dailies/rules/text";
+
+import { InvalidFieldError } from "../../refusal";
+import { quoteCell } from "./row-error";
+
+/** Cell indexes. */
+export interface Columns {
+  role: number | undefined;
+  rate: number | undefined;
+  department: number | undefined;
+  date: number | undefined;
+  columnCount: number;
+}
+
+interface HeadingRule {
+  label: string;
+  /** In order of preference. The first pattern that matches any heading decides. */
+  patterns: RegExp[];
+  exclusion?: RegExp;
+}
+
+const ROLE_RULE: HeadingRule = {
+  label: "role",
+  patterns: [/\b(role|grade|position)s?\b/, /\b(job|title|occupation)s?\b/],
+  exclusion: /\b(rate|code|id|notes?)\b/,
+};
+const RATE_RULE: HeadingRule = {
+  label: "minimum day rate",
+  patterns: [/\b(min|minimum|floor)\b/, /\b(day|daily)\b/, /\b(rate|fee|pay|price|amount|gbp)s?\b/],
+  exclusion:
+    /\b(max|maximum|hourly|per hour|min(imum)? hours|week|weekly|overtime|half|kit|pence|date|effective|role|grade)\b/,
+};
+const DEPARTMENT_RULE: HeadingRule = { label: "department", patterns: [/\b(department|dept)s?\b/] };
+const DATE_RULE: HeadingRule = {
+  label: "start date",
+  patterns: [
+    /\b(effective|valid|starts?|starting|applies|since|as of)\b|^(date )?from\b/,
+    /\bdate\b/,
+  ],
+  exclusion: /\b(to|until|ends?|expiry|expires|review|updated)\b/,
+};
+
+/** Example: "minDayRate_(£)" gives "min day rate". */
+function normaliseHeading(heading: string): string {
+  return heading
+    .replace(/([a-z])([A-Z])/g, "$1 $2")
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, " ")
+    .trim();
+}
+
+function listMatchingIndexes(cells: string[], { patterns, exclusion }: HeadingRule): number[] {
+  const headings = cells.map(normaliseHeading);
+  for (const pattern of patterns) {
+    const indexes = headings.flatMap((heading, index) =>
+      pattern.test(heading) && !exclusion?.test(heading) ? [index] : [],
+    );
+    if (indexes.length > 0) return indexes;
+  }
+  return [];
+}
+
+function findColumnIndex(cells: string[], rule: HeadingRule): number | undefined {
+  const indexes = listMatchingIndexes(cells, rule);
+  if (indexes.length <= 1) return indexes[0];
+  const headings = formatList(indexes.slice(0, 2).map((index) => quoteCell(cells[index] ?? "")));
+  throw new InvalidFieldError(
+    "file",
+    `The columns ${headings} could each be the ${rule.label}. Rename or remove one of them.`,
+  );
+}
+
+export function isRoleHeading(cell: string): boolean {
+  return listMatchingIndexes([cell], ROLE_RULE).length > 0;
+}
+
+export function isHeaderRow(cells: string[]): boolean {
+  return (
+    cells.length > 1 &&
+    cells.some(isRoleHeading) &&
+    listMatchingIndexes(cells, RATE_RULE).length > 0
+  );
+}
+
+export function readColumns(headerCells: string[]): Columns {
+  return {
+    role: findColumnIndex(headerCells, ROLE_RULE),
+    rate: findColumnIndex(headerCells, RATE_RULE),
+    department: findColumnIndex(headerCells, DEPARTMENT_RULE),
+    date: findColumnIndex(headerCells, DATE_RULE),
+    columnCount: headerCells.length,
+  };
+}
