@@ -5,7 +5,7 @@ import { BADGE_STATUSES, BADGE_TYPES, isExpiryOptional } from "@dailies/rules/ba
 import { LIMITS } from "@dailies/rules/limits";
 
 import { CrewSummary } from "./crew";
-import { DateField, defineRequiredText, IdParam } from "./fields";
+import { defineRequiredText, IdParam } from "./fields";
 import { defineChosenFile, defineFile, OptionalDatePart } from "./files";
 import { definePage, PageQuery } from "./paging";
 

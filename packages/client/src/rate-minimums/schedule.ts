@@ -17,17 +17,15 @@ export function groupByDepartment(minimums: RateMinimum[]) {
 
 /** Describes the effect of importing `row`. `schedule` lists each grade's minimums in date order. */
 export function describeChange(row: RateMinimum, schedule: RateMinimum[], today: IsoDate) {
-  const gradeMinimums = schedule.filter(({ grade }) => grade === row.grade);
+  const latestFirst = schedule.filter(({ grade }) => grade === row.grade).reverse();
   if (
-    gradeMinimums.some(
+    latestFirst.some(
       ({ effectiveFrom }) => effectiveFrom > row.effectiveFrom && effectiveFrom <= today,
     )
   ) {
     return { label: "Superseded", tone: "neutral", isChange: false } as const;
   }
-  const previous = gradeMinimums
-    .filter(({ effectiveFrom }) => effectiveFrom <= row.effectiveFrom)
-    .at(-1);
+  const previous = latestFirst.find(({ effectiveFrom }) => effectiveFrom <= row.effectiveFrom);
   if (!previous) return { label: "New", tone: "free", isChange: true } as const;
   if (
     previous.effectiveFrom === row.effectiveFrom &&

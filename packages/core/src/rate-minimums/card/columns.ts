@@ -28,7 +28,7 @@ const RATE_RULE: HeadingRule = {
   label: "minimum day rate",
   patterns: [/\b(min|minimum|floor)\b/, /\b(day|daily)\b/, /\b(rate|fee|pay|price|amount|gbp)s?\b/],
   exclusion:
-    /\b(max|maximum|hourly|per hour|min(imum)? hours|week|weekly|overtime|half|kit|pence|date|effective|role|grade)\b/,
+    /\b(max|maximum|hourly|per hour|min(imum)? hours|week|weekly|overtime|half|kit|pence|date|effective|valid|role|grade)\b/,
 };
 const DEPARTMENT_RULE: HeadingRule = { label: "department", patterns: [/\b(department|dept)s?\b/] };
 const DATE_RULE: HeadingRule = {

@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { formatFullDate, MONTH_NAMES } from "@dailies/rules/date-format";
-import type { IsoDate } from "@dailies/rules/dates";
+import { addDays, type IsoDate } from "@dailies/rules/dates";
 
 import { quoteCell, RowError } from "./row-error";
 
@@ -16,6 +16,10 @@ const CardDate = z.iso.date().regex(/^(19|20|21)/);
 /** Matches a weekday, an ordinal suffix, "of" and a time of day. */
 const NOISE_PATTERN =
   /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b|\bof\b|[ t]\d{1,2}:\d\d.*/g;
+
+/** A spreadsheet saves an unformatted date as its count of days after `SERIAL_EPOCH`. */
+const SERIAL_PATTERN = /^[45]\d{4}$/;
+const SERIAL_EPOCH = "1899-12-30";
 
 function toDate(year: string, month: string, day: string): IsoDate | null {
   const date = `${year.length === 2 ? "20" : ""}${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
@@ -34,6 +38,7 @@ function toOnlyReading(date: IsoDate | null): DateReadings {
 }
 
 function readDate(text: string): DateReadings {
+  if (SERIAL_PATTERN.test(text)) return toOnlyReading(addDays(SERIAL_EPOCH, Number(text)));
   const parts = text
     .toLowerCase()
     .replace(NOISE_PATTERN, " ")
