@@ -16,12 +16,12 @@ import {
   listNotifications,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { startGorushListener } from "@dailies/test/gorush-listener";
 import { startTestServer } from "@dailies/test/server";
 import { startSmtpListener } from "@dailies/test/smtp-listener";
 
 import { createGorushPushSender } from "../../src/adapters/gorush-push-sender";
 import { createSmtpMailer } from "../../src/adapters/smtp-mailer";
-import { startGorushListener } from "./gorush-listener";
 import { readMatchingMail, registerDevice } from "./helpers";
 
 const logger = createLogger("silent");

@@ -2,7 +2,7 @@ import { getRequestListener } from "@hono/node-server";
 import { Hono } from "hono";
 import { bearerAuth } from "hono/bearer-auth";
 
-import { openListener } from "../../src/http/listener";
+import { openListener } from "@dailies/server/http/listener";
 
 const ACCESS_TOKEN = "relay-access-token";
 /** The default of Gorush's `core.max_notification`. */

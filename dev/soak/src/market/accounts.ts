@@ -1,0 +1,40 @@
+import { randomUUID } from "node:crypto";
+
+import { API_BASE_PATH } from "@dailies/api/http";
+
+import type { HttpResponse } from "../cluster/http";
+import type { Account, Market } from "./market";
+
+export function createEmailAddress(): string {
+  return `user-${randomUUID()}@example.com`;
+}
+
+/** Starts a session for `email`, creating its account if necessary. Returns undefined on failure. */
+export async function signIn(market: Market, email: string, isStaff = false) {
+  const { body: session } = await market.cluster.servers.sendRequest<Omit<Account, "email">>(
+    "/dev/sessions",
+    { method: "POST", body: { email, isStaff } },
+  );
+  if (!session) return undefined;
+  const account: Account = { email, userId: session.userId, token: session.token };
+  market.accountsByUserId.set(account.userId, account);
+  return account;
+}
+
+/** Sends a request, such as "POST /jobs", as `account`. After a 401 its address signs in again. */
+export async function callApi<Body>(
+  market: Market,
+  account: Account,
+  requestLine: string,
+  body?: object,
+): Promise<HttpResponse<Body>> {
+  const [method = "", path] = requestLine.split(" ");
+  const headers = { authorization: `Bearer ${account.token}` };
+  const response = await market.cluster.servers.sendRequest<Body>(API_BASE_PATH + path, {
+    method,
+    headers,
+    body,
+  });
+  if (response.status === 401) await signIn(market, account.email);
+  return response;
+}

@@ -1,0 +1,47 @@
+/** The record that an operation acts on. A column that its query omits gets a random value. */
+export interface Subject {
+  id: string;
+  /** Related records that a bulk operation acts on together. */
+  ids: string[];
+  jobId: string;
+  companyId: string;
+  crewUserId: string;
+  userId: string;
+  dates: string[];
+}
+
+/** Few enough that concurrent operations often pick the same record. */
+const CANDIDATE_COUNT = 25;
+/** Bounds the cost of a query as the tables grow. */
+const SCANNED_ROW_COUNT = 400;
+
+/** Lists `columns` of the newest rows of `table` that match `condition`. */
+export function selectRecent(table: string, columns: string, condition = "true"): string {
+  return `select ${columns} from (select * from ${table} order by id desc limit ${SCANNED_ROW_COUNT}) ${table}
+    where ${condition} limit ${CANDIDATE_COUNT}`;
+}
+
+const PARTY_COLUMNS = `id, job_id as "jobId", company_id as "companyId", crew_user_id as "crewUserId"`;
+
+export function selectJobs(condition?: string): string {
+  return selectRecent("jobs", `id, company_id as "companyId", dates::text[]`, condition);
+}
+
+export function selectApplications(condition?: string): string {
+  const columns = `id, job_id as "jobId", crew_user_id as "crewUserId",
+    (select company_id from jobs where jobs.id = job_id) as "companyId",
+    (select dates::text[] from jobs where jobs.id = job_id)`;
+  return selectRecent("applications", columns, condition);
+}
+
+export function selectPencils(condition?: string): string {
+  return selectRecent("pencils", `${PARTY_COLUMNS}, dates::text[]`, condition);
+}
+
+export function selectBookings(condition?: string): string {
+  return selectRecent("bookings", PARTY_COLUMNS, condition);
+}
+
+export function selectThreads(): string {
+  return selectRecent("threads", PARTY_COLUMNS);
+}
