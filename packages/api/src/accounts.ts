@@ -16,6 +16,7 @@ export const Account = z
       .nullable()
       .describe("The crew display name, or a production user's typed name."),
     company: z.object({ id: z.string(), name: z.string() }).nullable(),
+    photoUrl: z.string().nullable(),
     isStaff: z.boolean(),
     isSuspended: z.boolean(),
     isSetupComplete: z.boolean().describe("True once the crew profile or the company exists."),

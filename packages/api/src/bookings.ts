@@ -10,6 +10,7 @@ import { HistoryEvent } from "./history";
 import { Invoice } from "./invoices";
 import { definePage, PageQuery } from "./paging";
 import { Pencil, Price } from "./pencils";
+import { BookingReviews } from "./reviews";
 
 export const Booking = Price.extend({
   id: z.string(),
@@ -37,6 +38,7 @@ export const BookingDetail = Booking.extend({
     .object({ reason: z.string().nullable() })
     .nullable()
     .describe("Set once staff refund the booking. It stays paid until the provider confirms."),
+  reviews: BookingReviews,
   history: z.array(HistoryEvent),
 }).meta({ id: "BookingDetail" });
 export type BookingDetail = z.infer<typeof BookingDetail>;

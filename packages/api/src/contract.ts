@@ -10,6 +10,7 @@ import { colleaguesContract } from "./colleagues";
 import { companiesContract } from "./companies";
 import { crewContract } from "./crew";
 import { crewListContract } from "./crew-list";
+import { cvsContract } from "./cvs";
 import { invoicesContract } from "./invoices";
 import { jobsContract } from "./jobs";
 import { notificationsContract } from "./notifications";
@@ -19,6 +20,7 @@ import { pencilsContract } from "./pencils";
 import { profilesContract } from "./profiles";
 import { rateMinimumsContract } from "./rate-minimums";
 import { refundsContract } from "./refunds";
+import { reviewsContract } from "./reviews";
 import { sessionsContract } from "./sessions";
 import { shootsContract } from "./shoots";
 import { threadsContract } from "./threads";
@@ -35,6 +37,7 @@ export const contract = {
   colleagues: colleaguesContract,
   companies: companiesContract,
   crew: crewContract,
+  cvs: cvsContract,
   crewList: crewListContract,
   invoices: invoicesContract,
   jobs: jobsContract,
@@ -45,6 +48,7 @@ export const contract = {
   profiles: profilesContract,
   rateMinimums: rateMinimumsContract,
   refunds: refundsContract,
+  reviews: reviewsContract,
   sessions: sessionsContract,
   shoots: shootsContract,
   threads: threadsContract,

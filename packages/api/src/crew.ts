@@ -6,6 +6,7 @@ import { BADGE_STATUSES, BADGE_TYPES } from "@dailies/rules/badges";
 import { LIMITS } from "@dailies/rules/limits";
 
 import { Contact } from "./accounts";
+import { Cv } from "./cvs";
 import { DateListField, defineText, DepartmentId, GradeId, Id, PostcodeField } from "./fields";
 import { definePage, PageQuery } from "./paging";
 import { KitItem } from "./profiles";
@@ -41,6 +42,7 @@ export const CrewCard = CrewSummary.extend({
 export type CrewCard = z.infer<typeof CrewCard>;
 
 export const CrewProfile = CrewCard.extend({
+  ...Cv.shape,
   showreelUrl: z.string().nullable(),
   travelRadiusMiles: z.number(),
   badges: z.array(z.object({ type: z.enum(BADGE_TYPES), status: z.enum(BADGE_STATUSES) })),

@@ -1,4 +1,5 @@
 import type { Party } from "@dailies/db/queries/parties";
+import type { UserRole } from "@dailies/rules/accounts";
 
 import type { Actor } from "./context";
 import { ForbiddenError, NotFoundError } from "./refusal";
@@ -37,6 +38,12 @@ export function assertStaff(actor: Actor): void {
 
 export function isParty(actor: Actor, record: Parties): boolean {
   return record.crewUserId === actor.userId || record.companyId === actor.companyId;
+}
+
+/** Staff may read any booking, so reading it does not show that the actor is a party. */
+export function requirePartyRole(actor: Actor, booking: Parties): UserRole {
+  if (actor.role && isParty(actor, booking)) return actor.role;
+  throw new ForbiddenError("Only the crew member or the production can do that.");
 }
 
 /** Returns `record` if the actor is one of its parties or is staff. */

@@ -88,6 +88,7 @@ CREATE TABLE "bookings" (
 	"payment_id" uuid,
 	"paid_by_user_id" uuid,
 	"paid_at" timestamp (3) with time zone,
+	"review_prompted_at" timestamp (3) with time zone,
 	CONSTRAINT "bookings_pencil_id_unique" UNIQUE("pencil_id")
 );
 --> statement-breakpoint
@@ -133,6 +134,21 @@ CREATE TABLE "saved_crew" (
 	"crew_user_id" uuid NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
 	CONSTRAINT "saved_crew_company_id_crew_user_id_pk" PRIMARY KEY("company_id","crew_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "credits" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"crew_user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"role" text NOT NULL,
+	"company" text,
+	"year" smallint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cvs" (
+	"crew_user_id" uuid PRIMARY KEY NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"photo_file_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -327,6 +343,21 @@ CREATE TABLE "rate_minimums" (
 	CONSTRAINT "rate_minimums_department_grade_effective_from_pk" PRIMARY KEY("department","grade","effective_from")
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"crew_user_id" uuid NOT NULL,
+	"author_role" text NOT NULL,
+	"author_user_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"hidden_at" timestamp (3) with time zone,
+	CONSTRAINT "reviews_booking_side_unique" UNIQUE("booking_id","author_role")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -429,6 +460,9 @@ ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_answered_by_user_id_us
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_crew" ADD CONSTRAINT "saved_crew_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_crew" ADD CONSTRAINT "saved_crew_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credits" ADD CONSTRAINT "credits_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cvs" ADD CONSTRAINT "cvs_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cvs" ADD CONSTRAINT "cvs_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_pencil_id_pencils_id_fk" FOREIGN KEY ("pencil_id") REFERENCES "public"."pencils"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -448,6 +482,11 @@ ALTER TABLE "pencils" ADD CONSTRAINT "pencils_job_id_jobs_id_fk" FOREIGN KEY ("j
 ALTER TABLE "pencils" ADD CONSTRAINT "pencils_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pencils" ADD CONSTRAINT "pencils_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crew_profiles" ADD CONSTRAINT "crew_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_user_id_users_id_fk" FOREIGN KEY ("author_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shoots" ADD CONSTRAINT "shoots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -467,12 +506,15 @@ CREATE INDEX "badges_file_id_index" ON "badges" USING btree ("file_id");--> stat
 CREATE INDEX "bookings_job_id_index" ON "bookings" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "bookings_company_id_last_date_id_index" ON "bookings" USING btree ("company_id","last_date","id");--> statement-breakpoint
 CREATE INDEX "bookings_crew_user_id_last_date_id_index" ON "bookings" USING btree ("crew_user_id","last_date","id");--> statement-breakpoint
+CREATE INDEX "bookings_review_prompt_index" ON "bookings" USING btree ("last_date") WHERE status = 'paid' and review_prompted_at is null;--> statement-breakpoint
 CREATE INDEX "secured_days_job_id_date_index" ON "secured_days" USING btree ("job_id","date");--> statement-breakpoint
 CREATE INDEX "secured_days_booking_id_index" ON "secured_days" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "cancellations_booking_id_id_index" ON "cancellations" USING btree ("booking_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cancellations_open_index" ON "cancellations" USING btree ("booking_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "saved_crew_crew_user_id_index" ON "saved_crew" USING btree ("crew_user_id");--> statement-breakpoint
+CREATE INDEX "credits_crew_user_id_index" ON "credits" USING btree ("crew_user_id");--> statement-breakpoint
+CREATE INDEX "cvs_photo_file_id_index" ON "cvs" USING btree ("photo_file_id");--> statement-breakpoint
 CREATE INDEX "files_owner_user_id_index" ON "files" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE INDEX "history_events_pencil_id_id_index" ON "history_events" USING btree ("pencil_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_booking_index" ON "invoices" USING btree ("booking_id","kind","issuer");--> statement-breakpoint
@@ -500,6 +542,8 @@ CREATE INDEX "crew_profiles_department_index" ON "crew_profiles" USING btree ("d
 CREATE INDEX "crew_profiles_grade_quality_index" ON "crew_profiles" USING btree ("grade","quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id") WHERE is_listed;--> statement-breakpoint
 CREATE INDEX "crew_profiles_quality_index" ON "crew_profiles" USING btree ("quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id","grade","name_vector") WHERE is_listed;--> statement-breakpoint
 CREATE INDEX "crew_profiles_name_index" ON "crew_profiles" USING gin ("name_vector") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "reviews_crew_user_id_author_role_id_index" ON "reviews" USING btree ("crew_user_id","author_role","id");--> statement-breakpoint
+CREATE INDEX "reviews_company_id_author_role_id_index" ON "reviews" USING btree ("company_id","author_role","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_requests_challenge_index" ON "sign_in_requests" USING btree ("challenge");--> statement-breakpoint
 CREATE INDEX "shoots_company_id_id_index" ON "shoots" USING btree ("company_id","id");--> statement-breakpoint

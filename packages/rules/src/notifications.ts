@@ -37,6 +37,9 @@ export const NOTIFICATION_KINDS = {
 
   message_unread: "messages",
 
+  review_open: "reviews",
+  review_received: "reviews",
+
   colleague_joined: "account",
   colleague_removed: "account",
   ownership_transferred: "account",

@@ -10,6 +10,7 @@ import { colleaguesProcedures } from "../procedures/colleagues";
 import { companiesProcedures } from "../procedures/companies";
 import { crewProcedures } from "../procedures/crew";
 import { crewListProcedures } from "../procedures/crew-list";
+import { cvsProcedures } from "../procedures/cvs";
 import { invoicesProcedures } from "../procedures/invoices";
 import { jobsProcedures } from "../procedures/jobs";
 import { notificationsProcedures } from "../procedures/notifications";
@@ -19,6 +20,7 @@ import { pencilsProcedures } from "../procedures/pencils";
 import { profilesProcedures } from "../procedures/profiles";
 import { rateMinimumsProcedures } from "../procedures/rate-minimums";
 import { refundsProcedures } from "../procedures/refunds";
+import { reviewsProcedures } from "../procedures/reviews";
 import { sessionsProcedures } from "../procedures/sessions";
 import { shootsProcedures } from "../procedures/shoots";
 import { threadsProcedures } from "../procedures/threads";
@@ -36,6 +38,7 @@ export const router = os.router({
   colleagues: colleaguesProcedures,
   companies: companiesProcedures,
   crew: crewProcedures,
+  cvs: cvsProcedures,
   crewList: crewListProcedures,
   invoices: invoicesProcedures,
   jobs: jobsProcedures,
@@ -46,6 +49,7 @@ export const router = os.router({
   profiles: profilesProcedures,
   rateMinimums: rateMinimumsProcedures,
   refunds: refundsProcedures,
+  reviews: reviewsProcedures,
   sessions: sessionsProcedures,
   shoots: shootsProcedures,
   threads: threadsProcedures,

@@ -15,6 +15,7 @@ import { listBookingInvoices } from "../invoices/read";
 import { mapPage } from "../paging";
 import { NO_PROVIDER_PROBLEM } from "../payments/require-provider";
 import { toPencil } from "../pencils/read";
+import { getBookingReviews } from "../reviews/booking-reviews";
 import { findPaymentFailure, toPaymentProblem } from "./payability";
 
 export type BookingView = BookingRow & { pencil: PencilView };
@@ -79,6 +80,7 @@ export async function getBooking(context: ActorContext, bookingId: string): Prom
     invoices: await listBookingInvoices(context, bookingId),
     cancellations: await listCancellations(context.db, bookingId),
     refund: await findRefund(context, view),
+    reviews: await getBookingReviews(context, view),
     history: await listHistory(context, view.pencil),
   };
 }

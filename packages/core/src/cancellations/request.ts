@@ -8,24 +8,15 @@ import {
   insertCancellation,
   updateCancellation,
 } from "@dailies/db/queries/cancellations";
-import type { UserRole } from "@dailies/rules/accounts";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
-import { isParty, type Parties } from "../access";
+import { requirePartyRole } from "../access";
 import { lockPaidBooking } from "../bookings/lock";
-import type { Actor, ActorContext } from "../context";
-import type { Side } from "../notifications/notify";
+import type { ActorContext } from "../context";
+import { OTHER_SIDES } from "../notifications/notify";
 import { ConflictError, ForbiddenError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { announceChange, assertNotRefunding, requireOpenCancellation } from "./changes";
-
-const OTHER_SIDES: Record<UserRole, Side> = { crew: "company", production: "crew" };
-
-/** Staff may read any booking, so reading it does not show that the actor is a party. */
-function requirePartyRole(actor: Actor, booking: Parties): UserRole {
-  if (actor.role && isParty(actor, booking)) return actor.role;
-  throw new ForbiddenError("Only the crew member or the production can do that.");
-}
 
 export function requestCancellation(
   context: ActorContext,

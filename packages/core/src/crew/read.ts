@@ -6,6 +6,7 @@ import { addDays, listDates } from "@dailies/rules/dates";
 import { findRevealedContact } from "../accounts/contacts";
 import { listPublicBadges } from "../badges/read";
 import type { ActorContext } from "../context";
+import { loadCv } from "../cvs/cv";
 import { requireOwnJob } from "../jobs/require-job";
 import { getToday } from "../ports/clock";
 import { NotFoundError } from "../refusal";
@@ -27,6 +28,7 @@ export async function getCrewProfile(
   const { companyId } = context.actor;
   return {
     ...card,
+    ...(await loadCv(context, profile)),
     showreelUrl: profile.showreelUrl,
     travelRadiusMiles: profile.travelRadiusMiles,
     badges: await listPublicBadges(context, userId),

@@ -3,12 +3,15 @@ import { v7 as uuidv7 } from "uuid";
 import { listMemberIds } from "@dailies/db/queries/companies";
 import { insertNotifications, type NewNotification } from "@dailies/db/queries/notifications";
 import type { PencilRow } from "@dailies/db/queries/pencils";
+import type { UserRole } from "@dailies/rules/accounts";
 
 import type { Context } from "../context";
 import { dispatchNotification } from "./deliveries";
 
 export type Side = "crew" | "company";
 type NotificationEvent = Omit<NewNotification, "id" | "userId" | "createdAt" | "readAt">;
+
+export const OTHER_SIDES: Record<UserRole, Side> = { crew: "company", production: "crew" };
 
 /** Stores, mails and pushes `event` to `userIds`. Call it in the transaction that causes it. */
 export async function notifyUsers(

@@ -14,6 +14,7 @@ import { jobTemplates } from "./templates/jobs";
 import { paymentTemplates } from "./templates/payments";
 import { pencilTemplates } from "./templates/pencils";
 import { reminderTemplates } from "./templates/reminders";
+import { reviewTemplates } from "./templates/reviews";
 import { threadTemplates } from "./templates/threads";
 
 const TEMPLATES: Record<NotificationType, Template> = {
@@ -24,6 +25,7 @@ const TEMPLATES: Record<NotificationType, Template> = {
   ...paymentTemplates,
   ...pencilTemplates,
   ...reminderTemplates,
+  ...reviewTemplates,
   ...threadTemplates,
 };
 

@@ -3,6 +3,7 @@ import { deleteSecuredDays } from "@dailies/db/queries/calendar";
 import { findOpenCancellation, updateCancellation } from "@dailies/db/queries/cancellations";
 import { type PaymentView, updatePayment } from "@dailies/db/queries/payments";
 import { getPencilRow } from "@dailies/db/queries/pencils";
+import { refreshRatings } from "@dailies/db/queries/review-ratings";
 
 import type { Context } from "../context";
 import { issueCreditNotes } from "../invoices/issue";
@@ -57,6 +58,7 @@ async function finishRefund(tx: Context, payment: PaymentView): Promise<void> {
   await updateBooking(tx.db, bookingId, { status: "refunded" });
   await deleteSecuredDays(tx.db, bookingId);
   await refreshJobStatus(tx, payment.jobId);
+  await refreshRatings(tx.db, payment);
 
   const cancellation = await findOpenCancellation(tx.db, bookingId);
   if (cancellation) await updateCancellation(tx.db, cancellation.id, { status: "accepted" });

@@ -11,6 +11,7 @@ export async function getUserView(db: Database, userId: string) {
       ...getTableColumns(users),
       company: { id: companies.id, name: companies.name },
       displayName: crewProfiles.displayName,
+      photoUrl: crewProfiles.photoUrl,
     })
     .from(users)
     .leftJoin(companies, eq(companies.id, users.companyId))

@@ -1,4 +1,4 @@
-import { and, asc, type Column, desc, eq, gte, inArray, lt, sql } from "drizzle-orm";
+import { and, asc, type Column, desc, eq, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { type PageRequest, requireRow, toPage } from "../rows";
@@ -61,7 +61,7 @@ export function toBookingViews(pencils: PencilView[]) {
 export async function listBookingViews(
   db: Database,
   party: Party,
-  query: PageRequest & { endsFrom?: string; endsBefore?: string },
+  query: PageRequest & { endsFrom?: string; endsBefore?: string; condition?: SQL },
   now: Date,
 ) {
   const { endsFrom, endsBefore, cursor } = query;
@@ -76,6 +76,7 @@ export async function listBookingViews(
         endsFrom ? gte(bookings.lastDate, endsFrom) : undefined,
         endsBefore ? lt(bookings.lastDate, endsBefore) : undefined,
         cursor ? isAfterCursor : undefined,
+        query.condition,
       ),
     )
     .orderBy(direction(bookings.lastDate), direction(bookings.id))

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { date, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { BOOKING_STATUSES } from "@dailies/rules/bookings";
@@ -22,10 +23,14 @@ export const bookings = pgTable(
     paymentId: uuid(),
     paidByUserId: uuid().references(() => users.id),
     paidAt: instant(),
+    reviewPromptedAt: instant(),
   },
   (table) => [
     index().on(table.jobId),
     index().on(table.companyId, table.lastDate, table.id),
     index().on(table.crewUserId, table.lastDate, table.id),
+    index("bookings_review_prompt_index")
+      .on(table.lastDate)
+      .where(sql`status = 'paid' and review_prompted_at is null`),
   ],
 );

@@ -1,6 +1,6 @@
 import type { Template, TemplateValues } from "../template";
 
-function getCounterpartName({ isForCrew, companyName, crewName }: TemplateValues): string {
+export function getCounterpartName({ isForCrew, companyName, crewName }: TemplateValues): string {
   return isForCrew ? companyName : crewName;
 }
 
