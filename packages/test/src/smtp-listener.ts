@@ -22,7 +22,9 @@ export async function startSmtpListener(): Promise<SmtpListener> {
       disabledCommands: ["AUTH", "STARTTLS"],
       disableReverseLookup: true,
       async onData(stream, { envelope }, acknowledge) {
-        const message = await text(stream);
+        // The stream fails if the client is killed before it has sent the whole message.
+        const message = await text(stream).catch(() => null);
+        if (message === null) return;
         for (const { address } of envelope.rcptTo) deliveries.push({ to: address, message });
         acknowledge();
       },
