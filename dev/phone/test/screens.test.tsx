@@ -16,6 +16,8 @@ const SCREENS: [name: string, token: string | null, path: string, expectedText: 
     ["Company tab", tokens.production, "/account", "Northlight"],
     ["Profile setup", tokens.crewWithoutProfile, "/profile/edit", "Home postcode"],
     ["Profile edit", tokens.crew, "/profile/edit", /Focus Puller/],
+    ["Badges", tokens.crew, "/badges", "Union card"],
+    ["Badge upload", tokens.crew, "/badges/union", /union membership public/],
     ["Company setup", tokens.productionWithoutCompany, "/company", "Billing address"],
     ["Crew home", tokens.crew, "/home", "Next booking"],
     ["Calendar", tokens.crew, "/calendar", "Mark unavailable"],

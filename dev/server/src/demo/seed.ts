@@ -6,6 +6,7 @@ import { users } from "@dailies/db/schema/accounts";
 
 import type { MovableClock } from "../clock";
 import { seedApplications } from "./applications";
+import { seedBadges } from "./badges";
 import { seedBookings } from "./bookings";
 import { seedCalendars } from "./calendar";
 import { seedCancellations } from "./cancellations";
@@ -25,6 +26,7 @@ async function seedSubjects(demo: Demo): Promise<void> {
   await seedStaff(demo);
   await seedCompanies(demo);
   await seedProfiles(demo);
+  await seedBadges(demo);
   await seedBookings(demo);
   await seedCancellations(demo);
   const jobs = await seedJobs(demo);

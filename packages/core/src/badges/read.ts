@@ -14,6 +14,8 @@ import type { ActorContext, Context } from "../context";
 import { mapPage } from "../paging";
 import { getToday } from "../ports/clock";
 
+export type UploadedBadge = Badge & { id: string };
+
 export function createEmptyBadge(type: BadgeType): Badge {
   const status = "none";
   return {
@@ -27,7 +29,7 @@ export function createEmptyBadge(type: BadgeType): Badge {
   };
 }
 
-export function toBadge(row: BadgeRow, today: IsoDate): Badge {
+export function toBadge(row: BadgeRow, today: IsoDate): UploadedBadge {
   const documentUrl = row.fileId && getFileUrl(row.fileId);
   return { ...row, status: getBadgeStatus(row, today), documentUrl };
 }

@@ -16,7 +16,7 @@ import { getToday } from "../ports/clock";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { InvalidFieldError } from "../refusal";
 import { runTransaction } from "../transaction";
-import { createEmptyBadge, toBadge } from "./read";
+import { createEmptyBadge, toBadge, type UploadedBadge } from "./read";
 
 /** Keeps the small print of a photographed A4 page legible. */
 const MAX_PHOTO_EDGE_PIXELS = 2400;
@@ -33,7 +33,7 @@ async function discardCurrentUpload(tx: Context, crewUserId: string, type: Badge
 export async function uploadBadge(
   context: ActorContext,
   { type, document, expiresOn }: BadgeInput,
-): Promise<Badge> {
+): Promise<UploadedBadge> {
   const crewUserId = requireCrewUserId(context.actor);
   if (expiresOn !== undefined && expiresOn < getToday(context.clock)) {
     throw new InvalidFieldError("expiresOn", "That date has passed. Upload a current document.");

@@ -62,6 +62,12 @@ describe("layout", () => {
     expect(problems).toMatchObject([{ line: 4 }]);
   });
 
+  test("a section row may have text in an unused column", () => {
+    expect(
+      parseLines(`${HEADER},Notes`, "LIGHTING,,,Ten hours", "Gaffer,1200,2027-04-01").problems,
+    ).toEqual([]);
+  });
+
   test("a repeated row gives one minimum", () => {
     expect(parseLines(HEADER, "Gaffer,1200,2027-04-01", "Gaffer,1200,1 Apr 2027").rows).toEqual([
       GAFFER,

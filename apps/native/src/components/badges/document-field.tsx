@@ -1,4 +1,4 @@
-import IconFileCheck from "@tabler/icons-react-native/IconFileCheck";
+import IconFile from "@tabler/icons-react-native/IconFile";
 import IconFileText from "@tabler/icons-react-native/IconFileText";
 import IconPhoto from "@tabler/icons-react-native/IconPhoto";
 import { View } from "react-native";
@@ -25,7 +25,7 @@ export function DocumentField({ field, label, hint }: BoundFieldProps<ChosenFile
 
   return (
     <Field label={label} hint={hint} error={getFieldError(field)}>
-      {file && <ListRow icon={IconFileCheck} title={file.name} />}
+      {file && <ListRow icon={IconFile} title={file.name} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Choose photo"

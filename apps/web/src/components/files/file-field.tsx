@@ -1,5 +1,5 @@
 import { Field as BaseField } from "@base-ui/react/field";
-import { IconFileCheck, IconUpload } from "@tabler/icons-react";
+import { IconFile, IconUpload } from "@tabler/icons-react";
 
 import { type BoundFieldProps, Field } from "@/components/ui/field";
 import type { ChosenFile } from "@dailies/api/files";
@@ -12,11 +12,11 @@ interface FileFieldProps extends BoundFieldProps<ChosenFile | null> {
 /** The transparent input covers the whole area, so the browser handles both presses and drops. */
 export function FileField({ field, accept, ...labelProps }: FileFieldProps) {
   const file = field.state.value;
-  const FileIcon = file ? IconFileCheck : IconUpload;
+  const FileIcon = file ? IconFile : IconUpload;
   return (
     <Field {...labelProps} error={getFieldError(field)}>
       <div className="rounded-control border-input hover:bg-raised in-data-invalid:border-danger outline-primary relative flex flex-col items-center gap-1 border border-dashed px-4 py-6 text-center transition-colors has-focus-visible:outline-2">
-        <FileIcon aria-hidden stroke={1.5} className={file ? "text-free" : "text-muted"} />
+        <FileIcon aria-hidden stroke={1.5} className="text-muted" />
         <span className="max-w-full font-semibold">{file?.name ?? "Choose a file"}</span>
         <span className="text-muted text-[0.8125rem]">
           {file ? "Choose another" : "or drop it here"}

@@ -45,22 +45,23 @@ export function listRecords(rows: TableRow[]): CardRecord[] {
   let section: Department | undefined;
 
   for (const { line, cells } of rows) {
-    const [firstText, ...otherTexts] = cells.filter(Boolean);
-    if (firstText === undefined) continue;
     if (!columns || startsNewTable(cells, columns)) {
       columns = readColumns(cells);
-    } else if (otherTexts.length === 0 && isCaption(firstText)) {
+      continue;
+    }
+    const texts = {
+      role: getCell(cells, columns.role),
+      rate: getCell(cells, columns.rate),
+      department: getCell(cells, columns.department),
+      date: getCell(cells, columns.date),
+    };
+    const [firstText, ...otherTexts] = Object.values(texts).filter(Boolean);
+    if (firstText === undefined) continue;
+    if (otherTexts.length === 0 && isCaption(firstText)) {
       section = findDepartment(firstText);
     } else {
-      records.push({
-        line,
-        role: getCell(cells, columns.role),
-        rate: getCell(cells, columns.rate),
-        department: getCell(cells, columns.department),
-        date: getCell(cells, columns.date),
-        section,
-        hasExtraCells: cells.slice(columns.columnCount).some(Boolean),
-      });
+      const hasExtraCells = cells.slice(columns.columnCount).some(Boolean);
+      records.push({ ...texts, line, section, hasExtraCells });
     }
   }
   return records;
