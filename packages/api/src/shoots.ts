@@ -41,7 +41,9 @@ export const ShootRole = JobSummary.extend({
     .describe("Dates that the shoot has moved from, which a paid booking still covers."),
   pencils: z.array(Pencil).describe("Open and paid pencils, oldest first."),
   declinedCrewUserIds: z.array(z.string()),
-  previousCrew: z.array(CrewCard).describe("Who had this role on the shoot that it copies."),
+  previousCrew: z
+    .array(CrewCard)
+    .describe("Who had this role on the copied shoot, or before a move."),
 }).meta({ id: "ShootRole" });
 
 export const Shoot = ShootDetails.extend({ roles: z.array(ShootRole) }).meta({ id: "Shoot" });

@@ -62,6 +62,11 @@ describe("the grid", () => {
     expect(grid.nextToExpire?.id).toBe("sooner");
   });
 
+  test("a place that is booked for only one of its days counts as open", () => {
+    const role = buildRole({ pencils: [buildPencil({ status: "booked", dates: ["2027-03-03"] })] });
+    expect(buildGrid({ dates: JOB.dates, roles: [role] }).placeStates).toEqual(["open"]);
+  });
+
   test("a pencil for one day leaves the other open", () => {
     const row = buildGridRow(buildRole({ pencils: [buildPencil({ dates: ["2027-03-03"] })] }));
     expect([...row.openCounts]).toEqual([["2027-03-04", 1]]);

@@ -4,6 +4,7 @@ import { DEV_GUARDS } from "@dailies/dev-server/guards";
 import { createLogger } from "@dailies/logger/logger";
 import { createTestDatabase } from "@dailies/test/database";
 import {
+  buildPencilInput,
   createCrew,
   createHeldPencil,
   createPaidBooking,
@@ -152,6 +153,30 @@ describe("moving a shoot with a paid booking", () => {
       supersededDates: SHOOT_INPUT.dates,
       pencils: [{ status: "booked", dates: SHOOT_INPUT.dates }],
     });
+  });
+
+  test("crew see only the job's new dates", async () => {
+    const scenario = await setUpShoot();
+    await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move());
+    const otherCrew = await createCrew(server);
+    expect((await otherCrew.get(`/jobs/${scenario.job.id}`)).body.dates).toEqual(NEW_DATES);
+  });
+
+  test("the old dates cannot be pencilled", async () => {
+    const scenario = await setUpShoot();
+    await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move());
+    const input = buildPencilInput(scenario.job, await createCrew(server));
+    const { body } = await scenario.production.post("/pencils", input);
+    expect(body.fields.dates).toBe("The shoot has moved from Wed 3 – Fri 5 March.");
+  });
+
+  test("the booked crew member is suggested first for the new dates", async () => {
+    const scenario = await setUpShoot();
+    const { crew } = await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move());
+    expect((await scenario.getRole()).previousCrew).toMatchObject([{ userId: crew.userId }]);
   });
 
   test("a refund removes the old dates from the job", async () => {

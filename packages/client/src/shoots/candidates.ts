@@ -4,7 +4,7 @@ import { getGradeName } from "@dailies/rules/roles";
 import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { toOfferDay } from "../pencils/offer-terms";
-import { buildGridRow, type DraftOffer, type GridRow } from "./grid";
+import { buildGridRow, type DraftOffer, type GridRow, isOnSupersededDates } from "./grid";
 
 /** Someone who could be pencilled for a role. */
 export interface Candidate {
@@ -36,10 +36,18 @@ export function listCandidates(
   return [...role.previousCrew, ...otherCrew].map(toCandidate);
 }
 
+function listCurrentCrewIds(role: ShootRole): string[] {
+  return role.pencils
+    .filter((pencil) => !isOnSupersededDates(pencil, role))
+    .map((pencil) => pencil.crewUserId);
+}
+
 /** Returns what the production already knows about `userId` as a candidate for `role`. */
 export function getCandidateTag(userId: string, role: ShootRole, rows: readonly GridRow[]) {
-  if (role.pencils.some((pencil) => pencil.crewUserId === userId))
+  if (listCurrentCrewIds(role).includes(userId))
     return { label: "In this role", tone: "primary" } as const;
+  if (role.pencils.some((pencil) => pencil.crewUserId === userId))
+    return { label: "On the old dates", tone: "booked" } as const;
   const otherRow = rows.find(
     (row) => row.role.id !== role.id && row.lines.some((line) => line.crew.userId === userId),
   );
@@ -68,7 +76,7 @@ export function chooseBestMatches(
   const nextDrafts = [...drafts];
   const takenIds = new Set([
     ...drafts.map((draft) => draft.crew.userId),
-    ...roles.flatMap(({ role }) => role.pencils.map((pencil) => pencil.crewUserId)),
+    ...roles.flatMap(({ role }) => listCurrentCrewIds(role)),
   ]);
   const options = roles.flatMap(({ role, candidates }) =>
     candidates.map(({ crew, offerDates }) => ({ role, crew, offerDates })),

@@ -79,6 +79,7 @@ function useBestMatches(grid: Grid, { drafts, setDrafts }: ReturnType<typeof use
     meta: { skipsRefresh: true },
     onSuccess: (roles) => setDrafts(chooseBestMatches(roles, drafts).slice(0, LIMITS.pageSize)),
   });
+  const openCount = grid.placeStates.filter((state) => state === "open").length;
   const openGrades = formatList(openRoles.map((role) => getGradeName(role.grade)));
 
   return {
@@ -87,7 +88,7 @@ function useBestMatches(grid: Grid, { drafts, setDrafts }: ReturnType<typeof use
     isNextStep: grid.holdCount === 0 && drafts.length === 0,
     prompt: choose.isSuccess
       ? `Still open: ${openGrades}. Open a role to choose from other grades, or crew free for part of it.`
-      : `${formatCount(grid.placeCounts.open, "place")} open. Nothing is sent until you have checked the choices.`,
+      : `${formatCount(openCount, "place")} open. Nothing is sent until you have checked the choices.`,
   };
 }
 

@@ -47,6 +47,10 @@ function toDraftLine({ crew, dates }: DraftOffer, { dayRatePence }: ShootRole): 
   return { key: crew.userId, state: "chosen", crew, pencil: null, dates, totalPence };
 }
 
+export function isOnSupersededDates({ dates }: { dates: IsoDate[] }, role: ShootRole): boolean {
+  return dates.some((date) => role.supersededDates.includes(date));
+}
+
 export function countOnDate(items: readonly { dates: IsoDate[] }[], date: IsoDate): number {
   return items.filter((item) => item.dates.includes(date)).length;
 }
@@ -77,6 +81,24 @@ export function countOpenPlaces(row: GridRow): number {
   return Math.max(0, ...row.openCounts.values());
 }
 
+/** Sorts from the firmest, booked, to the least firm, open. */
+function sortStates(states: readonly CellState[]): CellState[] {
+  return CELL_STATES.flatMap((state) => states.filter((other) => other === state));
+}
+
+/** Lists a state for each place of a role: the least firm that the place has on any date. */
+function listPlaceStates({ role, lines }: GridRow): CellState[] {
+  const statesByDay = listCurrentDates(role).map((date) =>
+    sortStates(
+      lines.filter((line) => !line.isBackup && line.dates.includes(date)).map((line) => line.state),
+    ),
+  );
+  return Array.from({ length: role.places }, (_, placeIndex) => {
+    const placeStates = statesByDay.map((states) => states[placeIndex] ?? "open");
+    return sortStates(placeStates).at(-1) ?? "open";
+  });
+}
+
 function sumTotals(lines: CrewLine[]): number {
   return lines.reduce((sum, line) => sum + line.totalPence, 0);
 }
@@ -92,27 +114,29 @@ export function buildGrid(
     .flatMap((role) => role.pencils)
     .filter((pencil) => isPencilOpen(pencil.status) && !pencil.isCapturing);
   const nearestExpiryMs = Math.min(...openPencils.map((pencil) => Date.parse(pencil.expiresAt)));
-  const placeCounts: Record<CellState, number> = {
-    booked: listByState("booked").length,
-    held: listByState("held").length,
-    offered: listByState("offered").length,
-    chosen: listByState("chosen").length,
-    open: rows.reduce((sum, row) => sum + countOpenPlaces(row), 0),
-  };
 
   return {
     rows,
-    dates: sortUniqueDates([...shoot.dates, ...shoot.roles.flatMap((role) => role.dates)]),
-    placeCounts,
+    dates: sortUniqueDates([...shoot.dates, ...shoot.roles.flatMap(listCurrentDates)]),
+    placeStates: sortStates(rows.flatMap(listPlaceStates)),
     openPencils,
     holdCount: openPencils.filter((pencil) => pencil.status === "held").length,
     nextToExpire: openPencils.find((pencil) => Date.parse(pencil.expiresAt) === nearestExpiryMs),
     committedPence: sumTotals(listByState("booked")),
     pencilledPence: sumTotals([...listByState("held"), ...listByState("offered")]),
-    bookingsToCancel: shoot.roles.flatMap(({ pencils, supersededDates }) =>
-      pencils.filter((pencil) => pencil.dates.some((date) => supersededDates.includes(date))),
+    totalPence: sumTotals(firstChoices),
+    bookingsToCancel: shoot.roles.flatMap((role) =>
+      role.pencils.filter((pencil) => isOnSupersededDates(pencil, role)),
     ),
   };
 }
 
 export type Grid = ReturnType<typeof buildGrid>;
+
+/** Counts the places on `date`, and those that have someone booked, pencilled or chosen. */
+export function countDayPlaces({ rows }: Grid, date: IsoDate) {
+  const dayRows = rows.filter((row) => listCurrentDates(row.role).includes(date));
+  const placeCount = dayRows.reduce((sum, row) => sum + row.role.places, 0);
+  const openCount = dayRows.reduce((sum, row) => sum + (row.openCounts.get(date) ?? 0), 0);
+  return { placeCount, coveredCount: placeCount - openCount };
+}

@@ -6,7 +6,14 @@ import { formatPencilRank } from "@dailies/rules/pencils";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatCount } from "@dailies/rules/text";
 
-import { CELL_STATES, type CellState, type CrewLine, type Grid, type GridRow } from "./grid";
+import {
+  CELL_STATES,
+  type CellState,
+  type CrewLine,
+  type Grid,
+  type GridRow,
+  isOnSupersededDates,
+} from "./grid";
 
 export const CELL_STATE_LABELS: Record<CellState, string> = {
   booked: "Booked",
@@ -59,7 +66,9 @@ export function formatRoleTerms({ places, dayRatePence }: ShootRole): string {
 }
 
 /** Example: "Backup · second pencil". Empty for a role's only line, if that is a first pencil. */
-export function describeLineRank({ isBackup, pencil, state }: CrewLine, row: GridRow): string {
+export function describeLineRank(line: CrewLine, row: GridRow): string {
+  if (isOnSupersededDates(line, row.role)) return "Booked for the old dates";
+  const { isBackup, pencil, state } = line;
   const parts: string[] = [];
   if (state !== "booked" && row.lines.some((line) => line.isBackup))
     parts.push(isBackup ? "Backup" : "First choice");
@@ -73,14 +82,14 @@ export function describeLine(line: CrewLine, row: GridRow, today: IsoDate): stri
   return [...parts, describeLineRank(line, row)].filter(Boolean).join(" · ");
 }
 
-export function summariseProgress({ placeCounts }: Grid) {
-  const placeCount = CELL_STATES.reduce((sum, state) => sum + placeCounts[state], 0);
+export function summariseProgress({ placeStates }: Grid) {
+  const countPlaces = (state: CellState) => placeStates.filter((other) => other === state).length;
   return {
-    headline: `${placeCounts.booked} of ${placeCount} booked`,
-    segments: CELL_STATES.filter((state) => placeCounts[state] > 0).map((state) => ({
+    headline: `${countPlaces("booked")} of ${placeStates.length} booked`,
+    segments: CELL_STATES.filter((state) => placeStates.includes(state)).map((state) => ({
       state,
-      count: placeCounts[state],
-      label: `${placeCounts[state]} ${state}`,
+      count: countPlaces(state),
+      label: `${countPlaces(state)} ${state}`,
     })),
   };
 }

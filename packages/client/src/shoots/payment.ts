@@ -20,8 +20,13 @@ export const NO_HOLDS = {
   description: "A pencil can be paid once the crew member accepts it.",
 };
 
-export const SHOOT_PAYMENT_SUBTITLE =
-  "Tick a backup to book them instead of your first choice. Once a role is full, its other pencils are released.";
+export function describePaymentChoice({ roles }: Shoot): string {
+  const lines = roles.flatMap((role) => buildGridRow(role).lines);
+  const choice = lines.some((line) => line.isBackup && line.state === "held")
+    ? "Tick a backup to book them instead of your first choice."
+    : "Untick anyone you want to pay for later.";
+  return `${choice} Once a role is full, its other pencils are released.`;
+}
 
 export const SHOOT_PAYMENT_NOTE =
   "One card entry. Each booking has its own payment and invoices, and one that is lost meanwhile is not charged.";

@@ -2,6 +2,7 @@ import type { Applicant } from "@dailies/api/applications";
 import type { Page, PageQuery } from "@dailies/api/paging";
 import { listJobApplications } from "@dailies/db/queries/applications";
 import { listProfilesByIds } from "@dailies/db/queries/crew";
+import { listCurrentDates } from "@dailies/rules/shoots";
 
 import type { ActorContext } from "../context";
 import { buildCrewCards } from "../crew/cards";
@@ -17,7 +18,10 @@ export async function listApplicants(
     context.db,
     items.map((application) => application.crewUserId),
   );
-  const cards = await buildCrewCards(context, profiles, { dates: job.dates, origin: job });
+  const cards = await buildCrewCards(context, profiles, {
+    dates: listCurrentDates(job),
+    origin: job,
+  });
   const applicants = items.flatMap((application) => {
     const crew = cards.find((card) => card.userId === application.crewUserId);
     return crew ? { ...application, crew } : [];

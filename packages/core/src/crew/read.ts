@@ -2,6 +2,7 @@ import type { CrewProfile, CrewProfileQuery } from "@dailies/api/crew";
 import { findProfile } from "@dailies/db/queries/profiles";
 import { requireRow } from "@dailies/db/rows";
 import { addDays, listDates } from "@dailies/rules/dates";
+import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { findRevealedContact } from "../accounts/contacts";
 import { listPublicBadges } from "../badges/read";
@@ -23,7 +24,9 @@ export async function getCrewProfile(
 
   const job = jobId ? await requireOwnJob(context, jobId) : null;
   const today = getToday(context.clock);
-  const dates = job?.dates ?? listDates(today, addDays(today, DEFAULT_AVAILABILITY_DAYS - 1));
+  const dates = job
+    ? listCurrentDates(job)
+    : listDates(today, addDays(today, DEFAULT_AVAILABILITY_DAYS - 1));
   const card = requireRow(await buildCrewCards(context, [profile], { dates, origin: job }));
   const { companyId } = context.actor;
   return {

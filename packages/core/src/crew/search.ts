@@ -5,6 +5,7 @@ import { listGradePenalties } from "@dailies/rules/crew-ranking";
 import { addDays, listDates } from "@dailies/rules/dates";
 import { toLondonDate } from "@dailies/rules/london-time";
 import { listGrades, searchRoles } from "@dailies/rules/roles";
+import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { requireCompanyId } from "../access";
 import type { ActorContext } from "../context";
@@ -61,7 +62,7 @@ export async function listSuggestedCrew(
       origin: job,
     },
     gradePenalties: listGradePenalties(listGradeIds(job.department), job.grade),
-    dates: job.dates,
+    dates: listCurrentDates(job),
     limit,
   });
 }

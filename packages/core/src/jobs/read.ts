@@ -9,6 +9,7 @@ import {
   listFeedJobs,
 } from "@dailies/db/queries/jobs";
 import { calculateDistanceMiles, type Coordinates } from "@dailies/rules/distance";
+import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { requireCompanyId } from "../access";
 import type { ActorContext } from "../context";
@@ -19,7 +20,11 @@ import { NotFoundError } from "../refusal";
 import { requireVisibleJob } from "./visibility";
 
 function toCrewJob({ poNumber: _poNumber, ...job }: CrewJobView, home: Coordinates): Job {
-  return { ...job, distanceMiles: Math.round(calculateDistanceMiles(home, job)) };
+  return {
+    ...job,
+    dates: listCurrentDates(job),
+    distanceMiles: Math.round(calculateDistanceMiles(home, job)),
+  };
 }
 
 export async function getJob(context: ActorContext, jobId: string): Promise<Job> {

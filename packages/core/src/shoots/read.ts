@@ -19,16 +19,21 @@ import { getToday } from "../ports/clock";
 import { locatePostcode } from "../postcodes/locate";
 import { requireOwnShoot } from "./require-shoot";
 
-/** Loads the crew of the template of each of `jobs`. The result maps a job to their cards. */
+/** After a move, a role's previous crew are those who are booked for its old dates. */
+function getPreviousJobId(job: JobRow): string | null {
+  return job.supersededDates.length > 0 ? job.id : job.templateJobId;
+}
+
+/** Loads the previous crew of each of `jobs`. The result maps a job to their cards. */
 async function loadPreviousCrew(
   context: ActorContext,
   shoot: ShootRow,
   jobs: JobRow[],
 ): Promise<(job: JobRow) => CrewCard[]> {
-  const templateJobIds = jobs.flatMap((job) => job.templateJobId ?? []);
-  if (templateJobIds.length === 0) return () => [];
+  const previousJobIds = jobs.flatMap((job) => getPreviousJobId(job) ?? []);
+  if (previousJobIds.length === 0) return () => [];
   const today = getToday(context.clock);
-  const rows = await listJobCrew(context.db, templateJobIds, { origin: null }, today);
+  const rows = await listJobCrew(context.db, previousJobIds, { origin: null }, today);
   const cards = await buildCrewCards(
     context,
     rows.map((row) => row.profile),
@@ -37,7 +42,7 @@ async function loadPreviousCrew(
       origin: locatePostcode(shoot.postcode, "postcode"),
     },
   );
-  return (job) => cards.filter((_, index) => rows[index]?.jobId === job.templateJobId);
+  return (job) => cards.filter((_, index) => rows[index]?.jobId === getPreviousJobId(job));
 }
 
 export async function getShoot(context: ActorContext, shootId: string): Promise<Shoot> {

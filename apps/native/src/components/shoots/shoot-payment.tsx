@@ -17,10 +17,10 @@ import { usePayBookings } from "@/payments/use-pay-bookings";
 import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
 import { getErrorMessage } from "@dailies/client/http/api-error";
 import {
+  describePaymentChoice,
   type HoldOption,
   NO_HOLDS,
   SHOOT_PAYMENT_NOTE,
-  SHOOT_PAYMENT_SUBTITLE,
   useShootPayment,
 } from "@dailies/client/shoots/payment";
 
@@ -88,7 +88,7 @@ export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: Book
     <Screen
       overline={shoot.name}
       title={PAYMENT_TITLE}
-      subtitle={SHOOT_PAYMENT_SUBTITLE}
+      subtitle={describePaymentChoice(shoot)}
       footer={footer}
     >
       {groups.map(({ jobId, title, options }) => (

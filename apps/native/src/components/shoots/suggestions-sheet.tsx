@@ -34,7 +34,8 @@ function SuggestionCard({ crew, tag, toggleLabel, isChosen, canToggle, toggleCho
             <Rating average={crew.ratingAvg} count={crew.ratingCount} />
             {tag && <StatusTag {...tag} />}
           </View>
-          <Text variant="caption">{`${describeCrew(crew)} · ${formatRate(crew.dayRatePence)}`}</Text>
+          <Text variant="caption">{describeCrew(crew)}</Text>
+          <Text variant="caption">Usually {formatRate(crew.dayRatePence)} a day</Text>
           <VerifiedBadges types={crew.verifiedBadges} />
         </View>
         <Checkbox

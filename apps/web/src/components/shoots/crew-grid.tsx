@@ -1,11 +1,10 @@
-import { Checkbox } from "@/components/ui/checkbox";
 import { cn } from "@/lib/cn";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
 import { formatRoleTerms } from "@dailies/client/shoots/labels";
-import { formatLongDay, formatShortDay } from "@dailies/rules/date-format";
 import { getGradeName } from "@dailies/rules/roles";
 
+import { GridFoot, GridHead } from "./grid-frame";
 import { CrewLineCells, OpenLineCells } from "./grid-lines";
 
 /** With more days than this, cells show only their icon. */
@@ -66,7 +65,7 @@ interface CrewGridProps {
 }
 
 export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps) {
-  const { grid, releases } = crewing;
+  const { grid } = crewing;
   return (
     <div className="relative isolate overflow-x-auto">
       <table
@@ -74,38 +73,7 @@ export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps
         data-compact={grid.dates.length > MAX_LABELLED_DATE_COUNT ? "" : undefined}
         className="group/grid w-full"
       >
-        <thead>
-          <tr className="text-muted *:eyebrow h-10">
-            <th scope="col" className="bg-card sticky left-0 z-2 w-px pl-4 text-left">
-              Role
-            </th>
-            <th scope="col" className="w-px text-left">
-              Crew
-            </th>
-            {grid.dates.map((date) => (
-              <th key={date} scope="col" title={formatLongDay(date)} className="px-0.5">
-                {formatShortDay(date)}
-              </th>
-            ))}
-            <th scope="col" className="w-px pl-3 text-right">
-              Expires
-            </th>
-            <th scope="col" className="w-22 pl-3 text-right">
-              Cost
-            </th>
-            <td className="w-12">
-              {grid.openPencils.length > 0 && (
-                <Checkbox
-                  isLabelHidden
-                  label="Select all pencils"
-                  className="flex justify-center"
-                  checked={releases.isAllSelected}
-                  onCheckedChange={(isChecked) => releases.setAllSelected(isChecked)}
-                />
-              )}
-            </td>
-          </tr>
-        </thead>
+        <GridHead crewing={crewing} />
         {grid.rows.map((row) => (
           <RoleRows
             key={row.role.id}
@@ -115,6 +83,7 @@ export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps
             onSelect={() => onSelectRole(row.role.id)}
           />
         ))}
+        <GridFoot grid={grid} />
       </table>
     </div>
   );

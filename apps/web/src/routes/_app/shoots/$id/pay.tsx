@@ -5,7 +5,7 @@ import { ShootLink } from "@/components/shoots/shoot-link";
 import { ShootPayment } from "@/components/shoots/shoot-payment";
 import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
-import { SHOOT_PAYMENT_SUBTITLE } from "@dailies/client/shoots/payment";
+import { describePaymentChoice } from "@dailies/client/shoots/payment";
 import { getShootQuoteQuery } from "@dailies/client/shoots/queries";
 
 export const Route = createFileRoute("/_app/shoots/$id/pay")({
@@ -25,7 +25,7 @@ function PayShootPage() {
   return (
     <>
       <PageHeader title="Confirm and pay" eyebrow={<ShootLink id={id} name={quote.shoot.name} />}>
-        {SHOOT_PAYMENT_SUBTITLE}
+        {describePaymentChoice(quote.shoot)}
       </PageHeader>
       <ShootPayment key={id} {...quote} />
     </>
