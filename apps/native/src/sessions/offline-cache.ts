@@ -15,6 +15,7 @@ const MAX_AGE_MS = 30 * DAY_MS;
 const OFFLINE_PATHS: (keyof paths)[] = [
   "/me",
   "/profile",
+  "/profile/cv",
   "/company",
   "/calendar",
   "/jobs",

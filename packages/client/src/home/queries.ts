@@ -4,6 +4,7 @@ import { getFeedQuery } from "../jobs/queries";
 import { getPayoutStatusQuery } from "../payouts/queries";
 import { getOpenPencilsQuery } from "../pencils/queries";
 import { getProfileQuery } from "../profiles/queries";
+import { getPendingReviewsQuery } from "../reviews/queries";
 
 /** Starts every request of Crew home at once. Each section handles its own loading and failure. */
 export function prefetchCrewHome(client: Client): void {
@@ -13,4 +14,5 @@ export function prefetchCrewHome(client: Client): void {
   void queryClient.prefetchQuery(getPayoutStatusQuery(client));
   void queryClient.prefetchInfiniteQuery(getOpenPencilsQuery(client));
   void queryClient.prefetchInfiniteQuery(getFeedQuery(client));
+  void queryClient.prefetchInfiniteQuery(getPendingReviewsQuery(client));
 }

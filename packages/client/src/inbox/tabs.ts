@@ -1,5 +1,6 @@
 import type { Client } from "../client";
 import { getInvoicesQuery } from "../invoices/queries";
+import { getPendingReviewsQuery } from "../reviews/queries";
 import { getThreadsQuery } from "../threads/queries";
 
 export const INBOX_TABS = [
@@ -13,6 +14,12 @@ export const INBOX_TABS = [
     label: "Invoices",
     prefetch: (client: Client) =>
       client.queryClient.prefetchInfiniteQuery(getInvoicesQuery(client)),
+  },
+  {
+    value: "reviews",
+    label: "Reviews",
+    prefetch: (client: Client) =>
+      client.queryClient.prefetchInfiniteQuery(getPendingReviewsQuery(client)),
   },
 ] as const;
 

@@ -8,6 +8,7 @@ import { NotificationsButton } from "@/components/notifications/notifications-bu
 import { PayoutPrompt } from "@/components/payouts/payout-prompt";
 import { OpenPencils } from "@/components/pencils/open-pencils";
 import { RatePrompt } from "@/components/profiles/rate-prompt";
+import { ReviewPrompt } from "@/components/reviews/review-prompt";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
@@ -51,6 +52,7 @@ export function CrewHome() {
             <RatePrompt profile={profile} />
             <PayoutPrompt />
             <OpenPencils />
+            <ReviewPrompt />
             <PushPrompt reason="Get new jobs, pencils and messages the moment they arrive." />
             {nextBooking && (
               <Section title={nextBooking.heading}>

@@ -1,5 +1,6 @@
 import { ApplicationNote } from "@/components/applications/application-note";
 import { ApplyForm } from "@/components/applications/apply-form";
+import { CompanyRating } from "@/components/reviews/company-rating";
 import { MessageProductionButton } from "@/components/threads/message-button";
 import { Card } from "@/components/ui/card";
 import { ConfirmButton } from "@/components/ui/confirm-button";
@@ -42,6 +43,7 @@ export function CrewJob({ job }: { job: Job }) {
         <OpenJobPencils jobId={job.id} />
         <MessageProductionButton job={job} />
         <JobAbout job={job} />
+        <CompanyRating company={job.company} />
       </ApplyForm>
     );
   }
@@ -59,6 +61,7 @@ export function CrewJob({ job }: { job: Job }) {
       <OpenJobPencils jobId={job.id} />
       <MessageProductionButton job={job} />
       <JobAbout job={job} />
+      <CompanyRating company={job.company} />
     </Screen>
   );
 }

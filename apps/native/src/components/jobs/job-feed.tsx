@@ -5,9 +5,11 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
+import { Rating } from "@/components/ui/rating";
 import type { ScreenProps } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Segmented } from "@/components/ui/segmented";
+import { Text } from "@/components/ui/text";
 import { getCrewJobTag } from "@dailies/client/applications/labels";
 import { CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/lists";
 
@@ -41,7 +43,16 @@ export function JobFeed({ travelRadiusMiles, children, ...screen }: JobFeedProps
       {...screen}
       list={list}
       getKey={(job) => job.id}
-      renderItem={(job) => <JobRow job={job} tag={getCrewJobTag(job)} />}
+      renderItem={(job) => (
+        <JobRow job={job} tag={getCrewJobTag(job)}>
+          <View className="flex-row items-center gap-2">
+            <Text numberOfLines={1} className="shrink text-sm">
+              {job.company.name}
+            </Text>
+            <Rating average={job.company.ratingAvg} count={job.company.ratingCount} />
+          </View>
+        </JobRow>
+      )}
       empty={<EmptyState icon={IconMovie} action={emptyAction} {...emptyText} />}
     >
       {children}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ComponentProps } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
@@ -15,9 +15,11 @@ interface JobRowProps {
   tag: ComponentProps<typeof StatusTag> | null;
   /** Shown beside `tag`. */
   summary?: string;
+  /** Rendered below the dates. */
+  children?: ReactNode;
 }
 
-export function JobRow({ job, tag, summary }: JobRowProps) {
+export function JobRow({ job, tag, summary, children }: JobRowProps) {
   const today = useToday();
   return (
     <Card className="gap-0.5 py-3.5" onPress={() => router.navigate(`/jobs/${job.id}`)}>
@@ -30,6 +32,7 @@ export function JobRow({ job, tag, summary }: JobRowProps) {
         </Text>
       </View>
       <Text variant="caption">{describeJob(job, today)}</Text>
+      {children}
       {tag && (
         <View className="mt-2 flex-row flex-wrap items-center gap-2.5">
           <StatusTag {...tag} />

@@ -3,6 +3,7 @@ import IconMovie from "@tabler/icons-react-native/IconMovie";
 
 import { PushPrompt } from "@/components/alert-prefs/push-prompt";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
+import { ReviewPrompt } from "@/components/reviews/review-prompt";
 import { EmptyState } from "@/components/ui/empty-state";
 import { LinkRow } from "@/components/ui/link-row";
 import { ListScreen } from "@/components/ui/list-screen";
@@ -37,6 +38,7 @@ export function ProductionHome() {
         title="Shoots"
         subtitle="Crew many roles at once"
       />
+      <ReviewPrompt />
       <Segmented label="Status" options={JOB_STATUS_FILTERS} value={status} onChange={setStatus} />
     </ListScreen>
   );

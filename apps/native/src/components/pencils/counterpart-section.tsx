@@ -26,7 +26,11 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
       <ListRow
         leading={<Avatar {...counterpart} />}
         title={counterpart.name}
-        onPress={isCrew ? undefined : () => router.navigate(`/crew/${pencil.crewUserId}`)}
+        onPress={() =>
+          router.navigate(
+            isCrew ? `/companies/${pencil.company.id}/reviews` : `/crew/${pencil.crewUserId}`,
+          )
+        }
       >
         {isCrew ? (
           <Rating average={pencil.company.ratingAvg} count={pencil.company.ratingCount} />

@@ -6,6 +6,7 @@ import { InvoicesSection } from "@/components/invoices/invoice-row";
 import { OfferButton } from "@/components/pencils/offer-button";
 import { PencilActions } from "@/components/pencils/pencil-actions";
 import { PencilSummary } from "@/components/pencils/pencil-summary";
+import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { Card } from "@/components/ui/card";
 import { LinkRow } from "@/components/ui/link-row";
 import { PriceLines } from "@/components/ui/price-lines";
@@ -47,6 +48,7 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
         <LinkRow href={`/bookings/${booking.id}`} title="View booking" />
       </Section>
       <InvoicesSection invoices={booking.invoices} />
+      <BookingReviews booking={booking} />
     </>
   );
 }

@@ -21,14 +21,14 @@ interface AvatarProps {
   /** Selects the background colour. */
   id: string;
   name: string;
-  /** An address on the Dailies server, absolute or relative. */
+  /** The server-relative URL of a public file, which needs no session. */
   photoUrl?: string | null;
   size?: number;
 }
 
 /** The initials stay visible while the photo loads, and if it fails to. */
 export function Avatar({ id, name, photoUrl, size = 44 }: AvatarProps) {
-  const { client, token } = useSession();
+  const { client } = useSession();
   return (
     <View
       aria-hidden
@@ -47,10 +47,7 @@ export function Avatar({ id, name, photoUrl, size = 44 }: AvatarProps) {
       </Text>
       {photoUrl ? (
         <Image
-          source={{
-            uri: new URL(photoUrl, client.baseUrl).href,
-            headers: { Authorization: `Bearer ${token}` },
-          }}
+          source={{ uri: new URL(photoUrl, client.baseUrl).href }}
           recyclingKey={photoUrl}
           style={StyleSheet.absoluteFill}
         />

@@ -11,6 +11,7 @@ import type { FormStatus } from "@dailies/client/forms/field";
 interface SetupFormProps {
   form: FormStatus;
   text: { title: string; description: string; submitLabel: string };
+  actions?: ReactNode;
   /** `SettingsSection` elements. */
   children: ReactNode;
 }
@@ -25,11 +26,15 @@ export function useFinishSetup(message: string) {
 }
 
 /** The page layout that Profile edit and Company setup share. */
-export function SetupForm({ form, text, children }: SetupFormProps) {
+export function SetupForm({ form, text, actions, children }: SetupFormProps) {
   const { isSetupComplete } = useAccount();
   return (
     <div className="mx-auto max-w-4xl">
-      <PageHeader title={text.title} eyebrow={isSetupComplete ? undefined : "Last step"}>
+      <PageHeader
+        title={text.title}
+        actions={actions}
+        eyebrow={isSetupComplete ? undefined : "Last step"}
+      >
         {text.description}
       </PageHeader>
       <Form form={form} className="gap-0">

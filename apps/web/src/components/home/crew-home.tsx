@@ -5,6 +5,7 @@ import { JobFeed } from "@/components/jobs/job-feed";
 import { PayoutPrompt } from "@/components/payouts/payout-prompt";
 import { OpenPencils } from "@/components/pencils/open-pencils";
 import { RatePrompt } from "@/components/profiles/rate-prompt";
+import { ReviewPrompt } from "@/components/reviews/review-prompt";
 import { DetailLayout, DetailSection } from "@/components/ui/detail-layout";
 import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
@@ -34,6 +35,7 @@ export function CrewHome() {
       <div className="mb-7 flex flex-col gap-2.5 empty:hidden">
         {profile && <RatePrompt profile={profile} />}
         <PayoutPrompt />
+        <ReviewPrompt />
       </div>
       <DetailLayout
         summary={

@@ -1,4 +1,5 @@
 import { ApplicationPanel } from "@/components/applications/application-panel";
+import { CompanyRating } from "@/components/reviews/company-rating";
 import { MessageProductionButton } from "@/components/threads/message-button";
 import { PageHeader } from "@/components/ui/page-header";
 import type { Job } from "@dailies/api/types.gen";
@@ -22,6 +23,7 @@ export function CrewJob({ job }: { job: Job }) {
         <div className="flex flex-col gap-3">
           <OpenJobPencils jobId={job.id} />
           <ApplicationPanel job={job} />
+          <CompanyRating company={job.company} />
         </div>
       </div>
     </div>

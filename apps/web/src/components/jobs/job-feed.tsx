@@ -4,6 +4,7 @@ import { Button, ButtonLink } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
+import { Rating } from "@/components/ui/rating";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Tabs } from "@/components/ui/tabs";
 import { getCrewJobTag } from "@dailies/client/applications/labels";
@@ -30,7 +31,12 @@ export function JobFeed({ travelRadiusMiles }: { travelRadiusMiles: number }) {
           {(jobs) => (
             <CardList>
               {jobs.map((job) => (
-                <JobRow key={job.id} job={job} tag={getCrewJobTag(job)} />
+                <JobRow key={job.id} job={job} tag={getCrewJobTag(job)}>
+                  <span className="mr-2 inline-block max-w-36 truncate align-bottom">
+                    {job.company.name}
+                  </span>
+                  <Rating average={job.company.ratingAvg} count={job.company.ratingCount} />
+                </JobRow>
               ))}
             </CardList>
           )}

@@ -1,5 +1,6 @@
 import { IconMovie } from "@tabler/icons-react";
 
+import { ReviewPrompt } from "@/components/reviews/review-prompt";
 import { NewShootLink } from "@/components/shoots/new-shoot-link";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -28,6 +29,7 @@ export function ProductionHome() {
           </>
         }
       />
+      <ReviewPrompt className="mb-4" />
       <Tabs aria-label="Status" tabs={JOB_STATUS_FILTERS} value={status} onValueChange={setStatus}>
         <PagedList
           list={list}

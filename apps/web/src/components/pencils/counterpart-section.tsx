@@ -1,4 +1,5 @@
 import { ContactDetails } from "@/components/bookings/contact-details";
+import { CompanyReviewsLink } from "@/components/reviews/company-rating";
 import { MessageButton } from "@/components/threads/message-button";
 import { Avatar } from "@/components/ui/avatar";
 import { ButtonLink } from "@/components/ui/button";
@@ -34,6 +35,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
           </p>
           {contactPerson && <p className="text-muted text-[0.8125rem]">{contactPerson}</p>}
         </div>
+        {isCrew && <CompanyReviewsLink company={pencil.company} />}
         {!isCrew && (
           <ButtonLink to="/crew/$userId" params={{ userId: pencil.crewUserId }} size="sm">
             View profile

@@ -19,7 +19,7 @@ export function AccountMenu() {
   return (
     <HeaderPopover
       label="Account menu"
-      triggerContent={<Avatar id={account.id} name={name} size="sm" />}
+      triggerContent={<Avatar id={account.id} name={name} photoUrl={account.photoUrl} size="sm" />}
       className="w-64"
     >
       {(close) => (

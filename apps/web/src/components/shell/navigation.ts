@@ -46,7 +46,7 @@ const NAVIGATION_ITEMS: Record<UserRole, NavigationItem[]> = {
     { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
     INBOX_ITEM,
     { to: "/payouts", label: "Payouts", icon: IconBuildingBank },
-    { to: "/profile/edit", label: "Profile", icon: IconUser },
+    { to: "/profile/edit", label: "Profile", icon: IconUser, pathPrefixes: ["/profile"] },
   ],
   production: [
     { to: "/home", label: "Jobs", icon: IconMovie, pathPrefixes: ["/jobs", "/pencils"] },

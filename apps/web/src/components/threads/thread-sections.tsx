@@ -7,6 +7,7 @@ import { HistorySection } from "@/components/history/history-section";
 import { InvoicesSection } from "@/components/invoices/invoice-rows";
 import { OfferDialog } from "@/components/pencils/offer-dialog";
 import { PencilSummary } from "@/components/pencils/pencil-summary";
+import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { ButtonLink } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
@@ -34,6 +35,7 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
         </ButtonLink>
       </DetailSection>
       <InvoicesSection invoices={booking.invoices} />
+      <BookingReviews booking={booking} />
     </>
   );
 }

@@ -6,12 +6,16 @@ import { loadRole } from "@/lib/session-hint";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { prefetchCrewHome } from "@dailies/client/home/queries";
 import { getJobsQuery } from "@dailies/client/jobs/queries";
+import { getPendingReviewsQuery } from "@dailies/client/reviews/queries";
 
 export const Route = createFileRoute("/_app/home")({
   loader: async ({ context: { client } }) => {
     const role = await loadRole(client);
     if (role === "crew") prefetchCrewHome(client);
-    if (role === "production") void client.queryClient.prefetchInfiniteQuery(getJobsQuery(client));
+    if (role === "production") {
+      void client.queryClient.prefetchInfiniteQuery(getJobsQuery(client));
+      void client.queryClient.prefetchInfiniteQuery(getPendingReviewsQuery(client));
+    }
   },
   component: HomePage,
 });

@@ -2,6 +2,7 @@ import { createFileRoute } from "@tanstack/react-router";
 import type { ComponentType } from "react";
 
 import { InvoiceList } from "@/components/invoices/invoice-list";
+import { ReviewInbox } from "@/components/reviews/review-inbox";
 import { ThreadList } from "@/components/threads/thread-list";
 import { PageHeader } from "@/components/ui/page-header";
 import { Tabs } from "@/components/ui/tabs";
@@ -19,6 +20,7 @@ export const Route = createFileRoute("/_app/inbox")({
 const PANELS: Record<InboxTab, ComponentType> = {
   messages: ThreadList,
   invoices: InvoiceList,
+  reviews: ReviewInbox,
 };
 
 function InboxPage() {

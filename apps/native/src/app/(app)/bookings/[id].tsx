@@ -9,6 +9,7 @@ import { InvoicesSection } from "@/components/invoices/invoice-row";
 import { PriceSection } from "@/components/payments/price-section";
 import { CounterpartSection } from "@/components/pencils/counterpart-section";
 import { TermsSection } from "@/components/pencils/terms-section";
+import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import type { BookingDetail } from "@dailies/api/types.gen";
@@ -29,6 +30,7 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
       <TermsSection pencil={booking.pencil} />
       {booking.paidAt !== null && <PriceSection table={priceTable} />}
       <InvoicesSection invoices={booking.invoices} />
+      <BookingReviews booking={booking} />
       <CancellationPrompt booking={booking} />
       <HistorySection events={booking.history} />
     </Screen>

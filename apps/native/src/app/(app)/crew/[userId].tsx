@@ -10,7 +10,9 @@ import {
   KitSection,
   ShowreelSection,
 } from "@/components/crew/profile-sections";
+import { CvSections, PreviewNotice } from "@/components/cvs/cv-sections";
 import { OfferButton } from "@/components/pencils/offer-button";
+import { CrewReviews } from "@/components/reviews/crew-reviews";
 import { MessageButton } from "@/components/threads/message-button";
 import { DetailList } from "@/components/ui/detail-list";
 import { QueryScreen } from "@/components/ui/query-boundary";
@@ -20,6 +22,8 @@ import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import { listCrewDetails } from "@dailies/client/crew/labels";
 import { getCrewProfileQuery } from "@dailies/client/crew/queries";
+import { usePagedList } from "@dailies/client/paging";
+import { getCrewReviewsQuery } from "@dailies/client/reviews/queries";
 
 function ProfileActions({ crew, jobId }: { crew: CrewProfile; jobId?: string }) {
   return (
@@ -33,18 +37,23 @@ function ProfileActions({ crew, jobId }: { crew: CrewProfile; jobId?: string }) 
 export default function CrewProfileScreen() {
   const { userId, jobId } = useLocalSearchParams<{ userId: string; jobId?: string }>();
   const isProduction = useAccount().role === "production";
-  const query = useQuery(getCrewProfileQuery(useClient(), userId, jobId));
+  const client = useClient();
+  const query = useQuery(getCrewProfileQuery(client, userId, jobId));
+  const reviews = usePagedList(getCrewReviewsQuery(client, userId));
   return (
     <QueryScreen title="Crew profile" query={query}>
       {(crew) => (
         <Screen footer={isProduction && <ProfileActions crew={crew} jobId={jobId} />}>
+          <PreviewNotice crew={crew} />
           <ProfileHeader crew={crew} />
           <DetailList details={listCrewDetails(crew)} />
+          <CvSections crew={crew} />
           <AvailabilitySection crew={crew} />
           <BadgesSection crew={crew} />
           <ShowreelSection crew={crew} />
           <KitSection crew={crew} />
           <ContactSection crew={crew} />
+          <CrewReviews list={reviews} />
         </Screen>
       )}
     </QueryScreen>

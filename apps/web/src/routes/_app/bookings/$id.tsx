@@ -9,6 +9,7 @@ import { InvoicesSection } from "@/components/invoices/invoice-rows";
 import { CounterpartSection } from "@/components/pencils/counterpart-section";
 import { PencilHeader } from "@/components/pencils/pencil-header";
 import { TermsSection } from "@/components/pencils/terms-section";
+import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { DetailLayout } from "@/components/ui/detail-layout";
 import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
@@ -38,6 +39,7 @@ function BookingPage() {
         <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
         <TermsSection pencil={booking.pencil} />
         <InvoicesSection invoices={booking.invoices} />
+        <BookingReviews booking={booking} />
         <CancellationPrompt booking={booking} />
         <HistorySection events={booking.history} />
       </DetailLayout>

@@ -10,15 +10,22 @@ import {
   KitSection,
   ShowreelSection,
 } from "@/components/crew/profile-sections";
+import { CvSections, PreviewNotice } from "@/components/cvs/cv-sections";
+import { CrewReviews } from "@/components/reviews/crew-reviews";
 import { useClient } from "@dailies/client/context";
 import { getCrewProfileQuery } from "@dailies/client/crew/queries";
+import { getCrewReviewsQuery } from "@dailies/client/reviews/queries";
 import { parseTextParam } from "@dailies/client/url-params";
 
 export const Route = createFileRoute("/_app/crew/$userId")({
   validateSearch: (search): { jobId?: string } => ({ jobId: parseTextParam(search.jobId) }),
   loaderDeps: ({ search }) => search,
-  loader: ({ context: { client }, params, deps }) =>
-    client.queryClient.ensureQueryData(getCrewProfileQuery(client, params.userId, deps.jobId)),
+  loader: ({ context: { client }, params, deps }) => {
+    void client.queryClient.prefetchInfiniteQuery(getCrewReviewsQuery(client, params.userId));
+    return client.queryClient.ensureQueryData(
+      getCrewProfileQuery(client, params.userId, deps.jobId),
+    );
+  },
   component: CrewProfilePage,
 });
 
@@ -28,16 +35,19 @@ function CrewProfilePage() {
   const { data: crew } = useSuspenseQuery(getCrewProfileQuery(useClient(), userId, jobId));
   return (
     <div className="mx-auto max-w-5xl">
+      <PreviewNotice crew={crew} />
       <ProfileHeader crew={crew} jobId={jobId} />
       <div className="grid grid-cols-1 items-start gap-3.5 md:grid-cols-[minmax(0,1fr)_20rem] md:gap-6">
         <div className="flex flex-col gap-3.5">
+          <CvSections crew={crew} />
           <AvailabilitySection crew={crew} />
-          <ShowreelSection crew={crew} />
-          <KitSection crew={crew} />
+          <CrewReviews userId={userId} />
         </div>
         <div className="flex flex-col gap-3.5">
           <DetailsSection crew={crew} />
           <BadgesSection crew={crew} />
+          <ShowreelSection crew={crew} />
+          <KitSection crew={crew} />
           <ContactSection crew={crew} />
         </div>
       </div>

@@ -1,10 +1,12 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
 import IconBuilding from "@tabler/icons-react-native/IconBuilding";
 import IconBuildingBank from "@tabler/icons-react-native/IconBuildingBank";
+import IconFileCv from "@tabler/icons-react-native/IconFileCv";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconRosetteDiscountCheck from "@tabler/icons-react-native/IconRosetteDiscountCheck";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
 
+import { Avatar } from "@/components/ui/avatar";
 import { LinkRow } from "@/components/ui/link-row";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
@@ -19,6 +21,12 @@ function CrewLinks() {
         icon={IconPencil}
         title="Edit profile"
         subtitle="Grade, day rate, kit and travel"
+      />
+      <LinkRow
+        href="/profile/cv"
+        icon={IconFileCv}
+        title="Your CV"
+        subtitle="Photo, bio and credits"
       />
       <LinkRow
         href="/badges"
@@ -58,6 +66,11 @@ export default function AccountScreen() {
       overline={isCrew ? "Profile" : "Company"}
       title={account.company?.name ?? getAccountName(account)}
       subtitle={account.email}
+      action={
+        isCrew && (
+          <Avatar id={account.id} name={getAccountName(account)} photoUrl={account.photoUrl} />
+        )
+      }
     >
       {isCrew ? <CrewLinks /> : <ProductionLinks />}
       <Section title="Account">

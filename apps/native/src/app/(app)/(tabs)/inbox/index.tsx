@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ComponentType } from "react";
 
 import { InvoiceList } from "@/components/invoices/invoice-list";
+import { ReviewInbox } from "@/components/reviews/review-inbox";
 import { ThreadList } from "@/components/threads/thread-list";
 import type { ScreenProps } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
@@ -11,6 +12,7 @@ import { getInboxTab, INBOX_TABS, type InboxTab } from "@dailies/client/inbox/ta
 const PANELS: Record<InboxTab, ComponentType<ScreenProps>> = {
   messages: ThreadList,
   invoices: InvoiceList,
+  reviews: ReviewInbox,
 };
 
 export default function InboxScreen() {

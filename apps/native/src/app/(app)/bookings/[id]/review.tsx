@@ -1,0 +1,53 @@
+import IconStar from "@tabler/icons-react-native/IconStar";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { ReviewForm } from "@/components/reviews/review-form";
+import { ReviewList } from "@/components/reviews/review-item";
+import { EmptyState } from "@/components/ui/empty-state";
+import { LinkRow } from "@/components/ui/link-row";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import type { BookingDetail } from "@dailies/api/types.gen";
+import { getBookingQuery } from "@dailies/client/bookings/queries";
+import { useClient } from "@dailies/client/context";
+import { useCounterpart } from "@dailies/client/pencils/parties";
+import { findReviewNotice, listBookingReviews } from "@dailies/client/reviews/labels";
+import { useToday } from "@dailies/client/time/hooks";
+import { summariseDates } from "@dailies/rules/date-format";
+
+function BookingReview({ booking }: { booking: BookingDetail }) {
+  const { id, pencil, reviews } = booking;
+  const today = useToday();
+  const header = {
+    overline: "Review",
+    title: useCounterpart(pencil).name,
+    subtitle: `${pencil.job.title} · ${summariseDates(pencil.dates, today)}`,
+  };
+  const reviewList = <ReviewList reviews={listBookingReviews(booking)} />;
+  if (reviews.state === "open")
+    return (
+      <ReviewForm key={id} {...header} bookingId={id}>
+        {reviewList}
+      </ReviewForm>
+    );
+
+  const notice = findReviewNotice(booking, today);
+  return (
+    <Screen {...header}>
+      {notice ? <EmptyState icon={IconStar} title={notice} /> : null}
+      {reviewList}
+      <LinkRow href={`/bookings/${id}`} title="View booking" />
+    </Screen>
+  );
+}
+
+export default function ReviewScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(getBookingQuery(useClient(), id));
+  return (
+    <QueryScreen title="Review" query={query}>
+      {(booking) => <BookingReview booking={booking} />}
+    </QueryScreen>
+  );
+}

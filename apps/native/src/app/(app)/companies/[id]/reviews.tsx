@@ -1,0 +1,36 @@
+import IconStar from "@tabler/icons-react-native/IconStar";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { ReviewItem } from "@/components/reviews/review-item";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListScreen } from "@/components/ui/list-screen";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Rating } from "@/components/ui/rating";
+import { useClient } from "@dailies/client/context";
+import { usePagedList } from "@dailies/client/paging";
+import { EMPTY_REVIEW_TEXTS } from "@dailies/client/reviews/labels";
+import { getCompanyRatingQuery, getCompanyReviewsQuery } from "@dailies/client/reviews/queries";
+
+export default function CompanyReviewsScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const client = useClient();
+  const query = useQuery(getCompanyRatingQuery(client, id));
+  const list = usePagedList(getCompanyReviewsQuery(client, id));
+  return (
+    <QueryScreen title="Reviews" query={query}>
+      {(company) => (
+        <ListScreen
+          overline="Reviews by crew"
+          title={company.name}
+          list={list}
+          getKey={(review) => review.id}
+          renderItem={(review) => <ReviewItem review={review} />}
+          empty={<EmptyState icon={IconStar} {...EMPTY_REVIEW_TEXTS.received} />}
+        >
+          <Rating average={company.ratingAvg} count={company.ratingCount} />
+        </ListScreen>
+      )}
+    </QueryScreen>
+  );
+}

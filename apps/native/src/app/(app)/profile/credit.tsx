@@ -1,0 +1,54 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { FormScreen } from "@/components/ui/form-screen";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { TextField } from "@/components/ui/text-field";
+import { useDevice } from "@/device/device";
+import { useGoBack } from "@/hooks/use-go-back";
+import type { Credit } from "@dailies/api/types.gen";
+import { useClient } from "@dailies/client/context";
+import { useCreditForm } from "@dailies/client/cvs/forms";
+import { getCvQuery } from "@dailies/client/cvs/queries";
+
+function CreditForm({ credit }: { credit?: Credit }) {
+  const { toasts } = useDevice();
+  const goBack = useGoBack();
+  const form = useCreditForm(credit, (message) => {
+    goBack();
+    toasts.showSuccess(message);
+  });
+  return (
+    <FormScreen title={credit ? "Edit credit" : "Add credit"} form={form} submitLabel="Save credit">
+      <form.Field name="title">
+        {(field) => (
+          <TextField
+            field={field}
+            label="Title"
+            hint="The film, programme or event."
+            autoCapitalize="words"
+          />
+        )}
+      </form.Field>
+      <form.Field name="role">{(field) => <TextField field={field} label="Role" />}</form.Field>
+      <form.Field name="year">
+        {(field) => <TextField field={field} label="Year" inputMode="numeric" />}
+      </form.Field>
+      <form.Field name="company">
+        {(field) => (
+          <TextField field={field} label="Company" hint="Optional." autoCapitalize="words" />
+        )}
+      </form.Field>
+    </FormScreen>
+  );
+}
+
+export default function CreditScreen() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const query = useQuery(getCvQuery(useClient()));
+  return (
+    <QueryScreen title="Credit" query={query}>
+      {({ credits }) => <CreditForm credit={credits.find((credit) => credit.id === id)} />}
+    </QueryScreen>
+  );
+}

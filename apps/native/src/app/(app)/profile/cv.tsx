@@ -1,0 +1,32 @@
+import IconEye from "@tabler/icons-react-native/IconEye";
+import { useQuery } from "@tanstack/react-query";
+
+import { BioEditor } from "@/components/cvs/bio-editor";
+import { CreditsEditor } from "@/components/cvs/credits-editor";
+import { PhotoEditor } from "@/components/cvs/photo-editor";
+import { LinkRow } from "@/components/ui/link-row";
+import { QueryBoundary } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { useClient } from "@dailies/client/context";
+import { CV_TEXT } from "@dailies/client/cvs/labels";
+import { getCvQuery } from "@dailies/client/cvs/queries";
+
+export default function CvScreen() {
+  const query = useQuery(getCvQuery(useClient()));
+  const userId = useAccount().id;
+  return (
+    <Screen title={CV_TEXT.title} subtitle={CV_TEXT.description}>
+      <LinkRow href={`/crew/${userId}`} icon={IconEye} title="Preview profile" />
+      <QueryBoundary query={query}>
+        {(cv) => (
+          <>
+            <PhotoEditor photoUrl={cv.photoUrl} />
+            <BioEditor bio={cv.bio} />
+            <CreditsEditor credits={cv.credits} />
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

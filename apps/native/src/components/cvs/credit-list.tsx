@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import type { Credit } from "@dailies/api/types.gen";
+import { useVisibleCredits } from "@dailies/client/cvs/credit-list";
+import { describeCredit, NO_CREDITS_TEXT } from "@dailies/client/cvs/labels";
+
+interface CreditListProps {
+  credits: Credit[];
+  renderActions?: (credit: Credit) => ReactNode;
+}
+
+export function CreditList({ credits, renderActions }: CreditListProps) {
+  const { visibleCredits, hasMore, showMore } = useVisibleCredits(credits);
+  if (credits.length === 0) return <Text variant="muted">{NO_CREDITS_TEXT}</Text>;
+  return (
+    <Card>
+      {visibleCredits.map((credit) => (
+        <View key={credit.id} className="flex-row items-start">
+          <Text variant="muted" className="min-w-13 pr-2 tabular-nums">
+            {credit.year}
+          </Text>
+          <View className="flex-1">
+            <Text variant="strong">{credit.title}</Text>
+            <Text variant="caption">{describeCredit(credit)}</Text>
+          </View>
+          {renderActions?.(credit)}
+        </View>
+      ))}
+      {hasMore && (
+        <Button label="Show more credits" variant="ghost" size="small" onPress={showMore} />
+      )}
+    </Card>
+  );
+}

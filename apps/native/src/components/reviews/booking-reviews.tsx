@@ -1,0 +1,28 @@
+import IconStar from "@tabler/icons-react-native/IconStar";
+
+import { LinkRow } from "@/components/ui/link-row";
+import { Note } from "@/components/ui/note";
+import { Section } from "@/components/ui/section";
+import type { BookingDetail } from "@dailies/api/types.gen";
+import {
+  findReviewNotice,
+  hasReviewSection,
+  listBookingReviews,
+} from "@dailies/client/reviews/labels";
+import { useToday } from "@dailies/client/time/hooks";
+
+import { ReviewList } from "./review-item";
+
+export function BookingReviews({ booking }: { booking: BookingDetail }) {
+  const notice = findReviewNotice(booking, useToday());
+  if (!hasReviewSection(booking)) return null;
+  return (
+    <Section title="Reviews">
+      {notice ? <Note icon={IconStar}>{notice}</Note> : null}
+      <ReviewList reviews={listBookingReviews(booking)} />
+      {booking.reviews.state === "open" && (
+        <LinkRow href={`/bookings/${booking.id}/review`} icon={IconStar} title="Write a review" />
+      )}
+    </Section>
+  );
+}

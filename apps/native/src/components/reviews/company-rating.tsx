@@ -1,0 +1,21 @@
+import { Avatar } from "@/components/ui/avatar";
+import { LinkRow } from "@/components/ui/link-row";
+import { Rating } from "@/components/ui/rating";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import type { CompanySummary } from "@dailies/api/types.gen";
+
+export function CompanyRating({ company }: { company: CompanySummary }) {
+  return (
+    <Section title="Production">
+      <LinkRow
+        href={`/companies/${company.id}/reviews`}
+        leading={<Avatar id={company.id} name={company.name} />}
+        title={company.name}
+        trailing={company.ratingCount > 0 ? <Text variant="caption">Read reviews</Text> : undefined}
+      >
+        <Rating average={company.ratingAvg} count={company.ratingCount} />
+      </LinkRow>
+    </Section>
+  );
+}

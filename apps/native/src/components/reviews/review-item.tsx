@@ -1,0 +1,47 @@
+import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
+import { Note } from "@/components/ui/note";
+import { Text } from "@/components/ui/text";
+import type { Review } from "@dailies/api/types.gen";
+import {
+  describeReview,
+  getReviewParty,
+  HIDDEN_REVIEW_TEXT,
+  type ShownParty,
+} from "@dailies/client/reviews/labels";
+
+import { Stars } from "./stars";
+
+interface ReviewItemProps {
+  review: Review;
+  shownParty?: ShownParty;
+}
+
+export function ReviewItem({ review, shownParty = "author" }: ReviewItemProps) {
+  const party = getReviewParty(review, shownParty);
+  return (
+    <Card>
+      <View className="flex-row gap-3">
+        <Avatar {...party} />
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2.5">
+            <Text variant="strong" className="shrink">
+              {party.name}
+            </Text>
+            <Stars stars={review.stars} />
+          </View>
+          <Text variant="caption">{describeReview(review)}</Text>
+        </View>
+      </View>
+      {review.text ? <Text selectable>{review.text}</Text> : null}
+      {review.isHidden && <Note icon={IconEyeOff}>{HIDDEN_REVIEW_TEXT}</Note>}
+    </Card>
+  );
+}
+
+export function ReviewList({ reviews }: { reviews: Review[] }) {
+  return reviews.map((review) => <ReviewItem key={review.id} review={review} />);
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import type { Credit } from "@dailies/api/types.gen";
+import { useVisibleCredits } from "@dailies/client/cvs/credit-list";
+import { describeCredit, NO_CREDITS_TEXT } from "@dailies/client/cvs/labels";
+
+interface CreditListProps {
+  credits: Credit[];
+  renderActions?: (credit: Credit) => ReactNode;
+}
+
+export function CreditList({ credits, renderActions }: CreditListProps) {
+  const { visibleCredits, hasMore, showMore } = useVisibleCredits(credits);
+  if (credits.length === 0) return <p className="text-muted">{NO_CREDITS_TEXT}</p>;
+  return (
+    <>
+      <ul className="divide-y">
+        {visibleCredits.map((credit) => (
+          <li key={credit.id} className="flex items-start py-2.5 first:pt-0 last:pb-0">
+            <span className="text-muted w-12 shrink-0 tabular-nums">{credit.year}</span>
+            <div className="min-w-0 flex-1">
+              <p className="font-semibold">{credit.title}</p>
+              <p className="text-muted text-[0.8125rem]">{describeCredit(credit)}</p>
+            </div>
+            {renderActions?.(credit)}
+          </li>
+        ))}
+      </ul>
+      {hasMore && (
+        <Button variant="ghost" size="sm" onClick={showMore}>
+          Show more credits
+        </Button>
+      )}
+    </>
+  );
+}

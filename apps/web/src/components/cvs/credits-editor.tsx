@@ -1,0 +1,52 @@
+import { IconEdit, IconPlus, IconTrash } from "@tabler/icons-react";
+
+import { SettingsSection } from "@/components/settings/settings-section";
+import { Button } from "@/components/ui/button";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import type { Credit } from "@dailies/api/types.gen";
+import { CV_SECTIONS, getRemoveCreditConfirmation } from "@dailies/client/cvs/labels";
+import { useRemoveCredit } from "@dailies/client/cvs/mutations";
+
+import { CreditDialog } from "./credit-dialog";
+import { CreditList } from "./credit-list";
+
+function CreditActions({ credit }: { credit: Credit }) {
+  const removeCredit = useRemoveCredit(credit.id);
+  return (
+    <>
+      <CreditDialog
+        credit={credit}
+        trigger={
+          <Button variant="ghost" size="icon" icon={IconEdit} aria-label={`Edit ${credit.title}`} />
+        }
+      />
+      <ConfirmDialog
+        {...getRemoveCreditConfirmation(credit)}
+        trigger={
+          <Button
+            variant="ghost"
+            size="icon"
+            icon={IconTrash}
+            aria-label={`Remove ${credit.title}`}
+          />
+        }
+        onConfirm={removeCredit.mutateAsync}
+      />
+    </>
+  );
+}
+
+export function CreditsEditor({ credits }: { credits: Credit[] }) {
+  return (
+    <SettingsSection {...CV_SECTIONS.credits}>
+      <CreditList credits={credits} renderActions={(credit) => <CreditActions credit={credit} />} />
+      <CreditDialog
+        trigger={
+          <Button icon={IconPlus} className="sm:self-start">
+            Add credit
+          </Button>
+        }
+      />
+    </SettingsSection>
+  );
+}

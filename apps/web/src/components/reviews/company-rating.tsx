@@ -1,0 +1,29 @@
+import { Avatar } from "@/components/ui/avatar";
+import { ButtonLink } from "@/components/ui/button";
+import { CardSection } from "@/components/ui/card-section";
+import { Rating } from "@/components/ui/rating";
+import type { CompanySummary } from "@dailies/api/types.gen";
+
+export function CompanyReviewsLink({ company }: { company: CompanySummary }) {
+  if (company.ratingCount === 0) return null;
+  return (
+    <ButtonLink to="/companies/$id/reviews" params={{ id: company.id }} size="sm">
+      Read reviews
+    </ButtonLink>
+  );
+}
+
+export function CompanyRating({ company }: { company: CompanySummary }) {
+  return (
+    <CardSection title="Production">
+      <div className="flex flex-wrap items-center gap-3">
+        <Avatar id={company.id} name={company.name} />
+        <div className="min-w-0 grow basis-24">
+          <p className="text-[0.9375rem] font-semibold">{company.name}</p>
+          <Rating average={company.ratingAvg} count={company.ratingCount} />
+        </div>
+        <CompanyReviewsLink company={company} />
+      </div>
+    </CardSection>
+  );
+}

@@ -1,0 +1,49 @@
+import { IconStar } from "@tabler/icons-react";
+import { useSuspenseQuery } from "@tanstack/react-query";
+import { createFileRoute } from "@tanstack/react-router";
+
+import { ReviewForm } from "@/components/reviews/review-form";
+import { ReviewList } from "@/components/reviews/review-item";
+import { ButtonLink } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { PageHeader } from "@/components/ui/page-header";
+import { getBookingQuery } from "@dailies/client/bookings/queries";
+import { useClient } from "@dailies/client/context";
+import { useCounterpart } from "@dailies/client/pencils/parties";
+import { findReviewNotice, listBookingReviews } from "@dailies/client/reviews/labels";
+import { useToday } from "@dailies/client/time/hooks";
+import { summariseDates } from "@dailies/rules/date-format";
+
+export const Route = createFileRoute("/_app/bookings/$id_/review")({
+  loader: ({ context: { client }, params }) =>
+    client.queryClient.ensureQueryData(getBookingQuery(client, params.id)),
+  component: ReviewPage,
+});
+
+function ReviewPage() {
+  const { id } = Route.useParams();
+  const { data: booking } = useSuspenseQuery(getBookingQuery(useClient(), id));
+  const counterpart = useCounterpart(booking.pencil);
+  const today = useToday();
+  const notice = findReviewNotice(booking, today);
+  return (
+    <div className="mx-auto max-w-xl">
+      <PageHeader
+        eyebrow="Review"
+        title={counterpart.name}
+        actions={
+          <ButtonLink to="/bookings/$id" params={{ id }}>
+            View booking
+          </ButtonLink>
+        }
+      >
+        {booking.pencil.job.title} · {summariseDates(booking.pencil.dates, today)}
+      </PageHeader>
+      <div className="flex flex-col gap-3.5">
+        {notice && <Notice icon={IconStar}>{notice}</Notice>}
+        {booking.reviews.state === "open" && <ReviewForm key={id} bookingId={id} />}
+        <ReviewList reviews={listBookingReviews(booking)} />
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,31 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
+import { createFileRoute } from "@tanstack/react-router";
+
+import { BioEditor } from "@/components/cvs/bio-editor";
+import { CreditsEditor } from "@/components/cvs/credits-editor";
+import { PhotoEditor } from "@/components/cvs/photo-editor";
+import { PreviewLink } from "@/components/cvs/preview-link";
+import { PageHeader } from "@/components/ui/page-header";
+import { useClient } from "@dailies/client/context";
+import { CV_TEXT } from "@dailies/client/cvs/labels";
+import { getCvQuery } from "@dailies/client/cvs/queries";
+
+export const Route = createFileRoute("/_app/profile/cv")({
+  staticData: { role: "crew" },
+  loader: ({ context: { client } }) => client.queryClient.ensureQueryData(getCvQuery(client)),
+  component: CvPage,
+});
+
+function CvPage() {
+  const { data: cv } = useSuspenseQuery(getCvQuery(useClient()));
+  return (
+    <div className="mx-auto max-w-4xl">
+      <PageHeader title={CV_TEXT.title} actions={<PreviewLink variant="primary" />}>
+        {CV_TEXT.description}
+      </PageHeader>
+      <PhotoEditor photoUrl={cv.photoUrl} />
+      <BioEditor bio={cv.bio} />
+      <CreditsEditor credits={cv.credits} />
+    </div>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Client } from "../client";
+
+export function getCvQuery({ api }: Client) {
+  return api.queryOptions("get", "/profile/cv");
+}
