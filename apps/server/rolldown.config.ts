@@ -6,7 +6,7 @@ import { defineConfig } from "rolldown";
 const OUTPUT_DIRECTORY = "dist/js";
 
 export default defineConfig({
-  input: ["src/main.ts", "src/staff-command.ts"],
+  input: ["src/main.ts", "src/parse-calendar-command.ts", "src/staff-command.ts"],
   platform: "node",
   // These load native code or data files from their own directories.
   external: ["sharp", "pdfkit"],

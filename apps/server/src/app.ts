@@ -5,6 +5,7 @@ import { requestId } from "hono/request-id";
 import { API_BASE_PATH } from "@dailies/api/http";
 import { UNSUBSCRIBE_PATH } from "@dailies/core/alert-prefs/unsubscribe";
 import type { Context } from "@dailies/core/context";
+import { FEED_ROUTE } from "@dailies/core/diary/feed";
 import { NotFoundError } from "@dailies/core/refusal";
 import { FILES_PATH } from "@dailies/rules/files";
 import { APP_SIGN_IN_PATH } from "@dailies/rules/sessions";
@@ -16,6 +17,7 @@ import { refuseCrossOriginWrites } from "./guards/cross-origin";
 import type { Guards } from "./guards/guards";
 import { setSecurityHeaders } from "./guards/security-headers";
 import { limitRequestBody } from "./http/body-limits";
+import { serveCalendarFeed } from "./http/calendar-feed";
 import type { AppEnv } from "./http/env";
 import { toErrorResponse } from "./http/errors";
 import { createFileRoutes } from "./http/files";
@@ -56,6 +58,7 @@ export function createApp({
   app.use(limitRequestBody);
 
   app.get("/api/health", checkHealth);
+  app.get(FEED_ROUTE, serveCalendarFeed);
   if (paymentCallbackSecret) app.post(CALLBACK_PATH, handlePaymentCallback(paymentCallbackSecret));
   app.route(FILES_PATH, createFileRoutes());
   // Two years of days are about 60 KB of repetitive JSON.

@@ -4,6 +4,8 @@ import { Config } from "@dailies/config/config";
 import { parseEnvironment } from "@dailies/config/environment";
 import { createLogger } from "@dailies/logger/logger";
 
+import { createCalendarFetcher } from "./adapters/calendar-fetcher";
+import { createCalendarParser } from "./adapters/calendar-parser";
 import { createGorushPushSender } from "./adapters/gorush-push-sender";
 import { createPaymentProvider } from "./adapters/payment-provider";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
@@ -18,6 +20,7 @@ import { startServer } from "./start-server";
 
 /** Relative to the bundle in apps/server/dist/js. */
 const WEBSITE_DIRECTORY = fileURLToPath(new URL("../../../web/dist", import.meta.url));
+const PARSER_COMMAND_PATH = fileURLToPath(new URL("parse-calendar-command.js", import.meta.url));
 
 exitOnUncaughtError();
 
@@ -40,6 +43,8 @@ const server = await startServer({
   dependencies: {
     logger,
     clock: systemClock,
+    calendarFetcher: createCalendarFetcher(),
+    calendarParser: createCalendarParser({ commandArguments: [PARSER_COMMAND_PATH] }),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     paymentProvider:
       providerUrl && apiKey ? createPaymentProvider({ url: providerUrl, apiKey }) : null,

@@ -5,6 +5,7 @@ import * as z from "zod";
 
 import { parseEnvironment } from "@dailies/config/environment";
 import { createLogger } from "@dailies/logger/logger";
+import { createCalendarFetcher } from "@dailies/server/adapters/calendar-fetcher";
 import { openListener } from "@dailies/server/http/listener";
 import { exitOnUncaughtError, stopOnSignal } from "@dailies/server/process";
 
@@ -39,6 +40,7 @@ const server = await startDevServer({
     mailbox: createMailbox(printMail),
     pushRecorder: createPushRecorder(),
   },
+  calendarFetcher: createCalendarFetcher(),
   websiteRoutes: website.routes,
 });
 

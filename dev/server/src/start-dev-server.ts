@@ -1,8 +1,10 @@
 import { Hono } from "hono";
 
 import type { Settings } from "@dailies/core/context";
+import type { CalendarFetcher } from "@dailies/core/ports/outside-calendars";
 import type { PaymentProvider } from "@dailies/core/ports/payment-provider";
 import type { Logger } from "@dailies/logger/logger";
+import { createCalendarParser } from "@dailies/server/adapters/calendar-parser";
 import { CALLBACK_PATH } from "@dailies/server/adapters/payment-protocol";
 import { createPaymentProvider } from "@dailies/server/adapters/payment-provider";
 import type { Guards } from "@dailies/server/guards/guards";
@@ -13,6 +15,7 @@ import { type RunningServer, startServer } from "@dailies/server/start-server";
 import { createControlRoutes } from "./control-routes";
 import type { StandIns } from "./controls";
 import { allowLoopbackOrigins, DEV_GUARDS, setDevPagePolicy } from "./guards";
+import { createSampleCalendarFetcher, PARSER_COMMAND_ARGUMENTS } from "./outside-calendars";
 import { createDevPageRoutes } from "./page/routes";
 import { createSandboxApp } from "./sandbox/app";
 import { createCallbackSender } from "./sandbox/callbacks";
@@ -45,6 +48,8 @@ export interface DevServerOptions {
   /** Defaults to `DEV_GUARDS`. */
   guards?: Guards;
   websiteRoutes?: Hono<AppEnv>;
+  /** Without it, only the sample calendar can be subscribed to. */
+  calendarFetcher?: CalendarFetcher;
   /** Wraps or removes the adapter that calls the sandbox provider. */
   wrapPaymentProvider?(provider: PaymentProvider): PaymentProvider | null;
 }
@@ -64,6 +69,8 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
       clock: standIns.clock,
       mailer: standIns.mailbox,
       pushSender: standIns.pushRecorder,
+      calendarFetcher: createSampleCalendarFetcher(options.calendarFetcher),
+      calendarParser: createCalendarParser({ commandArguments: PARSER_COMMAND_ARGUMENTS }),
       paymentProvider: wrapPaymentProvider(
         createPaymentProvider({
           url: options.listener.url + SANDBOX_PATH,

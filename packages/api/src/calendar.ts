@@ -2,6 +2,8 @@ import { oc } from "@orpc/contract";
 import * as z from "zod";
 
 import { DAY_STATES } from "@dailies/rules/availability";
+import { sortUniqueDates } from "@dailies/rules/dates";
+import { LIMITS } from "@dailies/rules/limits";
 
 import { DateField, Id } from "./fields";
 import { definePage } from "./paging";
@@ -13,6 +15,7 @@ export const CalendarDay = z
     state: z.enum(DAY_STATES),
     bookingId: z.string().nullable(),
     pencilIds: z.array(z.string()).describe("Open pencils, first pencil first."),
+    sourceIds: z.array(z.string()).describe("The blocks and outside calendars that cover it."),
   })
   .meta({ id: "CalendarDay" });
 export type CalendarDay = z.infer<typeof CalendarDay>;
@@ -22,13 +25,17 @@ export const Calendar = definePage(CalendarDay)
   .meta({ id: "Calendar" });
 export type Calendar = z.infer<typeof Calendar>;
 
-const UnavailableInput = z.object({
-  date: DateField,
-  declinePencilIds: z
-    .array(Id)
-    .default([])
-    .describe("The day's open pencils, to decline in the same step."),
-});
+export const CalendarDatesField = z
+  .array(DateField, "Pick at least one date.")
+  .max(LIMITS.calendarRangeDays, `Pick at most ${LIMITS.calendarRangeDays} dates.`)
+  .overwrite(sortUniqueDates);
+
+export const DeclinePencilIdsField = z
+  .array(Id)
+  .default([])
+  .describe("The open pencils on the days, to decline in the same step.");
+
+const UnavailableInput = z.object({ date: DateField, declinePencilIds: DeclinePencilIdsField });
 export type UnavailableInput = z.infer<typeof UnavailableInput>;
 
 export const calendarContract = {

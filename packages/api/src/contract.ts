@@ -5,15 +5,19 @@ import { auditContract } from "./audit";
 import { badgesContract } from "./badges";
 import { bookingsContract } from "./bookings";
 import { calendarContract } from "./calendar";
+import { calendarSourcesContract } from "./calendar-sources";
 import { cancellationsContract } from "./cancellations";
 import { colleaguesContract } from "./colleagues";
 import { companiesContract } from "./companies";
 import { crewContract } from "./crew";
 import { crewListContract } from "./crew-list";
 import { cvsContract } from "./cvs";
+import { dayBlocksContract } from "./day-blocks";
+import { diaryContract } from "./diary";
 import { invoicesContract } from "./invoices";
 import { jobsContract } from "./jobs";
 import { notificationsContract } from "./notifications";
+import { outsidePencilsContract } from "./outside-pencils";
 import { paymentsContract } from "./payments";
 import { payoutsContract } from "./payouts";
 import { pencilsContract } from "./pencils";
@@ -33,15 +37,19 @@ export const contract = {
   badges: badgesContract,
   bookings: bookingsContract,
   calendar: calendarContract,
+  calendarSources: calendarSourcesContract,
   cancellations: cancellationsContract,
   colleagues: colleaguesContract,
   companies: companiesContract,
   crew: crewContract,
   cvs: cvsContract,
   crewList: crewListContract,
+  dayBlocks: dayBlocksContract,
+  diary: diaryContract,
   invoices: invoicesContract,
   jobs: jobsContract,
   notifications: notificationsContract,
+  outsidePencils: outsidePencilsContract,
   payments: paymentsContract,
   payouts: payoutsContract,
   pencils: pencilsContract,

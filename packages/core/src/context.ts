@@ -5,6 +5,7 @@ import type { UserRole } from "@dailies/rules/accounts";
 import type { Clock } from "./ports/clock";
 import type { LiveEvents } from "./ports/live-events";
 import type { Mailer } from "./ports/mailer";
+import type { CalendarFetcher, CalendarParser } from "./ports/outside-calendars";
 import type { PaymentProvider } from "./ports/payment-provider";
 import type { PushSender } from "./ports/push-sender";
 import type { TaskQueue } from "./ports/task-queue";
@@ -28,6 +29,8 @@ export interface Context {
   paymentProvider: PaymentProvider | null;
   /** Null when the operator has configured no push relay. */
   pushSender: PushSender | null;
+  calendarFetcher: CalendarFetcher;
+  calendarParser: CalendarParser;
   logger: Logger;
   settings: Settings;
 }

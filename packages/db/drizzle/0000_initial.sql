@@ -104,7 +104,9 @@ CREATE TABLE "secured_days" (
 CREATE TABLE "unavailable_days" (
 	"crew_user_id" uuid NOT NULL,
 	"date" date NOT NULL,
-	CONSTRAINT "unavailable_days_crew_user_id_date_pk" PRIMARY KEY("crew_user_id","date")
+	"block_id" uuid,
+	"calendar_source_id" uuid,
+	CONSTRAINT "unavailable_days_unique" UNIQUE NULLS NOT DISTINCT("crew_user_id","date","block_id","calendar_source_id")
 );
 --> statement-breakpoint
 CREATE TABLE "cancellations" (
@@ -149,6 +151,38 @@ CREATE TABLE "cvs" (
 	"crew_user_id" uuid PRIMARY KEY NOT NULL,
 	"bio" text DEFAULT '' NOT NULL,
 	"photo_file_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"crew_user_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_sources" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"crew_user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"url" text,
+	"includes_free_events" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"next_refresh_at" timestamp (3) with time zone,
+	"problem" text
+);
+--> statement-breakpoint
+CREATE TABLE "day_blocks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"crew_user_id" uuid NOT NULL,
+	"note" text,
+	"weekdays" smallint[]
+);
+--> statement-breakpoint
+CREATE TABLE "outside_pencils" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"crew_user_id" uuid NOT NULL,
+	"note" text NOT NULL,
+	"dates" date[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -454,6 +488,8 @@ ALTER TABLE "secured_days" ADD CONSTRAINT "secured_days_crew_user_id_crew_profil
 ALTER TABLE "secured_days" ADD CONSTRAINT "secured_days_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "secured_days" ADD CONSTRAINT "secured_days_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unavailable_days" ADD CONSTRAINT "unavailable_days_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unavailable_days" ADD CONSTRAINT "unavailable_days_block_id_day_blocks_id_fk" FOREIGN KEY ("block_id") REFERENCES "public"."day_blocks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unavailable_days" ADD CONSTRAINT "unavailable_days_calendar_source_id_calendar_sources_id_fk" FOREIGN KEY ("calendar_source_id") REFERENCES "public"."calendar_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_requested_by_user_id_users_id_fk" FOREIGN KEY ("requested_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_answered_by_user_id_users_id_fk" FOREIGN KEY ("answered_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -463,6 +499,10 @@ ALTER TABLE "saved_crew" ADD CONSTRAINT "saved_crew_crew_user_id_crew_profiles_u
 ALTER TABLE "credits" ADD CONSTRAINT "credits_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cvs" ADD CONSTRAINT "cvs_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cvs" ADD CONSTRAINT "cvs_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_sources" ADD CONSTRAINT "calendar_sources_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "day_blocks" ADD CONSTRAINT "day_blocks_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outside_pencils" ADD CONSTRAINT "outside_pencils_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_pencil_id_pencils_id_fk" FOREIGN KEY ("pencil_id") REFERENCES "public"."pencils"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_events" ADD CONSTRAINT "history_events_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -509,12 +549,18 @@ CREATE INDEX "bookings_crew_user_id_last_date_id_index" ON "bookings" USING btre
 CREATE INDEX "bookings_review_prompt_index" ON "bookings" USING btree ("last_date") WHERE status = 'paid' and review_prompted_at is null;--> statement-breakpoint
 CREATE INDEX "secured_days_job_id_date_index" ON "secured_days" USING btree ("job_id","date");--> statement-breakpoint
 CREATE INDEX "secured_days_booking_id_index" ON "secured_days" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "unavailable_days_block_id_index" ON "unavailable_days" USING btree ("block_id");--> statement-breakpoint
+CREATE INDEX "unavailable_days_calendar_source_id_index" ON "unavailable_days" USING btree ("calendar_source_id");--> statement-breakpoint
 CREATE INDEX "cancellations_booking_id_id_index" ON "cancellations" USING btree ("booking_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cancellations_open_index" ON "cancellations" USING btree ("booking_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "saved_crew_crew_user_id_index" ON "saved_crew" USING btree ("crew_user_id");--> statement-breakpoint
 CREATE INDEX "credits_crew_user_id_index" ON "credits" USING btree ("crew_user_id");--> statement-breakpoint
 CREATE INDEX "cvs_photo_file_id_index" ON "cvs" USING btree ("photo_file_id");--> statement-breakpoint
+CREATE INDEX "calendar_sources_crew_user_id_index" ON "calendar_sources" USING btree ("crew_user_id");--> statement-breakpoint
+CREATE INDEX "calendar_sources_refresh_index" ON "calendar_sources" USING btree ("next_refresh_at") WHERE next_refresh_at is not null;--> statement-breakpoint
+CREATE INDEX "day_blocks_crew_user_id_index" ON "day_blocks" USING btree ("crew_user_id");--> statement-breakpoint
+CREATE INDEX "outside_pencils_crew_user_id_index" ON "outside_pencils" USING btree ("crew_user_id");--> statement-breakpoint
 CREATE INDEX "files_owner_user_id_index" ON "files" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE INDEX "history_events_pencil_id_id_index" ON "history_events" USING btree ("pencil_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_booking_index" ON "invoices" USING btree ("booking_id","kind","issuer");--> statement-breakpoint

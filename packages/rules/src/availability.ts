@@ -16,6 +16,8 @@ export interface DayFacts {
   /** The open pencils that cover the date, oldest first. */
   pencilIds: string[];
   isUnavailable: boolean;
+  /** The blocks and outside calendars that make the date unavailable. Private to the crew member. */
+  sourceIds: string[];
 }
 
 export function getDayState(facts: DayFacts): DayState {

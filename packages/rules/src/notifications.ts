@@ -24,6 +24,7 @@ export const NOTIFICATION_KINDS = {
   pencil_released: "pencils",
   pencil_expiring: "pencils",
   pencil_expired: "pencils",
+  diary_clash: "pencils",
 
   payout_setup_needed: "bookings",
   payment_voided: "bookings",

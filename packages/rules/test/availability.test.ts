@@ -7,6 +7,7 @@ const FREE_DAY: DayFacts = {
   bookingId: null,
   pencilIds: [],
   isUnavailable: false,
+  sourceIds: [],
 };
 
 test.each([

@@ -29,7 +29,7 @@ const DATABASE_POOL_SIZE = 5;
 
 export interface TestServerOptions extends Pick<
   DevServerOptions,
-  "websiteRoutes" | "wrapPaymentProvider"
+  "calendarFetcher" | "websiteRoutes" | "wrapPaymentProvider"
 > {
   /** Defaults to the level in LOG_LEVEL, or `error`. */
   logger?: Logger;
@@ -100,6 +100,7 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
     guards: options.guards,
     logger: options.logger ?? createLogger(process.env.LOG_LEVEL ?? "error"),
     standIns,
+    calendarFetcher: options.calendarFetcher,
     websiteRoutes: options.websiteRoutes,
     wrapPaymentProvider: options.wrapPaymentProvider,
   });

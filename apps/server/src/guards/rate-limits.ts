@@ -33,6 +33,12 @@ export const RATE_LIMITS = {
     procedures: ["crew.search", "crew.listSuggested", "shoots.previewMove"],
   },
   invitations: { label: "invitations", max: 30, window: "hour", procedures: ["colleagues.invite"] },
+  calendarReads: {
+    label: "calendar imports",
+    max: 60,
+    window: "hour",
+    procedures: ["calendarSources.preview", "calendarSources.subscribe", "calendarSources.refresh"],
+  },
   messages: { label: "messages", max: 120, window: "minute" },
   uploads: {
     label: "uploads",

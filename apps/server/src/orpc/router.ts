@@ -5,15 +5,19 @@ import { auditProcedures } from "../procedures/audit";
 import { badgesProcedures } from "../procedures/badges";
 import { bookingsProcedures } from "../procedures/bookings";
 import { calendarProcedures } from "../procedures/calendar";
+import { calendarSourcesProcedures } from "../procedures/calendar-sources";
 import { cancellationsProcedures } from "../procedures/cancellations";
 import { colleaguesProcedures } from "../procedures/colleagues";
 import { companiesProcedures } from "../procedures/companies";
 import { crewProcedures } from "../procedures/crew";
 import { crewListProcedures } from "../procedures/crew-list";
 import { cvsProcedures } from "../procedures/cvs";
+import { dayBlocksProcedures } from "../procedures/day-blocks";
+import { diaryProcedures } from "../procedures/diary";
 import { invoicesProcedures } from "../procedures/invoices";
 import { jobsProcedures } from "../procedures/jobs";
 import { notificationsProcedures } from "../procedures/notifications";
+import { outsidePencilsProcedures } from "../procedures/outside-pencils";
 import { paymentsProcedures } from "../procedures/payments";
 import { payoutsProcedures } from "../procedures/payouts";
 import { pencilsProcedures } from "../procedures/pencils";
@@ -34,15 +38,19 @@ export const router = os.router({
   badges: badgesProcedures,
   bookings: bookingsProcedures,
   calendar: calendarProcedures,
+  calendarSources: calendarSourcesProcedures,
   cancellations: cancellationsProcedures,
   colleagues: colleaguesProcedures,
   companies: companiesProcedures,
   crew: crewProcedures,
   cvs: cvsProcedures,
   crewList: crewListProcedures,
+  dayBlocks: dayBlocksProcedures,
+  diary: diaryProcedures,
   invoices: invoicesProcedures,
   jobs: jobsProcedures,
   notifications: notificationsProcedures,
+  outsidePencils: outsidePencilsProcedures,
   payments: paymentsProcedures,
   payouts: payoutsProcedures,
   pencils: pencilsProcedures,

@@ -1,4 +1,5 @@
 import { expireBadges, sendBadgeReminders } from "@dailies/core/badges/expire";
+import { refreshDueSubscriptions } from "@dailies/core/calendar-sources/subscriptions";
 import {
   purgeInvitations,
   SEND_INVITATION_TASK,
@@ -40,5 +41,6 @@ export const scheduledTasks = [
   defineScheduledTask("purge-invitations", "30 3 * * *", purgeInvitations),
   defineScheduledTask("expire-badges", "5 0 * * *", expireBadges),
   defineScheduledTask("send-badge-reminders", "0 9 * * *", sendBadgeReminders),
+  defineScheduledTask("refresh-subscriptions", EVERY_MINUTE, refreshDueSubscriptions),
   ...notificationSchedules,
 ];

@@ -19,6 +19,13 @@ export async function listCalendarDays(
   return getFacts(crewUserId).map((facts) => ({ ...facts, state: getDayState(facts) }));
 }
 
+/** Lists the open and booked pencils behind `days`. */
+export function listDayPencilViews({ db, clock }: Context, days: CalendarDay[]) {
+  const pencilIds = [...new Set(days.flatMap((day) => day.pencilIds))];
+  const bookingIds = [...new Set(days.flatMap((day) => day.bookingId ?? []))];
+  return listPencilViewsByIds(db, { pencilIds, bookingIds }, clock.now());
+}
+
 export async function getCalendar(
   context: ActorContext,
   { from, to }: DateRange,
@@ -33,8 +40,6 @@ export async function getCalendar(
   }
   const now = context.clock.now();
   const items = await listCalendarDays(context, crewUserId, listDates(from, to));
-  const pencilIds = [...new Set(items.flatMap((day) => day.pencilIds))];
-  const bookingIds = [...new Set(items.flatMap((day) => day.bookingId ?? []))];
-  const views = await listPencilViewsByIds(context.db, { pencilIds, bookingIds }, now);
+  const views = await listDayPencilViews(context, items);
   return { items, nextCursor: null, pencils: views.map((view) => toPencil(view, now)) };
 }

@@ -1,6 +1,5 @@
 import type { CalendarDay, UnavailableInput } from "@dailies/api/calendar";
 import { deleteUnavailableDay, insertUnavailableDay } from "@dailies/db/queries/calendar";
-import { lockDiaries } from "@dailies/db/queries/locks";
 import { getPencilRow } from "@dailies/db/queries/pencils";
 import { requireRow } from "@dailies/db/rows";
 import { formatDay } from "@dailies/rules/date-format";
@@ -9,12 +8,34 @@ import type { ActorContext } from "../context";
 import { transitionPencil } from "../pencils/transition";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { ConflictError } from "../refusal";
-import { runTransaction } from "../transaction";
+import { changeDiary } from "./change-diary";
 import { assertDatesInRange } from "./date-range";
 import { listCalendarDays } from "./read";
 
 async function getOwnDay(context: ActorContext, date: string): Promise<CalendarDay> {
   return requireRow(await listCalendarDays(context, context.actor.userId, [date]));
+}
+
+/** Declines the open pencils on `days`. Refuses unless `declinePencilIds` includes all of them. */
+export async function declineDayPencils(
+  tx: ActorContext,
+  days: CalendarDay[],
+  declinePencilIds: string[],
+): Promise<void> {
+  const unconfirmedDay = days.find(({ pencilIds }) =>
+    pencilIds.some((pencilId) => !declinePencilIds.includes(pencilId)),
+  );
+  if (unconfirmedDay) {
+    throw new ConflictError(
+      "day_pencilled",
+      `You are pencilled on ${formatDay(unconfirmedDay.date)}. Decline its pencils to mark it unavailable.`,
+    );
+  }
+  for (const pencilId of new Set(days.flatMap((day) => day.pencilIds))) {
+    await transitionPencil(tx, await getPencilRow(tx.db, pencilId), "decline", {
+      actorUserId: tx.actor.userId,
+    });
+  }
 }
 
 export async function markDayUnavailable(
@@ -23,8 +44,7 @@ export async function markDayUnavailable(
 ): Promise<CalendarDay> {
   const { userId } = await requireOwnProfile(context);
   assertDatesInRange(context, [date], "date");
-  return runTransaction(context, async (tx) => {
-    await lockDiaries(tx.db, { crewUserIds: [userId] });
+  return changeDiary(context, userId, async (tx) => {
     const day = await getOwnDay(tx, date);
     if (day.state === "booked") {
       throw new ConflictError(
@@ -32,19 +52,8 @@ export async function markDayUnavailable(
         `You are booked on ${formatDay(date)}, so it cannot be marked unavailable.`,
       );
     }
-    if (day.pencilIds.some((pencilId) => !declinePencilIds.includes(pencilId))) {
-      throw new ConflictError(
-        "day_pencilled",
-        `You are pencilled on ${formatDay(date)}. Decline its pencils to mark it unavailable.`,
-      );
-    }
-    for (const pencilId of day.pencilIds) {
-      await transitionPencil(tx, await getPencilRow(tx.db, pencilId), "decline", {
-        actorUserId: userId,
-      });
-    }
+    await declineDayPencils(tx, [day], declinePencilIds);
     await insertUnavailableDay(tx.db, userId, date);
-    tx.liveEvents.emit([userId], "data:update", {});
     return getOwnDay(tx, date);
   });
 }
@@ -54,10 +63,8 @@ export async function clearUnavailableDay(
   date: string,
 ): Promise<CalendarDay> {
   const { userId } = await requireOwnProfile(context);
-  return runTransaction(context, async (tx) => {
-    await lockDiaries(tx.db, { crewUserIds: [userId] });
+  return changeDiary(context, userId, async (tx) => {
     await deleteUnavailableDay(tx.db, userId, date);
-    tx.liveEvents.emit([userId], "data:update", {});
     return getOwnDay(tx, date);
   });
 }

@@ -10,6 +10,7 @@ import type { NotificationContent, Template } from "./template";
 import { badgeTemplates } from "./templates/badges";
 import { cancellationTemplates } from "./templates/cancellations";
 import { colleagueTemplates } from "./templates/colleagues";
+import { diaryTemplates } from "./templates/diary";
 import { jobTemplates } from "./templates/jobs";
 import { paymentTemplates } from "./templates/payments";
 import { pencilTemplates } from "./templates/pencils";
@@ -21,6 +22,7 @@ const TEMPLATES: Record<NotificationType, Template> = {
   ...badgeTemplates,
   ...cancellationTemplates,
   ...colleagueTemplates,
+  ...diaryTemplates,
   ...jobTemplates,
   ...paymentTemplates,
   ...pencilTemplates,

@@ -1,16 +1,26 @@
-import { and, count, eq, inArray } from "drizzle-orm";
+import { and, count, eq, inArray, isNull, or } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { securedDays, unavailableDays } from "../schema/calendar";
+import { calendarSources } from "../schema/diary";
 
 export async function insertUnavailableDay(db: Database, crewUserId: string, date: string) {
   await db.insert(unavailableDays).values({ crewUserId, date }).onConflictDoNothing();
 }
 
+/** Keeps the rows of subscriptions and devices, which their next refresh would restore. */
 export async function deleteUnavailableDay(db: Database, crewUserId: string, date: string) {
+  const fileSourceIds = db
+    .select({ id: calendarSources.id })
+    .from(calendarSources)
+    .where(and(eq(calendarSources.crewUserId, crewUserId), eq(calendarSources.kind, "file")));
+  const { calendarSourceId } = unavailableDays;
+  const isEditable = or(isNull(calendarSourceId), inArray(calendarSourceId, fileSourceIds));
   await db
     .delete(unavailableDays)
-    .where(and(eq(unavailableDays.crewUserId, crewUserId), eq(unavailableDays.date, date)));
+    .where(
+      and(eq(unavailableDays.crewUserId, crewUserId), eq(unavailableDays.date, date), isEditable),
+    );
 }
 
 export async function insertSecuredDays(

@@ -22,25 +22,26 @@ export function isOpenAt(pencil: PencilStateColumns, now: Date): SQL {
 const dayPencil = alias(pencils, "day_pencil");
 
 /**
- * The only definition of a day's facts: a relation (date, booking_id, pencil_ids, is_unavailable)
- * with one row for each of `dates` on which `crewUserId` is not free.
+ * The only definition of a day's facts: a relation (date, booking_id, pencil_ids, is_unavailable,
+ * source_ids) with one row for each of `dates` on which `crewUserId` is not free.
  */
 export function selectDayFacts(crewUserId: SQLWrapper, dates: SQLWrapper, now: Date): SQL {
   return sql`(
     select date,
       (array_remove(array_agg(booking_id), null))[1] as booking_id,
       array_remove(array_agg(pencil_id order by sequence), null) as pencil_ids,
-      bool_or(is_unavailable) as is_unavailable
+      bool_or(is_unavailable) as is_unavailable,
+      array_remove(array_agg(source_id), null) as source_ids
     from (
-      select date, booking_id, null::uuid, null::bigint, false from ${securedDays}
+      select date, booking_id, null::uuid, null::bigint, false, null::uuid from ${securedDays}
       where ${securedDays.crewUserId} = ${crewUserId} and ${securedDays.isPaid}
       union all
-      select unnest(${dayPencil.dates}), null, ${dayPencil.id}, ${dayPencil.sequence}, false from ${pencils} ${dayPencil}
+      select unnest(${dayPencil.dates}), null, ${dayPencil.id}, ${dayPencil.sequence}, false, null from ${pencils} ${dayPencil}
       where ${dayPencil.crewUserId} = ${crewUserId} and ${isOpenAt(dayPencil, now)}
       union all
-      select date, null, null, null, true from ${unavailableDays}
+      select date, null, null, null, true, coalesce(block_id, calendar_source_id) from ${unavailableDays}
       where ${unavailableDays.crewUserId} = ${crewUserId}
-    ) as fact (date, booking_id, pencil_id, sequence, is_unavailable)
+    ) as fact (date, booking_id, pencil_id, sequence, is_unavailable, source_id)
     where date = any(${dates})
     group by date
   )`;
@@ -54,7 +55,8 @@ export async function loadDayFacts(
   const { crewUserIds, dates, now } = query;
   const { rows } = await db.execute<Pick<DayFacts, keyof DayFacts> & { crewUserId: string }>(sql`
     select crew.id as "crewUserId", facts.date::text, facts.booking_id as "bookingId",
-      facts.pencil_ids as "pencilIds", facts.is_unavailable as "isUnavailable"
+      facts.pencil_ids as "pencilIds", facts.is_unavailable as "isUnavailable",
+      facts.source_ids as "sourceIds"
     from unnest(${sql.param(crewUserIds)}::uuid[]) as crew (id)
     cross join lateral ${selectDayFacts(sql`crew.id`, sql`${sql.param(dates)}::date[]`, now)} as facts
   `);
@@ -69,6 +71,7 @@ export async function loadDayFacts(
           bookingId: null,
           pencilIds: [],
           isUnavailable: false,
+          sourceIds: [],
         },
     );
 }

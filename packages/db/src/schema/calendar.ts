@@ -1,6 +1,7 @@
-import { boolean, date, index, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, index, pgTable, primaryKey, unique, uuid } from "drizzle-orm/pg-core";
 
 import { bookings } from "./bookings";
+import { calendarSources, dayBlocks } from "./diary";
 import { jobs } from "./jobs";
 import { crewProfiles } from "./profiles";
 
@@ -28,6 +29,7 @@ export const securedDays = pgTable(
   ],
 );
 
+/** One row per date and source. A row with no source is a day that was marked by itself. */
 export const unavailableDays = pgTable(
   "unavailable_days",
   {
@@ -35,6 +37,14 @@ export const unavailableDays = pgTable(
       .notNull()
       .references(() => crewProfiles.userId),
     date: date().notNull(),
+    blockId: uuid().references(() => dayBlocks.id, { onDelete: "cascade" }),
+    calendarSourceId: uuid().references(() => calendarSources.id, { onDelete: "cascade" }),
   },
-  (table) => [primaryKey({ columns: [table.crewUserId, table.date] })],
+  (table) => [
+    unique("unavailable_days_unique")
+      .on(table.crewUserId, table.date, table.blockId, table.calendarSourceId)
+      .nullsNotDistinct(),
+    index().on(table.blockId),
+    index().on(table.calendarSourceId),
+  ],
 );
