@@ -18,7 +18,7 @@ async function chooseDocument(page: Page, surface: Surface, file: File): Promise
 }
 
 async function chooseExpiryDate(page: Page, surface: Surface): Promise<void> {
-  if (surface === "phone") await pressButton(page, "Expiry date");
+  if (surface === "phone") await pressButton(page, /^Expiry date/);
   await page.getByRole("textbox", { name: "Expiry date" }).fill(BADGE_EXPIRY_DATE);
   if (surface === "phone") await pressButton(page, "Done");
 }

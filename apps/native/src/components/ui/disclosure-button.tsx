@@ -33,8 +33,7 @@ export function DisclosureButton({
 
   return (
     <Touchable
-      aria-label={label}
-      accessibilityValue={{ text: valueText ?? placeholder }}
+      aria-label={`${label}, ${valueText ?? placeholder}`}
       className={twMerge(getControlClasses(error), "flex-row items-center gap-2 px-3.5 py-2")}
       disabled={disabled}
       onPress={handlePress}

@@ -22,7 +22,7 @@ function decodeText(content: Buffer): string {
   if (!iconv.encodingExists(encoding)) {
     throw new InvalidFieldError("file", "We can’t read that file. Save it as CSV and try again.");
   }
-  return iconv.decode(content, encoding).replace(/\r*\n|\r/g, "\n");
+  return iconv.decode(content, encoding).replace(/\r\r?\n|\r/g, "\n");
 }
 
 /** Title rows and "£1,200" mislead a guess by field counts, so the header row decides. */
@@ -39,7 +39,7 @@ function findDelimiter(text: string): string {
   );
 }
 
-/** Returns the header row and every row after it, with trimmed cells. */
+/** Returns the header row and every non-empty row after it, with trimmed cells. */
 export function readTable(content: Buffer): TableRow[] {
   const text = decodeText(content);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: findDelimiter(text) });
@@ -47,8 +47,10 @@ export function readTable(content: Buffer): TableRow[] {
   const rows: TableRow[] = [];
   let line = 1;
   for (const cells of data) {
-    rows.push({ line, cells: cells.map((cell) => cell.replace(/\s+/g, " ").trim()) });
-    line += cells.join("").split("\n").length;
+    const rowText = cells.join("");
+    if (rowText !== "")
+      rows.push({ line, cells: cells.map((cell) => cell.replace(/\s+/g, " ").trim()) });
+    line += rowText.split("\n").length;
   }
 
   const [quoteError] = errors;
@@ -56,9 +58,9 @@ export function readTable(content: Buffer): TableRow[] {
     const message = `Line ${rows[quoteError.row ?? 0]?.line} has a stray quotation mark. Remove it and try again.`;
     throw new InvalidFieldError("file", message);
   }
-  if (rows.filter(({ cells }) => cells.some(Boolean)).length > MAX_RATE_CARD_ROW_COUNT) {
+  if (rows.length > MAX_RATE_CARD_ROW_COUNT) {
     const message = `That card is too long. The limit is ${formatInteger(MAX_RATE_CARD_ROW_COUNT)} rows.`;
     throw new InvalidFieldError("file", message);
   }
-  return rows.slice(data.findIndex(isHeaderRow));
+  return rows.slice(rows.findIndex(({ cells }) => isHeaderRow(cells)));
 }
