@@ -16,6 +16,7 @@ import { dayBlocksContract } from "./day-blocks";
 import { diaryContract } from "./diary";
 import { invoicesContract } from "./invoices";
 import { jobsContract } from "./jobs";
+import { negotiationsContract } from "./negotiations";
 import { notificationsContract } from "./notifications";
 import { outsidePencilsContract } from "./outside-pencils";
 import { paymentsContract } from "./payments";
@@ -48,6 +49,7 @@ export const contract = {
   diary: diaryContract,
   invoices: invoicesContract,
   jobs: jobsContract,
+  negotiations: negotiationsContract,
   notifications: notificationsContract,
   outsidePencils: outsidePencilsContract,
   payments: paymentsContract,

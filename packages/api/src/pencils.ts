@@ -42,6 +42,11 @@ export const Pencil = z
     lostDates: z
       .array(z.string())
       .describe("The dates whose booking elsewhere released this pencil."),
+    hasChallenged: z.boolean().describe("True once this pencil has challenged those ahead of it."),
+    isChallenged: z.boolean().describe("True once a later pencil has challenged this one."),
+    renewalHours: z.number().nullable().describe("The hours of an unanswered renewal request."),
+    counterOffer: z.object({ dates: z.array(z.string()), dayRatePence: z.number() }).nullable(),
+    replacedById: z.string().nullable().describe("The pencil that re-offered this one."),
     bookingId: z.string().nullable(),
     isRefunded: z
       .boolean()

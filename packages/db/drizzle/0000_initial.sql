@@ -325,6 +325,13 @@ CREATE TABLE "pencils" (
 	"status" text NOT NULL,
 	"is_capturing" boolean DEFAULT false NOT NULL,
 	"lost_dates" date[] DEFAULT '{}' NOT NULL,
+	"announced_rank" integer DEFAULT 1 NOT NULL,
+	"has_challenged" boolean DEFAULT false NOT NULL,
+	"is_challenged" boolean DEFAULT false NOT NULL,
+	"renewal_hours" integer,
+	"counter_offer" jsonb,
+	"replaced_by_id" uuid,
+	"expires_in_hours" integer DEFAULT 48 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );

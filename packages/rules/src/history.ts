@@ -2,7 +2,9 @@ import type { PaymentTransition } from "./payments";
 import type { PencilTransition } from "./pencils";
 
 export type HistoryEventType =
-  | `pencil.${"offer" | PencilTransition}`
+  | `pencil.${"offer" | "counter" | PencilTransition}`
+  | `challenge.${"send" | "receive"}`
+  | `renewal.${"request" | "accept" | "decline"}`
   | `payment.${"open" | PaymentTransition}`
   | `cancellation.${"request" | "answer" | "withdraw" | "decline"}`;
 
@@ -19,6 +21,13 @@ export const HISTORY_EVENT_LABELS: Record<HistoryEventType, string> = {
   "pencil.release": "Pencil released",
   "pencil.expire": "Pencil expired",
   "pencil.book": "Booking confirmed",
+  "pencil.counter": "Changes suggested",
+  "pencil.replace": "Replaced by a new offer",
+  "challenge.send": "Pencils ahead challenged",
+  "challenge.receive": "Challenged by a later pencil",
+  "renewal.request": "More time requested",
+  "renewal.accept": "Pencil extended",
+  "renewal.decline": "More time declined",
   "payment.open": "Card page opened",
   "payment.startCapture": "Card authorised and days secured",
   "payment.finishCapture": "Payment taken",

@@ -1,3 +1,5 @@
+import { addDays, type IsoDate } from "./dates";
+
 export const JOB_STATUSES = ["draft", "open", "filled", "cancelled"] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];
 
@@ -7,3 +9,7 @@ export const JOB_STATUS_LABELS: Record<JobStatus, string> = {
   filled: "Filled",
   cancelled: "Cancelled",
 };
+
+export function isJobUrgent({ dates }: { dates: readonly IsoDate[] }, today: IsoDate): boolean {
+  return dates.includes(today) || dates.includes(addDays(today, 1));
+}

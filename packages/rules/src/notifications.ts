@@ -24,6 +24,12 @@ export const NOTIFICATION_KINDS = {
   pencil_released: "pencils",
   pencil_expiring: "pencils",
   pencil_expired: "pencils",
+  pencil_moved_up: "pencils",
+  pencil_challenged: "pencils",
+  pencil_countered: "pencils",
+  renewal_requested: "pencils",
+  renewal_accepted: "pencils",
+  renewal_declined: "pencils",
   diary_clash: "pencils",
 
   payout_setup_needed: "bookings",

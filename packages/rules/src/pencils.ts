@@ -25,6 +25,7 @@ export const PENCIL_TRANSITIONS = {
   accept: { from: ["offered"], to: "held" },
   decline: { from: ["offered", "held"], to: "declined" },
   release: { from: ["offered", "held"], to: "released" },
+  replace: { from: ["offered"], to: "released" },
   expire: { from: ["offered", "held"], to: "expired" },
   book: { from: ["held"], to: "booked" },
 } as const satisfies Record<string, { from: PencilStatus[]; to: PencilStatus }>;
@@ -50,18 +51,24 @@ export function getPencilStatus(
   return isExpired ? "expired" : pencil.status;
 }
 
-/**
- * Returns the earlier of `now` plus `expiresInHours` and the start of the first date. For same-day
- * cover, `callTime` replaces that start. Returns null when no such deadline is in the future.
- */
+/** Returns the start of the first date or, for same-day cover, its `callTime`. No pencil outlasts it. */
+export function getPencilDeadline(
+  pencil: { dates: readonly IsoDate[]; callTime: string | null },
+  now: Date,
+): Date {
+  const firstDate = getDateBounds(pencil.dates).from;
+  const midnight = toLondonInstant(firstDate);
+  return midnight <= now && pencil.callTime
+    ? toLondonInstant(firstDate, pencil.callTime)
+    : midnight;
+}
+
+/** Returns the earlier of `now` plus `expiresInHours` and the deadline, or null once that has passed. */
 export function calculatePencilExpiry(
   offer: { dates: readonly IsoDate[]; callTime: string | null; expiresInHours: number },
   now: Date,
 ): Date | null {
-  const firstDate = getDateBounds(offer.dates).from;
-  const midnight = toLondonInstant(firstDate);
-  const deadline =
-    midnight <= now && offer.callTime ? toLondonInstant(firstDate, offer.callTime) : midnight;
+  const deadline = getPencilDeadline(offer, now);
   if (deadline <= now) return null;
   return new Date(Math.min(deadline.getTime(), now.getTime() + offer.expiresInHours * HOUR_MS));
 }

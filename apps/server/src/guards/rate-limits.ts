@@ -25,7 +25,12 @@ export const RATE_LIMITS = {
     window: "hour",
     procedures: ["jobs.create", "shoots.addRole"],
   },
-  pencils: { label: "pencils", max: 300, window: "hour", procedures: ["pencils.offer"] },
+  pencils: {
+    label: "pencils",
+    max: 300,
+    window: "hour",
+    procedures: ["pencils.offer", "negotiations.reoffer", "negotiations.requestRenewal"],
+  },
   searches: {
     label: "crew searches",
     max: 300,

@@ -16,6 +16,7 @@ import { dayBlocksProcedures } from "../procedures/day-blocks";
 import { diaryProcedures } from "../procedures/diary";
 import { invoicesProcedures } from "../procedures/invoices";
 import { jobsProcedures } from "../procedures/jobs";
+import { negotiationsProcedures } from "../procedures/negotiations";
 import { notificationsProcedures } from "../procedures/notifications";
 import { outsidePencilsProcedures } from "../procedures/outside-pencils";
 import { paymentsProcedures } from "../procedures/payments";
@@ -49,6 +50,7 @@ export const router = os.router({
   diary: diaryProcedures,
   invoices: invoicesProcedures,
   jobs: jobsProcedures,
+  negotiations: negotiationsProcedures,
   notifications: notificationsProcedures,
   outsidePencils: outsidePencilsProcedures,
   payments: paymentsProcedures,

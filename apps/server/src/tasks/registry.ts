@@ -9,6 +9,7 @@ import { reconcilePayments, settlePayment } from "@dailies/core/payments/settle"
 import { SETTLE_PAYMENT_TASK } from "@dailies/core/payments/transition";
 import { reconcilePayoutAccounts } from "@dailies/core/payouts/refresh";
 import { expirePencils } from "@dailies/core/pencils/expire";
+import { ANNOUNCE_RANKS_TASK, announceRanks } from "@dailies/core/pencils/ranks";
 import {
   NOTIFY_UNREAD_THREAD_TASK,
   notifyUnreadMessages,
@@ -21,6 +22,7 @@ import { credentialCleanupTask, signInCodeHandler } from "./sessions";
 const EVERY_MINUTE = "* * * * *";
 
 export const taskHandlers = [
+  defineTaskHandler(ANNOUNCE_RANKS_TASK, announceRanks),
   signInCodeHandler,
   defineTaskHandler(NOTIFY_UNREAD_THREAD_TASK, (context, { threadId }) =>
     notifyUnreadMessages(context, threadId),

@@ -12,6 +12,7 @@ import { cancellationTemplates } from "./templates/cancellations";
 import { colleagueTemplates } from "./templates/colleagues";
 import { diaryTemplates } from "./templates/diary";
 import { jobTemplates } from "./templates/jobs";
+import { negotiationTemplates } from "./templates/negotiations";
 import { paymentTemplates } from "./templates/payments";
 import { pencilTemplates } from "./templates/pencils";
 import { reminderTemplates } from "./templates/reminders";
@@ -24,6 +25,7 @@ const TEMPLATES: Record<NotificationType, Template> = {
   ...colleagueTemplates,
   ...diaryTemplates,
   ...jobTemplates,
+  ...negotiationTemplates,
   ...paymentTemplates,
   ...pencilTemplates,
   ...reminderTemplates,

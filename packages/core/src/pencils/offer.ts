@@ -1,7 +1,7 @@
 import type { PencilDetail, PencilInput } from "@dailies/api/pencils";
 import { markApplicationPencilled } from "@dailies/db/queries/applications";
 import type { JobRow } from "@dailies/db/queries/jobs";
-import { insertPencil, listOpenPencils } from "@dailies/db/queries/pencils";
+import { insertPencil, listOpenPencils, updatePencil } from "@dailies/db/queries/pencils";
 import { findProfile, type ProfileRow } from "@dailies/db/queries/profiles";
 import { canPencilDay } from "@dailies/rules/availability";
 import { formatDates } from "@dailies/rules/date-format";
@@ -86,37 +86,56 @@ function resolveKitLines(crew: ProfileRow, requestedKit: PencilInput["kit"]): Ki
   });
 }
 
-export function offerPencil(context: ActorContext, input: PencilInput): Promise<PencilDetail> {
-  const { jobId, crewUserId, dates, dayRatePence, expiresInHours } = input;
-  return runTransaction(context, async (tx) => {
-    const job = await lockOwnJob(tx, jobId, [crewUserId]);
-    const crew = await findProfile(tx.db, crewUserId);
-    if (!crew?.isListed) throw new NotFoundError("crew member");
-    await assertDatesOfferable(tx, job, crew, dates);
-    assertJobStatus(job, ["open"]);
-    await assertRateMeetsMinimum(tx, { ...job, dayRatePence });
-    const createdAt = tx.clock.now();
-    const expiresAt = calculatePencilExpiry(
-      { dates, callTime: job.callTime, expiresInHours },
-      createdAt,
-    );
-    if (!expiresAt) throw new InvalidFieldError("dates", NO_EXPIRY_MESSAGE);
+interface Offer extends Omit<PencilInput, "jobId" | "expiresInHours"> {
+  expiresInHours: number;
+  /** The sequence of a replaced pencil, whose rank the new one inherits. */
+  sequence?: number;
+}
 
-    const pencil = await insertPencil(tx.db, {
-      jobId,
-      crewUserId,
-      companyId: job.companyId,
-      dates,
-      dayRatePence,
-      kit: resolveKitLines(crew, input.kit),
-      status: "offered",
-      expiresAt,
-      createdAt,
-    });
-    await markApplicationPencilled(tx.db, pencil);
-    await appendHistory(tx, pencil.id, "pencil.offer", tx.actor.userId);
-    await notifyPencilParties(tx, pencil, ["crew"], { type: "pencil_offered" });
-    await broadcastPencilUpdate(tx, pencil);
-    return getPencil(tx, pencil.id);
+/** Needs the locks of `job` and of the crew member. */
+export async function storeOffer(
+  tx: ActorContext,
+  job: JobRow,
+  offer: Offer,
+): Promise<PencilDetail> {
+  const { crewUserId, dates, dayRatePence, expiresInHours } = offer;
+  const crew = await findProfile(tx.db, crewUserId);
+  if (!crew?.isListed) throw new NotFoundError("crew member");
+  await assertDatesOfferable(tx, job, crew, dates);
+  assertJobStatus(job, ["open"]);
+  await assertRateMeetsMinimum(tx, { ...job, dayRatePence });
+  const createdAt = tx.clock.now();
+  const expiresAt = calculatePencilExpiry(
+    { dates, callTime: job.callTime, expiresInHours },
+    createdAt,
+  );
+  if (!expiresAt) throw new InvalidFieldError("dates", NO_EXPIRY_MESSAGE);
+
+  const pencil = await insertPencil(tx.db, {
+    jobId: job.id,
+    crewUserId,
+    companyId: job.companyId,
+    dates,
+    dayRatePence,
+    kit: resolveKitLines(crew, offer.kit),
+    sequence: offer.sequence,
+    status: "offered",
+    expiresInHours,
+    expiresAt,
+    createdAt,
   });
+  await markApplicationPencilled(tx.db, pencil);
+  await appendHistory(tx, pencil.id, "pencil.offer", tx.actor.userId);
+  await notifyPencilParties(tx, pencil, ["crew"], { type: "pencil_offered" });
+  await broadcastPencilUpdate(tx, pencil);
+  const detail = await getPencil(tx, pencil.id);
+  if (detail.rank !== null && detail.rank > 1)
+    await updatePencil(tx.db, pencil.id, { announcedRank: detail.rank });
+  return detail;
+}
+
+export function offerPencil(context: ActorContext, input: PencilInput): Promise<PencilDetail> {
+  return runTransaction(context, async (tx) =>
+    storeOffer(tx, await lockOwnJob(tx, input.jobId, [input.crewUserId]), input),
+  );
 }

@@ -15,6 +15,7 @@ import { notifyPencilParties, type Side } from "../notifications/notify";
 import { voidOpenPayment } from "../payments/transition";
 import { ConflictError } from "../refusal";
 import { broadcastPencilUpdate } from "./broadcast";
+import { enqueueRankAnnouncement } from "./ranks";
 
 const STATUS_MESSAGES: Record<PencilStatus, string> = {
   offered: "This pencil has not been accepted yet.",
@@ -29,6 +30,7 @@ const NOTIFICATIONS: Record<PencilTransition, { type: NotificationType; sides: S
   accept: { type: "pencil_accepted", sides: ["company"] },
   decline: { type: "pencil_declined", sides: ["company"] },
   release: { type: "pencil_released", sides: ["crew"] },
+  replace: { type: "pencil_released", sides: [] },
   expire: { type: "pencil_expired", sides: ["crew", "company"] },
   book: { type: "booking_paid", sides: ["crew", "company"] },
 };
@@ -39,6 +41,10 @@ export function assertNotCapturing(pencil: PencilRow): void {
       "payment_in_progress",
       "Payment for this pencil is going through. Try again in a moment.",
     );
+}
+
+export function assertPencilOpen({ status }: PencilRow): void {
+  if (!isPencilOpen(status)) throw new ConflictError(`pencil_${status}`, STATUS_MESSAGES[status]);
 }
 
 export function assertTransitionAllowed(pencil: PencilRow, transition: PencilTransition): void {
@@ -72,4 +78,5 @@ export async function transitionPencil(
   const { type, sides } = NOTIFICATIONS[transition];
   await notifyPencilParties(tx, pencil, sides, { type, bookingId: booking?.id });
   await broadcastPencilUpdate(tx, updated);
+  if (!isPencilOpen(status)) await enqueueRankAnnouncement(tx, pencil.crewUserId);
 }

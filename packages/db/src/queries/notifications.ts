@@ -74,6 +74,7 @@ function selectNotificationViews(db: Database) {
       pencil: {
         dates: pencils.dates,
         lostDates: pencils.lostDates,
+        announcedRank: pencils.announcedRank,
         dayRatePence: pencils.dayRatePence,
         expiresAt: pencils.expiresAt,
         status: pencils.status,

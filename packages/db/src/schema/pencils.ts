@@ -11,6 +11,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
+import type { CounterOffer } from "@dailies/rules/negotiations";
 import { PENCIL_STATUSES } from "@dailies/rules/pencils";
 import type { KitLine } from "@dailies/rules/pricing";
 
@@ -51,6 +52,16 @@ export const pencils = pgTable(
       .array()
       .notNull()
       .default(sql`'{}'`),
+    /** The rank that the production was last told. */
+    announcedRank: integer().notNull().default(1),
+    hasChallenged: boolean().notNull().default(false),
+    isChallenged: boolean().notNull().default(false),
+    /** The hours of an unanswered renewal request. */
+    renewalHours: integer(),
+    counterOffer: jsonb().$type<CounterOffer>(),
+    replacedById: uuid(),
+    /** The duration chosen at the offer, which a re-offer repeats. */
+    expiresInHours: integer().notNull().default(48),
     expiresAt: instant().notNull(),
     createdAt: instant().notNull(),
   },

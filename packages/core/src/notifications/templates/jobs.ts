@@ -1,8 +1,11 @@
+import { isJobUrgent } from "@dailies/rules/jobs";
+import { toLondonDate } from "@dailies/rules/london-time";
+
 import type { Template } from "../template";
 
 export const jobTemplates = {
-  job_alert: ({ jobId, job, jobTitle, companyName, dates, dayRate }) => ({
-    title: `New job: ${jobTitle}`,
+  job_alert: ({ jobId, job, jobTitle, companyName, dates, dayRate, now }) => ({
+    title: `${job && isJobUrgent(job, toLondonDate(now)) ? "Urgent" : "New"} job: ${jobTitle}`,
     body: `${companyName} · ${dates} · ${job?.town} · ${dayRate} a day`,
     path: `/jobs/${jobId}`,
     action: "View the job",

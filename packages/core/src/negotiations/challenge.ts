@@ -1,0 +1,50 @@
+import type { PencilDetail } from "@dailies/api/pencils";
+import { listOpenPencils, type PencilRow, updatePencil } from "@dailies/db/queries/pencils";
+
+import { requireCompanyId } from "../access";
+import type { ActorContext, Context } from "../context";
+import { appendHistory } from "../history/history";
+import { notifyPencilParties } from "../notifications/notify";
+import { broadcastPencilUpdate } from "../pencils/broadcast";
+import { ConflictError } from "../refusal";
+import { amendOpenPencil } from "./amend";
+
+async function listPencilsAhead(tx: Context, pencil: PencilRow): Promise<PencilRow[]> {
+  const openPencils = await listOpenPencils(
+    tx.db,
+    { crewUserId: pencil.crewUserId },
+    tx.clock.now(),
+  );
+  return openPencils.filter(
+    (other) =>
+      other.sequence < pencil.sequence && other.dates.some((date) => pencil.dates.includes(date)),
+  );
+}
+
+export async function challengePencilsAhead(
+  context: ActorContext,
+  pencilId: string,
+): Promise<PencilDetail> {
+  requireCompanyId(context.actor);
+  return amendOpenPencil(context, pencilId, "challenge.send", async (tx, pencil) => {
+    if (pencil.hasChallenged)
+      throw new ConflictError(
+        "already_challenged",
+        "The pencils ahead of yours have already been told.",
+      );
+    const pencilsAhead = await listPencilsAhead(tx, pencil);
+    if (pencilsAhead.length === 0)
+      throw new ConflictError("first_pencil", "You already have first pencil.");
+
+    for (const pencilAhead of pencilsAhead) {
+      // The event has no actor, because the challenger is anonymous.
+      await appendHistory(tx, pencilAhead.id, "challenge.receive");
+      await notifyPencilParties(tx, pencilAhead, ["company"], { type: "pencil_challenged" });
+      await broadcastPencilUpdate(
+        tx,
+        await updatePencil(tx.db, pencilAhead.id, { isChallenged: true }),
+      );
+    }
+    return { hasChallenged: true };
+  });
+}

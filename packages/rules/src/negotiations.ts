@@ -1,0 +1,28 @@
+import { HOUR_MS, type IsoDate } from "./dates";
+import { getPencilDeadline, type PencilStatus } from "./pencils";
+
+export interface CounterOffer {
+  dates: IsoDate[];
+  dayRatePence: number;
+}
+
+/** Returns `expiresAt` plus `hours`, capped at the deadline, or null if that adds no time. */
+export function calculateRenewedExpiry(
+  pencil: { dates: readonly IsoDate[]; callTime: string | null; expiresAt: Date },
+  hours: number,
+  now: Date,
+): Date | null {
+  const expiryMs = pencil.expiresAt.getTime();
+  const renewedMs = Math.min(getPencilDeadline(pencil, now).getTime(), expiryMs + hours * HOUR_MS);
+  return renewedMs > expiryMs ? new Date(renewedMs) : null;
+}
+
+export function canReofferPencil(pencil: {
+  status: PencilStatus;
+  counterOffer: CounterOffer | null;
+  replacedById: string | null;
+}): boolean {
+  if (pencil.replacedById !== null) return false;
+  if (pencil.status === "offered") return pencil.counterOffer !== null;
+  return pencil.status === "expired" || pencil.status === "released";
+}
