@@ -20,13 +20,9 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }) {
     </View>
   );
   return (
-    <LinkRow
-      href={`/invoices/${invoice.id}`}
-      title={name}
-      subtitle={`${subject} · ${date}`}
-      trailing={trailing}
-    >
+    <LinkRow href={`/invoices/${invoice.id}`} title={name} subtitle={subject} trailing={trailing}>
       <Text variant="caption">{reference}</Text>
+      <Text variant="caption">{date}</Text>
     </LinkRow>
   );
 }
