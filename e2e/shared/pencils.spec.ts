@@ -76,6 +76,6 @@ test("paying releases a clashing pencil, whose production is told and offered th
     "Tom Okafor was booked elsewhere on Thu 4 March. You can pencil Fri 5 March again.",
   );
   await checkScreen(page, "pencil-released");
-  await followLink(page, "Pencil the other days");
-  await expect(page).toHaveURL(`/crew/${crew.userId}?jobId=${clash.job.id}`);
+  await pressButton(page, "Pencil the other days");
+  await expectText(page, "Waiting for an answer");
 });

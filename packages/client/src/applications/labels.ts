@@ -1,7 +1,7 @@
 import type { Job } from "@dailies/api/types.gen";
 import { APPLICATION_STATUS_LABELS, type ApplicationStatus } from "@dailies/rules/applications";
 import type { IsoDate } from "@dailies/rules/dates";
-import { JOB_STATUS_LABELS } from "@dailies/rules/jobs";
+import { isJobUrgent, JOB_STATUS_LABELS } from "@dailies/rules/jobs";
 import { formatMoney } from "@dailies/rules/money";
 import { formatCount } from "@dailies/rules/text";
 
@@ -37,9 +37,10 @@ export function getApplicationTag(status: ApplicationStatus) {
 }
 
 /** Returns the tag that crew see on a job. A closed job's status outranks their application's. */
-export function getCrewJobTag({ status, application }: Pick<Job, "status" | "application">) {
+export function getCrewJobTag({ status, application, dates }: Job, today: IsoDate) {
   if (status !== "open") return { label: JOB_STATUS_LABELS[status], tone: "neutral" as const };
-  return application ? getApplicationTag(application.status) : null;
+  if (application) return getApplicationTag(application.status);
+  return isJobUrgent({ dates }, today) ? { label: "Urgent", tone: "danger" as const } : null;
 }
 
 /** Returns the sentence that replaces the application form, or null when crew can apply. */

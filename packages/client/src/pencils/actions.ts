@@ -1,11 +1,12 @@
 import type { Pencil } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
+import { canReofferPencil } from "@dailies/rules/negotiations";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
 import { useToday } from "../time/hooks";
 import { useIsCrew } from "./parties";
 
-type PencilAction = "accept" | "pay" | "viewBooking" | "offerAgain";
+type PencilAction = "accept" | "pay" | "viewBooking" | "viewReplacement" | "reoffer" | "offerAgain";
 
 /** True while `pencil` is counting down. A payment being captured suspends its expiry. */
 export function isPencilActive(pencil: Pencil): boolean {
@@ -27,10 +28,12 @@ export function getPrimaryAction(
 ): PencilAction | null {
   if (pencil.isCapturing) return null;
   if (pencil.status === "booked") return "viewBooking";
+  if (pencil.replacedById !== null) return "viewReplacement";
   if (pencil.status === "offered") return isCrew ? "accept" : null;
   if (isCrew) return null;
   if (pencil.status === "held") return "pay";
-  return listRemainingDates(pencil, today).length > 0 ? "offerAgain" : null;
+  if (listRemainingDates(pencil, today).length === 0) return null;
+  return canReofferPencil(pencil) ? "reoffer" : "offerAgain";
 }
 
 export function usePrimaryAction(pencil: Pencil): PencilAction | null {

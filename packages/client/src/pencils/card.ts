@@ -35,7 +35,7 @@ function formatCoverage({ dates, job }: Pencil, today: IsoDate): string {
 function listProductionCardLines(pencil: Pencil, today: IsoDate): string[] {
   const { crew, lostDates } = pencil;
   const lines = [`${getGradeName(crew.grade)} · ${formatCoverage(pencil, today)}`];
-  if (pencil.status === "offered") lines.push("Waiting for an answer");
+  if (pencil.status === "offered" && !pencil.counterOffer) lines.push("Waiting for an answer");
   if (pencil.isCapturing) lines.push(CAPTURING_LABEL);
   if (lostDates.length > 0) lines.push(`Booked elsewhere on ${summariseDates(lostDates, today)}`);
   return lines;

@@ -14,6 +14,7 @@ interface PencilSummary {
 }
 
 function describeRelease(pencil: Pencil, isCrew: boolean, today: IsoDate): string {
+  if (pencil.replacedById !== null) return "A new offer has replaced it.";
   if (pencil.lostDates.length === 0) {
     return isCrew
       ? `${pencil.company.name} no longer holds these days.`
@@ -45,6 +46,8 @@ export function summarisePencil(pencil: Pencil, isCrew: boolean, now: Date): Pen
 
   switch (pencil.status) {
     case "offered":
+      if (pencil.counterOffer)
+        return { title: "Changes suggested", description: `The offer stands until ${expiry}.` };
       return {
         title: isCrew ? `Answer by ${expiry}` : "Waiting for an answer",
         description: isCrew

@@ -12,6 +12,7 @@ import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { getCrewJobTag } from "@dailies/client/applications/labels";
 import { CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/lists";
+import { useToday } from "@dailies/client/time/hooks";
 
 import { JobRow } from "./job-row";
 
@@ -22,6 +23,7 @@ interface JobFeedProps extends ScreenProps {
 /** A screen that ends in the crew member's jobs. `children` scroll above them. */
 export function JobFeed({ travelRadiusMiles, children, ...screen }: JobFeedProps) {
   const { view, setView, list, heading, emptyText } = useCrewJobs(travelRadiusMiles);
+  const today = useToday();
   const emptyAction =
     view === "matching" ? (
       <Button
@@ -44,7 +46,7 @@ export function JobFeed({ travelRadiusMiles, children, ...screen }: JobFeedProps
       list={list}
       getKey={(job) => job.id}
       renderItem={(job) => (
-        <JobRow job={job} tag={getCrewJobTag(job)}>
+        <JobRow job={job} tag={getCrewJobTag(job, today)}>
           <View className="flex-row items-center gap-2">
             <Text numberOfLines={1} className="shrink text-sm">
               {job.company.name}

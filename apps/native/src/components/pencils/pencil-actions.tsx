@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { StepButton } from "@/components/negotiations/step-button";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { useDevice } from "@/device/device";
 import type { Pencil } from "@dailies/api/types.gen";
@@ -44,6 +45,12 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
       variant: "secondary",
       onPress: () => router.navigate(`/bookings/${pencil.bookingId}`),
     },
+    viewReplacement: {
+      label: "View the new pencil",
+      role: "link",
+      variant: "secondary",
+      onPress: () => router.navigate(`/pencils/${pencil.replacedById}`),
+    },
     offerAgain: {
       label: getOfferAgainLabel(pencil),
       role: "link",
@@ -65,7 +72,18 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
           onPress={confirmEnd}
         />
       )}
-      {action && <Button size={size} className="grow-2" {...primaryButtons[action]} />}
+      {action === "reoffer" && (
+        <StepButton
+          pencil={pencil}
+          step="reoffer"
+          variant="secondary"
+          size={size}
+          label={getOfferAgainLabel(pencil)}
+        />
+      )}
+      {action && action !== "reoffer" && (
+        <Button size={size} className="grow-2" {...primaryButtons[action]} />
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
+import { NegotiationNotices } from "@/components/negotiations/negotiation-notices";
 import { MessageButton } from "@/components/threads/message-button";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
@@ -61,6 +62,7 @@ export function PencilCard({ pencil }: { pencil: Pencil }) {
         </View>
       </Touchable>
       {card.costTable && <PriceLines {...card.costTable} />}
+      <NegotiationNotices pencil={pencil} />
       {card.hasActions && (
         <PencilActions key={pencil.id} pencil={pencil} size="small">
           {card.hasMessageButton && (

@@ -1,5 +1,7 @@
 import { View } from "react-native";
 
+import { NegotiationNotices } from "@/components/negotiations/negotiation-notices";
+import { ProposalSheet } from "@/components/negotiations/proposal-sheet";
 import { Card } from "@/components/ui/card";
 import { CountdownRing } from "@/components/ui/countdown-ring";
 import { StatusTag } from "@/components/ui/status-tag";
@@ -25,6 +27,8 @@ export function PencilSummary({ pencil }: { pencil: Pencil }) {
         )}
       </View>
       <Text variant="caption">{description}</Text>
+      <NegotiationNotices pencil={pencil} />
+      <ProposalSheet pencil={pencil} />
     </Card>
   );
 }

@@ -9,11 +9,13 @@ import { SectionLabel } from "@/components/ui/section-label";
 import { Tabs } from "@/components/ui/tabs";
 import { getCrewJobTag } from "@dailies/client/applications/labels";
 import { CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/lists";
+import { useToday } from "@dailies/client/time/hooks";
 
 import { JobRow } from "./job-row";
 
 export function JobFeed({ travelRadiusMiles }: { travelRadiusMiles: number }) {
   const { view, setView, list, heading, emptyText } = useCrewJobs(travelRadiusMiles);
+  const today = useToday();
   const emptyAction =
     view === "matching" ? (
       <ButtonLink to="/profile/edit">Change radius</ButtonLink>
@@ -31,7 +33,7 @@ export function JobFeed({ travelRadiusMiles }: { travelRadiusMiles: number }) {
           {(jobs) => (
             <CardList>
               {jobs.map((job) => (
-                <JobRow key={job.id} job={job} tag={getCrewJobTag(job)}>
+                <JobRow key={job.id} job={job} tag={getCrewJobTag(job, today)}>
                   <span className="mr-2 inline-block max-w-36 truncate align-bottom">
                     {job.company.name}
                   </span>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { StepButton } from "@/components/negotiations/step-button";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Pencil } from "@dailies/api/types.gen";
@@ -54,6 +55,19 @@ export function PencilActions({ pencil, children }: { pencil: Pencil; children?:
         <ButtonLink className="grow" to="/bookings/$id" params={{ id: pencil.bookingId }}>
           View booking
         </ButtonLink>
+      )}
+      {action === "viewReplacement" && pencil.replacedById && (
+        <ButtonLink className="grow" to="/pencils/$id" params={{ id: pencil.replacedById }}>
+          View the new pencil
+        </ButtonLink>
+      )}
+      {action === "reoffer" && (
+        <StepButton
+          pencil={pencil}
+          step="reoffer"
+          variant="secondary"
+          label={getOfferAgainLabel(pencil)}
+        />
       )}
       {action === "offerAgain" && (
         <ButtonLink

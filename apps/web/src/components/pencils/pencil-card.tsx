@@ -1,5 +1,6 @@
 import { Link } from "@tanstack/react-router";
 
+import { NegotiationNotices } from "@/components/negotiations/negotiation-notices";
 import { MessageButton } from "@/components/threads/message-button";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
@@ -61,6 +62,7 @@ export function PencilCard({ pencil }: { pencil: Pencil }) {
         </span>
       </Link>
       {card.costTable && <PriceLines {...card.costTable} />}
+      <NegotiationNotices pencil={pencil} />
       {card.hasActions && (
         <PencilActions pencil={pencil}>
           {card.hasMessageButton && (

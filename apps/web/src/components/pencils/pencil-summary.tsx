@@ -1,3 +1,5 @@
+import { NegotiationNotices } from "@/components/negotiations/negotiation-notices";
+import { ProposalDialog } from "@/components/negotiations/proposal-dialog";
 import { Card } from "@/components/ui/card";
 import { CountdownRing } from "@/components/ui/countdown-ring";
 import { PriceLines } from "@/components/ui/price-lines";
@@ -29,7 +31,9 @@ export function PencilSummary({ pencil }: { pencil: Pencil }) {
       </div>
       <p className="text-muted -mt-1.5">{description}</p>
       {isPencilOpen(pencil.status) && <PriceLines {...priceTable} className="border-t pt-4" />}
+      <NegotiationNotices pencil={pencil} />
       <PencilActions pencil={pencil} />
+      <ProposalDialog pencil={pencil} />
     </Card>
   );
 }
