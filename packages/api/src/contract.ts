@@ -6,6 +6,7 @@ import { badgesContract } from "./badges";
 import { bookingsContract } from "./bookings";
 import { calendarContract } from "./calendar";
 import { calendarSourcesContract } from "./calendar-sources";
+import { callSheetsContract } from "./call-sheets";
 import { cancellationsContract } from "./cancellations";
 import { colleaguesContract } from "./colleagues";
 import { companiesContract } from "./companies";
@@ -38,6 +39,7 @@ export const contract = {
   badges: badgesContract,
   bookings: bookingsContract,
   calendar: calendarContract,
+  callSheets: callSheetsContract,
   calendarSources: calendarSourcesContract,
   cancellations: cancellationsContract,
   colleagues: colleaguesContract,

@@ -109,6 +109,27 @@ CREATE TABLE "unavailable_days" (
 	CONSTRAINT "unavailable_days_unique" UNIQUE NULLS NOT DISTINCT("crew_user_id","date","block_id","calendar_source_id")
 );
 --> statement-breakpoint
+CREATE TABLE "call_sheets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"shoot_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"address" text NOT NULL,
+	"notes" text NOT NULL,
+	"sent_by_user_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "call_sheets_shoot_date_unique" UNIQUE("shoot_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "crew_calls" (
+	"call_sheet_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"call_time" text NOT NULL,
+	"revision" integer NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"confirmed_at" timestamp (3) with time zone,
+	CONSTRAINT "crew_calls_call_sheet_id_booking_id_pk" PRIMARY KEY("call_sheet_id","booking_id")
+);
+--> statement-breakpoint
 CREATE TABLE "cancellations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"booking_id" uuid NOT NULL,
@@ -269,6 +290,7 @@ CREATE TABLE "notifications" (
 	"pencil_id" uuid,
 	"booking_id" uuid,
 	"cancellation_id" uuid,
+	"call_sheet_id" uuid,
 	"crew_user_id" uuid,
 	"message_id" uuid,
 	"badge_id" uuid,
@@ -497,6 +519,10 @@ ALTER TABLE "secured_days" ADD CONSTRAINT "secured_days_booking_id_bookings_id_f
 ALTER TABLE "unavailable_days" ADD CONSTRAINT "unavailable_days_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unavailable_days" ADD CONSTRAINT "unavailable_days_block_id_day_blocks_id_fk" FOREIGN KEY ("block_id") REFERENCES "public"."day_blocks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unavailable_days" ADD CONSTRAINT "unavailable_days_calendar_source_id_calendar_sources_id_fk" FOREIGN KEY ("calendar_source_id") REFERENCES "public"."calendar_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_sheets" ADD CONSTRAINT "call_sheets_shoot_id_shoots_id_fk" FOREIGN KEY ("shoot_id") REFERENCES "public"."shoots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_sheets" ADD CONSTRAINT "call_sheets_sent_by_user_id_users_id_fk" FOREIGN KEY ("sent_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_calls" ADD CONSTRAINT "crew_calls_call_sheet_id_call_sheets_id_fk" FOREIGN KEY ("call_sheet_id") REFERENCES "public"."call_sheets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_calls" ADD CONSTRAINT "crew_calls_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_requested_by_user_id_users_id_fk" FOREIGN KEY ("requested_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_answered_by_user_id_users_id_fk" FOREIGN KEY ("answered_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -558,6 +584,7 @@ CREATE INDEX "secured_days_job_id_date_index" ON "secured_days" USING btree ("jo
 CREATE INDEX "secured_days_booking_id_index" ON "secured_days" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "unavailable_days_block_id_index" ON "unavailable_days" USING btree ("block_id");--> statement-breakpoint
 CREATE INDEX "unavailable_days_calendar_source_id_index" ON "unavailable_days" USING btree ("calendar_source_id");--> statement-breakpoint
+CREATE INDEX "crew_calls_booking_id_index" ON "crew_calls" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "cancellations_booking_id_id_index" ON "cancellations" USING btree ("booking_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cancellations_open_index" ON "cancellations" USING btree ("booking_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint

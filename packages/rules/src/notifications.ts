@@ -41,6 +41,10 @@ export const NOTIFICATION_KINDS = {
   cancellation_withdrawn: "bookings",
   cancellation_declined: "bookings",
   booking_reminder: "bookings",
+  call_sheet_sent: "bookings",
+  call_sheet_changed: "bookings",
+  call_sheet_reminder: "bookings",
+  call_sheet_withdrawn: "bookings",
 
   message_unread: "messages",
 

@@ -44,6 +44,7 @@ export const RATE_LIMITS = {
     window: "hour",
     procedures: ["calendarSources.preview", "calendarSources.subscribe", "calendarSources.refresh"],
   },
+  callSheets: { label: "call sheets", max: 200, window: "hour", procedures: ["callSheets.send"] },
   messages: { label: "messages", max: 120, window: "minute" },
   uploads: {
     label: "uploads",

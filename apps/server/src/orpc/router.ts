@@ -6,6 +6,7 @@ import { badgesProcedures } from "../procedures/badges";
 import { bookingsProcedures } from "../procedures/bookings";
 import { calendarProcedures } from "../procedures/calendar";
 import { calendarSourcesProcedures } from "../procedures/calendar-sources";
+import { callSheetsProcedures } from "../procedures/call-sheets";
 import { cancellationsProcedures } from "../procedures/cancellations";
 import { colleaguesProcedures } from "../procedures/colleagues";
 import { companiesProcedures } from "../procedures/companies";
@@ -39,6 +40,7 @@ export const router = os.router({
   badges: badgesProcedures,
   bookings: bookingsProcedures,
   calendar: calendarProcedures,
+  callSheets: callSheetsProcedures,
   calendarSources: calendarSourcesProcedures,
   cancellations: cancellationsProcedures,
   colleagues: colleaguesProcedures,

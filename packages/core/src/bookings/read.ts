@@ -39,7 +39,7 @@ export async function requireBookingView(
   );
 }
 
-async function findCounterpartContact(
+export async function findCounterpartContact(
   context: ActorContext,
   booking: BookingRow,
 ): Promise<Contact | null> {

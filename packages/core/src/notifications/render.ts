@@ -8,6 +8,7 @@ import { getPencilStatus } from "@dailies/rules/pencils";
 
 import type { NotificationContent, Template } from "./template";
 import { badgeTemplates } from "./templates/badges";
+import { callSheetTemplates } from "./templates/call-sheets";
 import { cancellationTemplates } from "./templates/cancellations";
 import { colleagueTemplates } from "./templates/colleagues";
 import { diaryTemplates } from "./templates/diary";
@@ -21,6 +22,7 @@ import { threadTemplates } from "./templates/threads";
 
 const TEMPLATES: Record<NotificationType, Template> = {
   ...badgeTemplates,
+  ...callSheetTemplates,
   ...cancellationTemplates,
   ...colleagueTemplates,
   ...diaryTemplates,

@@ -5,6 +5,8 @@ export const PAGE_MARGIN = 50;
 /** The width of an A4 page between its margins. */
 const CONTENT_WIDTH = 495;
 const COLUMN_GAP = 12;
+/** Keeps a label on the same page as the first line below it. */
+const MIN_PARAGRAPHS_HEIGHT = 36;
 const CELL_PADDING = 4;
 
 interface Column extends Pick<TextBox, "align"> {
@@ -65,6 +67,13 @@ export function drawRow(document: PDFKit.PDFDocument, cells: Cell[]): void {
     left += cell.widthRatio * CONTENT_WIDTH;
   }
   document.y = top + height;
+}
+
+/** Draws full-width paragraphs that may continue over several pages. */
+export function drawParagraphs(document: PDFKit.PDFDocument, paragraphs: PdfText[]): void {
+  ensureSpace(document, MIN_PARAGRAPHS_HEIGHT);
+  for (const paragraph of paragraphs)
+    drawText(document, paragraph, { x: PAGE_MARGIN, width: CONTENT_WIDTH });
 }
 
 export function createLabel(text: string): PdfText {

@@ -6,6 +6,7 @@ import { sortUniqueDates } from "@dailies/rules/dates";
 import type { ExpiryHours } from "@dailies/rules/pencils";
 import { type DateMove, listCurrentDates, moveDates } from "@dailies/rules/shoots";
 
+import { withdrawCallSheets } from "../call-sheets/send";
 import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext } from "../context";
 import { refreshJobStatus } from "../jobs/lifecycle";
@@ -61,6 +62,7 @@ export function moveShoot(
     const preview = await previewShootMove(tx, { id, dates });
 
     for (const { pencil } of preview.pencils) await releasePencil(tx, pencil.id);
+    await withdrawCallSheets(tx, shoot, dates);
     await updateShootRow(tx.db, id, { dates });
     for (const job of await listShootJobs(tx.db, id)) {
       await moveJob(tx, job, { from: shoot.dates, to: dates });

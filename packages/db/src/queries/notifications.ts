@@ -16,6 +16,7 @@ import { companies } from "../schema/accounts";
 import { alertPrefs } from "../schema/alert-prefs";
 import { badges } from "../schema/badges";
 import { bookings } from "../schema/bookings";
+import { callSheets, crewCalls } from "../schema/call-sheets";
 import { cancellations } from "../schema/cancellations";
 import { jobs } from "../schema/jobs";
 import { notifications } from "../schema/notifications";
@@ -59,6 +60,13 @@ export async function insertJobAlerts(
   return rows.map((row) => row.userId);
 }
 
+/** A booking reminder's call time from the call sheet of its first day, which overrides the job's. */
+const firstCallTime = sql<string | null>`case when ${notifications.type} = 'booking_reminder' then (
+  select first_call.call_time from ${crewCalls} as first_call
+  join ${callSheets} as first_sheet on first_sheet.id = first_call.call_sheet_id
+  where first_call.booking_id = ${notifications.bookingId} and first_sheet.date = ${pencils.dates}[1]
+) end`;
+
 function selectNotificationViews(db: Database) {
   return db
     .select({
@@ -89,6 +97,9 @@ function selectNotificationViews(db: Database) {
         expiresOn: badges.expiresOn,
         isCurrent: badges.isCurrent,
       },
+      firstCallTime,
+      callSheetDate: callSheets.date,
+      call: { callTime: crewCalls.callTime, confirmedAt: crewCalls.confirmedAt },
       companyName: companies.name,
       crewName: crewProfiles.displayName,
     })
@@ -99,6 +110,14 @@ function selectNotificationViews(db: Database) {
     .leftJoin(bookings, eq(bookings.id, notifications.bookingId))
     .leftJoin(cancellations, eq(cancellations.id, notifications.cancellationId))
     .leftJoin(badges, eq(badges.id, notifications.badgeId))
+    .leftJoin(callSheets, eq(callSheets.id, notifications.callSheetId))
+    .leftJoin(
+      crewCalls,
+      and(
+        eq(crewCalls.callSheetId, notifications.callSheetId),
+        eq(crewCalls.bookingId, notifications.bookingId),
+      ),
+    )
     .leftJoin(messages, eq(messages.id, notifications.messageId))
     .leftJoin(crewProfiles, eq(crewProfiles.userId, notifications.crewUserId));
 }

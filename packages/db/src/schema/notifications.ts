@@ -20,6 +20,7 @@ export const notifications = pgTable(
     pencilId: uuid(),
     bookingId: uuid(),
     cancellationId: uuid(),
+    callSheetId: uuid(),
     crewUserId: uuid(),
     messageId: uuid(),
     badgeId: uuid(),

@@ -14,10 +14,15 @@ export const reminderTemplates = {
   booking_reminder: (values) => {
     const { job, jobTitle, isForCrew, companyName, crewName, dates } = values;
     const isDayBefore = toLondonDate(values.createdAt) === toLondonDate(values.now);
-    const callTime = job?.callTime && `Call time ${job.callTime}`;
+    const callTime = values.firstCallTime ?? job?.callTime;
     return {
       title: isDayBefore ? `${jobTitle} starts tomorrow` : `Booking reminder: ${jobTitle}`,
-      body: [isForCrew ? companyName : crewName, dates, job?.town, callTime]
+      body: [
+        isForCrew ? companyName : crewName,
+        dates,
+        job?.town,
+        callTime && `Call time ${callTime}`,
+      ]
         .filter(Boolean)
         .join(" · "),
       path: `/bookings/${values.bookingId}`,
