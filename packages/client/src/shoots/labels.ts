@@ -94,8 +94,11 @@ export function summariseProgress({ placeStates }: Grid) {
   };
 }
 
-export function formatPayLabel({ holdCount }: Grid): string {
-  return `Pay for ${formatCount(holdCount, "hold")}`;
+export function formatPayLabel({ rows }: Grid): string {
+  const holds = rows
+    .flatMap((row) => row.lines)
+    .filter((line) => line.state === "held" && !line.isBackup);
+  return holds.length > 0 ? `Pay for ${formatCount(holds.length, "hold")}` : "Pay for a backup";
 }
 
 const RESULT_TAGS = {

@@ -1,5 +1,6 @@
 import { Combobox as BaseCombobox } from "@base-ui/react/combobox";
 import { IconChevronDown } from "@tabler/icons-react";
+import { useState } from "react";
 
 import { cn } from "@/lib/cn";
 import { getFieldError } from "@dailies/client/forms/field";
@@ -28,13 +29,23 @@ function matchesQuery({ label, description = "", keywords = [] }: SearchableOpti
   return [label, description, ...keywords].some((text) => text.toLowerCase().includes(substring));
 }
 
+/** Puts the option labelled `query` first, so that "grip" and Enter does not choose Key Grip. */
+function promoteExactMatch(options: readonly SearchableOption[], query: string) {
+  const exactMatch = options.find(
+    ({ label }) => label.toLowerCase() === query.trim().toLowerCase(),
+  );
+  return exactMatch ? [exactMatch, ...options.filter((option) => option !== exactMatch)] : options;
+}
+
 /** A select for long lists, filtered by typing. With nothing chosen, the value is "". */
 export function ComboboxField({ field, options, placeholder, ...labelProps }: ComboboxFieldProps) {
+  const [query, setQuery] = useState("");
   return (
     <Field {...labelProps} error={getFieldError(field)}>
       <BaseCombobox.Root
         autoHighlight
-        items={options}
+        items={promoteExactMatch(options, query)}
+        onInputValueChange={(text, { reason }) => setQuery(reason === "input-change" ? text : "")}
         filter={matchesQuery}
         value={options.find((option) => option.value === field.state.value) ?? null}
         onValueChange={(option) => field.handleChange(option?.value ?? "")}
