@@ -7,7 +7,8 @@ import {
   createProduction,
   requireSuccess,
 } from "@dailies/test/fixtures";
-import type { TestServer } from "@dailies/test/server";
+import { createReview, CREDIT_INPUT } from "@dailies/test/reviews";
+import { TEST_START_TIME, type TestServer } from "@dailies/test/server";
 import { createRoleHold, createShoot } from "@dailies/test/shoots";
 import { openThread, sendMessages } from "@dailies/test/threads";
 
@@ -19,7 +20,19 @@ async function createUserWithoutSetup(server: TestServer, role: string): Promise
   return user.token;
 }
 
+async function createReviewedBooking(server: TestServer) {
+  await server.setClock("2027-02-08T09:00:00Z");
+  const scenario = await createPaidBooking(server, {
+    crew: await createCrew(server, { displayName: "Dana Whitlock" }),
+    jobInput: { title: "Charity appeal", dates: ["2027-02-10"] },
+  });
+  await server.setClock(TEST_START_TIME);
+  await createReview(scenario.crew, scenario.booking, { text: "Wrapped on time." });
+  return scenario;
+}
+
 export async function seedTestData(server: TestServer): Promise<TestData> {
+  const reviewed = await createReviewedBooking(server);
   const crew = await createCrew(server);
   const production = await createProduction(server);
   const defineScenario = (title: string, dates: string[]) => ({
@@ -44,6 +57,7 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
       reason: "The shoot has moved.",
     }),
   );
+  await requireSuccess(crew.post("/profile/credits", CREDIT_INPUT));
   await server.drainTasks();
 
   return {
@@ -51,6 +65,7 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
     tokens: {
       crew: crew.token,
       production: production.token,
+      reviewingProduction: reviewed.production.token,
       withoutRole: (await server.signIn()).token,
       crewWithoutProfile: await createUserWithoutSetup(server, "crew"),
       productionWithoutCompany: await createUserWithoutSetup(server, "production"),
@@ -62,6 +77,8 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
       offeredPencil: offered.pencil.id,
       heldPencil: held.pencil.id,
       paidBooking: paid.booking.id,
+      endedBooking: reviewed.booking.id,
+      reviewedCompany: reviewed.job.company.id,
       paidCheckout: paid.checkout.id,
       invoice: paid.booking.invoices[0].id,
       thread: thread.id,

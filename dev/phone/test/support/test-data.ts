@@ -6,6 +6,8 @@ export interface TestData {
     crew: string;
     /** Northlight. */
     production: string;
+    /** Has received a review of `endedBooking`, and has yet to write its own. */
+    reviewingProduction: string;
     withoutRole: string;
     crewWithoutProfile: string;
     productionWithoutCompany: string;
@@ -18,6 +20,8 @@ export interface TestData {
     offeredPencil: string;
     heldPencil: string;
     paidBooking: string;
+    endedBooking: string;
+    reviewedCompany: string;
     paidCheckout: string;
     invoice: string;
     /** Holds one message from the production. */
