@@ -19,6 +19,7 @@ export const Account = z
     photoUrl: z.string().nullable(),
     isStaff: z.boolean(),
     isSuspended: z.boolean(),
+    suspensionReason: z.string().nullable(),
     isSetupComplete: z.boolean().describe("True once the crew profile or the company exists."),
     createdAt: z.date(),
   })

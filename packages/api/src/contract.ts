@@ -3,6 +3,7 @@ import { alertPrefsContract } from "./alert-prefs";
 import { applicationsContract } from "./applications";
 import { auditContract } from "./audit";
 import { badgesContract } from "./badges";
+import { blocksContract } from "./blocks";
 import { bookingsContract } from "./bookings";
 import { calendarContract } from "./calendar";
 import { calendarSourcesContract } from "./calendar-sources";
@@ -13,10 +14,13 @@ import { companiesContract } from "./companies";
 import { crewContract } from "./crew";
 import { crewListContract } from "./crew-list";
 import { cvsContract } from "./cvs";
+import { dataExportsContract } from "./data-exports";
 import { dayBlocksContract } from "./day-blocks";
+import { deletionsContract } from "./deletions";
 import { diaryContract } from "./diary";
 import { invoicesContract } from "./invoices";
 import { jobsContract } from "./jobs";
+import { legalContract } from "./legal";
 import { negotiationsContract } from "./negotiations";
 import { notificationsContract } from "./notifications";
 import { outsidePencilsContract } from "./outside-pencils";
@@ -26,9 +30,11 @@ import { pencilsContract } from "./pencils";
 import { profilesContract } from "./profiles";
 import { rateMinimumsContract } from "./rate-minimums";
 import { refundsContract } from "./refunds";
+import { reportsContract } from "./reports";
 import { reviewsContract } from "./reviews";
 import { sessionsContract } from "./sessions";
 import { shootsContract } from "./shoots";
+import { suspensionsContract } from "./suspensions";
 import { threadsContract } from "./threads";
 
 export const contract = {
@@ -37,20 +43,24 @@ export const contract = {
   applications: applicationsContract,
   audit: auditContract,
   badges: badgesContract,
+  blocks: blocksContract,
   bookings: bookingsContract,
   calendar: calendarContract,
-  callSheets: callSheetsContract,
   calendarSources: calendarSourcesContract,
+  callSheets: callSheetsContract,
   cancellations: cancellationsContract,
   colleagues: colleaguesContract,
   companies: companiesContract,
   crew: crewContract,
-  cvs: cvsContract,
   crewList: crewListContract,
+  cvs: cvsContract,
+  dataExports: dataExportsContract,
   dayBlocks: dayBlocksContract,
+  deletions: deletionsContract,
   diary: diaryContract,
   invoices: invoicesContract,
   jobs: jobsContract,
+  legal: legalContract,
   negotiations: negotiationsContract,
   notifications: notificationsContract,
   outsidePencils: outsidePencilsContract,
@@ -60,8 +70,10 @@ export const contract = {
   profiles: profilesContract,
   rateMinimums: rateMinimumsContract,
   refunds: refundsContract,
+  reports: reportsContract,
   reviews: reviewsContract,
   sessions: sessionsContract,
   shoots: shootsContract,
+  suspensions: suspensionsContract,
   threads: threadsContract,
 };

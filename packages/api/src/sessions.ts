@@ -32,7 +32,7 @@ const AppSignInInput = z.object({
     .describe("The PKCE code verifier (RFC 7636) whose S256 challenge opened the hosted page."),
 });
 
-const removeSecurity = <Operation extends object>(operation: Operation) => ({
+export const removeSecurity = <Operation extends object>(operation: Operation) => ({
   ...operation,
   security: [],
 });

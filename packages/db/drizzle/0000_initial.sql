@@ -19,7 +19,10 @@ CREATE TABLE "users" (
 	"company_id" uuid,
 	"is_staff" boolean DEFAULT false NOT NULL,
 	"suspended_at" timestamp (3) with time zone,
+	"suspension_reason" text,
 	"deleted_at" timestamp (3) with time zone,
+	"deletion_finished_at" timestamp (3) with time zone,
+	"barred_email_hash" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
@@ -71,6 +74,14 @@ CREATE TABLE "badges" (
 	"uploaded_at" timestamp (3) with time zone NOT NULL,
 	"reviewed_at" timestamp (3) with time zone,
 	"reminded_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"crew_user_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"blocked_by" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_crew_user_id_company_id_blocked_by_pk" PRIMARY KEY("crew_user_id","company_id","blocked_by")
 );
 --> statement-breakpoint
 CREATE TABLE "bookings" (
@@ -406,6 +417,20 @@ CREATE TABLE "rate_minimums" (
 	CONSTRAINT "rate_minimums_department_grade_effective_from_pk" PRIMARY KEY("department","grade","effective_from")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reporter_user_id" uuid NOT NULL,
+	"reported_user_id" uuid NOT NULL,
+	"subject_type" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"content" text,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"booking_id" uuid NOT NULL,
@@ -508,6 +533,8 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_crew_user_id_crew_profil
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "badges" ADD CONSTRAINT "badges_crew_user_id_users_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "badges" ADD CONSTRAINT "badges_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_pencil_id_pencils_id_fk" FOREIGN KEY ("pencil_id") REFERENCES "public"."pencils"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -555,6 +582,8 @@ ALTER TABLE "pencils" ADD CONSTRAINT "pencils_job_id_jobs_id_fk" FOREIGN KEY ("j
 ALTER TABLE "pencils" ADD CONSTRAINT "pencils_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pencils" ADD CONSTRAINT "pencils_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crew_profiles" ADD CONSTRAINT "crew_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_user_id_users_id_fk" FOREIGN KEY ("reporter_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -570,12 +599,16 @@ ALTER TABLE "threads" ADD CONSTRAINT "threads_job_id_jobs_id_fk" FOREIGN KEY ("j
 ALTER TABLE "threads" ADD CONSTRAINT "threads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "users_suspended_index" ON "users" USING btree ("id") WHERE suspended_at is not null;--> statement-breakpoint
+CREATE INDEX "users_barred_index" ON "users" USING btree ("barred_email_hash") WHERE barred_email_hash is not null;--> statement-breakpoint
+CREATE INDEX "users_unfinished_deletion_index" ON "users" USING btree ("deleted_at") WHERE deleted_at is not null and deletion_finished_at is null;--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "applications_job_id_id_index" ON "applications" USING btree ("job_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "badges_current_index" ON "badges" USING btree ("crew_user_id","type") WHERE is_current;--> statement-breakpoint
 CREATE INDEX "badges_queue_index" ON "badges" USING btree ("id") WHERE is_current and status = 'pending';--> statement-breakpoint
 CREATE INDEX "badges_file_id_index" ON "badges" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "blocks_company_id_crew_user_id_index" ON "blocks" USING btree ("company_id","crew_user_id");--> statement-breakpoint
 CREATE INDEX "bookings_job_id_index" ON "bookings" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "bookings_company_id_last_date_id_index" ON "bookings" USING btree ("company_id","last_date","id");--> statement-breakpoint
 CREATE INDEX "bookings_crew_user_id_last_date_id_index" ON "bookings" USING btree ("crew_user_id","last_date","id");--> statement-breakpoint
@@ -622,6 +655,11 @@ CREATE INDEX "crew_profiles_department_index" ON "crew_profiles" USING btree ("d
 CREATE INDEX "crew_profiles_grade_quality_index" ON "crew_profiles" USING btree ("grade","quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id") WHERE is_listed;--> statement-breakpoint
 CREATE INDEX "crew_profiles_quality_index" ON "crew_profiles" USING btree ("quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id","grade","name_vector") WHERE is_listed;--> statement-breakpoint
 CREATE INDEX "crew_profiles_name_index" ON "crew_profiles" USING gin ("name_vector") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "reports_status_id_index" ON "reports" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "reports_subject_id_index" ON "reports" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_user_id_index" ON "reports" USING btree ("reporter_user_id");--> statement-breakpoint
+CREATE INDEX "reports_reported_user_id_index" ON "reports" USING btree ("reported_user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("reporter_user_id","subject_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "reviews_crew_user_id_author_role_id_index" ON "reviews" USING btree ("crew_user_id","author_role","id");--> statement-breakpoint
 CREATE INDEX "reviews_company_id_author_role_id_index" ON "reviews" USING btree ("company_id","author_role","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -23,3 +23,8 @@ export function toPage<Row extends { id: string }>(rows: Row[], { limit }: PageR
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
 }
+
+/** Returns the LIKE pattern that matches any value containing `text` literally. */
+export function toContainsPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
+}

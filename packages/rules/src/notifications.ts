@@ -54,6 +54,9 @@ export const NOTIFICATION_KINDS = {
   colleague_joined: "account",
   colleague_removed: "account",
   ownership_transferred: "account",
+  account_suspended: "account",
+  account_reinstated: "account",
+  job_hidden: "account",
 
   badge_verified: "account",
   badge_rejected: "account",

@@ -45,6 +45,8 @@ export const RATE_LIMITS = {
     procedures: ["calendarSources.preview", "calendarSources.subscribe", "calendarSources.refresh"],
   },
   callSheets: { label: "call sheets", max: 200, window: "hour", procedures: ["callSheets.send"] },
+  reports: { label: "reports", max: 30, window: "hour", procedures: ["reports.create"] },
+  dataExports: { label: "downloads of your data", max: 10, window: "hour" },
   messages: { label: "messages", max: 120, window: "minute" },
   uploads: {
     label: "uploads",

@@ -3,6 +3,7 @@ import { alertPrefsProcedures } from "../procedures/alert-prefs";
 import { applicationsProcedures } from "../procedures/applications";
 import { auditProcedures } from "../procedures/audit";
 import { badgesProcedures } from "../procedures/badges";
+import { blocksProcedures } from "../procedures/blocks";
 import { bookingsProcedures } from "../procedures/bookings";
 import { calendarProcedures } from "../procedures/calendar";
 import { calendarSourcesProcedures } from "../procedures/calendar-sources";
@@ -13,10 +14,13 @@ import { companiesProcedures } from "../procedures/companies";
 import { crewProcedures } from "../procedures/crew";
 import { crewListProcedures } from "../procedures/crew-list";
 import { cvsProcedures } from "../procedures/cvs";
+import { dataExportsProcedures } from "../procedures/data-exports";
 import { dayBlocksProcedures } from "../procedures/day-blocks";
+import { deletionsProcedures } from "../procedures/deletions";
 import { diaryProcedures } from "../procedures/diary";
 import { invoicesProcedures } from "../procedures/invoices";
 import { jobsProcedures } from "../procedures/jobs";
+import { legalProcedures } from "../procedures/legal";
 import { negotiationsProcedures } from "../procedures/negotiations";
 import { notificationsProcedures } from "../procedures/notifications";
 import { outsidePencilsProcedures } from "../procedures/outside-pencils";
@@ -26,9 +30,11 @@ import { pencilsProcedures } from "../procedures/pencils";
 import { profilesProcedures } from "../procedures/profiles";
 import { rateMinimumsProcedures } from "../procedures/rate-minimums";
 import { refundsProcedures } from "../procedures/refunds";
+import { reportsProcedures } from "../procedures/reports";
 import { reviewsProcedures } from "../procedures/reviews";
 import { sessionsProcedures } from "../procedures/sessions";
 import { shootsProcedures } from "../procedures/shoots";
+import { suspensionsProcedures } from "../procedures/suspensions";
 import { threadsProcedures } from "../procedures/threads";
 import { os } from "./context";
 
@@ -38,20 +44,24 @@ export const router = os.router({
   applications: applicationsProcedures,
   audit: auditProcedures,
   badges: badgesProcedures,
+  blocks: blocksProcedures,
   bookings: bookingsProcedures,
   calendar: calendarProcedures,
-  callSheets: callSheetsProcedures,
   calendarSources: calendarSourcesProcedures,
+  callSheets: callSheetsProcedures,
   cancellations: cancellationsProcedures,
   colleagues: colleaguesProcedures,
   companies: companiesProcedures,
   crew: crewProcedures,
-  cvs: cvsProcedures,
   crewList: crewListProcedures,
+  cvs: cvsProcedures,
+  dataExports: dataExportsProcedures,
   dayBlocks: dayBlocksProcedures,
+  deletions: deletionsProcedures,
   diary: diaryProcedures,
   invoices: invoicesProcedures,
   jobs: jobsProcedures,
+  legal: legalProcedures,
   negotiations: negotiationsProcedures,
   notifications: notificationsProcedures,
   outsidePencils: outsidePencilsProcedures,
@@ -61,8 +71,10 @@ export const router = os.router({
   profiles: profilesProcedures,
   rateMinimums: rateMinimumsProcedures,
   refunds: refundsProcedures,
+  reports: reportsProcedures,
   reviews: reviewsProcedures,
   sessions: sessionsProcedures,
   shoots: shootsProcedures,
+  suspensions: suspensionsProcedures,
   threads: threadsProcedures,
 });

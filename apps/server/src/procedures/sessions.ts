@@ -1,10 +1,8 @@
-import { deleteCookie } from "@orpc/server/helpers";
-
-import { getSessionCookieConfig } from "@dailies/auth/better-auth";
 import { computeChallenge } from "@dailies/auth/codes";
 import { signOut } from "@dailies/core/sessions/sign-out";
 
 import { limitCodeAttempts, limitCodeRequests } from "../auth/limits";
+import { clearSessionCookie } from "../auth/session-cookie";
 import { requestSignInCode, signInWithCode } from "../auth/sign-in";
 import { os, signedInOrSuspended } from "../orpc/context";
 
@@ -31,8 +29,7 @@ export const sessionsProcedures = {
 
   signOut: signedInOrSuspended.sessions.signOut.handler(async ({ context }) => {
     await signOut(context);
-    const { name, attributes } = getSessionCookieConfig(context.settings);
-    deleteCookie(context.resHeaders, name, { secure: attributes.secure });
+    clearSessionCookie(context);
     return {};
   }),
 };

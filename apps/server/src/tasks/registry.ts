@@ -5,6 +5,7 @@ import {
   SEND_INVITATION_TASK,
   sendInvitationMail,
 } from "@dailies/core/colleagues/invite";
+import { finishDeletions } from "@dailies/core/deletions/delete-account";
 import { reconcilePayments, settlePayment } from "@dailies/core/payments/settle";
 import { SETTLE_PAYMENT_TASK } from "@dailies/core/payments/transition";
 import { reconcilePayoutAccounts } from "@dailies/core/payouts/refresh";
@@ -40,6 +41,7 @@ export const scheduledTasks = [
   defineScheduledTask("reconcile-payments", EVERY_MINUTE, reconcilePayments),
   defineScheduledTask("expire-pencils", EVERY_MINUTE, expirePencils),
   defineScheduledTask("notify-unread-messages", EVERY_MINUTE, notifyUnreadMessages),
+  defineScheduledTask("finish-deletions", "*/10 * * * *", finishDeletions),
   defineScheduledTask("purge-invitations", "30 3 * * *", purgeInvitations),
   defineScheduledTask("expire-badges", "5 0 * * *", expireBadges),
   defineScheduledTask("send-badge-reminders", "0 9 * * *", sendBadgeReminders),

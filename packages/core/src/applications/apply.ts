@@ -1,5 +1,6 @@
 import type { Application, ApplicationInput } from "@dailies/api/applications";
 import { insertApplication } from "@dailies/db/queries/applications";
+import { isPairBlocked } from "@dailies/db/queries/blocks";
 import { findJob } from "@dailies/db/queries/jobs";
 import { lockDiaries } from "@dailies/db/queries/locks";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
@@ -19,9 +20,9 @@ export async function applyToJob(
 ): Promise<Application> {
   const { userId: crewUserId } = await requireOwnProfile(context);
   return runTransaction(context, async (tx) => {
-    await lockDiaries(tx.db, { jobIds: [jobId] });
+    await lockDiaries(tx.db, { jobIds: [jobId], crewUserIds: [crewUserId] });
     const job = await requireVisibleJob(tx, await findJob(tx.db, jobId));
-    if (job.isUnlisted)
+    if (job.isUnlisted || (await isPairBlocked(tx.db, { crewUserId, companyId: job.companyId })))
       throw new ConflictError("job_unlisted", "This job is not taking applications.");
     assertJobStatus(job, ["open"]);
     if (job.lastDate < getToday(tx.clock))

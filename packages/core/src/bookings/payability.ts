@@ -3,6 +3,7 @@ import { countSecuredDays, countTakenPlaces } from "@dailies/db/queries/calendar
 import { getJobRow } from "@dailies/db/queries/jobs";
 import { findPayoutAccount } from "@dailies/db/queries/payouts";
 import type { PencilRow } from "@dailies/db/queries/pencils";
+import { arePartiesActive } from "@dailies/db/queries/suspensions";
 import { PAYMENT_FAILURE_MESSAGES, type PaymentFailure } from "@dailies/rules/payments";
 import { getPencilStatus } from "@dailies/rules/pencils";
 
@@ -18,6 +19,8 @@ export async function findPaymentFailure(
   precedingPencils: PencilRow[] = [],
 ): Promise<PaymentFailure | null> {
   if (getPencilStatus(pencil, clock.now()) !== "held") return "pencil_not_held";
+  // A pencil outlives a suspension only if its payment was being captured, and then failed.
+  if (!(await arePartiesActive(db, pencil))) return "pencil_not_held";
 
   const payoutAccount = await findPayoutAccount(db, { crewUserId: pencil.crewUserId });
   if (!payoutAccount?.payoutsEnabled) return "payouts_incomplete";

@@ -24,7 +24,7 @@ import { lockOwnedCompany } from "./require-owner";
 /**
  * Removes `userId` from their company, if any, and transfers its ownership if they held it.
  * Returns the company's id if no member remains, so that the caller can end its work; else null.
- * Call it in a transaction, before `lockDiaries`.
+ * Call it in a transaction. It locks the company, so any `lockDiaries` call comes first.
  */
 export async function removeFromCompany(tx: Context, userId: string): Promise<string | null> {
   const { companyId } = await lockUser(tx.db, userId);

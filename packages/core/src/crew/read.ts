@@ -1,5 +1,4 @@
 import type { CrewProfile, CrewProfileQuery } from "@dailies/api/crew";
-import { findProfile } from "@dailies/db/queries/profiles";
 import { requireRow } from "@dailies/db/rows";
 import { addDays, listDates } from "@dailies/rules/dates";
 import { listCurrentDates } from "@dailies/rules/shoots";
@@ -10,8 +9,8 @@ import type { ActorContext } from "../context";
 import { loadCv } from "../cvs/cv";
 import { requireOwnJob } from "../jobs/require-job";
 import { getToday } from "../ports/clock";
-import { NotFoundError } from "../refusal";
 import { buildCrewCards } from "./cards";
+import { requireVisibleCrew } from "./require-crew";
 
 const DEFAULT_AVAILABILITY_DAYS = 28;
 
@@ -19,8 +18,7 @@ export async function getCrewProfile(
   context: ActorContext,
   { userId, jobId }: CrewProfileQuery,
 ): Promise<CrewProfile> {
-  const profile = await findProfile(context.db, userId);
-  if (!profile?.isListed) throw new NotFoundError("crew member");
+  const profile = await requireVisibleCrew(context, userId);
 
   const job = jobId ? await requireOwnJob(context, jobId) : null;
   const today = getToday(context.clock);

@@ -3,6 +3,7 @@ import { listPendingApplicantIds } from "@dailies/db/queries/applications";
 import { countTakenPlaces } from "@dailies/db/queries/calendar";
 import { getJobRow, type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
 import { listOpenPencils } from "@dailies/db/queries/pencils";
+import { hasActiveMember } from "@dailies/db/queries/suspensions";
 import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { broadcastCompanyUpdate } from "../companies/broadcast";
@@ -15,15 +16,22 @@ import { runTransaction } from "../transaction";
 import { getJob } from "./read";
 import { assertJobStatus, lockOwnJob } from "./require-job";
 
+interface CloseJobOptions {
+  actorUserId?: string;
+  /** Lets a payment that is being captured complete. By default, such a pencil refuses the close. */
+  skipsCapturing?: boolean;
+}
+
 /** Sets `status`, releases the job's open pencils and notifies its applicants. Needs the job's lock. */
-async function closeJob(
+export async function closeJob(
   tx: Context,
   jobId: string,
   status: "filled" | "cancelled",
-  actorUserId?: string,
+  { actorUserId, skipsCapturing = false }: CloseJobOptions = {},
 ): Promise<void> {
   await updateJobRow(tx.db, jobId, { status });
   for (const pencil of await listOpenPencils(tx.db, { jobId }, tx.clock.now())) {
+    if (pencil.isCapturing && skipsCapturing) continue;
     await transitionPencil(tx, pencil, "release", { actorUserId });
   }
   await notifyUsers(tx, await listPendingApplicantIds(tx.db, jobId), {
@@ -53,7 +61,11 @@ export async function refreshJobStatus(tx: Context, jobId: string): Promise<void
   await dropUnpaidSupersededDates(tx, job, paidCounts);
   const isFilled = listCurrentDates(job).every((date) => (paidCounts.get(date) ?? 0) >= job.places);
   if (job.status === "open" && isFilled) await closeJob(tx, jobId, "filled");
-  if (job.status === "filled" && !isFilled) await updateJobRow(tx.db, jobId, { status: "open" });
+  if (job.status === "filled" && !isFilled) {
+    // A refund must not reopen the job of a suspended or deleted company.
+    const status = (await hasActiveMember(tx.db, job.companyId)) ? "open" : "cancelled";
+    await updateJobRow(tx.db, jobId, { status });
+  }
 }
 
 export function cancelJob(context: ActorContext, jobId: string): Promise<Job> {
@@ -67,7 +79,7 @@ export function cancelJob(context: ActorContext, jobId: string): Promise<Job> {
         "This job has an upcoming paid booking. Ask to cancel that booking first.",
       );
     }
-    await closeJob(tx, jobId, "cancelled", tx.actor.userId);
+    await closeJob(tx, jobId, "cancelled", { actorUserId: tx.actor.userId });
     await broadcastCompanyUpdate(tx, job.companyId);
     return getJob(tx, jobId);
   });

@@ -4,6 +4,7 @@ import { LIMITS } from "@dailies/rules/limits";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import { requireCompanyId } from "../access";
+import { lockActiveActor } from "../accounts/lock-actor";
 import { assertDatesInRange } from "../calendar/date-range";
 import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext } from "../context";
@@ -43,6 +44,7 @@ export async function createJob(
   const companyId = requireCompanyId(context.actor);
   assertDatesInRange(context, input.dates, "dates");
   return runTransaction(context, async (tx) => {
+    await lockActiveActor(tx);
     const job = await insertJob(tx.db, {
       ...toJobFields(input),
       ...shootRole,

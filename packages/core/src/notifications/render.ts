@@ -13,6 +13,7 @@ import { cancellationTemplates } from "./templates/cancellations";
 import { colleagueTemplates } from "./templates/colleagues";
 import { diaryTemplates } from "./templates/diary";
 import { jobTemplates } from "./templates/jobs";
+import { moderationTemplates } from "./templates/moderation";
 import { negotiationTemplates } from "./templates/negotiations";
 import { paymentTemplates } from "./templates/payments";
 import { pencilTemplates } from "./templates/pencils";
@@ -28,6 +29,7 @@ const TEMPLATES: Record<NotificationType, Template> = {
   ...diaryTemplates,
   ...jobTemplates,
   ...negotiationTemplates,
+  ...moderationTemplates,
   ...paymentTemplates,
   ...pencilTemplates,
   ...reminderTemplates,

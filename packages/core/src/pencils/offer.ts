@@ -2,7 +2,7 @@ import type { PencilDetail, PencilInput } from "@dailies/api/pencils";
 import { markApplicationPencilled } from "@dailies/db/queries/applications";
 import type { JobRow } from "@dailies/db/queries/jobs";
 import { insertPencil, listOpenPencils, updatePencil } from "@dailies/db/queries/pencils";
-import { findProfile, type ProfileRow } from "@dailies/db/queries/profiles";
+import type { ProfileRow } from "@dailies/db/queries/profiles";
 import { canPencilDay } from "@dailies/rules/availability";
 import { formatDates } from "@dailies/rules/date-format";
 import { calculatePencilExpiry, NO_EXPIRY_MESSAGE } from "@dailies/rules/pencils";
@@ -10,11 +10,12 @@ import type { KitLine } from "@dailies/rules/pricing";
 
 import { listCalendarDays } from "../calendar/read";
 import type { ActorContext, Context } from "../context";
+import { requireVisibleCrew } from "../crew/require-crew";
 import { appendHistory } from "../history/history";
 import { assertJobStatus, lockOwnJob } from "../jobs/require-job";
 import { notifyPencilParties } from "../notifications/notify";
 import { assertRateMeetsMinimum } from "../rate-minimums/current";
-import { ConflictError, InvalidFieldError, NotFoundError } from "../refusal";
+import { ConflictError, InvalidFieldError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { broadcastPencilUpdate } from "./broadcast";
 import { getPencil } from "./read";
@@ -99,8 +100,7 @@ export async function storeOffer(
   offer: Offer,
 ): Promise<PencilDetail> {
   const { crewUserId, dates, dayRatePence, expiresInHours } = offer;
-  const crew = await findProfile(tx.db, crewUserId);
-  if (!crew?.isListed) throw new NotFoundError("crew member");
+  const crew = await requireVisibleCrew(tx, crewUserId);
   await assertDatesOfferable(tx, job, crew, dates);
   assertJobStatus(job, ["open"]);
   await assertRateMeetsMinimum(tx, { ...job, dayRatePence });

@@ -1,13 +1,13 @@
 import type { Page, PageQuery } from "@dailies/api/paging";
 import type { PendingReview, Review } from "@dailies/api/reviews";
 import type { Party } from "@dailies/db/queries/parties";
-import { findProfile } from "@dailies/db/queries/profiles";
 import { listUnreviewedBookings } from "@dailies/db/queries/review-prompts";
 import { findActiveCompanySummary } from "@dailies/db/queries/review-ratings";
 import { listReviewsBy, listReviewsOf, type ReviewView } from "@dailies/db/queries/reviews";
 
 import { isParty, requireParty } from "../access";
 import type { Actor, ActorContext } from "../context";
+import { requireVisibleCrew } from "../crew/require-crew";
 import { mapPage } from "../paging";
 import { NotFoundError } from "../refusal";
 
@@ -68,8 +68,7 @@ export async function listCrewReviews(
   crewUserId: string,
   page: PageQuery,
 ): Promise<Page<Review>> {
-  const profile = await findProfile(context.db, crewUserId);
-  if (!profile?.isListed) throw new NotFoundError("crew member");
+  await requireVisibleCrew(context, crewUserId);
   return listPublicReviews(context, { crewUserId }, page);
 }
 

@@ -33,7 +33,12 @@ async function loadPreviousCrew(
   const previousJobIds = jobs.flatMap((job) => getPreviousJobId(job) ?? []);
   if (previousJobIds.length === 0) return () => [];
   const today = getToday(context.clock);
-  const rows = await listJobCrew(context.db, previousJobIds, { origin: null }, today);
+  const rows = await listJobCrew(
+    context.db,
+    previousJobIds,
+    { companyId: shoot.companyId, origin: null },
+    today,
+  );
   const cards = await buildCrewCards(
     context,
     rows.map((row) => row.profile),

@@ -2,6 +2,7 @@ import { lockDiaries } from "@dailies/db/queries/locks";
 import { findShoot, type ShootRow } from "@dailies/db/queries/shoots";
 
 import { requireCompanyId } from "../access";
+import { lockActiveActor } from "../accounts/lock-actor";
 import type { ActorContext } from "../context";
 import { NotFoundError } from "../refusal";
 
@@ -18,6 +19,7 @@ export async function requireOwnShoot(
 /** Locks the actor's shoot, its jobs and their pencilled crew. Returns the shoot under the lock. */
 export async function lockOwnShoot(tx: ActorContext, shootId: string): Promise<ShootRow> {
   await requireOwnShoot(tx, shootId);
+  await lockActiveActor(tx);
   await lockDiaries(tx.db, { shootId });
   return requireOwnShoot(tx, shootId);
 }

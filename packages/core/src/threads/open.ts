@@ -1,9 +1,9 @@
 import type { ThreadDetail, ThreadInput } from "@dailies/api/threads";
 import { findJob, type JobRow } from "@dailies/db/queries/jobs";
-import { findProfile } from "@dailies/db/queries/profiles";
 import { findThreadId, hasApplicationOrPencil, upsertThread } from "@dailies/db/queries/threads";
 
 import type { ActorContext } from "../context";
+import { requireVisibleCrew } from "../crew/require-crew";
 import { requireOwnJob } from "../jobs/require-job";
 import { requireVisibleJob } from "../jobs/visibility";
 import { ConflictError, ForbiddenError, NotFoundError } from "../refusal";
@@ -17,15 +17,15 @@ async function requireThreadJob(context: ActorContext, input: ThreadInput): Prom
   return job;
 }
 
-async function createThread({ db, actor }: ActorContext, job: JobRow, input: ThreadInput) {
+async function createThread(context: ActorContext, job: JobRow, input: ThreadInput) {
+  const { db, actor } = context;
   if (actor.role === "crew" && !(await hasApplicationOrPencil(db, input))) {
     throw new ForbiddenError("You can message a production once you’ve applied or been pencilled.");
   }
   if (!job.publishedAt) {
     throw new ConflictError("job_draft", "Publish this job before you message crew about it.");
   }
-  const profile = await findProfile(db, input.crewUserId);
-  if (!profile?.isListed) throw new NotFoundError("crew member");
+  await requireVisibleCrew(context, input.crewUserId);
   return upsertThread(db, { ...input, companyId: job.companyId });
 }
 

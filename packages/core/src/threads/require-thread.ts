@@ -27,6 +27,11 @@ export function listRecipientIds(thread: ThreadAccess, senderUserId: string): st
 
 /** Returns the user-facing reason why `senderUserId` cannot send to `thread`, or null. */
 export function findClosedReason(thread: ThreadAccess, senderUserId: string): string | null {
-  if (listRecipientIds(thread, senderUserId).length > 0) return null;
+  if (thread.blockingSides.includes(senderUserId === thread.crewUserId ? "crew" : "production")) {
+    return "You have blocked this account. You can unblock it in Settings.";
+  }
+  // A blocked sender gets the same reason as for a suspended or deleted recipient.
+  const isBlocked = thread.blockingSides.length > 0;
+  if (!isBlocked && listRecipientIds(thread, senderUserId).length > 0) return null;
   return "This account can no longer receive messages.";
 }

@@ -32,3 +32,7 @@ export async function updateUser(
 ) {
   await db.update(users).set(changes).where(eq(users.id, userId));
 }
+
+export async function isEmailHashBarred(db: Database, emailHash: string): Promise<boolean> {
+  return (await db.$count(users, eq(users.barredEmailHash, emailHash))) > 0;
+}

@@ -10,6 +10,11 @@ export async function getCompanyRow(db: Database, companyId: string) {
   return requireRow(await db.select().from(companies).where(eq(companies.id, companyId)));
 }
 
+export async function findCompanyRow(db: Database, companyId: string) {
+  const [company] = await db.select().from(companies).where(eq(companies.id, companyId));
+  return company;
+}
+
 export async function insertCompany(db: Database, company: NewCompany) {
   return requireRow(await db.insert(companies).values(company).returning());
 }

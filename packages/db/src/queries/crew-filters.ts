@@ -5,10 +5,13 @@ import type { Coordinates } from "@dailies/rules/distance";
 
 import { toNameQuery } from "../schema/name-search";
 import { crewProfiles } from "../schema/profiles";
+import { hasNoBlockWith } from "./blocks";
 import { isInCrewList } from "./crew-list";
 import { isWithinRadius, toUnitVector } from "./distance";
 
 export interface CrewFilters {
+  /** The searching company. Crew who have a block with it are excluded. */
+  companyId: string;
   grades?: string[];
   /** Matches crew with `name`, and also all crew in `grades`. */
   text?: { name: string; grades: string[] };
@@ -25,6 +28,7 @@ export function matchesCrewFilters(filters: CrewFilters, today: string): SQL | u
   const { grades, text, badges = [], maxRatePence, origin } = filters;
   return and(
     sql`${crewProfiles.isListed}`,
+    hasNoBlockWith({ companyId: filters.companyId }, crewProfiles.userId),
     grades && inArray(crewProfiles.grade, grades),
     text &&
       or(

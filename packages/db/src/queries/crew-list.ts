@@ -7,6 +7,7 @@ import { savedCrew } from "../schema/crew-list";
 import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
 import { threads } from "../schema/threads";
+import { hasNoBlockWith } from "./blocks";
 import { isPaidBookingOf } from "./bookings";
 import { crewSummary } from "./summaries";
 
@@ -17,6 +18,10 @@ export function isInCrewList(companyId: string) {
     union all
     select ${bookings.crewUserId} from ${bookings}
     where ${bookings.companyId} = ${companyId} and ${bookings.status} = 'paid')`;
+}
+
+function isVisibleTo(companyId: string) {
+  return and(eq(crewProfiles.isListed, true), hasNoBlockWith({ companyId }, crewProfiles.userId));
 }
 
 function selectEntries(db: Database, companyId: string) {
@@ -42,7 +47,7 @@ function selectEntries(db: Database, companyId: string) {
 
 export async function findCrewListEntry(db: Database, companyId: string, crewUserId: string) {
   const [entry] = await selectEntries(db, companyId).where(
-    and(eq(crewProfiles.userId, crewUserId), eq(crewProfiles.isListed, true)),
+    and(eq(crewProfiles.userId, crewUserId), isVisibleTo(companyId)),
   );
   return entry;
 }
@@ -54,11 +59,7 @@ export async function listCrewListEntries(db: Database, companyId: string, page:
     (select lower(previous.display_name), previous.user_id from ${crewProfiles} as previous where previous.user_id = ${page.cursor})`;
   const rows = await selectEntries(db, companyId)
     .where(
-      and(
-        isInCrewList(companyId),
-        eq(crewProfiles.isListed, true),
-        page.cursor ? isAfterCursor : undefined,
-      ),
+      and(isInCrewList(companyId), isVisibleTo(companyId), page.cursor ? isAfterCursor : undefined),
     )
     .orderBy(sortName, crewProfiles.userId)
     .limit(page.limit + 1);

@@ -20,6 +20,7 @@ import { bookings } from "../schema/bookings";
 import { jobs } from "../schema/jobs";
 import { pencils } from "../schema/pencils";
 import { shoots } from "../schema/shoots";
+import { hasNoBlockWith } from "./blocks";
 import { isOpenAt } from "./day-facts";
 import { isWithinRadius } from "./distance";
 import type { ProfileRow } from "./profiles";
@@ -135,6 +136,7 @@ export function listFeedJobs(db: Database, profile: ProfileRow, page: PageReques
     eq(jobs.department, profile.department),
     gte(jobs.lastDate, today),
     isWithinRadius(jobs, profile),
+    hasNoBlockWith({ crewUserId: profile.userId }, jobs.companyId),
   );
   return listCrewJobs(db, profile.userId, isMatch, page);
 }

@@ -23,6 +23,7 @@ import { notifications } from "../schema/notifications";
 import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
 import { messages } from "../schema/threads";
+import { hasNoBlockWith } from "./blocks";
 import { isWithinRadius } from "./distance";
 import type { JobRow } from "./jobs";
 
@@ -54,6 +55,7 @@ export async function insertJobAlerts(
     select ${crewProfiles.userId}, ${id}, 'job_alert', ${job.id}, ${now.toISOString()} from ${crewProfiles}
     where ${crewProfiles.isListed} and ${crewProfiles.department} = ${job.department} and ${isWithinRadius(job)}
       and ${crewProfiles.userId} not in (select ${alertPrefs.userId} from ${alertPrefs} where not ${alertPrefs.enabled})
+      and ${hasNoBlockWith({ companyId: job.companyId }, crewProfiles.userId)}
     on conflict do nothing
     returning user_id as "userId"
   `);

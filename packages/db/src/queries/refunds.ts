@@ -9,7 +9,7 @@ import {
 } from "@dailies/rules/refunds";
 
 import type { Database } from "../client";
-import { isBeforeCursor, type PageRequest, toPage } from "../rows";
+import { isBeforeCursor, type PageRequest, toContainsPattern, toPage } from "../rows";
 import { companies, users } from "../schema/accounts";
 import { bookings } from "../schema/bookings";
 import { cancellations } from "../schema/cancellations";
@@ -53,7 +53,7 @@ function matchesFilter(filter: StaffBookingFilter, now: Date): SQL | undefined {
 
 /** Matches part of a name, job title or PO number, or a whole e-mail address, invoice number or id. */
 function matchesText(text: string): SQL | undefined {
-  const pattern = `%${text.replace(/[\\%_]/g, "\\$&")}%`;
+  const pattern = toContainsPattern(text);
   const lowerCaseText = text.toLowerCase();
   return or(
     ...[jobs.title, jobs.poNumber, companies.name, crewProfiles.displayName].map((column) =>

@@ -10,6 +10,7 @@ import { jobs } from "../schema/jobs";
 import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
 import { messages, threadReadStates, threads } from "../schema/threads";
+import { selectBlockingSides } from "./blocks";
 import { isPaidBookingOf } from "./bookings";
 import { hasParty, type Party } from "./parties";
 import { companySummary, crewSummary, jobSummary } from "./summaries";
@@ -65,6 +66,7 @@ const getThreadAccessQuery = definePreparedQuery((db) =>
       hasPaidBooking: exists(
         db.select({ id: bookings.id }).from(bookings).where(isPaidBookingOf(threads)),
       ).mapWith(Boolean),
+      blockingSides: selectBlockingSides(threads),
       members: sql<{ userId: string; name: string | null }[]>`json_agg(
         json_build_object('userId', ${users.id}, 'name', nullif(${users.name}, ''))
       )`,

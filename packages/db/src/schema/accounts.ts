@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   type AnyPgColumn,
   boolean,
@@ -28,11 +29,27 @@ export const users = pgTable(
     companyId: uuid().references((): AnyPgColumn => companies.id),
     isStaff: boolean().notNull().default(false),
     suspendedAt: instant(),
+    suspensionReason: text(),
     deletedAt: instant(),
+    /** Set by the second erasure, once no request from before the deletion can be in flight. */
+    deletionFinishedAt: instant(),
+    /** The keyed hash of the address of an account that was deleted while suspended. */
+    barredEmailHash: text(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [index().on(table.companyId)],
+  (table) => [
+    index().on(table.companyId),
+    index("users_suspended_index")
+      .on(table.id)
+      .where(sql`suspended_at is not null`),
+    index("users_barred_index")
+      .on(table.barredEmailHash)
+      .where(sql`barred_email_hash is not null`),
+    index("users_unfinished_deletion_index")
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null and deletion_finished_at is null`),
+  ],
 );
 
 export const companies = pgTable("companies", {

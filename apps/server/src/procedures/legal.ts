@@ -1,0 +1,5 @@
+import { os } from "../orpc/context";
+
+export const legalProcedures = {
+  getOperator: os.legal.getOperator.handler(({ context }) => context.settings.operator),
+};

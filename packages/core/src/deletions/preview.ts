@@ -1,0 +1,41 @@
+import type { DeletionBlocker, DeletionPreview } from "@dailies/api/deletions";
+import { listMemberIds } from "@dailies/db/queries/companies";
+import { findUnfinishedBooking } from "@dailies/db/queries/deletions";
+import type { Party } from "@dailies/db/queries/parties";
+import { summariseDates } from "@dailies/rules/date-format";
+
+import type { Actor, Context } from "../context";
+import { getToday } from "../ports/clock";
+
+async function findBlocker({ db, clock }: Context, party: Party): Promise<DeletionBlocker | null> {
+  const today = getToday(clock);
+  const booking = await findUnfinishedBooking(db, party, today);
+  if (!booking) return null;
+
+  const bookingName = `${booking.jobTitle} (${summariseDates(booking.dates, today)})`;
+  if (booking.paymentStatus === "captured") {
+    return {
+      bookingId: booking.id,
+      code: "booking_upcoming",
+      message: `You have a paid booking for ${bookingName}. You can delete your account once its last day has passed, or once it is cancelled and refunded.`,
+    };
+  }
+  const transferName = booking.paymentStatus === "refunding" ? "refund" : "payment";
+  return {
+    bookingId: booking.id,
+    code: "payment_in_progress",
+    message: `The ${transferName} for ${bookingName} is going through. You cannot delete your account until it has finished.`,
+  };
+}
+
+/** Only a result under `lockAccount` is binding. */
+export async function previewDeletion(
+  context: Context,
+  { userId, companyId }: Pick<Actor, "userId" | "companyId">,
+): Promise<DeletionPreview> {
+  const hasColleagues =
+    companyId !== null && (await listMemberIds(context.db, companyId)).length > 1;
+  if (hasColleagues) return { hasColleagues, blocker: null };
+  const party = companyId === null ? { crewUserId: userId } : { companyId };
+  return { hasColleagues, blocker: await findBlocker(context, party) };
+}

@@ -1,0 +1,123 @@
+import { and, desc, eq, ilike, inArray, isNotNull, isNull, or } from "drizzle-orm";
+
+import type { ApplicationStatus } from "@dailies/rules/applications";
+
+import type { Database } from "../client";
+import { isBeforeCursor, type PageRequest, toContainsPattern, toPage } from "../rows";
+import { companies, users } from "../schema/accounts";
+import { applications } from "../schema/applications";
+import { jobs } from "../schema/jobs";
+import { crewProfiles } from "../schema/profiles";
+
+const isActive = and(isNull(users.suspendedAt), isNull(users.deletedAt));
+
+/** Returns whether the user is neither suspended nor deleted, and keeps that so until `db` ends. */
+export async function lockIfActive(db: Database, userId: string): Promise<boolean> {
+  const rows = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, userId), isActive))
+    .for("share");
+  return rows.length > 0;
+}
+
+export async function hasActiveMember(db: Database, companyId: string): Promise<boolean> {
+  return (await db.$count(users, and(eq(users.companyId, companyId), isActive))) > 0;
+}
+
+/** Returns whether both the crew member and at least one member of the company are active. */
+export async function arePartiesActive(
+  db: Database,
+  { crewUserId, companyId }: { crewUserId: string; companyId: string },
+): Promise<boolean> {
+  const activeRoles = await db
+    .selectDistinct({ role: users.role })
+    .from(users)
+    .where(and(or(eq(users.id, crewUserId), eq(users.companyId, companyId)), isActive));
+  return activeRoles.length === 2;
+}
+
+export async function setProfileListed(db: Database, userId: string, isListed: boolean) {
+  await db.update(crewProfiles).set({ isListed }).where(eq(crewProfiles.userId, userId));
+}
+
+export function listJobStatuses(db: Database, companyId: string) {
+  return db
+    .select({ id: jobs.id, status: jobs.status })
+    .from(jobs)
+    .where(eq(jobs.companyId, companyId));
+}
+
+/** Sets `status` on the crew member's pending applications: all, or those to `companyId`. */
+export async function closePendingApplications(
+  db: Database,
+  { crewUserId, companyId }: { crewUserId: string; companyId?: string },
+  status: ApplicationStatus,
+) {
+  const isToCompany = companyId
+    ? inArray(
+        applications.jobId,
+        db.select({ id: jobs.id }).from(jobs).where(eq(jobs.companyId, companyId)),
+      )
+    : undefined;
+  await db
+    .update(applications)
+    .set({ status })
+    .where(
+      and(eq(applications.crewUserId, crewUserId), eq(applications.status, "applied"), isToCompany),
+    );
+}
+
+function selectPersonViews(db: Database) {
+  return db
+    .select({
+      id: users.id,
+      email: users.email,
+      role: users.role,
+      typedName: users.name,
+      displayName: crewProfiles.displayName,
+      companyName: companies.name,
+      suspendedAt: users.suspendedAt,
+      suspensionReason: users.suspensionReason,
+      deletedAt: users.deletedAt,
+    })
+    .from(users)
+    .leftJoin(crewProfiles, eq(crewProfiles.userId, users.id))
+    .leftJoin(companies, eq(companies.id, users.companyId));
+}
+
+export type PersonView = Awaited<ReturnType<typeof selectPersonViews>>[number];
+
+export function listPersonViewsByIds(db: Database, userIds: string[]): Promise<PersonView[]> {
+  return selectPersonViews(db).where(inArray(users.id, userIds));
+}
+
+interface PersonSearch {
+  text: string;
+  /** The keyed hash of `text`, which finds a deleted account whose address is barred. */
+  emailHash: string;
+}
+
+function matchesSearch({ text, emailHash }: PersonSearch) {
+  const columns = [users.email, users.name, crewProfiles.displayName, companies.name];
+  const containsText = or(...columns.map((column) => ilike(column, toContainsPattern(text))));
+  return or(and(isNull(users.deletedAt), containsText), eq(users.barredEmailHash, emailHash));
+}
+
+/** Lists the users who match `search` or, when it is null, the suspended users. */
+export async function listPersonViews(
+  db: Database,
+  search: PersonSearch | null,
+  page: PageRequest,
+) {
+  const rows = await selectPersonViews(db)
+    .where(
+      and(
+        search ? matchesSearch(search) : isNotNull(users.suspendedAt),
+        isBeforeCursor(users.id, page),
+      ),
+    )
+    .orderBy(desc(users.id))
+    .limit(page.limit + 1);
+  return toPage(rows, page);
+}
