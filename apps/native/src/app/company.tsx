@@ -1,18 +1,24 @@
 import { useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
 
 import { SetupForm, useFinishSetup } from "@/components/accounts/setup-form";
+import { CompanyDetails } from "@/components/colleagues/company-details";
+import { ReceivedInvitations } from "@/components/colleagues/received-invitations";
 import { CompanySections } from "@/components/companies/company-sections";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import type { Company } from "@dailies/api/types.gen";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { COLLEAGUES_TEXT } from "@dailies/client/colleagues/labels";
 import { useCompanyForm } from "@dailies/client/companies/company-form";
 import { COMPANY_TEXT } from "@dailies/client/companies/labels";
 import { getCompanyQuery } from "@dailies/client/companies/queries";
 import { useClient } from "@dailies/client/context";
 
-function CompanyEditor({ company }: { company: Company | null }) {
+function CompanyEditor({ company, children }: { company: Company | null; children: ReactNode }) {
   const form = useCompanyForm(company, useFinishSetup(COMPANY_TEXT.savedMessage));
   return (
     <SetupForm form={form} text={COMPANY_TEXT}>
+      {children}
       <CompanySections form={form} />
     </SetupForm>
   );
@@ -20,9 +26,19 @@ function CompanyEditor({ company }: { company: Company | null }) {
 
 export default function CompanyScreen() {
   const query = useQuery(getCompanyQuery(useClient()));
+  const account = useAccount();
+  const finishSetup = useFinishSetup(COLLEAGUES_TEXT.joinedMessage);
   return (
     <QueryScreen title={COMPANY_TEXT.title} query={query}>
-      {(company) => <CompanyEditor company={company} />}
+      {(company) =>
+        company && company.ownerUserId !== account.id ? (
+          <CompanyDetails company={company} />
+        ) : (
+          <CompanyEditor company={company}>
+            {!company && <ReceivedInvitations onJoined={finishSetup} />}
+          </CompanyEditor>
+        )
+      }
     </QueryScreen>
   );
 }

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
 import { SetupTopBar } from "@/components/accounts/setup-top-bar";
+import { ReceivedInvitations } from "@/components/colleagues/received-invitations";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Screen } from "@/components/ui/screen";
@@ -33,6 +34,7 @@ export default function RoleScreen() {
         />
       }
     >
+      <ReceivedInvitations />
       <View role="radiogroup" aria-label={ROLE_CHOICE_TITLE} className="gap-2.5">
         {ROLE_OPTIONS.map(({ value, label, description }) => {
           const isSelected = value === role;

@@ -45,12 +45,14 @@ export function getCrewJobTag({ status, application, dates }: Job, today: IsoDat
 
 /** Returns the sentence that replaces the application form, or null when crew can apply. */
 export function findApplicationNotice(
-  job: Pick<Job, "status" | "application" | "dates" | "company">,
+  job: Pick<Job, "status" | "application" | "dates" | "company" | "isUnlisted">,
   today: IsoDate,
 ): string | null {
   if (job.status === "cancelled") return "This job has been cancelled.";
   if (job.status === "filled") return "This job has been filled.";
   if (job.dates.every((date) => date < today)) return "This job’s dates have passed.";
+  if (job.isUnlisted)
+    return `${job.company.name} is pencilling crew for this job directly, so there is no need to apply.`;
   if (!job.application) return null;
   const notices: Record<ApplicationStatus, string> = {
     applied: `You have applied. We’ll tell you when ${job.company.name} answers.`,

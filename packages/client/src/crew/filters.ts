@@ -9,6 +9,7 @@ export interface CrewFilters {
   grade?: string;
   badges?: BadgeType[];
   maxRatePence?: number;
+  isInCrewList?: boolean;
 }
 
 export interface CrewSearchFilters extends CrewFilters {
@@ -35,6 +36,7 @@ function isPositiveInteger(value: unknown): value is number {
 /** Keeps the well-formed, non-empty filters of `params`, which may come from a typed URL. */
 export function parseCrewFilters(params: Partial<Record<keyof CrewFilters, unknown>>): CrewFilters {
   return {
+    isInCrewList: params.isInCrewList === true ? true : undefined,
     grade: parseTextParam(params.grade),
     badges: parseListParam(params.badges, isBadgeType),
     maxRatePence: isPositiveInteger(params.maxRatePence) ? params.maxRatePence : undefined,
@@ -57,7 +59,7 @@ export function countActiveFilters({ badges = [], ...filters }: CrewSearchFilter
   return badges.length + Object.values(filters).filter((value) => value !== undefined).length;
 }
 
-/** Applies `changes`, in which an empty string, an empty list or zero clears a filter. */
+/** Applies `changes`, in which an empty string, an empty list, zero or false clears a filter. */
 export function updateFilters(
   filters: CrewSearchFilters,
   changes: CrewSearchFilters,

@@ -1,4 +1,5 @@
 import { getRollingCalendarQuery } from "../calendar/queries";
+import { getCrewCallSheetsQuery } from "../call-sheets/queries";
 import type { Client } from "../client";
 import { getFeedQuery } from "../jobs/queries";
 import { getPayoutStatusQuery } from "../payouts/queries";
@@ -12,6 +13,7 @@ export function prefetchCrewHome(client: Client): void {
   void queryClient.prefetchQuery(getProfileQuery(client));
   void queryClient.prefetchQuery(getRollingCalendarQuery(client));
   void queryClient.prefetchQuery(getPayoutStatusQuery(client));
+  void queryClient.prefetchQuery(getCrewCallSheetsQuery(client));
   void queryClient.prefetchInfiniteQuery(getOpenPencilsQuery(client));
   void queryClient.prefetchInfiniteQuery(getFeedQuery(client));
   void queryClient.prefetchInfiniteQuery(getPendingReviewsQuery(client));

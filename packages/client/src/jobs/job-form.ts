@@ -23,6 +23,10 @@ export const JOB_FIELD_TEXT = {
     placeholder: "07:30",
     hint: "Needed only to pencil crew on the day.",
   },
+  isUnlisted: {
+    label: "Unlisted",
+    hint: "For direct pencils only. Crew get no alert and cannot apply.",
+  },
   places: { label: "Places", hint: "How many people you need each day." },
   poNumber: {
     label: "PO number",
@@ -36,6 +40,12 @@ export interface JobFormSource {
   job?: Job;
   /** The job that a new job duplicates. */
   template?: Job;
+}
+
+function describePublishing({ isUnlisted }: JobValues): string {
+  return isUnlisted
+    ? "Only crew you pencil or message will see this job."
+    : "Publishing alerts matching crew nearby and shows you who is free.";
 }
 
 export function useJobForm(
@@ -81,7 +91,9 @@ export function useJobForm(
     title: job ? "Edit job" : "Post a job",
     subtitle: isPublished
       ? "Existing pencils and bookings keep their rate."
-      : "Publishing alerts matching crew nearby and shows you who is free.",
+      : describePublishing(form.values),
+    // Crew have already seen a job that was published as listed.
+    canUnlist: !isPublished || job?.isUnlisted === true,
     submitLabel: isPublished ? "Save changes" : "Publish",
     saveDraft: isPublished ? null : () => submitWithStatus("draft"),
   };

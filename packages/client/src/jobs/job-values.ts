@@ -11,6 +11,7 @@ export interface JobValues extends Pick<
   callTime: string;
   dayRatePence: string;
   places: string;
+  isUnlisted: boolean;
   poNumber: string;
 }
 
@@ -26,6 +27,7 @@ export const EMPTY_JOB_VALUES: JobValues = {
   dayRatePence: "",
   description: "",
   places: "1",
+  isUnlisted: false,
   poNumber: "",
   status: "open",
 };
@@ -41,6 +43,7 @@ export function toJobValues(job: JobFields): JobValues {
     dayRatePence: formatMoneyText(job.dayRatePence),
     description: job.description,
     places: String(job.places),
+    isUnlisted: job.isUnlisted,
     poNumber: job.poNumber ?? "",
     status: "open",
   };

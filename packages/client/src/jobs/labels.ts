@@ -32,7 +32,7 @@ export const NO_JOB_PENCILS = {
   description: "Pencil someone from Suggested or Applicants to hold their dates.",
 };
 
-export type JobFactKind = "dates" | "callTime" | "location" | "rate";
+export type JobFactKind = "dates" | "callTime" | "location" | "rate" | "unlisted";
 
 function formatJobLocation({ town, postcode, distanceMiles }: Job): string {
   if (distanceMiles !== undefined) return `${town} · ${formatDistance(distanceMiles)}`;
@@ -52,6 +52,7 @@ export function listJobFacts(job: Job, today: IsoDate) {
     { kind: "callTime", text: job.callTime && `${job.callTime} call` },
     { kind: "location", text: formatJobLocation(job) },
     { kind: "rate", text: `${formatRate(job.dayRatePence)} a day` },
+    { kind: "unlisted", text: job.isUnlisted ? "Unlisted" : null },
   ];
   return facts.filter(({ text }) => text !== null);
 }

@@ -15,10 +15,6 @@ import { normaliseTimeText } from "../jobs/job-values";
 export const SHOOT_FIELD_TEXT = {
   ...JOB_FIELD_TEXT,
   name: { label: "Shoot name", placeholder: "Spring car commercial" },
-  isUnlisted: {
-    label: "Unlisted",
-    hint: "For direct pencils only. Crew get no alert and cannot apply.",
-  },
 };
 
 export const ADD_ROLE_TEXT = {

@@ -3,9 +3,11 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { Checkbox } from "@/components/ui/checkbox";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Select } from "@/components/ui/select";
 import { Text } from "@/components/ui/text";
+import { CREW_LIST_TEXT } from "@dailies/client/crew-list/labels";
 import { listGradeFilterOptions, listMaxRateOptions } from "@dailies/client/crew/filter-options";
 import {
   countActiveFilters,
@@ -44,6 +46,12 @@ export function CrewFilterBar({ filters, onChange, department, children }: CrewF
       </View>
       {isExpanded && (
         <>
+          <Checkbox
+            label={CREW_LIST_TEXT.filterLabel}
+            hint={CREW_LIST_TEXT.description}
+            value={filters.isInCrewList === true}
+            onChange={(isInCrewList) => onChange(updateFilters(filters, { isInCrewList }))}
+          />
           {children}
           <Select
             label="Grade"

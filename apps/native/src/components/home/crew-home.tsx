@@ -3,6 +3,7 @@ import { useEffect } from "react";
 
 import { PushPrompt } from "@/components/alert-prefs/push-prompt";
 import { EntryRow } from "@/components/calendar/entry-row";
+import { UpcomingCallSheets } from "@/components/call-sheets/upcoming-call-sheets";
 import { JobFeed } from "@/components/jobs/job-feed";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
 import { PayoutPrompt } from "@/components/payouts/payout-prompt";
@@ -51,6 +52,7 @@ export function CrewHome() {
           >
             <RatePrompt profile={profile} />
             <PayoutPrompt />
+            <UpcomingCallSheets />
             <OpenPencils />
             <ReviewPrompt />
             <PushPrompt reason="Get new jobs, pencils and messages the moment they arrive." />

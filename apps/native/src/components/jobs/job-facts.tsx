@@ -1,6 +1,7 @@
 import IconCalendar from "@tabler/icons-react-native/IconCalendar";
 import IconClock from "@tabler/icons-react-native/IconClock";
 import IconCurrencyPound from "@tabler/icons-react-native/IconCurrencyPound";
+import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import { View } from "react-native";
 
@@ -15,6 +16,7 @@ const FACT_ICONS: Record<JobFactKind, IconComponent> = {
   callTime: IconClock,
   location: IconMapPin,
   rate: IconCurrencyPound,
+  unlisted: IconEyeOff,
 };
 
 export function JobFacts({ job }: { job: Job }) {

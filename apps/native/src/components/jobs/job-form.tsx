@@ -4,13 +4,14 @@ import { DayRateField } from "@/components/rate-minimums/day-rate-field";
 import { RoleFields } from "@/components/roles/role-fields";
 import { DatesField } from "@/components/ui/date-picker";
 import { FormScreen } from "@/components/ui/form-screen";
+import { SwitchField } from "@/components/ui/switch";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { JOB_FIELD_TEXT, type JobFormSource, useJobForm } from "@dailies/client/jobs/job-form";
 
 export function JobForm(source: JobFormSource) {
   const { toasts } = useDevice();
-  const { form, saveDraft, ...screen } = useJobForm(source, ({ id }, message) => {
+  const { form, saveDraft, canUnlist, ...screen } = useJobForm(source, ({ id }, message) => {
     toasts.showSuccess(message);
     if (source.job) router.dismissTo(`/jobs/${id}`);
     else router.replace(`/jobs/${id}`);
@@ -82,6 +83,11 @@ export function JobForm(source: JobFormSource) {
           />
         )}
       </form.Field>
+      {canUnlist && (
+        <form.Field name="isUnlisted">
+          {(field) => <SwitchField field={field} {...JOB_FIELD_TEXT.isUnlisted} />}
+        </form.Field>
+      )}
     </FormScreen>
   );
 }

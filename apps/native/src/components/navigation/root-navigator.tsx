@@ -7,6 +7,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { useSession } from "@/sessions/session";
 import type { Account } from "@dailies/api/types.gen";
 import { getAccountQuery } from "@dailies/client/accounts/queries";
+import { useCompanyCacheReset } from "@dailies/client/colleagues/use-company-cache-reset";
 import { useClient } from "@dailies/client/context";
 import { useLiveUpdates } from "@dailies/client/live/use-live-updates";
 
@@ -39,6 +40,7 @@ function GuardedStack({ account }: { account: Account | null }) {
 function SignedInNavigator() {
   const query = useQuery(getAccountQuery(useClient()));
   useLiveUpdates();
+  useCompanyCacheReset(query.data?.company?.id);
 
   if (query.data) return <GuardedStack account={query.data} />;
   return (

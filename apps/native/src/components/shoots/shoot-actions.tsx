@@ -1,4 +1,5 @@
 import IconCalendarShare from "@tabler/icons-react-native/IconCalendarShare";
+import IconClipboardText from "@tabler/icons-react-native/IconClipboardText";
 import IconCopy from "@tabler/icons-react-native/IconCopy";
 import IconDots from "@tabler/icons-react-native/IconDots";
 import IconEdit from "@tabler/icons-react-native/IconEdit";
@@ -14,6 +15,7 @@ const TITLE = "Manage shoot";
 export function ShootActions({ id }: { id: string }) {
   const [isOpen, setIsOpen] = useState(false);
   const links = [
+    { title: "Call sheets and costs", icon: IconClipboardText, path: `/shoots/${id}/call-sheets` },
     { title: "Move dates", icon: IconCalendarShare, path: `/shoots/${id}/move` },
     { title: "Edit shoot", icon: IconEdit, path: `/shoots/${id}/edit` },
     { title: "Use again", icon: IconCopy, path: `/shoots/new?templateId=${id}` },

@@ -13,6 +13,7 @@ import { SubmitButton } from "./submit-button";
 interface FormScreenProps extends ScreenProps {
   form: FormStatus;
   submitLabel: string;
+  isSubmitDisabled?: boolean;
   /** Another way to submit the form, offered after its last field. */
   secondarySubmit?: { label: string; submit: FormStatus["submit"] };
 }
@@ -25,6 +26,7 @@ function measureTop(view: View, ancestor: View): Promise<number> {
 export function FormScreen({
   form,
   submitLabel,
+  isSubmitDisabled,
   secondarySubmit,
   footer,
   children,
@@ -57,7 +59,12 @@ export function FormScreen({
       scrollRef={scrollRef}
       footer={
         <>
-          <SubmitButton form={form} label={submitLabel} onPress={() => submitForm(form.submit)} />
+          <SubmitButton
+            form={form}
+            label={submitLabel}
+            disabled={isSubmitDisabled}
+            onPress={() => submitForm(form.submit)}
+          />
           {footer}
         </>
       }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { ToggleChip } from "@/components/ui/chip";
 import { Select } from "@/components/ui/select";
+import { CREW_LIST_TEXT } from "@dailies/client/crew-list/labels";
 import { listGradeFilterOptions, listMaxRateOptions } from "@dailies/client/crew/filter-options";
 import {
   type CrewFilterProps,
@@ -22,6 +23,12 @@ export function CrewFilterChips({ filters, onChange, department, children }: Cre
   return (
     <fieldset aria-label="Filters" className="mb-3.5 flex min-w-0 flex-wrap gap-2">
       {children}
+      <ToggleChip
+        pressed={filters.isInCrewList === true}
+        onPressedChange={(isInCrewList) => onChange(updateFilters(filters, { isInCrewList }))}
+      >
+        {CREW_LIST_TEXT.filterLabel}
+      </ToggleChip>
       <Select
         variant="chip"
         aria-label="Grade"

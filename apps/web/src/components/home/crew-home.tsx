@@ -1,6 +1,7 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 
 import { EntryRow } from "@/components/calendar/entry-row";
+import { UpcomingCallSheets } from "@/components/call-sheets/upcoming-call-sheets";
 import { JobFeed } from "@/components/jobs/job-feed";
 import { PayoutPrompt } from "@/components/payouts/payout-prompt";
 import { OpenPencils } from "@/components/pencils/open-pencils";
@@ -40,6 +41,7 @@ export function CrewHome() {
       <DetailLayout
         summary={
           <>
+            <UpcomingCallSheets />
             <OpenPencils />
             {nextBooking && (
               <DetailSection title={nextBooking.heading}>

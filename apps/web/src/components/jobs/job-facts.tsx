@@ -3,6 +3,7 @@ import {
   IconCalendar,
   IconClock,
   IconCurrencyPound,
+  IconEyeOff,
   IconMapPin,
 } from "@tabler/icons-react";
 
@@ -16,6 +17,7 @@ const FACT_ICONS: Record<JobFactKind, Icon> = {
   callTime: IconClock,
   location: IconMapPin,
   rate: IconCurrencyPound,
+  unlisted: IconEyeOff,
 };
 
 export function JobFacts({ job }: { job: Job }) {

@@ -7,13 +7,14 @@ import { Button } from "@/components/ui/button";
 import { DatesField } from "@/components/ui/dates-field";
 import { focusFirstInvalidControl, Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
+import { SwitchField } from "@/components/ui/switch";
 import { TextareaField, TextField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { JOB_FIELD_TEXT, type JobFormSource, useJobForm } from "@dailies/client/jobs/job-form";
 
 export function JobForm(source: JobFormSource) {
   const navigate = useNavigate();
-  const { form, title, subtitle, submitLabel, saveDraft } = useJobForm(
+  const { form, title, subtitle, submitLabel, saveDraft, canUnlist } = useJobForm(
     source,
     ({ id }, message) => {
       toast.success(message);
@@ -61,6 +62,11 @@ export function JobForm(source: JobFormSource) {
           <form.Field name="description">
             {(field) => <TextareaField field={field} isOptional {...JOB_FIELD_TEXT.description} />}
           </form.Field>
+          {canUnlist && (
+            <form.Field name="isUnlisted">
+              {(field) => <SwitchField field={field} {...JOB_FIELD_TEXT.isUnlisted} />}
+            </form.Field>
+          )}
           <form.Field name="poNumber">
             {(field) => <TextField field={field} isOptional {...JOB_FIELD_TEXT.poNumber} />}
           </form.Field>

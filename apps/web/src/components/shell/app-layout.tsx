@@ -5,6 +5,7 @@ import { localStore } from "@/lib/local-store";
 import { saveSessionHint } from "@/lib/session-hint";
 import { getRedirectPath, getStartPath } from "@dailies/client/accounts/paths";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { useCompanyCacheReset } from "@dailies/client/colleagues/use-company-cache-reset";
 import { useLiveUpdates } from "@dailies/client/live/use-live-updates";
 import { ThreadsProvider } from "@dailies/client/threads/provider";
 
@@ -34,6 +35,7 @@ export function AppLayout() {
   const account = useAccount();
   useEffect(() => saveSessionHint(account), [account]);
   useLiveUpdates();
+  useCompanyCacheReset(account.company?.id);
 
   return (
     <PageLayout logoPath="/home" header={<AppHeader />}>

@@ -1,5 +1,6 @@
 import {
   type Icon,
+  IconBookmark,
   IconBuilding,
   IconBuildingBank,
   IconCalendar,
@@ -13,6 +14,7 @@ import {
   IconShieldCheck,
   IconUser,
   IconUsers,
+  IconUsersGroup,
 } from "@tabler/icons-react";
 import type { LinkProps } from "@tanstack/react-router";
 import type { ComponentType } from "react";
@@ -68,6 +70,12 @@ export function listAccountItems(account: Account): NavigationItem[] {
     items.push({ to: "/badges", label: "Badges", icon: IconRosetteDiscountCheck });
   if (account.role === "production")
     items.push({ to: "/company", label: "Company", icon: IconBuilding });
+  if (account.company) {
+    items.push(
+      { to: "/colleagues", label: "Colleagues", icon: IconUsersGroup },
+      { to: "/crew-list", label: "Crew list", icon: IconBookmark },
+    );
+  }
   if (account.isStaff) items.push({ to: "/staff", label: "Staff console", icon: IconShieldCheck });
   if (account.isStaff && account.role === null)
     items.push({ to: "/role", label: "Choose a role", icon: IconUser });

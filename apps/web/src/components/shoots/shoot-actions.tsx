@@ -1,18 +1,23 @@
 import {
   IconCalendarShare,
+  IconClipboardText,
   IconCopy,
   IconCreditCard,
   IconDots,
+  IconDownload,
   IconEdit,
 } from "@tabler/icons-react";
 import { Link } from "@tanstack/react-router";
 
 import { Button, ButtonLink } from "@/components/ui/button";
 import { Menu, MenuItem } from "@/components/ui/menu";
+import { saveFile } from "@/lib/save-file";
+import { useCostReportExport } from "@dailies/client/call-sheets/mutations";
 import type { Grid } from "@dailies/client/shoots/grid";
 import { formatPayLabel } from "@dailies/client/shoots/labels";
 
 export function ShootActions({ id, grid }: { id: string; grid: Grid }) {
+  const costReport = useCostReportExport(id, saveFile);
   return (
     <>
       <Menu trigger={<Button size="icon" icon={IconDots} aria-label="Manage shoot" />}>
@@ -22,9 +27,15 @@ export function ShootActions({ id, grid }: { id: string; grid: Grid }) {
         <MenuItem icon={IconCopy} render={<Link to="/shoots/new" search={{ templateId: id }} />}>
           Use again
         </MenuItem>
+        <MenuItem icon={IconDownload} onClick={() => costReport.mutate()}>
+          Cost report (CSV)
+        </MenuItem>
       </Menu>
       <ButtonLink to="/shoots/$id/move" params={{ id }} size="sm" icon={IconCalendarShare}>
         Move dates
+      </ButtonLink>
+      <ButtonLink to="/shoots/$id/call-sheets" params={{ id }} size="sm" icon={IconClipboardText}>
+        Call sheets
       </ButtonLink>
       {grid.holdCount > 0 && (
         <ButtonLink

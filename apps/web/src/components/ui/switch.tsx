@@ -3,6 +3,9 @@ import { Switch as BaseSwitch } from "@base-ui/react/switch";
 import type { ReactNode } from "react";
 
 import { cn } from "@/lib/cn";
+import { getFieldError } from "@dailies/client/forms/field";
+
+import type { BoundFieldProps } from "./field";
 
 interface SwitchProps extends Omit<BaseSwitch.Root.Props, "className"> {
   label: string;
@@ -35,5 +38,16 @@ export function Switch({ label, description, className, ...props }: SwitchProps)
       </div>
       <SwitchControl {...props} />
     </BaseField.Root>
+  );
+}
+
+export function SwitchField({ field, label, hint }: BoundFieldProps<boolean>) {
+  return (
+    <Switch
+      label={label}
+      description={getFieldError(field) ?? hint}
+      checked={field.state.value}
+      onCheckedChange={(isChecked) => field.handleChange(isChecked)}
+    />
   );
 }

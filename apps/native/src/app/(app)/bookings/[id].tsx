@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
 import { BookingSummary } from "@/components/bookings/booking-summary";
+import { UpcomingCallSheets } from "@/components/call-sheets/upcoming-call-sheets";
 import { CancellationCard } from "@/components/cancellations/cancellation-card";
 import { CancellationPrompt } from "@/components/cancellations/cancellation-prompt";
 import { HistorySection } from "@/components/history/history-section";
@@ -27,6 +28,7 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
       <BookingSummary booking={booking} />
       <CancellationCard booking={booking} />
       <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
+      <UpcomingCallSheets bookingId={booking.id} />
       <TermsSection pencil={booking.pencil} />
       {booking.paidAt !== null && <PriceSection table={priceTable} />}
       <InvoicesSection invoices={booking.invoices} />

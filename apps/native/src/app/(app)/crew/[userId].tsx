@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 
 import { BadgesSection } from "@/components/badges/profile-badges";
+import { CrewListSection } from "@/components/crew-list/crew-list-section";
 import { ProfileHeader } from "@/components/crew/profile-header";
 import {
   AvailabilitySection,
@@ -20,6 +21,7 @@ import { Screen } from "@/components/ui/screen";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
+import { getCrewListEntryQuery } from "@dailies/client/crew-list/queries";
 import { listCrewDetails } from "@dailies/client/crew/labels";
 import { getCrewProfileQuery } from "@dailies/client/crew/queries";
 import { usePagedList } from "@dailies/client/paging";
@@ -38,6 +40,10 @@ export default function CrewProfileScreen() {
   const { userId, jobId } = useLocalSearchParams<{ userId: string; jobId?: string }>();
   const isProduction = useAccount().role === "production";
   const client = useClient();
+  const crewListQuery = useQuery({
+    ...getCrewListEntryQuery(useClient(), userId),
+    enabled: isProduction,
+  });
   const query = useQuery(getCrewProfileQuery(client, userId, jobId));
   const reviews = usePagedList(getCrewReviewsQuery(client, userId));
   return (
@@ -53,6 +59,7 @@ export default function CrewProfileScreen() {
           <ShowreelSection crew={crew} />
           <KitSection crew={crew} />
           <ContactSection crew={crew} />
+          {isProduction && <CrewListSection query={crewListQuery} />}
           <CrewReviews list={reviews} />
         </Screen>
       )}

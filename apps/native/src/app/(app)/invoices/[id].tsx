@@ -1,27 +1,17 @@
-import IconShare2 from "@tabler/icons-react-native/IconShare2";
-import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
-import { useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { PdfDocument, SharePdfButton } from "@/components/ui/pdf-document";
 import { QueryBoundary, QueryScreen } from "@/components/ui/query-boundary";
-import { RetryRow } from "@/components/ui/retry-row";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { useDevice } from "@/device/device";
 import type { Invoice } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import type { DownloadedFile } from "@dailies/client/http/read-file";
 import { toInvoiceFile, useInvoiceRow } from "@dailies/client/invoices/labels";
 import { getInvoicePdfQuery, getInvoiceQuery } from "@dailies/client/invoices/queries";
-
-function InvoiceDocument({ file }: { file: DownloadedFile }) {
-  const { PdfView } = useDevice();
-  const [error, setError] = useState<object | null>(null);
-  if (error) return <RetryRow error={error} onRetry={() => setError(null)} />;
-  return <PdfView fileName={file.fileName} bytes={file.bytes} onError={setError} />;
-}
 
 interface InvoiceViewerProps {
   invoice: Invoice;
@@ -29,10 +19,8 @@ interface InvoiceViewerProps {
 }
 
 function InvoiceViewer({ invoice, pdfQuery }: InvoiceViewerProps) {
-  const { shareSheet } = useDevice();
   const { name, reference, amount, status } = useInvoiceRow(invoice);
   const file = pdfQuery.data && toInvoiceFile(invoice, pdfQuery.data);
-  const sharing = useMutation({ mutationFn: shareSheet.shareFile, meta: { skipsRefresh: true } });
   const footer = (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -42,14 +30,7 @@ function InvoiceViewer({ invoice, pdfQuery }: InvoiceViewerProps) {
         className="grow"
         onPress={() => router.navigate(`/bookings/${invoice.bookingId}`)}
       />
-      <Button
-        label="Share PDF"
-        icon={IconShare2}
-        className="grow"
-        disabled={!file}
-        isPending={sharing.isPending}
-        onPress={() => file && sharing.mutate(file)}
-      />
+      <SharePdfButton file={file} className="grow" />
     </View>
   );
   return (
@@ -57,7 +38,7 @@ function InvoiceViewer({ invoice, pdfQuery }: InvoiceViewerProps) {
       <View className="flex-1 gap-4 px-5">
         <ScreenHeader overline={reference} title={amount} subtitle={`${name} · ${status}`} />
         <QueryBoundary query={pdfQuery}>
-          {(bytes) => <InvoiceDocument file={toInvoiceFile(invoice, bytes)} />}
+          {(bytes) => <PdfDocument file={toInvoiceFile(invoice, bytes)} />}
         </QueryBoundary>
       </View>
     </ScreenFrame>

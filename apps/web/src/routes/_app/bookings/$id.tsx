@@ -2,6 +2,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { BookingSummary } from "@/components/bookings/booking-summary";
+import { UpcomingCallSheets } from "@/components/call-sheets/upcoming-call-sheets";
 import { CancellationCard } from "@/components/cancellations/cancellation-card";
 import { CancellationPrompt } from "@/components/cancellations/cancellation-prompt";
 import { HistorySection } from "@/components/history/history-section";
@@ -37,6 +38,7 @@ function BookingPage() {
         }
       >
         <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
+        <UpcomingCallSheets bookingId={booking.id} />
         <TermsSection pencil={booking.pencil} />
         <InvoicesSection invoices={booking.invoices} />
         <BookingReviews booking={booking} />

@@ -2,6 +2,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { BadgesSection } from "@/components/badges/profile-badges";
+import { CrewListSection } from "@/components/crew-list/crew-list-section";
 import { ProfileHeader } from "@/components/crew/profile-header";
 import {
   AvailabilitySection,
@@ -49,6 +50,7 @@ function CrewProfilePage() {
           <ShowreelSection crew={crew} />
           <KitSection crew={crew} />
           <ContactSection crew={crew} />
+          <CrewListSection userId={userId} />
         </div>
       </div>
     </div>

@@ -6,7 +6,7 @@ import { TemplateSelect } from "@/components/shoots/template-select";
 import { DatesField } from "@/components/ui/dates-field";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
-import { Switch } from "@/components/ui/switch";
+import { SwitchField } from "@/components/ui/switch";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { getRateMinimumsQuery } from "@dailies/client/rate-minimums/queries";
 import { getShootQuery, getShootsQuery } from "@dailies/client/shoots/queries";
@@ -49,14 +49,7 @@ function NewShootPage() {
         <div className="flex flex-col gap-5">
           <DetailsFields form={form} />
           <form.Field name="isUnlisted">
-            {(field) => (
-              <Switch
-                label={SHOOT_FIELD_TEXT.isUnlisted.label}
-                description={SHOOT_FIELD_TEXT.isUnlisted.hint}
-                checked={field.state.value}
-                onCheckedChange={(isChecked) => field.handleChange(isChecked)}
-              />
-            )}
+            {(field) => <SwitchField field={field} {...SHOOT_FIELD_TEXT.isUnlisted} />}
           </form.Field>
         </div>
         <form.Field name="dates">

@@ -1,10 +1,12 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
+import IconBookmark from "@tabler/icons-react-native/IconBookmark";
 import IconBuilding from "@tabler/icons-react-native/IconBuilding";
 import IconBuildingBank from "@tabler/icons-react-native/IconBuildingBank";
 import IconFileCv from "@tabler/icons-react-native/IconFileCv";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconRosetteDiscountCheck from "@tabler/icons-react-native/IconRosetteDiscountCheck";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
+import IconUsersGroup from "@tabler/icons-react-native/IconUsersGroup";
 
 import { Avatar } from "@/components/ui/avatar";
 import { LinkRow } from "@/components/ui/link-row";
@@ -52,6 +54,18 @@ function ProductionLinks() {
         icon={IconBuilding}
         title="Company details"
         subtitle="Name, billing address and VAT"
+      />
+      <LinkRow
+        href="/colleagues"
+        icon={IconUsersGroup}
+        title="Colleagues"
+        subtitle="Who shares your jobs, messages and invoices"
+      />
+      <LinkRow
+        href="/crew-list"
+        icon={IconBookmark}
+        title="Crew list"
+        subtitle="Saved and booked crew, with your notes"
       />
     </Section>
   );

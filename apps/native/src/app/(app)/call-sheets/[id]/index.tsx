@@ -1,0 +1,92 @@
+import IconClipboardCheck from "@tabler/icons-react-native/IconClipboardCheck";
+import { useLocalSearchParams } from "expo-router";
+import { View } from "react-native";
+
+import { ContactDetails } from "@/components/bookings/contact-details";
+import { CallSheetPdfLink } from "@/components/call-sheets/pdf-link";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { LinkRow } from "@/components/ui/link-row";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { StatusTag } from "@/components/ui/status-tag";
+import { Text } from "@/components/ui/text";
+import type { CrewCallSheet } from "@dailies/api/types.gen";
+import { describeConfirmation, getCallStatusTag } from "@dailies/client/call-sheets/labels";
+import { useConfirmCallSheet } from "@dailies/client/call-sheets/mutations";
+import { useOfflineCallSheetQuery } from "@dailies/client/call-sheets/queries";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
+import { useNow } from "@dailies/client/time/hooks";
+import { formatLongDay } from "@dailies/rules/date-format";
+import { getGradeName } from "@dailies/rules/roles";
+
+function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
+  const confirmation = useConfirmCallSheet(sheet);
+  const isOnline = useIsOnline();
+  const footer = sheet.status !== "confirmed" && (
+    <Button
+      label="Confirm call sheet"
+      disabled={!isOnline}
+      isPending={confirmation.isPending}
+      onPress={() => confirmation.mutate()}
+    />
+  );
+  return (
+    <Screen
+      overline={`Call sheet · ${sheet.companyName}`}
+      title={formatLongDay(sheet.date)}
+      subtitle={`${sheet.shootName} · ${getGradeName(sheet.grade)}`}
+      footer={footer}
+    >
+      <Card>
+        <View className="flex-row flex-wrap justify-between gap-2">
+          <View accessible>
+            <Text variant="overline">Your call</Text>
+            <Text variant="title" className="tabular-nums">
+              {sheet.callTime}
+            </Text>
+          </View>
+          <StatusTag {...getCallStatusTag(sheet.status)} />
+        </View>
+        <Text variant="caption">{describeConfirmation(sheet, useNow())}</Text>
+      </Card>
+      <Section title="Address">
+        <Card>
+          <Text variant="strong" selectable>
+            {sheet.address}
+          </Text>
+        </Card>
+      </Section>
+      {sheet.notes ? (
+        <Section title="Notes">
+          <Card>
+            <Text selectable>{sheet.notes}</Text>
+          </Card>
+        </Section>
+      ) : null}
+      {sheet.contact && (
+        <Section title={`Contact ${sheet.contact.name}`}>
+          <ContactDetails contact={sheet.contact} />
+        </Section>
+      )}
+      <Section title="More">
+        <CallSheetPdfLink id={sheet.id} />
+        <LinkRow
+          href={`/bookings/${sheet.bookingId}`}
+          icon={IconClipboardCheck}
+          title="View booking"
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+export default function CrewCallSheetScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryScreen title="Call sheet" query={useOfflineCallSheetQuery(id)}>
+      {(sheet) => <CallSheetSections sheet={sheet} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { View } from "react-native";
+
+import { PdfDocument, SharePdfButton } from "@/components/ui/pdf-document";
+import { QueryBoundary } from "@/components/ui/query-boundary";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { toCallSheetFile } from "@dailies/client/call-sheets/files";
+import { getCallSheetPdfQuery } from "@dailies/client/call-sheets/queries";
+import { useClient } from "@dailies/client/context";
+
+export default function CallSheetPdfScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery({ ...getCallSheetPdfQuery(useClient(), id), select: toCallSheetFile });
+  return (
+    <ScreenFrame footer={<SharePdfButton file={query.data} />}>
+      <View className="flex-1 gap-4 px-5">
+        <ScreenHeader overline="PDF" title="Call sheet" />
+        <QueryBoundary query={query}>{(file) => <PdfDocument file={file} />}</QueryBoundary>
+      </View>
+    </ScreenFrame>
+  );
+}

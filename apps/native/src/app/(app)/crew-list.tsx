@@ -1,0 +1,65 @@
+import IconBookmark from "@tabler/icons-react-native/IconBookmark";
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { LinkRow } from "@/components/ui/link-row";
+import { ListScreen } from "@/components/ui/list-screen";
+import { Text } from "@/components/ui/text";
+import type { CrewListEntry } from "@dailies/api/types.gen";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { useClient } from "@dailies/client/context";
+import {
+  CREW_LIST_TEXT,
+  EMPTY_CREW_LIST,
+  summariseCrewListEntry,
+} from "@dailies/client/crew-list/labels";
+import { getCrewListQuery } from "@dailies/client/crew-list/queries";
+import { usePagedList } from "@dailies/client/paging";
+import { formatRate } from "@dailies/rules/money";
+
+function CrewListRow({ entry }: { entry: CrewListEntry }) {
+  const { userId, displayName, photoUrl, note } = entry;
+  return (
+    <LinkRow
+      href={`/crew/${userId}`}
+      title={displayName}
+      subtitle={summariseCrewListEntry(entry)}
+      leading={<Avatar id={userId} name={displayName} photoUrl={photoUrl} />}
+      trailing={
+        <Text variant="strong" className="tabular-nums">
+          {formatRate(entry.dayRatePence)}
+        </Text>
+      }
+    >
+      {note ? (
+        <View className="border-primary mt-1.5 border-l-2 pl-2.5">
+          <Text className="text-sm">{note}</Text>
+        </View>
+      ) : null}
+    </LinkRow>
+  );
+}
+
+export default function CrewListScreen() {
+  const list = usePagedList(getCrewListQuery(useClient()));
+  return (
+    <ListScreen
+      overline={useAccount().company?.name}
+      title={CREW_LIST_TEXT.title}
+      subtitle={CREW_LIST_TEXT.description}
+      list={list}
+      getKey={(entry) => entry.userId}
+      renderItem={(entry) => <CrewListRow entry={entry} />}
+      empty={
+        <EmptyState
+          icon={IconBookmark}
+          action={<Button label="Find crew" onPress={() => router.dismissTo("/crew")} />}
+          {...EMPTY_CREW_LIST}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import IconShare2 from "@tabler/icons-react-native/IconShare2";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
+import { Button } from "@/components/ui/button";
+import { LinkRow } from "@/components/ui/link-row";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { StatusTag } from "@/components/ui/status-tag";
+import { useDevice } from "@/device/device";
+import type { CallSheetDay } from "@dailies/api/types.gen";
+import {
+  CALL_SHEET_TEXT,
+  describeCallSheetDay,
+  getCallSheetDayTag,
+} from "@dailies/client/call-sheets/labels";
+import { useCostReportExport } from "@dailies/client/call-sheets/mutations";
+import { getCallSheetDaysQuery } from "@dailies/client/call-sheets/queries";
+import { useClient } from "@dailies/client/context";
+import { formatLongDay } from "@dailies/rules/date-format";
+
+function DayRow({ shootId, day }: { shootId: string; day: CallSheetDay }) {
+  const tag = getCallSheetDayTag(day);
+  return (
+    <LinkRow
+      href={`/shoots/${shootId}/call-sheets/${day.date}`}
+      title={formatLongDay(day.date)}
+      subtitle={describeCallSheetDay(day)}
+      trailing={tag && <StatusTag {...tag} />}
+    />
+  );
+}
+
+export default function CallSheetDaysScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery(getCallSheetDaysQuery(useClient(), id));
+  const costReport = useCostReportExport(id, useDevice().shareSheet.shareFile);
+  return (
+    <QueryScreen title="Call sheets" query={query}>
+      {({ shootName, days }) => (
+        <Screen overline={shootName} title="Call sheets" subtitle={CALL_SHEET_TEXT.daysDescription}>
+          <Section title="Days">
+            {days.map((day) => (
+              <DayRow key={day.date} shootId={id} day={day} />
+            ))}
+          </Section>
+          <Button
+            label="Cost report (CSV)"
+            icon={IconShare2}
+            variant="secondary"
+            isPending={costReport.isPending}
+            onPress={() => costReport.mutate()}
+          />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

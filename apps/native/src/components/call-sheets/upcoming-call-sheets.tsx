@@ -1,0 +1,23 @@
+import { LinkRow } from "@/components/ui/link-row";
+import { Section } from "@/components/ui/section";
+import { StatusTag } from "@/components/ui/status-tag";
+import { formatCall, getCallStatusTag } from "@dailies/client/call-sheets/labels";
+import { useUpcomingCallSheets } from "@dailies/client/call-sheets/queries";
+
+export function UpcomingCallSheets({ bookingId }: { bookingId?: string }) {
+  const sheets = useUpcomingCallSheets(bookingId);
+  if (sheets.length === 0) return null;
+  return (
+    <Section title="Call sheets">
+      {sheets.map((sheet) => (
+        <LinkRow
+          key={sheet.id}
+          href={`/call-sheets/${sheet.id}`}
+          title={formatCall(sheet)}
+          subtitle={sheet.shootName}
+          trailing={<StatusTag {...getCallStatusTag(sheet.status)} />}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,82 @@
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { ConfirmButton } from "@/components/ui/confirm-button";
+import { ListRow } from "@/components/ui/list-row";
+import { StatusTag } from "@/components/ui/status-tag";
+import type { Colleague, Invitation } from "@dailies/api/types.gen";
+import { useAccount } from "@dailies/client/accounts/queries";
+import {
+  describeColleague,
+  describeInvitationExpiry,
+  getColleagueName,
+  getRemoveColleagueConfirmation,
+} from "@dailies/client/colleagues/labels";
+import { useRemoveColleague, useRevokeInvitation } from "@dailies/client/colleagues/mutations";
+
+export function ColleagueRow({
+  colleague,
+  canManage,
+}: {
+  colleague: Colleague;
+  canManage: boolean;
+}) {
+  const account = useAccount();
+  const removal = useRemoveColleague(colleague.userId);
+  const name = getColleagueName(colleague);
+  const removeButton = canManage && (
+    <ConfirmButton
+      label="Remove"
+      aria-label={`Remove ${name}`}
+      variant="secondary"
+      size="small"
+      confirmation={getRemoveColleagueConfirmation(colleague)}
+      isPending={removal.isPending}
+      onConfirm={removal.mutate}
+    />
+  );
+  return (
+    <ListRow
+      title={name}
+      subtitle={describeColleague(colleague, account.id)}
+      leading={<Avatar id={colleague.userId} name={name} />}
+      trailing={
+        colleague.isOwner ? (
+          <View>
+            <StatusTag tone="primary" label="Owner" />
+          </View>
+        ) : (
+          removeButton
+        )
+      }
+    />
+  );
+}
+
+export function InvitationRow({
+  invitation,
+  canManage,
+}: {
+  invitation: Invitation;
+  canManage: boolean;
+}) {
+  const revocation = useRevokeInvitation(invitation.id);
+  const withdrawButton = canManage && (
+    <Button
+      label="Withdraw"
+      aria-label={`Withdraw invitation to ${invitation.email}`}
+      variant="secondary"
+      size="small"
+      isPending={revocation.isPending}
+      onPress={() => revocation.mutate()}
+    />
+  );
+  return (
+    <ListRow
+      title={invitation.email}
+      subtitle={describeInvitationExpiry(invitation)}
+      trailing={withdrawButton}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { IconDownload } from "@tabler/icons-react";
+import { useSuspenseQuery } from "@tanstack/react-query";
+import { createFileRoute } from "@tanstack/react-router";
+
+import { CallSheetRow } from "@/components/call-sheets/call-sheet-row";
+import { Button, ButtonLink } from "@/components/ui/button";
+import { CardList } from "@/components/ui/card";
+import { PageHeader } from "@/components/ui/page-header";
+import { saveFile } from "@/lib/save-file";
+import {
+  CALL_SHEET_TEXT,
+  describeCallSheetDay,
+  getCallSheetDayTag,
+} from "@dailies/client/call-sheets/labels";
+import { useCostReportExport } from "@dailies/client/call-sheets/mutations";
+import { getCallSheetDaysQuery } from "@dailies/client/call-sheets/queries";
+import { useClient } from "@dailies/client/context";
+import { formatLongDay } from "@dailies/rules/date-format";
+
+export const Route = createFileRoute("/_app/shoots/$id/call-sheets/")({
+  staticData: { role: "production" },
+  loader: ({ context: { client }, params }) =>
+    client.queryClient.ensureQueryData(getCallSheetDaysQuery(client, params.id)),
+  component: CallSheetDaysPage,
+});
+
+function CallSheetDaysPage() {
+  const { id } = Route.useParams();
+  const { shootName, days } = useSuspenseQuery(getCallSheetDaysQuery(useClient(), id)).data;
+  const costReport = useCostReportExport(id, saveFile);
+  const actions = (
+    <>
+      <ButtonLink to="/shoots/$id" params={{ id }} activeOptions={{ exact: true }}>
+        View shoot
+      </ButtonLink>
+      <Button
+        icon={IconDownload}
+        isPending={costReport.isPending}
+        onClick={() => costReport.mutate()}
+      >
+        Cost report (CSV)
+      </Button>
+    </>
+  );
+  return (
+    <div className="mx-auto max-w-3xl">
+      <PageHeader title="Call sheets" eyebrow={shootName} actions={actions}>
+        {CALL_SHEET_TEXT.daysDescription}
+      </PageHeader>
+      <CardList>
+        {days.map((day) => (
+          <CallSheetRow
+            key={day.date}
+            to="/shoots/$id/call-sheets/$date"
+            params={{ id, date: day.date }}
+            heading={formatLongDay(day.date)}
+            description={describeCallSheetDay(day)}
+            tag={getCallSheetDayTag(day)}
+          />
+        ))}
+      </CardList>
+    </div>
+  );
+}

@@ -1,0 +1,71 @@
+import type { CallSheet, CallSheetDay, CrewCallSheet } from "@dailies/api/types.gen";
+import { CALL_STATUS_LABELS, type CallStatus } from "@dailies/rules/call-sheets";
+import { formatDay, formatInstant } from "@dailies/rules/date-format";
+
+export const CALL_SHEET_TEXT = {
+  daysDescription:
+    "Send each day’s address, notes and call times to the booked crew, and see who has confirmed.",
+  privacyNote: "Crew see only their own call time and your contact details.",
+  copyLabel: "Give everyone the first call time",
+};
+
+export const CALL_SHEET_FIELDS = {
+  address: { label: "Address" },
+  notes: { label: "Notes", hint: "Parking, meals, weather, the nearest hospital." },
+};
+
+export const NOBODY_BOOKED = {
+  title: "Nobody is booked on this day yet",
+  description: "A call sheet goes to crew whose booking is paid.",
+};
+
+const CALL_STATUS_TONES = {
+  unsent: "neutral",
+  sent: "primary",
+  confirmed: "free",
+} as const satisfies Record<CallStatus, string>;
+
+export function getCallStatusTag(status: CallStatus) {
+  return { label: CALL_STATUS_LABELS[status], tone: CALL_STATUS_TONES[status] };
+}
+
+/** Returns null for a day on which nobody is booked. */
+export function getCallSheetDayTag({ bookedCount, sentCount, confirmedCount }: CallSheetDay) {
+  if (bookedCount === 0) return null;
+  if (sentCount === 0) return getCallStatusTag("unsent");
+  if (confirmedCount === bookedCount) return getCallStatusTag("confirmed");
+  return { label: `${bookedCount - confirmedCount} to confirm`, tone: CALL_STATUS_TONES.sent };
+}
+
+/** Example: "12 booked · 9 confirmed · 1 not sent". */
+export function describeCallSheetDay({
+  bookedCount,
+  sentCount,
+  confirmedCount,
+}: CallSheetDay): string {
+  if (bookedCount === 0) return "Nobody booked yet";
+  const counts = [`${bookedCount} booked`];
+  if (sentCount > 0) counts.push(`${confirmedCount} confirmed`);
+  if (sentCount > 0 && sentCount < bookedCount) counts.push(`${bookedCount - sentCount} not sent`);
+  return counts.join(" · ");
+}
+
+export function describeSending({ sent, calls }: CallSheet, now: Date): string {
+  if (!sent) return "Not sent yet";
+  const confirmedCount = calls.filter((call) => call.status === "confirmed").length;
+  return `Sent ${formatInstant(new Date(sent.sentAt), now)} by ${sent.senderName} · ${confirmedCount} of ${calls.length} confirmed`;
+}
+
+/** Example: "Wed 3 March, 07:30 call". */
+export function formatCall({ date, callTime }: CrewCallSheet): string {
+  return `${formatDay(date)}, ${callTime} call`;
+}
+
+export function describeConfirmation(
+  { status, revision, sentAt, companyName }: CrewCallSheet,
+  now: Date,
+): string {
+  if (status === "confirmed") return "You’ve confirmed. We’ll tell you if anything changes.";
+  const verb = revision > 1 ? "Changed" : "Sent";
+  return `${verb} ${formatInstant(new Date(sentAt), now)}. Confirm so that ${companyName} knows you’ve read it.`;
+}

@@ -1,0 +1,37 @@
+import type { CrewListEntry } from "@dailies/api/types.gen";
+import { getGradeName } from "@dailies/rules/roles";
+import { formatCount } from "@dailies/rules/text";
+
+export const CREW_LIST_TEXT = {
+  title: "Crew list",
+  description: "People you have saved, and everyone you have booked.",
+  filterLabel: "Our crew list",
+};
+
+export const EMPTY_CREW_LIST = {
+  title: "Your crew list is empty",
+  description: "Save someone from their profile. Everyone you book is added for you.",
+};
+
+export const PRIVATE_NOTE_FIELD = {
+  label: "Private note",
+  hint: "Only you and your colleagues see it.",
+};
+
+export function describeCrewListEntry({ isSaved, bookingCount }: CrewListEntry): string {
+  if (bookingCount > 0) return `${formatCount(bookingCount, "booking")} with you`;
+  return isSaved ? "Saved, not booked yet" : "Not on your crew list";
+}
+
+/** Example: "1st AC · Watford · 2 bookings with you". */
+export function summariseCrewListEntry(entry: CrewListEntry): string {
+  return [getGradeName(entry.grade), entry.town, describeCrewListEntry(entry)].join(" · ");
+}
+
+export function getRemoveEntryConfirmation({ displayName }: CrewListEntry) {
+  return {
+    title: `Remove ${displayName} from your crew list?`,
+    description: "Your company’s note about them is deleted too.",
+    confirmLabel: "Remove",
+  };
+}
