@@ -29,7 +29,7 @@ export const Cv = z
   .meta({ id: "Cv" });
 export type Cv = z.infer<typeof Cv>;
 
-export const BioInput = z.object({ bio: defineText("Bio", LIMITS.noteLength) });
+export const BioInput = z.object({ bio: defineText("Bio", LIMITS.bioLength) });
 
 export const CreditInput = z.object({
   title: defineLine("Title"),

@@ -30,6 +30,7 @@ export const LIMITS = {
   addressLength: 500,
   urlLength: 500,
   noteLength: 500,
+  bioLength: 600,
   reviewLength: 1000,
   messageLength: 4000,
   descriptionLength: 10_000,

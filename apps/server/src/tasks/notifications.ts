@@ -7,6 +7,7 @@ import { SEND_JOB_ALERTS_TASK, sendJobAlerts } from "@dailies/core/notifications
 import { sendBookingReminders, sendPencilReminders } from "@dailies/core/notifications/reminders";
 import { sendNotificationMail } from "@dailies/core/notifications/send-mail";
 import { sendNotificationPush } from "@dailies/core/notifications/send-push";
+import { sendReviewPrompts } from "@dailies/core/reviews/prompts";
 
 import { defineScheduledTask, defineTaskHandler } from "./definitions";
 
@@ -21,5 +22,6 @@ export const notificationHandlers = [
 export const notificationSchedules = [
   defineScheduledTask("send-pencil-reminders", "* * * * *", sendPencilReminders),
   defineScheduledTask("send-booking-reminders", "0 * * * *", sendBookingReminders),
+  defineScheduledTask("send-review-prompts", "* * * * *", sendReviewPrompts),
   defineScheduledTask("enqueue-due-mail", "* * * * *", enqueueDueMail),
 ];

@@ -14,7 +14,7 @@ export function useBioForm(bio: string, onSuccess: (message: string) => unknown)
     send: (body) => http.PUT("/profile/bio", { body }),
     onSuccess: () => onSuccess("Bio saved"),
   });
-  const hint = `${form.values.bio.length} of ${LIMITS.noteLength} characters. Contact details are hidden.`;
+  const hint = `${form.values.bio.length} of ${LIMITS.bioLength} characters. Contact details are hidden.`;
   return { form, hint };
 }
 
