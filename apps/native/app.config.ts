@@ -80,7 +80,8 @@ const config: ExpoConfig = {
     [
       "expo-calendar",
       {
-        calendarPermission: "Dailies adds your booked days to a Dailies calendar on this phone.",
+        calendarPermission:
+          "Dailies adds your booked days to a Dailies calendar on this phone, and reads busy dates from the calendars that you choose.",
         remindersPermission: false,
       },
     ],

@@ -42,7 +42,7 @@ test("a day lists its pencils in order and opens one", async ({ server, openAs, 
   ]);
   await checkScreen(page, `${surface}-calendar`);
 
-  await followLink(page, "Quayside Pictures");
+  await followLink(page, "Offered · expires");
   await expect(page).toHaveURL(`/pencils/${pencil.id}`);
 });
 
@@ -74,7 +74,7 @@ test("a booked day opens its booking and cannot be marked", async ({ server, ope
 
   await pressButton(page, "Friday 19 February, Booked");
   await expect(page.getByRole("button", { name: "Mark unavailable" })).toBeHidden();
-  await followLink(page, "Northlight");
+  await followLink(page, "Paid");
 
   await expect(page).toHaveURL(`/bookings/${booking.id}`);
 });

@@ -15,7 +15,7 @@ const BOOKED_EVENT = {
   date: "2027-03-15",
   title: "Northlight: Studio shoot",
   location: "Iver, SL0 0NH",
-  notes: "Call time to be confirmed.",
+  notes: "Call time to be confirmed. Added by Dailies.",
 };
 
 describe("reconciliation", () => {

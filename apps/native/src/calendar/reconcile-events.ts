@@ -1,6 +1,7 @@
 import type { AllDayEvent, DeviceCalendar } from "@/device/device-calendar";
 import type { Calendar } from "@dailies/api/types.gen";
 import { findBookedPencil } from "@dailies/client/calendar/entries";
+import { OWN_EVENT_MARKER } from "@dailies/rules/calendar-sources";
 import { getDateBounds } from "@dailies/rules/dates";
 
 function listBookedEvents(calendar: Calendar): AllDayEvent[] {
@@ -8,11 +9,12 @@ function listBookedEvents(calendar: Calendar): AllDayEvent[] {
     const pencil = findBookedPencil(calendar, day);
     if (!pencil) return [];
     const { job, company } = pencil;
+    const callTime = job.callTime ? `${job.callTime}, UK time` : "to be confirmed";
     return {
       date: day.date,
       title: `${company.name}: ${job.title}`,
       location: `${job.town}, ${job.postcode}`,
-      notes: job.callTime ? `Call time ${job.callTime}, UK time.` : "Call time to be confirmed.",
+      notes: `Call time ${callTime}. ${OWN_EVENT_MARKER}`,
     };
   });
 }

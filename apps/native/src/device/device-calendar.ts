@@ -1,3 +1,4 @@
+import type { Occurrence } from "@dailies/rules/calendar-sources";
 import type { DateRange, IsoDate } from "@dailies/rules/dates";
 
 /** Crew call day work "dailies", so the bare word could be the title of a user's own calendar. */
@@ -14,7 +15,13 @@ export interface StoredEvent extends AllDayEvent {
   delete(): Promise<void>;
 }
 
-/** The app's own calendar on the device. No other calendar's events are read or changed. */
+export interface OtherCalendar {
+  id: string;
+  title: string;
+  accountName: string;
+}
+
+/** Writes only to the app's own calendar. Other calendars are read only if the user chooses them. */
 export interface DeviceCalendar {
   hasPermission(): Promise<boolean>;
   /** Shows the system prompt if it can still be shown, and returns whether access is granted. */
@@ -24,4 +31,7 @@ export interface DeviceCalendar {
   /** Creates the calendar first if it does not exist. */
   createEvent(event: AllDayEvent): Promise<void>;
   deleteCalendar(): Promise<void>;
+  listOtherCalendars(): Promise<OtherCalendar[]>;
+  /** Leaves out the app's own events. Returns null if one of `calendarIds` is hidden. */
+  listOccurrences(calendarIds: string[], range: DateRange): Promise<Occurrence[] | null>;
 }

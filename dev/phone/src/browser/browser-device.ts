@@ -10,6 +10,7 @@ import { network } from "./network";
 import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
 import { PdfView } from "./pdf-view";
 import { pickers } from "./pickers";
+import { createSampleCalendars } from "./sample-calendars";
 import { shareSheet } from "./share-sheet";
 import { SERVER_URL_KEY } from "./storage-keys";
 import { toasts } from "./toasts";
@@ -29,7 +30,7 @@ export function createBrowserDevice(): Device {
     fetch,
     openLiveTransport: openSocketTransport,
     authBrowser,
-    deviceCalendar: createInMemoryDeviceCalendar(),
+    deviceCalendar: createInMemoryDeviceCalendar(createSampleCalendars()),
     dialogs,
     shareSheet,
     haptics: { play: () => {} },

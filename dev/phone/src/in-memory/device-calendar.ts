@@ -1,4 +1,9 @@
-import type { AllDayEvent, DeviceCalendar } from "@/device/device-calendar";
+import type { AllDayEvent, DeviceCalendar, OtherCalendar } from "@/device/device-calendar";
+import type { Occurrence } from "@dailies/rules/calendar-sources";
+
+export interface InMemoryOtherCalendar extends OtherCalendar {
+  occurrences: Occurrence[];
+}
 
 /** A device calendar whose state a test can read and change. */
 export interface InMemoryDeviceCalendar extends DeviceCalendar {
@@ -7,7 +12,9 @@ export interface InMemoryDeviceCalendar extends DeviceCalendar {
   isHidden: boolean;
 }
 
-export function createInMemoryDeviceCalendar(): InMemoryDeviceCalendar {
+export function createInMemoryDeviceCalendar(
+  otherCalendars: InMemoryOtherCalendar[] = [],
+): InMemoryDeviceCalendar {
   const calendar: InMemoryDeviceCalendar = {
     events: [],
     isPermitted: true,
@@ -23,6 +30,11 @@ export function createInMemoryDeviceCalendar(): InMemoryDeviceCalendar {
     async createEvent(event) {
       calendar.events.push(event);
     },
+    listOtherCalendars: async () => otherCalendars,
+    listOccurrences: async (calendarIds) =>
+      otherCalendars
+        .filter(({ id }) => calendarIds.includes(id))
+        .flatMap(({ occurrences }) => occurrences),
     async deleteCalendar() {
       calendar.events = [];
     },

@@ -1,3 +1,4 @@
+import { useDeviceImport } from "@/calendar-sources/hooks";
 import { useCalendarSync } from "@/calendar/hooks";
 import { ScreenStack } from "@/components/navigation/screen-stack";
 import { useDevice } from "@/device/device";
@@ -11,6 +12,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function AppLayout() {
   const { keyValueStore } = useDevice();
   useCalendarSync();
+  useDeviceImport();
   usePushRegistration();
   usePushTaps();
   return (

@@ -1,3 +1,4 @@
+import { NoteRow } from "@/components/diary/note-row";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
@@ -5,11 +6,11 @@ import type { Calendar, CalendarDay } from "@dailies/api/types.gen";
 import { useDayDetails } from "@dailies/client/calendar/day-details";
 import { formatLongDay } from "@dailies/rules/date-format";
 
-import { DayActionButton } from "./day-action-button";
+import { ActionButton } from "./action-button";
 import { EntryRow } from "./entry-row";
 
 export function DayDetails({ calendar, day }: { calendar: Calendar; day: CalendarDay }) {
-  const { entries, emptyText, action } = useDayDetails(calendar, day);
+  const { entries, notes, emptyText, action } = useDayDetails(calendar, day);
   return (
     <Section title={formatLongDay(day.date)}>
       {entries.map((entry) => (
@@ -20,7 +21,10 @@ export function DayDetails({ calendar, day }: { calendar: Calendar; day: Calenda
           <Text variant="caption">{emptyText}</Text>
         </Card>
       )}
-      {action && <DayActionButton key={day.date} day={day} action={action} />}
+      {notes.map((note) => (
+        <NoteRow key={note.id} note={note} />
+      ))}
+      {action && <ActionButton key={day.date} action={action} />}
     </Section>
   );
 }

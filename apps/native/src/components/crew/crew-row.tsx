@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { ConfirmationLabel } from "@/components/diary/confirmation-label";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { Rating } from "@/components/ui/rating";
@@ -49,6 +50,7 @@ export function CrewRow({ crew, jobId, isPencilled, action, children }: CrewRowP
             </Text>
           </View>
           <Text variant="caption">{describeCrew(crew)}</Text>
+          <ConfirmationLabel confirmedAt={crew.diaryConfirmedAt} />
           <VerifiedBadges types={crew.verifiedBadges} />
         </View>
       </Touchable>

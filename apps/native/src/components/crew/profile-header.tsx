@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { ConfirmationLabel } from "@/components/diary/confirmation-label";
 import { Avatar } from "@/components/ui/avatar";
 import { Rating } from "@/components/ui/rating";
 import { ScreenHeader } from "@/components/ui/screen-header";

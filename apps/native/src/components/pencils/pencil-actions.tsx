@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { StepButton } from "@/components/negotiations/step-button";
+import { OutsidePencilWarning } from "@/components/outside-pencils/outside-pencil-warning";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { useDevice } from "@/device/device";
 import type { Pencil } from "@dailies/api/types.gen";
@@ -61,6 +62,7 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
 
   return (
     <View className="flex-row flex-wrap gap-2">
+      <OutsidePencilWarning pencil={pencil} />
       {children}
       {canEnd && (
         <Button

@@ -1,14 +1,15 @@
+import { NoteRow } from "@/components/diary/note-row";
 import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import type { Calendar, CalendarDay } from "@dailies/api/types.gen";
 import { useDayDetails } from "@dailies/client/calendar/day-details";
 import { formatLongDay } from "@dailies/rules/date-format";
 
-import { DayActionButton } from "./day-action-button";
+import { ActionButton } from "./action-button";
 import { EntryRow } from "./entry-row";
 
 export function DayDetails({ calendar, day }: { calendar: Calendar; day: CalendarDay }) {
-  const { entries, emptyText, action } = useDayDetails(calendar, day);
+  const { entries, notes, emptyText, action } = useDayDetails(calendar, day);
   return (
     <DetailSection title={formatLongDay(day.date)}>
       {entries.map((entry) => (
@@ -19,7 +20,10 @@ export function DayDetails({ calendar, day }: { calendar: Calendar; day: Calenda
           {emptyText}
         </Card>
       )}
-      {action && <DayActionButton key={day.date} day={day} action={action} />}
+      {notes.map((note) => (
+        <NoteRow key={note.id} note={note} />
+      ))}
+      {action && <ActionButton key={day.date} action={action} />}
     </DetailSection>
   );
 }

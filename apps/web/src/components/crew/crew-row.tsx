@@ -1,6 +1,7 @@
 import { Link } from "@tanstack/react-router";
 import type { ReactNode } from "react";
 
+import { ConfirmationLabel } from "@/components/diary/confirmation-label";
 import { OfferDialog } from "@/components/pencils/offer-dialog";
 import { Avatar } from "@/components/ui/avatar";
 import { Rating } from "@/components/ui/rating";
@@ -50,6 +51,7 @@ export function CrewRow({ crew, jobId, isPencilled, canPencil, children }: CrewR
             {describeCrew(crew)}
             <VerifiedBadges types={crew.verifiedBadges} />
           </div>
+          <ConfirmationLabel confirmedAt={crew.diaryConfirmedAt} />
         </div>
       </div>
       <div className="order-2 w-full sm:pl-13.5 lg:group-data-columns:order-none lg:group-data-columns:w-auto lg:group-data-columns:pl-0">

@@ -1,3 +1,4 @@
+import { ConfirmationLabel } from "@/components/diary/confirmation-label";
 import { OfferDialog } from "@/components/pencils/offer-dialog";
 import { MessageCrewButton } from "@/components/threads/message-crew-button";
 import { Avatar } from "@/components/ui/avatar";
@@ -35,6 +36,7 @@ export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: stri
           <span className="mr-3">{describeCrew(crew)}</span>
           <Rating average={crew.ratingAvg} count={crew.ratingCount} />
         </p>
+        <ConfirmationLabel confirmedAt={crew.diaryConfirmedAt} />
       </PageHeader>
     </div>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { StepButton } from "@/components/negotiations/step-button";
+import { OutsidePencilWarning } from "@/components/outside-pencils/outside-pencil-warning";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Pencil } from "@dailies/api/types.gen";
@@ -29,6 +30,7 @@ export function PencilActions({ pencil, children }: { pencil: Pencil; children?:
   const accept = useAcceptPencil(pencil);
   return (
     <div className="flex flex-wrap gap-2 empty:hidden">
+      <OutsidePencilWarning pencil={pencil} />
       {children}
       {isPencilActive(pencil) && <EndPencilButton pencil={pencil} />}
       {action === "accept" && (

@@ -4,10 +4,12 @@ import { useState } from "react";
 import { DayDetails } from "@/components/calendar/day-details";
 import { MonthGrid } from "@/components/calendar/month-grid";
 import { MonthStepper } from "@/components/calendar/month-stepper";
+import { Agenda } from "@/components/diary/agenda";
+import { Clashes } from "@/components/diary/clashes";
+import { ConfirmationCard } from "@/components/diary/confirmation-card";
+import { DiaryLinks } from "@/components/diary/diary-links";
 import { DayLegend } from "@/components/ui/day-cell";
-import { ErrorState } from "@/components/ui/error-state";
 import { PageHeader } from "@/components/ui/page-header";
-import { ListSkeleton } from "@/components/ui/skeleton";
 import { useMonthView } from "@dailies/client/calendar/month-view";
 import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
 import { formatMonth } from "@dailies/rules/date-format";
@@ -41,7 +43,7 @@ function CalendarPage() {
   const { query, selectedDay } = view;
 
   return (
-    <div className="grid grid-cols-1 items-start gap-x-7 lg:grid-cols-[minmax(0,1fr)_24rem]">
+    <div className="grid grid-cols-1 items-start gap-x-7 lg:grid-cols-[minmax(0,1fr)_24rem] lg:grid-rows-[auto_auto_1fr]">
       <PageHeader
         title="Calendar"
         eyebrow="Calendar"
@@ -52,9 +54,15 @@ function CalendarPage() {
         <MonthGrid view={view} />
         <DayLegend className="mt-4" />
       </div>
-      {query.data && selectedDay && <DayDetails calendar={query.data} day={selectedDay} />}
-      {query.isPending && <ListSkeleton rowCount={1} />}
-      {query.isLoadingError && <ErrorState error={query.error} onRetry={query.refetch} />}
+      <div className="mb-7 flex flex-col gap-7 lg:row-span-2">
+        {query.data && selectedDay && <DayDetails calendar={query.data} day={selectedDay} />}
+        <Clashes view={view} />
+        <Agenda view={view} />
+      </div>
+      <div className="flex flex-col gap-7">
+        <DiaryLinks />
+        <ConfirmationCard />
+      </div>
     </div>
   );
 }

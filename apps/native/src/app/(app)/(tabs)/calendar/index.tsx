@@ -2,17 +2,28 @@ import { useState } from "react";
 
 import { CalendarGrid } from "@/components/calendar/calendar-grid";
 import { DayDetails } from "@/components/calendar/day-details";
+import { Agenda } from "@/components/diary/agenda";
+import { Clashes } from "@/components/diary/clashes";
+import { ConfirmationCard } from "@/components/diary/confirmation-card";
+import { DiaryLinks } from "@/components/diary/diary-links";
 import { Button } from "@/components/ui/button";
 import { MonthStepper } from "@/components/ui/month-stepper";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { Segmented } from "@/components/ui/segmented";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useMonthView } from "@dailies/client/calendar/month-view";
 import { formatMonth } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 
+const LAYOUT_OPTIONS = [
+  { value: "month", label: "Month" },
+  { value: "agenda", label: "Agenda" },
+];
+
 export default function CalendarScreen() {
   const [selectedDate, setSelectedDate] = useState<IsoDate>();
+  const [layout, setLayout] = useState("month");
   const view = useMonthView(selectedDate, setSelectedDate);
 
   return (
@@ -23,12 +34,19 @@ export default function CalendarScreen() {
         <MonthStepper month={view.month} maxDate={view.maxDate} onChange={view.selectMonth} />
       }
     >
-      <CalendarGrid view={view} />
-      <QueryBoundary query={view.query} skeleton={<SkeletonRows rowCount={1} />}>
-        {(calendar) =>
-          view.selectedDay && <DayDetails calendar={calendar} day={view.selectedDay} />
-        }
-      </QueryBoundary>
+      <Segmented label="View" options={LAYOUT_OPTIONS} value={layout} onChange={setLayout} />
+      {layout === "agenda" ? (
+        <Agenda view={view} />
+      ) : (
+        <>
+          <CalendarGrid view={view} />
+          <QueryBoundary query={view.query} skeleton={<SkeletonRows rowCount={1} />}>
+            {(calendar) =>
+              view.selectedDay && <DayDetails calendar={calendar} day={view.selectedDay} />
+            }
+          </QueryBoundary>
+        </>
+      )}
       {!view.isCurrentMonth && (
         <Button
           variant="ghost"
@@ -37,6 +55,9 @@ export default function CalendarScreen() {
           onPress={() => view.selectDate(view.today)}
         />
       )}
+      <Clashes view={view} />
+      <ConfirmationCard />
+      <DiaryLinks />
     </Screen>
   );
 }

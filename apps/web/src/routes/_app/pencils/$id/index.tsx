@@ -11,14 +11,17 @@ import { DetailLayout } from "@/components/ui/detail-layout";
 import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { loadRole } from "@/lib/session-hint";
 import { useClient } from "@dailies/client/context";
+import { getDiaryQuery } from "@dailies/client/diary/queries";
 import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
 import { getPencilQuery } from "@dailies/client/pencils/queries";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
 export const Route = createFileRoute("/_app/pencils/$id/")({
   loader: async ({ context: { client }, params }) => {
-    if ((await loadRole(client)) === "crew")
+    if ((await loadRole(client)) === "crew") {
       void client.queryClient.prefetchQuery(getPayoutStatusQuery(client));
+      void client.queryClient.prefetchQuery(getDiaryQuery(client));
+    }
     await client.queryClient.ensureQueryData(getPencilQuery(client, params.id));
   },
   pendingComponent: DetailSkeleton,

@@ -1,0 +1,43 @@
+import IconDeviceMobile from "@tabler/icons-react-native/IconDeviceMobile";
+import IconLink from "@tabler/icons-react-native/IconLink";
+import IconUpload from "@tabler/icons-react-native/IconUpload";
+import { useQuery } from "@tanstack/react-query";
+
+import { SourceRow } from "@/components/calendar-sources/source-row";
+import { FeedSection } from "@/components/diary/feed-section";
+import { EmptyState } from "@/components/ui/empty-state";
+import { LinkRow } from "@/components/ui/link-row";
+import { QueryBoundary } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { NO_SOURCES, SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
+import { useClient } from "@dailies/client/context";
+import { getDiaryQuery } from "@dailies/client/diary/queries";
+
+export default function LinkedCalendarsScreen() {
+  const query = useQuery(getDiaryQuery(useClient()));
+  return (
+    <Screen overline="Calendar" title="Linked calendars" subtitle={SOURCES_DESCRIPTION}>
+      <QueryBoundary query={query}>
+        {({ sources, feedUrl }) => (
+          <>
+            <Section title="Your busy days">
+              {sources.map((source) => (
+                <SourceRow key={source.id} source={source} />
+              ))}
+              {sources.length === 0 && <EmptyState icon={IconLink} {...NO_SOURCES} />}
+              <LinkRow
+                icon={IconDeviceMobile}
+                href="/diary/phone-calendars"
+                title="Choose phone calendars"
+              />
+              <LinkRow icon={IconLink} href="/diary/subscribe" title="Subscribe to a calendar" />
+              <LinkRow icon={IconUpload} href="/diary/import" title="Import a file" />
+            </Section>
+            <FeedSection feedUrl={feedUrl} />
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

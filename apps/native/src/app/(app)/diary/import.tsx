@@ -1,0 +1,41 @@
+import IconUpload from "@tabler/icons-react-native/IconUpload";
+
+import { ImportForm } from "@/components/calendar-sources/import-form";
+import { UploadProgress } from "@/components/files/upload-progress";
+import { AlertText } from "@/components/ui/alert-text";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { useDevice } from "@/device/device";
+import { useImportPreview } from "@dailies/client/calendar-sources/import-form";
+import { SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
+import { getFieldError } from "@dailies/client/forms/field";
+
+/** Android reports a downloaded file by the type that its server sent. */
+const CONTENT_TYPES = ["text/calendar", "application/ics", "application/octet-stream"];
+
+export default function ImportScreen() {
+  const { pickers, toasts } = useDevice();
+  const { fileField, preview, uploadPercent } = useImportPreview();
+  if (preview) return <ImportForm preview={preview} />;
+
+  const chooseFile = () =>
+    pickers
+      .pickDocument(CONTENT_TYPES)
+      .then(fileField.handleChange, () => toasts.showError("That file couldn’t be opened."));
+
+  return (
+    <Screen overline="Calendar" title="Import a file" subtitle={SOURCES_DESCRIPTION}>
+      <EmptyState
+        icon={IconUpload}
+        title="Calendar file (.ics)"
+        description="Export one from Google, Apple or Outlook. You check the days before they’re saved."
+        action={
+          <Button label="Choose a file" isPending={uploadPercent !== null} onPress={chooseFile} />
+        }
+      />
+      {uploadPercent !== null && <UploadProgress percent={uploadPercent} />}
+      <AlertText message={getFieldError(fileField)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { DatesField } from "@/components/ui/date-picker";
+import { FormScreen } from "@/components/ui/form-screen";
+import { TextField } from "@/components/ui/text-field";
+import { useDevice } from "@/device/device";
+import { useGoBack } from "@/hooks/use-go-back";
+import {
+  OUTSIDE_PENCIL_DESCRIPTION,
+  useOutsidePencilForm,
+} from "@dailies/client/outside-pencils/outside-pencil-form";
+
+export default function OutsidePencilScreen() {
+  const { toasts } = useDevice();
+  const goBack = useGoBack();
+  const form = useOutsidePencilForm(() => {
+    toasts.showSuccess("Outside pencil saved");
+    goBack();
+  });
+  return (
+    <FormScreen
+      overline="Calendar"
+      title="Outside pencil"
+      subtitle={OUTSIDE_PENCIL_DESCRIPTION}
+      form={form}
+      submitLabel="Save outside pencil"
+    >
+      <form.Field name="note">
+        {(field) => <TextField field={field} label="Private note" hint="Who it’s with." />}
+      </form.Field>
+      <form.Field name="dates">{(field) => <DatesField field={field} label="Dates" />}</form.Field>
+    </FormScreen>
+  );
+}

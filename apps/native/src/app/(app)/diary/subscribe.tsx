@@ -1,0 +1,50 @@
+import { FormScreen } from "@/components/ui/form-screen";
+import { Section } from "@/components/ui/section";
+import { SwitchField } from "@/components/ui/switch";
+import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { useGoBack } from "@/hooks/use-go-back";
+import {
+  ADDRESS_INSTRUCTIONS,
+  FREE_EVENTS_OPTION,
+  SOURCES_DESCRIPTION,
+} from "@dailies/client/calendar-sources/labels";
+import { useSubscriptionForm } from "@dailies/client/calendar-sources/subscription-form";
+
+export default function SubscribeScreen() {
+  const form = useSubscriptionForm(useGoBack());
+  return (
+    <FormScreen
+      overline="Calendar"
+      title="Subscribe to a calendar"
+      subtitle={SOURCES_DESCRIPTION}
+      form={form}
+      submitLabel="Subscribe"
+    >
+      <form.Field name="url">
+        {(field) => (
+          <TextField
+            field={field}
+            label="Calendar address"
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
+      </form.Field>
+      <form.Field name="name">
+        {(field) => <TextField field={field} label="Name" hint="Such as Work or Family." />}
+      </form.Field>
+      <form.Field name="includesFreeEvents">
+        {(field) => <SwitchField field={field} {...FREE_EVENTS_OPTION} />}
+      </form.Field>
+      <Section title="Where to find the address">
+        {ADDRESS_INSTRUCTIONS.map(({ label, text }) => (
+          <Text key={label} variant="muted">
+            <Text variant="strong">{label}:</Text> {text}
+          </Text>
+        ))}
+      </Section>
+    </FormScreen>
+  );
+}

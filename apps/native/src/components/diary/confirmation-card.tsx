@@ -1,0 +1,31 @@
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { CONFIRMATION_HINT, useDiaryConfirmation } from "@dailies/client/diary/confirmation";
+
+export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?: boolean }) {
+  const confirmation = useDiaryConfirmation();
+  if (!confirmation || (isHiddenUnlessStale && !confirmation.isStale)) return null;
+
+  const { label, isConfirmedToday, mutation } = confirmation;
+  return (
+    <Card>
+      <View className="gap-0.5">
+        <Text variant="strong" aria-live="polite">
+          {label}
+        </Text>
+        <Text variant="caption">{CONFIRMATION_HINT}</Text>
+      </View>
+      {!isConfirmedToday && (
+        <Button
+          size="small"
+          label="Confirm diary"
+          isPending={mutation.isPending}
+          onPress={() => mutation.mutate()}
+        />
+      )}
+    </Card>
+  );
+}

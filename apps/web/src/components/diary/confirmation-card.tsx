@@ -1,0 +1,34 @@
+import { IconCalendarCheck } from "@tabler/icons-react";
+
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { CONFIRMATION_HINT, useDiaryConfirmation } from "@dailies/client/diary/confirmation";
+
+export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?: boolean }) {
+  const confirmation = useDiaryConfirmation();
+  if (!confirmation || (isHiddenUnlessStale && !confirmation.isStale)) return null;
+
+  const { label, isConfirmedToday, isStale, mutation } = confirmation;
+  const button = (
+    <Button
+      size="sm"
+      variant="primary"
+      isPending={mutation.isPending}
+      onClick={() => mutation.mutate()}
+    >
+      Confirm diary
+    </Button>
+  );
+  return (
+    <Notice
+      tone={isStale ? "primary" : "neutral"}
+      icon={IconCalendarCheck}
+      action={!isConfirmedToday && button}
+    >
+      <p aria-live="polite" className="font-semibold">
+        {label}
+      </p>
+      <p>{CONFIRMATION_HINT}</p>
+    </Notice>
+  );
+}

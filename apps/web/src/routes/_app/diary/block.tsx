@@ -1,0 +1,63 @@
+import { createFileRoute } from "@tanstack/react-router";
+
+import { WeekdaysField } from "@/components/day-blocks/weekdays-field";
+import { DiaryForm, DiaryPage } from "@/components/diary/diary-page";
+import { Checkbox } from "@/components/ui/checkbox";
+import { DatesField } from "@/components/ui/dates-field";
+import { RadioField } from "@/components/ui/radio-group";
+import { SelectField } from "@/components/ui/select";
+import { TextField } from "@/components/ui/text-field";
+import {
+  BLOCK_DESCRIPTION,
+  BLOCK_KIND_OPTIONS,
+  useBlockForm,
+} from "@dailies/client/day-blocks/block-form";
+
+export const Route = createFileRoute("/_app/diary/block")({
+  staticData: { role: "crew" },
+  component: BlockPage,
+});
+
+function BlockPage() {
+  const navigate = Route.useNavigate();
+  const { form, fromOptions, toOptions, declineConsent } = useBlockForm(({ dates }) =>
+    navigate({ to: "/calendar", search: { date: dates[0] } }),
+  );
+  return (
+    <DiaryPage title="Block days" description={BLOCK_DESCRIPTION}>
+      <DiaryForm form={form} submitLabel="Save block">
+        <form.Field name="kind">
+          {(field) => <RadioField field={field} label="When" options={BLOCK_KIND_OPTIONS} />}
+        </form.Field>
+        {form.values.kind === "dates" && (
+          <form.Field name="dates">
+            {(field) => <DatesField field={field} label="Dates" />}
+          </form.Field>
+        )}
+        {form.values.kind === "weekly" && (
+          <>
+            <form.Field name="weekdays">{(field) => <WeekdaysField field={field} />}</form.Field>
+            <div className="grid gap-5 sm:grid-cols-2">
+              <form.Field name="from">
+                {(field) => <SelectField field={field} label="From" options={fromOptions} />}
+              </form.Field>
+              <form.Field name="to">
+                {(field) => <SelectField field={field} label="Until" options={toOptions} />}
+              </form.Field>
+            </div>
+          </>
+        )}
+        <form.Field name="note">
+          {(field) => <TextField field={field} label="Private note" isOptional />}
+        </form.Field>
+        {declineConsent && (
+          <Checkbox
+            label={declineConsent.label}
+            checked={declineConsent.value}
+            onCheckedChange={declineConsent.onChange}
+          />
+        )}
+      </DiaryForm>
+    </DiaryPage>
+  );
+}

@@ -1,0 +1,42 @@
+import { IconLink, IconUpload } from "@tabler/icons-react";
+import { useSuspenseQuery } from "@tanstack/react-query";
+import { createFileRoute } from "@tanstack/react-router";
+
+import { SourceRow } from "@/components/calendar-sources/source-row";
+import { DiaryPage } from "@/components/diary/diary-page";
+import { FeedSection } from "@/components/diary/feed-section";
+import { ButtonLink } from "@/components/ui/button";
+import { DetailSection } from "@/components/ui/detail-layout";
+import { EmptyState } from "@/components/ui/empty-state";
+import { NO_SOURCES, SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
+import { useClient } from "@dailies/client/context";
+import { getDiaryQuery } from "@dailies/client/diary/queries";
+
+export const Route = createFileRoute("/_app/diary/calendars")({
+  staticData: { role: "crew" },
+  loader: ({ context: { client } }) => client.queryClient.ensureQueryData(getDiaryQuery(client)),
+  component: LinkedCalendarsPage,
+});
+
+function LinkedCalendarsPage() {
+  const { sources, feedUrl } = useSuspenseQuery(getDiaryQuery(useClient())).data;
+  return (
+    <DiaryPage title="Linked calendars" description={SOURCES_DESCRIPTION}>
+      <DetailSection title="Your busy days">
+        {sources.map((source) => (
+          <SourceRow key={source.id} source={source} />
+        ))}
+        {sources.length === 0 && <EmptyState icon={IconLink} {...NO_SOURCES} />}
+        <div className="flex flex-wrap gap-2">
+          <ButtonLink variant="primary" icon={IconLink} to="/diary/subscribe">
+            Subscribe to a calendar
+          </ButtonLink>
+          <ButtonLink icon={IconUpload} to="/diary/import">
+            Import a file
+          </ButtonLink>
+        </div>
+      </DetailSection>
+      <FeedSection feedUrl={feedUrl} />
+    </DiaryPage>
+  );
+}

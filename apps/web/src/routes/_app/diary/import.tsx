@@ -1,0 +1,24 @@
+import { createFileRoute } from "@tanstack/react-router";
+
+import { ImportForm } from "@/components/calendar-sources/import-form";
+import { DiaryPage } from "@/components/diary/diary-page";
+import { FileField } from "@/components/files/file-field";
+import { UploadProgress } from "@/components/files/upload-progress";
+import { useImportPreview } from "@dailies/client/calendar-sources/import-form";
+import { SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
+
+export const Route = createFileRoute("/_app/diary/import")({
+  staticData: { role: "crew" },
+  component: ImportPage,
+});
+
+function ImportPage() {
+  const { fileField, preview, uploadPercent } = useImportPreview();
+  return (
+    <DiaryPage title="Import a file" description={SOURCES_DESCRIPTION}>
+      <FileField field={fileField} label="Calendar file (.ics)" accept=".ics,text/calendar" />
+      {uploadPercent !== null && <UploadProgress percent={uploadPercent} />}
+      {preview && <ImportForm preview={preview} />}
+    </DiaryPage>
+  );
+}

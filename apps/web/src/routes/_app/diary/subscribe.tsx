@@ -1,0 +1,56 @@
+import { createFileRoute } from "@tanstack/react-router";
+
+import { DiaryForm, DiaryPage } from "@/components/diary/diary-page";
+import { DetailSection } from "@/components/ui/detail-layout";
+import { Switch } from "@/components/ui/switch";
+import { TextField } from "@/components/ui/text-field";
+import {
+  ADDRESS_INSTRUCTIONS,
+  FREE_EVENTS_OPTION,
+  SOURCES_DESCRIPTION,
+} from "@dailies/client/calendar-sources/labels";
+import { useSubscriptionForm } from "@dailies/client/calendar-sources/subscription-form";
+
+export const Route = createFileRoute("/_app/diary/subscribe")({
+  staticData: { role: "crew" },
+  component: SubscribePage,
+});
+
+function SubscribePage() {
+  const navigate = Route.useNavigate();
+  const form = useSubscriptionForm(() => navigate({ to: "/diary/calendars" }));
+  return (
+    <DiaryPage title="Subscribe to a calendar" description={SOURCES_DESCRIPTION}>
+      <DiaryForm form={form} submitLabel="Subscribe">
+        <form.Field name="url">
+          {(field) => (
+            <TextField field={field} label="Calendar address" type="url" autoComplete="off" />
+          )}
+        </form.Field>
+        <form.Field name="name">
+          {(field) => (
+            <TextField
+              field={field}
+              label="Name"
+              hint="Such as Work or Family."
+              autoComplete="off"
+            />
+          )}
+        </form.Field>
+        <Switch
+          label={FREE_EVENTS_OPTION.label}
+          description={FREE_EVENTS_OPTION.hint}
+          checked={form.values.includesFreeEvents}
+          onCheckedChange={(isChecked) => form.setFieldValue("includesFreeEvents", isChecked)}
+        />
+      </DiaryForm>
+      <DetailSection title="Where to find the address">
+        {ADDRESS_INSTRUCTIONS.map(({ label, text }) => (
+          <p key={label} className="text-muted">
+            <strong className="text-foreground font-semibold">{label}:</strong> {text}
+          </p>
+        ))}
+      </DetailSection>
+    </DiaryPage>
+  );
+}

@@ -1,0 +1,19 @@
+import { BUSY_DAY_HOURS } from "@dailies/rules/calendar-sources";
+
+export const SOURCES_DESCRIPTION = `A day is busy for an all-day event, or ${BUSY_DAY_HOURS} hours or more of timed ones. Only dates are kept, never titles.`;
+
+export const NO_SOURCES = {
+  title: "No calendars linked",
+  description: "Link the calendar you already keep, and its busy days show as unavailable here.",
+};
+
+export const FREE_EVENTS_OPTION = {
+  label: "Count events marked “free”",
+  hint: "Most calendars mark a new all-day event as free unless you change it.",
+};
+
+export const ADDRESS_INSTRUCTIONS = [
+  { label: "Google", text: "Settings, your calendar, then “Secret address in iCal format”." },
+  { label: "Apple", text: "The calendar’s details, Public Calendar, then Share Link." },
+  { label: "Outlook", text: "Settings, Shared calendars, Publish a calendar, then the ICS link." },
+];

@@ -1,0 +1,16 @@
+import { SubscriptionInput } from "@dailies/api/calendar-sources";
+import { MINUTE_MS } from "@dailies/rules/dates";
+
+import { useClient } from "../context";
+import { useApiForm } from "../forms/use-api-form";
+
+export function useSubscriptionForm(onSuccess: () => unknown) {
+  const { http } = useClient();
+  return useApiForm({
+    defaultValues: { url: "", name: "", includesFreeEvents: false },
+    schema: SubscriptionInput,
+    // The server fetches and parses the calendar before it answers.
+    send: (body) => http.POST("/calendar/subscriptions", { body, timeoutMs: MINUTE_MS }),
+    onSuccess,
+  });
+}

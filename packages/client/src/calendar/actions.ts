@@ -1,0 +1,42 @@
+import { useMutation } from "@tanstack/react-query";
+
+import type { Calendar, Pencil } from "@dailies/api/types.gen";
+import { summariseDates } from "@dailies/rules/date-format";
+import type { IsoDate } from "@dailies/rules/dates";
+import { isPencilOpen } from "@dailies/rules/pencils";
+import { formatCount, formatList } from "@dailies/rules/text";
+
+export interface CalendarAction {
+  label: string;
+  /** The question to ask first, when the action is destructive. */
+  confirmation?: { title: string; message: string; confirmLabel: string };
+  send: () => Promise<unknown>;
+}
+
+export function useCalendarAction({ send }: CalendarAction) {
+  return useMutation({ mutationFn: send });
+}
+
+export function listOpenPencilsOn({ pencils }: Calendar, dates: IsoDate[]): Pencil[] {
+  return pencils.filter(
+    (pencil) => isPencilOpen(pencil.status) && pencil.dates.some((date) => dates.includes(date)),
+  );
+}
+
+export function formatPencilHolders(pencils: Pencil[]): string {
+  return formatList(
+    pencils.map(({ company, dates }) => `${company.name} (${summariseDates(dates)})`),
+  );
+}
+
+export function buildDeclineConfirmation(
+  pencils: Pencil[],
+  dates: IsoDate[],
+): CalendarAction["confirmation"] {
+  if (pencils.length === 0) return undefined;
+  return {
+    title: `Decline ${formatCount(pencils.length, "pencil")}?`,
+    message: `Marking ${summariseDates(dates)} unavailable declines every day pencilled by ${formatPencilHolders(pencils)}. They will be told.`,
+    confirmLabel: "Decline and mark",
+  };
+}

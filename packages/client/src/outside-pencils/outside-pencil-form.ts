@@ -1,0 +1,21 @@
+import { OutsidePencilInput } from "@dailies/api/outside-pencils";
+import type { OutsidePencil } from "@dailies/api/types.gen";
+
+import { useClient } from "../context";
+import { useApiForm } from "../forms/use-api-form";
+import { readData } from "../http/read-data";
+
+export const OUTSIDE_PENCIL_DESCRIPTION =
+  "A pencil from outside Dailies. You still show as free, and we warn you before you accept a hold on these days.";
+
+const DEFAULT_VALUES: OutsidePencilInput = { note: "", dates: [] };
+
+export function useOutsidePencilForm(onSuccess: (outsidePencil: OutsidePencil) => unknown) {
+  const { http } = useClient();
+  return useApiForm({
+    defaultValues: DEFAULT_VALUES,
+    schema: OutsidePencilInput,
+    send: (body) => readData(http.POST("/outside-pencils", { body })),
+    onSuccess,
+  });
+}
