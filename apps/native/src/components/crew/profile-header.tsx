@@ -13,6 +13,7 @@ export function ProfileHeader({ crew }: { crew: CrewProfile }) {
       <View className="flex-1 gap-1">
         <ScreenHeader title={crew.displayName} subtitle={describeCrew(crew)} />
         <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+        <ConfirmationLabel confirmedAt={crew.diaryConfirmedAt} />
       </View>
       <Avatar id={crew.userId} name={crew.displayName} photoUrl={crew.photoUrl} size={76} />
     </View>
