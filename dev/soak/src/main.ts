@@ -23,6 +23,7 @@ function printProgress(operationCount: number): void {
 
 const cleanups: Cleanup[] = [];
 const interruption = new Promise<never>((_resolve, reject) => {
+  process.on("uncaughtException", reject);
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, () => reject(new Error(`Received ${signal}`)));
   }

@@ -2,6 +2,7 @@ import { parseArgs } from "node:util";
 
 import * as z from "zod";
 
+import { planFaults } from "./faults/registry";
 import type { SoakOptions } from "./run-soak";
 
 export const USAGE = `Usage: npm run soak -- [options]
@@ -30,5 +31,5 @@ export function parseOptions(args: string[]): SoakOptions {
   const result = Options.safeParse(values);
   if (!result.success) throw new Error(z.prettifyError(result.error));
   const { seed, operations, faults, users } = result.data;
-  return { seed, operationCount: operations, faultCount: faults, userCount: users };
+  return { seed, operationCount: operations, faults: planFaults(seed, faults), userCount: users };
 }

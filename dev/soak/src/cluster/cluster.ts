@@ -10,9 +10,11 @@ import { startSmtpListener } from "@dailies/test/smtp-listener";
 
 import type { Monitor } from "../monitor";
 import type { Random } from "../random";
+import { buildBundles } from "./bundle";
+import { startCalendarHost } from "./calendar-host";
 import { startProvider } from "./provider";
 import { CALLBACK_SECRET } from "./server-config";
-import { buildServerBundle, startServerProcess } from "./server-process";
+import { startServerProcess } from "./server-process";
 import { createServers } from "./servers";
 import { createSharedClock } from "./shared-clock";
 
@@ -31,7 +33,7 @@ export async function startCluster(monitor: Monitor, random: Random, cleanups: C
   await mkdir(CACHE_DIRECTORY, { recursive: true });
   const runDirectory = await mkdtemp(join(CACHE_DIRECTORY, "dailies-soak-"));
   cleanups.push(() => rm(runDirectory, { recursive: true }));
-  const bundlePath = await buildServerBundle(runDirectory);
+  const { serverPath, calendarParserPath } = await buildBundles(runDirectory);
   const clockPath = join(runDirectory, "clock");
   const clock = createSharedClock(clockPath);
   clock.setTime(START_TIME);
@@ -66,10 +68,13 @@ export async function startCluster(monitor: Monitor, random: Random, cleanups: C
   cleanups.push(smtp.stop);
   const pushRelay = await startGorushListener();
   cleanups.push(pushRelay.stop);
+  const calendarHost = await startCalendarHost(random, clock);
+  cleanups.push(calendarHost.close);
 
   const config = {
     databaseUrl: database.url,
     clockPath,
+    calendarParserPath,
     smtpUrl: smtp.url,
     pushRelay: { url: pushRelay.url, accessToken: pushRelay.accessToken },
   };
@@ -77,7 +82,7 @@ export async function startCluster(monitor: Monitor, random: Random, cleanups: C
     const usedUrls = new Set(servers.listRunning().map((server) => server.providerUrl));
     const startups = provider.apiUrls
       .filter((providerUrl) => !usedUrls.has(providerUrl))
-      .map((providerUrl) => startServerProcess(bundlePath, { ...config, providerUrl }, monitor));
+      .map((providerUrl) => startServerProcess(serverPath, { ...config, providerUrl }, monitor));
     await Promise.all(startups.map(async (startup) => servers.addProcess(await startup)));
   }
   async function stopServers(signal: "SIGTERM" | "SIGKILL"): Promise<void> {
@@ -92,7 +97,7 @@ export async function startCluster(monitor: Monitor, random: Random, cleanups: C
     clock,
     provider,
     smtp,
-    pushRelay,
+    calendarUrl: calendarHost.url,
     servers,
     startMissingServers,
     stopServers,

@@ -7,6 +7,7 @@ export const PROVIDER_TIMEOUT_MS = 1500;
 export interface ServerConfig {
   databaseUrl: string;
   clockPath: string;
+  calendarParserPath: string;
   providerUrl: string;
   smtpUrl: string;
   pushRelay: { url: string; accessToken: string };

@@ -2,6 +2,8 @@ import { Hono } from "hono";
 
 import { createDevSession, drainTasks } from "@dailies/dev-server/controls";
 import { createLogger } from "@dailies/logger/logger";
+import { createCalendarFetcher } from "@dailies/server/adapters/calendar-fetcher";
+import { createCalendarParser } from "@dailies/server/adapters/calendar-parser";
 import { createGorushPushSender } from "@dailies/server/adapters/gorush-push-sender";
 import { createPaymentProvider } from "@dailies/server/adapters/payment-provider";
 import { createSmtpMailer } from "@dailies/server/adapters/smtp-mailer";
@@ -68,6 +70,8 @@ const server = await startServer({
   dependencies: {
     logger,
     clock: createSharedClock(config.clockPath),
+    calendarFetcher: createCalendarFetcher({ allowIPAddressList: ["127.0.0.1"] }),
+    calendarParser: createCalendarParser({ commandArguments: [config.calendarParserPath] }),
     mailer: createSmtpMailer(config.smtpUrl, SETTINGS.operator.email),
     paymentProvider: createPaymentProvider({
       url: config.providerUrl,

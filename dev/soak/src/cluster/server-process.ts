@@ -1,28 +1,12 @@
-import { execFile, fork } from "node:child_process";
+import { fork } from "node:child_process";
 import { once } from "node:events";
-import { writeFile } from "node:fs/promises";
-import { join } from "node:path";
 import { createInterface } from "node:readline";
-import { promisify } from "node:util";
 
 import type { Monitor } from "../monitor";
 import type { ServerConfig } from "./server-config";
 import { checkLogLine } from "./server-log";
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
-/** Bundles server-main.ts with the production build's configuration. Returns the bundle's path. */
-export async function buildServerBundle(outputDirectory: string): Promise<string> {
-  const entryPath = join(import.meta.dirname, "server-main.ts");
-  const bundleDirectory = join(outputDirectory, "js");
-  await promisify(execFile)(
-    "npm",
-    ["run", "build", "--", "--input", entryPath, "--dir", bundleDirectory],
-    { cwd: join(import.meta.dirname, "../../../../apps/server") },
-  );
-  await writeFile(join(outputDirectory, "package.json"), '{ "type": "module" }');
-  return join(bundleDirectory, "server-main.js");
-}
 
 /** Starts the bundle in a child process on a free port, and resolves once it serves. */
 export async function startServerProcess(

@@ -28,6 +28,12 @@ export const bookingInvariants = {
       jobs.status <> 'open' or expires_at <= (select now from final_clock) or exists (
         select from booked_days where crew_user_id = pencils.crew_user_id and date = any(pencils.dates)))`,
 
+  "No day that crew marked unavailable is booked or pencilled": `
+    select pencils.id, date::text from unavailable_days
+    join pencils using (crew_user_id) left join bookings on pencil_id = pencils.id
+    where calendar_source_id is null and date = any(dates)
+      and (pencils.status in ('offered', 'held') or bookings.status = 'paid')`,
+
   "Every booking's status agrees with its pencil's": `
     select pencils.id, pencils.status, bookings.status as booking_status
     from pencils left join bookings on pencil_id = pencils.id

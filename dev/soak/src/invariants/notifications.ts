@@ -1,3 +1,4 @@
+import type { HistoryEventType } from "@dailies/rules/history";
 import type { NotificationType } from "@dailies/rules/notifications";
 
 import { type Invariants, selectDifferences } from "./invariant";
@@ -9,12 +10,25 @@ function countBookingRows(table: string, condition: string): string {
   return `(select count(*) from ${table} where booking_id = bookings.id and ${condition})`;
 }
 
+function countEvents(type: HistoryEventType): string {
+  return `(select count(*) from history_events where pencil_id = pencils.id and type = '${type}')`;
+}
+
 /** For each notification and side, SQL for how many a pencil's stored state makes due. */
 const DUE_COUNTS: [type: NotificationType, side: "crew" | "company", count: string][] = [
   ["pencil_offered", "crew", "true"],
   ["pencil_accepted", "company", WAS_HELD],
   ["pencil_declined", "company", "pencils.status = 'declined'"],
-  ["pencil_released", "crew", "pencils.status = 'released'"],
+  [
+    "pencil_released",
+    "crew",
+    `pencils.status = 'released' and ${countEvents("pencil.replace")} = 0`,
+  ],
+  ["pencil_countered", "company", countEvents("pencil.counter")],
+  ["pencil_challenged", "company", countEvents("challenge.receive")],
+  ["renewal_requested", "crew", countEvents("renewal.request")],
+  ["renewal_accepted", "company", countEvents("renewal.accept")],
+  ["renewal_declined", "company", countEvents("renewal.decline")],
   ["pencil_released", "company", "lost_dates <> '{}'"],
   ["pencil_expired", "crew", "pencils.status = 'expired'"],
   ["pencil_expired", "company", "pencils.status = 'expired'"],

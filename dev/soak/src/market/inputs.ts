@@ -54,3 +54,24 @@ export function drawCompany(random: Random) {
     vatNumber: random.drawBoolean() ? VAT_NUMBER : null,
   };
 }
+
+export function buildUpload(
+  fileField: string,
+  content: string | Buffer<ArrayBuffer>,
+  fields: Record<string, string> = {},
+): FormData {
+  const form = new FormData();
+  form.set(fileField, new File([content], "upload"));
+  for (const [name, value] of Object.entries(fields)) form.set(name, value);
+  return form;
+}
+
+export function buildCalendarFile(busyDates: string[]): string {
+  const eventLines = busyDates.flatMap((date) => [
+    "BEGIN:VEVENT",
+    `UID:${date}@example.com`,
+    `DTSTART;VALUE=DATE:${date.replaceAll("-", "")}`,
+    "END:VEVENT",
+  ]);
+  return ["BEGIN:VCALENDAR", "VERSION:2.0", ...eventLines, "END:VCALENDAR"].join("\r\n");
+}

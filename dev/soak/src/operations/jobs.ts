@@ -1,6 +1,6 @@
 import { drawDates, drawRole, JOB_POSTCODE } from "../market/inputs";
 import { defineRequest, type OperationInput } from "./operation";
-import { selectApplications, selectJobs } from "./subjects";
+import { HAS_ENDED, selectApplications, selectJobs } from "./subjects";
 
 const ACTIVE_JOBS = selectJobs("status <> 'cancelled'");
 const PENDING_APPLICATIONS = selectApplications("status = 'applied'");
@@ -35,6 +35,11 @@ export const jobOperations = [
   }),
   defineRequest("POST /jobs/{id}/places", { weight: 4, actor: "production", subject: ACTIVE_JOBS }),
   defineRequest("POST /jobs/{id}/cancel", { weight: 4, actor: "production", subject: ACTIVE_JOBS }),
+  defineRequest("POST /jobs/{id}/cancel", {
+    weight: 1,
+    actor: "production",
+    subject: selectJobs(`status = 'filled' and ${HAS_ENDED}`),
+  }),
   defineRequest("POST /jobs/{id}/applications", {
     weight: 20,
     actor: "crew",

@@ -60,8 +60,11 @@ const HAS_NO_OPEN_PAYMENT =
 export const paymentOperations: Operation[] = [
   {
     name: "POST /payouts/onboarding",
-    weight: 3,
+    weight: 10,
     actor: "crew",
+    subject: selectBookings(
+      "crew_user_id not in (select crew_user_id from payout_accounts where payouts_enabled)",
+    ),
     run: ({ market, account }) => completeOnboarding(market, account),
   },
   defineRequest("POST /bookings", {

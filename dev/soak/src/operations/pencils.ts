@@ -1,9 +1,8 @@
 import { drawDayRatePence, drawExpiry, KIT_ITEM_NAME } from "../market/inputs";
 import { defineRequest, type OperationInput } from "./operation";
-import { selectApplications, selectJobs, selectPencils } from "./subjects";
+import { OPEN_PENCILS, selectApplications, selectJobs, selectPencils } from "./subjects";
 
 const OFFERED_PENCILS = selectPencils("status = 'offered'");
-const OPEN_PENCILS = selectPencils("status in ('offered', 'held')");
 
 function drawOffer({ random, jobId, crewUserId, dates }: OperationInput) {
   return {

@@ -36,7 +36,7 @@ export const refundOperations = [
     body: buildReason,
   }),
   defineRequest("POST /staff/bookings/{id}/refund", {
-    weight: 20,
+    weight: 15,
     actor: "staff",
     subject: PAID_BOOKINGS,
     body: buildReason,

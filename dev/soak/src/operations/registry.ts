@@ -1,9 +1,14 @@
 import { accountOperations } from "./accounts";
+import { callSheetOperations } from "./call-sheets";
 import { colleagueOperations } from "./colleagues";
+import { diaryOperations } from "./diary";
 import { jobOperations } from "./jobs";
+import { negotiationOperations } from "./negotiations";
 import type { Operation } from "./operation";
 import { paymentOperations } from "./payments";
 import { pencilOperations } from "./pencils";
+import { profileOperations } from "./profiles";
+import { rateMinimumOperations } from "./rate-minimums";
 import { readOperations } from "./reads";
 import { refundOperations } from "./refunds";
 import { shootOperations } from "./shoots";
@@ -12,11 +17,16 @@ import { threadOperations } from "./threads";
 export const OPERATIONS: Operation[] = [
   ...jobOperations,
   ...pencilOperations,
+  ...negotiationOperations,
+  ...diaryOperations,
   ...paymentOperations,
   ...refundOperations,
   ...shootOperations,
+  ...callSheetOperations,
   ...threadOperations,
   ...colleagueOperations,
   ...accountOperations,
+  ...profileOperations,
+  ...rateMinimumOperations,
   ...readOperations,
 ];

@@ -21,6 +21,10 @@ export function selectRecent(table: string, columns: string, condition = "true")
     where ${condition} limit ${CANDIDATE_COUNT}`;
 }
 
+/** Matches a job or booking whose dates have passed, by the time of the latest history event. */
+export const HAS_ENDED =
+  "last_date < (select created_at::date from history_events order by id desc limit 1)";
+
 const PARTY_COLUMNS = `id, job_id as "jobId", company_id as "companyId", crew_user_id as "crewUserId"`;
 
 export function selectJobs(condition?: string): string {
@@ -38,10 +42,17 @@ export function selectPencils(condition?: string): string {
   return selectRecent("pencils", `${PARTY_COLUMNS}, dates::text[]`, condition);
 }
 
+export const OPEN_PENCILS = selectPencils("status in ('offered', 'held')");
+
 export function selectBookings(condition?: string): string {
   return selectRecent("bookings", PARTY_COLUMNS, condition);
 }
 
 export function selectThreads(): string {
   return selectRecent("threads", PARTY_COLUMNS);
+}
+
+/** `table` must have the columns `id` and `crew_user_id`. */
+export function selectCrewRecords(table: string, condition?: string): string {
+  return selectRecent(table, `id, crew_user_id as "crewUserId"`, condition);
 }
