@@ -47,6 +47,18 @@ export const RATE_LIMITS = {
   callSheets: { label: "call sheets", max: 200, window: "hour", procedures: ["callSheets.send"] },
   reports: { label: "reports", max: 30, window: "hour", procedures: ["reports.create"] },
   dataExports: { label: "downloads of your data", max: 10, window: "hour" },
+  cancellations: {
+    label: "requests to cancel",
+    max: 100,
+    window: "hour",
+    procedures: ["cancellations.request"],
+  },
+  invoiceFiles: {
+    label: "invoice downloads",
+    max: 300,
+    window: "minute",
+    procedures: ["invoices.getPdf", "invoices.exportCsv"],
+  },
   messages: { label: "messages", max: 120, window: "minute" },
   uploads: {
     label: "uploads",

@@ -39,13 +39,14 @@ export async function requireActor(context: ActorSource): Promise<Actor> {
 
 // Middleware on the implementer runs before input validation.
 
-export const signedIn = os.use(async ({ context, path, next }) => {
-  const actor = await requireActor(context);
-  const limit = findProcedureLimit(path);
-  if (limit) await context.rateLimiter.consume(limit, actor.userId);
-  return next({ context: { actor } });
-});
+function authenticateWith(getActor: (context: ActorSource) => Promise<Actor>) {
+  return os.use(async ({ context, path, next }) => {
+    const actor = await getActor(context);
+    const limit = findProcedureLimit(path);
+    if (limit) await context.rateLimiter.consume(limit, actor.userId);
+    return next({ context: { actor } });
+  });
+}
 
-export const signedInOrSuspended = os.use(async ({ context, next }) =>
-  next({ context: { actor: await requireActorOrSuspended(context) } }),
-);
+export const signedIn = authenticateWith(requireActor);
+export const signedInOrSuspended = authenticateWith(requireActorOrSuspended);
