@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
+import { CALL_SHEET_INPUT, createBookedShoot, sendCallSheet } from "@dailies/test/call-sheets";
 import { createCrew, createPaidBooking } from "@dailies/test/fixtures";
 import { TEST_START_TIME, type TestServer } from "@dailies/test/server";
 
@@ -19,6 +20,7 @@ async function restartOffline(page: Page, server: TestServer, path: string): Pro
   const readCache = () => page.evaluate((key) => localStorage.getItem(key) ?? "", QUERY_CACHE_KEY);
   await expect.poll(readCache).toContain('"/calendar"');
   await expect.poll(readCache).toContain('"/profile"');
+  await expect.poll(readCache).toContain('"/call-sheets"');
 
   await page.route(`${server.url}/**`, (route) => route.abort("internetdisconnected"));
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
@@ -51,4 +53,15 @@ test("the profile is readable and cannot be saved after an offline cold start", 
 
   await expectText(page, "You’re offline, so nothing was changed.");
   await expect(getField(page, "Day rate")).toHaveValue("500");
+});
+
+test("a call sheet that was never opened is readable after an offline cold start", async ({
+  server,
+  openAs,
+}) => {
+  const scenario = await createBookedShoot(server);
+  const callSheetId = await sendCallSheet(scenario);
+  const page = await openAs(scenario.crew, "about:blank");
+  await restartOffline(page, server, `/call-sheets/${callSheetId}`);
+  await expectText(page, CALL_SHEET_INPUT.notes);
 });

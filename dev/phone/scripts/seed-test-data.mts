@@ -1,3 +1,5 @@
+import { createBookedShoot, sendCallSheet } from "@dailies/test/call-sheets";
+import { createColleague, createInvitation } from "@dailies/test/colleagues";
 import {
   createCrew,
   createHeldPencil,
@@ -58,6 +60,12 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
     }),
   );
   await requireSuccess(crew.post("/profile/credits", CREDIT_INPUT));
+  const bookedShoot = await createBookedShoot(server, {
+    crew: await createCrew(server, { displayName: "Siân Rees" }),
+  });
+  const callSheetId = await sendCallSheet(bookedShoot);
+  const invitee = await server.signIn();
+  await createInvitation(production, invitee);
   await server.drainTasks();
 
   return {
@@ -66,12 +74,17 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
       crew: crew.token,
       production: production.token,
       reviewingProduction: reviewed.production.token,
+      callSheetCrew: bookedShoot.crew.token,
+      callSheetColleague: (await createColleague(server, bookedShoot.production)).token,
+      invitee: invitee.token,
       withoutRole: (await server.signIn()).token,
       crewWithoutProfile: await createUserWithoutSetup(server, "crew"),
       productionWithoutCompany: await createUserWithoutSetup(server, "production"),
     },
     ids: {
       crewUser: crew.userId,
+      callSheet: callSheetId,
+      callSheetShoot: bookedShoot.shoot.id,
       openJob: openJob.id,
       shoot: shoot.id,
       offeredPencil: offered.pencil.id,

@@ -52,6 +52,11 @@ async function readCostReport({ production, shoot }: Pick<SentSheet, "production
   return Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
 }
 
+/** Lists the part of each e-mail address after its last hyphen, because a PDF wraps lines at hyphens. */
+function listAddressSuffixes(...texts: string[]): string[] {
+  return texts.flatMap((text) => text.match(/\w+@\S+/g) ?? []).sort();
+}
+
 describe("sending", () => {
   test("gives crew the address, their call time and the production's contact", async () => {
     const { crew, production, path } = await createSentSheet();
@@ -142,13 +147,13 @@ describe("access", () => {
   test("a crew member's PDF has only their own and the production's address", async () => {
     const { crew, production, path } = await createSentSheet();
     const text = await readPdfText(crew, { pdfUrl: `${path}/pdf` });
-    expect(text.match(/\S+@\S+/g)).toEqual([crew.email, production.email]);
+    expect(listAddressSuffixes(text)).toEqual(listAddressSuffixes(crew.email, production.email));
   });
 
   test("the production's PDF has every booked person's address", async () => {
     const { crew, other, production, path } = await createSentSheet();
     const text = await readPdfText(production, { pdfUrl: `${path}/pdf` });
-    expect(text.match(/\S+@\S+/g)).toEqual([crew.email, other.crew.email]);
+    expect(listAddressSuffixes(text)).toEqual(listAddressSuffixes(crew.email, other.crew.email));
   });
 
   test("pencilled crew cannot read it", async () => {

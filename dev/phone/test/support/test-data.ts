@@ -8,12 +8,18 @@ export interface TestData {
     production: string;
     /** Has received a review of `endedBooking`, and has yet to write its own. */
     reviewingProduction: string;
+    callSheetCrew: string;
+    /** A member, and not the owner, of the company that sent the call sheet. */
+    callSheetColleague: string;
+    invitee: string;
     withoutRole: string;
     crewWithoutProfile: string;
     productionWithoutCompany: string;
   };
   ids: {
     crewUser: string;
+    callSheet: string;
+    callSheetShoot: string;
     openJob: string;
     /** Has an open 1st AC role and a held Gaffer. */
     shoot: string;

@@ -9,8 +9,11 @@ import { seedApplications } from "./applications";
 import { seedBadges } from "./badges";
 import { seedBookings } from "./bookings";
 import { seedCalendars } from "./calendar";
+import { seedCallSheets } from "./call-sheets";
 import { seedCancellations } from "./cancellations";
+import { seedColleagues } from "./colleagues";
 import { seedCompanies } from "./companies";
+import { seedCrewList } from "./crew-list";
 import { seedCvs } from "./cvs";
 import { createDemo, type Demo, getDemoEmail } from "./demo";
 import { seedJobs } from "./jobs";
@@ -37,7 +40,9 @@ async function seedSubjects(demo: Demo): Promise<void> {
   const jobs = await seedJobs(demo);
   await seedApplications(demo, jobs);
   await seedPencils(demo, jobs);
-  await seedShoots(demo);
+  await seedCallSheets(demo, await seedShoots(demo));
+  await seedColleagues(demo);
+  await seedCrewList(demo);
   await seedThreads(demo, jobs);
 
   demo.setHoursAgo(0);

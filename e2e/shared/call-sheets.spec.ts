@@ -1,0 +1,46 @@
+import { expect } from "@playwright/test";
+
+import { CALL_SHEET_INPUT, createBookedShoot } from "@dailies/test/call-sheets";
+import { createCrew, createPaidBooking } from "@dailies/test/fixtures";
+
+import { expectText, followLink } from "../support/content";
+import { pressButton } from "../support/controls";
+import { fillFields } from "../support/forms";
+import { checkScreen } from "../support/screens";
+import { test } from "../support/test";
+
+test("crew confirm a call sheet, and are asked again when it changes", async ({
+  server,
+  openAs,
+}) => {
+  const { crew, production, job, shoot } = await createBookedShoot(server);
+  await createPaidBooking(server, {
+    production,
+    job,
+    crew: await createCrew(server, { displayName: "Siân Rees" }),
+  });
+  const page = await openAs(production, `/shoots/${shoot.id}/call-sheets`);
+  await expectText(page, "2 booked");
+  await checkScreen(page, "call-sheet-days");
+  await followLink(page, "Wednesday 3 March");
+  await fillFields(page, {
+    Address: CALL_SHEET_INPUT.address,
+    Notes: CALL_SHEET_INPUT.notes,
+    "Call time for Tom Okafor": "7.30",
+  });
+  await pressButton(page, "Send call sheet");
+  await expectText(page, "0 of 2 confirmed");
+
+  const crewPage = await openAs(crew, "/home");
+  await followLink(crewPage, "Wed 3 March, 07:30 call");
+  await expectText(crewPage, CALL_SHEET_INPUT.notes);
+  await checkScreen(crewPage, "call-sheet-crew");
+  await pressButton(crewPage, "Confirm call sheet");
+  await expectText(page, "1 of 2 confirmed");
+  await checkScreen(page, "call-sheet-production");
+
+  await fillFields(page, { "Call time for Tom Okafor": "06:45" });
+  await pressButton(page, "Send update");
+  await expectText(crewPage, "06:45");
+  await expect(crewPage.getByRole("button", { name: "Confirm call sheet" })).toBeEnabled();
+});

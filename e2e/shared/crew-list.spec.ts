@@ -1,0 +1,36 @@
+import { expect } from "@playwright/test";
+
+import { createCrew, createProduction } from "@dailies/test/fixtures";
+
+import { expectText } from "../support/content";
+import { pressButton } from "../support/controls";
+import { fillFields } from "../support/forms";
+import { checkScreen } from "../support/screens";
+import { test } from "../support/test";
+
+test("a production saves someone with a note, then filters Search by its crew list", async ({
+  server,
+  openAs,
+  surface,
+}) => {
+  const crew = await createCrew(server, { payoutsEnabled: false });
+  await createCrew(server, { displayName: "Siân Rees", payoutsEnabled: false });
+  const page = await openAs(await createProduction(server), `/crew/${crew.userId}`);
+  await fillFields(page, { "Private note": "Great on long lenses." });
+  await pressButton(page, "Save to crew list");
+  await expectText(page, "Saved, not booked yet");
+  await checkScreen(page, "crew-list-note");
+
+  await page.goto("/crew-list");
+  await expect(page.getByRole("link", { name: "Tom Okafor" })).toContainText(
+    "Great on long lenses.",
+  );
+  await checkScreen(page, "crew-list");
+
+  await page.goto("/crew");
+  await expectText(page, "Siân Rees");
+  if (surface === "phone") await pressButton(page, "Filters");
+  await page.getByText("Our crew list", { exact: true }).click();
+  await expect(page.getByText("Siân Rees")).toHaveCount(0);
+  await expectText(page, "Tom Okafor");
+});
