@@ -7,8 +7,10 @@ import {
   createOfferedPencil,
   createPaidBooking,
   createProduction,
+  createStaff,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { suspendPerson } from "@dailies/test/moderation";
 import { createReview, CREDIT_INPUT } from "@dailies/test/reviews";
 import { TEST_START_TIME, type TestServer } from "@dailies/test/server";
 import { createRoleHold, createShoot } from "@dailies/test/shoots";
@@ -66,6 +68,8 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
   const callSheetId = await sendCallSheet(bookedShoot);
   const invitee = await server.signIn();
   await createInvitation(production, invitee);
+  const suspended = await createProduction(server, { name: "Shortcut Studios" });
+  await suspendPerson(await createStaff(server), suspended);
   await server.drainTasks();
 
   return {
@@ -77,6 +81,7 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
       callSheetCrew: bookedShoot.crew.token,
       callSheetColleague: (await createColleague(server, bookedShoot.production)).token,
       invitee: invitee.token,
+      suspended: suspended.token,
       withoutRole: (await server.signIn()).token,
       crewWithoutProfile: await createUserWithoutSetup(server, "crew"),
       productionWithoutCompany: await createUserWithoutSetup(server, "production"),

@@ -11,6 +11,12 @@ const { ids, tokens } = readTestData();
 const SCREENS: [name: string, token: string | null, path: string, expectedText: string | RegExp][] =
   [
     ["Welcome", null, "/", "Sign in or join"],
+    ["Privacy", null, "/privacy", "Who we are"],
+    ["Terms of use", null, "/terms", "What Dailies is"],
+    ["Delete account", tokens.crew, "/delete-account", /You have a paid booking for/],
+    ["Blocked accounts", tokens.crew, "/blocked", "You haven’t blocked anyone"],
+    ["Report", tokens.crew, `/report?subjectType=job&subjectId=${ids.openJob}`, "Send report"],
+    ["Suspended home", tokens.suspended, "/home", /If you think this is a mistake/],
     ["Role", tokens.withoutRole, "/role", "I’m crew"],
     ["Profile tab", tokens.crew, "/account", "Tom Okafor"],
     ["Company tab", tokens.production, "/account", "Northlight"],

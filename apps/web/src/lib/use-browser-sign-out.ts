@@ -4,11 +4,13 @@ import { clearThreadStorage } from "@dailies/client/threads/storage";
 import { localStore } from "./local-store";
 import { clearSessionHint } from "./session-hint";
 
+export function endBrowserSession(): void {
+  clearSessionHint();
+  clearThreadStorage(localStore);
+  // A full page load discards everything that the user left in memory.
+  window.location.replace("/");
+}
+
 export function useBrowserSignOut() {
-  return useSignOut(() => {
-    clearSessionHint();
-    clearThreadStorage(localStore);
-    // A full page load discards everything that the user left in memory.
-    window.location.replace("/");
-  });
+  return useSignOut(endBrowserSession);
 }

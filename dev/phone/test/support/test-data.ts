@@ -13,6 +13,7 @@ export interface TestData {
     callSheetColleague: string;
     invitee: string;
     withoutRole: string;
+    suspended: string;
     crewWithoutProfile: string;
     productionWithoutCompany: string;
   };

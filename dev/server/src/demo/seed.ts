@@ -19,6 +19,7 @@ import { createDemo, type Demo, getDemoEmail } from "./demo";
 import { seedJobs } from "./jobs";
 import { seedPencils } from "./pencils";
 import { seedProfiles } from "./profiles";
+import { seedReports } from "./reports";
 import { seedReviewedJobs, seedReviews } from "./reviews";
 import { seedShoots } from "./shoots";
 import { seedRateMinimums, seedStaff, STAFF_LOGIN } from "./staff";
@@ -44,6 +45,7 @@ async function seedSubjects(demo: Demo): Promise<void> {
   await seedColleagues(demo);
   await seedCrewList(demo);
   await seedThreads(demo, jobs);
+  await seedReports(demo);
 
   demo.setHoursAgo(0);
   await seedCalendars(demo);

@@ -1,11 +1,15 @@
 import type { Account } from "@dailies/api/types.gen";
 
-type AccountProgress = Pick<Account, "role" | "isSetupComplete">;
+type AccountProgress = Pick<Account, "role" | "isSetupComplete"> & { isSuspended?: boolean };
 
 export const SETUP_PATHS = { crew: "/profile/edit", production: "/company" } as const;
 
 /** Sections that need neither a role nor a finished setup. */
-const UNGATED_PATH_PATTERN = /^\/(?:settings|staff)(?:\/|$)/;
+const UNGATED_PATH_PATTERN = /^\/(?:settings|delete-account|staff)(?:\/|$)/;
+
+/** Sections that a suspended account can open. */
+const SUSPENDED_PATH_PATTERN =
+  /^\/(?:suspended|bookings|call-sheets|invoices|notifications|settings|delete-account)(?:\/|$)/;
 
 /** Returns the account's next sign-up step, or its home once sign-up is complete. */
 export function getStartPath({ role, isSetupComplete }: AccountProgress) {
@@ -15,9 +19,10 @@ export function getStartPath({ role, isSetupComplete }: AccountProgress) {
 
 /** Returns the path to open instead of `path`, or null when the account may stay there. */
 export function getRedirectPath(account: AccountProgress, path: string) {
+  if (account.isSuspended) return SUSPENDED_PATH_PATTERN.test(path) ? null : "/suspended";
   const startPath = getStartPath(account);
   if (path === startPath || UNGATED_PATH_PATTERN.test(path)) return null;
-  return startPath !== "/home" || path === "/role" ? startPath : null;
+  return startPath !== "/home" || path === "/role" || path === "/suspended" ? startPath : null;
 }
 
 /** Accepts only a path on this site, so that a sign-in link cannot redirect to another origin. */

@@ -1,6 +1,7 @@
 import IconBuildingBank from "@tabler/icons-react-native/IconBuildingBank";
 import type { ReactNode } from "react";
 
+import { SafetyActions } from "@/components/reports/safety-actions";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Note } from "@/components/ui/note";
 import { TextField } from "@/components/ui/text-field";
@@ -20,6 +21,7 @@ export function ApplyForm({ job, children }: { job: Job; children: ReactNode }) 
       <form.Field name="note">
         {(field) => <TextField field={field} label="Note" hint={noteHint} multiline />}
       </form.Field>
+      <SafetyActions counterpart={job.company} jobId={job.id} />
     </FormScreen>
   );
 }

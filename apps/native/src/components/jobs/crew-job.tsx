@@ -1,5 +1,6 @@
 import { ApplicationNote } from "@/components/applications/application-note";
 import { ApplyForm } from "@/components/applications/apply-form";
+import { SafetyActions } from "@/components/reports/safety-actions";
 import { CompanyRating } from "@/components/reviews/company-rating";
 import { MessageProductionButton } from "@/components/threads/message-button";
 import { Card } from "@/components/ui/card";
@@ -62,6 +63,7 @@ export function CrewJob({ job }: { job: Job }) {
       <MessageProductionButton job={job} />
       <JobAbout job={job} />
       <CompanyRating company={job.company} />
+      <SafetyActions counterpart={job.company} jobId={job.id} />
     </Screen>
   );
 }

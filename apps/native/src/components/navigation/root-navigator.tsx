@@ -18,10 +18,10 @@ function GuardedStack({ account }: { account: Account | null }) {
       <Stack.Protected guard={account === null}>
         <Stack.Screen name="index" />
       </Stack.Protected>
-      <Stack.Protected guard={account?.role === null}>
+      <Stack.Protected guard={account?.role === null && !account.isSuspended}>
         <Stack.Screen name="role" />
       </Stack.Protected>
-      <Stack.Protected guard={account?.isSetupComplete === true}>
+      <Stack.Protected guard={account !== null && (account.isSetupComplete || account.isSuspended)}>
         <Stack.Screen name="(app)" />
       </Stack.Protected>
       <Stack.Protected guard={account?.role === "crew"}>
@@ -32,6 +32,7 @@ function GuardedStack({ account }: { account: Account | null }) {
       </Stack.Protected>
       <Stack.Protected guard={account !== null}>
         <Stack.Screen name="settings" />
+        <Stack.Screen name="delete-account" />
       </Stack.Protected>
     </Stack>
   );
@@ -39,7 +40,7 @@ function GuardedStack({ account }: { account: Account | null }) {
 
 function SignedInNavigator() {
   const query = useQuery(getAccountQuery(useClient()));
-  useLiveUpdates();
+  useLiveUpdates(query.data);
   useCompanyCacheReset(query.data?.company?.id);
 
   if (query.data) return <GuardedStack account={query.data} />;

@@ -1,11 +1,13 @@
 import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
 import { View } from "react-native";
 
+import { ReportLink } from "@/components/reports/report-link";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { Note } from "@/components/ui/note";
 import { Text } from "@/components/ui/text";
 import type { Review } from "@dailies/api/types.gen";
+import { useCanReportReview } from "@dailies/client/reports/safety-actions";
 import {
   describeReview,
   getReviewParty,
@@ -21,6 +23,7 @@ interface ReviewItemProps {
 }
 
 export function ReviewItem({ review, shownParty = "author" }: ReviewItemProps) {
+  const canReport = useCanReportReview(review);
   const party = getReviewParty(review, shownParty);
   return (
     <Card>
@@ -35,6 +38,7 @@ export function ReviewItem({ review, shownParty = "author" }: ReviewItemProps) {
           </View>
           <Text variant="caption">{describeReview(review)}</Text>
         </View>
+        {canReport && <ReportLink subjectType="review" subjectId={review.id} />}
       </View>
       {review.text ? <Text selectable>{review.text}</Text> : null}
       {review.isHidden && <Note icon={IconEyeOff}>{HIDDEN_REVIEW_TEXT}</Note>}

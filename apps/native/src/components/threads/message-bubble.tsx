@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
+import { ReportLink } from "@/components/reports/report-link";
 import { AlertText } from "@/components/ui/alert-text";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
@@ -51,9 +52,14 @@ export function MessageBubble({ row }: { row: MessageRow }) {
           </View>
         </>
       ) : (
-        <Text variant="caption" className="px-1 text-xs">
-          {row.caption}
-        </Text>
+        <View className="flex-row items-center">
+          <Text variant="caption" className="px-1 text-xs">
+            {row.caption}
+          </Text>
+          {row.messageId && !isOwnSide ? (
+            <ReportLink subjectType="message" subjectId={row.messageId} />
+          ) : null}
+        </View>
       )}
     </View>
   );

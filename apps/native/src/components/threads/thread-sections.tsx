@@ -6,6 +6,7 @@ import { InvoicesSection } from "@/components/invoices/invoice-row";
 import { OfferButton } from "@/components/pencils/offer-button";
 import { PencilActions } from "@/components/pencils/pencil-actions";
 import { PencilSummary } from "@/components/pencils/pencil-summary";
+import { SafetyActions } from "@/components/reports/safety-actions";
 import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { Card } from "@/components/ui/card";
 import { LinkRow } from "@/components/ui/link-row";
@@ -13,7 +14,7 @@ import { PriceLines } from "@/components/ui/price-lines";
 import { Section } from "@/components/ui/section";
 import type { BookingDetail, Pencil, ThreadDetail } from "@dailies/api/types.gen";
 import { usePriceTable } from "@dailies/client/payments/price-lines";
-import { useIsCrew } from "@dailies/client/pencils/parties";
+import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
 import {
   canOfferFirstPencil,
   formatJobLine,
@@ -67,6 +68,7 @@ function JobSection({ thread }: { thread: ThreadDetail }) {
 }
 
 export function ThreadSections({ thread }: { thread: ThreadDetail }) {
+  const counterpart = useCounterpart(thread);
   return (
     <>
       {listCurrentPencils(thread).map((pencil) => (
@@ -77,6 +79,7 @@ export function ThreadSections({ thread }: { thread: ThreadDetail }) {
       ))}
       <JobSection thread={thread} />
       {thread.history.length > 0 && <HistorySection events={thread.history} />}
+      <SafetyActions counterpart={counterpart} />
     </>
   );
 }

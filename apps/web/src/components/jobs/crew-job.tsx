@@ -1,4 +1,5 @@
 import { ApplicationPanel } from "@/components/applications/application-panel";
+import { SafetyActions } from "@/components/reports/safety-actions";
 import { CompanyRating } from "@/components/reviews/company-rating";
 import { MessageProductionButton } from "@/components/threads/message-button";
 import { PageHeader } from "@/components/ui/page-header";
@@ -23,6 +24,7 @@ export function CrewJob({ job }: { job: Job }) {
         <div className="flex flex-col gap-3">
           <OpenJobPencils jobId={job.id} />
           <ApplicationPanel job={job} />
+          <SafetyActions counterpart={job.company} jobId={job.id} />
           <CompanyRating company={job.company} />
         </div>
       </div>

@@ -1,7 +1,9 @@
+import { ReportDialog } from "@/components/reports/report-dialog";
 import { Avatar } from "@/components/ui/avatar";
 import { CardList } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import type { Review } from "@dailies/api/types.gen";
+import { useCanReportReview } from "@dailies/client/reports/safety-actions";
 import {
   describeReview,
   getReviewParty,
@@ -12,6 +14,7 @@ import {
 import { Stars } from "./stars";
 
 function ReviewItem({ review, shownParty }: { review: Review; shownParty: ShownParty }) {
+  const canReport = useCanReportReview(review);
   const party = getReviewParty(review, shownParty);
   return (
     <li className="flex flex-col gap-2.5 p-4.5">
@@ -24,6 +27,14 @@ function ReviewItem({ review, shownParty }: { review: Review; shownParty: ShownP
           </div>
           <p className="text-muted text-[0.8125rem]">{describeReview(review)}</p>
         </div>
+        {canReport && (
+          <ReportDialog
+            isIconOnly
+            subjectType="review"
+            subjectId={review.id}
+            className="[&_svg]:size-4"
+          />
+        )}
       </div>
       {review.text && <p className="leading-relaxed whitespace-pre-line">{review.text}</p>}
       {review.isHidden && <Notice>{HIDDEN_REVIEW_TEXT}</Notice>}

@@ -9,13 +9,14 @@ import { MainNavigation } from "./main-navigation";
 import { SearchButton } from "./search-button";
 
 export function AppHeader() {
-  const { role, isSetupComplete } = useAccount();
+  const { role, isSetupComplete, isSuspended } = useAccount();
+  const canAct = isSetupComplete && !isSuspended;
   return (
     <>
       {isSetupComplete && <MainNavigation />}
       <div className="ml-auto flex items-center gap-1 sm:gap-2">
-        {isSetupComplete && <SearchButton />}
-        {isSetupComplete && role === "production" && (
+        {canAct && <SearchButton />}
+        {canAct && role === "production" && (
           <ButtonLink to="/jobs/new" size="sm" icon={IconPlus} className="sm:ml-1.5">
             <span className="max-sm:sr-only">Post job</span>
           </ButtonLink>

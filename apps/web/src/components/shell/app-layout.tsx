@@ -27,14 +27,14 @@ function GuardedOutlet() {
   });
   if (redirectPath === null) return <Outlet />;
   // Staff need no role, so they start in the console.
-  const isStaffWithoutRole = account.isStaff && account.role === null;
+  const isStaffWithoutRole = account.isStaff && !account.isSuspended && account.role === null;
   return <Navigate to={isStaffWithoutRole ? "/staff" : redirectPath} replace />;
 }
 
 export function AppLayout() {
   const account = useAccount();
   useEffect(() => saveSessionHint(account), [account]);
-  useLiveUpdates();
+  useLiveUpdates(account);
   useCompanyCacheReset(account.company?.id);
 
   return (

@@ -59,12 +59,25 @@ const NAVIGATION_ITEMS: Record<UserRole, NavigationItem[]> = {
   ],
 };
 
-export function listNavigationItems({ role, isSetupComplete }: Account): NavigationItem[] {
+const SUSPENDED_ITEMS: NavigationItem[] = [
+  { to: "/suspended", label: "Home", icon: IconHome, pathPrefixes: ["/invoices"] },
+  { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
+];
+
+const SETTINGS_ITEM: NavigationItem = { to: "/settings", label: "Settings", icon: IconSettings };
+
+export function listNavigationItems({
+  role,
+  isSetupComplete,
+  isSuspended,
+}: Account): NavigationItem[] {
+  if (isSuspended) return SUSPENDED_ITEMS;
   return role !== null && isSetupComplete ? NAVIGATION_ITEMS[role] : [];
 }
 
 /** Lists the links of the account menu. */
 export function listAccountItems(account: Account): NavigationItem[] {
+  if (account.isSuspended) return [SETTINGS_ITEM];
   const items: NavigationItem[] = [];
   if (account.role === "crew" && account.isSetupComplete)
     items.push({ to: "/badges", label: "Badges", icon: IconRosetteDiscountCheck });
@@ -79,6 +92,6 @@ export function listAccountItems(account: Account): NavigationItem[] {
   if (account.isStaff) items.push({ to: "/staff", label: "Staff console", icon: IconShieldCheck });
   if (account.isStaff && account.role === null)
     items.push({ to: "/role", label: "Choose a role", icon: IconUser });
-  items.push({ to: "/settings", label: "Settings", icon: IconSettings });
+  items.push(SETTINGS_ITEM);
   return items;
 }

@@ -1,6 +1,8 @@
 import {
   IconCurrencyPound,
+  IconFlag,
   IconHistory,
+  IconUsers,
   IconRosetteDiscountCheck,
   IconReceiptRefund,
 } from "@tabler/icons-react";
@@ -12,5 +14,7 @@ export const STAFF_SECTIONS = [
   { to: "/staff/badges", label: "Badge queue", icon: IconRosetteDiscountCheck },
   { to: "/staff/bookings", label: "Bookings", icon: IconReceiptRefund },
   { to: "/staff/rate-minimums", label: "Rate minimums", icon: IconCurrencyPound },
+  { to: "/staff/reports", label: "Reports", icon: IconFlag },
+  { to: "/staff/people", label: "People", icon: IconUsers },
   { to: "/staff/audit", label: "Audit log", icon: IconHistory },
 ] as const satisfies NavigationItem[];

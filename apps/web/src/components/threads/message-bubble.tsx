@@ -1,3 +1,4 @@
+import { ReportDialog } from "@/components/reports/report-dialog";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
 import { cn } from "@/lib/cn";
@@ -35,7 +36,17 @@ export function MessageBubble({ row }: { row: MessageRow }) {
           </div>
         </>
       ) : (
-        <p className="text-muted px-1 text-xs">{row.caption}</p>
+        <div className="flex items-center">
+          <p className="text-muted px-1 text-xs">{row.caption}</p>
+          {row.messageId && !isOwnSide && (
+            <ReportDialog
+              isIconOnly
+              subjectType="message"
+              subjectId={row.messageId}
+              className="-my-1 size-6 pointer-coarse:-my-3.5 [&_svg]:size-3.5"
+            />
+          )}
+        </div>
       )}
     </li>
   );

@@ -7,12 +7,13 @@ import { HistorySection } from "@/components/history/history-section";
 import { InvoicesSection } from "@/components/invoices/invoice-rows";
 import { OfferDialog } from "@/components/pencils/offer-dialog";
 import { PencilSummary } from "@/components/pencils/pencil-summary";
+import { SafetyActions } from "@/components/reports/safety-actions";
 import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { ButtonLink } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import type { BookingDetail, ThreadDetail } from "@dailies/api/types.gen";
-import { useIsCrew } from "@dailies/client/pencils/parties";
+import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
 import {
   canOfferFirstPencil,
   formatJobLine,
@@ -71,6 +72,7 @@ function JobSection({ thread }: { thread: ThreadDetail }) {
 }
 
 export function ThreadSections({ thread }: { thread: ThreadDetail }) {
+  const counterpart = useCounterpart(thread);
   const today = useToday();
   return (
     <div id={SECTIONS_ID} className="flex flex-col gap-7">
@@ -84,6 +86,7 @@ export function ThreadSections({ thread }: { thread: ThreadDetail }) {
       ))}
       <JobSection thread={thread} />
       {thread.history.length > 0 && <HistorySection events={thread.history} />}
+      <SafetyActions counterpart={counterpart} />
     </div>
   );
 }

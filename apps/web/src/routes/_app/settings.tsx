@@ -1,7 +1,9 @@
-import { createFileRoute, Link } from "@tanstack/react-router";
+import { createFileRoute } from "@tanstack/react-router";
 
 import { AlertsSection } from "@/components/alert-prefs/alerts-section";
+import { AboutLinks } from "@/components/legal/about-links";
 import { ContactSection } from "@/components/settings/contact-section";
+import { PrivacySection } from "@/components/settings/privacy-section";
 import { SessionSection } from "@/components/settings/session-section";
 import { SetupSection } from "@/components/settings/setup-section";
 import { PageHeader } from "@/components/ui/page-header";
@@ -20,12 +22,9 @@ function SettingsPage() {
       <ContactSection />
       <SetupSection />
       <AlertsSection />
+      <PrivacySection />
       <SessionSection />
-      <p className="border-t pt-7">
-        <Link to="/data-credits" className="link">
-          Data credits
-        </Link>
-      </p>
+      <AboutLinks className="border-t pt-7" />
     </div>
   );
 }

@@ -16,7 +16,8 @@ import { useUnreadMessageCount } from "@dailies/client/threads/queries";
 export default function TabsLayout() {
   const { haptics } = useDevice();
   const tabBarOptions = useTabBarOptions();
-  const isCrew = useAccount().role === "crew";
+  const { role, isSuspended } = useAccount();
+  const isCrew = role === "crew";
   const unreadCount = useUnreadMessageCount();
 
   return (
@@ -26,20 +27,22 @@ export default function TabsLayout() {
     >
       <Tabs.Screen
         name="home"
-        options={isCrew ? defineTab("Home", IconHome) : defineTab("Jobs", IconMovie)}
+        options={isCrew || isSuspended ? defineTab("Home", IconHome) : defineTab("Jobs", IconMovie)}
       />
-      <Tabs.Protected guard={isCrew}>
+      <Tabs.Protected guard={isCrew && !isSuspended}>
         <Tabs.Screen name="calendar" options={defineTab("Calendar", IconCalendar)} />
       </Tabs.Protected>
-      <Tabs.Protected guard={!isCrew}>
+      <Tabs.Protected guard={!isCrew && !isSuspended}>
         <Tabs.Screen name="crew" options={defineTab("Find crew", IconSearch)} />
       </Tabs.Protected>
       <Tabs.Screen name="bookings" options={defineTab("Bookings", IconClipboardCheck)} />
-      <Tabs.Screen name="inbox" options={defineTab("Inbox", IconMessages, unreadCount)} />
-      <Tabs.Screen
-        name="account"
-        options={isCrew ? defineTab("Profile", IconUser) : defineTab("Company", IconBuilding)}
-      />
+      <Tabs.Protected guard={!isSuspended}>
+        <Tabs.Screen name="inbox" options={defineTab("Inbox", IconMessages, unreadCount)} />
+        <Tabs.Screen
+          name="account"
+          options={isCrew ? defineTab("Profile", IconUser) : defineTab("Company", IconBuilding)}
+        />
+      </Tabs.Protected>{" "}
     </Tabs>
   );
 }

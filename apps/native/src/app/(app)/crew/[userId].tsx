@@ -13,6 +13,7 @@ import {
 } from "@/components/crew/profile-sections";
 import { CvSections, PreviewNotice } from "@/components/cvs/cv-sections";
 import { OfferButton } from "@/components/pencils/offer-button";
+import { SafetyActions } from "@/components/reports/safety-actions";
 import { CrewReviews } from "@/components/reviews/crew-reviews";
 import { MessageButton } from "@/components/threads/message-button";
 import { DetailList } from "@/components/ui/detail-list";
@@ -61,6 +62,7 @@ export default function CrewProfileScreen() {
           <ContactSection crew={crew} />
           {isProduction && <CrewListSection query={crewListQuery} />}
           <CrewReviews list={reviews} />
+          {isProduction && <SafetyActions counterpart={{ id: userId, name: crew.displayName }} />}
         </Screen>
       )}
     </QueryScreen>

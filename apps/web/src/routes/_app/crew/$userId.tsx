@@ -12,7 +12,9 @@ import {
   ShowreelSection,
 } from "@/components/crew/profile-sections";
 import { CvSections, PreviewNotice } from "@/components/cvs/cv-sections";
+import { SafetyActions } from "@/components/reports/safety-actions";
 import { CrewReviews } from "@/components/reviews/crew-reviews";
+import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import { getCrewProfileQuery } from "@dailies/client/crew/queries";
 import { getCrewReviewsQuery } from "@dailies/client/reviews/queries";
@@ -33,6 +35,7 @@ export const Route = createFileRoute("/_app/crew/$userId")({
 function CrewProfilePage() {
   const { userId } = Route.useParams();
   const { jobId } = Route.useSearch();
+  const isProduction = useAccount().role === "production";
   const { data: crew } = useSuspenseQuery(getCrewProfileQuery(useClient(), userId, jobId));
   return (
     <div className="mx-auto max-w-5xl">
@@ -50,6 +53,7 @@ function CrewProfilePage() {
           <ShowreelSection crew={crew} />
           <KitSection crew={crew} />
           <ContactSection crew={crew} />
+          {isProduction && <SafetyActions counterpart={{ id: userId, name: crew.displayName }} />}
           <CrewListSection userId={userId} />
         </div>
       </div>

@@ -1,0 +1,83 @@
+import IconArchive from "@tabler/icons-react-native/IconArchive";
+import IconTrash from "@tabler/icons-react-native/IconTrash";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { DownloadDataButton } from "@/components/data-exports/download-data-button";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { ConfirmButton } from "@/components/ui/confirm-button";
+import { Note } from "@/components/ui/note";
+import { QueryScreen } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useSession } from "@/sessions/session";
+import type { DeletionPreview } from "@dailies/api/types.gen";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { useClient } from "@dailies/client/context";
+import {
+  DELETION_CONFIRMATION,
+  DELETION_SUMMARY,
+  listDeletionEffects,
+} from "@dailies/client/deletions/labels";
+import { useDeleteAccount } from "@dailies/client/deletions/mutations";
+import { getDeletionPreviewQuery } from "@dailies/client/deletions/queries";
+
+const TITLE = "Delete account";
+
+function DeletionDetails({ preview }: { preview: DeletionPreview }) {
+  const effects = listDeletionEffects(useAccount(), preview);
+  const deletion = useDeleteAccount(useSession().end);
+  const { blocker } = preview;
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={DELETION_SUMMARY}
+      footer={
+        <ConfirmButton
+          label="Delete my account"
+          variant="danger"
+          confirmation={DELETION_CONFIRMATION}
+          disabled={blocker !== null}
+          isPending={deletion.isPending}
+          onConfirm={deletion.mutate}
+        />
+      }
+    >
+      {blocker && (
+        <Card className="border-primary">
+          <Text>{blocker.message}</Text>
+          <Button
+            role="link"
+            label="View booking"
+            variant="secondary"
+            size="small"
+            onPress={() => router.push(`/bookings/${blocker.bookingId}`)}
+          />
+        </Card>
+      )}
+      {effects.map(({ title, isErased, lines }) => (
+        <Section key={title} title={title}>
+          <Card>
+            {lines.map((line) => (
+              <Note key={line} icon={isErased ? IconTrash : IconArchive}>
+                {line}
+              </Note>
+            ))}
+          </Card>
+        </Section>
+      ))}
+      <DownloadDataButton />
+    </Screen>
+  );
+}
+
+export default function DeleteAccountScreen() {
+  const query = useQuery(getDeletionPreviewQuery(useClient()));
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(preview) => <DeletionDetails preview={preview} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { QueryBoundary } from "@/components/ui/query-boundary";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useClient } from "@dailies/client/context";
+import type { LegalDocument } from "@dailies/client/legal/document";
+import { getOperatorQuery } from "@dailies/client/legal/queries";
+
+export function LegalScreen({ document }: { document: LegalDocument }) {
+  const query = useQuery(getOperatorQuery(useClient()));
+  return (
+    <Screen title={document.title} subtitle={document.summary}>
+      <QueryBoundary query={query}>
+        {(operator) =>
+          document.listSections(operator).map(({ heading, paragraphs }) => (
+            <Section key={heading} title={heading}>
+              {paragraphs.map((paragraph) => (
+                <Text key={paragraph} selectable>
+                  {paragraph}
+                </Text>
+              ))}
+            </Section>
+          ))
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import IconSettings from "@tabler/icons-react-native/IconSettings";
+
+import { InvoiceList } from "@/components/invoices/invoice-list";
+import { Card } from "@/components/ui/card";
+import { LinkRow } from "@/components/ui/link-row";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { SUSPENSION_TITLE, useSuspensionNotice } from "@dailies/client/suspensions/notice";
+
+function SuspensionNotice() {
+  const { reason, effects, appeal } = useSuspensionNotice();
+  return (
+    <>
+      <Card>
+        {reason ? (
+          <Text variant="strong" className="text-danger">
+            {reason}
+          </Text>
+        ) : null}
+        <Text>{effects}</Text>
+        {appeal ? (
+          <Text variant="muted" selectable>
+            {appeal}
+          </Text>
+        ) : null}
+      </Card>
+      <LinkRow href="/settings" icon={IconSettings} title="Settings" />
+    </>
+  );
+}
+
+export function SuspendedHome() {
+  if (!useAccount().isSetupComplete) {
+    return (
+      <Screen title={SUSPENSION_TITLE}>
+        <SuspensionNotice />
+      </Screen>
+    );
+  }
+  return (
+    <InvoiceList title={SUSPENSION_TITLE}>
+      <SuspensionNotice />
+      <Section title="Your invoices" />
+    </InvoiceList>
+  );
+}

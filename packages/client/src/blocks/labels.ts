@@ -1,0 +1,26 @@
+import type { Block } from "@dailies/api/types.gen";
+import { formatFullDate } from "@dailies/rules/date-format";
+import { toLondonDate } from "@dailies/rules/london-time";
+
+export const BLOCKS_SUMMARY =
+  "You cannot message, pencil or apply to each other, and they are not told. Paid bookings stand.";
+
+export const NO_BLOCKS = {
+  title: "You haven’t blocked anyone",
+  description: "You can block someone from their profile, their job or your conversation.",
+};
+
+export function getBlockConfirmation(name: string, isCrew: boolean) {
+  const scope = isCrew
+    ? "Nobody at this company will be able to find, message or pencil you, and its jobs will leave your feed."
+    : "Nobody at your company will be able to find, message or pencil them, and they will not be able to apply.";
+  return {
+    title: `Block ${name}?`,
+    description: `${scope} Open pencils and applications end; paid bookings stand. They are not told of the block.`,
+    confirmLabel: "Block",
+  };
+}
+
+export function describeBlock({ createdAt }: Block): string {
+  return `Blocked on ${formatFullDate(toLondonDate(new Date(createdAt)))}`;
+}

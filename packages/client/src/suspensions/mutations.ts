@@ -1,0 +1,10 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useClient } from "../context";
+
+export function useReinstate(id: string) {
+  const { http } = useClient();
+  return useMutation({
+    mutationFn: () => http.POST("/staff/people/{id}/reinstate", { params: { path: { id } } }),
+  });
+}
