@@ -4,7 +4,6 @@ import { createColleague } from "@dailies/test/colleagues";
 import {
   createCrew,
   createHeldPencil,
-  createJob,
   createPaidBooking,
   createProduction,
   createStaff,
