@@ -32,7 +32,7 @@ export const Review = z
     subjectUserId: z.string(),
     subject: ReviewParty,
     grade: z.string(),
-    jobTitle: z.string().nullable().describe("Only for the two sides of the booking."),
+    jobTitle: z.string().nullable().describe("Null in public lists."),
     stars: z.number(),
     text: z.string(),
     isHidden: z.boolean().describe("Only its author can read a review that staff have hidden."),

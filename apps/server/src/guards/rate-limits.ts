@@ -64,7 +64,7 @@ export const RATE_LIMITS = {
     label: "uploads",
     max: 60,
     window: "hour",
-    procedures: ["badges.upload", "rateMinimums.preview"],
+    procedures: ["cvs.savePhoto", "badges.upload", "rateMinimums.preview"],
   },
 } satisfies Record<string, RateLimit>;
 

@@ -16,6 +16,7 @@ export function createFileRoutes(): Hono<AppEnv> {
       "content-disposition": `inline; filename="${FILE_NAMES[file.contentType]}"`,
       // An upload that is opened as a page gets no scripts and no access to this origin.
       "content-security-policy": "default-src 'none'; sandbox; frame-ancestors 'self'",
+      "cross-origin-resource-policy": file.isPublic ? "cross-origin" : "same-site",
       "cache-control": file.isPublic ? "private, max-age=31536000, immutable" : "no-store",
     });
   });

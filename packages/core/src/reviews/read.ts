@@ -33,12 +33,18 @@ export function toReview(actor: Actor, view: ReviewView): Review {
   };
 }
 
+/** Omits job titles for every reader, so that a profile's preview matches what others see. */
 async function listPublicReviews({ db, actor }: ActorContext, subject: Party, page: PageQuery) {
-  return mapPage(await listReviewsOf(db, subject, page), (view) => toReview(actor, view));
+  const views = await listReviewsOf(db, subject, page);
+  return mapPage(views, (view) => ({ ...toReview(actor, view), jobTitle: null }));
 }
 
-export function listReceivedReviews(context: ActorContext, page: PageQuery): Promise<Page<Review>> {
-  return listPublicReviews(context, requireParty(context.actor), page);
+export async function listReceivedReviews(
+  { db, actor }: ActorContext,
+  page: PageQuery,
+): Promise<Page<Review>> {
+  const views = await listReviewsOf(db, requireParty(actor), page);
+  return mapPage(views, (view) => toReview(actor, view));
 }
 
 export async function listWrittenReviews(
