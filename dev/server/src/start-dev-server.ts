@@ -1,7 +1,7 @@
 import { Hono } from "hono";
 
 import type { Settings } from "@dailies/core/context";
-import type { CalendarFetcher } from "@dailies/core/ports/outside-calendars";
+import type { CalendarFetcher, CalendarParser } from "@dailies/core/ports/outside-calendars";
 import type { PaymentProvider } from "@dailies/core/ports/payment-provider";
 import type { Logger } from "@dailies/logger/logger";
 import { createCalendarParser } from "@dailies/server/adapters/calendar-parser";
@@ -50,6 +50,8 @@ export interface DevServerOptions {
   websiteRoutes?: Hono<AppEnv>;
   /** Without it, only the sample calendar can be subscribed to. */
   calendarFetcher?: CalendarFetcher;
+  /** Defaults to the production adapter, which starts a process for each calendar. */
+  calendarParser?: CalendarParser;
   /** Wraps or removes the adapter that calls the sandbox provider. */
   wrapPaymentProvider?(provider: PaymentProvider): PaymentProvider | null;
 }
@@ -70,7 +72,9 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
       mailer: standIns.mailbox,
       pushSender: standIns.pushRecorder,
       calendarFetcher: createSampleCalendarFetcher(options.calendarFetcher),
-      calendarParser: createCalendarParser({ commandArguments: PARSER_COMMAND_ARGUMENTS }),
+      calendarParser:
+        options.calendarParser ??
+        createCalendarParser({ commandArguments: PARSER_COMMAND_ARGUMENTS }),
       paymentProvider: wrapPaymentProvider(
         createPaymentProvider({
           url: options.listener.url + SANDBOX_PATH,

@@ -29,7 +29,7 @@ const DATABASE_POOL_SIZE = 5;
 
 export interface TestServerOptions extends Pick<
   DevServerOptions,
-  "calendarFetcher" | "websiteRoutes" | "wrapPaymentProvider"
+  "calendarFetcher" | "calendarParser" | "websiteRoutes" | "wrapPaymentProvider"
 > {
   /** Defaults to the level in LOG_LEVEL, or `error`. */
   logger?: Logger;
@@ -101,6 +101,7 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
     logger: options.logger ?? createLogger(process.env.LOG_LEVEL ?? "error"),
     standIns,
     calendarFetcher: options.calendarFetcher,
+    calendarParser: options.calendarParser,
     websiteRoutes: options.websiteRoutes,
     wrapPaymentProvider: options.wrapPaymentProvider,
   });
