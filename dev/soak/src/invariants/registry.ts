@@ -2,6 +2,7 @@ import type { Pool } from "pg";
 
 import type { Violation } from "../monitor";
 import { bookingInvariants } from "./bookings";
+import { departureInvariants } from "./departures";
 import { messageInvariants } from "./messages";
 import { moneyInvariants } from "./money";
 import { notificationInvariants } from "./notifications";
@@ -11,6 +12,7 @@ export const INVARIANTS = {
   ...moneyInvariants,
   ...messageInvariants,
   ...notificationInvariants,
+  ...departureInvariants,
 };
 
 /** Requires the tables of `storeEvidence`. */

@@ -21,6 +21,12 @@ export async function signIn(market: Market, email: string, isStaff = false) {
   return account;
 }
 
+export function getStaffAccount({ population, accountsByUserId }: Market): Account {
+  const account = accountsByUserId.get(population.staffUserIds[0] ?? "");
+  if (!account) throw new Error("`population` has no signed-in staff user");
+  return account;
+}
+
 /** Sends a request, such as "POST /jobs", as `account`. After a 401 its address signs in again. */
 export async function callApi<Body>(
   market: Market,

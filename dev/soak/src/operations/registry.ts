@@ -1,8 +1,10 @@
 import { accountOperations } from "./accounts";
 import { callSheetOperations } from "./call-sheets";
 import { colleagueOperations } from "./colleagues";
+import { departureOperations } from "./departures";
 import { diaryOperations } from "./diary";
 import { jobOperations } from "./jobs";
+import { moderationOperations } from "./moderation";
 import { negotiationOperations } from "./negotiations";
 import type { Operation } from "./operation";
 import { paymentOperations } from "./payments";
@@ -28,5 +30,7 @@ export const OPERATIONS: Operation[] = [
   ...accountOperations,
   ...profileOperations,
   ...rateMinimumOperations,
+  ...moderationOperations,
+  ...departureOperations,
   ...readOperations,
 ];

@@ -1,10 +1,12 @@
 import { lockUser } from "@dailies/db/queries/accounts";
 import { lockCompany } from "@dailies/db/queries/colleagues";
+import { getJobRow } from "@dailies/db/queries/jobs";
 import { lockDiaries } from "@dailies/db/queries/locks";
-import { listOpenPencils } from "@dailies/db/queries/pencils";
+import { listOpenPencils, type PencilRow } from "@dailies/db/queries/pencils";
 import {
   closePendingApplications,
   hasActiveMember,
+  isUserActive,
   listJobStatuses,
   setProfileListed,
 } from "@dailies/db/queries/suspensions";
@@ -60,4 +62,13 @@ export async function endOpenWork(
 ): Promise<void> {
   if (user.companyId === null) return endCrewWork(tx, user.id);
   if (!(await hasActiveMember(tx.db, user.companyId))) await endCompanyWork(tx, user.companyId);
+}
+
+/** Ends `pencil` if `endOpenWork` skipped it for a capture that has since failed. */
+export async function endSkippedPencil(tx: Context, pencil: PencilRow): Promise<void> {
+  if (!(await isUserActive(tx.db, pencil.crewUserId))) {
+    await transitionPencil(tx, pencil, "decline");
+  } else if ((await getJobRow(tx.db, pencil.jobId)).status === "cancelled") {
+    await transitionPencil(tx, pencil, "release");
+  }
 }

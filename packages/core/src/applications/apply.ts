@@ -5,6 +5,7 @@ import { findJob } from "@dailies/db/queries/jobs";
 import { lockDiaries } from "@dailies/db/queries/locks";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
+import { lockActiveActor } from "../accounts/lock-actor";
 import type { ActorContext } from "../context";
 import { assertJobStatus } from "../jobs/require-job";
 import { requireVisibleJob } from "../jobs/visibility";
@@ -20,6 +21,7 @@ export async function applyToJob(
 ): Promise<Application> {
   const { userId: crewUserId } = await requireOwnProfile(context);
   return runTransaction(context, async (tx) => {
+    await lockActiveActor(tx);
     await lockDiaries(tx.db, { jobIds: [jobId], crewUserIds: [crewUserId] });
     const job = await requireVisibleJob(tx, await findJob(tx.db, jobId));
     if (job.isUnlisted || (await isPairBlocked(tx.db, { crewUserId, companyId: job.companyId })))

@@ -10,6 +10,7 @@ import {
   lockCompany,
 } from "@dailies/db/queries/colleagues";
 import { getCompanyRow, listMemberIds, updateCompany } from "@dailies/db/queries/companies";
+import { hasActiveMember } from "@dailies/db/queries/suspensions";
 
 import { requireCompanyId } from "../access";
 import { getAccount } from "../accounts/account";
@@ -23,12 +24,11 @@ import { lockOwnedCompany } from "./require-owner";
 
 /**
  * Removes `userId` from their company, if any, and transfers its ownership if they held it.
- * Returns the company's id if no member remains, so that the caller can end its work; else null.
  * Call it in a transaction. It locks the company, so any `lockDiaries` call comes first.
  */
-export async function removeFromCompany(tx: Context, userId: string): Promise<string | null> {
+export async function removeFromCompany(tx: Context, userId: string): Promise<void> {
   const { companyId } = await lockUser(tx.db, userId);
-  if (companyId === null) return null;
+  if (companyId === null) return;
   const company = await lockCompany(tx.db, companyId);
   await broadcastCompanyUpdate(tx, companyId);
   await updateUser(tx.db, userId, { companyId: null, updatedAt: tx.clock.now() });
@@ -38,13 +38,12 @@ export async function removeFromCompany(tx: Context, userId: string): Promise<st
   const [successor] = await listMembers(tx.db, companyId);
   if (!successor) {
     await deleteInvitations(tx.db, { companyId });
-    return companyId;
+    return;
   }
   if (company.ownerUserId === userId) {
     await updateCompany(tx.db, companyId, { ownerUserId: successor.userId });
     await notifyUsers(tx, [successor.userId], { type: "ownership_transferred" });
   }
-  return null;
 }
 
 export async function listColleagues({ db, actor, clock }: ActorContext): Promise<Colleagues> {
@@ -77,10 +76,11 @@ export async function removeColleague(context: ActorContext, userId: string): Pr
 }
 
 export async function leaveCompany(context: ActorContext): Promise<Account> {
-  requireCompanyId(context.actor);
+  const companyId = requireCompanyId(context.actor);
   return runTransaction(context, async (tx) => {
-    const emptyCompanyId = await removeFromCompany(tx, tx.actor.userId);
-    if (emptyCompanyId && (await hasUpcomingJobs(tx.db, emptyCompanyId, getToday(tx.clock)))) {
+    await removeFromCompany(tx, tx.actor.userId);
+    const wasLastActiveMember = !(await hasActiveMember(tx.db, companyId));
+    if (wasLastActiveMember && (await hasUpcomingJobs(tx.db, companyId, getToday(tx.clock)))) {
       throw new ConflictError(
         "company_has_work",
         "You are the only person in this company, and it has jobs still to come. Cancel them, or invite a colleague to take over.",

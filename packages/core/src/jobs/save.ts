@@ -63,6 +63,7 @@ export function updateJob(
   { id, ...input }: JobInput & { id: string },
 ): Promise<Job> {
   return runTransaction(context, async (tx) => {
+    await lockActiveActor(tx);
     const job = await lockOwnJob(tx, id);
     assertJobStatus(job, input.status === "draft" ? ["draft"] : ["draft", "open", "filled"]);
     assertDatesInRange(

@@ -2,6 +2,7 @@ import { deleteSecuredDays } from "@dailies/db/queries/calendar";
 import type { PaymentView } from "@dailies/db/queries/payments";
 import { updatePencil } from "@dailies/db/queries/pencils";
 
+import { endSkippedPencil } from "../accounts/open-work";
 import { confirmBooking } from "../bookings/confirm";
 import type { Context } from "../context";
 import { broadcastPencilUpdate } from "../pencils/broadcast";
@@ -31,10 +32,9 @@ async function requestCapture(
 async function releaseSecuredDays(tx: Context, payment: PaymentView): Promise<void> {
   await transitionPayment(tx, payment, "abortCapture", "capture_refused");
   await deleteSecuredDays(tx.db, payment.bookingId);
-  await broadcastPencilUpdate(
-    tx,
-    await updatePencil(tx.db, payment.pencilId, { isCapturing: false }),
-  );
+  const pencil = await updatePencil(tx.db, payment.pencilId, { isCapturing: false });
+  await broadcastPencilUpdate(tx, pencil);
+  await endSkippedPencil(tx, pencil);
 }
 
 /** Settles a `capturing` payment. */

@@ -4,10 +4,12 @@ import { findProfile, upsertProfile } from "@dailies/db/queries/profiles";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import { requireCrewUserId } from "../access";
+import { lockActiveActor } from "../accounts/lock-actor";
 import type { ActorContext } from "../context";
 import { locatePostcode } from "../postcodes/locate";
 import { assertRateMeetsMinimum, findMinDayRatePence } from "../rate-minimums/current";
 import { NotFoundError } from "../refusal";
+import { runTransaction } from "../transaction";
 
 export async function getProfile(context: ActorContext): Promise<Profile> {
   const crewUserId = requireCrewUserId(context.actor);
@@ -24,13 +26,16 @@ export async function saveProfile(context: ActorContext, input: ProfileInput): P
   const userId = requireCrewUserId(context.actor);
   const location = locatePostcode(input.homePostcode, "homePostcode");
   await assertRateMeetsMinimum(context, input);
-  await upsertProfile(context.db, {
-    ...input,
-    ...location,
-    userId,
-    diaryConfirmedAt: context.clock.now(),
-    displayName: maskContactDetails(input.displayName),
-    kit: input.kit?.map((item) => ({ ...item, name: maskContactDetails(item.name) })),
+  await runTransaction(context, async (tx) => {
+    await lockActiveActor(tx);
+    await upsertProfile(tx.db, {
+      ...input,
+      ...location,
+      userId,
+      diaryConfirmedAt: context.clock.now(),
+      displayName: maskContactDetails(input.displayName),
+      kit: input.kit?.map((item) => ({ ...item, name: maskContactDetails(item.name) })),
+    });
   });
   context.liveEvents.emit([userId], "data:update", {});
   return getProfile(context);

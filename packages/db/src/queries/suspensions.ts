@@ -11,14 +11,18 @@ import { crewProfiles } from "../schema/profiles";
 
 const isActive = and(isNull(users.suspendedAt), isNull(users.deletedAt));
 
-/** Returns whether the user is neither suspended nor deleted, and keeps that so until `db` ends. */
-export async function lockIfActive(db: Database, userId: string): Promise<boolean> {
-  const rows = await db
-    .select({ id: users.id })
+/** Returns the user unless they are suspended or deleted, and keeps the row as it is until `db` ends. */
+export async function lockIfActive(db: Database, userId: string) {
+  const [user] = await db
+    .select({ companyId: users.companyId })
     .from(users)
     .where(and(eq(users.id, userId), isActive))
     .for("share");
-  return rows.length > 0;
+  return user;
+}
+
+export async function isUserActive(db: Database, userId: string): Promise<boolean> {
+  return (await db.$count(users, and(eq(users.id, userId), isActive))) > 0;
 }
 
 export async function hasActiveMember(db: Database, companyId: string): Promise<boolean> {
