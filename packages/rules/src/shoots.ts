@@ -35,3 +35,21 @@ export function moveDates(dates: readonly IsoDate[], move: DateMove): IsoDate[] 
   const movedDates = dates.map((date) => moveDate(date, move));
   return sortUniqueDates(coversShoot ? [...movedDates, ...move.to] : movedDates);
 }
+
+export function countOnDate(items: readonly { dates: IsoDate[] }[], date: IsoDate): number {
+  return items.filter((item) => item.dates.includes(date)).length;
+}
+
+/** An item is a backup when earlier first choices take all `placeCount` places on one of its dates. */
+export function markBackups<Item extends { dates: IsoDate[] }>(
+  items: readonly Item[],
+  placeCount: number,
+) {
+  const markedItems: (Item & { isBackup: boolean })[] = [];
+  for (const item of items) {
+    const firstChoices = markedItems.filter(({ isBackup }) => !isBackup);
+    const isBackup = item.dates.some((date) => countOnDate(firstChoices, date) >= placeCount);
+    markedItems.push({ ...item, isBackup });
+  }
+  return markedItems;
+}

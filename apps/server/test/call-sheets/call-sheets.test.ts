@@ -12,6 +12,7 @@ import {
   requireSuccess,
 } from "@dailies/test/fixtures";
 import { startTestServer } from "@dailies/test/server";
+import { createRoleHold, createShoot } from "@dailies/test/shoots";
 
 import { readPdfText } from "../invoices/helpers";
 
@@ -210,6 +211,17 @@ describe("the cost report", () => {
     expect(await readCostReport({ production, shoot })).toMatchObject([
       { "Committed (GBP)": "880.00", "Pencilled (GBP)": "0.00" },
       { "Committed (GBP)": "0.00", "Pencilled (GBP)": "1100.00" },
+    ]);
+  });
+
+  test("keeps a backup out of the pencilled cost", async () => {
+    const production = await createProduction(server);
+    const shoot = await createShoot(production);
+    await createRoleHold(server, production, shoot.roles[0], "Tom Okafor");
+    await createRoleHold(server, production, shoot.roles[0], "Siân Rees");
+    expect(await readCostReport({ production, shoot })).toMatchObject([
+      { "Pencilled (GBP)": "1320.00", "Backup (GBP)": "0.00" },
+      { "Pencilled (GBP)": "0.00", "Backup (GBP)": "1320.00" },
     ]);
   });
 

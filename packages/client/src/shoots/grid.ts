@@ -2,7 +2,7 @@ import type { CrewCard, CrewSummary, Pencil, Shoot, ShootRole } from "@dailies/a
 import { type IsoDate, sortUniqueDates } from "@dailies/rules/dates";
 import { isPencilOpen } from "@dailies/rules/pencils";
 import { calculatePrice } from "@dailies/rules/pricing";
-import { listCurrentDates } from "@dailies/rules/shoots";
+import { countOnDate, listCurrentDates, markBackups } from "@dailies/rules/shoots";
 
 export const CELL_STATES = ["booked", "held", "offered", "chosen", "open"] as const;
 export type CellState = (typeof CELL_STATES)[number];
@@ -51,10 +51,6 @@ export function isOnSupersededDates({ dates }: { dates: IsoDate[] }, role: Shoot
   return dates.some((date) => role.supersededDates.includes(date));
 }
 
-export function countOnDate(items: readonly { dates: IsoDate[] }[], date: IsoDate): number {
-  return items.filter((item) => item.dates.includes(date)).length;
-}
-
 /** Orders a role's lines as booked, then pencilled oldest first, then drafts, and ranks them. */
 export function buildGridRow(role: ShootRole, drafts: readonly DraftOffer[] = []): GridRow {
   const unrankedLines = [
@@ -62,12 +58,7 @@ export function buildGridRow(role: ShootRole, drafts: readonly DraftOffer[] = []
     ...role.pencils.filter((pencil) => isPencilOpen(pencil.status)).map(toPencilLine),
     ...drafts.filter((draft) => draft.jobId === role.id).map((draft) => toDraftLine(draft, role)),
   ];
-  const lines: CrewLine[] = [];
-  for (const line of unrankedLines) {
-    const firstChoices = lines.filter(({ isBackup }) => !isBackup);
-    const isBackup = line.dates.some((date) => countOnDate(firstChoices, date) >= role.places);
-    lines.push({ ...line, isBackup });
-  }
+  const lines = markBackups(unrankedLines, role.places);
 
   const firstChoices = lines.filter(({ isBackup }) => !isBackup);
   const openCounts = listCurrentDates(role)

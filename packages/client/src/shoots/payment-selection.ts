@@ -1,6 +1,7 @@
 import type { BookingDetail, Pencil, ShootRole } from "@dailies/api/types.gen";
+import { countOnDate } from "@dailies/rules/shoots";
 
-import { buildGridRow, countOnDate } from "./grid";
+import { buildGridRow } from "./grid";
 
 type Hold = Pick<BookingDetail, "id" | "pencil" | "paymentProblem">;
 
