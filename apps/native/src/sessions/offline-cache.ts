@@ -18,6 +18,8 @@ const OFFLINE_PATHS: (keyof paths)[] = [
   "/profile/cv",
   "/company",
   "/calendar",
+  "/diary",
+  "/diary/totals",
   "/jobs",
   "/pencils",
   "/pencils/{id}",

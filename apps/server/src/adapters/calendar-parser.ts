@@ -6,6 +6,8 @@ import { ImportPreview } from "@dailies/api/calendar-sources";
 import { CalendarError, type CalendarParser } from "@dailies/core/ports/outside-calendars";
 
 const MAX_PROCESS_COUNT = 3;
+/** A file at the size limit takes about five seconds of CPU time. */
+const DEFAULT_TIMEOUT_MS = 20_000;
 const HEAP_LIMIT_ARGUMENT = "--max-old-space-size=512";
 
 interface CalendarParserOptions {
@@ -30,7 +32,7 @@ function runCommand(nodeArguments: string[], input: Uint8Array, timeout: number)
 /** Parses each file in a child process, so that no file can stall the server or exhaust its heap. */
 export function createCalendarParser({
   commandArguments,
-  timeoutMs = 10_000,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
 }: CalendarParserOptions): CalendarParser {
   const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
   return {

@@ -14,6 +14,7 @@ import { startSmtpListener } from "@dailies/test/smtp-listener";
 import { connectSocket } from "@dailies/test/socket";
 import { buildMessageInput } from "@dailies/test/threads";
 
+import { readFixture } from "../calendar/helpers";
 import { ASSET_SOURCE, buildServer, INDEX_HTML, runCommand, spawnServer } from "./built-server";
 
 const { rootDirectory, bundleDirectory } = await buildServer();
@@ -192,6 +193,16 @@ test("two users on two server processes chat with each other", async () => {
   await expect
     .poll(() => crewSocket.listEvents("message:new"))
     .toMatchObject([{ text: "What time is call?" }, { text: "07:30" }]);
+});
+
+test("the bundled parser command reads a calendar file", async () => {
+  const crew = await signUp("importer@example.com", "crew");
+  const body = new FormData();
+  body.set("file", new File([readFixture("outlook")], "outlook.ics"));
+
+  const response = await crew.post("/calendar/imports", body);
+
+  expect(response).toMatchObject({ status: 200, body: { unreadableEventCount: 0 } });
 });
 
 test("SIGTERM lets a request in flight finish", async () => {

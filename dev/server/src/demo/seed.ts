@@ -16,6 +16,7 @@ import { seedCompanies } from "./companies";
 import { seedCrewList } from "./crew-list";
 import { seedCvs } from "./cvs";
 import { createDemo, type Demo, getDemoEmail } from "./demo";
+import { seedDiaries } from "./diary";
 import { seedJobs } from "./jobs";
 import { seedPencils } from "./pencils";
 import { seedProfiles } from "./profiles";
@@ -49,6 +50,7 @@ async function seedSubjects(demo: Demo): Promise<void> {
 
   demo.setHoursAgo(0);
   await seedCalendars(demo);
+  await seedDiaries(demo);
   await seedRateMinimums(demo);
 }
 

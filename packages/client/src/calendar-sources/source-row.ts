@@ -5,6 +5,7 @@ import { formatCount } from "@dailies/rules/text";
 import type { CalendarAction } from "../calendar/actions";
 import { useClient } from "../context";
 import { useNow } from "../time/hooks";
+import { SUBSCRIPTION_TIMEOUT_MS } from "./subscription-form";
 
 const KIND_LABELS = { file: "File", subscription: "Checked hourly", device: "From the app" };
 
@@ -13,7 +14,11 @@ export function useSourceRow({ id, kind, name, dayCount, updatedAt }: CalendarSo
   const params = { path: { id } };
   const refreshAction: CalendarAction = {
     label: "Refresh now",
-    send: () => http.POST("/calendar/subscriptions/{id}/refresh", { params }),
+    send: () =>
+      http.POST("/calendar/subscriptions/{id}/refresh", {
+        params,
+        timeoutMs: SUBSCRIPTION_TIMEOUT_MS,
+      }),
   };
   const removeAction: CalendarAction = {
     label: "Remove calendar",

@@ -54,12 +54,10 @@ export function listClashes({ query: { data: calendar }, today }: MonthView): Ca
   return listPencilRows(calendar, busyDays, describe).map((row) => row.entry);
 }
 
-function formatTotal(label: string, { dayCount, earnedPence }: DiaryTotals["month"]) {
-  return {
-    label,
-    amount: formatMoney(earnedPence),
-    days: `${formatCount(dayCount, "day")} booked`,
-  };
+function formatTotal(label: string, total: DiaryTotals["month"] | undefined, isPending: boolean) {
+  if (!total) return { label, amount: "–", days: isPending ? "Adding up…" : "Couldn’t be loaded" };
+  const days = `${formatCount(total.dayCount, "day")} booked`;
+  return { label, amount: formatMoney(total.earnedPence), days };
 }
 
 function compareRows(first: AgendaRow, second: AgendaRow): number {
@@ -79,7 +77,8 @@ export function useAgenda({ query: calendarQuery, month, today, isCurrentMonth }
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
   };
   const [calendar, diary, totals] = [calendarQuery.data, diaryQuery.data, totalsQuery.data];
-  if (!calendar || !diary || !totals) return { ...state, data: undefined };
+  // The rows do not wait for the totals, which may not be stored for offline use.
+  if (!calendar || !diary) return { ...state, data: undefined };
 
   const monthEnd = getMonthEnd(month);
   const days = calendar.items.filter(({ date }) => date >= month && date <= monthEnd);
@@ -93,8 +92,12 @@ export function useAgenda({ query: calendarQuery, month, today, isCurrentMonth }
   const data = {
     rows: rows.sort(compareRows),
     totals: [
-      formatTotal(formatMonth(month), totals.month),
-      formatTotal(`Tax year ${formatTaxYear(getTaxYear(totalsDate))}`, totals.taxYear),
+      formatTotal(formatMonth(month), totals?.month, totalsQuery.isPending),
+      formatTotal(
+        `Tax year ${formatTaxYear(getTaxYear(totalsDate))}`,
+        totals?.taxYear,
+        totalsQuery.isPending,
+      ),
     ],
   };
   return { ...state, data };

@@ -1,6 +1,7 @@
 import { getRollingCalendarQuery } from "../calendar/queries";
 import { getCrewCallSheetsQuery } from "../call-sheets/queries";
 import type { Client } from "../client";
+import { getDiaryQuery } from "../diary/queries";
 import { getFeedQuery } from "../jobs/queries";
 import { getPayoutStatusQuery } from "../payouts/queries";
 import { getOpenPencilsQuery } from "../pencils/queries";
@@ -12,6 +13,7 @@ export function prefetchCrewHome(client: Client): void {
   const { queryClient } = client;
   void queryClient.prefetchQuery(getProfileQuery(client));
   void queryClient.prefetchQuery(getRollingCalendarQuery(client));
+  void queryClient.prefetchQuery(getDiaryQuery(client));
   void queryClient.prefetchQuery(getPayoutStatusQuery(client));
   void queryClient.prefetchQuery(getCrewCallSheetsQuery(client));
   void queryClient.prefetchInfiniteQuery(getOpenPencilsQuery(client));

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { PushPrompt } from "@/components/alert-prefs/push-prompt";
 import { EntryRow } from "@/components/calendar/entry-row";
 import { UpcomingCallSheets } from "@/components/call-sheets/upcoming-call-sheets";
+import { ConfirmationCard } from "@/components/diary/confirmation-card";
 import { JobFeed } from "@/components/jobs/job-feed";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
 import { PayoutPrompt } from "@/components/payouts/payout-prompt";
@@ -54,6 +55,7 @@ export function CrewHome() {
             <PayoutPrompt />
             <UpcomingCallSheets />
             <OpenPencils />
+            <ConfirmationCard isHiddenUnlessStale />
             <ReviewPrompt />
             <PushPrompt reason="Get new jobs, pencils and messages the moment they arrive." />
             {nextBooking && (

@@ -2,6 +2,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 
 import { EntryRow } from "@/components/calendar/entry-row";
 import { UpcomingCallSheets } from "@/components/call-sheets/upcoming-call-sheets";
+import { ConfirmationCard } from "@/components/diary/confirmation-card";
 import { JobFeed } from "@/components/jobs/job-feed";
 import { PayoutPrompt } from "@/components/payouts/payout-prompt";
 import { OpenPencils } from "@/components/pencils/open-pencils";
@@ -43,6 +44,7 @@ export function CrewHome() {
           <>
             <UpcomingCallSheets />
             <OpenPencils />
+            <ConfirmationCard isHiddenUnlessStale />
             {nextBooking && (
               <DetailSection title={nextBooking.heading}>
                 <EntryRow entry={nextBooking.entry} />

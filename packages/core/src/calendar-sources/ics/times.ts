@@ -3,9 +3,7 @@ import ICAL from "ical.js";
 import { findIana, findIanaAliases } from "windows-iana";
 
 import { DAY_MS, type IsoDate, MINUTE_MS } from "@dailies/rules/dates";
-import { toLondonDate } from "@dailies/rules/london-time";
-
-const DEFAULT_ZONE_NAME = "Europe/London";
+import { toLondonDate, toLondonInstant } from "@dailies/rules/london-time";
 
 /** Converts a wall-clock time, encoded as if it were UTC, to epoch milliseconds. */
 type ZoneConverter = (wallMs: number) => number;
@@ -18,7 +16,14 @@ export interface EventTime {
   toEpochMs: ZoneConverter;
 }
 
+function convertLondonTime(wallMs: number): number {
+  const text = new Date(wallMs).toISOString();
+  return toLondonInstant(text.slice(0, 10), text.slice(11, 16)).getTime();
+}
+
 function createIanaConverter(zoneName: string): ZoneConverter {
+  // Most events are in London, and `tzOffset` is slow enough to matter for a large file.
+  if (zoneName === "Europe/London") return convertLondonTime;
   const getOffsetMs = (epochMs: number) => tzOffset(zoneName, new Date(epochMs)) * MINUTE_MS;
   // The previous day's offset gives an estimate, and the offset at that estimate is the true one.
   return (wallMs) => wallMs - getOffsetMs(wallMs - getOffsetMs(wallMs - DAY_MS));
@@ -33,7 +38,7 @@ function createZoneConverter(calendar: ICAL.Component, tzid: string): ZoneConver
   if (zoneName) return createIanaConverter(zoneName);
 
   const definition = calendar.getTimeZoneByID(tzid);
-  if (!definition) return createIanaConverter(DEFAULT_ZONE_NAME);
+  if (!definition) return convertLondonTime;
   return (wallMs) =>
     wallMs - definition.utcOffset(ICAL.Time.fromJSDate(new Date(wallMs), true)) * 1000;
 }
@@ -53,7 +58,7 @@ export function createTimeReader(calendar: ICAL.Component) {
   return function readTime(
     property: ICAL.Property,
     value: unknown = property.getFirstValue(),
-    floatingZone: ZoneConverter = getConverter(DEFAULT_ZONE_NAME),
+    floatingZone: ZoneConverter = convertLondonTime,
   ): EventTime {
     if (!(value instanceof ICAL.Time)) {
       throw new TypeError(`Property ${property.name} is not a DATE or DATE-TIME`);
