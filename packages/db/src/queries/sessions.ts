@@ -17,7 +17,8 @@ export function prepareSessionLookup(db: Database) {
       userId: users.id,
       role: users.role,
       companyId: users.companyId,
-      isStaff: users.isStaff,
+      // A suspended user still reaches their own bookings, and must not reach everyone's.
+      isStaff: sql<boolean>`${users.isStaff} and ${users.suspendedAt} is null`,
       isSuspended: sql<boolean>`${users.suspendedAt} is not null`,
     })
     .from(sessions)
