@@ -17,6 +17,7 @@ import type { StandIns } from "./controls";
 import { allowLoopbackOrigins, DEV_GUARDS, setDevPagePolicy } from "./guards";
 import { createSampleCalendarFetcher, PARSER_COMMAND_ARGUMENTS } from "./outside-calendars";
 import { createDevPageRoutes } from "./page/routes";
+import { createPdfjsRoutes } from "./pdfjs-routes";
 import { createSandboxApp } from "./sandbox/app";
 import { createCallbackSender } from "./sandbox/callbacks";
 import { migrateSandbox } from "./sandbox/migrate";
@@ -100,6 +101,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
       // The phone preview's payment sheet calls this route from its own port.
       routes.use(`${SANDBOX_PATH}/complete`, allowLoopbackOrigins);
       routes.route(SANDBOX_PATH, sandbox);
+      routes.route("/dev/pdfjs", createPdfjsRoutes());
       routes.route("/dev", createControlRoutes(services, standIns));
       routes.route("/dev", createDevPageRoutes(services, standIns));
       if (websiteRoutes) routes.route("/", websiteRoutes);

@@ -1,19 +1,37 @@
-import { useMemo } from "react";
+import { useEffect, useRef } from "react";
 
+import { useDevice } from "@/device/device";
 import type { PdfViewProps } from "@/device/pdf-view";
 
-/** Shows the document in the browser's own PDF viewer. */
-export function PdfView({ fileName, bytes }: PdfViewProps) {
-  const url = useMemo(
-    () => URL.createObjectURL(new Blob([bytes], { type: "application/pdf" })),
-    [bytes],
+import { createElement } from "./elements";
+
+/** A mobile browser has no PDF viewer, so the pages are drawn with the dev server's PDF.js. */
+async function drawPages(serverUrl: string, bytes: Uint8Array): Promise<HTMLCanvasElement[]> {
+  const pdfjs = await import(/* @metro-ignore */ `${serverUrl}/dev/pdfjs/pdf.min.mjs`);
+  pdfjs.GlobalWorkerOptions.workerSrc = `${serverUrl}/dev/pdfjs/pdf.worker.min.mjs`;
+  const loadingTask = pdfjs.getDocument({ data: bytes.slice() });
+  const pdf = await loadingTask.promise;
+
+  const canvases = Array.from({ length: pdf.numPages }, () =>
+    createElement("canvas", "mb-3 w-full"),
   );
-  return (
-    <object
-      aria-label={fileName}
-      data={`${url}#toolbar=0&view=FitH`}
-      type="application/pdf"
-      className="flex-1"
-    />
-  );
+  for (const [index, canvas] of canvases.entries()) {
+    const page = await pdf.getPage(index + 1);
+    const viewport = page.getViewport({ scale: devicePixelRatio });
+    Object.assign(canvas, { width: viewport.width, height: viewport.height });
+    await page.render({ canvas, viewport }).promise;
+  }
+  await loadingTask.destroy();
+  return canvases;
+}
+
+export function PdfView({ fileName, bytes, onError }: PdfViewProps) {
+  const { serverUrl } = useDevice();
+  const containerRef = useRef<HTMLElement>(null);
+  useEffect(() => {
+    drawPages(serverUrl, bytes)
+      .then((canvases) => containerRef.current?.replaceChildren(...canvases))
+      .catch(onError);
+  }, [serverUrl, bytes, onError]);
+  return <section ref={containerRef} aria-label={fileName} className="overflow-y-auto" />;
 }
