@@ -53,8 +53,6 @@ export function createApp({
   if (guards.cors) app.use("/api/*", guards.cors);
   app.use("/api/*", setApiHeaders);
   app.use("/api/*", refuseCrossOriginWrites);
-  // Mail providers may post multipart data, which `limitRequestBody` refuses without a session.
-  app.route(UNSUBSCRIBE_PATH, createUnsubscribeRoutes());
   app.use(limitRequestBody);
 
   app.get("/api/health", checkHealth);
@@ -67,6 +65,7 @@ export function createApp({
   app.all("/api/*", () => {
     throw new NotFoundError("address");
   });
+  app.route(UNSUBSCRIBE_PATH, createUnsubscribeRoutes());
   app.route(APP_SIGN_IN_PATH, createHostedPageRoutes(guards));
   app.route("/", siteRoutes);
 

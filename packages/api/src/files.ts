@@ -8,7 +8,7 @@ const MISSING_FILE_MESSAGE = "Choose a file.";
 /** A file that a user has chosen: a browser's `File`, or React Native's form part with a `uri`. */
 export type ChosenFile = Pick<File, "name" | "type" | "size">;
 
-function formatSizeMessage(maxBytes: number): string {
+export function formatSizeMessage(maxBytes: number): string {
   return `That file is too large. The limit is ${maxBytes / MEGABYTE} MB.`;
 }
 

@@ -14,6 +14,7 @@ import {
   openSignInRequest,
   type SignInRequestInput,
 } from "@dailies/core/sessions/sign-in-requests";
+import { assertEmailNotBarred } from "@dailies/core/suspensions/barred-addresses";
 import { runTransaction } from "@dailies/core/transaction";
 import {
   deleteSignInRequest,
@@ -55,6 +56,8 @@ async function attemptCode<Value>(
     if (!request || request.expiresAt <= new Date()) return { failure: "expired" };
 
     const result = await verify(tx, request);
+    // Only someone who holds the code may learn that the address is barred.
+    if (!result.failure) await assertEmailNotBarred(tx, request.email);
     if (result.failure === "exhausted") await deleteSignInRequest(tx.db, request.id);
     return result;
   });

@@ -2,13 +2,14 @@ import type { MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 
 import type { ErrorBody } from "@dailies/api/errors";
+import { formatSizeMessage } from "@dailies/api/files";
+import { API_BASE_PATH } from "@dailies/api/http";
 import { LIMITS } from "@dailies/rules/limits";
 
-import { requireActorOrSuspended } from "../orpc/context";
+import { requireActor } from "../orpc/context";
 import type { AppEnv } from "./env";
 
 const KILOBYTE = 1024;
-const MEGABYTE = 1024 * KILOBYTE;
 const { jsonBodyBytes, uploadBytes, rateCardBytes, calendarFileBytes } = LIMITS;
 
 function defineBodyLimit(maxSize: number, message: string): MiddlewareHandler {
@@ -30,19 +31,28 @@ const limitJsonBody = defineBodyLimit(
   `That is too much to send at once. The limit is ${jsonBodyBytes / KILOBYTE} KB.`,
 );
 
-/** Admits the largest file plus the form's other fields. Each route enforces its own file limit. */
-const limitMultipartBody = defineBodyLimit(
-  Math.max(uploadBytes, rateCardBytes, calendarFileBytes) + jsonBodyBytes,
-  `That file is too large. The limit is ${uploadBytes / MEGABYTE} MB for a photo or document, ` +
-    `${calendarFileBytes / MEGABYTE} MB for a calendar and ${rateCardBytes / MEGABYTE} MB for a rate card.`,
-);
+/** Admits a file of `maxFileBytes` plus the form's other fields. The contract checks the exact size. */
+function defineUploadLimit(pathPrefix: string, maxFileBytes: number) {
+  return {
+    pathPrefix: API_BASE_PATH + pathPrefix,
+    limitBody: defineBodyLimit(maxFileBytes + jsonBodyBytes, formatSizeMessage(maxFileBytes)),
+  };
+}
+
+const UPLOAD_LIMITS = [
+  defineUploadLimit("/badges/", uploadBytes),
+  defineUploadLimit("/profile/photo", uploadBytes),
+  defineUploadLimit("/calendar/imports", calendarFileBytes),
+  defineUploadLimit("/staff/rate-minimums/preview", rateCardBytes),
+];
 
 export const limitRequestBody: MiddlewareHandler<AppEnv> = async (c, next) => {
   if (c.req.method === "GET") return next();
   const isMultipart = c.req.header("content-type")?.startsWith("multipart/form-data");
-  if (!isMultipart) return limitJsonBody(c, next);
+  const uploadLimit = UPLOAD_LIMITS.find(({ pathPrefix }) => c.req.path.startsWith(pathPrefix));
+  if (!isMultipart || !uploadLimit) return limitJsonBody(c, next);
 
   // Bodies are buffered before a procedure authenticates, so anonymous uploads are refused here.
-  await requireActorOrSuspended(c.get("context"));
-  return limitMultipartBody(c, next);
+  await requireActor(c.get("context"));
+  return uploadLimit.limitBody(c, next);
 };

@@ -1,6 +1,6 @@
 import type { ZodType } from "zod";
 
-import type { Acknowledgement } from "@dailies/api/live";
+import type { Acknowledgement, ClientEventResults } from "@dailies/api/live";
 import { MessageInput, ThreadJoinInput } from "@dailies/api/threads";
 import type { ActorContext, Context } from "@dailies/core/context";
 import { InvalidFieldError } from "@dailies/core/refusal";
@@ -35,7 +35,7 @@ export function handleThreadEvents(
   socket: LiveSocket,
   { context, auth, rateLimiter }: LiveDependencies,
 ): void {
-  let lastEvent = Promise.resolve();
+  let lastEvent = disconnectIfSignedOut();
   let pendingCount = 0;
 
   /** Reads the session again, because it can end or be suspended after the handshake. */
@@ -44,7 +44,21 @@ export function handleThreadEvents(
     return { ...context, actor: await requireActor({ settings: context.settings, findActor }) };
   }
 
-  function registerHandler(name: string, handle: (payload: unknown) => Promise<object>): void {
+  /** A sign-out during the handshake misses the socket, which has not joined its rooms yet. */
+  async function disconnectIfSignedOut(): Promise<void> {
+    try {
+      if (!(await auth.findActor(socket.data.credentials))) socket.disconnect();
+    } catch (error) {
+      context.logger.warn({ err: error }, "Socket session check failed");
+      // Unlike `disconnect`, closing the transport makes the client reconnect.
+      socket.conn.close();
+    }
+  }
+
+  function registerHandler(
+    name: keyof ClientEventResults,
+    handle: (payload: unknown) => Promise<object>,
+  ): void {
     async function runHandler(payload: unknown): Promise<Acknowledgement<object>> {
       try {
         return { ok: true, ...(await handle(payload)) };

@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
 
+import { FEED_ROUTE } from "@dailies/core/diary/feed";
 import type { TestSocket } from "@dailies/test/socket";
 
 import type { AccountName } from "./accounts";
@@ -67,10 +68,12 @@ export function createRecorder({ server, accounts }: Fixture, logLines: string[]
       accountName: AccountName | null,
       { body, headers }: Result,
     ): void {
+      // The feed's token, which only `crew` can obtain, is its credential.
+      const isFeed = rowName === `GET ${FEED_ROUTE}`;
       outputs.push({
         source: `response of ${rowName} to ${caller}`,
         text: `${[...(headers ?? [])].join("\n")}\n${readBodyText(body)}`,
-        entitlements: listEntitlements(accountName, caller),
+        entitlements: isFeed ? ["crew"] : listEntitlements(accountName, caller),
       });
     },
 

@@ -51,7 +51,15 @@ const TEXT_READERS: Record<keyof typeof PRIVATE_TEXT, Entitlement[]> = {
   poNumber: ["companyMember", "activeStaff"],
   message: ["crew", "companyMember", "activeStaff"],
   reportDetails: ["production", "activeStaff"],
-  otherCompanyName: ["crew", "otherProduction", "otherColleague", "activeStaff"],
+  // `production` has a pencil behind this company's, and must not learn whose it is.
+  otherCompanyName: [
+    "crew",
+    "otherCrew",
+    "applicant",
+    "otherProduction",
+    "otherColleague",
+    "activeStaff",
+  ],
   otherJobTitle: ["crew", "otherProduction", "otherColleague", "activeStaff"],
 };
 

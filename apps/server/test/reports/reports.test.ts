@@ -14,7 +14,7 @@ import { createReport, suspendPerson, SUSPENSION_REASON } from "@dailies/test/mo
 import { startTestServer } from "@dailies/test/server";
 import { createThread, listMessageTexts, sendMessages } from "@dailies/test/threads";
 
-import { createHostedPage } from "../sessions/helpers";
+import { requestAppCode, requestBrowserCode } from "../sessions/helpers";
 
 const server = await startTestServer();
 const staff = await createStaff(server);
@@ -201,19 +201,27 @@ describe("the address of an account deleted while suspended", () => {
     return crew.email;
   }
 
-  test("gets no sign-in code on the website", async () => {
-    const email = (await createBarredEmail()).toUpperCase();
-    expect(await server.anonymous.post("/sign-in/codes", { email })).toMatchObject({
+  async function signInWithCode(email: string) {
+    return server.anonymous.post("/sign-in/browser", await requestBrowserCode(server, email));
+  }
+
+  test("is not revealed to someone who only asks for a code", async () => {
+    const email = await createBarredEmail();
+    expect((await server.anonymous.post("/sign-in/codes", { email })).status).toBe(200);
+  });
+
+  test("cannot sign in on the website", async () => {
+    const email = await createBarredEmail();
+    expect(await signInWithCode(email.toUpperCase())).toMatchObject({
       status: 403,
       body: { code: "address_barred" },
     });
+    expect(await server.query("select id from users where email = $1", [email])).toEqual([]);
   });
 
-  test("gets no sign-in code on the app's hosted page", async () => {
-    const response = await createHostedPage(server).submitForm({
-      intent: "send",
-      email: await createBarredEmail(),
-    });
+  test("cannot sign in on the app's hosted page", async () => {
+    const { submitForm, email, code } = await requestAppCode(server, await createBarredEmail());
+    const response = await submitForm({ intent: "verify", email, code });
     expect(response.headers.get("content-type")).toContain("text/html");
     expect(await response.text()).toContain("That address cannot be used");
   });
@@ -222,6 +230,6 @@ describe("the address of an account deleted while suspended", () => {
     const email = await createBarredEmail();
     const { items } = await requireSuccess(staff.get(`/staff/people?query=${email}`));
     await requireSuccess(staff.post(`/staff/people/${items[0].id}/reinstate`));
-    expect((await server.anonymous.post("/sign-in/codes", { email })).status).toBe(200);
+    expect((await signInWithCode(email)).status).toBe(200);
   });
 });

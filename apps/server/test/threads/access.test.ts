@@ -135,6 +135,7 @@ describe("membership", () => {
   test("a socket whose session has expired cannot send", async () => {
     const { crew, thread } = await createThread(server);
     const socket = await server.connectSocket(crew);
+    await socket.emitWithAck("thread:join", { threadId: thread.id });
 
     await server.query("update sessions set expires_at = 'epoch' where user_id = $1", [
       crew.userId,

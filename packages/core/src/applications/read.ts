@@ -13,7 +13,7 @@ export async function listApplicants(
   query: PageQuery & { id: string },
 ): Promise<Page<Applicant>> {
   const job = await requireOwnJob(context, query.id);
-  const { items, nextCursor } = await listJobApplications(context.db, job.id, query);
+  const { items, nextCursor } = await listJobApplications(context.db, job, query);
   const profiles = await listProfilesByIds(
     context.db,
     items.map((application) => application.crewUserId),

@@ -2,6 +2,7 @@ import type { Badge, BadgeRejectionInput } from "@dailies/api/badges";
 import { type BadgeRow, setBadgeValidThrough, updateBadge } from "@dailies/db/queries/badges";
 import { deleteFile } from "@dailies/db/queries/files";
 import { getBadgeStatus } from "@dailies/rules/badges";
+import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import { assertStaff } from "../access";
 import { recordStaffAction } from "../audit/record";
@@ -57,5 +58,8 @@ export function approveBadge(context: ActorContext, id: string): Promise<Badge> 
 }
 
 export function rejectBadge(context: ActorContext, input: BadgeRejectionInput): Promise<Badge> {
-  return decideBadge(context, input.id, { status: "rejected", reason: input.reason });
+  return decideBadge(context, input.id, {
+    status: "rejected",
+    reason: maskContactDetails(input.reason),
+  });
 }

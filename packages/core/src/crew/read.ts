@@ -18,9 +18,9 @@ export async function getCrewProfile(
   context: ActorContext,
   { userId, jobId }: CrewProfileQuery,
 ): Promise<CrewProfile> {
+  const job = jobId ? await requireOwnJob(context, jobId) : null;
   const profile = await requireVisibleCrew(context, userId);
 
-  const job = jobId ? await requireOwnJob(context, jobId) : null;
   const today = getToday(context.clock);
   const dates = job
     ? listCurrentDates(job)

@@ -2,7 +2,6 @@ import { replaceSignInRequest } from "@dailies/db/queries/sessions";
 import { SIGN_IN_CODE } from "@dailies/rules/sessions";
 
 import type { Context } from "../context";
-import { assertEmailNotBarred } from "../suspensions/barred-addresses";
 
 export interface SignInRequestInput {
   email: string;
@@ -10,12 +9,11 @@ export interface SignInRequestInput {
   challenge: string | null;
 }
 
-/** Records a request for a code. Every sign-in starts here, so checks on `email` belong here. */
+/** Records a request for a code. Anyone can make one, so the result must not depend on `email`. */
 export async function openSignInRequest(
   context: Context,
   { email, challenge }: SignInRequestInput,
 ) {
-  await assertEmailNotBarred(context, email);
   const expiresAt = new Date(Date.now() + SIGN_IN_CODE.lifetimeMinutes * 60_000);
   return replaceSignInRequest(context.db, { email, challenge, expiresAt });
 }

@@ -19,6 +19,6 @@ export async function assertEmailNotBarred(
 ): Promise<void> {
   if (await isEmailHashBarred(db, hashEmail(settings, email))) {
     const message = `That address cannot be used with Dailies. Write to ${settings.operator.email} for help.`;
-    throw new Refusal(403, "address_barred", message, "email");
+    throw new Refusal(403, "address_barred", message, "code");
   }
 }

@@ -2,6 +2,7 @@ import type { Person, SuspensionInput } from "@dailies/api/suspensions";
 import { lockUser, updateUser } from "@dailies/db/queries/accounts";
 import { deleteInvitations } from "@dailies/db/queries/colleagues";
 import { hasActiveMember, setProfileListed } from "@dailies/db/queries/suspensions";
+import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import { assertStaff } from "../access";
 import { endOpenWork, lockAccount } from "../accounts/open-work";
@@ -15,9 +16,11 @@ import { requirePerson } from "./people";
 /** Suspending a suspended person changes nothing. */
 export async function suspendPerson(
   context: ActorContext,
-  { id: userId, reason }: SuspensionInput,
+  input: SuspensionInput,
 ): Promise<Person> {
   assertStaff(context.actor);
+  const userId = input.id;
+  const reason = maskContactDetails(input.reason);
   if (userId === context.actor.userId) {
     throw new ConflictError("own_account", "You cannot suspend your own account.");
   }

@@ -1,10 +1,12 @@
-import { and, desc, eq, ne } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, ne } from "drizzle-orm";
 
 import type { ApplicationStatus } from "@dailies/rules/applications";
 
 import type { Database } from "../client";
 import { isBeforeCursor, type PageRequest, toPage } from "../rows";
 import { applications } from "../schema/applications";
+import { crewProfiles } from "../schema/profiles";
+import { isVisibleTo } from "./crew-list";
 
 /** Returns undefined when the crew member already has an application for the job. */
 export async function insertApplication(
@@ -57,13 +59,19 @@ export async function markApplicationPencilled(
     );
 }
 
-export async function listJobApplications(db: Database, jobId: string, page: PageRequest) {
+export async function listJobApplications(
+  db: Database,
+  job: { id: string; companyId: string },
+  page: PageRequest,
+) {
   const rows = await db
-    .select()
+    .select(getTableColumns(applications))
     .from(applications)
+    .innerJoin(crewProfiles, eq(crewProfiles.userId, applications.crewUserId))
     .where(
       and(
-        eq(applications.jobId, jobId),
+        eq(applications.jobId, job.id),
+        isVisibleTo(job.companyId),
         ne(applications.status, "withdrawn"),
         isBeforeCursor(applications.id, page),
       ),

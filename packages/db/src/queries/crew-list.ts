@@ -20,7 +20,8 @@ export function isInCrewList(companyId: string) {
     where ${bookings.companyId} = ${companyId} and ${bookings.status} = 'paid')`;
 }
 
-function isVisibleTo(companyId: string) {
+/** Matches the profiles that no suspension, deletion or block hides from the company. */
+export function isVisibleTo(companyId: string) {
   return and(eq(crewProfiles.isListed, true), hasNoBlockWith({ companyId }, crewProfiles.userId));
 }
 
