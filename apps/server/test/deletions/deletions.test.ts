@@ -94,8 +94,14 @@ describe.each([
     });
 
     test("leaves no row of theirs in the deleted tables", async () => {
-      const tables = await listTablesContaining(server, [history[side].userId]);
-      expect(DELETED_TABLES.filter((name) => tables.includes(`public.${name}`))).toEqual([]);
+      const { userId } = history[side];
+      const tables = await listTablesContaining(server, [userId]);
+      // The other side's notifications still refer to the id, so that table is checked by recipient.
+      const otherTables = DELETED_TABLES.filter((name) => name !== "notifications");
+      expect(otherTables.filter((name) => tables.includes(`public.${name}`))).toEqual([]);
+      expect(
+        await server.query("select id from notifications where user_id = $1", [userId]),
+      ).toEqual([]);
     });
 
     test("notifies the other side that the open pencil has ended", async () => {

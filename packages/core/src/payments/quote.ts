@@ -6,6 +6,7 @@ import { findProfile } from "@dailies/db/queries/profiles";
 import { summariseDates } from "@dailies/rules/date-format";
 import type { BillingParties } from "@dailies/rules/payments";
 import { calculatePrice, type Price } from "@dailies/rules/pricing";
+import { getGradeName } from "@dailies/rules/roles";
 
 import type { Context } from "../context";
 
@@ -45,7 +46,8 @@ export async function loadQuote(
         vatNumber: company.vatNumber,
       },
     },
-    description: `${crew.displayName}, ${summariseDates(pencil.dates)}`,
+    // The grade stands in for the name, because account deletion cannot reach the provider's records.
+    description: `${getGradeName(crew.grade)}, ${summariseDates(pencil.dates)}`,
     payoutAccountId: payoutAccount.payoutAccountId,
   };
 }
