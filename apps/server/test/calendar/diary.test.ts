@@ -155,6 +155,16 @@ describe("feed", () => {
     expect(await readFeedLines(feedUrl, /^(UID|STATUS)/)).toEqual([uidLine, "STATUS:CONFIRMED"]);
   });
 
+  test("a company's name appears as typed", async () => {
+    const name = "=1+1 Siân Łukasz O'Neill <b>";
+    const production = await createProduction(server, { name });
+    const { crew } = await createOfferedPencil(server, { production });
+
+    expect(await readFeedLines(await createFeedUrl(crew), /^SUMMARY/)).toEqual([
+      `SUMMARY:Pencil: Brand film (${name})`,
+    ]);
+  });
+
   test("a declined pencil is left out", async () => {
     const { crew, pencil } = await createOfferedPencil(server);
 

@@ -6,6 +6,13 @@ import type { Account, Market } from "./market";
 const CREW_SHARE = 0.75;
 const SIGN_UP_BATCH_SIZE = 8;
 
+interface UserRow {
+  userId: string;
+  companyId: string | null;
+  isStaff: boolean;
+  isCrew: boolean;
+}
+
 export async function completeOnboarding(market: Market, account: Account) {
   const response = await callApi<{ url: string }>(market, account, "POST /payouts/onboarding", {});
   if (response.body) {
@@ -30,29 +37,33 @@ async function signUpProduction(market: Market): Promise<void> {
   await callApi(market, account, "PUT /company", drawCompany(market.random));
 }
 
-async function loadPopulation({ cluster: { pool }, population }: Market): Promise<void> {
-  const { rows } = await pool.query<Market["population"]>(`
-    select
-      coalesce(json_agg(users.id order by users.id) filter (where crew_profiles.user_id is not null), '[]') as "crewUserIds",
-      coalesce(json_agg(json_build_object('userId', users.id, 'companyId', company_id) order by users.id)
-        filter (where company_id is not null), '[]') as "productionUsers",
-      coalesce(json_agg(users.id) filter (where is_staff), '[]') as "staffUserIds"
-    from users left join crew_profiles on crew_profiles.user_id = users.id
-    where users.deleted_at is null and users.suspended_at is null`);
-  Object.assign(population, rows[0]);
+async function loadPopulation({ cluster }: Market): Promise<Market["population"]> {
+  const { rows: users } = await cluster.pool.query<UserRow>(`
+    select id as "userId", company_id as "companyId", is_staff as "isStaff",
+      exists (select from crew_profiles where user_id = users.id) as "isCrew"
+    from users where deleted_at is null and suspended_at is null order by id`);
+  return {
+    crewUserIds: users.filter((user) => user.isCrew).map((user) => user.userId),
+    productionUsers: users.flatMap(({ userId, companyId }) =>
+      companyId ? { userId, companyId } : [],
+    ),
+    staffUserIds: users.filter((user) => user.isStaff).map((user) => user.userId),
+  };
 }
 
-/** Refreshes the population, then signs up a batch of the users it lacks. */
+/** Refreshes the population, then signs up a batch of the crew and companies that it lacks. */
 export async function replenishPopulation(market: Market): Promise<void> {
-  await loadPopulation(market);
-  const { population, targetUserCount } = market;
-  const targetCrewCount = Math.round(targetUserCount * CREW_SHARE);
-  const missingCrewCount = targetCrewCount - population.crewUserIds.length;
-  const missingProductionCount =
-    targetUserCount - targetCrewCount - population.productionUsers.length;
+  const population = await loadPopulation(market);
+  const crewCount = population.crewUserIds.length;
+  const companyCount = new Set(population.productionUsers.map((user) => user.companyId)).size;
+  // Operations pick a user from each side, so a stale list must outlast an empty one.
+  if (crewCount > 0 && companyCount > 0) market.population = population;
+
+  const targetCrewCount = Math.round(market.targetUserCount * CREW_SHARE);
+  const targetCompanyCount = market.targetUserCount - targetCrewCount;
   const signUps = [
-    ...Array.from({ length: missingProductionCount }, () => signUpProduction),
-    ...Array.from({ length: missingCrewCount }, () => signUpCrew),
+    ...Array.from({ length: targetCompanyCount - companyCount }, () => signUpProduction),
+    ...Array.from({ length: targetCrewCount - crewCount }, () => signUpCrew),
   ].slice(0, SIGN_UP_BATCH_SIZE);
   await Promise.all(signUps.map((signUp) => signUp(market)));
 }
@@ -61,5 +72,5 @@ export async function createPopulation(market: Market): Promise<void> {
   await signIn(market, createEmailAddress(), true);
   const batchCount = Math.ceil(market.targetUserCount / SIGN_UP_BATCH_SIZE);
   for (let batch = 0; batch < batchCount; batch++) await replenishPopulation(market);
-  await loadPopulation(market);
+  market.population = await loadPopulation(market);
 }

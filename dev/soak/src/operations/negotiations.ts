@@ -2,7 +2,7 @@ import { EXPIRY_HOURS } from "@dailies/rules/pencils";
 
 import { drawDayRatePence } from "../market/inputs";
 import { defineRequest } from "./operation";
-import { OPEN_PENCILS, selectPencils } from "./subjects";
+import { selectPencils } from "./subjects";
 
 const PENDING_RENEWALS = selectPencils(
   "status in ('offered', 'held') and renewal_hours is not null",
@@ -12,12 +12,16 @@ export const negotiationOperations = [
   defineRequest("POST /pencils/{id}/challenge", {
     weight: 6,
     actor: "production",
-    subject: OPEN_PENCILS,
+    subject: selectPencils(`status = 'held' and exists (
+      select from public.pencils ahead where crew_user_id = pencils.crew_user_id
+        and status = 'held' and dates && pencils.dates and sequence < pencils.sequence)`),
   }),
   defineRequest("POST /pencils/{id}/renewal", {
     weight: 10,
     actor: "production",
-    subject: OPEN_PENCILS,
+    subject: selectPencils(
+      "status in ('offered', 'held') and expires_at < dates[1] - interval '2 hours'",
+    ),
     body: ({ random }) => ({ hours: random.pickItem(EXPIRY_HOURS) }),
   }),
   defineRequest("POST /pencils/{id}/renewal/accept", {

@@ -63,7 +63,8 @@ export const paymentOperations: Operation[] = [
     weight: 10,
     actor: "crew",
     subject: selectBookings(
-      "crew_user_id not in (select crew_user_id from payout_accounts where payouts_enabled)",
+      `crew_user_id in (select user_id from crew_profiles where is_listed
+        except select crew_user_id from payout_accounts where payouts_enabled)`,
     ),
     run: ({ market, account }) => completeOnboarding(market, account),
   },

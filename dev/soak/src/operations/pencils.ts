@@ -25,7 +25,13 @@ export const pencilOperations = [
   defineRequest("POST /pencils", {
     weight: 10,
     actor: "production",
-    subject: selectApplications(),
+    subject: selectApplications("status = 'applied'"),
+    body: drawOffer,
+  }),
+  defineRequest("POST /pencils", {
+    weight: 2,
+    actor: "production",
+    subject: selectApplications("status = 'declined'"),
     body: drawOffer,
   }),
   defineRequest("POST /pencils/{id}/accept", {

@@ -31,11 +31,12 @@ export function selectJobs(condition?: string): string {
   return selectRecent("jobs", `id, company_id as "companyId", dates::text[]`, condition);
 }
 
-export function selectApplications(condition?: string): string {
+export function selectApplications(condition: string): string {
   const columns = `id, job_id as "jobId", crew_user_id as "crewUserId",
     (select company_id from jobs where jobs.id = job_id) as "companyId",
     (select dates::text[] from jobs where jobs.id = job_id)`;
-  return selectRecent("applications", columns, condition);
+  const hasOpenJob = `exists (select from jobs where id = job_id and status = 'open' and not ${HAS_ENDED})`;
+  return selectRecent("applications", columns, `${condition} and ${hasOpenJob}`);
 }
 
 export function selectPencils(condition?: string): string {
