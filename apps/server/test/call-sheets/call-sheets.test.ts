@@ -8,13 +8,17 @@ import {
   createPaidBooking,
   createProduction,
   createStaff,
+  CREW_PHONE,
   listNotifications,
+  PRODUCTION_PHONE,
   requireSuccess,
 } from "@dailies/test/fixtures";
 import { startTestServer } from "@dailies/test/server";
 import { createRoleHold, createShoot } from "@dailies/test/shoots";
 
 import { readPdfText } from "../invoices/helpers";
+
+const OTHER_CREW_PHONE = "07700 900456";
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -23,6 +27,7 @@ afterAll(() => server.stop());
 async function createSentSheet() {
   const scenario = await createBookedShoot(server);
   const otherCrew = await createCrew(server, { displayName: "Siân Rees" });
+  await requireSuccess(otherCrew.patch("/me", { phone: OTHER_CREW_PHONE }));
   const other = await createPaidBooking(server, { ...scenario, crew: otherCrew });
   return { ...scenario, other, path: `/call-sheets/${await sendCallSheet(scenario)}` };
 }
@@ -53,9 +58,8 @@ async function readCostReport({ production, shoot }: Pick<SentSheet, "production
   return Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
 }
 
-/** Lists the part of each e-mail address after its last hyphen, because a PDF wraps lines at hyphens. */
-function listAddressSuffixes(...texts: string[]): string[] {
-  return texts.flatMap((text) => text.match(/\w+@\S+/g) ?? []).sort();
+function listPhoneNumbers(text: string): string[] {
+  return text.match(/07700 \d{6}|020 \d{4} \d{4}/g) ?? [];
 }
 
 describe("sending", () => {
@@ -145,16 +149,17 @@ describe("access", () => {
     expect(JSON.stringify(items)).not.toMatch(new RegExp(`Siân|${other.crew.email}`));
   });
 
-  test("a crew member's PDF has only their own and the production's address", async () => {
+  test("a crew member's PDF has only their own and the production's contact details", async () => {
     const { crew, production, path } = await createSentSheet();
     const text = await readPdfText(crew, { pdfUrl: `${path}/pdf` });
-    expect(listAddressSuffixes(text)).toEqual(listAddressSuffixes(crew.email, production.email));
+    expect(listPhoneNumbers(text)).toEqual([CREW_PHONE, PRODUCTION_PHONE]);
+    expect(text.match(/@/g)).toHaveLength(2);
   });
 
-  test("the production's PDF has every booked person's address", async () => {
+  test("the production's PDF has every booked person's phone number", async () => {
     const { crew, other, production, path } = await createSentSheet();
     const text = await readPdfText(production, { pdfUrl: `${path}/pdf` });
-    expect(listAddressSuffixes(text)).toEqual(listAddressSuffixes(crew.email, other.crew.email));
+    expect(listPhoneNumbers(text)).toEqual([CREW_PHONE, OTHER_CREW_PHONE]);
   });
 
   test("pencilled crew cannot read it", async () => {
