@@ -43,4 +43,8 @@ test("crew confirm a call sheet, and are asked again when it changes", async ({
   await pressButton(page, "Send update");
   await expectText(crewPage, "06:45");
   await expect(crewPage.getByRole("button", { name: "Confirm call sheet" })).toBeEnabled();
+
+  await followLink(crewPage, "View PDF");
+  await expect(crewPage.locator("canvas, iframe, embed, object").first()).toBeVisible();
+  await checkScreen(crewPage, "call-sheet-pdf");
 });

@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 import { createInvitation } from "@dailies/test/colleagues";
 import { createJob, createProduction } from "@dailies/test/fixtures";
 
-import { expectText } from "../support/content";
+import { expectText, followLink } from "../support/content";
 import { pressButton } from "../support/controls";
 import { fillFields, getField } from "../support/forms";
 import { checkScreen } from "../support/screens";
@@ -50,7 +50,11 @@ test("someone who accepts from Company setup can later leave", async ({
   await pressButton(page, "Accept invitation");
   await expect(page).toHaveURL(/\/home$/);
 
-  await page.goto("/colleagues");
+  await page
+    .getByRole("button", { name: "Account menu" })
+    .or(page.getByRole("tab", { name: "Company" }))
+    .click();
+  await followLink(page, "Colleagues");
   await pressButton(page, "Leave company");
   await pressButton(page.getByRole("alertdialog"), "Leave");
   await expect(getField(page, "Company name")).toHaveValue("");

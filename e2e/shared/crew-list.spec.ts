@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { createCrew, createProduction } from "@dailies/test/fixtures";
+import { createCrew, createJob, createProduction } from "@dailies/test/fixtures";
 
 import { expectText } from "../support/content";
 import { pressButton } from "../support/controls";
@@ -33,4 +33,16 @@ test("a production saves someone with a note, then filters Search by its crew li
   await page.getByText("Our crew list", { exact: true }).click();
   await expect(page.getByText("Siân Rees")).toHaveCount(0);
   await expectText(page, "Tom Okafor");
+});
+
+test("listing an unlisted job puts it in the feed", async ({ server, openAs }) => {
+  const crew = await createCrew(server, { payoutsEnabled: false });
+  const production = await createProduction(server);
+  const job = await createJob(production, { isUnlisted: true });
+  const page = await openAs(production, `/jobs/${job.id}/edit`);
+  await page.getByRole("switch", { name: "Unlisted" }).uncheck();
+  await checkScreen(page, "unlisted-job");
+  await pressButton(page, "Save changes");
+  await expectText(page, "Job saved");
+  expect((await crew.get("/feed")).body.items).toMatchObject([{ id: job.id }]);
 });

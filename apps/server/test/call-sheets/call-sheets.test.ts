@@ -150,14 +150,14 @@ describe("access", () => {
   });
 
   test("a crew member's PDF has only their own and the production's contact details", async () => {
-    const { crew, production, path } = await createSentSheet();
+    const { crew, path } = await createSentSheet();
     const text = await readPdfText(crew, { pdfUrl: `${path}/pdf` });
     expect(listPhoneNumbers(text)).toEqual([CREW_PHONE, PRODUCTION_PHONE]);
     expect(text.match(/@/g)).toHaveLength(2);
   });
 
   test("the production's PDF has every booked person's phone number", async () => {
-    const { crew, other, production, path } = await createSentSheet();
+    const { production, path } = await createSentSheet();
     const text = await readPdfText(production, { pdfUrl: `${path}/pdf` });
     expect(listPhoneNumbers(text)).toEqual([CREW_PHONE, OTHER_CREW_PHONE]);
   });

@@ -45,7 +45,11 @@ export function useCallSheetForm(sheet: CallSheet, onSuccess: (message: string) 
         params: { path: { id: sheet.shootId, date: sheet.date } },
         body,
       }),
-    onSuccess: () => onSuccess("Call sheet sent"),
+    onSuccess(): void {
+      // Only an untouched form follows a colleague's later edits.
+      form.reset();
+      onSuccess("Call sheet sent");
+    },
   });
 
   const callTimes = buildCallTimes(sheet, form.values.callTimes);

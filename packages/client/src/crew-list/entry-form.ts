@@ -17,11 +17,14 @@ export function useCrewListEntryForm(
     defaultValues: { userId: entry.userId, note: entry.note },
     schema: SavedCrewInput,
     send: ({ note }) => http.PUT("/crew-list/{userId}", { params, body: { note } }),
-    onSuccess: () => onSuccess("Saved to your crew list"),
+    onSuccess(): void {
+      form.reset();
+      onSuccess("Saved to your crew list");
+    },
   });
   const removal = useMutation({
     mutationFn: () => http.DELETE("/crew-list/{userId}", { params }),
-    onSuccess: () => form.setFieldValue("note", ""),
+    onSuccess: () => form.reset(),
   });
   const wasBooked = entry.bookingCount > 0;
   return {

@@ -49,12 +49,12 @@ function CrewProfilePage() {
         </div>
         <div className="flex flex-col gap-3.5">
           <DetailsSection crew={crew} />
+          <CrewListSection userId={userId} />
           <BadgesSection crew={crew} />
           <ShowreelSection crew={crew} />
           <KitSection crew={crew} />
           <ContactSection crew={crew} />
           {isProduction && <SafetyActions counterpart={{ id: userId, name: crew.displayName }} />}
-          <CrewListSection userId={userId} />
         </div>
       </div>
     </div>
