@@ -1,5 +1,8 @@
+import IconMail from "@tabler/icons-react-native/IconMail";
 import { useQuery } from "@tanstack/react-query";
+import { openURL } from "expo-linking";
 
+import { Button } from "@/components/ui/button";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
@@ -10,6 +13,7 @@ import { getOperatorQuery } from "@dailies/client/legal/queries";
 
 export function LegalScreen({ document }: { document: LegalDocument }) {
   const query = useQuery(getOperatorQuery(useClient()));
+  const email = query.data?.email;
   return (
     <Screen title={document.title} subtitle={document.summary}>
       <QueryBoundary query={query}>
@@ -25,6 +29,15 @@ export function LegalScreen({ document }: { document: LegalDocument }) {
           ))
         }
       </QueryBoundary>
+      {email ? (
+        <Button
+          role="link"
+          label="Write to us"
+          icon={IconMail}
+          variant="secondary"
+          onPress={() => openURL(`mailto:${email}`)}
+        />
+      ) : null}
     </Screen>
   );
 }

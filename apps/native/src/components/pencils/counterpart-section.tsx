@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
 import { formatContactPerson } from "@dailies/client/bookings/labels";
 import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
+import { isDeletedName } from "@dailies/rules/deletions";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {
@@ -20,17 +21,17 @@ interface CounterpartSectionProps {
 export function CounterpartSection({ pencil, contact = null }: CounterpartSectionProps) {
   const isCrew = useIsCrew();
   const counterpart = useCounterpart(pencil);
+  const profilePath = isCrew
+    ? `/companies/${pencil.company.id}/reviews`
+    : `/crew/${pencil.crewUserId}`;
+  const isDeleted = isDeletedName(counterpart.name);
   const contactPerson = formatContactPerson(contact, counterpart.name);
   return (
     <Section title={isCrew ? "Production" : "Crew"}>
       <ListRow
         leading={<Avatar {...counterpart} />}
         title={counterpart.name}
-        onPress={() =>
-          router.navigate(
-            isCrew ? `/companies/${pencil.company.id}/reviews` : `/crew/${pencil.crewUserId}`,
-          )
-        }
+        onPress={isDeleted ? undefined : () => router.navigate(profilePath)}
       >
         {isCrew ? (
           <Rating average={pencil.company.ratingAvg} count={pencil.company.ratingCount} />
@@ -40,7 +41,9 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
         {contactPerson ? <Text variant="caption">{contactPerson}</Text> : null}
       </ListRow>
       {contact && <ContactDetails contact={contact} />}
-      <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="small" />
+      {!isDeleted && (
+        <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="small" />
+      )}
     </Section>
   );
 }

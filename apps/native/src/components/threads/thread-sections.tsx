@@ -22,6 +22,7 @@ import {
   listCurrentPencils,
 } from "@dailies/client/threads/sections";
 import { useToday } from "@dailies/client/time/hooks";
+import { isDeletedName } from "@dailies/rules/deletions";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
 function PencilSection({ pencil }: { pencil: Pencil }) {
@@ -56,13 +57,17 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
 
 function JobSection({ thread }: { thread: ThreadDetail }) {
   const { job, crew } = thread;
-  const isCrew = useIsCrew();
+  const showsCrewActions = !useIsCrew() && !isDeletedName(crew.displayName);
   const today = useToday();
   return (
     <Section title="Job">
       <LinkRow href={`/jobs/${job.id}`} title={job.title} subtitle={formatJobLine(job, today)} />
-      {!isCrew && <LinkRow href={`/crew/${crew.userId}?jobId=${job.id}`} title="View profile" />}
-      {!isCrew && canOfferFirstPencil(thread) && <OfferButton crew={crew} jobId={job.id} />}
+      {showsCrewActions && (
+        <LinkRow href={`/crew/${crew.userId}?jobId=${job.id}`} title="View profile" />
+      )}
+      {showsCrewActions && canOfferFirstPencil(thread) && (
+        <OfferButton crew={crew} jobId={job.id} />
+      )}
     </Section>
   );
 }
@@ -79,7 +84,7 @@ export function ThreadSections({ thread }: { thread: ThreadDetail }) {
       ))}
       <JobSection thread={thread} />
       {thread.history.length > 0 && <HistorySection events={thread.history} />}
-      <SafetyActions counterpart={counterpart} />
+      {!isDeletedName(counterpart.name) && <SafetyActions counterpart={counterpart} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Rating } from "@/components/ui/rating";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
 import { formatContactPerson } from "@dailies/client/bookings/labels";
 import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
+import { isDeletedName } from "@dailies/rules/deletions";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {
@@ -19,6 +20,7 @@ interface CounterpartSectionProps {
 export function CounterpartSection({ pencil, contact = null }: CounterpartSectionProps) {
   const isCrew = useIsCrew();
   const counterpart = useCounterpart(pencil);
+  const isDeleted = isDeletedName(counterpart.name);
   const contactPerson = formatContactPerson(contact, counterpart.name);
   return (
     <DetailSection title={isCrew ? "Production" : "Crew"}>
@@ -35,13 +37,15 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
           </p>
           {contactPerson && <p className="text-muted text-[0.8125rem]">{contactPerson}</p>}
         </div>
-        {isCrew && <CompanyReviewsLink company={pencil.company} />}
-        {!isCrew && (
+        {isCrew && !isDeleted && <CompanyReviewsLink company={pencil.company} />}
+        {!isCrew && !isDeleted && (
           <ButtonLink to="/crew/$userId" params={{ userId: pencil.crewUserId }} size="sm">
             View profile
           </ButtonLink>
         )}
-        <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="sm" />
+        {!isDeleted && (
+          <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="sm" />
+        )}
       </Card>
       {contact && <ContactDetails contact={contact} />}
     </DetailSection>

@@ -21,6 +21,7 @@ import {
   listCurrentPencils,
 } from "@dailies/client/threads/sections";
 import { useToday } from "@dailies/client/time/hooks";
+import { isDeletedName } from "@dailies/rules/deletions";
 
 export const SECTIONS_ID = "details";
 
@@ -43,7 +44,7 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
 
 function JobSection({ thread }: { thread: ThreadDetail }) {
   const { job, crew } = thread;
-  const isCrew = useIsCrew();
+  const showsCrewActions = !useIsCrew() && !isDeletedName(crew.displayName);
   const today = useToday();
   return (
     <DetailSection title="Job">
@@ -52,7 +53,7 @@ function JobSection({ thread }: { thread: ThreadDetail }) {
           {job.title}
         </Link>
         <p className="text-muted mt-1 text-[0.8125rem]">{formatJobLine(job, today)}</p>
-        {!isCrew && (
+        {showsCrewActions && (
           <div className="mt-3.5 flex gap-2 *:grow">
             <ButtonLink
               to="/crew/$userId"
@@ -86,7 +87,7 @@ export function ThreadSections({ thread }: { thread: ThreadDetail }) {
       ))}
       <JobSection thread={thread} />
       {thread.history.length > 0 && <HistorySection events={thread.history} />}
-      <SafetyActions counterpart={counterpart} />
+      {!isDeletedName(counterpart.name) && <SafetyActions counterpart={counterpart} />}
     </div>
   );
 }
