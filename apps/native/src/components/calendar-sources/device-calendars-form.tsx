@@ -48,7 +48,7 @@ export function DeviceCalendarsForm({ calendars }: { calendars: OtherCalendar[] 
       <form.Field name="calendarIds">
         {(field) => (
           <Field hint="Read again each time you open Dailies." error={getFieldError(field)}>
-            <Card className="gap-1 py-2">
+            <Card>
               {calendars.map(({ id, title, accountName }) => (
                 <Checkbox
                   key={id}
