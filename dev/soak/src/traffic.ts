@@ -6,8 +6,8 @@ import type { HttpResponse } from "./cluster/http";
 import { advanceClock } from "./cluster/settle";
 import type { Market } from "./market/market";
 import { replenishPopulation } from "./market/population";
+import { pickInput } from "./operations/pick-input";
 import { OPERATIONS } from "./operations/registry";
-import { runOperation } from "./operations/run-operation";
 
 const WORKER_COUNT = 12;
 const OPERATIONS_PER_CLOCK_STEP = 60;
@@ -39,8 +39,9 @@ export function startTraffic(market: Market, onProgress?: (operationCount: numbe
   async function runWorker(): Promise<void> {
     while (!stopController.signal.aborted) {
       const operation = market.random.pickItem(WEIGHTED_OPERATIONS);
-      const response = await runOperation(market, operation);
-      if (!response) continue;
+      const input = await pickInput(market, operation);
+      if (!input) continue;
+      const response = await operation.run(input);
       const operationCount = results.push({ name: operation.name, outcome: getOutcome(response) });
       events.emit("operation");
       onProgress?.(operationCount);

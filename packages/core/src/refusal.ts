@@ -18,6 +18,12 @@ export class InvalidFieldError extends Refusal {
   }
 }
 
+export class UnauthenticatedError extends Refusal {
+  constructor() {
+    super(401, "unauthenticated", "Sign in to continue.");
+  }
+}
+
 export class ForbiddenError extends Refusal {
   constructor(message: string) {
     super(403, "forbidden", message);

@@ -1,5 +1,5 @@
 import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
-import type { PgDatabase } from "drizzle-orm/pg-core";
+import { type PgDatabase, PgTransaction } from "drizzle-orm/pg-core";
 import type { Pool } from "pg";
 
 /** A connection pool or an open transaction. */
@@ -7,4 +7,8 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 export function createDatabase(pool: Pool): Database {
   return drizzle({ client: pool, casing: "snake_case" });
+}
+
+export function isTransaction(db: Database): boolean {
+  return db instanceof PgTransaction;
 }

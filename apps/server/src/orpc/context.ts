@@ -3,7 +3,7 @@ import type { ResponseHeadersPluginContext } from "@orpc/server/plugins";
 
 import { contract } from "@dailies/api/contract";
 import type { Actor, Context } from "@dailies/core/context";
-import { Refusal } from "@dailies/core/refusal";
+import { Refusal, UnauthenticatedError } from "@dailies/core/refusal";
 
 import type { RateLimiter } from "../guards/rate-limiter";
 import { findProcedureLimit } from "../guards/rate-limits";
@@ -24,7 +24,7 @@ export const os = implement(contract).$context<RequestContext>();
 
 export async function requireActorOrSuspended(context: ActorSource): Promise<Actor> {
   const actor = await context.findActor();
-  if (!actor) throw new Refusal(401, "unauthenticated", "Sign in to continue.");
+  if (!actor) throw new UnauthenticatedError();
   return actor;
 }
 

@@ -21,7 +21,6 @@ export const accountOperations = [
     subject: `select users.id as "userId" from sign_in_requests join users using (email)`,
     body: (input) => ({ email: input.account.email, code: readLatestCode(input) }),
   }),
-  defineRequest("POST /sign-out", { weight: 2, actor: "party" }),
   defineRequest("PATCH /me", {
     weight: 2,
     actor: "party",

@@ -5,7 +5,7 @@ import { HAS_ENDED, selectApplications, selectJobs } from "./subjects";
 const ACTIVE_JOBS = selectJobs("status <> 'cancelled'");
 const PENDING_APPLICATIONS = selectApplications("status = 'applied'");
 
-export function drawJob({ random, dates }: OperationInput) {
+function drawJob({ random, dates }: OperationInput) {
   return {
     ...drawRole(random),
     title: "Brand film",

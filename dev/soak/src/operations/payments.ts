@@ -28,7 +28,7 @@ function selectCheckouts(paymentCondition?: string): string {
   return selectRecent("payments", columns, paymentCondition);
 }
 
-export function submitCard({ cluster: { provider }, random }: Market, checkoutId: string) {
+function submitCard({ cluster: { provider }, random }: Market, checkoutId: string) {
   const entry = random.drawBoolean(0.3)
     ? random.pickItem(UNUSUAL_CARD_ENTRIES)
     : { outcome: "success" };

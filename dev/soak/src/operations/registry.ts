@@ -1,7 +1,7 @@
 import { accountOperations } from "./accounts";
 import { callSheetOperations } from "./call-sheets";
 import { colleagueOperations } from "./colleagues";
-import { departureOperations } from "./departures";
+import { defineDepartures } from "./departures";
 import { diaryOperations } from "./diary";
 import { jobOperations } from "./jobs";
 import { moderationOperations } from "./moderation";
@@ -16,7 +16,7 @@ import { refundOperations } from "./refunds";
 import { shootOperations } from "./shoots";
 import { threadOperations } from "./threads";
 
-export const OPERATIONS: Operation[] = [
+const MARKET_OPERATIONS: Operation[] = [
   ...jobOperations,
   ...pencilOperations,
   ...negotiationOperations,
@@ -31,6 +31,7 @@ export const OPERATIONS: Operation[] = [
   ...profileOperations,
   ...rateMinimumOperations,
   ...moderationOperations,
-  ...departureOperations,
   ...readOperations,
 ];
+
+export const OPERATIONS = [...MARKET_OPERATIONS, ...defineDepartures(MARKET_OPERATIONS)];

@@ -7,10 +7,12 @@ import {
   mergeAlertPrefs,
   upsertPushToken,
 } from "@dailies/db/queries/alert-prefs";
+import { lockSession } from "@dailies/db/queries/sessions";
 import { isOnByDefault, MAX_PUSH_TOKENS_PER_USER } from "@dailies/rules/alert-prefs";
 import { ALERT_KINDS } from "@dailies/rules/notifications";
 
 import type { ActorContext } from "../context";
+import { UnauthenticatedError } from "../refusal";
 import { runTransaction } from "../transaction";
 
 export async function getAlertPrefs({ db, actor, pushSender }: ActorContext): Promise<AlertPrefs> {
@@ -42,6 +44,8 @@ export function saveAlertPrefs(
 ): Promise<AlertPrefs> {
   const { userId, sessionId } = context.actor;
   return runTransaction(context, async (tx) => {
+    // A push token refers to its session, which a concurrent sign-out or deletion removes.
+    if (!(await lockSession(tx.db, sessionId))) throw new UnauthenticatedError();
     await mergeAlertPrefs(tx.db, { ...changes, userId });
     if (pushToken) await registerPushToken(tx, pushToken);
     if (pushToken === null) await deleteSessionPushTokens(tx.db, sessionId);

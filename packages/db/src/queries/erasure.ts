@@ -27,7 +27,8 @@ import { messages, threadReadStates } from "../schema/threads";
 // A row that another party's records refer to is overwritten; any other row is deleted.
 // Every function here is idempotent.
 
-const USER_TABLES = [alertPrefs, notifications, threadReadStates];
+/** Read states precede notifications, which is the order in which reading a thread locks them. */
+const USER_TABLES = [alertPrefs, threadReadStates, notifications];
 
 const CREW_TABLES = [
   applications,
@@ -45,19 +46,6 @@ const CREW_TABLES = [
 ];
 
 export async function eraseUserRows(db: Database, userId: string) {
-  await db
-    .update(users)
-    .set({
-      // The column is unique and required. RFC 2606 reserves ".invalid", so it receives no mail.
-      email: `${userId}@deleted.invalid`,
-      name: "",
-      image: null,
-      phone: null,
-      companyId: null,
-      isStaff: false,
-      suspensionReason: null,
-    })
-    .where(eq(users.id, userId));
   for (const table of USER_TABLES) await db.delete(table).where(eq(table.userId, userId));
   await db.delete(files).where(eq(files.ownerUserId, userId));
   await db
@@ -79,6 +67,21 @@ export async function eraseUserRows(db: Database, userId: string) {
     .where(
       and(eq(reports.reportedUserId, userId), inArray(reports.subjectType, ["crew", "message"])),
     );
+  // Last, because changing the unique `email` blocks inserts that refer to the user, and their
+  // transactions can hold locks on the rows above.
+  await db
+    .update(users)
+    .set({
+      // The column is unique and required. RFC 2606 reserves ".invalid", so it receives no mail.
+      email: `${userId}@deleted.invalid`,
+      name: "",
+      image: null,
+      phone: null,
+      companyId: null,
+      isStaff: false,
+      suspensionReason: null,
+    })
+    .where(eq(users.id, userId));
 }
 
 export async function eraseCrewRows(db: Database, userId: string) {

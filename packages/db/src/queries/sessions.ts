@@ -84,3 +84,13 @@ export async function deleteExpiredCredentials(db: Database, now: Date): Promise
     .returning({ id: sessions.id });
   return rows.map((row) => row.id);
 }
+
+/** Returns whether the session exists, and makes its deletion wait until `db` ends. */
+export async function lockSession(db: Database, sessionId: string): Promise<boolean> {
+  const rows = await db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.id, sessionId))
+    .for("key share");
+  return rows.length > 0;
+}

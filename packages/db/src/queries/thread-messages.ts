@@ -1,7 +1,7 @@
-import { and, desc, DrizzleQueryError, eq, getTableColumns, lt, sql } from "drizzle-orm";
-import { DatabaseError } from "pg";
+import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
+import { findDatabaseError } from "../errors";
 import { definePreparedQuery } from "../prepared";
 import { type PageRequest, requireRow, toPage } from "../rows";
 import { users } from "../schema/accounts";
@@ -62,11 +62,7 @@ const getAppendQuery = definePreparedQuery((db) => {
 });
 
 function isDuplicateClientId(error: unknown): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof DatabaseError &&
-    error.cause.constraint === MESSAGE_CLIENT_ID_CONSTRAINT
-  );
+  return findDatabaseError(error)?.constraint === MESSAGE_CLIENT_ID_CONSTRAINT;
 }
 
 /**

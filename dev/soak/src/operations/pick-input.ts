@@ -1,7 +1,6 @@
-import type { HttpResponse } from "../cluster/http";
 import { drawDates } from "../market/inputs";
 import type { Market } from "../market/market";
-import type { Operation } from "./operation";
+import type { Operation, OperationInput } from "./operation";
 import type { Subject } from "./subjects";
 
 /** Returns undefined if `operation` has nothing to act on. */
@@ -29,15 +28,15 @@ function listActorIds({ random, population }: Market, { actor }: Operation, subj
     .map(({ userId }) => userId);
 }
 
-/** Picks a subject and an actor, then runs `operation`. Returns undefined if either is missing. */
-export async function runOperation(
+/** Picks a subject and an actor for `operation`. Returns undefined if either is missing. */
+export async function pickInput(
   market: Market,
   operation: Operation,
-): Promise<HttpResponse | undefined> {
+): Promise<OperationInput | undefined> {
   const subject = await pickSubject(market, operation);
   if (!subject) return undefined;
   const { random, accountsByUserId } = market;
   const [actorId = ""] = random.shuffleItems(listActorIds(market, operation, subject));
   const account = accountsByUserId.get(actorId);
-  return account && operation.run({ ...subject, market, random, account });
+  return account && { ...subject, market, random, account };
 }
