@@ -56,6 +56,21 @@ test.each(["SECONDLY", "DAILY", "YEARLY"])(
   },
 );
 
+test.each([
+  [
+    "moves",
+    ["DTSTART:20270310T090000", "DURATION:PT8H"],
+    ["2027-03-01", "2027-03-10", "2027-03-17"],
+  ],
+  ["cancels", ["STATUS:CANCELLED"], ["2027-03-01"]],
+])("RANGE=THISANDFUTURE %s every later instance", (_, overrideLines, expectedDates) => {
+  const result = parseEvents(
+    ["UID:1", ...WORK_DAY, "RRULE:FREQ=WEEKLY;COUNT=3"],
+    ["UID:1", "RECURRENCE-ID;RANGE=THISANDFUTURE:20270308T090000", ...overrideLines],
+  );
+  expect(result?.dates).toEqual(expectedDates);
+});
+
 test("a cancelled instance is removed from its series", () => {
   const result = parseEvents(
     ["UID:1", ...WORK_DAY, "RRULE:FREQ=DAILY;COUNT=3"],

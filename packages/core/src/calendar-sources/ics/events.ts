@@ -3,7 +3,7 @@ import ICAL from "ical.js";
 import type { Occurrence } from "@dailies/rules/calendar-sources";
 import { addDays, type DateRange, DAY_MS } from "@dailies/rules/dates";
 
-import { expandRule, isSameStart } from "./recurrence";
+import { subtractTimes, expandRule, isSameStart } from "./recurrence";
 import { type EventTime, getEpochMs, getLocalDate, type TimeReader } from "./times";
 
 /** Covers the rest of the last day and every UTC offset. */
@@ -14,8 +14,12 @@ interface Instance {
   durationMs: number;
 }
 
-export function hasValue(event: ICAL.Component, name: string, expectedValue: string): boolean {
+function hasValue(event: ICAL.Component, name: string, expectedValue: string): boolean {
   return String(event.getFirstPropertyValue(name)).trim().toUpperCase() === expectedValue;
+}
+
+export function isCancelled(event: ICAL.Component): boolean {
+  return hasValue(event, "status", "CANCELLED");
 }
 
 function isMarkedFree(event: ICAL.Component): boolean {
@@ -68,10 +72,24 @@ function toOccurrence({ start, durationMs }: Instance, isFree: boolean): Occurre
   return { isFree, from, to: addDays(from, dayCount - 1) };
 }
 
-/** `recurrenceIds` are the RECURRENCE-ID properties of the instances that other events replace. */
+/** Reads the overrides with RANGE=THISANDFUTURE, which also change every later instance. Latest first. */
+function readRangeOverrides(overrides: ICAL.Component[], first: Instance, readTime: TimeReader) {
+  return overrides
+    .flatMap((event) => {
+      const property = event.getFirstProperty("recurrence-id");
+      if (property?.getFirstParameter("range") !== "THISANDFUTURE") return [];
+      return {
+        event,
+        originalStart: readTime(property, property.getFirstValue(), first.start.toEpochMs),
+      };
+    })
+    .sort((a, b) => subtractTimes(b.originalStart, a.originalStart));
+}
+
+/** `overrides` are the events whose RECURRENCE-ID replaces an instance of `event`. */
 export function listEventOccurrences(
   event: ICAL.Component,
-  recurrenceIds: ICAL.Property[],
+  overrides: ICAL.Component[],
   range: DateRange,
   readTime: TimeReader,
 ): Occurrence[] {
@@ -85,13 +103,27 @@ export function listEventOccurrences(
     .getAllProperties("rrule")
     .flatMap((property) => expandRule(property, first.start, window, readTime))
     .map((start) => ({ start, durationMs }));
+  const recurrenceIds = overrides.flatMap((override) => override.getAllProperties("recurrence-id"));
   const excludedStarts = [...event.getAllProperties("exdate"), ...recurrenceIds].flatMap(
     (property) =>
       property.getValues().map((value) => readTime(property, value, first.start.toEpochMs)),
   );
 
   const isFree = isMarkedFree(event);
+  const rangeOverrides = readRangeOverrides(overrides, first, readTime);
   return [first, ...repeats, ...readAddedInstances(event, first, readTime)]
     .filter(({ start }) => !excludedStarts.some((excluded) => isSameStart(start, excluded)))
-    .map((instance) => toOccurrence(instance, isFree));
+    .flatMap((instance) => {
+      const override = rangeOverrides.find(
+        ({ originalStart }) => subtractTimes(originalStart, instance.start) < 0,
+      );
+      if (!override) return toOccurrence(instance, isFree);
+      if (isCancelled(override.event)) return [];
+      const moved = readFirstInstance(override.event, readTime);
+      const wallMs = instance.start.wallMs + subtractTimes(moved.start, override.originalStart);
+      return toOccurrence(
+        { ...moved, start: { ...instance.start, wallMs } },
+        isMarkedFree(override.event),
+      );
+    });
 }

@@ -4,7 +4,7 @@ import type { ImportPreview } from "@dailies/api/calendar-sources";
 import { findBusyDates, OWN_EVENT_MARKER } from "@dailies/rules/calendar-sources";
 import type { DateRange } from "@dailies/rules/dates";
 
-import { hasValue, listEventOccurrences } from "./events";
+import { isCancelled, listEventOccurrences } from "./events";
 import { createTimeReader } from "./times";
 
 // Many generators write an all-day date without VALUE=DATE, which only lenient mode accepts.
@@ -30,29 +30,25 @@ function isOverride(event: ICAL.Component): boolean {
   return event.hasProperty("recurrence-id");
 }
 
-function isCancelled(event: ICAL.Component): boolean {
-  return hasValue(event, "status", "CANCELLED");
-}
-
 function isOwnEvent(event: ICAL.Component): boolean {
   return String(event.getFirstPropertyValue("description")).includes(OWN_EVENT_MARKER);
 }
 
-function groupRecurrenceIdsByUid(events: ICAL.Component[]) {
-  const recurrenceIdsByUid = new Map<unknown, ICAL.Property[]>();
+function groupOverridesByUid(events: ICAL.Component[]) {
+  const overridesByUid = new Map<unknown, ICAL.Component[]>();
   for (const event of events.filter(isOverride)) {
-    const recurrenceIds = recurrenceIdsByUid.get(getUid(event)) ?? [];
-    recurrenceIds.push(...event.getAllProperties("recurrence-id"));
-    recurrenceIdsByUid.set(getUid(event), recurrenceIds);
+    const overrides = overridesByUid.get(getUid(event)) ?? [];
+    overrides.push(event);
+    overridesByUid.set(getUid(event), overrides);
   }
-  return recurrenceIdsByUid;
+  return overridesByUid;
 }
 
 /** Returns the occurrences of each event that counts, or null for an event that is malformed. */
 function readEvents(calendar: ICAL.Component, range: DateRange) {
   const readTime = createTimeReader(calendar);
   const events = calendar.getAllSubcomponents("vevent");
-  const recurrenceIdsByUid = groupRecurrenceIdsByUid(events);
+  const overridesByUid = groupOverridesByUid(events);
   const cancelledSeriesUids = new Set(
     events.filter((event) => isCancelled(event) && !isOverride(event)).map(getUid),
   );
@@ -61,9 +57,9 @@ function readEvents(calendar: ICAL.Component, range: DateRange) {
     .filter((event) => !isCancelled(event) && !isOwnEvent(event))
     .filter((event) => !(isOverride(event) && cancelledSeriesUids.has(getUid(event))))
     .map((event) => {
-      const recurrenceIds = isOverride(event) ? [] : (recurrenceIdsByUid.get(getUid(event)) ?? []);
+      const overrides = isOverride(event) ? [] : (overridesByUid.get(getUid(event)) ?? []);
       try {
-        return listEventOccurrences(event, recurrenceIds, range, readTime);
+        return listEventOccurrences(event, overrides, range, readTime);
       } catch {
         return null;
       }

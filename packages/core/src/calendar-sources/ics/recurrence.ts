@@ -9,14 +9,14 @@ import { type EventTime, getEpochMs, getLocalDate, type TimeReader } from "./tim
 const MAX_ITERATION_COUNT = 50_000;
 
 /** Exchange writes DATE-TIME exceptions for an all-day series, and other clients do the reverse. */
-function compareTimes(first: EventTime, second: EventTime): number {
+export function subtractTimes(first: EventTime, second: EventTime): number {
   if (!first.isDate && !second.isDate) return getEpochMs(first) - getEpochMs(second);
   return Date.parse(getLocalDate(first)) - Date.parse(getLocalDate(second));
 }
 
 export function isSameStart(first: EventTime, second: EventTime): boolean {
   // Converting between zones is slow, and no two zones are two days apart.
-  return Math.abs(first.wallMs - second.wallMs) < 2 * DAY_MS && compareTimes(first, second) === 0;
+  return Math.abs(first.wallMs - second.wallMs) < 2 * DAY_MS && subtractTimes(first, second) === 0;
 }
 
 /**
@@ -45,5 +45,5 @@ export function expandRule(
   return recurrence
     .between(new Date(window.fromMs), new Date(window.toMs), true)
     .map(({ epochMilliseconds }) => ({ ...start, wallMs: epochMilliseconds }))
-    .filter((time) => !until || compareTimes(time, until) <= 0);
+    .filter((time) => !until || subtractTimes(time, until) <= 0);
 }
