@@ -8,8 +8,6 @@ import type { ServerProcess } from "./server-process";
 const POLL_INTERVAL_MS = 20;
 const RESTART_TIMEOUT_MS = 120_000;
 
-export type Servers = ReturnType<typeof createServers>;
-
 /** Balances requests over the server processes, and reports failures that no fault explains. */
 export function createServers(monitor: Monitor, random: Random) {
   let processes: ServerProcess[] = [];

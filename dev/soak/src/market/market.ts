@@ -11,7 +11,7 @@ export interface Account {
 }
 
 /** `sentAtTick` and `acknowledgedAtTick` are readings of the driver's monotonic timer. */
-export type AcknowledgedMessage = Message & { sentAtTick: number; acknowledgedAtTick: number };
+type AcknowledgedMessage = Message & { sentAtTick: number; acknowledgedAtTick: number };
 
 /** The state that operations and faults share. */
 export interface Market {

@@ -10,6 +10,9 @@ import { selectPencils, selectThreads } from "./subjects";
 
 type MessageInput = Pick<Message, "threadId" | "clientId" | "text">;
 
+/** Not a violation: a server closes the sockets of a user who signs out, leaves or is suspended. */
+const SOCKET_CLOSED = { status: 0 };
+
 /** Converts a refused handshake to a response, and rethrows a connection error. */
 function toHandshakeResponse(error: Error & { data?: ErrorBody }): HttpResponse<never> {
   if (!error.data) throw error;
@@ -22,6 +25,7 @@ async function emitMessage(
   input: MessageInput,
 ): Promise<HttpResponse<Message>> {
   const socket = await connectSocket(serverUrl, { token });
+  if (socket.disconnected) return SOCKET_CLOSED;
   try {
     const acknowledgement: Acknowledgement<{ message: Message }> = await socket
       .timeout(REQUEST_TIMEOUT_MS)
@@ -29,6 +33,9 @@ async function emitMessage(
     return acknowledgement.ok
       ? { status: 200, body: acknowledgement.message }
       : { status: acknowledgement.status, errorCode: acknowledgement.error.code };
+  } catch (error) {
+    if (socket.disconnected) return SOCKET_CLOSED;
+    throw error;
   } finally {
     socket.disconnect();
   }
