@@ -136,7 +136,7 @@ export const callSheetsContract = {
       path: "/call-sheets/{id}/confirm",
       summary: "Confirm the revision that was read",
     })
-    .input(IdParam.extend({ revision: z.int32() }))
+    .input(IdParam.extend({ revision: z.int32("Open the call sheet again, then confirm.") }))
     .output(CrewCallSheet),
   getPdf: oc
     .route({

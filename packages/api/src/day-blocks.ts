@@ -32,7 +32,10 @@ export const DayBlockInput = z.discriminatedUnion(
     z
       .object({
         kind: z.literal("weekly"),
-        weekdays: z.array(z.int().min(0).max(6)).min(1, "Pick at least one weekday.").max(7),
+        weekdays: z
+          .array(z.int("Pick days from Monday to Sunday.").min(0).max(6))
+          .min(1, "Pick at least one weekday.")
+          .max(7),
         from: DateField,
         to: DateField,
         ...sharedFields,

@@ -86,9 +86,9 @@ export const DateListField = z
   .max(LIMITS.jobDateCount, `Pick at most ${LIMITS.jobDateCount} dates.`)
   .overwrite(sortUniqueDates);
 
-export const TimeField = z
-  .string()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Enter a time such as 07:30.");
+const TIME_MESSAGE = "Enter a time such as 07:30.";
+
+export const TimeField = z.string(TIME_MESSAGE).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
 
 const DAY_RATE_MESSAGE = `Day rate must be between ${formatRate(LIMITS.minDayRatePence)} and ${formatRate(LIMITS.maxDayRatePence)}.`;
 

@@ -32,7 +32,10 @@ const CheckoutInput = z.object({
     .array(Id)
     .min(1, "Choose a booking to pay for.")
     .max(LIMITS.pageSize, `Pay for at most ${LIMITS.pageSize} bookings at once.`),
-  expectedTotalPence: z.int().optional().describe("The total on the payer's screen."),
+  expectedTotalPence: z
+    .int("Check the total, then pay again.")
+    .optional()
+    .describe("The total on the payer's screen."),
   client: ClientField,
 });
 export type CheckoutInput = z.infer<typeof CheckoutInput>;

@@ -103,6 +103,8 @@ export const threadsContract = {
       path: "/threads/{id}/read",
       summary: "Mark a thread read up to a sequence number, and count what remains unread in it",
     })
-    .input(IdParam.extend({ sequence: z.int32().min(1) }))
+    .input(
+      IdParam.extend({ sequence: z.int32("That message is not in this conversation.").min(1) }),
+    )
     .output(UnreadCount),
 };

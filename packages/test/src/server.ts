@@ -71,7 +71,7 @@ export interface TestServer extends RunningServer, StandIns {
   /** Runs raw SQL and returns its rows. */
   query<Row = any>(text: string, values?: unknown[]): Promise<Row[]>;
   /** Starts another server with the same database and stand-ins. */
-  startSecondServer(): Promise<TestServer>;
+  startSecondServer(overrides?: Pick<TestServerOptions, "guards">): Promise<TestServer>;
 }
 
 /** What the servers on one database share. */
@@ -139,7 +139,8 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
       return standIns.pushRecorder.listPushes().filter((push) => push.token === token);
     },
     query: async (text, values) => (await server.pool.query(text, values)).rows,
-    startSecondServer: () => addServer(cluster),
+    startSecondServer: (overrides) =>
+      addServer({ ...cluster, options: { ...options, ...overrides } }),
     async stop() {
       if (servers.delete(server)) await server.stop();
     },

@@ -21,6 +21,7 @@ import { openThread, sendMessages } from "@dailies/test/threads";
 
 import { requestAppCode, requestBrowserCode } from "../sessions/helpers";
 import { type Accounts, createAccounts, PRIVATE_TEXT } from "./accounts";
+import { inspectDatabase } from "./snapshot";
 
 export const RATE_MINIMUM = {
   department: "camera",
@@ -168,7 +169,7 @@ export async function startFixture(options: TestServerOptions = {}) {
   const note = PRIVATE_TEXT.crewListNote;
   await requireSuccess(accounts.production.put(`/crew-list/${accounts.crew.userId}`, { note }));
 
-  const fixture = {
+  const records = {
     server,
     accounts,
     suspendedUser,
@@ -184,7 +185,8 @@ export async function startFixture(options: TestServerOptions = {}) {
   };
   // Sends the delayed notifications of unread messages, which would otherwise write during a test.
   await server.setClock("2027-02-18T10:00:00Z");
-  return fixture;
+  const database = await inspectDatabase(server);
+  return { ...records, database, snapshot: await database.takeSnapshot() };
 }
 
 export type Fixture = Awaited<ReturnType<typeof startFixture>>;

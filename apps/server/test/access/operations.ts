@@ -45,8 +45,10 @@ export function splitInput(operation: Operation, input: Input) {
   const fields = { ...input };
   const path = operation.path.replace(/{(\w+)}/g, (_, name: string) => {
     delete fields[name];
+    const value = input[name];
+    const text = typeof value === "string" ? value : `${JSON.stringify(value)}`;
     // The round trip replaces lone surrogates, which a URL cannot hold.
-    return encodeURIComponent(Buffer.from(String(input[name])).toString());
+    return encodeURIComponent(Buffer.from(text).toString());
   });
   return { path, fields };
 }

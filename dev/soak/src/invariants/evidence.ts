@@ -9,10 +9,12 @@ const VIEWS = `
     select bookings.id as booking_id, pencils.job_id, pencils.crew_user_id, unnest(dates) as date
     from bookings join pencils on pencils.id = pencil_id where bookings.status = 'paid';
 
-  -- The users whose notifications are complete: crew, and founders who never left their company.
+  -- The users whose notifications are complete: crew, and founders who never left their company
+  -- and were never suspended.
   create view recipients as
     select id as user_id, coalesce(company_id, id) as party_id from users
-    where deleted_at is null and (role = 'crew' or id in (
+    where deleted_at is null and (role = 'crew' or id not in (
+      select user_id from notifications where type = 'account_suspended') and id in (
       select row_id from recorded_changes where table_name = 'users' group by row_id
       having max(id) in (select min(id) from recorded_changes where table_name = 'users' and new_value is not null group by new_value)));`;
 

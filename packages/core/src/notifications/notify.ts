@@ -3,7 +3,9 @@ import { v7 as uuidv7 } from "uuid";
 import { listMemberIds } from "@dailies/db/queries/companies";
 import { insertNotifications, type NewNotification } from "@dailies/db/queries/notifications";
 import type { PencilRow } from "@dailies/db/queries/pencils";
+import { listActiveMemberIds } from "@dailies/db/queries/suspensions";
 import type { UserRole } from "@dailies/rules/accounts";
+import { NOTIFICATION_KINDS } from "@dailies/rules/notifications";
 
 import type { Context } from "../context";
 import { dispatchNotification } from "./deliveries";
@@ -32,7 +34,10 @@ export async function notifyCompany(
   companyId: string,
   event: NotificationEvent,
 ): Promise<void> {
-  await notifyUsers(tx, await listMemberIds(tx.db, companyId), event);
+  // A suspended member's screens show only their account and the company's bookings.
+  const includesSuspended = ["account", "bookings"].includes(NOTIFICATION_KINDS[event.type]);
+  const listRecipientIds = includesSuspended ? listMemberIds : listActiveMemberIds;
+  await notifyUsers(tx, await listRecipientIds(tx.db, companyId), event);
 }
 
 export async function notifyPencilParties(

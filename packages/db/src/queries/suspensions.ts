@@ -25,8 +25,16 @@ export async function isUserActive(db: Database, userId: string): Promise<boolea
   return (await db.$count(users, and(eq(users.id, userId), isActive))) > 0;
 }
 
+export async function listActiveMemberIds(db: Database, companyId: string): Promise<string[]> {
+  const members = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.companyId, companyId), isActive));
+  return members.map((member) => member.id);
+}
+
 export async function hasActiveMember(db: Database, companyId: string): Promise<boolean> {
-  return (await db.$count(users, and(eq(users.companyId, companyId), isActive))) > 0;
+  return (await listActiveMemberIds(db, companyId)).length > 0;
 }
 
 /** Returns whether both the crew member and at least one member of the company are active. */
