@@ -4,6 +4,17 @@ const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? "uk.dailies.app";
 const BACKGROUND_COLOR = "#090b0f";
 const PRIMARY_COLOR = "#fbd041";
 
+/** Throws, so that a build without a valid address fails instead of producing an unusable app. */
+function readServerUrl(): string {
+  const serverUrl = process.env.SERVER_URL ?? "";
+  if (!/^https?:\/\/./.test(serverUrl)) {
+    throw new Error(
+      `SERVER_URL must be an HTTP or HTTPS URL, but is "${serverUrl}". See .env.example.`,
+    );
+  }
+  return new URL(serverUrl).origin;
+}
+
 const config: ExpoConfig = {
   name: "Dailies",
   slug: "dailies",
@@ -15,7 +26,7 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND_COLOR,
   primaryColor: PRIMARY_COLOR,
   icon: "./assets/icon.png",
-  extra: { serverUrl: process.env.SERVER_URL },
+  extra: { serverUrl: readServerUrl() },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     buildNumber: "1",
@@ -56,10 +67,11 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/mark.png",
       backgroundColor: BACKGROUND_COLOR,
     },
-    // Expo's template and react-native-blob-util declare these; the app uses none of them.
+    // Expo's template and the native libraries declare these; the app uses none of them.
     blockedPermissions: [
       "android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
       "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],

@@ -65,3 +65,18 @@ test("a call sheet that was never opened is readable after an offline cold start
   await restartOffline(page, server, `/call-sheets/${callSheetId}`);
   await expectText(page, CALL_SHEET_INPUT.notes);
 });
+
+test("an offline sign-out revokes the session on reconnection", async ({ server, openAs }) => {
+  const crew = await createCrew(server);
+  const page = await openAs(crew, "/settings");
+  await expectText(page, "Save contact details");
+  await page.context().setOffline(true);
+  await expectText(page, "You’re offline.");
+
+  await pressButton(page, "Sign out");
+  await pressButton(page.getByRole("alertdialog"), "Sign out");
+  await expect(page.getByRole("button", { name: "Sign in or join" })).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect.poll(async () => (await crew.get("/me")).status).toBe(401);
+});

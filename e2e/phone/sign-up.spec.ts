@@ -43,3 +43,15 @@ test("the next person on the same phone sees only their own account", async ({
   await checkScreen(page, "phone-account");
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Tom Okafor");
 });
+
+test("a link opened while signed out opens after sign-in", async ({ server, openAs }) => {
+  const crew = await createCrew(server);
+  const page = await openAs(null, "/payouts");
+
+  await pressButton(page, "Sign in or join");
+  await signInByMail(page, server, crew.email);
+
+  await expect(page.getByRole("heading", { name: "Payouts", exact: true })).toBeVisible();
+  await pressButton(page, "Back");
+  await expect(page).toHaveURL("/home");
+});

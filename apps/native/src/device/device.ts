@@ -8,6 +8,7 @@ import type { DeviceCalendar } from "./device-calendar";
 import type { Dialogs } from "./dialogs";
 import type { Haptics } from "./haptics";
 import type { KeyValueStore } from "./key-value-store";
+import type { Links } from "./links";
 import type { Network } from "./network";
 import type { CreatePaymentSheet } from "./payment-sheet";
 import type { PayoutOnboarding } from "./payout-onboarding";
@@ -30,6 +31,7 @@ export interface Device {
   shareSheet: ShareSheet;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
+  links: Links;
   network: Network;
   createPaymentSheet: CreatePaymentSheet;
   payoutOnboarding: PayoutOnboarding;
@@ -38,6 +40,8 @@ export interface Device {
   pushNotifications: PushNotifications;
   toasts: Toasts;
   tokenStore: TokenStore;
+  /** Holds a token from sign-out until the server has revoked it. */
+  signedOutTokenStore: TokenStore;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

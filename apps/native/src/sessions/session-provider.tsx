@@ -6,6 +6,8 @@ import { useDevice } from "@/device/device";
 import { ClientProvider } from "@dailies/client/context";
 
 import { startOfflineCache } from "./offline-cache";
+import { useStorePendingLink } from "./pending-link";
+import { startRevocation } from "./revocation";
 import { createSession, SessionContext } from "./session";
 
 interface SessionScopeProps {
@@ -34,7 +36,9 @@ function SessionScope({ token, onTokenChange, children }: SessionScopeProps) {
     const appStateSubscription = AppState.addEventListener("change", (state) =>
       focusManager.setFocused(state === "active"),
     );
+    const stopRevocation = startRevocation(device, client);
     return () => {
+      stopRevocation();
       unsubscribeNetwork();
       appStateSubscription.remove();
       client.dispose();
@@ -53,6 +57,7 @@ function SessionScope({ token, onTokenChange, children }: SessionScopeProps) {
 export function SessionProvider({ children }: { children: ReactNode }) {
   const { tokenStore } = useDevice();
   const [token, setToken] = useState(tokenStore.get);
+  useStorePendingLink();
   return (
     <SessionScope key={token} token={token} onTokenChange={setToken}>
       {children}

@@ -5,6 +5,7 @@ import type { Device } from "@/device/device";
 import { type Client, createClient } from "@dailies/client/client";
 
 import { createHostedSignIn, type HostedSignIn } from "./hosted-sign-in";
+import { PENDING_LINK_KEY } from "./pending-link";
 
 /** The state of one token. Sessions share no client, so no data passes between users. */
 export interface Session {
@@ -15,6 +16,8 @@ export interface Session {
   calendarSync: CalendarSync;
   /** Deletes the token and all stored data, which returns the app to Welcome. */
   end: () => Promise<void>;
+  /** Like `end`, and also revokes the token as soon as the server is reachable. */
+  signOut: () => Promise<void>;
 }
 
 export function createSession(
@@ -25,8 +28,10 @@ export function createSession(
   const calendarSync = createCalendarSync(device);
 
   function startSession(newToken: string): void {
+    const pendingLink = device.keyValueStore.get(PENDING_LINK_KEY);
     device.tokenStore.set(newToken);
     device.keyValueStore.clear();
+    if (pendingLink !== null) device.keyValueStore.set(PENDING_LINK_KEY, pendingLink);
     onTokenChange(newToken);
   }
 
@@ -39,6 +44,11 @@ export function createSession(
     void device.pushNotifications.unregister();
     device.keyValueStore.clear();
     onTokenChange(null);
+  }
+
+  async function signOut(): Promise<void> {
+    if (token !== null) device.signedOutTokenStore.set(token);
+    await endSession();
   }
 
   const client = createClient({
@@ -55,6 +65,7 @@ export function createSession(
     signIn: createHostedSignIn(device, client, startSession),
     calendarSync,
     end: endSession,
+    signOut,
   };
 }
 

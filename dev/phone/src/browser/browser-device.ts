@@ -6,15 +6,16 @@ import { createInMemoryPushNotifications } from "../in-memory/push-notifications
 import { authBrowser } from "./auth-browser";
 import { dialogs } from "./dialogs";
 import { keyValueStore } from "./key-value-store";
+import { links } from "./links";
 import { network } from "./network";
 import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
 import { PdfView } from "./pdf-view";
 import { pickers } from "./pickers";
 import { createSampleCalendars } from "./sample-calendars";
 import { shareSheet } from "./share-sheet";
-import { SERVER_URL_KEY } from "./storage-keys";
+import { SERVER_URL_KEY, SIGNED_OUT_TOKEN_KEY, TOKEN_KEY } from "./storage-keys";
 import { toasts } from "./toasts";
-import { tokenStore } from "./token-store";
+import { createTokenStore } from "./token-store";
 
 /** The stored value lets one exported preview serve journeys that each run their own server. */
 function readServerUrl(): string {
@@ -35,6 +36,7 @@ export function createBrowserDevice(): Device {
     shareSheet,
     haptics: { play: () => {} },
     keyValueStore,
+    links,
     network,
     createPaymentSheet,
     payoutOnboarding,
@@ -42,6 +44,7 @@ export function createBrowserDevice(): Device {
     PdfView,
     pushNotifications: createInMemoryPushNotifications({ permission: "requestable" }),
     toasts,
-    tokenStore,
+    tokenStore: createTokenStore(TOKEN_KEY),
+    signedOutTokenStore: createTokenStore(SIGNED_OUT_TOKEN_KEY),
   };
 }

@@ -23,6 +23,7 @@ export function createTestDevice(token: string | null, overrides: Partial<Device
     shareSheet: { shareFile: async () => {} },
     haptics: { play: () => {} },
     keyValueStore: createInMemoryKeyValueStore(),
+    links: { subscribe: () => () => {} },
     network: { subscribe: () => () => {} },
     payoutOnboarding: { open: async () => {} },
     pickers: {
@@ -34,6 +35,7 @@ export function createTestDevice(token: string | null, overrides: Partial<Device
     pushNotifications: createInMemoryPushNotifications({ permission: "requestable" }),
     toasts: { showSuccess: () => {}, showError: () => {} },
     tokenStore: createInMemoryTokenStore(token),
+    signedOutTokenStore: createInMemoryTokenStore(null),
     ...overrides,
   };
 }

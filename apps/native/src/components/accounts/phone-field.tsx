@@ -7,7 +7,7 @@ export function PhoneField({ field }: { field: FormField<string> }) {
     <TextField
       field={field}
       label="Phone number"
-      placeholder="Optional"
+      isOptional
       hint={CONTACT_PRIVACY_NOTE}
       inputMode="tel"
       autoComplete="tel"

@@ -1,10 +1,23 @@
+import { useMutation } from "@tanstack/react-query";
+
 import { Button, type ButtonProps } from "@/components/ui/button";
+import { ConfirmButton } from "@/components/ui/confirm-button";
 import { useSession } from "@/sessions/session";
-import { useSignOut } from "@dailies/client/accounts/mutations";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
+
+const OFFLINE_CONFIRMATION = {
+  title: "Sign out while offline?",
+  description: "Any unsent messages are deleted, and you need a connection to sign in again.",
+  confirmLabel: "Sign out",
+};
 
 export function SignOutButton(props: Pick<ButtonProps, "variant" | "size">) {
-  const signOut = useSignOut(useSession().end);
+  const isOnline = useIsOnline();
+  const signOut = useMutation({ mutationFn: useSession().signOut, meta: { skipsRefresh: true } });
+  const button = { ...props, label: "Sign out", isPending: signOut.isPending };
+
+  if (isOnline) return <Button {...button} onPress={signOut.mutate} />;
   return (
-    <Button label="Sign out" isPending={signOut.isPending} onPress={signOut.mutate} {...props} />
+    <ConfirmButton {...button} confirmation={OFFLINE_CONFIRMATION} onConfirm={signOut.mutate} />
   );
 }

@@ -81,9 +81,7 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
         {(field) => <TextField field={field} multiline {...CALL_SHEET_FIELDS.address} />}
       </form.Field>
       <form.Field name="notes">
-        {(field) => (
-          <TextField field={field} multiline placeholder="Optional" {...CALL_SHEET_FIELDS.notes} />
-        )}
+        {(field) => <TextField field={field} multiline isOptional {...CALL_SHEET_FIELDS.notes} />}
       </form.Field>
       <Section title="Crew and call times">
         {sheet.calls.map((call) => (

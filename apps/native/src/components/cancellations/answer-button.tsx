@@ -29,7 +29,7 @@ export function AnswerButton({ bookingId }: { bookingId: string }) {
           {(field) => <SegmentedField field={field} {...decisionField} />}
         </form.Field>
         <form.Field name="answer">
-          {(field) => <TextField field={field} label="Note" hint="Optional." multiline />}
+          {(field) => <TextField field={field} label="Note" isOptional multiline />}
         </form.Field>
       </Sheet>
     </>

@@ -36,7 +36,7 @@ export function CompanySections({ form }: { form: CompanyForm }) {
             <TextField
               field={field}
               label="VAT number"
-              placeholder="Optional"
+              isOptional
               autoCapitalize="characters"
               autoCorrect={false}
             />

@@ -29,9 +29,7 @@ function EntryForm({ entry }: { entry: CrewListEntry }) {
     <Card>
       <Text variant="strong">{describeCrewListEntry(entry)}</Text>
       <form.Field name="note">
-        {(field) => (
-          <TextField field={field} multiline placeholder="Optional" {...PRIVATE_NOTE_FIELD} />
-        )}
+        {(field) => <TextField field={field} multiline isOptional {...PRIVATE_NOTE_FIELD} />}
       </form.Field>
       <SubmitButton
         form={form}

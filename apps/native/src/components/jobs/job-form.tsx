@@ -55,7 +55,7 @@ export function JobForm(source: JobFormSource) {
             field={field}
             keyboardType="numbers-and-punctuation"
             {...JOB_FIELD_TEXT.callTime}
-            hint={`Optional. ${JOB_FIELD_TEXT.callTime.hint}`}
+            isOptional
           />
         )}
       </form.Field>
@@ -64,12 +64,7 @@ export function JobForm(source: JobFormSource) {
       </form.Field>
       <form.Field name="description">
         {(field) => (
-          <TextField
-            field={field}
-            multiline
-            {...JOB_FIELD_TEXT.description}
-            hint={`Optional. ${JOB_FIELD_TEXT.description.hint}`}
-          />
+          <TextField field={field} multiline {...JOB_FIELD_TEXT.description} isOptional />
         )}
       </form.Field>
       <form.Field name="poNumber">
@@ -79,7 +74,7 @@ export function JobForm(source: JobFormSource) {
             autoCapitalize="characters"
             autoCorrect={false}
             {...JOB_FIELD_TEXT.poNumber}
-            hint={`Optional. ${JOB_FIELD_TEXT.poNumber.hint}`}
+            isOptional
           />
         )}
       </form.Field>

@@ -39,11 +39,13 @@ function GuardedStack({ account }: { account: Account | null }) {
 }
 
 function SignedInNavigator() {
-  const query = useQuery(getAccountQuery(useClient()));
+  const query = useQuery({ ...getAccountQuery(useClient()), refetchOnMount: "always" });
   useLiveUpdates(query.data);
   useCompanyCacheReset(query.data?.company?.id);
 
-  if (query.data) return <GuardedStack account={query.data} />;
+  // A stored account can predate the end of setup, and its guards would discard the opening link.
+  const canApplyGuards = query.data?.isSetupComplete || query.isFetchedAfterMount;
+  if (query.data && canApplyGuards) return <GuardedStack account={query.data} />;
   return (
     <View className="flex-1 justify-center p-5">
       {query.isError ? (

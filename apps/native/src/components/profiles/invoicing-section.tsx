@@ -8,12 +8,7 @@ export function InvoicingSection({ form }: { form: ProfileForm }) {
     <SetupSection {...PROFILE_SECTIONS.invoicing}>
       <form.Field name="tradingName">
         {(field) => (
-          <TextField
-            field={field}
-            label="Trading name"
-            placeholder="Optional"
-            autoCapitalize="words"
-          />
+          <TextField field={field} label="Trading name" isOptional autoCapitalize="words" />
         )}
       </form.Field>
       <form.Field name="tradingAddress">
@@ -21,7 +16,7 @@ export function InvoicingSection({ form }: { form: ProfileForm }) {
           <TextField
             field={field}
             label="Trading address"
-            placeholder="Optional"
+            isOptional
             autoComplete="street-address"
             multiline
           />
@@ -32,7 +27,7 @@ export function InvoicingSection({ form }: { form: ProfileForm }) {
           <TextField
             field={field}
             label="VAT number"
-            placeholder="Optional"
+            isOptional
             hint={PROFILE_HINTS.vatNumber}
             autoCapitalize="characters"
             autoCorrect={false}

@@ -25,7 +25,7 @@ export function WorkSection({ form }: { form: ProfileForm }) {
           <TextField
             field={field}
             label="Showreel"
-            placeholder="Optional"
+            isOptional
             hint={PROFILE_HINTS.showreelUrl}
             inputMode="url"
             autoCapitalize="none"

@@ -1,10 +1,6 @@
 import { TextField } from "@/components/ui/text-field";
 import { SHOOT_FIELD_TEXT, type ShootForm } from "@dailies/client/shoots/shoot-form";
 
-function getOptionalFieldText(name: "callTime" | "poNumber" | "description") {
-  return { ...SHOOT_FIELD_TEXT[name], hint: `Optional. ${SHOOT_FIELD_TEXT[name].hint}` };
-}
-
 export function RequiredFields({ form }: { form: ShootForm }) {
   return (
     <>
@@ -33,17 +29,20 @@ export function OptionalFields({ form }: { form: ShootForm }) {
           <TextField
             field={field}
             keyboardType="numbers-and-punctuation"
-            {...getOptionalFieldText("callTime")}
+            isOptional
+            {...SHOOT_FIELD_TEXT.callTime}
           />
         )}
       </form.Field>
       <form.Field name="poNumber">
         {(field) => (
-          <TextField field={field} autoCorrect={false} {...getOptionalFieldText("poNumber")} />
+          <TextField field={field} autoCorrect={false} isOptional {...SHOOT_FIELD_TEXT.poNumber} />
         )}
       </form.Field>
       <form.Field name="description">
-        {(field) => <TextField field={field} multiline {...getOptionalFieldText("description")} />}
+        {(field) => (
+          <TextField field={field} multiline isOptional {...SHOOT_FIELD_TEXT.description} />
+        )}
       </form.Field>
     </>
   );

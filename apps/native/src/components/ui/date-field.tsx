@@ -33,7 +33,7 @@ export function DateField({ field, label, minDate, isOptional = false }: DateFie
   }
 
   return (
-    <Field label={label} hint={isOptional ? "Optional." : undefined} error={error}>
+    <Field label={label} error={error} isOptional={isOptional}>
       <DisclosureButton
         label={label}
         valueText={date === "" ? undefined : formatFullDate(date)}

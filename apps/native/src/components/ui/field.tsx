@@ -26,6 +26,7 @@ interface FieldProps {
   label?: string;
   hint?: string;
   error?: string;
+  isOptional?: boolean;
   children: ReactNode;
 }
 
@@ -37,7 +38,7 @@ export function getControlClasses(error: string | undefined): string {
 }
 
 /** Lays out a label, a control, and its error or hint. */
-export function Field({ label, hint, error, children }: FieldProps) {
+export function Field({ label, hint, error, isOptional, children }: FieldProps) {
   const invalidFields = use(InvalidFieldsContext);
   const viewRef = useRef<View>(null);
 
@@ -51,9 +52,12 @@ export function Field({ label, hint, error, children }: FieldProps) {
   return (
     <View ref={viewRef} collapsable={false} className="gap-1.5">
       {label ? (
-        <Text variant="strong" className="text-sm">
-          {label}
-        </Text>
+        <View className="flex-row gap-3">
+          <Text variant="strong" className="flex-1 text-sm">
+            {label}
+          </Text>
+          {isOptional && <Text variant="caption">Optional</Text>}
+        </View>
       ) : null}
       {children}
       <AlertText message={error} />

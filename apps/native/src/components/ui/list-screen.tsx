@@ -50,7 +50,7 @@ export function ListScreen<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={contentPadding}
         ListHeaderComponent={
           <View className={listTitle ? "gap-5 pb-2.5" : "gap-5 pb-5"}>

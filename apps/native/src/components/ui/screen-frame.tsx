@@ -14,7 +14,17 @@ export interface ScreenFrameProps {
   children?: ReactNode;
 }
 
-export function ScreenFrame({ topBar, footer, children }: ScreenFrameProps) {
+interface MeasuredFrameProps extends ScreenFrameProps {
+  /** Receives the height that the footer covers above an open keyboard. */
+  onFooterHeightChange?: (height: number) => void;
+}
+
+export function ScreenFrame({
+  topBar,
+  footer,
+  children,
+  onFooterHeightChange,
+}: MeasuredFrameProps) {
   const hasTabBar = useHasTabBar();
   const bottomInset = useBottomInset();
   return (
@@ -26,6 +36,9 @@ export function ScreenFrame({ topBar, footer, children }: ScreenFrameProps) {
           <View
             className="bg-background gap-2 px-5 pt-3"
             style={{ paddingBottom: bottomInset + 12 }}
+            onLayout={({ nativeEvent }) =>
+              onFooterHeightChange?.(nativeEvent.layout.height - bottomInset)
+            }
           >
             {footer}
           </View>

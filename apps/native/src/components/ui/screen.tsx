@@ -1,4 +1,4 @@
-import type { ComponentProps } from "react";
+import { type ComponentProps, useState } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
@@ -7,8 +7,6 @@ import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { ScreenFrame, type ScreenFrameProps, useContentPadding } from "./screen-frame";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
 
-/** The height of a footer with one button, which rises with the keyboard. */
-const FOOTER_HEIGHT = 76;
 /** The space for the hint or error below the focused input. */
 const FIELD_MESSAGE_HEIGHT = 56;
 
@@ -29,12 +27,12 @@ export function Screen({
 }: ScrollingScreenProps) {
   const refreshControl = useRefreshControl();
   const contentPadding = useContentPadding();
-  const footerHeight = footer ? FOOTER_HEIGHT : 0;
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <ScreenFrame topBar={topBar} footer={footer}>
+    <ScreenFrame topBar={topBar} footer={footer} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
+        bottomOffset={(footer ? footerHeight : 0) + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={isRefreshable ? refreshControl : undefined}

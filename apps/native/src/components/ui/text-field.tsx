@@ -46,12 +46,12 @@ export function Input({ label, error, prefix, className, ...props }: InputProps)
   );
 }
 
-type TextFieldProps = BoundFieldProps<string> & InputProps;
+type TextFieldProps = BoundFieldProps<string> & InputProps & { isOptional?: boolean };
 
-export function TextField({ field, label, hint, ...input }: TextFieldProps) {
+export function TextField({ field, label, hint, isOptional, ...input }: TextFieldProps) {
   const error = getFieldError(field);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} isOptional={isOptional}>
       <Input
         label={label}
         error={error}

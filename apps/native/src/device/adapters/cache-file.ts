@@ -1,12 +1,15 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-/** Replaces the content of the cache's `directoryName` with one file, and returns the file's URI. */
-export function writeCacheFile(directoryName: string, fileName: string, bytes: Uint8Array): string {
+export function deleteCacheDirectory(directoryName: string): void {
   const directory = new Directory(Paths.cache, directoryName);
   if (directory.exists) directory.delete();
-  directory.create();
-  const file = new File(directory, fileName);
-  file.create();
+}
+
+/** Replaces the content of the cache's `directoryName` with one file, and returns the file's URI. */
+export function writeCacheFile(directoryName: string, fileName: string, bytes: Uint8Array): string {
+  deleteCacheDirectory(directoryName);
+  const file = new File(Paths.cache, directoryName, fileName);
+  file.create({ intermediates: true });
   file.write(bytes);
   return file.uri;
 }

@@ -8,6 +8,7 @@ import { deviceCalendar } from "./device-calendar";
 import { dialogs } from "./dialogs";
 import { haptics } from "./haptics";
 import { createKeyValueStore } from "./key-value-store";
+import { links } from "./links";
 import { network } from "./network";
 import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
 import { PdfView } from "./pdf-view";
@@ -15,17 +16,12 @@ import { pickers } from "./pickers";
 import { createPushNotifications } from "./push-notifications";
 import { shareSheet } from "./share-sheet";
 import { toasts } from "./toasts";
-import { tokenStore } from "./token-store";
-
-function readServerUrl(): string {
-  const serverUrl = Constants.expoConfig?.extra?.serverUrl;
-  if (!serverUrl) throw new Error("SERVER_URL must be set when the app is built.");
-  return new URL(serverUrl).origin;
-}
+import { createTokenStore } from "./token-store";
 
 export function createNativeDevice(): Device {
   return {
-    serverUrl: readServerUrl(),
+    // app.config.ts validates it at build time.
+    serverUrl: Constants.expoConfig?.extra?.serverUrl,
     fetch,
     openLiveTransport: openSocketTransport,
     authBrowser,
@@ -34,6 +30,7 @@ export function createNativeDevice(): Device {
     shareSheet,
     haptics,
     keyValueStore: createKeyValueStore(),
+    links,
     network,
     createPaymentSheet,
     payoutOnboarding,
@@ -41,6 +38,7 @@ export function createNativeDevice(): Device {
     PdfView,
     pushNotifications: createPushNotifications(),
     toasts,
-    tokenStore,
+    tokenStore: createTokenStore("session-token"),
+    signedOutTokenStore: createTokenStore("signed-out-token"),
   };
 }

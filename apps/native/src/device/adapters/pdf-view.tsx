@@ -1,16 +1,24 @@
-import { useMemo } from "react";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
+import { useEffect, useId, useMemo } from "react";
 import Pdf from "react-native-pdf";
 
 import type { PdfViewProps } from "../pdf-view";
-import { writeCacheFile } from "./cache-file";
+import { deleteCacheDirectory, writeCacheFile } from "./cache-file";
 
 const FIT_WIDTH = 0;
 
-export function PdfView({ fileName, bytes, onError }: PdfViewProps) {
-  const source = useMemo(
-    () => ({ uri: writeCacheFile("pdf-view", fileName, bytes) }),
-    [fileName, bytes],
-  );
+export function PdfView({ bytes, onError }: PdfViewProps) {
+  // Each view has its own directory, because Android rereads the file when the user navigates back.
+  const directoryName = `pdf-view${useId()}`;
+  const source = useMemo(() => {
+    // react-native-pdf reloads only when the URI changes, so the name is derived from the content.
+    const fileName = `${bytesToHex(sha256(bytes))}.pdf`;
+    return { uri: writeCacheFile(directoryName, fileName, bytes) };
+  }, [directoryName, bytes]);
+
+  useEffect(() => () => deleteCacheDirectory(directoryName), [directoryName]);
+
   return (
     <Pdf
       source={source}

@@ -42,7 +42,7 @@ export default function TabsLayout() {
           name="account"
           options={isCrew ? defineTab("Profile", IconUser) : defineTab("Company", IconBuilding)}
         />
-      </Tabs.Protected>{" "}
+      </Tabs.Protected>
     </Tabs>
   );
 }

@@ -62,7 +62,7 @@ export default function BlockScreen() {
       )}
       {declineConsent && <Checkbox {...declineConsent} />}
       <form.Field name="note">
-        {(field) => <TextField field={field} label="Private note" hint="Optional." />}
+        {(field) => <TextField field={field} label="Private note" isOptional />}
       </form.Field>
     </FormScreen>
   );

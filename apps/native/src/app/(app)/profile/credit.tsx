@@ -35,9 +35,7 @@ function CreditForm({ credit }: { credit?: Credit }) {
         {(field) => <TextField field={field} label="Year" inputMode="numeric" />}
       </form.Field>
       <form.Field name="company">
-        {(field) => (
-          <TextField field={field} label="Company" hint="Optional." autoCapitalize="words" />
-        )}
+        {(field) => <TextField field={field} label="Company" isOptional autoCapitalize="words" />}
       </form.Field>
     </FormScreen>
   );
