@@ -9,6 +9,7 @@ import { CrewSummary } from "./crew";
 import { DateField, defineRequiredText, defineText, Id, IdParam, TimeField } from "./fields";
 import { definePage } from "./paging";
 
+/** @public Exported for scripts/generate.ts, which names its type. */
 export const CallSheetDay = z
   .object({
     date: z.string(),

@@ -6,6 +6,7 @@ import { defineLine, Id, IdParam, PhoneField } from "./fields";
 import { definePage } from "./paging";
 import { EmailField } from "./sessions";
 
+/** @public Exported for scripts/generate.ts, which names its type. */
 export const Colleague = z
   .object({
     userId: z.string(),

@@ -3,6 +3,7 @@ import * as z from "zod";
 
 import { removeSecurity } from "./sessions";
 
+/** @public Exported for scripts/generate.ts, which names its type. */
 export const Operator = z
   .object({
     name: z.string(),

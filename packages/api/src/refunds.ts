@@ -15,6 +15,7 @@ const BookingFlags = z.array(z.enum(BOOKING_FLAGS));
 export const StaffBooking = Booking.extend({ flags: BookingFlags }).meta({ id: "StaffBooking" });
 export type StaffBooking = z.infer<typeof StaffBooking>;
 
+/** @public Exported for scripts/generate.ts, which names its type. */
 export const StaffPayment = z
   .object({
     id: z.string().describe("Also the payment's id at the provider."),

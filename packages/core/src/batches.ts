@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import type { Context } from "./context";
 
 const CONCURRENCY = 4;
@@ -9,16 +11,14 @@ export async function processIndependently<Item>(
   items: Item[],
   work: (item: Item) => Promise<void>,
 ): Promise<void> {
-  // The workers share one iterator, so each item goes to exactly one of them.
-  const iterator = items.values();
-  async function runWorker() {
-    for (const item of iterator) {
-      await work(item).catch((error: unknown) =>
+  const limit = pLimit(CONCURRENCY);
+  await Promise.all(
+    items.map((item) =>
+      limit(work, item).catch((error: unknown) =>
         context.logger.error({ err: error, item }, `${operation} failed`),
-      );
-    }
-  }
-  await Promise.all(Array.from({ length: CONCURRENCY }, runWorker));
+      ),
+    ),
+  );
 }
 
 export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {

@@ -1,3 +1,2 @@
 /** A request is `accepted` when its booking has been refunded. Only an `open` one can change. */
 export const CANCELLATION_STATUSES = ["open", "withdrawn", "declined", "accepted"] as const;
-export type CancellationStatus = (typeof CANCELLATION_STATUSES)[number];

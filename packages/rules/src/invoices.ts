@@ -17,7 +17,7 @@ export const INVOICE_STATUS_LABELS: Record<InvoiceKind, string> = {
 };
 
 export const INVOICE_ISSUERS = ["crew", "operator"] as const;
-export type InvoiceIssuer = (typeof INVOICE_ISSUERS)[number];
+type InvoiceIssuer = (typeof INVOICE_ISSUERS)[number];
 
 export interface InvoiceLine {
   description: string;

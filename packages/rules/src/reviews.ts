@@ -4,7 +4,6 @@ export const MAX_STARS = 5;
 
 /** The state of one side's review of a booking. */
 export const REVIEW_STATES = ["unavailable", "upcoming", "open", "written"] as const;
-export type ReviewState = (typeof REVIEW_STATES)[number];
 
 /** Reviews open at the London midnight that starts this date. */
 export function getReviewOpeningDate(lastBookedDate: IsoDate): IsoDate {

@@ -48,7 +48,7 @@ export function completeProviderPage(server: TestServer, url: string, options: O
   return server.anonymous.post("/dev/provider/complete", { url, outcome: "success", ...options });
 }
 
-export async function enablePayouts(server: TestServer, crew: TestUser): Promise<void> {
+async function enablePayouts(server: TestServer, crew: TestUser): Promise<void> {
   const { url } = await requireSuccess(crew.post("/payouts/onboarding"));
   await requireSuccess(completeProviderPage(server, url));
 }

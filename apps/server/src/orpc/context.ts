@@ -22,7 +22,7 @@ type ActorSource = Pick<RequestContext, "findActor" | "settings">;
 
 export const os = implement(contract).$context<RequestContext>();
 
-export async function requireActorOrSuspended(context: ActorSource): Promise<Actor> {
+async function requireActorOrSuspended(context: ActorSource): Promise<Actor> {
   const actor = await context.findActor();
   if (!actor) throw new UnauthenticatedError();
   return actor;

@@ -9,7 +9,7 @@ export const BADGES_INTRODUCTION =
 
 export const DOCUMENT_HINT = `A photo or a PDF, up to ${LIMITS.uploadBytes / 1024 ** 2} MB.`;
 
-export const BADGE_STATUS_TAGS = {
+const BADGE_STATUS_TAGS = {
   none: { label: "Not added", tone: "neutral" },
   pending: { label: "Pending", tone: "primary" },
   verified: { label: "Verified", tone: "free" },

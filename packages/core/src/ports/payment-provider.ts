@@ -1,4 +1,4 @@
-export interface ProviderPayoutAccount {
+interface ProviderPayoutAccount {
   id: string;
   payoutsEnabled: boolean;
 }

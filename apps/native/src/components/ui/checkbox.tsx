@@ -2,9 +2,6 @@ import IconSquare from "@tabler/icons-react-native/IconSquare";
 import IconSquareCheckFilled from "@tabler/icons-react-native/IconSquareCheckFilled";
 import { View } from "react-native";
 
-import { getFieldError } from "@dailies/client/forms/field";
-
-import { type BoundFieldProps, Field } from "./field";
 import { Icon } from "./icon";
 import type { ToggleProps } from "./switch";
 import { Text } from "./text";
@@ -39,13 +36,5 @@ export function Checkbox({ label, hint, value, onChange, disabled, isLabelHidden
         </View>
       )}
     </Touchable>
-  );
-}
-
-export function CheckboxField({ field, ...props }: BoundFieldProps<boolean>) {
-  return (
-    <Field error={getFieldError(field)}>
-      <Checkbox value={field.state.value} onChange={field.handleChange} {...props} />
-    </Field>
   );
 }
