@@ -40,6 +40,11 @@ async function redirectToSignIn(): Promise<void> {
 
 window.addEventListener("online", () => client.connection.setNetworkAvailable(true));
 window.addEventListener("offline", () => client.connection.setNetworkAvailable(false));
+// The router recognises a failed import by its message and reloads the page. Offline, that would
+// replace the website with the browser's error page.
+window.addEventListener("vite:preloadError", ({ payload: error }) => {
+  if (!client.connection.isOnline()) error.message = `Offline: ${error.message}`;
+});
 subscribeToUserChange(() => window.location.reload());
 
 const rootElement = document.getElementById("root");

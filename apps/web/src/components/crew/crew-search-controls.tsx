@@ -14,7 +14,12 @@ import { LIMITS } from "@dailies/rules/limits";
 
 import { CrewFilterChips } from "./crew-filter-chips";
 
-export function CrewSearchControls({ filters, onChange }: CrewFilterProps) {
+interface CrewSearchControlsProps extends CrewFilterProps {
+  /** The server's refusal of `filters.postcode`. */
+  postcodeError?: string;
+}
+
+export function CrewSearchControls({ filters, onChange, postcodeError }: CrewSearchControlsProps) {
   const form = useCrewSearchForm({ filters, onChange });
   const { department = "", dates = [] } = filters;
 
@@ -47,6 +52,7 @@ export function CrewSearchControls({ filters, onChange }: CrewFilterProps) {
             <TextField
               field={field}
               label="Near postcode"
+              error={field.state.meta.isDefaultValue ? postcodeError : undefined}
               isLabelHidden
               placeholder="Near postcode"
               autoCapitalize="characters"

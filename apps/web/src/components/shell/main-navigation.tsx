@@ -18,7 +18,7 @@ export function MainNavigation() {
           key={to}
           to={to}
           aria-current={pathPrefixes.some((prefix) => pathname.startsWith(prefix)) || undefined}
-          className="rounded-control text-muted hover:text-foreground max-md:[&[aria-current]]:text-primary md:[&[aria-current]]:text-foreground relative flex min-h-11 items-center justify-center whitespace-nowrap -outline-offset-2 transition-colors max-md:h-15 max-md:flex-1 max-md:flex-col max-md:gap-0.5 max-md:text-[0.6875rem] md:gap-1.5 md:px-3.25 md:[&[aria-current]]:font-semibold"
+          className="rounded-control text-muted hover:text-foreground max-md:[&[aria-current]]:text-primary md:[&[aria-current]]:text-foreground relative flex min-h-11 items-center justify-center whitespace-nowrap -outline-offset-2 transition-colors max-md:h-15 max-md:flex-1 max-md:flex-col max-md:gap-0.5 max-md:text-[0.6875rem] md:gap-1.5 md:px-2 lg:px-3.25 md:[&[aria-current]]:font-semibold"
         >
           <ItemIcon aria-hidden stroke={1.6} className="md:hidden" />
           {label}

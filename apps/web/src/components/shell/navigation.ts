@@ -37,18 +37,28 @@ const INBOX_ITEM: NavigationItem = {
   to: "/inbox",
   label: "Inbox",
   icon: IconMessages,
-  pathPrefixes: ["/threads"],
+  pathPrefixes: ["/threads", "/invoices"],
   Badge: InboxBadge,
 };
 
 const NAVIGATION_ITEMS: Record<UserRole, NavigationItem[]> = {
   crew: [
-    { to: "/home", label: "Home", icon: IconHome, pathPrefixes: ["/jobs", "/pencils"] },
-    { to: "/calendar", label: "Calendar", icon: IconCalendar },
+    {
+      to: "/home",
+      label: "Home",
+      icon: IconHome,
+      pathPrefixes: ["/jobs", "/pencils", "/call-sheets"],
+    },
+    { to: "/calendar", label: "Calendar", icon: IconCalendar, pathPrefixes: ["/diary"] },
     { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
     INBOX_ITEM,
     { to: "/payouts", label: "Payouts", icon: IconBuildingBank },
-    { to: "/profile/edit", label: "Profile", icon: IconUser, pathPrefixes: ["/profile"] },
+    {
+      to: "/profile/edit",
+      label: "Profile",
+      icon: IconUser,
+      pathPrefixes: ["/profile", "/badges"],
+    },
   ],
   production: [
     { to: "/home", label: "Jobs", icon: IconMovie, pathPrefixes: ["/jobs", "/pencils"] },

@@ -1,16 +1,21 @@
+import { IconCloudOff } from "@tabler/icons-react";
 import { useQueryErrorResetBoundary } from "@tanstack/react-query";
 import { type ErrorComponentProps, useRouter } from "@tanstack/react-router";
 import { useEffect } from "react";
 
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { useClient } from "@dailies/client/context";
 import { hasStatus } from "@dailies/client/http/api-error";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 
 import { NotFound } from "./not-found";
 
 export function RouteFailure({ error }: ErrorComponentProps) {
   const router = useRouter();
   const { connection } = useClient();
+  const isOnline = useIsOnline();
   const queryErrorBoundary = useQueryErrorResetBoundary();
 
   // Lets failed suspense queries fetch again when the route next renders.
@@ -28,5 +33,15 @@ export function RouteFailure({ error }: ErrorComponentProps) {
   if (hasStatus(error, 401)) return null;
   // A loader receives a 400 when the address holds a malformed id.
   if (hasStatus(error, 400, 404)) return <NotFound />;
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon={IconCloudOff}
+        title="This page needs a connection"
+        description="It will open by itself when you’re back online."
+        action={<Button onClick={() => router.history.back()}>Go back</Button>}
+      />
+    );
+  }
   return <ErrorState error={error} onRetry={() => router.invalidate()} />;
 }

@@ -4,6 +4,8 @@ import { type BoundFieldProps, Field } from "./field";
 import { Input, type InputProps } from "./input";
 
 interface TextFieldProps extends BoundFieldProps<string>, InputProps {
+  /** An error from outside the form. The field's own error takes precedence. */
+  error?: string;
   inputClassName?: string;
 }
 
@@ -11,6 +13,7 @@ export function TextField({
   field,
   label,
   hint,
+  error,
   isOptional,
   isLabelHidden,
   className,
@@ -19,7 +22,7 @@ export function TextField({
 }: TextFieldProps) {
   const labelProps = { label, hint, isOptional, isLabelHidden, className };
   return (
-    <Field {...labelProps} error={getFieldError(field)}>
+    <Field {...labelProps} error={getFieldError(field) ?? error}>
       <Input
         name={field.name}
         value={field.state.value}

@@ -1,20 +1,29 @@
-import { createFileRoute } from "@tanstack/react-router";
+import { createFileRoute, lazyRouteComponent } from "@tanstack/react-router";
 
-import { CrewHome } from "@/components/home/crew-home";
-import { ProductionHome } from "@/components/jobs/production-home";
 import { loadRole } from "@/lib/session-hint";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { prefetchCrewHome } from "@dailies/client/home/queries";
 import { getJobsQuery } from "@dailies/client/jobs/queries";
 import { getPendingReviewsQuery } from "@dailies/client/reviews/queries";
 
+// Each role downloads only its own home.
+const CrewHome = lazyRouteComponent(() => import("@/components/home/crew-home"), "CrewHome");
+const ProductionHome = lazyRouteComponent(
+  () => import("@/components/jobs/production-home"),
+  "ProductionHome",
+);
+
 export const Route = createFileRoute("/_app/home")({
   loader: async ({ context: { client } }) => {
     const role = await loadRole(client);
-    if (role === "crew") prefetchCrewHome(client);
+    if (role === "crew") {
+      prefetchCrewHome(client);
+      await CrewHome.preload?.();
+    }
     if (role === "production") {
       void client.queryClient.prefetchInfiniteQuery(getJobsQuery(client));
       void client.queryClient.prefetchInfiniteQuery(getPendingReviewsQuery(client));
+      await ProductionHome.preload?.();
     }
   },
   component: HomePage,

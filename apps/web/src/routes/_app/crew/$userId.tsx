@@ -14,8 +14,10 @@ import {
 import { CvSections, PreviewNotice } from "@/components/cvs/cv-sections";
 import { SafetyActions } from "@/components/reports/safety-actions";
 import { CrewReviews } from "@/components/reviews/crew-reviews";
+import { loadRole } from "@/lib/session-hint";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
+import { getCrewListEntryQuery } from "@dailies/client/crew-list/queries";
 import { getCrewProfileQuery } from "@dailies/client/crew/queries";
 import { getCrewReviewsQuery } from "@dailies/client/reviews/queries";
 import { parseTextParam } from "@dailies/client/url-params";
@@ -23,9 +25,11 @@ import { parseTextParam } from "@dailies/client/url-params";
 export const Route = createFileRoute("/_app/crew/$userId")({
   validateSearch: (search): { jobId?: string } => ({ jobId: parseTextParam(search.jobId) }),
   loaderDeps: ({ search }) => search,
-  loader: ({ context: { client }, params, deps }) => {
+  loader: async ({ context: { client }, params, deps }) => {
     void client.queryClient.prefetchInfiniteQuery(getCrewReviewsQuery(client, params.userId));
-    return client.queryClient.ensureQueryData(
+    if ((await loadRole(client)) === "production")
+      void client.queryClient.prefetchQuery(getCrewListEntryQuery(client, params.userId));
+    await client.queryClient.ensureQueryData(
       getCrewProfileQuery(client, params.userId, deps.jobId),
     );
   },

@@ -10,6 +10,7 @@ import { useClient } from "@dailies/client/context";
 import { type CrewSearchFilters, parseCrewSearchFilters } from "@dailies/client/crew/filters";
 import { NO_CREW } from "@dailies/client/crew/labels";
 import { getCrewSearchQuery } from "@dailies/client/crew/queries";
+import { ApiError } from "@dailies/client/http/api-error";
 import { usePagedList } from "@dailies/client/paging";
 
 export const Route = createFileRoute("/_app/crew/")({
@@ -29,16 +30,19 @@ function CrewSearchPage() {
   const list = usePagedList(getCrewSearchQuery(useClient(), filters));
   const setFilters = (search: CrewSearchFilters) =>
     navigate({ search, replace: true, resetScroll: false });
+  const postcodeError = list.error instanceof ApiError ? list.error.fields.postcode : undefined;
   return (
     <>
       <PageHeader title="Find crew" eyebrow="Search" />
-      <CrewSearchControls filters={filters} onChange={setFilters} />
-      <CrewResults
-        list={list}
-        filters={filters}
-        onChange={setFilters}
-        empty={<EmptyState icon={IconUsers} action={<PostJobLink />} {...NO_CREW} />}
-      />
+      <CrewSearchControls filters={filters} onChange={setFilters} postcodeError={postcodeError} />
+      {postcodeError === undefined && (
+        <CrewResults
+          list={list}
+          filters={filters}
+          onChange={setFilters}
+          empty={<EmptyState icon={IconUsers} action={<PostJobLink />} {...NO_CREW} />}
+        />
+      )}
     </>
   );
 }
