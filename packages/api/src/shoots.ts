@@ -31,8 +31,10 @@ export const ShootSummary = ShootDetails.extend({
 }).meta({ id: "ShootSummary" });
 export type ShootSummary = z.infer<typeof ShootSummary>;
 
-/** One job of a shoot. `id` is the job's id. */
-/** @public Exported for scripts/generate.ts, which names its type. */
+/**
+ * One job of a shoot. `id` is the job's id.
+ * @public Exported for scripts/generate.ts, which names its type.
+ */
 export const ShootRole = JobSummary.extend({
   places: z.number(),
   isUnlisted: z.boolean(),

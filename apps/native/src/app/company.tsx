@@ -7,6 +7,7 @@ import { ReceivedInvitations } from "@/components/colleagues/received-invitation
 import { CompanySections } from "@/components/companies/company-sections";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import type { Company } from "@dailies/api/types.gen";
+import { canEditCompany } from "@dailies/client/accounts/permissions";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { COLLEAGUES_TEXT } from "@dailies/client/colleagues/labels";
 import { useCompanyForm } from "@dailies/client/companies/company-form";
@@ -31,7 +32,7 @@ export default function CompanyScreen() {
   return (
     <QueryScreen title={COMPANY_TEXT.title} query={query}>
       {(company) =>
-        company && company.ownerUserId !== account.id ? (
+        company && !canEditCompany(account, company) ? (
           <CompanyDetails company={company} />
         ) : (
           <CompanyEditor company={company}>

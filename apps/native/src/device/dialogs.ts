@@ -1,11 +1,4 @@
-export interface Confirmation {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  /** Defaults to "Go back". */
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
+import type { Confirmation } from "@dailies/client/confirmation";
 
 export interface Dialogs {
   /** Resolves with true if the user confirms, and with false if they cancel or dismiss. */

@@ -1,4 +1,5 @@
 import type { Dialogs } from "@/device/dialogs";
+import { DEFAULT_CANCEL_LABEL } from "@dailies/client/confirmation";
 
 import { createElement } from "./elements";
 
@@ -35,7 +36,7 @@ export function showAlert(title: string, message: string, labels: string[]): Pro
 }
 
 export const dialogs: Dialogs = {
-  async confirm({ title, message, confirmLabel, cancelLabel = "Go back" }) {
-    return (await showAlert(title, message, [confirmLabel, cancelLabel])) === confirmLabel;
+  async confirm({ title, description, confirmLabel, cancelLabel = DEFAULT_CANCEL_LABEL }) {
+    return (await showAlert(title, description, [confirmLabel, cancelLabel])) === confirmLabel;
   },
 };

@@ -6,7 +6,7 @@ import { useAccount } from "./queries";
 
 export const CONTACT_PRIVACY_NOTE = "Shown only to the other side of a paid booking.";
 
-export function useContactForm(onSuccess: () => unknown) {
+export function useContactForm(onSuccess: (message: string) => unknown) {
   const { http } = useClient();
   const account = useAccount();
   // Crew edit their name on their profile.
@@ -16,7 +16,7 @@ export function useContactForm(onSuccess: () => unknown) {
     schema: AccountInput,
     toInput: ({ name, phone }) => (hasNameField ? { name: name.trim() || null, phone } : { phone }),
     send: (body) => http.PATCH("/me", { body }),
-    onSuccess,
+    onSuccess: () => onSuccess("Contact details saved"),
   });
   return { form, hasNameField };
 }

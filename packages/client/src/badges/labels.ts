@@ -65,7 +65,7 @@ export function summariseBadge(badge: Badge, today: IsoDate) {
     needsNewDocument: isExpiring || status === "rejected" || status === "expired",
     removal: {
       title: `Remove your ${name} badge?`,
-      message: "It comes off your profile, and we delete the document.",
+      description: "It comes off your profile, and we delete the document.",
       confirmLabel: "Remove badge",
     },
   };

@@ -12,6 +12,12 @@ export const FREE_EVENTS_OPTION = {
   hint: "Most calendars mark a new all-day event as free unless you change it.",
 };
 
+export const SUBSCRIPTION_TEXT = {
+  title: "Subscribe to a calendar",
+  nameHint: "Such as Work or Family.",
+  instructionsTitle: "Where to find the address",
+};
+
 export const ADDRESS_INSTRUCTIONS = [
   { label: "Google", text: "Settings, your calendar, then “Secret address in iCal format”." },
   { label: "Apple", text: "The calendar’s details, Public Calendar, then Share Link." },

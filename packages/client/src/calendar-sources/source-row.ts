@@ -24,7 +24,7 @@ export function useSourceRow({ id, kind, name, dayCount, updatedAt }: CalendarSo
     label: "Remove calendar",
     confirmation: {
       title: `Remove ${name}?`,
-      message: "Its days become free, unless something else blocks them.",
+      description: "Its days become free, unless something else blocks them.",
       confirmLabel: "Remove",
     },
     send: () => http.DELETE("/calendar/sources/{id}", { params }),

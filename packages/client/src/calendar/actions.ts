@@ -6,10 +6,11 @@ import type { IsoDate } from "@dailies/rules/dates";
 import { isPencilOpen } from "@dailies/rules/pencils";
 import { formatCount, formatList } from "@dailies/rules/text";
 
+import type { Confirmation } from "../confirmation";
+
 export interface CalendarAction {
   label: string;
-  /** The question to ask first, when the action is destructive. */
-  confirmation?: { title: string; message: string; confirmLabel: string };
+  confirmation?: Confirmation;
   send: () => Promise<unknown>;
 }
 
@@ -32,11 +33,11 @@ export function formatPencilHolders(pencils: Pencil[]): string {
 export function buildDeclineConfirmation(
   pencils: Pencil[],
   dates: IsoDate[],
-): CalendarAction["confirmation"] {
+): Confirmation | undefined {
   if (pencils.length === 0) return undefined;
   return {
     title: `Decline ${formatCount(pencils.length, "pencil")}?`,
-    message: `Marking ${summariseDates(dates)} unavailable declines every day pencilled by ${formatPencilHolders(pencils)}. They will be told.`,
+    description: `Marking ${summariseDates(dates)} unavailable declines every day pencilled by ${formatPencilHolders(pencils)}. They will be told.`,
     confirmLabel: "Decline and mark",
   };
 }

@@ -61,7 +61,7 @@ export function formatCall({ date, callTime }: CrewCallSheet): string {
   return `${formatDay(date)}, ${callTime} call`;
 }
 
-export function describeConfirmation(
+export function describeCallConfirmation(
   { status, revision, sentAt, companyName }: CrewCallSheet,
   now: Date,
 ): string {

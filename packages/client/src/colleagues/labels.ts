@@ -74,3 +74,7 @@ export function listCompanyDetails({ name, billingAddress, vatNumber }: Company)
     { label: "VAT number", value: vatNumber ?? "None" },
   ];
 }
+
+export function getInvitationTitle({ companyName }: Invitation): string {
+  return `Join ${companyName}`;
+}

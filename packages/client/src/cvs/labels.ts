@@ -14,6 +14,7 @@ export const CV_SECTIONS = {
   credits: { title: "Credits", description: "What you have worked on, latest year first." },
 };
 
+export const CREDIT_TITLE_HINT = "The film, programme or event.";
 export const NO_CREDITS_TEXT = "No credits listed.";
 export const PREVIEW_TEXT = "This is your profile as productions see it.";
 
@@ -34,4 +35,8 @@ export function getRemoveCreditConfirmation({ title }: Credit) {
 /** Example: "1st AC · Northlight". */
 export function describeCredit({ role, company }: Credit): string {
   return company ? `${role} · ${company}` : role;
+}
+
+export function getCreditFormTitle(credit: Credit | undefined): string {
+  return credit ? "Edit credit" : "Add credit";
 }

@@ -17,13 +17,13 @@ function countDaysSince(confirmedAt: string, today: string): number {
   return countDaysBetween(toLondonDate(new Date(confirmedAt)), today);
 }
 
-function describeConfirmation(dayCount: number): string {
+function describeDiaryConfirmation(dayCount: number): string {
   if (dayCount <= 0) return "Diary confirmed today";
   return `Diary confirmed ${dayCount === 1 ? "yesterday" : `${formatCount(dayCount, "day")} ago`}`;
 }
 
 export function useConfirmationLabel(confirmedAt: string): string {
-  return describeConfirmation(countDaysSince(confirmedAt, useToday()));
+  return describeDiaryConfirmation(countDaysSince(confirmedAt, useToday()));
 }
 
 /** Returns null until the diary has loaded. */
@@ -36,7 +36,7 @@ export function useDiaryConfirmation() {
 
   const dayCount = countDaysSince(diary.confirmedAt, today);
   return {
-    label: describeConfirmation(dayCount),
+    label: describeDiaryConfirmation(dayCount),
     isConfirmedToday: dayCount <= 0,
     isStale: dayCount >= STALE_DAY_COUNT,
     mutation,

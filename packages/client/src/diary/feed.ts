@@ -17,7 +17,8 @@ export function useFeedAction(feedUrl: string | null): CalendarAction {
     label: "Revoke link",
     confirmation: {
       title: "Revoke this link?",
-      message: "Every calendar that uses it stops updating. You can create a new link afterwards.",
+      description:
+        "Every calendar that uses it stops updating. You can create a new link afterwards.",
       confirmLabel: "Revoke",
     },
     send: () => http.DELETE("/diary/feed"),

@@ -30,7 +30,7 @@ function toBlockNote({ http }: Client, block: DayBlock, today: IsoDate): DiaryNo
     label: "Remove block",
     confirmation: {
       title: "Remove this block?",
-      message: `${detail}. Productions will be able to pencil these days again.`,
+      description: `${detail}. Productions will be able to pencil these days again.`,
       confirmLabel: "Remove",
     },
     send: () => http.DELETE("/day-blocks/{id}", { params: { path: { id } } }),
@@ -57,7 +57,7 @@ function toOutsidePencilNote(
       label: "Remove pencil",
       confirmation: {
         title: "Remove this outside pencil?",
-        message: `“${note}” will be deleted. Nobody is told.`,
+        description: `“${note}” will be deleted. Nobody is told.`,
         confirmLabel: "Remove",
       },
       send: () => http.DELETE("/outside-pencils/{id}", { params }),

@@ -7,6 +7,7 @@ import { readData } from "../http/read-data";
 
 export const OUTSIDE_PENCIL_DESCRIPTION =
   "A pencil from outside Dailies. You still show as free, and we warn you before you accept a hold on these days.";
+export const OUTSIDE_PENCIL_NOTE_HINT = "Who it’s with.";
 
 const DEFAULT_VALUES: OutsidePencilInput = { note: "", dates: [] };
 

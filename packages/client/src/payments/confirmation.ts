@@ -43,7 +43,7 @@ export function getPaymentNotice(
 }
 
 /** Returns the text and state of Confirm and pay for a `booking` that awaits payment. */
-export function useConfirmation(booking: BookingDetail) {
+export function usePaymentConfirmation(booking: BookingDetail) {
   const { pencil, paymentProblem } = booking;
   const { isExpired } = useCountdown(pencil.expiresAt);
   const expiry = formatInstant(new Date(pencil.expiresAt), useNow());

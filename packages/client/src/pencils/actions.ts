@@ -1,9 +1,10 @@
-import type { Pencil } from "@dailies/api/types.gen";
+import type { Job, Pencil } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
 import { isDeletedName } from "@dailies/rules/deletions";
 import { canReofferPencil } from "@dailies/rules/negotiations";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
+import { PAYMENT_TITLE } from "../payments/labels";
 import { useToday } from "../time/hooks";
 import { useIsCrew } from "./parties";
 
@@ -41,6 +42,19 @@ export function usePrimaryAction(pencil: Pencil): PencilAction | null {
   return getPrimaryAction(pencil, useIsCrew(), useToday());
 }
 
-export function getOfferAgainLabel(pencil: Pencil): string {
-  return pencil.lostDates.length > 0 ? "Pencil the other days" : "Pencil again";
+export function getActionLabels(pencil: Pencil): Record<PencilAction, string> {
+  const offerAgain = pencil.lostDates.length > 0 ? "Pencil the other days" : "Pencil again";
+  return {
+    accept: "Accept hold",
+    pay: PAYMENT_TITLE,
+    viewBooking: "View booking",
+    viewReplacement: "View the new pencil",
+    reoffer: offerAgain,
+    offerAgain,
+  };
+}
+
+/** Without a `job`, the production chooses one of its open jobs in the offer form. */
+export function canOfferPencil(job?: Job): boolean {
+  return !job || job.status === "open";
 }

@@ -26,7 +26,7 @@ export function useEndPencil(pencil: Pencil) {
     label,
     confirmation: {
       title: `${label} this pencil?`,
-      message: isCrew
+      description: isCrew
         ? `${pencil.company.name} will be told, and would need to pencil you again to book you.`
         : `${pencil.crew.displayName} will be told that you no longer need these days.`,
       confirmLabel: `${label} pencil`,

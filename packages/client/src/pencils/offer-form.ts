@@ -35,7 +35,7 @@ export function useOfferForm(
   const days = crew.availability.map((day) => toOfferDay(day, { callTime, ownPencilDates, now }));
   const offerableDates = days.filter((day) => !day.isBlocked).map((day) => day.date);
 
-  function listKitLines(indexes: number[]): KitLine[] {
+  function listSelectedKit(indexes: number[]): KitLine[] {
     return crew.kit
       .filter((_, index) => indexes.includes(index))
       .map(({ name, dailyHirePence }) => ({ name, dailyHirePence: dailyHirePence ?? 0 }));
@@ -56,7 +56,7 @@ export function useOfferForm(
       dates: values.dates,
       dayRatePence: parseMoneyText(values.dayRatePence),
       expiresInHours: values.expiresInHours,
-      kit: listKitLines(values.kitIndexes),
+      kit: listSelectedKit(values.kitIndexes),
     }),
     send: (body) => http.POST("/pencils", { body }),
     onSuccess: () => onSuccess(`Pencil offered to ${crew.displayName}`),
@@ -74,7 +74,7 @@ export function useOfferForm(
   function getQuote() {
     const dayRatePence = parsePounds(form.values.dayRatePence);
     if (!hasDates || dayRatePence === null) return null;
-    const terms = { dates, dayRatePence, kit: listKitLines(kitIndexes) };
+    const terms = { dates, dayRatePence, kit: listSelectedKit(kitIndexes) };
     return { ...terms, price: calculatePrice(terms, crew) };
   }
 

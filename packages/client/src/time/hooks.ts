@@ -37,5 +37,10 @@ export function useCountdown(deadline: string) {
     wasExpired.current = isExpired;
   }, [isExpired, scheduleRefresh]);
 
-  return { label, remainingMs: remainingMinutes * MINUTE_MS, isExpired };
+  return {
+    label,
+    description: `${label} left`,
+    remainingMs: remainingMinutes * MINUTE_MS,
+    isExpired,
+  };
 }

@@ -14,7 +14,7 @@ import { PhoneField } from "./phone-field";
 export function ContactSection() {
   const { toasts } = useDevice();
   const { email } = useAccount();
-  const { form, hasNameField } = useContactForm(() => toasts.showSuccess("Contact details saved"));
+  const { form, hasNameField } = useContactForm(toasts.showSuccess);
   useUnsavedChangesGuard(form.hasUnsavedChanges);
 
   return (

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { ConfirmButton } from "@/components/ui/confirm-button";
 import { Text } from "@/components/ui/text";
-import { useDevice } from "@/device/device";
 import type { Badge } from "@dailies/api/types.gen";
 import { summariseBadge } from "@dailies/client/badges/labels";
 import { useRemoveBadge } from "@dailies/client/badges/mutations";
@@ -14,16 +14,11 @@ import { BadgeHeading } from "./badge-heading";
 
 export function BadgeCard({ badge }: { badge: Badge }) {
   const router = useRouter();
-  const { dialogs } = useDevice();
   const removeBadge = useRemoveBadge(badge.type);
   const { name, tag, description, uploadLabel, needsNewDocument, removal } = summariseBadge(
     badge,
     useToday(),
   );
-
-  async function confirmRemoval() {
-    if (await dialogs.confirm({ ...removal, isDestructive: true })) removeBadge.mutate();
-  }
 
   return (
     <Card className="gap-2.5">
@@ -39,13 +34,14 @@ export function BadgeCard({ badge }: { badge: Badge }) {
           onPress={() => router.push(`/badges/${badge.type}`)}
         />
         {badge.status !== "none" && (
-          <Button
+          <ConfirmButton
             label="Remove"
             aria-label={`Remove ${name}`}
             variant="ghost"
             size="small"
             isPending={removeBadge.isPending}
-            onPress={confirmRemoval}
+            confirmation={removal}
+            onConfirm={removeBadge.mutate}
           />
         )}
       </View>

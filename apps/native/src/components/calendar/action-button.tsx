@@ -15,11 +15,7 @@ export function ActionButton({ action, ...button }: ActionButtonProps) {
   const isOnline = useIsOnline();
 
   async function handlePress() {
-    if (action.confirmation) {
-      const isConfirmed = await dialogs.confirm({ ...action.confirmation, isDestructive: true });
-      if (!isConfirmed) return;
-    }
-    mutation.mutate();
+    if (!action.confirmation || (await dialogs.confirm(action.confirmation))) mutation.mutate();
   }
 
   return (

@@ -11,6 +11,7 @@ import { useAcceptInvitationForm } from "@dailies/client/colleagues/forms";
 import {
   describeReceivedInvitation,
   getDeclineInvitationConfirmation,
+  getInvitationTitle,
 } from "@dailies/client/colleagues/labels";
 import { useDeclineInvitation } from "@dailies/client/colleagues/mutations";
 import { useOwnInvitations } from "@dailies/client/colleagues/queries";
@@ -28,7 +29,9 @@ function InvitationCard({
   return (
     <Card className="border-primary gap-4">
       <View className="gap-1">
-        <Text variant="heading" role="heading">{`Join ${invitation.companyName}`}</Text>
+        <Text variant="heading" role="heading">
+          {getInvitationTitle(invitation)}
+        </Text>
         <Text variant="caption">{describeReceivedInvitation(invitation)}</Text>
       </View>
       <form.Field name="name">

@@ -10,6 +10,7 @@ import type { CrewCard, Job } from "@dailies/api/types.gen";
 import { countActiveFilters, type CrewFilterProps } from "@dailies/client/crew/filters";
 import { NO_FILTERED_CREW } from "@dailies/client/crew/labels";
 import type { PagedList } from "@dailies/client/paging";
+import { canOfferPencil } from "@dailies/client/pencils/actions";
 
 import { CrewRow } from "./crew-row";
 
@@ -31,7 +32,6 @@ export function CrewResults({
   onChange,
   ...screen
 }: CrewResultsProps) {
-  const canPencil = !job || job.status === "open";
   const clearButton = (
     <Button label="Clear filters" variant="secondary" size="small" onPress={() => onChange({})} />
   );
@@ -40,7 +40,7 @@ export function CrewResults({
   );
 
   function renderCrew(crew: CrewCard) {
-    const action = canPencil && (
+    const action = canOfferPencil(job) && (
       <OfferButton crew={crew} jobId={job?.id} variant="secondary" size="small" className="grow" />
     );
     return (

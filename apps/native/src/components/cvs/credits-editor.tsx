@@ -18,9 +18,7 @@ function CreditActions({ credit }: { credit: Credit }) {
   const removeCredit = useRemoveCredit(credit.id);
 
   async function confirmRemoval() {
-    const { description: message, ...confirmation } = getRemoveCreditConfirmation(credit);
-    if (await dialogs.confirm({ ...confirmation, message, isDestructive: true }))
-      removeCredit.mutate();
+    if (await dialogs.confirm(getRemoveCreditConfirmation(credit))) removeCredit.mutate();
   }
 
   return (

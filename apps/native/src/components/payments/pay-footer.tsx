@@ -6,11 +6,11 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { usePayBooking } from "@/payments/use-pay-booking";
 import type { BookingDetail } from "@dailies/api/types.gen";
-import { useConfirmation } from "@dailies/client/payments/confirmation";
+import { usePaymentConfirmation } from "@dailies/client/payments/confirmation";
 import { useAddPlace } from "@dailies/client/payments/mutations";
 
 export function PayFooter({ booking }: { booking: BookingDetail }) {
-  const { payLabel, canPay } = useConfirmation(booking);
+  const { payLabel, canPay } = usePaymentConfirmation(booking);
   const { pay, isPending, notice } = usePayBooking(booking);
   const addPlace = useAddPlace(booking.pencil.jobId);
   return (

@@ -8,13 +8,13 @@ import { Card } from "@/components/ui/card";
 import { Note } from "@/components/ui/note";
 import { PriceLines } from "@/components/ui/price-lines";
 import type { BookingDetail } from "@dailies/api/types.gen";
-import { useConfirmation } from "@dailies/client/payments/confirmation";
+import { usePaymentConfirmation } from "@dailies/client/payments/confirmation";
 import { useItemisedTable } from "@dailies/client/payments/price-lines";
 
 import { Payee } from "./payee";
 
 export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
-  const { payeeNote, contactNote, expiryNote } = useConfirmation(booking);
+  const { payeeNote, contactNote, expiryNote } = usePaymentConfirmation(booking);
   const price = useItemisedTable({ ...booking.pencil, price: booking });
   return (
     <>

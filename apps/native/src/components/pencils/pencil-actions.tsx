@@ -5,13 +5,9 @@ import { View } from "react-native";
 import { StepButton } from "@/components/negotiations/step-button";
 import { OutsidePencilWarning } from "@/components/outside-pencils/outside-pencil-warning";
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { useDevice } from "@/device/device";
+import { ConfirmButton } from "@/components/ui/confirm-button";
 import type { Pencil } from "@dailies/api/types.gen";
-import {
-  getOfferAgainLabel,
-  isPencilActive,
-  usePrimaryAction,
-} from "@dailies/client/pencils/actions";
+import { getActionLabels, isPencilActive, usePrimaryAction } from "@dailies/client/pencils/actions";
 import { useAcceptPencil, useEndPencil } from "@dailies/client/pencils/mutations";
 
 interface PencilActionsProps {
@@ -22,38 +18,34 @@ interface PencilActionsProps {
 }
 
 export function PencilActions({ pencil, size, children }: PencilActionsProps) {
-  const { dialogs } = useDevice();
   const action = usePrimaryAction(pencil);
+  const labels = getActionLabels(pencil);
   const accept = useAcceptPencil(pencil);
   const end = useEndPencil(pencil);
   const canEnd = isPencilActive(pencil);
   if (action === null && !canEnd && !children) return null;
 
-  async function confirmEnd() {
-    if (await dialogs.confirm({ ...end.confirmation, isDestructive: true })) end.mutation.mutate();
-  }
-
   const primaryButtons = {
-    accept: { label: "Accept hold", isPending: accept.isPending, onPress: () => accept.mutate() },
+    accept: { label: labels.accept, isPending: accept.isPending, onPress: () => accept.mutate() },
     pay: {
-      label: "Confirm and pay",
+      label: labels.pay,
       role: "link",
       onPress: () => router.navigate(`/pencils/${pencil.id}/pay`),
     },
     viewBooking: {
-      label: "View booking",
+      label: labels.viewBooking,
       role: "link",
       variant: "secondary",
       onPress: () => router.navigate(`/bookings/${pencil.bookingId}`),
     },
     viewReplacement: {
-      label: "View the new pencil",
+      label: labels.viewReplacement,
       role: "link",
       variant: "secondary",
       onPress: () => router.navigate(`/pencils/${pencil.replacedById}`),
     },
     offerAgain: {
-      label: getOfferAgainLabel(pencil),
+      label: labels.offerAgain,
       role: "link",
       variant: "secondary",
       onPress: () => router.navigate(`/crew/${pencil.crewUserId}?jobId=${pencil.jobId}`),
@@ -65,13 +57,14 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
       <OutsidePencilWarning pencil={pencil} />
       {children}
       {canEnd && (
-        <Button
+        <ConfirmButton
           label={end.label}
           variant="secondary"
           size={size}
           className="grow"
           isPending={end.mutation.isPending}
-          onPress={confirmEnd}
+          confirmation={end.confirmation}
+          onConfirm={end.mutation.mutate}
         />
       )}
       {action === "reoffer" && (
@@ -80,7 +73,7 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
           step="reoffer"
           variant="secondary"
           size={size}
-          label={getOfferAgainLabel(pencil)}
+          label={labels.reoffer}
         />
       )}
       {action && action !== "reoffer" && (

@@ -19,7 +19,7 @@ import { useCountdown } from "@dailies/client/time/hooks";
 import { PencilActions } from "./pencil-actions";
 
 function StatusRow({ pencil }: { pencil: Pencil }) {
-  const { label } = useCountdown(pencil.expiresAt);
+  const { description } = useCountdown(pencil.expiresAt);
   return (
     <View className="flex-row items-center gap-3">
       <Text
@@ -32,7 +32,11 @@ function StatusRow({ pencil }: { pencil: Pencil }) {
       >
         {formatPencilStatus(pencil)}
       </Text>
-      {isPencilActive(pencil) && <Text role="timer" variant="caption">{`${label} left`}</Text>}
+      {isPencilActive(pencil) && (
+        <Text role="timer" variant="caption">
+          {description}
+        </Text>
+      )}
     </View>
   );
 }

@@ -25,8 +25,8 @@ function getLinePath({ pencil, crew, state }: CrewLine): string {
 }
 
 function Expiry({ pencil }: { pencil: Pencil }) {
-  const { label } = useCountdown(pencil.expiresAt);
-  return <Text variant="caption">{pencil.isCapturing ? CAPTURING_LABEL : `${label} left`}</Text>;
+  const { description } = useCountdown(pencil.expiresAt);
+  return <Text variant="caption">{pencil.isCapturing ? CAPTURING_LABEL : description}</Text>;
 }
 
 interface RoleProps {

@@ -16,6 +16,7 @@ import { Text } from "@/components/ui/text";
 import { usePayBookings } from "@/payments/use-pay-bookings";
 import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
 import { getErrorMessage } from "@dailies/client/http/api-error";
+import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
 import {
   describePaymentChoice,
   type HoldOption,
@@ -23,8 +24,6 @@ import {
   SHOOT_PAYMENT_NOTE,
   useShootPayment,
 } from "@dailies/client/shoots/payment";
-
-export const PAYMENT_TITLE = "Confirm and pay";
 
 function HoldRow({ option }: { option: HoldOption }) {
   const { id, crew } = option.pencil;

@@ -1,9 +1,10 @@
 import { useDevice } from "@/device/device";
+import type { Confirmation } from "@dailies/client/confirmation";
 
 import { Button, type ButtonProps } from "./button";
 
 interface ConfirmButtonProps extends Omit<ButtonProps, "onPress"> {
-  confirmation: { title: string; description: string; confirmLabel: string };
+  confirmation: Confirmation;
   onConfirm: () => void;
 }
 
@@ -12,8 +13,7 @@ export function ConfirmButton({ confirmation, onConfirm, ...button }: ConfirmBut
   const { dialogs } = useDevice();
 
   async function requestConfirmation() {
-    const { title, description: message, confirmLabel } = confirmation;
-    if (await dialogs.confirm({ title, message, confirmLabel, isDestructive: true })) onConfirm();
+    if (await dialogs.confirm(confirmation)) onConfirm();
   }
 
   return <Button {...button} onPress={requestConfirmation} />;

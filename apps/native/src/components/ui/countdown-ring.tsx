@@ -15,13 +15,13 @@ interface CountdownRingProps {
 }
 
 export function CountdownRing({ start, deadline, size = 60 }: CountdownRingProps) {
-  const { label, remainingMs } = useCountdown(deadline);
+  const { label, description, remainingMs } = useCountdown(deadline);
   // Uniwind resolves tokens to hex strings; the library types them as template literals.
   const color = useThemeColor("primary") as ColorFormat;
   const trailColor = useThemeColor("raised") as ColorFormat;
 
   return (
-    <View accessible role="timer" aria-label={`${label} left`}>
+    <View accessible role="timer" aria-label={description}>
       {/* The library's own timer counts animation frames, which drift in the background. It stays
           paused, and `key` redraws it from the deadline each minute. */}
       <CountdownCircleTimer

@@ -1,20 +1,18 @@
 import { Alert } from "react-native";
 
+import { DEFAULT_CANCEL_LABEL } from "@dailies/client/confirmation";
+
 import type { Dialogs } from "../dialogs";
 
 export const dialogs: Dialogs = {
-  confirm: ({ title, message, confirmLabel, cancelLabel = "Go back", isDestructive }) =>
+  confirm: ({ title, description, confirmLabel, cancelLabel = DEFAULT_CANCEL_LABEL }) =>
     new Promise((resolve) => {
       Alert.alert(
         title,
-        message,
+        description,
         [
           { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
-          {
-            text: confirmLabel,
-            style: isDestructive ? "destructive" : "default",
-            onPress: () => resolve(true),
-          },
+          { text: confirmLabel, style: "destructive", onPress: () => resolve(true) },
         ],
         { cancelable: true, onDismiss: () => resolve(false) },
       );

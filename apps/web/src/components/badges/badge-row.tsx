@@ -53,9 +53,7 @@ export function BadgeRow({ badge }: { badge: Badge }) {
                 Remove
               </Button>
             }
-            title={removal.title}
-            description={removal.message}
-            confirmLabel={removal.confirmLabel}
+            {...removal}
             onConfirm={() => removeBadge.mutateAsync()}
           />
         )}

@@ -24,9 +24,7 @@ export function ActionButton({
   return (
     <ConfirmDialog
       trigger={<Button size={size}>{label}</Button>}
-      title={confirmation.title}
-      description={confirmation.message}
-      confirmLabel={confirmation.confirmLabel}
+      {...confirmation}
       onConfirm={() => mutateAsync()}
     />
   );

@@ -9,6 +9,7 @@ import { useAcceptInvitationForm } from "@dailies/client/colleagues/forms";
 import {
   describeReceivedInvitation,
   getDeclineInvitationConfirmation,
+  getInvitationTitle,
 } from "@dailies/client/colleagues/labels";
 import { useDeclineInvitation } from "@dailies/client/colleagues/mutations";
 import { useOwnInvitations } from "@dailies/client/colleagues/queries";
@@ -23,7 +24,7 @@ function InvitationCard({
 }: ReceivedInvitationsProps & { invitation: Invitation }) {
   const form = useAcceptInvitationForm(invitation, onJoined);
   const decline = useDeclineInvitation(invitation.id);
-  const title = `Join ${invitation.companyName}`;
+  const title = getInvitationTitle(invitation);
   return (
     <Card className="border-primary/50 mb-7">
       <Form form={form} aria-label={title}>

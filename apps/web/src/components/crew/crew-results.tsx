@@ -8,6 +8,7 @@ import type { CrewCard, Job } from "@dailies/api/types.gen";
 import { countActiveFilters, type CrewFilterProps } from "@dailies/client/crew/filters";
 import { NO_FILTERED_CREW } from "@dailies/client/crew/labels";
 import type { PagedList as PagedListState } from "@dailies/client/paging";
+import { canOfferPencil } from "@dailies/client/pencils/actions";
 
 import { CrewRow } from "./crew-row";
 import { CrewTable, JOB_DATE_COLUMN_LIMIT } from "./crew-table";
@@ -52,7 +53,7 @@ export function CrewResults({
               crew={crew}
               jobId={job?.id}
               isPencilled={pencilledCrewIds?.includes(crew.userId)}
-              canPencil={!job || job.status === "open"}
+              canPencil={canOfferPencil(job)}
             />
           ))}
         </CrewTable>

@@ -6,13 +6,14 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { TextField } from "@/components/ui/text-field";
 import type { Credit } from "@dailies/api/types.gen";
 import { useCreditForm } from "@dailies/client/cvs/forms";
+import { CREDIT_TITLE_HINT, getCreditFormTitle } from "@dailies/client/cvs/labels";
 
 function CreditForm({ credit, onSaved }: { credit?: Credit; onSaved: (message: string) => void }) {
   const form = useCreditForm(credit, onSaved);
   return (
     <Form form={form}>
       <form.Field name="title">
-        {(field) => <TextField field={field} label="Title" hint="The film, programme or event." />}
+        {(field) => <TextField field={field} label="Title" hint={CREDIT_TITLE_HINT} />}
       </form.Field>
       <div className="grid gap-5 sm:grid-cols-[1fr_9rem]">
         <form.Field name="role">{(field) => <TextField field={field} label="Role" />}</form.Field>
@@ -44,7 +45,7 @@ export function CreditDialog({ credit, trigger }: { credit?: Credit; trigger: Re
       open={isOpen}
       onOpenChange={setIsOpen}
       trigger={trigger}
-      title={credit ? "Edit credit" : "Add credit"}
+      title={getCreditFormTitle(credit)}
     >
       <CreditForm credit={credit} onSaved={handleSaved} />
     </Dialog>

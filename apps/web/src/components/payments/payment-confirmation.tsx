@@ -12,7 +12,7 @@ import { Notice } from "@/components/ui/notice";
 import { Fact } from "@/components/ui/page-header";
 import { PriceLines } from "@/components/ui/price-lines";
 import type { BookingDetail } from "@dailies/api/types.gen";
-import { getPaymentNotice, useConfirmation } from "@dailies/client/payments/confirmation";
+import { getPaymentNotice, usePaymentConfirmation } from "@dailies/client/payments/confirmation";
 import { useAddPlace } from "@dailies/client/payments/mutations";
 import { useItemisedTable } from "@dailies/client/payments/price-lines";
 
@@ -20,7 +20,7 @@ import { Payee } from "./payee";
 import { useOpenCheckout } from "./use-open-checkout";
 
 export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
-  const confirmation = useConfirmation(booking);
+  const confirmation = usePaymentConfirmation(booking);
   const price = useItemisedTable({ ...booking.pencil, price: booking });
   const addPlace = useAddPlace(booking.pencil.jobId);
   const pay = useOpenCheckout({ bookingIds: [booking.id], expectedTotalPence: booking.totalPence });

@@ -5,11 +5,7 @@ import { OutsidePencilWarning } from "@/components/outside-pencils/outside-penci
 import { Button, ButtonLink } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Pencil } from "@dailies/api/types.gen";
-import {
-  getOfferAgainLabel,
-  isPencilActive,
-  usePrimaryAction,
-} from "@dailies/client/pencils/actions";
+import { getActionLabels, isPencilActive, usePrimaryAction } from "@dailies/client/pencils/actions";
 import { useAcceptPencil, useEndPencil } from "@dailies/client/pencils/mutations";
 
 function EndPencilButton({ pencil }: { pencil: Pencil }) {
@@ -17,9 +13,7 @@ function EndPencilButton({ pencil }: { pencil: Pencil }) {
   return (
     <ConfirmDialog
       trigger={<Button className="grow">{label}</Button>}
-      title={confirmation.title}
-      description={confirmation.message}
-      confirmLabel={confirmation.confirmLabel}
+      {...confirmation}
       onConfirm={mutation.mutateAsync}
     />
   );
@@ -27,6 +21,7 @@ function EndPencilButton({ pencil }: { pencil: Pencil }) {
 
 export function PencilActions({ pencil, children }: { pencil: Pencil; children?: ReactNode }) {
   const action = usePrimaryAction(pencil);
+  const labels = getActionLabels(pencil);
   const accept = useAcceptPencil(pencil);
   return (
     <div className="flex flex-wrap gap-2 empty:hidden">
@@ -40,7 +35,7 @@ export function PencilActions({ pencil, children }: { pencil: Pencil; children?:
           isPending={accept.isPending}
           onClick={() => accept.mutate()}
         >
-          Accept hold
+          {labels.accept}
         </Button>
       )}
       {action === "pay" && (
@@ -50,26 +45,21 @@ export function PencilActions({ pencil, children }: { pencil: Pencil; children?:
           to="/pencils/$id/pay"
           params={{ id: pencil.id }}
         >
-          Confirm and pay
+          {labels.pay}
         </ButtonLink>
       )}
       {action === "viewBooking" && pencil.bookingId && (
         <ButtonLink className="grow" to="/bookings/$id" params={{ id: pencil.bookingId }}>
-          View booking
+          {labels.viewBooking}
         </ButtonLink>
       )}
       {action === "viewReplacement" && pencil.replacedById && (
         <ButtonLink className="grow" to="/pencils/$id" params={{ id: pencil.replacedById }}>
-          View the new pencil
+          {labels.viewReplacement}
         </ButtonLink>
       )}
       {action === "reoffer" && (
-        <StepButton
-          pencil={pencil}
-          step="reoffer"
-          variant="secondary"
-          label={getOfferAgainLabel(pencil)}
-        />
+        <StepButton pencil={pencil} step="reoffer" variant="secondary" label={labels.reoffer} />
       )}
       {action === "offerAgain" && (
         <ButtonLink
@@ -78,7 +68,7 @@ export function PencilActions({ pencil, children }: { pencil: Pencil; children?:
           params={{ userId: pencil.crewUserId }}
           search={{ jobId: pencil.jobId }}
         >
-          {getOfferAgainLabel(pencil)}
+          {labels.offerAgain}
         </ButtonLink>
       )}
     </div>

@@ -16,7 +16,7 @@ import { useCountdown } from "@dailies/client/time/hooks";
 import { PencilActions } from "./pencil-actions";
 
 function StatusRow({ pencil }: { pencil: Pencil }) {
-  const { label } = useCountdown(pencil.expiresAt);
+  const { description } = useCountdown(pencil.expiresAt);
   return (
     <div className="flex items-baseline justify-between gap-3">
       <p
@@ -30,7 +30,7 @@ function StatusRow({ pencil }: { pencil: Pencil }) {
       </p>
       {isPencilActive(pencil) && (
         <span role="timer" className="text-muted shrink-0 text-[0.8125rem]">
-          {label} left
+          {description}
         </span>
       )}
     </div>

@@ -10,7 +10,7 @@ import { SettingsSection } from "./settings-section";
 
 export function ContactSection() {
   const { email } = useAccount();
-  const { form, hasNameField } = useContactForm(() => toast.success("Contact details saved"));
+  const { form, hasNameField } = useContactForm(toast.success);
   return (
     <SettingsSection title="Contact details" description={CONTACT_PRIVACY_NOTE}>
       <Form form={form}>

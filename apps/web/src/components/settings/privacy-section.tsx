@@ -1,14 +1,15 @@
 import { DownloadDataButton } from "@/components/data-exports/download-data-button";
 import { ButtonLink } from "@/components/ui/button";
+import { canManageBlocks } from "@dailies/client/accounts/permissions";
 import { useAccount } from "@dailies/client/accounts/queries";
 
 import { SettingsRow, SettingsSection } from "./settings-section";
 
 export function PrivacySection() {
-  const { isSetupComplete, isSuspended } = useAccount();
+  const account = useAccount();
   return (
     <SettingsSection title="Privacy and data" description="Who can reach you, and what we hold.">
-      {isSetupComplete && !isSuspended && (
+      {canManageBlocks(account) && (
         <SettingsRow action={<ButtonLink to="/blocked">Blocked accounts</ButtonLink>}>
           See who you have blocked, or unblock them.
         </SettingsRow>

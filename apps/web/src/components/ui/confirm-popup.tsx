@@ -1,5 +1,6 @@
 import { type ReactNode, useTransition } from "react";
 
+import { DEFAULT_CANCEL_LABEL } from "@dailies/client/confirmation";
 import { ApiError } from "@dailies/client/http/api-error";
 
 import { Button } from "./button";
@@ -21,7 +22,7 @@ export interface ConfirmPopupProps {
 export function ConfirmPopup({
   onOpenChange,
   confirmLabel,
-  cancelLabel = "Go back",
+  cancelLabel = DEFAULT_CANCEL_LABEL,
   variant = "danger",
   onConfirm,
   ...dialogProps

@@ -8,12 +8,12 @@ interface CountdownRingProps {
 }
 
 export function CountdownRing({ start, deadline }: CountdownRingProps) {
-  const { label, remainingMs } = useCountdown(deadline);
+  const { label, description, remainingMs } = useCountdown(deadline);
   const remainingFraction = remainingMs / (Date.parse(deadline) - Date.parse(start));
   return (
     <span
       role="timer"
-      aria-label={`${label} left`}
+      aria-label={description}
       className="relative grid size-15 shrink-0 place-items-center text-[0.8125rem] font-semibold"
     >
       <svg

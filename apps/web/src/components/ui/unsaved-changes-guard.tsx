@@ -1,5 +1,6 @@
 import { useBlocker } from "@tanstack/react-router";
 
+import { DISCARD_CHANGES_CONFIRMATION } from "@dailies/client/confirmation";
 import type { FormStatus } from "@dailies/client/forms/field";
 
 import { Button } from "./button";
@@ -12,18 +13,19 @@ export function UnsavedChangesGuard({ form }: { form: Pick<FormStatus, "hasUnsav
     disabled: !form.hasUnsavedChanges,
     withResolver: true,
   });
+  const { title, description, confirmLabel, cancelLabel } = DISCARD_CHANGES_CONFIRMATION;
   return (
     <Dialog
       role="alertdialog"
       open={blocker.status === "blocked"}
       onOpenChange={() => blocker.reset?.()}
-      title="Discard your changes?"
-      description="What you typed here has not been saved."
+      title={title}
+      description={description}
       className="sm:max-w-md"
     >
-      <DialogActions cancelLabel="Keep editing">
+      <DialogActions cancelLabel={cancelLabel}>
         <Button variant="danger" onClick={blocker.proceed}>
-          Discard
+          {confirmLabel}
         </Button>
       </DialogActions>
     </Dialog>

@@ -6,6 +6,7 @@ import { CompanyDetails } from "@/components/colleagues/company-details";
 import { ReceivedInvitations } from "@/components/colleagues/received-invitations";
 import { CompanySections } from "@/components/companies/company-sections";
 import type { Company } from "@dailies/api/types.gen";
+import { canEditCompany } from "@dailies/client/accounts/permissions";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { COLLEAGUES_TEXT } from "@dailies/client/colleagues/labels";
 import { getOwnInvitationsQuery } from "@dailies/client/colleagues/queries";
@@ -27,7 +28,7 @@ function CompanyPage() {
   const { data: company } = useSuspenseQuery(getCompanyQuery(useClient()));
   const account = useAccount();
   const finishSetup = useFinishSetup(COLLEAGUES_TEXT.joinedMessage);
-  if (company && company.ownerUserId !== account.id) return <CompanyDetails company={company} />;
+  if (company && !canEditCompany(account, company)) return <CompanyDetails company={company} />;
   return (
     <>
       <div className="mx-auto max-w-4xl">

@@ -5,6 +5,7 @@ import { useDevice } from "@/device/device";
 import { useGoBack } from "@/hooks/use-go-back";
 import {
   OUTSIDE_PENCIL_DESCRIPTION,
+  OUTSIDE_PENCIL_NOTE_HINT,
   useOutsidePencilForm,
 } from "@dailies/client/outside-pencils/outside-pencil-form";
 
@@ -24,7 +25,9 @@ export default function OutsidePencilScreen() {
       submitLabel="Save outside pencil"
     >
       <form.Field name="note">
-        {(field) => <TextField field={field} label="Private note" hint="Who it’s with." />}
+        {(field) => (
+          <TextField field={field} label="Private note" hint={OUTSIDE_PENCIL_NOTE_HINT} />
+        )}
       </form.Field>
       <form.Field name="dates">{(field) => <DatesField field={field} label="Dates" />}</form.Field>
     </FormScreen>

@@ -8,6 +8,7 @@ import {
   ADDRESS_INSTRUCTIONS,
   FREE_EVENTS_OPTION,
   SOURCES_DESCRIPTION,
+  SUBSCRIPTION_TEXT,
 } from "@dailies/client/calendar-sources/labels";
 import { useSubscriptionForm } from "@dailies/client/calendar-sources/subscription-form";
 
@@ -16,7 +17,7 @@ export default function SubscribeScreen() {
   return (
     <FormScreen
       overline="Calendar"
-      title="Subscribe to a calendar"
+      title={SUBSCRIPTION_TEXT.title}
       subtitle={SOURCES_DESCRIPTION}
       form={form}
       submitLabel="Subscribe"
@@ -33,12 +34,12 @@ export default function SubscribeScreen() {
         )}
       </form.Field>
       <form.Field name="name">
-        {(field) => <TextField field={field} label="Name" hint="Such as Work or Family." />}
+        {(field) => <TextField field={field} label="Name" hint={SUBSCRIPTION_TEXT.nameHint} />}
       </form.Field>
       <form.Field name="includesFreeEvents">
         {(field) => <SwitchField field={field} {...FREE_EVENTS_OPTION} />}
       </form.Field>
-      <Section title="Where to find the address">
+      <Section title={SUBSCRIPTION_TEXT.instructionsTitle}>
         {ADDRESS_INSTRUCTIONS.map(({ label, text }) => (
           <Text key={label} variant="muted">
             <Text variant="strong">{label}:</Text> {text}

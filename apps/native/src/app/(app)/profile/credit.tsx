@@ -9,6 +9,7 @@ import { useGoBack } from "@/hooks/use-go-back";
 import type { Credit } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { useCreditForm } from "@dailies/client/cvs/forms";
+import { CREDIT_TITLE_HINT, getCreditFormTitle } from "@dailies/client/cvs/labels";
 import { getCvQuery } from "@dailies/client/cvs/queries";
 
 function CreditForm({ credit }: { credit?: Credit }) {
@@ -19,15 +20,10 @@ function CreditForm({ credit }: { credit?: Credit }) {
     toasts.showSuccess(message);
   });
   return (
-    <FormScreen title={credit ? "Edit credit" : "Add credit"} form={form} submitLabel="Save credit">
+    <FormScreen title={getCreditFormTitle(credit)} form={form} submitLabel="Save credit">
       <form.Field name="title">
         {(field) => (
-          <TextField
-            field={field}
-            label="Title"
-            hint="The film, programme or event."
-            autoCapitalize="words"
-          />
+          <TextField field={field} label="Title" hint={CREDIT_TITLE_HINT} autoCapitalize="words" />
         )}
       </form.Field>
       <form.Field name="role">{(field) => <TextField field={field} label="Role" />}</form.Field>

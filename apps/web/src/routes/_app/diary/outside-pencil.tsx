@@ -5,6 +5,7 @@ import { DatesField } from "@/components/ui/dates-field";
 import { TextField } from "@/components/ui/text-field";
 import {
   OUTSIDE_PENCIL_DESCRIPTION,
+  OUTSIDE_PENCIL_NOTE_HINT,
   useOutsidePencilForm,
 } from "@dailies/client/outside-pencils/outside-pencil-form";
 
@@ -22,7 +23,9 @@ function OutsidePencilPage() {
     <DiaryPage title="Outside pencil" description={OUTSIDE_PENCIL_DESCRIPTION}>
       <DiaryForm form={form} submitLabel="Save outside pencil">
         <form.Field name="note">
-          {(field) => <TextField field={field} label="Private note" hint="Who it’s with." />}
+          {(field) => (
+            <TextField field={field} label="Private note" hint={OUTSIDE_PENCIL_NOTE_HINT} />
+          )}
         </form.Field>
         <form.Field name="dates">
           {(field) => <DatesField field={field} label="Dates" />}

@@ -8,6 +8,7 @@ import {
   ADDRESS_INSTRUCTIONS,
   FREE_EVENTS_OPTION,
   SOURCES_DESCRIPTION,
+  SUBSCRIPTION_TEXT,
 } from "@dailies/client/calendar-sources/labels";
 import { useSubscriptionForm } from "@dailies/client/calendar-sources/subscription-form";
 
@@ -20,7 +21,7 @@ function SubscribePage() {
   const navigate = Route.useNavigate();
   const form = useSubscriptionForm(() => navigate({ to: "/diary/calendars" }));
   return (
-    <DiaryPage title="Subscribe to a calendar" description={SOURCES_DESCRIPTION}>
+    <DiaryPage title={SUBSCRIPTION_TEXT.title} description={SOURCES_DESCRIPTION}>
       <DiaryForm form={form} submitLabel="Subscribe">
         <form.Field name="url">
           {(field) => (
@@ -32,7 +33,7 @@ function SubscribePage() {
             <TextField
               field={field}
               label="Name"
-              hint="Such as Work or Family."
+              hint={SUBSCRIPTION_TEXT.nameHint}
               autoComplete="off"
             />
           )}
@@ -44,7 +45,7 @@ function SubscribePage() {
           onCheckedChange={(isChecked) => form.setFieldValue("includesFreeEvents", isChecked)}
         />
       </DiaryForm>
-      <DetailSection title="Where to find the address">
+      <DetailSection title={SUBSCRIPTION_TEXT.instructionsTitle}>
         {ADDRESS_INSTRUCTIONS.map(({ label, text }) => (
           <p key={label} className="text-muted">
             <strong className="text-foreground font-semibold">{label}:</strong> {text}

@@ -13,7 +13,7 @@ import { Section } from "@/components/ui/section";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { CrewCallSheet } from "@dailies/api/types.gen";
-import { describeConfirmation, getCallStatusTag } from "@dailies/client/call-sheets/labels";
+import { describeCallConfirmation, getCallStatusTag } from "@dailies/client/call-sheets/labels";
 import { useConfirmCallSheet } from "@dailies/client/call-sheets/mutations";
 import { useOfflineCallSheetQuery } from "@dailies/client/call-sheets/queries";
 import { useIsOnline } from "@dailies/client/http/use-is-online";
@@ -49,7 +49,7 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
           </View>
           <StatusTag {...getCallStatusTag(sheet.status)} />
         </View>
-        <Text variant="caption">{describeConfirmation(sheet, useNow())}</Text>
+        <Text variant="caption">{describeCallConfirmation(sheet, useNow())}</Text>
       </Card>
       <Section title="Address">
         <Card>

@@ -11,6 +11,7 @@ import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
+import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
 import { getQuoteQuery } from "@dailies/client/payments/queries";
 import {
   findSecuredPayment,
@@ -18,11 +19,9 @@ import {
   UNPAYABLE_TITLE,
 } from "@dailies/client/payments/results";
 
-const TITLE = "Confirm and pay";
-
 function RefusalScreen({ pencilId, message }: { pencilId: string; message: string }) {
   return (
-    <Screen title={TITLE}>
+    <Screen title={PAYMENT_TITLE}>
       <EmptyState
         icon={IconPencilOff}
         title={UNPAYABLE_TITLE}
@@ -42,7 +41,7 @@ function RefusalScreen({ pencilId, message }: { pencilId: string; message: strin
 function QuoteScreen({ booking }: { booking: BookingDetail }) {
   const payment = findSecuredPayment(booking);
   return (
-    <Screen title={TITLE} footer={!payment && <PayFooter booking={booking} />}>
+    <Screen title={PAYMENT_TITLE} footer={!payment && <PayFooter booking={booking} />}>
       {payment ? (
         <PaymentResultCard payment={payment} />
       ) : (
@@ -56,7 +55,7 @@ export default function PayScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getQuoteQuery(useClient(), id));
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title={PAYMENT_TITLE} query={query}>
       {(quote) =>
         quote.booking === null ? (
           <RefusalScreen pencilId={id} message={quote.refusalMessage} />

@@ -1,9 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
-import { PAYMENT_TITLE, ShootPayment } from "@/components/shoots/shoot-payment";
+import { ShootPayment } from "@/components/shoots/shoot-payment";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { useClient } from "@dailies/client/context";
+import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
 import { getShootQuoteQuery } from "@dailies/client/shoots/queries";
 
 export default function PayShootScreen() {

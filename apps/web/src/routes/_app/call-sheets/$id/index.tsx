@@ -10,7 +10,7 @@ import { DetailLayout, DetailSection } from "@/components/ui/detail-layout";
 import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { PageHeader } from "@/components/ui/page-header";
 import type { CrewCallSheet } from "@dailies/api/types.gen";
-import { describeConfirmation } from "@dailies/client/call-sheets/labels";
+import { describeCallConfirmation } from "@dailies/client/call-sheets/labels";
 import { useConfirmCallSheet } from "@dailies/client/call-sheets/mutations";
 import { getCrewCallSheetQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
@@ -35,7 +35,7 @@ function CallSummary({ sheet }: { sheet: CrewCallSheet }) {
           <p className="font-display text-5xl tabular-nums">{sheet.callTime}</p>
           <CallStatusTag status={sheet.status} />
         </div>
-        <output className="text-muted">{describeConfirmation(sheet, useNow())}</output>
+        <output className="text-muted">{describeCallConfirmation(sheet, useNow())}</output>
         {sheet.status !== "confirmed" && (
           <Button
             variant="primary"

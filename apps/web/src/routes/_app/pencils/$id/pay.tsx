@@ -9,6 +9,7 @@ import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
+import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
 import { getQuoteQuery } from "@dailies/client/payments/queries";
 import {
   findSecuredPayment,
@@ -65,7 +66,7 @@ function PayPage() {
       >
         Pencil
       </ButtonLink>
-      <PageHeader title="Confirm and pay" />
+      <PageHeader title={PAYMENT_TITLE} />
       <Quote key={id} pencilId={id} />
     </div>
   );

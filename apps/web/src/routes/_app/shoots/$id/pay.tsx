@@ -5,6 +5,7 @@ import { ShootLink } from "@/components/shoots/shoot-link";
 import { ShootPayment } from "@/components/shoots/shoot-payment";
 import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
+import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
 import { describePaymentChoice } from "@dailies/client/shoots/payment";
 import { getShootQuoteQuery } from "@dailies/client/shoots/queries";
 
@@ -24,7 +25,7 @@ function PayShootPage() {
   const { data: quote } = useSuspenseQuery(getShootQuoteQuery(useClient(), id));
   return (
     <>
-      <PageHeader title="Confirm and pay" eyebrow={<ShootLink id={id} name={quote.shoot.name} />}>
+      <PageHeader title={PAYMENT_TITLE} eyebrow={<ShootLink id={id} name={quote.shoot.name} />}>
         {describePaymentChoice(quote.shoot)}
       </PageHeader>
       <ShootPayment key={id} {...quote} />

@@ -1,0 +1,1 @@
+export const PAYMENT_TITLE = "Confirm and pay";
