@@ -185,6 +185,10 @@ export async function startFixture(options: TestServerOptions = {}) {
   };
   // Sends the delayed notifications of unread messages, which would otherwise write during a test.
   await server.setClock("2027-02-18T10:00:00Z");
+  // The sign-in codes expire in real time, and must outlast a slow run.
+  for (const table of ["sign_in_requests", "verifications"]) {
+    await server.query(`update ${table} set expires_at = now() + interval '1 day'`);
+  }
   const database = await inspectDatabase(server);
   return { ...records, database, snapshot: await database.takeSnapshot() };
 }

@@ -57,16 +57,25 @@ export function listProcedureRows(fixture: Fixture, serverUrl = fixture.server.u
 
 export function listPlainRouteRows(fixture: Fixture): Row<PlainRequest>[] {
   const requests = buildPlainRequests(fixture);
-  return bindRows<PlainRequest>(PLAIN_ROUTE_POLICIES, requests, async (route, token, request) => {
-    const [method, path = ""] = route.split(" ");
-    const response = await fetch(new URL(request.url ?? path, fixture.server.url), {
-      ...request,
-      method,
-      headers: { ...buildHeaders(token), ...request.headers },
-      redirect: "manual",
-    });
-    return { status: response.status, body: await response.text(), headers: response.headers };
-  });
+  const rows = bindRows<PlainRequest>(
+    PLAIN_ROUTE_POLICIES,
+    requests,
+    async (route, token, request) => {
+      const [method, path = ""] = route.split(" ");
+      const response = await fetch(new URL(request.url ?? path, fixture.server.url), {
+        ...request,
+        method,
+        headers: { ...buildHeaders(token), ...request.headers },
+        redirect: "manual",
+      });
+      return { status: response.status, body: await response.text(), headers: response.headers };
+    },
+  );
+  // A callback's signature expires in real time, so each call builds its request again.
+  return rows.map((row) => ({
+    ...row,
+    send: (token, request = buildPlainRequests(fixture)[row.name]) => row.send(token, request),
+  }));
 }
 
 /** Each call opens its own socket. A refused handshake counts as the event's refusal. */
