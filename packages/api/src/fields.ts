@@ -129,5 +129,5 @@ export const VatNumberField = defineOptionalParsedText(
 export const ShowreelField = defineOptionalParsedText(
   "Showreel",
   parseShowreelUrl,
-  "Enter your showreel’s web address, such as vimeo.com/123. Messaging links are not accepted.",
+  "Enter your showreel’s web address, such as vimeo.com/123. Messaging links and contact details are not accepted.",
 );

@@ -30,7 +30,10 @@ export function parseVatNumber(text: string): string | null {
 const MESSAGING_HOST_PATTERN =
   /(?:^|\.)(?:wa\.me|wa\.link|whatsapp\.com|t\.me|telegram\.(?:me|org|dog)|m\.me|ig\.me|messenger\.com|signal\.(?:me|group)|line\.me|viber\.com|skype\.com|discord\.(?:gg|com))$/;
 
-/** Accepts an http(s) URL with a public host name, no credentials and no messaging host. */
+/** An e-mail address or a UK phone number. Narrower than masking, so that video ids pass. */
+const CONTACT_IN_URL_PATTERN = /\w@[\w-]+\.\w|(?<![a-z\d])(?:0|44)(?:[ ._-]?\d){10}(?![a-z\d])/i;
+
+/** Accepts an http(s) URL with a public host name and no credentials, messaging host or contact details. */
 export function parseShowreelUrl(text: string): string | null {
   const address = text.trim();
   if (/\s/.test(address)) return null;
@@ -40,7 +43,8 @@ export function parseShowreelUrl(text: string): string | null {
       /^https?:$/.test(url.protocol) &&
       url.username + url.password === "" &&
       /\.[a-z][a-z\d-]+$/.test(url.hostname) &&
-      !MESSAGING_HOST_PATTERN.test(url.hostname);
+      !MESSAGING_HOST_PATTERN.test(url.hostname) &&
+      !CONTACT_IN_URL_PATTERN.test(decodeURIComponent(url.href));
     return isValid ? url.href : null;
   } catch {
     return null;

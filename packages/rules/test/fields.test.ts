@@ -84,3 +84,17 @@ test("parsing a showreel is idempotent", () => {
     }),
   );
 });
+
+test.each(["example.com/07700-900123", "example.com/?reply=sam%40example.com"])(
+  "parseShowreelUrl refuses the contact details in %s",
+  (url) => {
+    expect(parseShowreelUrl(url)).toBeNull();
+  },
+);
+
+test.each(["vimeo.com/1012345678/0123456789", "youtube.com/@sam.focus"])(
+  "parseShowreelUrl accepts the video id or handle in %s",
+  (url) => {
+    expect(parseShowreelUrl(url)).toBe(`https://${url}`);
+  },
+);

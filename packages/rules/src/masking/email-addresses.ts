@@ -22,8 +22,8 @@ const NON_NAME_WORD = buildWordPattern(`i me us you him her them it we they this
   details specs? lists? rates prices? tickets? forms? links? files? maps? directions manual menu
   terms stock kit gear schedule sheets? forecast weather guidance updates? account lunch today
   tomorrow`);
-/** A plural or abstract noun, as in "Permits at example.org". */
-const NOUN_SUFFIX = /[a-z]{3}(?:[^aius]s|ing|tion|ment)$/i;
+/** An inflected word, as in "Permits at example.org" or "Looked at example.org". */
+const INFLECTION_SUFFIX = /[a-z]{3}(?:[^aius]s|[^elmr]ed|ing|tion|ment)$/i;
 /** Mailbox names that are ordinary nouns elsewhere, as in "email kit at example dot com". */
 const EMAIL_VERB_WITH_OBJECT = /\be-?mail:? (?:kit|hire|rates|work|stills|tickets)$/i;
 const CLAUSE_START = /(?:^|[^a-z ]) *$/i;
@@ -65,7 +65,7 @@ function readAddress(text: string, match: RegExpExecArray, minStart: number): Sp
     atSign.includes("@") ||
     /[a-z][._+\d]/i.test(localPart) ||
     ADDRESS_INTRODUCTION.test(textBefore) ||
-    (CLAUSE_START.test(textBefore) && !NOUN_SUFFIX.test(localPart));
+    (CLAUSE_START.test(textBefore) && !INFLECTION_SUFFIX.test(localPart));
   return isAddress ? span : null;
 }
 
