@@ -10,6 +10,14 @@ const TRANSFORMED_PACKAGES = [
   "uuid",
 ];
 
+/** Parts of those packages that are already CommonJS. */
+const PRECOMPILED_PATHS = [
+  "@react-native/babel-preset/",
+  "expo-router/build/",
+  "expo/virtual/streams.js",
+  "react-native/Libraries/Renderer/implementations/",
+];
+
 function defineProject(platform) {
   const preset = `jest-expo/${platform}`;
   return {
@@ -22,7 +30,7 @@ function defineProject(platform) {
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
-      "/node_modules/@react-native/babel-preset/",
+      `/node_modules/(${PRECOMPILED_PATHS.join("|")})`,
     ],
   };
 }

@@ -1,22 +1,10 @@
 import { join } from "node:path";
 
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
-const WCAG_22_AA_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
-const NARROW_VIEWPORT = { width: 360, height: 780 };
+import { expectAccessible } from "./accessibility";
 
-async function expectAccessible(page: Page, name: string): Promise<void> {
-  // Legacy mode skips the extra page that axe otherwise opens for cross-origin frames.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(WCAG_22_AA_TAGS)
-    .analyze();
-  const problems = violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
-  );
-  expect.soft(problems, `WCAG 2.2 AA violations on ${name}`).toEqual([]);
-}
+const NARROW_VIEWPORT = { width: 360, height: 780 };
 
 /** A half-finished fade would change the measured contrast. Spinners never finish. */
 async function waitForTransitions(page: Page): Promise<void> {

@@ -31,3 +31,11 @@ input,
 textarea {
   outline: none;
 }
+
+/* react-native-web ignores this setting. Its modals wait for `animationend`, so `none` won't do. */
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation-duration: 1ms !important;
+    animation-iteration-count: 1 !important;
+  }
+}

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, jest, test } from "@jest/globals";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { createCalendarSync } from "@/calendar/calendar-sync";
 import type { Calendar } from "@dailies/api/types.gen";
@@ -155,6 +156,10 @@ describe("the Settings switch", () => {
     await turnOnSync();
 
     await screen.findByText(/isn’t allowed to use your calendar/);
-    await waitFor(() => expect(screen.getByLabelText("Sync booked days").props.value).toBe(false));
+    // The native switch names its state `value` on iOS and `on` on Android.
+    const stateProp = Platform.OS === "ios" ? "value" : "on";
+    await waitFor(() =>
+      expect(screen.getByLabelText("Sync booked days").props[stateProp]).toBe(false),
+    );
   });
 });

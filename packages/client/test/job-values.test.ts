@@ -14,6 +14,8 @@ const JOB = {
   dayRatePence: 1250_50,
   description: "Two studio days.",
   places: 2,
+  isUnlisted: true,
+  poNumber: "PO-1042",
 };
 
 test("an unedited form submits the job unchanged", () => {

@@ -26,18 +26,33 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
+function hashText(text: string): string {
+  return createHash("sha256").update(text).digest("hex").slice(0, 12);
+}
+
+/** Unique to this checkout, so that replacing its template does not affect another checkout. */
+const TEMPLATE_PREFIX = `dailies_template_${hashText(MIGRATIONS_DIRECTORY)}_`;
+
 function getTemplateName(): string {
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
   // Drizzle decides by timestamp which migrations have run, so the name depends on it too.
   const hashes = migrations.map(({ hash, folderMillis }) => `${hash}:${folderMillis}`).join();
-  return `dailies_template_${createHash("sha256").update(hashes).digest("hex").slice(0, 12)}`;
+  return TEMPLATE_PREFIX + hashText(hashes);
+}
+
+async function dropStaleTemplates(client: Client): Promise<void> {
+  const { rows } = await client.query(
+    "select datname from pg_database where starts_with(datname, $1)",
+    [TEMPLATE_PREFIX],
+  );
+  for (const { datname } of rows) await client.query(`drop database ${datname} with (force)`);
 }
 
 /** Builds under a temporary name, so that an interrupted run leaves no partial template. */
 async function buildTemplate(client: Client, templateName: string): Promise<void> {
   const draftName = `${templateName}_draft`;
   const draftUrl = replaceDatabaseName(SERVER_URL, draftName);
-  await client.query(`drop database if exists ${draftName} with (force)`);
+  await dropStaleTemplates(client);
   await createEmptyDatabase(client, draftName);
 
   const pool = new Pool({ connectionString: draftUrl });

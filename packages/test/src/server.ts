@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import type { Mail, Mailer } from "@dailies/core/ports/mailer";
 import type { Push, PushSender } from "@dailies/core/ports/push-sender";
-import { createMovableClock } from "@dailies/dev-server/clock";
 import {
   createDevSession,
   drainTasks,
@@ -18,10 +17,11 @@ import { openListener } from "@dailies/server/http/listener";
 import type { RunningServer } from "@dailies/server/start-server";
 
 import { type ApiClient, createApiClient } from "./api-client";
+import { createTestClock } from "./clock";
 import { createTestDatabase, type TestDatabase } from "./database";
 import { connectSocket, type SocketCredentials, type TestSocket } from "./socket";
 
-/** A Monday. Every test server's clock starts here and keeps running. */
+/** A Monday. Every test server's clock starts here. */
 export const TEST_START_TIME = "2027-02-15T09:00:00.000Z";
 
 /** With the queue's and Socket.IO's five connections, a server holds at most ten. */
@@ -153,8 +153,7 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
  */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const database = options.database ?? (await createTestDatabase());
-  const clock = createMovableClock();
-  clock.setTime(new Date(TEST_START_TIME));
+  const clock = createTestClock(new Date(TEST_START_TIME));
   const mailbox = createMailbox((mail) => options.mailer?.sendMail(mail));
   const standIns = { clock, mailbox, pushRecorder: createPushRecorder(options.pushSender) };
   const servers = new Set<RunningServer>();

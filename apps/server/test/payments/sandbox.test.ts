@@ -57,9 +57,9 @@ describe("the card page", () => {
     expect(await response.text()).toContain("Use one of the test cards below.");
   });
 
-  test("escapes the payee's name", async () => {
-    const crew = await createCrew(server, { displayName: "<b>Siân</b>" });
-    const { checkout } = await createOpenCheckout(server, { crew });
+  test("escapes the description of a payment", async () => {
+    const { checkout } = await createOpenCheckout(server);
+    await server.query("update sandbox_provider.payments set description = '<b>Siân</b>'");
 
     expect((await server.anonymous.get(checkout.url)).body).toContain("&lt;b&gt;Siân");
   });

@@ -91,6 +91,7 @@ describe("notifications", () => {
   test("the notification does not wait for the scheduled sweep", async () => {
     const { crew, production, thread } = await createThread(server);
     await sendMessages(server, production, thread, "Hello");
+    server.clock.setTime(new Date(server.clock.now().getTime() + MINUTE_MS));
     await expect.poll(() => listMessageNotifications(crew), { interval: 500 }).toHaveLength(1);
   });
 
