@@ -56,6 +56,15 @@ export function defineRevocationTests(fixture: Fixture): void {
     });
   });
 
+  test("a suspended colleague's data export omits the company's later messages", async () => {
+    await suspendPerson(moderator, colleague);
+    await sendMessages(server, crew, fixture.thread, "Sent after the suspension");
+
+    const dataExport = await requireSuccess(colleague.get("/me/export"));
+
+    expect(JSON.stringify(dataExport)).not.toContain("Sent after the suspension");
+  });
+
   test("a sign-out during a socket's handshake closes the socket", async () => {
     const { findActor } = server.auth;
     const spy = vi.spyOn(server.auth, "findActor").mockImplementationOnce(async (headers) => {

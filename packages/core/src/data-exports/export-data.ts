@@ -2,6 +2,7 @@ import type { DataExport } from "@dailies/api/data-exports";
 import type { Page, PageQuery } from "@dailies/api/paging";
 import { listCancellations } from "@dailies/db/queries/cancellations";
 import { listAllUnavailableDates, listReportsBy } from "@dailies/db/queries/data-exports";
+import { hasActiveMember } from "@dailies/db/queries/suspensions";
 import { listMessageViews } from "@dailies/db/queries/thread-messages";
 import { LIMITS } from "@dailies/rules/limits";
 
@@ -104,6 +105,13 @@ export async function exportData(context: ActorContext): Promise<DataExport> {
     reports: await listReportsBy(context.db, account.id),
   };
   if (!account.isSetupComplete) return accountData;
+
+  // A company's work continues under its other members, and a suspended one may not follow it.
+  const { isSuspended, company } = account;
+  if (isSuspended && company && (await hasActiveMember(context.db, company.id))) {
+    const invoices = await listAllPages(context, listInvoices);
+    return { ...accountData, bookings: await exportBookings(context), invoices };
+  }
 
   const roleData =
     account.role === "crew" ? await exportCrewData(context) : await exportProductionData(context);
