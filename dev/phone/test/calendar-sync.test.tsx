@@ -124,7 +124,7 @@ describe("reconciliation", () => {
 });
 
 describe("the Settings switch", () => {
-  async function turnOnSync(): Promise<void> {
+  async function enableSync(): Promise<void> {
     fireEvent(await screen.findByLabelText("Sync booked days"), "valueChange", true);
   }
 
@@ -139,7 +139,7 @@ describe("the Settings switch", () => {
       createTestDevice(tokens.crew, { deviceCalendar, fetch: fetchWithoutSignOut }),
       "/settings",
     );
-    await turnOnSync();
+    await enableSync();
     await waitFor(() => expect(deviceCalendar.events).toEqual([BOOKED_EVENT]));
 
     await pressButton("Sign out");
@@ -153,7 +153,7 @@ describe("the Settings switch", () => {
     deviceCalendar.isPermitted = false;
     renderApp(createTestDevice(tokens.crew, { deviceCalendar }), "/settings");
 
-    await turnOnSync();
+    await enableSync();
 
     await screen.findByText(/isn’t allowed to use your calendar/);
     // The native switch names its state `value` on iOS and `on` on Android.

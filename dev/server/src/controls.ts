@@ -38,8 +38,8 @@ export async function moveClock(services: Services, clock: MovableClock, instant
 
 /** Signs `email` in without a code, creating its account if necessary. */
 export async function createDevSession({ auth, context }: Services, email: string, staff = false) {
-  const normalizedEmail = email.toLowerCase();
-  const session = await auth.createSession(normalizedEmail);
-  if (staff) await grantStaffAccess(context.db, normalizedEmail, context.clock.now());
+  const normalisedEmail = email.toLowerCase();
+  const session = await auth.createSession(normalisedEmail);
+  if (staff) await grantStaffAccess(context.db, normalisedEmail, context.clock.now());
   return session;
 }

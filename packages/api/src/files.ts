@@ -1,15 +1,16 @@
 import * as z from "zod";
 
+import { formatMegabytes } from "@dailies/rules/limits";
+
 import { DateField } from "./fields";
 
-const MEGABYTE = 1024 * 1024;
 const MISSING_FILE_MESSAGE = "Choose a file.";
 
 /** A file that a user has chosen: a browser's `File`, or React Native's form part with a `uri`. */
 export type ChosenFile = Pick<File, "name" | "type" | "size">;
 
 export function formatSizeMessage(maxBytes: number): string {
-  return `That file is too large. The limit is ${maxBytes / MEGABYTE} MB.`;
+  return `That file is too large. The limit is ${formatMegabytes(maxBytes)}.`;
 }
 
 /** A multipart file as the server receives it. */

@@ -1,4 +1,5 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from "@dailies/rules/dates";
+
 const IDLE_TIMEOUT_MS = 60 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 

@@ -6,7 +6,7 @@ import type { paths } from "@dailies/api/types.gen";
 
 import { createApiFetch, type GetToken } from "./http/api-fetch";
 import { createConnection } from "./http/connection";
-import { serializeQuery } from "./http/query-string";
+import { serialiseQuery } from "./http/query-string";
 import { type Fetch, fetchWithTimeout } from "./http/timeout";
 import { createLiveConnection } from "./live/live-connection";
 import type { OpenLiveTransport } from "./live/transport";
@@ -49,7 +49,7 @@ export function createClient({
     createApiFetch({ fetch: transport, clock, connection, getToken, onUnauthorized });
   const http = createFetchClient<paths>({
     baseUrl: `${baseUrl}${API_BASE_PATH}`,
-    querySerializer: serializeQuery,
+    querySerializer: serialiseQuery,
     fetch: wrapFetch(fetch),
   });
 

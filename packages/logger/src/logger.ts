@@ -1,6 +1,6 @@
 import { type DestinationStream, type Logger as PinoLogger, pino } from "pino";
 
-import { redactText, SENSITIVE_PATHS, serializeError } from "./redaction";
+import { redactText, SENSITIVE_PATHS, serialiseError } from "./redaction";
 
 export type Logger = PinoLogger;
 
@@ -12,8 +12,8 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
       timestamp: pino.stdTimeFunctions.isoTime,
       redact: SENSITIVE_PATHS,
       serializers: {
-        err: serializeError,
-        error: serializeError,
+        err: serialiseError,
+        error: serialiseError,
         msg: (message: unknown) => redactText(String(message)),
       },
     },

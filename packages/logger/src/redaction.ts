@@ -21,12 +21,12 @@ const EMAIL_ADDRESS_PATTERN = /[^\s<>@]{1,64}@[^\s<>@]+/g;
 const DATA_EXCEPTION_CODE_PATTERN = /^22\w{3}$/;
 const MAX_CAUSE_DEPTH = 4;
 
-interface SerializedError {
+interface SerialisedError {
   type: string;
   message: string;
   code?: string;
   stack?: string;
-  cause?: SerializedError;
+  cause?: SerialisedError;
 }
 
 export function redactText(text: string): string {
@@ -42,7 +42,7 @@ function getStackFrames({ stack = "", message }: Error): string {
 }
 
 /** Copies an allowlist of properties, since drivers attach rows and recipients to their errors. */
-export function serializeError(error: unknown, depth = 0): SerializedError {
+export function serialiseError(error: unknown, depth = 0): SerialisedError {
   if (!(error instanceof Error)) return { type: typeof error, message: redactText(String(error)) };
 
   const code = "code" in error ? String(error.code) : undefined;
@@ -53,6 +53,6 @@ export function serializeError(error: unknown, depth = 0): SerializedError {
     message: isDataException ? "Data exception" : redactText(error.message),
     code,
     stack: getStackFrames(error),
-    cause: hasCause ? serializeError(error.cause, depth + 1) : undefined,
+    cause: hasCause ? serialiseError(error.cause, depth + 1) : undefined,
   };
 }

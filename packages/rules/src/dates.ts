@@ -5,7 +5,8 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-function toIsoDate(epochMs: number): IsoDate {
+/** Returns the date in UTC. For the date of an instant in London, use `toLondonDate`. */
+export function toIsoDate(epochMs: number): IsoDate {
   return new Date(epochMs).toISOString().slice(0, 10);
 }
 

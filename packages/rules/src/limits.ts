@@ -1,4 +1,4 @@
-const KILOBYTE = 1024;
+export const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
 export const LIMITS = {
@@ -36,3 +36,8 @@ export const LIMITS = {
   descriptionLength: 10_000,
   pageSize: 100,
 } as const;
+
+/** Example: "15 MB". */
+export function formatMegabytes(byteCount: number): string {
+  return `${byteCount / MEGABYTE} MB`;
+}

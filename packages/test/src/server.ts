@@ -62,6 +62,7 @@ export interface TestServer extends RunningServer, StandIns {
   connectSocket(credentials: SocketCredentials): Promise<TestSocket>;
   /** Moves the clock, then runs every scheduled task unless `runDueWork` is false. */
   setClock(instant: string | Date, options?: { runDueWork?: boolean }): Promise<void>;
+  advanceClock(durationMs: number, options?: { runDueWork?: boolean }): Promise<void>;
   /** Waits until no server on the database has a task ready or running. */
   drainTasks(): Promise<void>;
   /** Drains the tasks, then returns the mail sent to the address `to`, oldest first. */
@@ -111,6 +112,16 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
     return createApiClient(server.url, { authorization: `Bearer ${token}` });
   }
 
+  async function setClock(
+    instant: string | Date,
+    { runDueWork: shouldRunDueWork = true } = {},
+  ): Promise<void> {
+    await drainCluster(cluster);
+    standIns.clock.setTime(new Date(instant));
+    if (shouldRunDueWork) await runDueWork(server);
+    await drainCluster(cluster);
+  }
+
   return {
     ...server,
     ...standIns,
@@ -123,12 +134,9 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
       return { ...createClient({ token }), email, userId, token, cookie };
     },
     connectSocket: (credentials) => connectSocket(server.url, credentials),
-    async setClock(instant, { runDueWork: shouldRunDueWork = true } = {}) {
-      await drainCluster(cluster);
-      standIns.clock.setTime(new Date(instant));
-      if (shouldRunDueWork) await runDueWork(server);
-      await drainCluster(cluster);
-    },
+    setClock,
+    advanceClock: (durationMs, clockOptions) =>
+      setClock(new Date(standIns.clock.now().getTime() + durationMs), clockOptions),
     drainTasks: () => drainCluster(cluster),
     async readMail(to) {
       await drainCluster(cluster);

@@ -17,7 +17,7 @@ export interface SmtpListener {
 export async function startSmtpListener(): Promise<SmtpListener> {
   const deliveries: { to: string; message: string }[] = [];
 
-  async function listen(port: number): Promise<SMTPServer> {
+  async function startSmtpServer(port: number): Promise<SMTPServer> {
     const smtpServer = new SMTPServer({
       disabledCommands: ["AUTH", "STARTTLS"],
       disableReverseLookup: true,
@@ -35,14 +35,14 @@ export async function startSmtpListener(): Promise<SmtpListener> {
     return smtpServer;
   }
 
-  let current = await listen(0);
+  let current = await startSmtpServer(0);
   const { port } = current.server.address() as AddressInfo;
   return {
     url: `smtp://127.0.0.1:${port}`,
     listMessages: (to) => deliveries.filter((item) => item.to === to).map((item) => item.message),
     stop: () => new Promise((resolve) => current.close(() => resolve())),
     async restart() {
-      current = await listen(port);
+      current = await startSmtpServer(port);
     },
   };
 }

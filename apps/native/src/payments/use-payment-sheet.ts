@@ -2,7 +2,7 @@ import { router, useNavigation } from "expo-router";
 
 import { useDevice } from "@/device/device";
 import { useClient } from "@dailies/client/context";
-import { openCheckout, settleCheckout } from "@dailies/client/payments/checkout-calls";
+import { openCheckout, settleCheckout } from "@dailies/client/payments/checkouts";
 
 export function usePaymentSheet(expectedTotalPence: number) {
   const { createPaymentSheet } = useDevice();

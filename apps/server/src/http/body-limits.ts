@@ -4,12 +4,11 @@ import { bodyLimit } from "hono/body-limit";
 import type { ErrorBody } from "@dailies/api/errors";
 import { formatSizeMessage } from "@dailies/api/files";
 import { API_BASE_PATH } from "@dailies/api/http";
-import { LIMITS } from "@dailies/rules/limits";
+import { KILOBYTE, LIMITS } from "@dailies/rules/limits";
 
 import { requireActor } from "../orpc/context";
 import type { AppEnv } from "./env";
 
-const KILOBYTE = 1024;
 const { jsonBodyBytes, uploadBytes, rateCardBytes, calendarFileBytes } = LIMITS;
 
 function defineBodyLimit(maxSize: number, message: string): MiddlewareHandler {

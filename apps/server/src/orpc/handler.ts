@@ -11,7 +11,7 @@ import type { AppEnv } from "../http/env";
 import { toErrorResponse } from "../http/errors";
 import type { RequestContext } from "./context";
 import { formatIssueMessage } from "./issue-messages";
-import { normalizeInput } from "./normalize-input";
+import { normaliseInput } from "./normalise-input";
 import { router } from "./router";
 
 /** Serves the contract's procedures, and passes any other request to the next handler. */
@@ -36,7 +36,7 @@ export function serveProcedures(): MiddlewareHandler<AppEnv> {
     clientInterceptors: [
       ({ next, ...call }) => {
         call.context.setRoutePattern(`${API_BASE_PATH}${call.procedure["~orpc"].route.path}`);
-        return next({ ...call, input: normalizeInput(call.procedure, call.input) });
+        return next({ ...call, input: normaliseInput(call.procedure, call.input) });
       },
     ],
   });

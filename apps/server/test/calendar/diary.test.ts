@@ -197,7 +197,7 @@ test("totals split a booking at the ends of the month and the tax year", async (
 test("productions see when a diary was last confirmed", async () => {
   const crew = await createCrew(server);
   const production = await createProduction(server);
-  await server.setClock(new Date(server.clock.now().getTime() + DAY_MS), { runDueWork: false });
+  await server.advanceClock(DAY_MS, { runDueWork: false });
 
   await crew.post("/diary/confirm");
 

@@ -150,7 +150,7 @@ describe("subscriptions", () => {
     await saveSource(crew, ["2027-03-04"]);
 
     remote.body = buildAllDayCalendar("2027-03-10");
-    await server.setClock(new Date(server.clock.now().getTime() + HOUR_MS));
+    await server.advanceClock(HOUR_MS);
 
     expect(await listUnavailableDates(crew)).toEqual(["2027-03-04", "2027-03-10"]);
   });

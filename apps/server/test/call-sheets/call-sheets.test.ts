@@ -7,12 +7,12 @@ import {
   createHeldPencil,
   createPaidBooking,
   createProduction,
-  createStaff,
   CREW_PHONE,
   listNotifications,
   PRODUCTION_PHONE,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { refundBooking } from "@dailies/test/refunds";
 import { startTestServer } from "@dailies/test/server";
 import { createRoleHold, createShoot } from "@dailies/test/shoots";
 
@@ -45,12 +45,6 @@ async function createConfirmedSheet(): Promise<SentSheet> {
 async function listStatuses({ production, dayPath }: SentSheet): Promise<string[]> {
   const { calls } = await requireSuccess(production.get(dayPath));
   return calls.map((call: { status: string }) => call.status);
-}
-
-async function refundBooking(booking: { id: string }): Promise<void> {
-  const staff = await createStaff(server);
-  await requireSuccess(staff.post(`/staff/bookings/${booking.id}/refund`, { reason: "Agreed." }));
-  await server.drainTasks();
 }
 
 async function readCostReport({ production, shoot }: Pick<SentSheet, "production" | "shoot">) {
@@ -183,14 +177,14 @@ describe("access", () => {
 
   test("a refund ends the crew member's access", async () => {
     const { crew, booking, path } = await createSentSheet();
-    await refundBooking(booking);
+    await refundBooking(server, booking);
     expect((await crew.get(`${path}/pdf`)).status).toBe(404);
     expect((await crew.get("/call-sheets")).body.items).toEqual([]);
   });
 
   test("a refund removes the person from the production's sheet", async () => {
     const { production, booking, other, dayPath } = await createSentSheet();
-    await refundBooking(booking);
+    await refundBooking(server, booking);
     expect((await production.get(dayPath)).body.calls).toMatchObject([
       { bookingId: other.booking.id },
     ]);
@@ -232,7 +226,7 @@ describe("the cost report", () => {
 
   test("omits a refunded booking", async () => {
     const scenario = await createBookedShoot(server);
-    await refundBooking(scenario.booking);
+    await refundBooking(server, scenario.booking);
     expect(await readCostReport(scenario)).toEqual([]);
   });
 

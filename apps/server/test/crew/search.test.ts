@@ -23,7 +23,7 @@ beforeEach(async () => {
   await server.query("update crew_profiles set is_listed = false");
 });
 
-/** Equal scores list the newest account first, so each test creates the expected winner first. */
+/** Equal scores list the newest account first, so each test creates the expected top result first. */
 function addCrew(displayName: string, profile: Record<string, unknown> = {}) {
   return createCrew(server, { displayName, payoutsEnabled: false, ...profile });
 }
@@ -146,7 +146,7 @@ describe("paging", () => {
     expect(await listNames(path)).toEqual(["Second"]);
   });
 
-  test.each(["nonsense", job.id, `99999999999_${job.id}_0`, `1_${job.id}_tomorrow`])(
+  test.each(["malformed", job.id, `99999999999_${job.id}_0`, `1_${job.id}_tomorrow`])(
     "refuses malformed cursor %#",
     async (cursor) => {
       const response = await production.get(`${suggestedPath}?cursor=${cursor}`);

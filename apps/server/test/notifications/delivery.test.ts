@@ -149,11 +149,11 @@ describe("push", () => {
   test.each(["Unregistered", "BadDeviceToken", "Requested entity was not found."])(
     "a token that is reported as %s is dropped",
     async (error) => {
-      relay.errorsByToken.set("fcm:dead", error);
-      const { crew } = await offerPencilToDevices(["fcm:live", "fcm:dead"]);
+      relay.errorsByToken.set("fcm:invalid", error);
+      const { crew } = await offerPencilToDevices(["fcm:valid", "fcm:invalid"]);
       expect((await crew.get("/alert-prefs")).body).toMatchObject({
         deviceCount: 1,
-        pushToken: "fcm:live",
+        pushToken: "fcm:valid",
       });
     },
   );

@@ -66,20 +66,20 @@ describe("a successful card", () => {
   });
 
   test("releases a clashing pencil and notifies its production", async () => {
-    const rival = await createHeldPencil(server, {
+    const competing = await createHeldPencil(server, {
       jobInput: { dates: ["2027-03-04", "2027-03-05"] },
     });
 
-    await createPaidBooking(server, { crew: rival.crew });
+    await createPaidBooking(server, { crew: competing.crew });
 
-    expect(await requireSuccess(rival.production.get(`/pencils/${rival.pencil.id}`))).toMatchObject(
-      {
-        status: "released",
-        lostDates: ["2027-03-04"],
-      },
-    );
-    expect(await listNotifications(server, rival.production, "pencil_released")).toMatchObject([
-      { pencilId: rival.pencil.id },
+    expect(
+      await requireSuccess(competing.production.get(`/pencils/${competing.pencil.id}`)),
+    ).toMatchObject({
+      status: "released",
+      lostDates: ["2027-03-04"],
+    });
+    expect(await listNotifications(server, competing.production, "pencil_released")).toMatchObject([
+      { pencilId: competing.pencil.id },
     ]);
   });
 
@@ -98,7 +98,7 @@ describe("a successful card", () => {
 describe.each(["declined", "cancelled"])("a %s card entry", (outcome) => {
   test("releases and reveals nothing", async () => {
     const scenario = await createOpenCheckout(server);
-    const rival = await createUnpaidBooking(server, { crew: scenario.crew });
+    const competing = await createUnpaidBooking(server, { crew: scenario.crew });
 
     await completeProviderPage(server, scenario.checkout.url, { outcome });
 
@@ -110,7 +110,7 @@ describe.each(["declined", "cancelled"])("a %s card entry", (outcome) => {
     };
     expect(await settleCheckout(scenario)).toMatchObject([{ outcome }]);
     expect(await getBooking(scenario)).toMatchObject(expected);
-    expect(await getBooking(rival)).toMatchObject(expected);
+    expect(await getBooking(competing)).toMatchObject(expected);
     expect(await listLedgerStatuses(server, scenario)).toEqual([]);
   });
 

@@ -56,11 +56,6 @@ export async function listDayStates({ crew }: Scenario): Promise<string[]> {
   return items.map((day: any) => day.state);
 }
 
-/** Moves the clock forward and runs the due work, including the reconciler. */
-export function advanceClock(server: TestServer, durationMs: number) {
-  return server.setClock(new Date(server.clock.now().getTime() + durationMs));
-}
-
 export function postCallback(server: TestServer, request: RequestInit) {
   return fetch(server.url + CALLBACK_PATH, request);
 }

@@ -12,7 +12,6 @@ import {
 import { startTestServer } from "@dailies/test/server";
 
 import {
-  advanceClock,
   expectNotCharged,
   expectPaidOnce,
   getBooking,
@@ -178,7 +177,7 @@ describe("a checkout of several bookings", () => {
     const checkout = await requireSuccess(requestSharedCheckout(first, second));
 
     await completeProviderPage(server, checkout.url, { callback: "never" });
-    await advanceClock(server, MINUTE_MS);
+    await server.advanceClock(MINUTE_MS);
 
     await expectPaidOnce(server, first);
     await expectPaidOnce(server, second);

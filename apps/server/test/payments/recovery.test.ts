@@ -16,7 +16,6 @@ import {
 import { startTestServer } from "@dailies/test/server";
 
 import {
-  advanceClock,
   expectNotCharged,
   expectPaidOnce,
   getBooking,
@@ -55,7 +54,7 @@ describe("a callback", () => {
     const scenario = await createAuthorisedPayment();
     expect((await getBooking(scenario)).status).toBe("awaiting_payment");
 
-    await advanceClock(server, MINUTE_MS);
+    await server.advanceClock(MINUTE_MS);
 
     await expectPaidOnce(server, scenario);
   });
@@ -149,7 +148,7 @@ describe("a capture", () => {
 
     const restartedServer = await server.startSecondServer();
     onTestFinished(() => restartedServer.stop());
-    await advanceClock(restartedServer, MINUTE_MS);
+    await restartedServer.advanceClock(MINUTE_MS);
 
     await expectPaidOnce(server, scenario);
   });
@@ -212,7 +211,7 @@ describe("while a payment is capturing", () => {
       isCapturing: true,
     });
     vi.restoreAllMocks();
-    await advanceClock(server, MINUTE_MS);
+    await server.advanceClock(MINUTE_MS);
 
     await expectPaidOnce(server, scenario);
   });
@@ -238,16 +237,16 @@ describe("while a payment is capturing", () => {
 
   test("it owns its days", async () => {
     const { crew } = await createCapturingPayment();
-    const rival = await createUnpaidBooking(server, { crew });
+    const competing = await createUnpaidBooking(server, { crew });
 
-    expect((await requestCheckout(rival)).body.code).toBe("days_taken");
+    expect((await requestCheckout(competing)).body.code).toBe("days_taken");
   });
 
   test("it owns its place on the job", async () => {
     const { production, job } = await createCapturingPayment();
-    const rival = await createUnpaidBooking(server, { production, job });
+    const competing = await createUnpaidBooking(server, { production, job });
 
-    expect((await requestCheckout(rival)).body.code).toBe("job_full");
+    expect((await requestCheckout(competing)).body.code).toBe("job_full");
   });
 });
 
@@ -284,7 +283,7 @@ describe("a provider failure", () => {
     expect(await listLedgerStatuses(server, scenario)).toEqual(["authorised", "captured"]);
 
     vi.restoreAllMocks();
-    await advanceClock(server, MINUTE_MS);
+    await server.advanceClock(MINUTE_MS);
 
     await expectPaidOnce(server, scenario);
   });

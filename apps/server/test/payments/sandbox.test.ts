@@ -13,7 +13,7 @@ import {
 } from "@dailies/test/fixtures";
 import { startTestServer } from "@dailies/test/server";
 
-import { advanceClock, getPaymentId, requestCheckout, settleCheckout } from "./helpers";
+import { getPaymentId, requestCheckout, settleCheckout } from "./helpers";
 
 const CARD_FIELDS = { cardNumber: TEST_CARDS.success.number, expiry: "12/34", securityCode: "123" };
 
@@ -114,7 +114,7 @@ describe("a refund", () => {
     const paymentId = await payWithCard("refund_pending");
     expect(await provider.refundPayment(paymentId)).toBe("refund_pending");
 
-    await advanceClock(server, MINUTE_MS);
+    await server.advanceClock(MINUTE_MS);
 
     expect(await provider.getPaymentStatus(paymentId)).toBe("refunded");
   });

@@ -18,7 +18,7 @@ import {
 } from "@dailies/test/fixtures";
 import { startTestServer } from "@dailies/test/server";
 
-import { advanceClock, getBooking, listDayStates, listLedgerStatuses } from "../payments/helpers";
+import { getBooking, listDayStates, listLedgerStatuses } from "../payments/helpers";
 
 type Scenario = Awaited<ReturnType<typeof createUnpaidBooking>>;
 
@@ -155,7 +155,7 @@ describe("a refund that the provider has not confirmed", () => {
     const scenario = await payWithCard("refund_pending");
     await requestRefund(scenario);
 
-    await advanceClock(server, 2 * MINUTE_MS);
+    await server.advanceClock(2 * MINUTE_MS);
 
     await expectRefundedOnce(scenario);
   });
@@ -168,7 +168,7 @@ describe("a refund that the provider has not confirmed", () => {
     });
     await requireSuccess(requestRefund(scenario));
 
-    await advanceClock(server, MINUTE_MS);
+    await server.advanceClock(MINUTE_MS);
 
     await expectRefundedOnce(scenario);
   });
@@ -193,7 +193,7 @@ describe("a refund that the provider has not confirmed", () => {
     await requestRefund(scenario);
     expect(await findListedFlags(scenario, "attention")).toBeUndefined();
 
-    await advanceClock(server, 10 * MINUTE_MS);
+    await server.advanceClock(10 * MINUTE_MS);
 
     expect(await findListedFlags(scenario, "attention")).toEqual(["payment_unresolved"]);
   });

@@ -10,6 +10,7 @@ import {
   listNotifications,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { refundBooking } from "@dailies/test/refunds";
 import {
   createEndedBooking,
   createReview,
@@ -24,14 +25,6 @@ beforeEach(() => server.setClock(TEST_START_TIME, { runDueWork: false }));
 
 async function listItems(user: TestUser, path: string) {
   return (await requireSuccess(user.get(path))).items;
-}
-
-async function refundBooking(booking: { id: string }) {
-  const staff = await createStaff(server);
-  await requireSuccess(
-    staff.post(`/staff/bookings/${booking.id}/refund`, { reason: "Shoot cancelled" }),
-  );
-  await server.drainTasks();
 }
 
 describe("when a review opens", () => {
@@ -161,7 +154,7 @@ describe("writing a review", () => {
 
   test("a refunded booking cannot be reviewed", async () => {
     const { crew, booking } = await createEndedBooking(server);
-    await refundBooking(booking);
+    await refundBooking(server, booking);
     expect((await postReview(crew, booking)).body.code).toBe("booking_refunded");
     expect(await listItems(crew, "/reviews/pending")).toEqual([]);
   });
@@ -203,7 +196,7 @@ describe("ratings", () => {
     const { crew, production, booking } = await createEndedBooking(server);
     await createReview(crew, booking);
     await createReview(production, booking);
-    await refundBooking(booking);
+    await refundBooking(server, booking);
     expect((await crew.get("/profile")).body).toMatchObject({ ratingAvg: 0, ratingCount: 0 });
     expect((await production.get("/company")).body).toMatchObject({ ratingAvg: 0, ratingCount: 0 });
     expect(await listItems(production, `/crew/${crew.userId}/reviews`)).toEqual([]);

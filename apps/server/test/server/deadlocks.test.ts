@@ -61,7 +61,7 @@ test("a transaction that loses a deadlock runs again", async () => {
 test("a deletion does not deadlock with its user reading a thread", async () => {
   const { crew, production, thread } = await createThread(server);
   await sendMessages(server, production, thread, "Are you free?");
-  await server.setClock(new Date(server.clock.now().getTime() + MINUTE_MS));
+  await server.advanceClock(MINUTE_MS);
 
   const statuses = await sendBehindLock(
     `select from notifications where user_id = '${crew.userId}' and type = 'message_unread' for update`,

@@ -140,9 +140,9 @@ describe("staff command", () => {
   });
 
   test("remove revokes access", async () => {
-    await runBundle("staff-command.js", ["add", "leaver@example.com"]);
-    await runBundle("staff-command.js", ["remove", "leaver@example.com"]);
-    expect(await listStaffEmails()).not.toContain("leaver@example.com");
+    await runBundle("staff-command.js", ["add", "former-staff@example.com"]);
+    await runBundle("staff-command.js", ["remove", "former-staff@example.com"]);
+    expect(await listStaffEmails()).not.toContain("former-staff@example.com");
   });
 
   test("remove fails for an address that is not staff", async () => {

@@ -9,9 +9,9 @@ import {
   createHeldPencil,
   createPaidBooking,
   createProduction,
-  createStaff,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { refundBooking } from "@dailies/test/refunds";
 import { startTestServer } from "@dailies/test/server";
 import { createShoot, SHOOT_INPUT } from "@dailies/test/shoots";
 
@@ -183,10 +183,8 @@ describe("moving a shoot with a paid booking", () => {
     const scenario = await setUpShoot();
     const { booking } = await createPaidBooking(server, scenario);
     await requireSuccess(scenario.move());
-    const staff = await createStaff(server);
 
-    await requireSuccess(staff.post(`/staff/bookings/${booking.id}/refund`, { reason: "Moved." }));
-    await server.drainTasks();
+    await refundBooking(server, booking);
 
     expect(await scenario.getRole()).toMatchObject({
       dates: NEW_DATES,

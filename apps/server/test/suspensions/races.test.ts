@@ -17,6 +17,7 @@ import {
   PROFILE_INPUT,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { suspendPerson } from "@dailies/test/moderation";
 import { startTestServer, type TestUser } from "@dailies/test/server";
 
 const FORBIDDEN = { status: 403 };
@@ -37,10 +38,6 @@ afterAll(() => server.stop());
 
 const staff = await createStaff(server);
 
-function suspendUser({ userId }: TestUser) {
-  return requireSuccess(staff.post(`/staff/people/${userId}/suspend`, { reason: "No-shows." }));
-}
-
 /** Returns the context of a request by `user` that has just passed authentication. */
 async function authenticateUser({ token }: TestUser): Promise<ActorContext> {
   const actor = await server.auth.findActor(new Headers({ authorization: `Bearer ${token}` }));
@@ -50,7 +47,7 @@ async function authenticateUser({ token }: TestUser): Promise<ActorContext> {
 describe("a request that was authenticated before its user's suspension", () => {
   async function authenticateThenSuspend(user: TestUser): Promise<ActorContext> {
     const context = await authenticateUser(user);
-    await suspendUser(user);
+    await suspendPerson(staff, user);
     return context;
   }
 
@@ -96,7 +93,7 @@ test("a request that was authenticated before its user left the company cannot p
 test("the last active member cannot leave an open job to a suspended colleague", async () => {
   const owner = await createProduction(server);
   await createJob(owner);
-  await suspendUser(await createColleague(server, owner));
+  await suspendPerson(staff, await createColleague(server, owner));
 
   expect((await owner.post("/company/leave")).body.code).toBe("company_has_work");
 });
@@ -107,7 +104,7 @@ describe("a capture that is refused", () => {
     ["production", "released"],
   ] as const)("after the %s was suspended leaves the pencil %s", async (side, expectedStatus) => {
     const scenario = await createOpenCheckout(server);
-    beforeCapture = () => suspendUser(scenario[side]);
+    beforeCapture = () => suspendPerson(staff, scenario[side]);
 
     await completeProviderPage(server, scenario.checkout.url, { card: "capture_refused" });
 

@@ -66,16 +66,16 @@ describe.each([
   ["other crew", () => createCrew(server, { payoutsEnabled: false })],
   ["another production", () => createProduction(server)],
   ["staff", () => createStaff(server)],
-])("%s", (_name, createOutsider) => {
+])("%s", (_name, createNonMember) => {
   test("gets 404 from every route and event of a thread", async () => {
     const { thread } = await createThread(server);
-    const outsider = await createOutsider();
-    const socket = await server.connectSocket(outsider);
+    const nonMember = await createNonMember();
+    const socket = await server.connectSocket(nonMember);
 
     const results = await Promise.all([
-      outsider.get(`/threads/${thread.id}`),
-      outsider.get(`/threads/${thread.id}/messages`),
-      outsider.post(`/threads/${thread.id}/read`, { sequence: 1 }),
+      nonMember.get(`/threads/${thread.id}`),
+      nonMember.get(`/threads/${thread.id}/messages`),
+      nonMember.post(`/threads/${thread.id}/read`, { sequence: 1 }),
       socket.emitWithAck("thread:join", { threadId: thread.id }),
       socket.emitWithAck("message:send", buildMessageInput(thread, "Hello")),
     ]);
@@ -85,7 +85,7 @@ describe.each([
 
   test("cannot find a thread by its job and crew member", async () => {
     const scenario = await createThread(server);
-    await expect(openThread(await createOutsider(), scenario)).rejects.toThrow(/received 40[34]/);
+    await expect(openThread(await createNonMember(), scenario)).rejects.toThrow(/received 40[34]/);
   });
 });
 

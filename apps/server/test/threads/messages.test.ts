@@ -4,9 +4,8 @@ import {
   completeProviderPage,
   createOpenCheckout,
   createPaidBooking,
-  createStaff,
-  requireSuccess,
 } from "@dailies/test/fixtures";
+import { refundBooking } from "@dailies/test/refunds";
 import { startTestServer } from "@dailies/test/server";
 import {
   buildMessageInput,
@@ -178,11 +177,7 @@ describe("masking", () => {
   test("a refund masks later messages again", async () => {
     const scenario = await createPaidBooking(server);
     const thread = await openThread(scenario.crew, scenario);
-    const staff = await createStaff(server);
-    await requireSuccess(
-      staff.post(`/staff/bookings/${scenario.booking.id}/refund`, { reason: "Shoot cancelled." }),
-    );
-    await server.drainTasks();
+    await refundBooking(server, scenario.booking);
     expect((await sendMessages(server, scenario.crew, thread, CONTACT_TEXT)).message.text).toBe(
       MASKED_TEXT,
     );

@@ -10,7 +10,7 @@ const OPERATIONS_BETWEEN_CUTS = 15;
 const MAIL_OUTAGE_OPERATION_COUNT = 60;
 const TIMEOUT_MARGIN_MS = 200;
 
-/** Terminates the servers' connections to the run's own database, and waits until they are gone. */
+/** Terminates the servers' connections to the run's own database, and waits until they close. */
 async function terminateConnections({ cluster: { pool } }: FaultContext): Promise<void> {
   const { rows } = await pool.query(
     `select pid, pg_terminate_backend(pid) from pg_stat_activity

@@ -58,10 +58,10 @@ export function defineRequest<Name extends Route>(
     const values: Record<string, string> = { id, date: random.pickItem(dates), ...params?.(input) };
     const requestLine = name.replace(/\{(\w+)\}/g, (_match, key) => String(values[key]));
     const requestBody = body?.(input) ?? undefined;
-    const send = () => callApi(market, account, requestLine, requestBody);
-    if (!random.drawBoolean(DOUBLE_SUBMIT_PROBABILITY)) return send();
+    const sendRequest = () => callApi(market, account, requestLine, requestBody);
+    if (!random.drawBoolean(DOUBLE_SUBMIT_PROBABILITY)) return sendRequest();
 
-    const [first, second] = await Promise.all([send(), send()]);
+    const [first, second] = await Promise.all([sendRequest(), sendRequest()]);
     return first.errorCode ? second : first;
   }
   return { ...operation, name, run };

@@ -20,9 +20,9 @@ function selectCheckouts(paymentCondition?: string): string {
   const columns = `checkout_id as id,
     (select company_id from bookings where id = booking_id) as "companyId",
     array(
-      select rival_payments.checkout_id from bookings
-      join bookings rivals on rivals.job_id = bookings.job_id or rivals.crew_user_id = bookings.crew_user_id
-      join payments rival_payments on rival_payments.booking_id = rivals.id and rival_payments.status = 'open'
+      select competing_payments.checkout_id from bookings
+      join bookings competing_bookings on competing_bookings.job_id = bookings.job_id or competing_bookings.crew_user_id = bookings.crew_user_id
+      join payments competing_payments on competing_payments.booking_id = competing_bookings.id and competing_payments.status = 'open'
       where bookings.id = payments.booking_id
     ) as ids`;
   return selectRecent("payments", columns, paymentCondition);
@@ -36,11 +36,11 @@ function submitCard({ cluster: { provider }, random }: Market, checkoutId: strin
   return sendHttpRequest(`${provider.url}/complete`, { method: "POST", body });
 }
 
-async function submitRivalCards({ market, id, ids }: OperationInput) {
-  const rivalIds = ids.filter((checkoutId) => checkoutId !== id);
+async function submitCompetingCards({ market, id, ids }: OperationInput) {
+  const competingIds = ids.filter((checkoutId) => checkoutId !== id);
   const [response] = await Promise.all([
     submitCard(market, id),
-    ...rivalIds.map((checkoutId) => submitCard(market, checkoutId)),
+    ...competingIds.map((checkoutId) => submitCard(market, checkoutId)),
   ]);
   return response;
 }
@@ -89,11 +89,11 @@ export const paymentOperations: Operation[] = [
     body: ({ id }) => ({ bookingIds: [id] }),
   }),
   {
-    name: "Pay at the same time as every rival",
+    name: "Pay at the same time as every competing checkout",
     weight: 20,
     actor: "production",
     subject: OPEN_CHECKOUTS,
-    run: submitRivalCards,
+    run: submitCompetingCards,
   },
   {
     name: "Pay and return at the same time",

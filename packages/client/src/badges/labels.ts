@@ -2,12 +2,12 @@ import type { Badge, CrewProfile } from "@dailies/api/types.gen";
 import { BADGE_NAMES, BADGE_REMINDER_DAYS, type BadgeType } from "@dailies/rules/badges";
 import { formatFullDate } from "@dailies/rules/date-format";
 import { countDaysBetween, type IsoDate } from "@dailies/rules/dates";
-import { LIMITS } from "@dailies/rules/limits";
+import { formatMegabytes, LIMITS } from "@dailies/rules/limits";
 
 export const BADGES_INTRODUCTION =
   "Productions search for verified badges. Only our staff see your documents.";
 
-export const DOCUMENT_HINT = `A photo or a PDF, up to ${LIMITS.uploadBytes / 1024 ** 2} MB.`;
+export const DOCUMENT_HINT = `A photo or a PDF, up to ${formatMegabytes(LIMITS.uploadBytes)}.`;
 
 const BADGE_STATUS_TAGS = {
   none: { label: "Not added", tone: "neutral" },

@@ -1,4 +1,4 @@
-import { addDays, type IsoDate, MINUTE_MS } from "@dailies/rules/dates";
+import { addDays, type IsoDate, MINUTE_MS, toIsoDate } from "@dailies/rules/dates";
 
 // Android stores an all-day event from one UTC midnight to the next. iOS takes its days from the
 // device's time zone, and includes the day of `endDate`.
@@ -27,5 +27,5 @@ export function toAllDayTimes(date: IsoDate, platform: string): AllDayTimes {
 
 export function toAllDayDate(startDate: Date, platform: string): IsoDate {
   const offsetMinutes = platform === "android" ? 0 : startDate.getTimezoneOffset();
-  return new Date(startDate.getTime() - offsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
+  return toIsoDate(startDate.getTime() - offsetMinutes * MINUTE_MS);
 }

@@ -27,7 +27,7 @@ type AgendaRow = { id: string; dates: IsoDate[] } & (
 function listPencilRows(
   { pencils }: Calendar,
   days: CalendarDay[],
-  describe: (pencil: Pencil, dates: IsoDate[]) => string,
+  describeRow: (pencil: Pencil, dates: IsoDate[]) => string,
 ) {
   return pencils.flatMap((pencil) => {
     const dates = days.map((day) => day.date).filter((date) => pencil.dates.includes(date));
@@ -40,7 +40,7 @@ function listPencilRows(
       tileText: String(getDayOfMonth(firstDate)),
       companyName: pencil.company.name,
       jobTitle: pencil.job.title,
-      detail: describe(pencil, dates),
+      detail: describeRow(pencil, dates),
     };
     return { id: entry.id, dates, entry };
   });
@@ -50,8 +50,8 @@ function listPencilRows(
 export function listClashes({ query: { data: calendar }, today }: MonthView): CalendarEntry[] {
   if (!calendar) return [];
   const busyDays = calendar.items.filter((day) => day.date >= today && day.sourceIds.length > 0);
-  const describe = (_: Pencil, dates: IsoDate[]) => `Clashes on ${summariseDates(dates, today)}`;
-  return listPencilRows(calendar, busyDays, describe).map((row) => row.entry);
+  const describeRow = (_: Pencil, dates: IsoDate[]) => `Clashes on ${summariseDates(dates, today)}`;
+  return listPencilRows(calendar, busyDays, describeRow).map((row) => row.entry);
 }
 
 function formatTotal(label: string, total: DiaryTotals["month"] | undefined, isPending: boolean) {
@@ -82,11 +82,11 @@ export function useAgenda({ query: calendarQuery, month, today, isCurrentMonth }
 
   const monthEnd = getMonthEnd(month);
   const days = calendar.items.filter(({ date }) => date >= month && date <= monthEnd);
-  const describe = ({ status, dates }: Pencil) =>
+  const describeRow = ({ status, dates }: Pencil) =>
     `${PENCIL_STATUS_LABELS[status]} · ${summariseDates(dates, today)}`;
   const notes = listDiaryNotes(client, { diary, calendar, days });
   const rows: AgendaRow[] = [
-    ...listPencilRows(calendar, days, describe),
+    ...listPencilRows(calendar, days, describeRow),
     ...notes.map((note) => ({ id: note.id, dates: note.dates, note })),
   ];
   const data = {

@@ -1,5 +1,5 @@
 /** Serialises arrays as `name[]=`, because the server parses a single `name=` as a scalar. */
-export function serializeQuery(query: Record<string, unknown>): string {
+export function serialiseQuery(query: Record<string, unknown>): string {
   return Object.entries(query)
     .flatMap(([name, value]) => {
       if (value === undefined || value === null) return [];

@@ -4,12 +4,12 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Fetch = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
 
-/** Combines the signals by hand, because Safari before 17.4 lacks `AbortSignal.any`. */
+/** Combines the signals with a listener, because Safari before 17.4 lacks `AbortSignal.any`. */
 export async function fetchWithTimeout(fetch: Fetch, request: Request, timeoutMs: number) {
   const controller = new AbortController();
-  const abort = () => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  request.signal.addEventListener("abort", abort);
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  request.signal.addEventListener("abort", abortRequest);
   try {
     return await fetch(request, { signal: controller.signal });
   } catch (error) {

@@ -8,3 +8,10 @@ export function useCancelJob(id: string) {
     mutationFn: () => http.POST("/jobs/{id}/cancel", { params: { path: { id } } }),
   });
 }
+
+export function useAddPlace(jobId: string) {
+  const { http } = useClient();
+  return useMutation({
+    mutationFn: () => http.POST("/jobs/{id}/places", { params: { path: { id: jobId } } }),
+  });
+}

@@ -5,7 +5,7 @@ import type { BookingDetail, Checkout } from "@dailies/api/types.gen";
 import type { Client } from "../client";
 import { getErrorMessage, hasStatus } from "../http/api-error";
 import { readData } from "../http/read-data";
-import { settleCheckout } from "./checkout-calls";
+import { settleCheckout } from "./checkouts";
 
 const SETTLE_INTERVAL_MS = 3000;
 

@@ -22,3 +22,17 @@ export const REPORT_REASON_OPTIONS = REPORT_REASONS.map((value) => ({
 export function getReportLabel(subjectType: ReportSubjectType): string {
   return `Report ${REPORT_SUBJECT_LABELS[subjectType].toLowerCase()}`;
 }
+
+const HIDE_EFFECTS = {
+  job: "The job is cancelled and its text removed. Its pencils are released; paid bookings stand.",
+  message: "Both sides will see that the message was removed.",
+  review: "The review stops showing and no longer counts towards the rating.",
+};
+
+export function getHideConfirmation(contentType: keyof typeof HIDE_EFFECTS) {
+  return {
+    title: `Hide this ${contentType}?`,
+    description: `${HIDE_EFFECTS[contentType]} This cannot be undone. The report moves to Upheld.`,
+    confirmLabel: "Hide",
+  };
+}

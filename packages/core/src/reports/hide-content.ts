@@ -36,4 +36,4 @@ async function hideReview(tx: Context, reviewId: string): Promise<void> {
   await broadcastCompanyUpdate(tx, review.companyId);
 }
 
-export const CONTENT_HIDERS = { job: hideJob, message: hideMessage, review: hideReview };
+export const HIDE_HANDLERS = { job: hideJob, message: hideMessage, review: hideReview };

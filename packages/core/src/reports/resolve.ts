@@ -19,7 +19,7 @@ import { ConflictError, NotFoundError } from "../refusal";
 import { loadPeople } from "../suspensions/people";
 import { suspendPerson } from "../suspensions/suspend";
 import { runTransaction } from "../transaction";
-import { CONTENT_HIDERS } from "./hide-content";
+import { HIDE_HANDLERS } from "./hide-content";
 
 async function attachPeople(context: ActorContext, rows: ReportRow[]): Promise<StaffReport[]> {
   const userIds = rows.flatMap((row) => [row.reporterUserId, row.reportedUserId]);
@@ -74,7 +74,7 @@ export async function hideReportedContent(
     throw new ConflictError("not_content", "To hide a person or a production, suspend them.");
   }
   return runTransaction(context, async (tx) => {
-    await CONTENT_HIDERS[subjectType](tx, subjectId);
+    await HIDE_HANDLERS[subjectType](tx, subjectId);
     // Reports are locked after diaries, as in a deletion. The refusal rolls the hiding back.
     if ((await lockReport(tx.db, reportId))?.isHidden) {
       throw new ConflictError("already_hidden", "This has already been hidden.");

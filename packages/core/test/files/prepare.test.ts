@@ -7,7 +7,7 @@ function createImage(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: "white" } });
 }
 
-function createSidewaysPhoto(): Promise<Buffer> {
+function createRotatedPhoto(): Promise<Buffer> {
   return createImage(40, 20)
     .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 30/1 0/1" } })
     .withMetadata({ orientation: 6 })
@@ -25,14 +25,14 @@ async function readPreparedMetadata(photo: Buffer) {
 }
 
 test("a sideways photo is turned upright", async () => {
-  expect(await readPreparedMetadata(await createSidewaysPhoto())).toMatchObject({
+  expect(await readPreparedMetadata(await createRotatedPhoto())).toMatchObject({
     width: 20,
     height: 40,
   });
 });
 
 test("a photo loses its GPS tags", async () => {
-  const photo = await createSidewaysPhoto();
+  const photo = await createRotatedPhoto();
   expect((await sharp(photo).metadata()).exif).toBeDefined();
   expect((await readPreparedMetadata(photo)).exif).toBeUndefined();
 });
@@ -51,7 +51,7 @@ test("a photo whose header declares over 100 megapixels is refused", async () =>
 });
 
 test("a truncated photo is refused", async () => {
-  const photo = await createSidewaysPhoto();
+  const photo = await createRotatedPhoto();
   await expect(prepareContent(photo.subarray(0, 60))).rejects.toThrow("damaged");
 });
 

@@ -76,7 +76,7 @@ export function hasExplicitReferenceLabel(textBefore: string): boolean {
   return EXPLICIT_REFERENCE_LABEL.test(textBefore);
 }
 
-export function mentionsReference(text: string): boolean {
+export function hasReferenceMention(text: string): boolean {
   return REFERENCE_MENTION.test(text);
 }
 

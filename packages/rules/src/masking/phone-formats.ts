@@ -3,7 +3,7 @@ import {
   hasReferenceLabel,
   isCallTime,
   isNumberList,
-  mentionsReference,
+  hasReferenceMention,
 } from "./ordinary-numbers";
 import { buildAlternation, buildWordPattern } from "./patterns";
 
@@ -125,7 +125,7 @@ function isUkMobileWithoutZero({ digits, groups, textBefore, textAfter }: PhoneC
     !JOINED_TO_NUMBER.test(textBefore) &&
     !CODE_PREFIX.test(textBefore) &&
     !hasReferenceLabel(textBefore) &&
-    (groups.length > 1 || !mentionsReference(`${textBefore} ${textAfter}`))
+    (groups.length > 1 || !hasReferenceMention(`${textBefore} ${textAfter}`))
   );
 }
 

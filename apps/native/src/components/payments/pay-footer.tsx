@@ -6,8 +6,8 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { usePayBooking } from "@/payments/use-pay-booking";
 import type { BookingDetail } from "@dailies/api/types.gen";
+import { useAddPlace } from "@dailies/client/jobs/mutations";
 import { usePaymentConfirmation } from "@dailies/client/payments/confirmation";
-import { useAddPlace } from "@dailies/client/payments/mutations";
 
 export function PayFooter({ booking }: { booking: BookingDetail }) {
   const { payLabel, canPay } = usePaymentConfirmation(booking);

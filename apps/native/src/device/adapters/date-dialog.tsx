@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
-import type { IsoDate } from "@dailies/rules/dates";
+import { type IsoDate, toIsoDate } from "@dailies/rules/dates";
 
 import type { DateDialogProps } from "../pickers";
 
@@ -14,9 +14,8 @@ function toPickerDate(date: IsoDate): Date {
   return new Date(`${date}T12:00:00`);
 }
 
-function toIsoDate(date: Date): IsoDate {
-  const utcDate = new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
-  return utcDate.toISOString().slice(0, 10);
+function parsePickerDate(date: Date): IsoDate {
+  return toIsoDate(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
 }
 
 function AndroidDateDialog({ initialDate, minDate, onClose }: DateDialogProps) {
@@ -25,7 +24,7 @@ function AndroidDateDialog({ initialDate, minDate, onClose }: DateDialogProps) {
       mode: "date",
       value: toPickerDate(initialDate),
       minimumDate: toPickerDate(minDate),
-      onValueChange: (_event, date) => onClose(toIsoDate(date)),
+      onValueChange: (_event, date) => onClose(parsePickerDate(date)),
       onDismiss: () => onClose(null),
     }),
   );
@@ -53,7 +52,7 @@ function IosDateDialog({ title, initialDate, minDate, onClose }: DateDialogProps
         style={{ alignSelf: "center" }}
         value={toPickerDate(selectedDate)}
         minimumDate={toPickerDate(minDate)}
-        onValueChange={(_event, date) => setSelectedDate(toIsoDate(date))}
+        onValueChange={(_event, date) => setSelectedDate(parsePickerDate(date))}
       />
     </Sheet>
   );

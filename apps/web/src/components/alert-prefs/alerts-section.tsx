@@ -1,6 +1,6 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 
-import { SettingsSection } from "@/components/settings/settings-section";
+import { SettingsSection } from "@/components/ui/settings-section";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { ALERTS_TITLE } from "@dailies/client/alert-prefs/labels";
 import { getAlertPrefsQuery } from "@dailies/client/alert-prefs/queries";

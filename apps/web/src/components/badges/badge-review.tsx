@@ -71,7 +71,7 @@ export function BadgeReview({ badge, onMove }: BadgeReviewProps) {
           variant="primary"
           icon={IconCheck}
           isPending={approval.isPending}
-          // The second click of a double click could land on the next upload's button.
+          // The second click of a double click could activate the next upload's button.
           onClick={({ detail: clickCount }) => clickCount < 2 && approveBadge()}
         >
           Approve

@@ -2,7 +2,7 @@ import { DayButton, type DayButtonProps, DayPicker, type Modifiers } from "react
 
 import { DAY_STATE_CLASSES } from "@/components/ui/day-cell";
 import { cn } from "@/lib/cn";
-import { toIsoDate, toUtcDate } from "@/lib/utc-dates";
+import { parsePickerDate, toPickerDate } from "@/lib/picker-dates";
 import type { MonthView } from "@dailies/client/calendar/month-view";
 import { findCalendarDay } from "@dailies/client/calendar/queries";
 import { DAY_STATE_LABELS, DAY_STATES, type DayState } from "@dailies/rules/availability";
@@ -15,7 +15,7 @@ function findDayState(modifiers: Modifiers): DayState | undefined {
 
 function labelDayButton(date: Date, modifiers: Modifiers): string {
   const state = findDayState(modifiers);
-  const dayName = formatLongDay(toIsoDate(date));
+  const dayName = formatLongDay(parsePickerDate(date));
   return state ? `${dayName}, ${DAY_STATE_LABELS[state]}` : dayName;
 }
 
@@ -44,7 +44,7 @@ function StateDayButton(props: DayButtonProps) {
 export function MonthGrid({ view }: { view: MonthView }) {
   const stateMatchers = DAY_STATES.map((state) => [
     state,
-    (date: Date) => findCalendarDay(view.query.data, toIsoDate(date))?.state === state,
+    (date: Date) => findCalendarDay(view.query.data, parsePickerDate(date))?.state === state,
   ]);
   return (
     <DayPicker
@@ -53,12 +53,12 @@ export function MonthGrid({ view }: { view: MonthView }) {
       hideNavigation
       timeZone="UTC"
       weekStartsOn={1}
-      today={toUtcDate(view.today)}
-      month={toUtcDate(view.month)}
-      endMonth={toUtcDate(view.maxDate)}
-      selected={toUtcDate(view.selectedDate)}
-      onMonthChange={(month) => view.selectMonth(toIsoDate(month))}
-      onSelect={(date) => view.selectDate(toIsoDate(date))}
+      today={toPickerDate(view.today)}
+      month={toPickerDate(view.month)}
+      endMonth={toPickerDate(view.maxDate)}
+      selected={toPickerDate(view.selectedDate)}
+      onMonthChange={(month) => view.selectMonth(parsePickerDate(month))}
+      onSelect={(date) => view.selectDate(parsePickerDate(date))}
       modifiers={Object.fromEntries(stateMatchers)}
       labels={{ labelDayButton }}
       components={{ DayButton: StateDayButton }}

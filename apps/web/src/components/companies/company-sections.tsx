@@ -1,5 +1,5 @@
 import { PhoneField } from "@/components/accounts/phone-field";
-import { SettingsSection } from "@/components/settings/settings-section";
+import { SettingsSection } from "@/components/ui/settings-section";
 import { TextareaField, TextField } from "@/components/ui/text-field";
 import type { CompanyForm } from "@dailies/client/companies/company-form";
 import { COMPANY_SECTIONS } from "@dailies/client/companies/labels";

@@ -1,7 +1,7 @@
 import { toast } from "sonner";
 
-import { SettingsSection } from "@/components/settings/settings-section";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { SettingsSection } from "@/components/ui/settings-section";
 import { TextareaField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { useBioForm } from "@dailies/client/cvs/forms";

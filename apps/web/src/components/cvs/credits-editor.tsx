@@ -1,8 +1,8 @@
 import { IconEdit, IconPlus, IconTrash } from "@tabler/icons-react";
 
-import { SettingsSection } from "@/components/settings/settings-section";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { SettingsSection } from "@/components/ui/settings-section";
 import type { Credit } from "@dailies/api/types.gen";
 import { CV_SECTIONS, getRemoveCreditConfirmation } from "@dailies/client/cvs/labels";
 import { useRemoveCredit } from "@dailies/client/cvs/mutations";

@@ -2,11 +2,11 @@ import { IconPhoto } from "@tabler/icons-react";
 import { type ChangeEvent, useRef } from "react";
 
 import { UploadProgress } from "@/components/files/upload-progress";
-import { SettingsSection } from "@/components/settings/settings-section";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { FieldError } from "@/components/ui/field-error";
+import { SettingsSection } from "@/components/ui/settings-section";
 import { getAccountName } from "@dailies/client/accounts/labels";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { CV_SECTIONS, REMOVE_PHOTO_CONFIRMATION } from "@dailies/client/cvs/labels";

@@ -12,8 +12,8 @@ import { Notice } from "@/components/ui/notice";
 import { Fact } from "@/components/ui/page-header";
 import { PriceLines } from "@/components/ui/price-lines";
 import type { BookingDetail } from "@dailies/api/types.gen";
+import { useAddPlace } from "@dailies/client/jobs/mutations";
 import { getPaymentNotice, usePaymentConfirmation } from "@dailies/client/payments/confirmation";
-import { useAddPlace } from "@dailies/client/payments/mutations";
 import { useItemisedTable } from "@dailies/client/payments/price-lines";
 
 import { Payee } from "./payee";

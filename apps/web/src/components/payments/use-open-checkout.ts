@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { useClient } from "@dailies/client/context";
-import { openCheckout } from "@dailies/client/payments/checkout-calls";
+import { openCheckout } from "@dailies/client/payments/checkouts";
 
 /** Opens a checkout and sends the browser to the provider's card page. */
 export function useOpenCheckout(input: { bookingIds: string[]; expectedTotalPence: number }) {

@@ -1,7 +1,7 @@
 import { IconPlus, IconTrash } from "@tabler/icons-react";
 
-import { SettingsSection } from "@/components/settings/settings-section";
 import { Button } from "@/components/ui/button";
+import { SettingsSection } from "@/components/ui/settings-section";
 import { MoneyField, TextField } from "@/components/ui/text-field";
 import { PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import { getKitEditor, type ProfileForm } from "@dailies/client/profiles/profile-form";

@@ -1,6 +1,6 @@
 import { DayRateField } from "@/components/rate-minimums/day-rate-field";
 import { RoleFields } from "@/components/roles/role-fields";
-import { SettingsSection } from "@/components/settings/settings-section";
+import { SettingsSection } from "@/components/ui/settings-section";
 import { TextField } from "@/components/ui/text-field";
 import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import type { ProfileForm } from "@dailies/client/profiles/profile-form";

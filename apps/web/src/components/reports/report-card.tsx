@@ -7,15 +7,10 @@ import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { StaffReport } from "@dailies/api/types.gen";
+import { getHideConfirmation } from "@dailies/client/reports/labels";
 import { useDecideReport } from "@dailies/client/reports/mutations";
 import { formatInstant } from "@dailies/rules/date-format";
 import { isContentType, REPORT_REASON_LABELS, REPORT_SUBJECT_LABELS } from "@dailies/rules/reports";
-
-const HIDE_EFFECTS = {
-  job: "The job is cancelled and its text removed. Its pencils are released; paid bookings stand.",
-  message: "Both sides will see that the message was removed.",
-  review: "The review stops showing and no longer counts towards the rating.",
-};
 
 function ReportActions({ report }: { report: StaffReport }) {
   const dismiss = useDecideReport(report.id, "dismiss");
@@ -30,9 +25,7 @@ function ReportActions({ report }: { report: StaffReport }) {
       )}
       {isContentType(subjectType) && !report.isHidden && (
         <ConfirmDialog
-          title={`Hide this ${subjectType}?`}
-          description={`${HIDE_EFFECTS[subjectType]} This cannot be undone. The report moves to Upheld.`}
-          confirmLabel="Hide"
+          {...getHideConfirmation(subjectType)}
           trigger={
             <Button size="sm" icon={IconEyeOff}>
               Hide {subjectType}

@@ -6,6 +6,7 @@ import { TextField } from "@/components/ui/text-field";
 import { focusElement } from "@/lib/focus-element";
 import { getErrorMessage } from "@dailies/client/http/api-error";
 import { useResendSignInCode, useSignInCodeForm } from "@dailies/client/sessions/browser-sign-in";
+import { SIGN_IN_CODE } from "@dailies/rules/sessions";
 
 interface CodeStepProps {
   email: string;
@@ -21,7 +22,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
       <PageHeader eyebrow="Sign in" title="Check your e-mail">
         <p className="min-w-0">
           We sent a code to <strong className="text-foreground font-semibold">{email}</strong>. It
-          works once, for ten minutes.
+          works once, for {SIGN_IN_CODE.lifetimeMinutes} minutes.
         </p>
       </PageHeader>
       <Form form={form}>

@@ -1,7 +1,7 @@
 import { IconChevronLeft, IconChevronRight } from "@tabler/icons-react";
 import { type ChevronProps, DayPicker } from "react-day-picker";
 
-import { toIsoDate, toUtcDate } from "@/lib/utc-dates";
+import { parsePickerDate, toPickerDate } from "@/lib/picker-dates";
 import { useDateLimits } from "@dailies/client/forms/date-limits";
 import { DATE_SELECTION_MODES, useDateSelection } from "@dailies/client/forms/date-selection";
 import { useToday } from "@dailies/client/time/hooks";
@@ -28,7 +28,7 @@ const CALENDAR_CLASSES = {
 };
 
 const CALENDAR_LABELS = {
-  labelDayButton: (date: Date) => formatLongDay(toIsoDate(date)),
+  labelDayButton: (date: Date) => formatLongDay(parsePickerDate(date)),
   labelNav: () => "Months",
   labelPrevious: () => "Previous month",
   labelNext: () => "Next month",
@@ -63,14 +63,16 @@ export function DatePicker({ dates, onChange, allowedDates }: DatePickerProps) {
         mode="multiple"
         timeZone="UTC"
         weekStartsOn={1}
-        today={toUtcDate(today)}
-        defaultMonth={toUtcDate(dates[0] ?? bounds.from)}
-        startMonth={toUtcDate(bounds.from)}
-        endMonth={toUtcDate(bounds.to)}
-        selected={dates.map(toUtcDate)}
-        onSelect={(_dates, pressedDate) => selection.selectDate(toIsoDate(pressedDate))}
+        today={toPickerDate(today)}
+        defaultMonth={toPickerDate(dates[0] ?? bounds.from)}
+        startMonth={toPickerDate(bounds.from)}
+        endMonth={toPickerDate(bounds.to)}
+        selected={dates.map(toPickerDate)}
+        onSelect={(_dates, pressedDate) => selection.selectDate(parsePickerDate(pressedDate))}
         // A selected date stays enabled, so that it can be removed once it is no longer allowed.
-        disabled={(date) => !isDateAllowed(toIsoDate(date)) && !dates.includes(toIsoDate(date))}
+        disabled={(date) =>
+          !isDateAllowed(parsePickerDate(date)) && !dates.includes(parsePickerDate(date))
+        }
         classNames={CALENDAR_CLASSES}
         labels={CALENDAR_LABELS}
         components={{ Chevron }}

@@ -1,11 +1,11 @@
 import { createFileRoute } from "@tanstack/react-router";
 
+import { ContactSection } from "@/components/accounts/contact-section";
+import { PrivacySection } from "@/components/accounts/privacy-section";
+import { SessionSection } from "@/components/accounts/session-section";
+import { SetupSection } from "@/components/accounts/setup-section";
 import { AlertsSection } from "@/components/alert-prefs/alerts-section";
 import { AboutLinks } from "@/components/legal/about-links";
-import { ContactSection } from "@/components/settings/contact-section";
-import { PrivacySection } from "@/components/settings/privacy-section";
-import { SessionSection } from "@/components/settings/session-section";
-import { SetupSection } from "@/components/settings/setup-section";
 import { PageHeader } from "@/components/ui/page-header";
 import { getAlertPrefsQuery } from "@dailies/client/alert-prefs/queries";
 

@@ -2,7 +2,7 @@ import { tzOffset } from "@date-fns/tz";
 import ICAL from "ical.js";
 import { findIana, findIanaAliases } from "windows-iana";
 
-import { DAY_MS, type IsoDate, MINUTE_MS } from "@dailies/rules/dates";
+import { DAY_MS, type IsoDate, MINUTE_MS, toIsoDate } from "@dailies/rules/dates";
 import { toLondonDate, toLondonInstant } from "@dailies/rules/london-time";
 
 /** Converts a wall-clock time, encoded as if it were UTC, to epoch milliseconds. */
@@ -80,5 +80,5 @@ export function getEpochMs({ wallMs, toEpochMs }: EventTime): number {
 /** Returns the date as written or, for a UTC time, the date in London. */
 export function getLocalDate({ wallMs, isUtc }: EventTime): IsoDate {
   const date = new Date(wallMs);
-  return isUtc ? toLondonDate(date) : date.toISOString().slice(0, 10);
+  return isUtc ? toLondonDate(date) : toIsoDate(date.getTime());
 }

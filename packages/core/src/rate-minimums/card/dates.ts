@@ -56,7 +56,7 @@ function readDate(text: string): DateReadings {
 }
 
 /** True if some date is valid only month first, or read that way equals one that is spelled out. */
-function suggestsMonthFirst(readings: DateReadings[]): boolean {
+function hasMonthFirstEvidence(readings: DateReadings[]): boolean {
   const certainDates = new Set(
     readings
       .filter(({ dayFirst, monthFirst }) => dayFirst === monthFirst)
@@ -75,10 +75,10 @@ function suggestsMonthFirst(readings: DateReadings[]): boolean {
  * refuses it if the card's other dates suggest the American order.
  */
 export function createDateParser(cells: string[]): (text: string) => IsoDate {
-  const isOrderInDoubt = suggestsMonthFirst([...new Set(cells)].map(readDate));
+  const isOrderAmbiguous = hasMonthFirstEvidence([...new Set(cells)].map(readDate));
   return (text) => {
     const { dayFirst, monthFirst } = readDate(text);
-    if (dayFirst && monthFirst && dayFirst !== monthFirst && isOrderInDoubt) {
+    if (dayFirst && monthFirst && dayFirst !== monthFirst && isOrderAmbiguous) {
       throw new RowError(
         `${quoteCell(text)} could be ${formatFullDate(dayFirst)} or ${formatFullDate(monthFirst)}. Spell out the month.`,
       );

@@ -20,7 +20,7 @@ function getCell(cells: string[], index: number | undefined): string {
 }
 
 /** Recognises a later header even without a day rate column, as above a table of weekly rates. */
-function startsNewTable(cells: string[], columns: Columns): boolean {
+function isTableStart(cells: string[], columns: Columns): boolean {
   const roleCell = getCell(cells, columns.role);
   const hasAmount = cells.some((cell) => /\d{3}/.test(cell));
   const hasSeveralCells = cells.filter(Boolean).length > 1;
@@ -45,7 +45,7 @@ export function listRecords(rows: TableRow[]): CardRecord[] {
   let section: Department | undefined;
 
   for (const { line, cells } of rows) {
-    if (!columns || startsNewTable(cells, columns)) {
+    if (!columns || isTableStart(cells, columns)) {
       columns = readColumns(cells);
       continue;
     }

@@ -1,12 +1,11 @@
 import { toast } from "sonner";
 
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { SettingsSection } from "@/components/ui/settings-section";
 import { TextField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { CONTACT_PRIVACY_NOTE, useContactForm } from "@dailies/client/accounts/contact-form";
 import { useAccount } from "@dailies/client/accounts/queries";
-
-import { SettingsSection } from "./settings-section";
 
 export function ContactSection() {
   const { email } = useAccount();

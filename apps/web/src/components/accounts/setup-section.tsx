@@ -1,8 +1,7 @@
 import { ButtonLink } from "@/components/ui/button";
+import { SettingsRow, SettingsSection } from "@/components/ui/settings-section";
 import { SETUP_PATHS } from "@dailies/client/accounts/paths";
 import { useAccount } from "@dailies/client/accounts/queries";
-
-import { SettingsRow, SettingsSection } from "./settings-section";
 
 const SECTION_TEXTS = {
   crew: {

@@ -1,9 +1,8 @@
 import { IconLogout } from "@tabler/icons-react";
 
 import { Button } from "@/components/ui/button";
+import { SettingsRow, SettingsSection } from "@/components/ui/settings-section";
 import { useBrowserSignOut } from "@/lib/use-browser-sign-out";
-
-import { SettingsRow, SettingsSection } from "./settings-section";
 
 export function SessionSection() {
   const signOut = useBrowserSignOut();

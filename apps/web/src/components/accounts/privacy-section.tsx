@@ -1,9 +1,8 @@
 import { DownloadDataButton } from "@/components/data-exports/download-data-button";
 import { ButtonLink } from "@/components/ui/button";
+import { SettingsRow, SettingsSection } from "@/components/ui/settings-section";
 import { canManageBlocks } from "@dailies/client/accounts/permissions";
 import { useAccount } from "@dailies/client/accounts/queries";
-
-import { SettingsRow, SettingsSection } from "./settings-section";
 
 export function PrivacySection() {
   const account = useAccount();

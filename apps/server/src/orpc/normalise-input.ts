@@ -12,7 +12,7 @@ function isArraySchema(schema: unknown): boolean {
  * Reads an absent body as an empty object, and a single query parameter as an array of one where
  * `procedure` expects an array.
  */
-export function normalizeInput(procedure: AnyProcedure, input: unknown): unknown {
+export function normaliseInput(procedure: AnyProcedure, input: unknown): unknown {
   const { inputSchema, route } = procedure["~orpc"];
   if (!(inputSchema instanceof z.ZodObject)) return input;
   if (route.method !== "GET") return input ?? {};
