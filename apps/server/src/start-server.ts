@@ -13,6 +13,7 @@ import { type Auth, createAuth } from "./auth/create-auth";
 import type { Guards } from "./guards/guards";
 import type { AppEnv } from "./http/env";
 import type { Listener } from "./http/listener";
+import { createAdapterPool, endAdapterPool } from "./live/adapter-pool";
 import { acceptConnections } from "./live/connections";
 import { createLiveEvents } from "./live/live-events";
 import { createSocketServer } from "./live/socket-server";
@@ -22,8 +23,6 @@ import { scheduledTasks, taskHandlers } from "./tasks/registry";
 import { startSchedule, startWorker } from "./tasks/workers";
 
 const TASK_SHUTDOWN_TIMEOUT_MS = 15_000;
-/** Socket.IO listens on one connection and publishes on the other, which keeps events in order. */
-const ADAPTER_POOL_SIZE = 2;
 
 export interface Services {
   context: Context;
@@ -69,7 +68,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   });
   await migrateDatabase(pool);
 
-  const adapterPool = createPool({ databaseUrl, size: ADAPTER_POOL_SIZE, onConnectionError });
+  const adapterPool = createAdapterPool(databaseUrl, onConnectionError);
   const io = createSocketServer(adapterPool, logger);
   const boss = await startBoss(databaseUrl, logger);
   const context: Context = {
@@ -103,7 +102,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       // Requests in flight still enqueue tasks, so pg-boss keeps its pool until they are answered.
       await boss.stop({ close: false, timeout: TASK_SHUTDOWN_TIMEOUT_MS });
       await Promise.all([listener.close(), io.close()]);
-      await Promise.all([boss.stop(), adapterPool.end(), pool.end()]);
+      await Promise.all([boss.stop(), endAdapterPool(adapterPool, io), pool.end()]);
     },
   };
 }

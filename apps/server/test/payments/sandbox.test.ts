@@ -59,7 +59,7 @@ describe("the card page", () => {
 
   test("escapes the description of a payment", async () => {
     const { checkout } = await createOpenCheckout(server);
-    await server.query("update sandbox_provider.payments set description = '<b>Siân</b>'");
+    await server.query("update sandbox_provider.checkout_lines set description = '<b>Siân</b>'");
 
     expect((await server.anonymous.get(checkout.url)).body).toContain("&lt;b&gt;Siân");
   });
