@@ -79,6 +79,22 @@ export default function WelcomeScreen() {
           <Note icon={IconClock}>Every pencil has a clear expiry.</Note>
           <Note icon={IconCoinPound}>Free for crew, who keep their full rate.</Note>
         </View>
+        <View className="-my-4 flex-row flex-wrap justify-center">
+          <Button
+            label="Privacy"
+            role="link"
+            variant="ghost"
+            size="small"
+            onPress={() => router.navigate("/privacy")}
+          />
+          <Button
+            label="Terms of use"
+            role="link"
+            variant="ghost"
+            size="small"
+            onPress={() => router.navigate("/terms")}
+          />
+        </View>
       </ScrollView>
     </ScreenFrame>
   );

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import { useEffect } from "react";
 
+import { openPath } from "@/components/navigation/open-path";
 import { useDevice } from "@/device/device";
 import { PushData } from "@dailies/api/alert-prefs";
 import { useAccount } from "@dailies/client/accounts/queries";
@@ -21,7 +21,7 @@ export function usePushTaps(): void {
         const openedKey = `opened-push:${data.notificationId}`;
         if (keyValueStore.get(openedKey)) return;
         keyValueStore.set(openedKey, "true");
-        router.navigate(data.path);
+        openPath(data.path);
         markRead({ ids: [data.notificationId] });
       }),
     [pushNotifications, keyValueStore, userId, markRead],

@@ -40,7 +40,7 @@ export default function BlockedScreen() {
       subtitle={BLOCKS_SUMMARY}
       list={list}
       getKey={(block) => block.id}
-      renderItem={(block) => <BlockRow block={block} />}
+      renderItem={(block) => <BlockRow key={block.id} block={block} />}
       empty={<EmptyState icon={IconBan} {...NO_BLOCKS} />}
     />
   );

@@ -1,6 +1,6 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
-import { router } from "expo-router";
 
+import { openPath } from "@/components/navigation/open-path";
 import { NotificationRow } from "@/components/notifications/notification-row";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -21,7 +21,7 @@ export default function NotificationsScreen() {
 
   function openNotification({ id, isRead, path }: Notification) {
     if (!isRead && isOnline) markRead.mutate({ ids: [id] });
-    router.navigate(path);
+    openPath(path);
   }
 
   return (

@@ -38,9 +38,10 @@ export function PushPrompt({ reason }: { reason: string }) {
         </View>
       </View>
       <View className="flex-row flex-wrap justify-end gap-2.5">
-        <Button variant="secondary" size="small" label="Not now" onPress={dismissPrompt} />
+        <Button variant="ghost" size="small" label="Not now" onPress={dismissPrompt} />
         <Button
           size="small"
+          variant="secondary"
           label="Allow notifications"
           isPending={request.isPending}
           onPress={() => request.mutate(undefined, { onSuccess: dismissPrompt })}

@@ -23,13 +23,13 @@ export function ContactDetails({ contact }: { contact: Contact }) {
           key={kind}
           icon={ICONS[kind]}
           title={value}
-          trailing={
-            <Text variant="strong" className="text-primary text-sm">
-              {label}
-            </Text>
-          }
+          trailing={false}
           onPress={() => Linking.openURL(url).catch(() => toasts.showError(FAILURE_MESSAGES[kind]))}
-        />
+        >
+          <Text variant="strong" className="text-primary text-sm">
+            {label}
+          </Text>
+        </ListRow>
       ))}
     </View>
   );

@@ -48,9 +48,8 @@ function CallCard({ call, children }: { call: CrewCall; children: ReactNode }) {
             </Text>
             <StatusTag {...getCallStatusTag(call.status)} />
           </View>
-          <Text variant="caption">
-            {[getGradeName(call.grade), contact?.phone].filter(Boolean).join(" · ")}
-          </Text>
+          <Text variant="caption">{getGradeName(call.grade)}</Text>
+          {contact?.phone ? <Text variant="caption">{contact.phone}</Text> : null}
           {contact && <Text variant="caption">{contact.email}</Text>}
         </View>
       </Touchable>

@@ -31,6 +31,7 @@ export function ColleagueRow({
       aria-label={`Remove ${name}`}
       variant="secondary"
       size="small"
+      className="mt-1.5"
       confirmation={getRemoveColleagueConfirmation(colleague)}
       isPending={removal.isPending}
       onConfirm={removal.mutate}
@@ -41,16 +42,11 @@ export function ColleagueRow({
       title={name}
       subtitle={describeColleague(colleague, account.id)}
       leading={<Avatar id={colleague.userId} name={name} />}
-      trailing={
-        colleague.isOwner ? (
-          <View>
-            <StatusTag tone="primary" label="Owner" />
-          </View>
-        ) : (
-          removeButton
-        )
-      }
-    />
+    >
+      <View className="flex-row">
+        {colleague.isOwner ? <StatusTag tone="primary" label="Owner" /> : removeButton}
+      </View>
+    </ListRow>
   );
 }
 
@@ -68,15 +64,14 @@ export function InvitationRow({
       aria-label={`Withdraw invitation to ${invitation.email}`}
       variant="secondary"
       size="small"
+      className="mt-1.5"
       isPending={revocation.isPending}
       onPress={() => revocation.mutate()}
     />
   );
   return (
-    <ListRow
-      title={invitation.email}
-      subtitle={describeInvitationExpiry(invitation)}
-      trailing={withdrawButton}
-    />
+    <ListRow title={invitation.email} subtitle={describeInvitationExpiry(invitation)}>
+      <View className="flex-row">{withdrawButton}</View>
+    </ListRow>
   );
 }

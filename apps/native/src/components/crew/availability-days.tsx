@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { DayCell } from "@/components/ui/day-cell";
 import { DayTile } from "@/components/ui/day-tile";
+import { MonthGrid } from "@/components/ui/month-grid";
 import { Text } from "@/components/ui/text";
 import type { DayAvailability } from "@dailies/api/types.gen";
 import {
@@ -13,7 +14,7 @@ import {
 } from "@dailies/client/crew/availability";
 import type { DayState } from "@dailies/rules/availability";
 import { formatShortDay } from "@dailies/rules/date-format";
-import type { IsoDate } from "@dailies/rules/dates";
+import { getDateBounds, type IsoDate } from "@dailies/rules/dates";
 
 export function LabelledDayTile({
   date,
@@ -34,6 +35,18 @@ export function LabelledDayTile({
   );
 }
 
+/** Lays out `days`, which share a month, in weekday columns. */
+function AvailabilityGrid({ days }: { days: readonly DayAvailability[] }) {
+  const range = getDateBounds(days.map((day) => day.date));
+
+  function renderDay(date: IsoDate) {
+    const day = days.find((candidate) => candidate.date === date);
+    return day && <DayCell date={date} state={day.state} />;
+  }
+
+  return <MonthGrid month={range.from} range={range} renderDay={renderDay} />;
+}
+
 export function AvailabilityDays({ days }: { days: readonly DayAvailability[] }) {
   if (days.length <= MAX_LABELLED_DAY_COUNT) {
     return (
@@ -52,11 +65,7 @@ export function AvailabilityDays({ days }: { days: readonly DayAvailability[] })
       <Text variant="caption">
         {group.month}: {summariseAvailability(group.days)}
       </Text>
-      <View className="flex-row flex-wrap gap-1">
-        {group.days.map(({ date, state }) => (
-          <DayCell key={date} date={date} state={state} />
-        ))}
-      </View>
+      <AvailabilityGrid days={group.days} />
     </View>
   ));
 }

@@ -1,4 +1,5 @@
 import IconFilterOff from "@tabler/icons-react-native/IconFilterOff";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { OfferButton } from "@/components/pencils/offer-button";
@@ -6,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
-import type { CrewCard, Job } from "@dailies/api/types.gen";
+import type { CrewCard, Job, Pencil } from "@dailies/api/types.gen";
 import { countActiveFilters, type CrewFilterProps } from "@dailies/client/crew/filters";
 import { NO_FILTERED_CREW } from "@dailies/client/crew/labels";
 import type { PagedList } from "@dailies/client/paging";
@@ -17,16 +18,32 @@ import { CrewRow } from "./crew-row";
 interface CrewResultsProps extends CrewFilterProps, ScreenProps {
   list: PagedList<CrewCard>;
   job?: Job;
-  /** The crew who have an open pencil on `job`. */
-  pencilledCrewIds?: string[];
+  /** The open pencils on `job`. */
+  pencils?: Pencil[];
   /** Shown when the list is empty and no filter is set. */
   empty: ReactElement;
+}
+
+function CrewAction({ crew, job, pencil }: { crew: CrewCard; job?: Job; pencil?: Pencil }) {
+  const button = { variant: "secondary", size: "small", className: "grow" } as const;
+  // A pencil that covers every date leaves nothing to offer.
+  if (pencil && job?.dates.every((date) => pencil.dates.includes(date))) {
+    return (
+      <Button
+        {...button}
+        label="View pencil"
+        role="link"
+        onPress={() => router.navigate(`/pencils/${pencil.id}`)}
+      />
+    );
+  }
+  return <OfferButton {...button} crew={crew} jobId={job?.id} />;
 }
 
 /** A screen that ends in a list of crew. */
 export function CrewResults({
   job,
-  pencilledCrewIds,
+  pencils,
   empty,
   filters,
   onChange,
@@ -40,15 +57,13 @@ export function CrewResults({
   );
 
   function renderCrew(crew: CrewCard) {
-    const action = canOfferPencil(job) && (
-      <OfferButton crew={crew} jobId={job?.id} variant="secondary" size="small" className="grow" />
-    );
+    const pencil = pencils?.find(({ crewUserId }) => crewUserId === crew.userId);
     return (
       <CrewRow
         crew={crew}
         jobId={job?.id}
-        isPencilled={pencilledCrewIds?.includes(crew.userId)}
-        action={action}
+        isPencilled={pencil !== undefined}
+        action={canOfferPencil(job) && <CrewAction crew={crew} job={job} pencil={pencil} />}
       />
     );
   }

@@ -9,7 +9,7 @@ import { useClient } from "@dailies/client/context";
 import type { CrewFilterProps } from "@dailies/client/crew/filters";
 import { NO_SUGGESTED_CREW } from "@dailies/client/crew/labels";
 import { getSuggestedCrewQuery } from "@dailies/client/crew/queries";
-import { usePencilledCrewIds } from "@dailies/client/jobs/open-pencils";
+import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
 import { usePagedList } from "@dailies/client/paging";
 
 import { CrewFilterBar } from "./crew-filter-bar";
@@ -22,7 +22,7 @@ interface SuggestedCrewProps extends CrewFilterProps, ScreenProps {
 export function SuggestedCrew({ children, ...props }: SuggestedCrewProps) {
   const { job, filters, onChange } = props;
   const list = usePagedList(getSuggestedCrewQuery(useClient(), job.id, filters));
-  const pencilledCrewIds = usePencilledCrewIds(job.id);
+  const pencils = useOpenJobPencils(job.id).items;
   const searchButton = (
     <Button
       label="Search all crew"
@@ -35,7 +35,7 @@ export function SuggestedCrew({ children, ...props }: SuggestedCrewProps) {
     <CrewResults
       {...props}
       list={list}
-      pencilledCrewIds={pencilledCrewIds}
+      pencils={pencils}
       empty={<EmptyState icon={IconUsers} action={searchButton} {...NO_SUGGESTED_CREW} />}
     >
       {children}

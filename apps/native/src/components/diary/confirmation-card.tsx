@@ -20,6 +20,7 @@ export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?
       </View>
       {!isConfirmedToday && (
         <Button
+          variant="secondary"
           size="small"
           label="Confirm diary"
           isPending={mutation.isPending}

@@ -55,14 +55,14 @@ export function CrewHome() {
             <PayoutPrompt />
             <UpcomingCallSheets />
             <OpenPencils />
-            <ConfirmationCard isHiddenUnlessStale />
-            <ReviewPrompt />
-            <PushPrompt reason="Get new jobs, pencils and messages the moment they arrive." />
             {nextBooking && (
               <Section title={nextBooking.heading}>
                 <EntryRow entry={nextBooking.entry} />
               </Section>
             )}
+            <ConfirmationCard isHiddenUnlessStale />
+            <ReviewPrompt />
+            <PushPrompt reason="Get new jobs, pencils and messages the moment they arrive." />
           </JobFeed>
         )
       }

@@ -1,6 +1,6 @@
 import IconCalendar from "@tabler/icons-react-native/IconCalendar";
+import IconCash from "@tabler/icons-react-native/IconCash";
 import IconClock from "@tabler/icons-react-native/IconClock";
-import IconCurrencyPound from "@tabler/icons-react-native/IconCurrencyPound";
 import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
 import IconMapPin from "@tabler/icons-react-native/IconMapPin";
 import { View } from "react-native";
@@ -15,7 +15,7 @@ const FACT_ICONS: Record<JobFactKind, IconComponent> = {
   dates: IconCalendar,
   callTime: IconClock,
   location: IconMapPin,
-  rate: IconCurrencyPound,
+  rate: IconCash,
   unlisted: IconEyeOff,
 };
 

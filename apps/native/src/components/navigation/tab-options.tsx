@@ -1,10 +1,11 @@
 import type { BottomTabNavigationOptions } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useResolveClassNames } from "uniwind";
+import { twJoin } from "tailwind-merge";
 
+import { CountBadge } from "@/components/ui/count-badge";
 import { Icon, type IconComponent } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
 import { useThemeColor } from "@/hooks/use-theme-color";
-import { formatUnreadCount } from "@dailies/client/notifications/labels";
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -15,10 +16,23 @@ export function defineTab(
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarBadge: unreadCount > 0 ? formatUnreadCount(unreadCount) : undefined,
     tabBarAccessibilityLabel: unreadCount > 0 ? `${title} ${unreadCount} unread` : undefined,
     tabBarIcon: ({ focused }) => (
       <Icon icon={icon} color={focused ? "primary" : "muted"} size={24} />
+    ),
+    // `tabBarBadge` would precede the title, and the text must match the accessible name's order.
+    tabBarLabel: ({ focused }) => (
+      <>
+        <Text
+          variant="caption"
+          className={twJoin("text-xs", focused && "text-primary")}
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          {title}
+        </Text>
+        <CountBadge aria-hidden count={unreadCount} className="absolute top-0.5 left-1/2 ml-1.5" />
+      </>
     ),
   };
 }
@@ -28,9 +42,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   return {
     headerShown: false,
     tabBarInactiveTintColor: useThemeColor("muted"),
-    tabBarBadgeStyle: useResolveClassNames("font-strong text-background"),
     tabBarLabelPosition: "below-icon",
-    tabBarLabelStyle: useResolveClassNames("font-sans text-xs"),
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
   };
 }

@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import { ListRow } from "@/components/ui/list-row";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
@@ -13,15 +15,11 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps) {
   const now = useNow();
   return (
-    <ListRow
-      title={notification.title}
-      subtitle={notification.body}
-      trailing={notification.isRead ? undefined : <StatusTag label="New" tone="primary" />}
-      onPress={onPress}
-    >
-      <Text variant="overline" className="pt-1.5">
-        {formatInstant(new Date(notification.createdAt), now)}
-      </Text>
+    <ListRow title={notification.title} subtitle={notification.body} onPress={onPress}>
+      <View className="flex-row flex-wrap items-center gap-2 pt-1.5">
+        {!notification.isRead && <StatusTag label="New" tone="primary" />}
+        <Text variant="overline">{formatInstant(new Date(notification.createdAt), now)}</Text>
+      </View>
     </ListRow>
   );
 }

@@ -27,9 +27,7 @@ function MoveCard({ move }: { move: PencilMove }) {
         </View>
         <StatusTag {...getMoveTag(move)} />
       </View>
-      <View className="flex-row">
-        <AvailabilityDays days={move.availability} />
-      </View>
+      <AvailabilityDays days={move.availability} />
     </Card>
   );
 }

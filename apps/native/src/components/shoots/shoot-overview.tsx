@@ -109,6 +109,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
             </Text>
           </>
         )}
+        {grid.nextToExpire && <Text variant="caption">To release pencils, tick them.</Text>}
         {grid.rows.map((row) => (
           <RoleCard
             key={row.role.id}

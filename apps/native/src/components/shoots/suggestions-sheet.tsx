@@ -46,9 +46,7 @@ function SuggestionCard({ crew, tag, toggleLabel, isChosen, canToggle, toggleCho
           onChange={toggleChosen}
         />
       </View>
-      <View className="flex-row">
-        <AvailabilityDays days={crew.availability} />
-      </View>
+      <AvailabilityDays days={crew.availability} />
     </Card>
   );
 }

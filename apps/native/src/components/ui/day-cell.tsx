@@ -22,7 +22,7 @@ export function DayCell({ date, state, isSelected = false, onPress }: DayCellPro
   if (!onPress) {
     return (
       <View accessible role="img" aria-label={label}>
-        <DayTile state={state} text={text} className="size-9" />
+        <DayTile state={state} text={text} className="h-8 w-full" />
       </View>
     );
   }

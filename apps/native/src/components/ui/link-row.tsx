@@ -1,7 +1,7 @@
-import { type Href, router } from "expo-router";
+import { openPath } from "@/components/navigation/open-path";
 
 import { ListRow, type ListRowProps } from "./list-row";
 
-export function LinkRow({ href, ...row }: Omit<ListRowProps, "onPress"> & { href: Href }) {
-  return <ListRow {...row} onPress={() => router.navigate(href)} />;
+export function LinkRow({ href, ...row }: Omit<ListRowProps, "onPress"> & { href: string }) {
+  return <ListRow {...row} onPress={() => openPath(href)} />;
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { WEEKDAY_NAMES } from "@dailies/rules/date-format";
 import {
   addDays,
+  type DateRange,
   getMonthEnd,
   getMonthStart,
   getWeekdayIndex,
@@ -16,12 +17,14 @@ import { Text } from "./text";
 interface MonthGridProps {
   /** Any date in the month to show. */
   month: IsoDate;
+  /** Omits the weeks outside it. Defaults to the whole month. */
+  range?: DateRange;
   renderDay: (date: IsoDate) => ReactNode;
 }
 
-export function MonthGrid({ month, renderDay }: MonthGridProps) {
-  const firstDate = getMonthStart(month);
-  const lastDate = getMonthEnd(month);
+export function MonthGrid({ month, range, renderDay }: MonthGridProps) {
+  const firstDate = range?.from ?? getMonthStart(month);
+  const lastDate = range?.to ?? getMonthEnd(month);
   const firstMonday = addDays(firstDate, -getWeekdayIndex(firstDate));
   const mondays = listDates(firstMonday, lastDate).filter((date) => getWeekdayIndex(date) === 0);
 
