@@ -1,8 +1,21 @@
 import tailwindcss from "@tailwindcss/vite";
 import { tanstackRouter } from "@tanstack/router-plugin/vite";
 import react from "@vitejs/plugin-react";
-import { defineConfig } from "vite";
+import { defineConfig, type Rolldown } from "vite";
 import { compression } from "vite-plugin-compression2";
+
+/**
+ * Automatic splitting gives a home page about 80 chunks, which compress badly one by one. A group
+ * takes the modules that it matches and their imports, except those in an earlier group.
+ */
+const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
+  { name: "entry", tags: ["$initial"] },
+  // Sign-in needs these too, and must not download the shell for them.
+  { name: "primitives", test: /ui.(notice|field-error|control-classes)\.tsx?$/ },
+  // The signed-in layout, and what both homes share.
+  { name: "shell", test: /(app-layout|job-row|review-prompt|ui.tabs|jobs.lists)\.tsx?$/ },
+  { name: "crew-home", test: /crew-home\.tsx$/ },
+];
 
 export default defineConfig({
   plugins: [
@@ -12,4 +25,5 @@ export default defineConfig({
     compression(),
   ],
   resolve: { tsconfigPaths: true },
+  build: { rolldownOptions: { output: { codeSplitting: { groups: CHUNK_GROUPS } } } },
 });

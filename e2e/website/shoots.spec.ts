@@ -210,6 +210,7 @@ test("a shoot started from an earlier one suggests the same people first", async
   await expect(getField(page, "Gaffer day rate")).toHaveValue("500");
   await pickMarchDays(page, ["Monday 22"]);
   await pressButton(page, "Create shoot");
+  await pressButton(page, "Find crew for 1st AC");
 
   const panel = page.getByRole("region", { name: "Suggested crew" });
   await expect(panel.getByRole("listitem").getByRole("link")).toHaveText([

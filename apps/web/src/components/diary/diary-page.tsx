@@ -1,6 +1,6 @@
-import { Link } from "@tanstack/react-router";
 import type { ReactNode } from "react";
 
+import { BackLink } from "@/components/ui/back-link";
 import { Card } from "@/components/ui/card";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
@@ -14,14 +14,9 @@ interface DiaryPageProps {
 }
 
 export function DiaryPage({ title, description, children }: DiaryPageProps) {
-  const backLink = (
-    <Link to="/calendar" className="hover:text-foreground">
-      ← Calendar
-    </Link>
-  );
   return (
     <div className="mx-auto max-w-2xl">
-      <PageHeader title={title} eyebrow={backLink}>
+      <PageHeader title={title} eyebrow={<BackLink to="/calendar">Calendar</BackLink>}>
         {description}
       </PageHeader>
       <div className="flex flex-col gap-7">{children}</div>

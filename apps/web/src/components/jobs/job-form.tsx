@@ -3,6 +3,7 @@ import { toast } from "sonner";
 
 import { DayRateField } from "@/components/rate-minimums/day-rate-field";
 import { RoleFields } from "@/components/roles/role-fields";
+import { BackLink } from "@/components/ui/back-link";
 import { Button } from "@/components/ui/button";
 import { DatesField } from "@/components/ui/dates-field";
 import { focusFirstInvalidControl, Form, FormError, SubmitButton } from "@/components/ui/form";
@@ -21,10 +22,17 @@ export function JobForm(source: JobFormSource) {
       return navigate({ to: "/jobs/$id", params: { id }, replace: true });
     },
   );
+  const backLink = source.job ? (
+    <BackLink to="/jobs/$id" params={{ id: source.job.id }}>
+      Job
+    </BackLink>
+  ) : (
+    <BackLink to="/home">Jobs</BackLink>
+  );
 
   return (
     <div className="mx-auto max-w-5xl">
-      <PageHeader title={title} eyebrow="Jobs">
+      <PageHeader title={title} eyebrow={backLink}>
         {subtitle}
       </PageHeader>
       <Form form={form} className="gap-x-10 lg:grid lg:grid-cols-[minmax(0,1fr)_24rem]">

@@ -1,8 +1,9 @@
-import { getRouteApi, Link } from "@tanstack/react-router";
+import { getRouteApi } from "@tanstack/react-router";
 
 import { ApplicantList } from "@/components/applications/applicant-list";
 import { SuggestedCrew } from "@/components/crew/suggested-crew";
 import { ShootLink } from "@/components/shoots/shoot-link";
+import { BackLink } from "@/components/ui/back-link";
 import { ButtonLink } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { PageHeader } from "@/components/ui/page-header";
@@ -48,15 +49,12 @@ export function ProductionJob({ job }: { job: Job }) {
         title={job.title}
         eyebrow={
           <>
-            <Link to="/home" className="hover:text-foreground">
-              Jobs
-            </Link>{" "}
-            /{" "}
             {job.shootId && job.shootName ? (
               <ShootLink id={job.shootId} name={job.shootName} />
             ) : (
-              getDepartmentName(job.department)
-            )}
+              <BackLink to="/home">Jobs</BackLink>
+            )}{" "}
+            / {getDepartmentName(job.department)}
           </>
         }
         actions={<JobActions job={job} />}

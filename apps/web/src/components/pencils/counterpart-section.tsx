@@ -37,14 +37,17 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
           </p>
           {contactPerson && <p className="text-muted text-[0.8125rem]">{contactPerson}</p>}
         </div>
-        {isCrew && !isDeleted && <CompanyReviewsLink company={pencil.company} />}
-        {!isCrew && !isDeleted && (
-          <ButtonLink to="/crew/$userId" params={{ userId: pencil.crewUserId }} size="sm">
-            View profile
-          </ButtonLink>
-        )}
         {!isDeleted && (
-          <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="sm" />
+          <div className="flex flex-wrap items-center gap-2">
+            {isCrew ? (
+              <CompanyReviewsLink company={pencil.company} />
+            ) : (
+              <ButtonLink to="/crew/$userId" params={{ userId: pencil.crewUserId }} size="sm">
+                View profile
+              </ButtonLink>
+            )}
+            <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="sm" />
+          </div>
         )}
       </Card>
       {contact && <ContactDetails contact={contact} />}

@@ -1,7 +1,7 @@
 import { type Icon, IconCalendar, IconClock, IconMapPin, IconReceipt } from "@tabler/icons-react";
-import { Link } from "@tanstack/react-router";
 import type { ReactNode } from "react";
 
+import { BackLink } from "@/components/ui/back-link";
 import { Fact, PageHeader } from "@/components/ui/page-header";
 import type { Shoot } from "@dailies/api/types.gen";
 import { listShootFacts, type ShootFactKind } from "@dailies/client/shoots/labels";
@@ -19,11 +19,7 @@ export function ShootHeader({ shoot, actions }: { shoot: Shoot; actions?: ReactN
   return (
     <PageHeader
       title={shoot.name}
-      eyebrow={
-        <Link to="/shoots" activeOptions={{ exact: true }} className="hover:text-foreground">
-          Shoots
-        </Link>
-      }
+      eyebrow={<BackLink to="/shoots">Shoots</BackLink>}
       actions={actions}
     >
       {facts.map(({ kind, text }) => (

@@ -1,15 +1,9 @@
-import { Link } from "@tanstack/react-router";
+import { BackLink } from "@/components/ui/back-link";
 
-/** A shoot's name as a breadcrumb link. */
 export function ShootLink({ id, name }: { id: string; name: string }) {
   return (
-    <Link
-      to="/shoots/$id"
-      params={{ id }}
-      activeOptions={{ exact: true }}
-      className="hover:text-foreground"
-    >
+    <BackLink to="/shoots/$id" params={{ id }}>
       {name}
-    </Link>
+    </BackLink>
   );
 }

@@ -26,9 +26,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
   const crewing = useCrewing(shoot);
   const { grid, bestMatches, results } = crewing;
   const panelRef = useRef<HTMLElement>(null);
-  const [selectedJobId, setSelectedJobId] = useState(
-    grid.rows.find((row) => row.openCounts.size > 0)?.role.id,
-  );
+  const [selectedJobId, setSelectedJobId] = useState<string>();
   const selectedRow = grid.rows.find((row) => row.role.id === selectedJobId);
 
   function selectRole(jobId: string): void {

@@ -1,5 +1,4 @@
-import { Tabs as BaseTabs } from "@base-ui/react/tabs";
-import type { ReactNode } from "react";
+import { type KeyboardEvent, type ReactNode, useId } from "react";
 
 interface TabsProps<Value> {
   "aria-label": string;
@@ -10,6 +9,26 @@ interface TabsProps<Value> {
   children: ReactNode;
 }
 
+function moveFocus(event: KeyboardEvent<HTMLElement>): void {
+  const tab = event.currentTarget;
+  const firstTab = tab.parentElement?.firstElementChild;
+  const lastTab = tab.parentElement?.lastElementChild;
+  const nextTab = {
+    ArrowLeft: tab.previousElementSibling ?? lastTab,
+    ArrowRight: tab.nextElementSibling ?? firstTab,
+    Home: firstTab,
+    End: lastTab,
+  }[event.key];
+  const hasModifier = event.altKey || event.ctrlKey || event.metaKey;
+  if (hasModifier || !(nextTab instanceof HTMLElement)) return;
+  event.preventDefault();
+  nextTab.focus();
+}
+
+/**
+ * The WAI-ARIA tabs pattern, with manual activation. Base UI's tabs would put both homes over their
+ * JavaScript budget.
+ */
 export function Tabs<Value extends string>({
   tabs,
   value,
@@ -17,26 +36,30 @@ export function Tabs<Value extends string>({
   children,
   ...listProps
 }: TabsProps<Value>) {
+  const panelId = useId();
   return (
-    <BaseTabs.Root
-      value={value}
-      onValueChange={(nextValue) => onValueChange(nextValue)}
-      className="min-w-0"
-    >
-      <BaseTabs.List className="mb-3.5 flex gap-6 overflow-x-auto border-b" {...listProps}>
+    <div className="min-w-0">
+      <div role="tablist" className="mb-3.5 flex gap-6 overflow-x-auto border-b" {...listProps}>
         {tabs.map((tab) => (
-          <BaseTabs.Tab
+          <button
             key={tab.value}
-            value={tab.value}
-            className="text-muted hover:text-foreground data-active:border-primary data-active:text-foreground min-h-11 shrink-0 border-b-2 border-transparent -outline-offset-2 data-active:font-semibold"
+            type="button"
+            role="tab"
+            id={`${panelId}-${tab.value}`}
+            aria-selected={tab.value === value}
+            aria-controls={panelId}
+            tabIndex={tab.value === value ? 0 : -1}
+            onClick={() => onValueChange(tab.value)}
+            onKeyDown={moveFocus}
+            className="text-muted hover:text-foreground aria-selected:border-primary aria-selected:text-foreground min-h-11 shrink-0 border-b-2 border-transparent -outline-offset-2 aria-selected:font-semibold"
           >
             {tab.label} {tab.count}
-          </BaseTabs.Tab>
+          </button>
         ))}
-      </BaseTabs.List>
-      <BaseTabs.Panel key={value} value={value}>
+      </div>
+      <div key={value} id={panelId} role="tabpanel" aria-labelledby={`${panelId}-${value}`}>
         {children}
-      </BaseTabs.Panel>
-    </BaseTabs.Root>
+      </div>
+    </div>
   );
 }

@@ -2,6 +2,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { BadgeRow } from "@/components/badges/badge-row";
+import { BackLink } from "@/components/ui/back-link";
 import { CardList } from "@/components/ui/card";
 import { PageHeader } from "@/components/ui/page-header";
 import { BADGES_INTRODUCTION } from "@dailies/client/badges/labels";
@@ -18,7 +19,7 @@ function BadgesPage() {
   const { data: badges } = useSuspenseQuery(getBadgesQuery(useClient()));
   return (
     <div className="mx-auto max-w-3xl">
-      <PageHeader eyebrow="Profile" title="Badges">
+      <PageHeader eyebrow={<BackLink to="/profile/edit">Profile</BackLink>} title="Badges">
         {BADGES_INTRODUCTION}
       </PageHeader>
       <CardList>

@@ -2,6 +2,7 @@ import { IconBan } from "@tabler/icons-react";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { Avatar } from "@/components/ui/avatar";
+import { BackLink } from "@/components/ui/back-link";
 import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -41,7 +42,7 @@ function BlockedPage() {
   const list = usePagedList(getBlocksQuery(useClient()));
   return (
     <div className="mx-auto max-w-2xl">
-      <PageHeader eyebrow="Settings" title="Blocked accounts">
+      <PageHeader eyebrow={<BackLink to="/settings">Settings</BackLink>} title="Blocked accounts">
         {BLOCKS_SUMMARY}
       </PageHeader>
       <PagedList list={list} empty={<EmptyState icon={IconBan} {...NO_BLOCKS} />}>

@@ -12,8 +12,10 @@ import { DayLegend } from "@/components/ui/day-cell";
 import { PageHeader } from "@/components/ui/page-header";
 import { useMonthView } from "@dailies/client/calendar/month-view";
 import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
+import { getDiaryQuery, getDiaryTotalsQuery } from "@dailies/client/diary/queries";
 import { formatMonth } from "@dailies/rules/date-format";
 import { getMonthEnd, type IsoDate } from "@dailies/rules/dates";
+import { toLondonDate } from "@dailies/rules/london-time";
 
 const DATE_PATTERN = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
@@ -27,7 +29,10 @@ export const Route = createFileRoute("/_app/calendar")({
   staticData: { role: "crew" },
   validateSearch: (search): { date?: IsoDate } => ({ date: parseDateParameter(search.date) }),
   loader: ({ context: { client } }) => {
+    const today = toLondonDate(client.clock.now());
     void client.queryClient.prefetchQuery(getRollingCalendarQuery(client));
+    void client.queryClient.prefetchQuery(getDiaryQuery(client));
+    void client.queryClient.prefetchQuery(getDiaryTotalsQuery(client, today));
   },
   component: CalendarPage,
 });

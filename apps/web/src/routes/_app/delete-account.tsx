@@ -3,6 +3,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { DownloadDataButton } from "@/components/data-exports/download-data-button";
+import { BackLink } from "@/components/ui/back-link";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { CardSection } from "@/components/ui/card-section";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
@@ -32,7 +33,7 @@ function DeleteAccountPage() {
   const { blocker } = preview;
   return (
     <div className="mx-auto max-w-2xl">
-      <PageHeader eyebrow="Settings" title="Delete account">
+      <PageHeader eyebrow={<BackLink to="/settings">Settings</BackLink>} title="Delete account">
         {DELETION_SUMMARY}
       </PageHeader>
       <div className="flex flex-col gap-3.5">

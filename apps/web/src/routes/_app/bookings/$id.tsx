@@ -13,12 +13,17 @@ import { TermsSection } from "@/components/pencils/terms-section";
 import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { DetailLayout } from "@/components/ui/detail-layout";
 import { DetailSkeleton } from "@/components/ui/detail-skeleton";
+import { loadRole } from "@/lib/session-hint";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
+import { getCrewCallSheetsQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 
 export const Route = createFileRoute("/_app/bookings/$id")({
-  loader: ({ context: { client }, params }) =>
-    client.queryClient.ensureQueryData(getBookingQuery(client, params.id)),
+  loader: async ({ context: { client }, params }) => {
+    if ((await loadRole(client)) === "crew")
+      void client.queryClient.prefetchQuery(getCrewCallSheetsQuery(client));
+    await client.queryClient.ensureQueryData(getBookingQuery(client, params.id));
+  },
   pendingComponent: DetailSkeleton,
   component: BookingPage,
 });
@@ -34,6 +39,7 @@ function BookingPage() {
           <>
             <BookingSummary booking={booking} />
             <CancellationCard booking={booking} />
+            <BookingReviews booking={booking} />
           </>
         }
       >
@@ -41,7 +47,6 @@ function BookingPage() {
         <UpcomingCallSheets bookingId={booking.id} />
         <TermsSection pencil={booking.pencil} />
         <InvoicesSection invoices={booking.invoices} />
-        <BookingReviews booking={booking} />
         <CancellationPrompt booking={booking} />
         <HistorySection events={booking.history} />
       </DetailLayout>

@@ -7,6 +7,7 @@ import { DatesField } from "@/components/ui/dates-field";
 import { RadioField } from "@/components/ui/radio-group";
 import { SelectField } from "@/components/ui/select";
 import { TextField } from "@/components/ui/text-field";
+import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
 import {
   BLOCK_DESCRIPTION,
   BLOCK_KIND_OPTIONS,
@@ -15,6 +16,9 @@ import {
 
 export const Route = createFileRoute("/_app/diary/block")({
   staticData: { role: "crew" },
+  loader: ({ context: { client } }) => {
+    void client.queryClient.prefetchQuery(getRollingCalendarQuery(client));
+  },
   component: BlockPage,
 });
 

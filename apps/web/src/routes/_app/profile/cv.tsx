@@ -5,6 +5,7 @@ import { BioEditor } from "@/components/cvs/bio-editor";
 import { CreditsEditor } from "@/components/cvs/credits-editor";
 import { PhotoEditor } from "@/components/cvs/photo-editor";
 import { PreviewLink } from "@/components/cvs/preview-link";
+import { BackLink } from "@/components/ui/back-link";
 import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
 import { CV_TEXT } from "@dailies/client/cvs/labels";
@@ -20,7 +21,11 @@ function CvPage() {
   const { data: cv } = useSuspenseQuery(getCvQuery(useClient()));
   return (
     <div className="mx-auto max-w-4xl">
-      <PageHeader title={CV_TEXT.title} actions={<PreviewLink variant="primary" />}>
+      <PageHeader
+        title={CV_TEXT.title}
+        eyebrow={<BackLink to="/profile/edit">Profile</BackLink>}
+        actions={<PreviewLink variant="primary" />}
+      >
         {CV_TEXT.description}
       </PageHeader>
       <PhotoEditor photoUrl={cv.photoUrl} />

@@ -13,10 +13,14 @@ import { useClient } from "@dailies/client/context";
 import { PROFILE_TEXT } from "@dailies/client/profiles/labels";
 import { useProfileForm } from "@dailies/client/profiles/profile-form";
 import { getProfileQuery } from "@dailies/client/profiles/queries";
+import { getRateMinimumsQuery } from "@dailies/client/rate-minimums/queries";
 
 export const Route = createFileRoute("/_app/profile/edit")({
   staticData: { role: "crew" },
-  loader: ({ context: { client } }) => client.queryClient.ensureQueryData(getProfileQuery(client)),
+  loader: ({ context: { client } }) => {
+    void client.queryClient.prefetchQuery(getRateMinimumsQuery(client));
+    return client.queryClient.ensureQueryData(getProfileQuery(client));
+  },
   component: ProfileEditPage,
 });
 
@@ -26,6 +30,7 @@ function ProfileEditPage() {
   const cvLinks = (
     <>
       <ButtonLink to="/profile/cv">Photo, bio and credits</ButtonLink>
+      <ButtonLink to="/badges">Badges</ButtonLink>
       <PreviewLink />
     </>
   );

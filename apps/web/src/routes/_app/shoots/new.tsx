@@ -3,6 +3,7 @@ import { createFileRoute, useNavigate } from "@tanstack/react-router";
 import { DetailsFields } from "@/components/shoots/details-fields";
 import { RolesEditor } from "@/components/shoots/roles-editor";
 import { TemplateSelect } from "@/components/shoots/template-select";
+import { BackLink } from "@/components/ui/back-link";
 import { DatesField } from "@/components/ui/dates-field";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
@@ -40,7 +41,7 @@ function NewShootPage() {
     <div className="mx-auto max-w-5xl">
       <PageHeader
         title="New shoot"
-        eyebrow="Shoots"
+        eyebrow={<BackLink to="/shoots">Shoots</BackLink>}
         actions={<TemplateSelect templateId={template?.id} />}
       >
         {subtitle}

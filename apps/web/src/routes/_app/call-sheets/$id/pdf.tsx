@@ -8,7 +8,14 @@ import { getCallSheetPdfPath } from "@dailies/client/call-sheets/files";
 import { getCallSheetPdfQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 
-export const Route = createFileRoute("/_app/call-sheets/$id/pdf")({ component: CallSheetPdfPage });
+export const Route = createFileRoute("/_app/call-sheets/$id/pdf")({
+  // The server renders the PDF on request, which hovering over a link must not cause.
+  preload: false,
+  loader: ({ context: { client }, params }) => {
+    void client.queryClient.prefetchQuery(getCallSheetPdfQuery(client, params.id));
+  },
+  component: CallSheetPdfPage,
+});
 
 function CallSheetPdfPage() {
   const { id } = Route.useParams();

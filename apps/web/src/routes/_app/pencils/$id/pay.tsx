@@ -1,10 +1,11 @@
-import { IconChevronLeft, IconPencilOff } from "@tabler/icons-react";
+import { IconPencilOff } from "@tabler/icons-react";
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { PaymentConfirmation } from "@/components/payments/payment-confirmation";
 import { PaymentResultCard } from "@/components/payments/payment-result-card";
 import { PaymentSkeleton } from "@/components/payments/payment-skeleton";
+import { BackLink } from "@/components/ui/back-link";
 import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
@@ -55,18 +56,14 @@ function PayPage() {
   const { id } = Route.useParams();
   return (
     <div className="mx-auto max-w-lg">
-      <ButtonLink
-        to="/pencils/$id"
-        params={{ id }}
-        activeOptions={{ exact: true }}
-        variant="ghost"
-        size="sm"
-        icon={IconChevronLeft}
-        className="-ml-4"
-      >
-        Pencil
-      </ButtonLink>
-      <PageHeader title={PAYMENT_TITLE} />
+      <PageHeader
+        eyebrow={
+          <BackLink to="/pencils/$id" params={{ id }}>
+            Pencil
+          </BackLink>
+        }
+        title={PAYMENT_TITLE}
+      />
       <Quote key={id} pencilId={id} />
     </div>
   );

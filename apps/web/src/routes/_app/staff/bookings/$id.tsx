@@ -9,6 +9,7 @@ import { TermsSection } from "@/components/pencils/terms-section";
 import { BookingWarnings } from "@/components/refunds/booking-warnings";
 import { PaymentsSection } from "@/components/refunds/payments-section";
 import { RefundPanel } from "@/components/refunds/refund-panel";
+import { BackLink } from "@/components/ui/back-link";
 import { DetailLayout } from "@/components/ui/detail-layout";
 import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { Fact, PageHeader } from "@/components/ui/page-header";
@@ -34,7 +35,7 @@ function StaffBookingPage() {
   );
   return (
     <>
-      <PageHeader eyebrow="Booking" title={job.title}>
+      <PageHeader eyebrow={<BackLink to="/staff/bookings">Bookings</BackLink>} title={job.title}>
         <Fact icon={IconBuilding}>{company.name}</Fact>
         <Fact icon={IconUser}>{crew.displayName}</Fact>
       </PageHeader>

@@ -3,7 +3,8 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { CallSheetRow } from "@/components/call-sheets/call-sheet-row";
-import { Button, ButtonLink } from "@/components/ui/button";
+import { ShootLink } from "@/components/shoots/shoot-link";
+import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { PageHeader } from "@/components/ui/page-header";
 import { saveFile } from "@/lib/save-file";
@@ -29,22 +30,21 @@ function CallSheetDaysPage() {
   const { shootName, days } = useSuspenseQuery(getCallSheetDaysQuery(useClient(), id)).data;
   const costReport = useCostReportExport(id, saveFile);
   const actions = (
-    <>
-      <ButtonLink to="/shoots/$id" params={{ id }} activeOptions={{ exact: true }}>
-        View shoot
-      </ButtonLink>
-      <Button
-        icon={IconDownload}
-        isPending={costReport.isPending}
-        onClick={() => costReport.mutate()}
-      >
-        Cost report (CSV)
-      </Button>
-    </>
+    <Button
+      icon={IconDownload}
+      isPending={costReport.isPending}
+      onClick={() => costReport.mutate()}
+    >
+      Cost report (CSV)
+    </Button>
   );
   return (
     <div className="mx-auto max-w-3xl">
-      <PageHeader title="Call sheets" eyebrow={shootName} actions={actions}>
+      <PageHeader
+        title="Call sheets"
+        eyebrow={<ShootLink id={id} name={shootName} />}
+        actions={actions}
+      >
         {CALL_SHEET_TEXT.daysDescription}
       </PageHeader>
       <CardList>
