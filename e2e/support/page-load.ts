@@ -1,3 +1,4 @@
+/// <reference lib="dom" />
 import { gzipSync } from "node:zlib";
 
 import type { Page, Request, Response } from "@playwright/test";
@@ -5,13 +6,15 @@ import type { Page, Request, Response } from "@playwright/test";
 /** The most gzipped JavaScript that a first screen may load, in units of 1,000 bytes. */
 export const SCRIPT_BUDGETS_KB = { signIn: 170, home: 185 };
 
-const HAS_CONTENT_EXPRESSION = `document.querySelector("h1") && !document.querySelector("[aria-busy=true]")`;
-
 /** Waits for a heading with no skeleton, on the page titled `title` if one is given. */
 export async function waitForContent(page: Page, title = ""): Promise<void> {
   // Unlike a locator, this checks on every frame, so it can be timed.
   await page.waitForFunction(
-    `document.title.startsWith(${JSON.stringify(title)}) && ${HAS_CONTENT_EXPRESSION}`,
+    (titlePrefix) =>
+      document.title.startsWith(titlePrefix) &&
+      document.querySelector("h1") !== null &&
+      document.querySelector("[aria-busy=true]") === null,
+    title,
   );
 }
 

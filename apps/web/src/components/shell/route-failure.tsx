@@ -6,6 +6,7 @@ import { useEffect } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
+import { DocumentTitle } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
 import { hasStatus } from "@dailies/client/http/api-error";
 import { useIsOnline } from "@dailies/client/http/use-is-online";
@@ -33,15 +34,19 @@ export function RouteFailure({ error }: ErrorComponentProps) {
   if (hasStatus(error, 401)) return null;
   // A loader receives a 400 when the address holds a malformed id.
   if (hasStatus(error, 400, 404)) return <NotFound />;
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon={IconCloudOff}
-        title="This page needs a connection"
-        description="It will open by itself when you’re back online."
-        action={<Button onClick={() => router.history.back()}>Go back</Button>}
-      />
-    );
-  }
-  return <ErrorState error={error} onRetry={() => router.invalidate()} />;
+  return (
+    <>
+      <DocumentTitle title={isOnline ? "This didn’t load" : "Offline"} />
+      {isOnline ? (
+        <ErrorState error={error} onRetry={() => router.invalidate()} />
+      ) : (
+        <EmptyState
+          icon={IconCloudOff}
+          title="This page needs a connection"
+          description="It will open by itself when you’re back online."
+          action={<Button onClick={() => router.history.back()}>Go back</Button>}
+        />
+      )}
+    </>
+  );
 }

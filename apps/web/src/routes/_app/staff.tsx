@@ -20,7 +20,7 @@ function StaffLayout() {
               activeOptions={{ includeSearch: false }}
               className="rounded-control text-muted hover:text-foreground [&[aria-current]]:bg-raised [&[aria-current]]:text-foreground flex min-h-11 items-center gap-2.5 px-3 transition-colors [&[aria-current]]:font-semibold"
             >
-              <SectionIcon aria-hidden stroke={1.6} className="size-4.5 max-sm:hidden" />
+              <SectionIcon aria-hidden stroke={1.6} className="size-4.5 max-lg:hidden" />
               {label}
             </Link>
           ))}
