@@ -10,7 +10,14 @@ export default defineConfig({
   platform: "node",
   // These load native code or data files from their own directories.
   external: ["sharp", "pdfkit"],
-  output: { dir: OUTPUT_DIRECTORY, cleanDir: true, keepNames: true },
+  output: {
+    dir: OUTPUT_DIRECTORY,
+    cleanDir: true,
+    keepNames: true,
+    // V8 keeps the source in memory, at two bytes a character if any character needs two.
+    charset: "ascii",
+    comments: { legal: true, annotation: false, jsdoc: false },
+  },
   plugins: [
     {
       name: "copy-migrations",

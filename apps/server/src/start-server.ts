@@ -24,6 +24,13 @@ import { startSchedule, startWorker } from "./tasks/workers";
 
 const TASK_SHUTDOWN_TIMEOUT_MS = 15_000;
 
+/**
+ * JIT compilation and starting a parallel worker each take longer than any query here. The default
+ * `random_page_cost` assumes a spinning disk, and prefers sorting an account's whole history to
+ * reading one page of it in index order.
+ */
+const PLANNER_OPTIONS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1";
+
 export interface Services {
   context: Context;
   auth: Auth;
@@ -62,8 +69,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = createPool({
     databaseUrl,
     size: options.databasePoolSize,
-    // An overestimated plan triggers JIT compilation, which takes longer than any query here.
-    options: "-c jit=off",
+    options: PLANNER_OPTIONS,
     onConnectionError,
   });
   await migrateDatabase(pool);

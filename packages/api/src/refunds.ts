@@ -37,7 +37,7 @@ const StaffBookingQuery = PageQuery.extend({
   query: defineText("Search", LIMITS.nameLength)
     .optional()
     .describe(
-      "Part of a name, job title or PO number, or a whole e-mail address, invoice number or id.",
+      "The start of any word of a name, job title or PO number, or a whole e-mail address, invoice number or id.",
     ),
 });
 export type StaffBookingQuery = z.infer<typeof StaffBookingQuery>;

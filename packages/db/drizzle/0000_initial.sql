@@ -598,7 +598,10 @@ ALTER TABLE "thread_read_states" ADD CONSTRAINT "thread_read_states_thread_id_th
 ALTER TABLE "threads" ADD CONSTRAINT "threads_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_crew_user_id_crew_profiles_user_id_fk" FOREIGN KEY ("crew_user_id") REFERENCES "public"."crew_profiles"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "companies_name_index" ON "companies" USING gin (to_tsvector('simple', translate(regexp_replace(normalize(name, nfd), '[\u0300-\u036f''’]', '', 'g'), 'ŁłØø./-', 'LlOo   ')));--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "users_email_prefix_index" ON "users" USING btree ("email" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_name_index" ON "users" USING gin (to_tsvector('simple', translate(regexp_replace(normalize(name, nfd), '[\u0300-\u036f''’]', '', 'g'), 'ŁłØø./-', 'LlOo   ')));--> statement-breakpoint
 CREATE INDEX "users_suspended_index" ON "users" USING btree ("id") WHERE suspended_at is not null;--> statement-breakpoint
 CREATE INDEX "users_barred_index" ON "users" USING btree ("barred_email_hash") WHERE barred_email_hash is not null;--> statement-breakpoint
 CREATE INDEX "users_unfinished_deletion_index" ON "users" USING btree ("deleted_at") WHERE deleted_at is not null and deletion_finished_at is null;--> statement-breakpoint
@@ -632,9 +635,12 @@ CREATE INDEX "files_owner_user_id_index" ON "files" USING btree ("owner_user_id"
 CREATE INDEX "history_events_pencil_id_id_index" ON "history_events" USING btree ("pencil_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_booking_index" ON "invoices" USING btree ("booking_id","kind","issuer");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_sequence_index" ON "invoices" USING btree ("series_key","sequence");--> statement-breakpoint
+CREATE INDEX "invoices_number_index" ON "invoices" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "invoices_company_id_id_index" ON "invoices" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "invoices_crew_user_id_issuer_id_index" ON "invoices" USING btree ("crew_user_id","issuer","id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_id_index" ON "jobs" USING btree ("company_id","id");--> statement-breakpoint
+CREATE INDEX "jobs_company_id_status_id_index" ON "jobs" USING btree ("company_id","status","id");--> statement-breakpoint
+CREATE INDEX "jobs_search_index" ON "jobs" USING gin (to_tsvector('simple', translate(regexp_replace(normalize("title" || ' ' || coalesce("po_number", ''), nfd), '[\u0300-\u036f''’]', '', 'g'), 'ŁłØø./-', 'LlOo   ')));--> statement-breakpoint
 CREATE INDEX "jobs_shoot_id_id_index" ON "jobs" USING btree ("shoot_id","id");--> statement-breakpoint
 CREATE INDEX "jobs_feed_index" ON "jobs" USING btree ("department","id","last_date","x","y","z") WHERE status = 'open' and not is_unlisted;--> statement-breakpoint
 CREATE INDEX "notifications_unread_message_index" ON "notifications" USING btree ("user_id") WHERE message_id is not null and read_at is null;--> statement-breakpoint
@@ -650,6 +656,7 @@ CREATE INDEX "pencils_job_id_id_index" ON "pencils" USING btree ("job_id","id");
 CREATE INDEX "pencils_company_id_id_index" ON "pencils" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "pencils_crew_user_id_id_index" ON "pencils" USING btree ("crew_user_id","id");--> statement-breakpoint
 CREATE INDEX "pencils_open_crew_index" ON "pencils" USING btree ("crew_user_id","sequence") WHERE status in ('offered', 'held');--> statement-breakpoint
+CREATE INDEX "pencils_open_company_index" ON "pencils" USING btree ("company_id","id") WHERE status in ('offered', 'held');--> statement-breakpoint
 CREATE INDEX "pencils_open_expiry_index" ON "pencils" USING btree ("expires_at") WHERE status in ('offered', 'held');--> statement-breakpoint
 CREATE INDEX "crew_profiles_department_index" ON "crew_profiles" USING btree ("department");--> statement-breakpoint
 CREATE INDEX "crew_profiles_grade_quality_index" ON "crew_profiles" USING btree ("grade","quality","x","y","z","min_dot_product","day_rate_pence","diary_confirmed_on","insurance_valid_through","dbs_valid_through","union_valid_through","licence_valid_through","user_id") WHERE is_listed;--> statement-breakpoint

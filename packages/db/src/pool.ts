@@ -1,6 +1,8 @@
 import { Pool, type PoolClient } from "pg";
 
 const CONNECTION_TIMEOUT_MS = 20_000;
+/** A new connection must load its catalogue cache and plan every prepared statement again. */
+const IDLE_TIMEOUT_MS = 300_000;
 
 interface PoolOptions {
   databaseUrl: string;
@@ -34,6 +36,7 @@ export function createPool({ databaseUrl, size, options, onConnectionError }: Po
     max: size,
     options,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
   });
   // An `error` event without a listener ends the process. The pool listens only to idle clients,

@@ -5,7 +5,7 @@ import { readSignedToken, verifySignedToken } from "@dailies/auth/tokens";
 import type { Actor, Context } from "@dailies/core/context";
 import { openSignInRequest } from "@dailies/core/sessions/sign-in-requests";
 import { runTransaction } from "@dailies/core/transaction";
-import { prepareSessionLookup, updateSessionExpiry } from "@dailies/db/queries/sessions";
+import { findSessionByToken, updateSessionExpiry } from "@dailies/db/queries/sessions";
 
 import { signInWithCode } from "./sign-in";
 
@@ -17,7 +17,6 @@ export interface Auth {
 }
 
 export function createAuth(context: Context): Auth {
-  const sessionLookup = prepareSessionLookup(context.db);
   const cookieName = getSessionCookieConfig(context.settings).name;
 
   return {
@@ -26,7 +25,7 @@ export function createAuth(context: Context): Auth {
       const token = signedToken && verifySignedToken(signedToken, context.settings.secret);
       if (!token) return null;
 
-      const [session] = await sessionLookup.execute({ token });
+      const session = await findSessionByToken(context.db, token);
       const now = new Date();
       if (!session || session.expiresAt <= now) return null;
 

@@ -1,8 +1,12 @@
 import type { CrewCard, CrewSearchQuery, SuggestedCrewQuery } from "@dailies/api/crew";
 import type { Page } from "@dailies/api/paging";
+import { toPrefixQuery } from "@dailies/db/queries/crew-filters";
 import { type CrewRanking, listRankedProfiles } from "@dailies/db/queries/crew-ranking";
+import { toUnitVector } from "@dailies/db/queries/distance";
+import { BADGE_TYPES, type BadgeType } from "@dailies/rules/badges";
 import { listGradePenalties } from "@dailies/rules/crew-ranking";
 import { addDays, listDates } from "@dailies/rules/dates";
+import type { Coordinates } from "@dailies/rules/distance";
 import { toLondonDate } from "@dailies/rules/london-time";
 import { listGrades, searchRoles } from "@dailies/rules/roles";
 import { listCurrentDates } from "@dailies/rules/shoots";
@@ -26,6 +30,10 @@ function listAllowedGrades({ department, grade }: CrewSearchQuery): string[] | u
   return listGradeIds(department).filter((id) => grade === undefined || id === grade);
 }
 
+function toRequiredBadges(badges: BadgeType[] = []) {
+  return Object.fromEntries(BADGE_TYPES.map((type) => [type, badges.includes(type)]));
+}
+
 function getPagePosition({ clock }: ActorContext, cursor: string | undefined) {
   const after = cursor === undefined ? undefined : parseCursor(cursor);
   return { after, rankedAt: after?.rankedAt ?? clock.now() };
@@ -33,14 +41,15 @@ function getPagePosition({ clock }: ActorContext, cursor: string | undefined) {
 
 async function listRankedCrew(
   context: ActorContext,
+  origin: Coordinates | null,
   ranking: CrewRanking,
 ): Promise<Page<CrewCard>> {
-  const { limit, dates, filters, rankedAt } = ranking;
+  const { limit, dates, rankedAt } = ranking;
   const rows = await listRankedProfiles(context.db, { ...ranking, limit: limit + 1 });
   const profiles = rows.slice(0, limit).map((row) => row.profile);
   const cursorRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: await buildCrewCards(context, profiles, { dates, origin: filters.origin }),
+    items: await buildCrewCards(context, profiles, { dates, origin }),
     nextCursor: cursorRow
       ? formatCursor({ score: cursorRow.score, userId: cursorRow.profile.userId, rankedAt })
       : null,
@@ -52,17 +61,18 @@ export async function listSuggestedCrew(
   { id, grade, badges, maxRatePence, isInCrewList, limit, cursor }: SuggestedCrewQuery,
 ): Promise<Page<CrewCard>> {
   const job = await requireOwnJob(context, id);
-  return listRankedCrew(context, {
+  return listRankedCrew(context, job, {
     ...getPagePosition(context, cursor),
     filters: {
-      grades: grade ? [grade] : undefined,
-      badges,
+      requiredBadges: toRequiredBadges(badges),
       maxRatePence,
       companyId: job.companyId,
       crewListCompanyId: isInCrewList ? job.companyId : undefined,
-      origin: job,
+      origin: toUnitVector(job),
     },
-    gradePenalties: listGradePenalties(listGradeIds(job.department), job.grade),
+    gradePenalties: listGradePenalties(listGradeIds(job.department), job.grade).filter(
+      (entry) => !grade || entry.grade === grade,
+    ),
     dates: listCurrentDates(job),
     limit,
   });
@@ -76,18 +86,22 @@ export async function searchCrew(
   const { query, badges, maxRatePence, postcode, dates, limit, cursor } = search;
   const position = getPagePosition(context, cursor);
   const today = toLondonDate(position.rankedAt);
-  return listRankedCrew(context, {
+  const origin = postcode ? locatePostcode(postcode, "postcode") : null;
+  return listRankedCrew(context, origin, {
     ...position,
     filters: {
       grades: listAllowedGrades(search),
       text: query
-        ? { name: query, grades: searchRoles(query).map(({ grade }) => grade.id) }
+        ? {
+            prefixQuery: toPrefixQuery(query),
+            grades: searchRoles(query).map(({ grade }) => grade.id),
+          }
         : undefined,
-      badges,
+      requiredBadges: toRequiredBadges(badges),
       maxRatePence,
       companyId,
       crewListCompanyId: search.isInCrewList ? companyId : undefined,
-      origin: postcode ? locatePostcode(postcode, "postcode") : null,
+      origin: origin && toUnitVector(origin),
     },
     dates: dates ?? listDates(today, addDays(today, DEFAULT_SEARCH_DAYS - 1)),
     limit,

@@ -19,7 +19,7 @@ import { requireOwnProfile } from "../profiles/require-profile";
 import { NotFoundError } from "../refusal";
 import { requireVisibleJob } from "./visibility";
 
-function toCrewJob({ poNumber: _poNumber, ...job }: CrewJobView, home: Coordinates): Job {
+function toCrewJob(job: CrewJobView, home: Coordinates): Job {
   return {
     ...job,
     dates: listCurrentDates(job),

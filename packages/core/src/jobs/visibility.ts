@@ -6,10 +6,9 @@ import { enqueueJobAlerts } from "../notifications/job-alerts";
 import { ConflictError, NotFoundError } from "../refusal";
 
 /** Returns `job` if it is published and either listed, or the crew actor was pencilled or messaged about it. */
-export async function requireVisibleJob<Row extends JobRow>(
-  { db, actor }: ActorContext,
-  job: Row | undefined,
-): Promise<Row> {
+export async function requireVisibleJob<
+  Row extends Pick<JobRow, "id" | "publishedAt" | "isUnlisted">,
+>({ db, actor }: ActorContext, job: Row | undefined): Promise<Row> {
   if (!job?.publishedAt) throw new NotFoundError("job");
   if (job.isUnlisted && !(await hasPencilOrMessage(db, job.id, actor.userId))) {
     throw new NotFoundError("job");

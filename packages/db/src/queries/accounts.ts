@@ -1,12 +1,13 @@
 import { eq, getTableColumns } from "drizzle-orm";
 
 import type { Database } from "../client";
+import { type Bindings, definePreparedQuery } from "../prepared";
 import { requireRow } from "../rows";
 import { companies, users } from "../schema/accounts";
 import { crewProfiles } from "../schema/profiles";
 
-export async function getUserView(db: Database, userId: string) {
-  const rows = await db
+const queryUserView = definePreparedQuery((db, { userId }: Bindings<{ userId: string }>) =>
+  db
     .select({
       ...getTableColumns(users),
       company: { id: companies.id, name: companies.name },
@@ -16,8 +17,11 @@ export async function getUserView(db: Database, userId: string) {
     .from(users)
     .leftJoin(companies, eq(companies.id, users.companyId))
     .leftJoin(crewProfiles, eq(crewProfiles.userId, users.id))
-    .where(eq(users.id, userId));
-  return requireRow(rows);
+    .where(eq(users.id, userId)),
+);
+
+export async function getUserView(db: Database, userId: string) {
+  return requireRow(await queryUserView(db, { userId }));
 }
 
 /** Serialises changes to one account's role and company. Precedes `lockDiaries`. */

@@ -1,43 +1,61 @@
 import { and, gte, inArray, lte, or, type SQL, sql } from "drizzle-orm";
 
-import type { BadgeType } from "@dailies/rules/badges";
-import type { Coordinates } from "@dailies/rules/distance";
+import { BADGE_TYPES, type BadgeType } from "@dailies/rules/badges";
 
+import type { Bindable, Bindings } from "../prepared";
 import { toNameQuery } from "../schema/name-search";
 import { crewProfiles } from "../schema/profiles";
 import { hasNoBlockWith } from "./blocks";
 import { isInCrewList } from "./crew-list";
-import { isWithinRadius, toUnitVector } from "./distance";
+import { isWithinRadius, type Position } from "./distance";
 
 export interface CrewFilters {
   /** The searching company. Crew who have a block with it are excluded. */
   companyId: string;
   grades?: string[];
-  /** Matches crew with `name`, and also all crew in `grades`. */
-  text?: { name: string; grades: string[] };
-  badges?: BadgeType[];
+  /** Matches crew whose name satisfies `prefixQuery`, and also all crew in `grades`. */
+  text?: { prefixQuery: string; grades: string[] };
+  requiredBadges?: Partial<Record<BadgeType, boolean>>;
   maxRatePence?: number;
   /** Matches the crew list of this company. */
   crewListCompanyId?: string;
   /** Matches crew whose travel radius includes this position. */
-  origin: Coordinates | null;
+  origin: Position | null;
+}
+
+/** Returns the text search that needs a word starting with each word of `text`. Operators are dropped. */
+export function toPrefixQuery(text: string): string {
+  const words = text.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [];
+  return words.map((word) => `${word}:*`).join(" & ");
+}
+
+function hasGradeIn(grades: Bindable<string[]>): SQL {
+  // A list, unlike an array parameter, lets PostgreSQL read a single grade in index order.
+  return Array.isArray(grades)
+    ? inArray(crewProfiles.grade, grades)
+    : sql`${crewProfiles.grade} = any(${grades})`;
 }
 
 /** The only definition of who appears in a crew list. Both ranking passes apply it. */
-export function matchesCrewFilters(filters: CrewFilters, today: string): SQL | undefined {
-  const { grades, text, badges = [], maxRatePence, origin } = filters;
+export function matchesCrewFilters(
+  filters: Bindings<CrewFilters>,
+  today: Bindable<string>,
+): SQL | undefined {
+  const { grades, text, requiredBadges, maxRatePence, origin } = filters;
   return and(
     sql`${crewProfiles.isListed}`,
     hasNoBlockWith({ companyId: filters.companyId }, crewProfiles.userId),
-    grades && inArray(crewProfiles.grade, grades),
+    grades && hasGradeIn(grades),
     text &&
       or(
-        sql`${crewProfiles.nameVector} @@ ${toNameQuery(text.name)}`,
-        inArray(crewProfiles.grade, text.grades),
+        sql`${crewProfiles.nameVector} @@ ${toNameQuery(text.prefixQuery)}`,
+        hasGradeIn(text.grades),
       ),
-    ...badges.map((type) => gte(crewProfiles[`${type}ValidThrough`], today)),
+    ...BADGE_TYPES.filter((type) => requiredBadges?.[type]).map((type) =>
+      gte(crewProfiles[`${type}ValidThrough`], today),
+    ),
     maxRatePence === undefined ? undefined : lte(crewProfiles.dayRatePence, maxRatePence),
     filters.crewListCompanyId ? isInCrewList(filters.crewListCompanyId) : undefined,
-    origin ? isWithinRadius(toUnitVector(origin)) : undefined,
+    origin ? isWithinRadius(origin) : undefined,
   );
 }

@@ -1,6 +1,7 @@
 import { and, eq, gt, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
+import type { Bindable } from "../prepared";
 import { type PageRequest, toPage } from "../rows";
 import { bookings } from "../schema/bookings";
 import { savedCrew } from "../schema/crew-list";
@@ -12,7 +13,7 @@ import { isPaidBookingOf } from "./bookings";
 import { crewSummary } from "./summaries";
 
 /** Matches the profiles that the company saved or has a paid booking with. */
-export function isInCrewList(companyId: string) {
+export function isInCrewList(companyId: Bindable<string>) {
   return sql`${crewProfiles.userId} in (
     select ${savedCrew.crewUserId} from ${savedCrew} where ${savedCrew.companyId} = ${companyId}
     union all

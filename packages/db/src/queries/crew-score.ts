@@ -1,32 +1,33 @@
 import { type SQL, sql } from "drizzle-orm";
 
 import { RANKING } from "@dailies/rules/crew-ranking";
-import { type Coordinates, EARTH_RADIUS_MILES } from "@dailies/rules/distance";
+import { EARTH_RADIUS_MILES } from "@dailies/rules/distance";
 
+import { type Bindable, bindArray } from "../prepared";
 import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
 import { selectDayFacts } from "./day-facts";
-import { calculateDotProduct, toUnitVector } from "./distance";
+import { calculateDotProduct, type UnitVector } from "./distance";
 
 /** Uses whole miles, so that neither the order nor a cursor reveals more than a crew card does. */
-function calculateDistancePenalty(origin: Coordinates): SQL {
-  const dotProduct = calculateDotProduct(crewProfiles, toUnitVector(origin));
+function calculateDistancePenalty(origin: UnitVector): SQL {
+  const dotProduct = calculateDotProduct(crewProfiles, origin);
   const miles = sql`round(${EARTH_RADIUS_MILES} * acos(least(${dotProduct}, 1)))::integer`;
   return sql`${RANKING.penaltyPerMile} * least(${miles}, ${RANKING.maxPenalisedMiles})`;
 }
 
-function calculateStaleDiaryPenalty(today: string): SQL {
+function calculateStaleDiaryPenalty(today: Bindable<string>): SQL {
   const staleDays = sql`greatest(${today}::date - ${crewProfiles.diaryConfirmedOn}, 0)`;
   return sql`${RANKING.penaltyPerStaleDay} * least(${staleDays}, ${RANKING.maxPenalisedStaleDays})`;
 }
 
 /** Cancels the insurance points in the stored `quality` once the insurance has expired. */
-function calculateExpiredInsurancePenalty(today: string): SQL {
+function calculateExpiredInsurancePenalty(today: Bindable<string>): SQL {
   return sql`case when ${crewProfiles.insuranceValidThrough} < ${today} then ${RANKING.insurancePoints} else 0 end`;
 }
 
 /** The score of a `crew_profiles` row before its grade and availability penalties. */
-export function calculateProfileScore(origin: Coordinates | null, today: string): SQL {
+export function calculateProfileScore(origin: UnitVector | null, today: Bindable<string>): SQL {
   return sql`(
     ${crewProfiles.quality}
     - ${calculateExpiredInsurancePenalty(today)}
@@ -36,16 +37,21 @@ export function calculateProfileScore(origin: Coordinates | null, today: string)
 }
 
 /** Ignores pencils offered after `rankedAt`, so that pencilling someone does not repeat them on a later page. */
-export function selectAvailabilityPenalty(crewUserId: SQL, dates: string[], rankedAt: Date): SQL {
+export function selectAvailabilityPenalty(
+  crewUserId: SQL,
+  dates: Bindable<string[]>,
+  rankedAt: Bindable<Date>,
+): SQL {
+  const dateArray = bindArray(dates, "date");
   const isBlocked = sql`(facts.booking_id is not null or facts.is_unavailable)`;
   const firstOfferedAt = sql`(select ${pencils.createdAt} from ${pencils} where ${pencils.id} = facts.pencil_ids[1])`;
   return sql`(
-    select (blocked_count * ${RANKING.blockedPenalty} + pencilled_count * ${RANKING.pencilledPenalty}) / ${dates.length}
-      + case when blocked_count = ${dates.length} then ${RANKING.allDatesBlockedPenalty} else 0 end as penalty
+    select (blocked_count * ${RANKING.blockedPenalty} + pencilled_count * ${RANKING.pencilledPenalty}) / cardinality(${dateArray})
+      + case when blocked_count = cardinality(${dateArray}) then ${RANKING.allDatesBlockedPenalty} else 0 end as penalty
     from (
       select count(*) filter (where ${isBlocked})::integer as blocked_count,
-        count(*) filter (where not ${isBlocked} and ${firstOfferedAt} <= ${rankedAt.toISOString()})::integer as pencilled_count
-      from ${selectDayFacts(crewUserId, sql`${sql.param(dates)}::date[]`, rankedAt)} as facts
+        count(*) filter (where not ${isBlocked} and ${firstOfferedAt} <= ${rankedAt})::integer as pencilled_count
+      from ${selectDayFacts(crewUserId, dateArray, rankedAt)} as facts
     ) as day_counts
   )`;
 }

@@ -4,6 +4,7 @@ import { alias } from "drizzle-orm/pg-core";
 import type { DayFacts } from "@dailies/rules/availability";
 
 import type { Database } from "../client";
+import { type Bindable, bindArray, type Bindings, definePreparedQuery } from "../prepared";
 import { securedDays, unavailableDays } from "../schema/calendar";
 import { pencils } from "../schema/pencils";
 
@@ -15,8 +16,8 @@ export function hasOpenStatus(pencil: PencilStateColumns): SQL {
 }
 
 /** The SQL counterpart of `isPencilOpen(getPencilStatus(pencil, now))`. */
-export function isOpenAt(pencil: PencilStateColumns, now: Date): SQL {
-  return sql`(${hasOpenStatus(pencil)} and (${pencil.expiresAt} > ${now.toISOString()} or ${pencil.isCapturing}))`;
+export function isOpenAt(pencil: PencilStateColumns, now: Bindable<Date>): SQL {
+  return sql`(${hasOpenStatus(pencil)} and (${pencil.expiresAt} > ${now} or ${pencil.isCapturing}))`;
 }
 
 const dayPencil = alias(pencils, "day_pencil");
@@ -25,7 +26,11 @@ const dayPencil = alias(pencils, "day_pencil");
  * The only definition of a day's facts: a relation (date, booking_id, pencil_ids, is_unavailable,
  * source_ids) with one row for each of `dates` on which `crewUserId` is not free.
  */
-export function selectDayFacts(crewUserId: SQLWrapper, dates: SQLWrapper, now: Date): SQL {
+export function selectDayFacts(
+  crewUserId: SQLWrapper,
+  dates: SQLWrapper,
+  now: Bindable<Date>,
+): SQL {
   return sql`(
     select date,
       (array_remove(array_agg(booking_id), null))[1] as booking_id,
@@ -47,19 +52,35 @@ export function selectDayFacts(crewUserId: SQLWrapper, dates: SQLWrapper, now: D
   )`;
 }
 
+interface DayFactsQuery {
+  crewUserIds: string[];
+  dates: string[];
+  now: Date;
+}
+
+const queryDayFacts = definePreparedQuery(
+  (db, { crewUserIds, dates, now }: Bindings<DayFactsQuery>) =>
+    db
+      .select({
+        crewUserId: sql<string>`crew.id`,
+        date: sql<string>`facts.date`,
+        bookingId: sql<string | null>`facts.booking_id`,
+        pencilIds: sql<string[]>`facts.pencil_ids`,
+        isUnavailable: sql<boolean>`facts.is_unavailable`,
+        sourceIds: sql<string[]>`facts.source_ids`,
+      })
+      .from(sql`unnest(${bindArray(crewUserIds, "uuid")}) as crew (id)`)
+      .crossJoinLateral(
+        sql`${selectDayFacts(sql`crew.id`, bindArray(dates, "date"), now)} as facts`,
+      ),
+);
+
 /** Loads the facts of `crewUserIds`. The result maps a user id to one entry for each of `dates`. */
 export async function loadDayFacts(
   db: Database,
-  query: { crewUserIds: string[]; dates: string[]; now: Date },
+  { crewUserIds, dates, now }: DayFactsQuery,
 ): Promise<(crewUserId: string) => DayFacts[]> {
-  const { crewUserIds, dates, now } = query;
-  const { rows } = await db.execute<Pick<DayFacts, keyof DayFacts> & { crewUserId: string }>(sql`
-    select crew.id as "crewUserId", facts.date::text, facts.booking_id as "bookingId",
-      facts.pencil_ids as "pencilIds", facts.is_unavailable as "isUnavailable",
-      facts.source_ids as "sourceIds"
-    from unnest(${sql.param(crewUserIds)}::uuid[]) as crew (id)
-    cross join lateral ${selectDayFacts(sql`crew.id`, sql`${sql.param(dates)}::date[]`, now)} as facts
-  `);
+  const rows = await queryDayFacts(db, { crewUserIds, dates, now });
   const factsByKey = new Map(
     rows.map(({ crewUserId, ...facts }) => [`${crewUserId} ${facts.date}`, facts]),
   );

@@ -4,13 +4,19 @@ import type { Coordinates } from "@dailies/rules/distance";
 
 import { crewProfiles } from "../schema/profiles";
 
-type UnitVector = Record<"x" | "y" | "z", SQLWrapper | number>;
+export type Position = Record<"x" | "y" | "z", number>;
+export type UnitVector = Record<keyof Position, SQLWrapper | number>;
 
-export function toUnitVector({ lat, lng }: Coordinates): UnitVector {
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Computed here because a prepared statement would evaluate the SQL equivalent for every row. */
+export function toUnitVector({ lat, lng }: Coordinates): Position {
+  const latRadians = lat * RADIANS_PER_DEGREE;
+  const lngRadians = lng * RADIANS_PER_DEGREE;
   return {
-    x: sql`(cosd(${lat}) * cosd(${lng}))`,
-    y: sql`(cosd(${lat}) * sind(${lng}))`,
-    z: sql`sind(${lat})`,
+    x: Math.cos(latRadians) * Math.cos(lngRadians),
+    y: Math.cos(latRadians) * Math.sin(lngRadians),
+    z: Math.sin(latRadians),
   };
 }
 

@@ -1,19 +1,17 @@
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  inArray,
-  isNotNull,
-  type SQL,
-  sql,
-} from "drizzle-orm";
+import { and, desc, eq, getTableColumns, gte, inArray, sql } from "drizzle-orm";
 
 import type { JobStatus } from "@dailies/rules/jobs";
 
 import type { Database } from "../client";
-import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
+import { type Bindable, type Bindings, definePreparedQuery } from "../prepared";
+import {
+  isBeforeCursor,
+  type PageBounds,
+  type PageRequest,
+  toPageBounds,
+  requireRow,
+  toPage,
+} from "../rows";
 import { companies } from "../schema/accounts";
 import { applications } from "../schema/applications";
 import { bookings } from "../schema/bookings";
@@ -22,21 +20,25 @@ import { pencils } from "../schema/pencils";
 import { shoots } from "../schema/shoots";
 import { hasNoBlockWith } from "./blocks";
 import { isOpenAt } from "./day-facts";
-import { isWithinRadius } from "./distance";
+import { isWithinRadius, type Position } from "./distance";
 import type { ProfileRow } from "./profiles";
-import { companySummary } from "./summaries";
+import { companySummary, jobSummary } from "./summaries";
 
 export type JobRow = typeof jobs.$inferSelect;
 type NewJob = typeof jobs.$inferInsert;
 type JobPageRequest = PageRequest & { status?: JobStatus };
 
+const queryJob = definePreparedQuery((db, { jobId }: Bindings<{ jobId: string }>) =>
+  db.select().from(jobs).where(eq(jobs.id, jobId)),
+);
+
 export async function findJob(db: Database, jobId: string): Promise<JobRow | undefined> {
-  const [job] = await db.select().from(jobs).where(eq(jobs.id, jobId));
+  const [job] = await queryJob(db, { jobId });
   return job;
 }
 
 export async function getJobRow(db: Database, jobId: string): Promise<JobRow> {
-  return requireRow(await db.select().from(jobs).where(eq(jobs.id, jobId)));
+  return requireRow(await queryJob(db, { jobId }));
 }
 
 export async function insertJob(db: Database, job: NewJob) {
@@ -95,19 +97,33 @@ export async function listCompanyJobs(
   return toPage(rows, page);
 }
 
-function selectCrewJobs(db: Database, crewUserId: string) {
+function selectCrewJobs(db: Database, crewUserId: Bindable<string>) {
+  // The limit keeps this a look-up for each job. As a join it can read all of the user's applications.
+  const application = db
+    .select({ id: applications.id, status: applications.status, note: applications.note })
+    .from(applications)
+    .where(and(eq(applications.jobId, jobs.id), eq(applications.crewUserId, crewUserId)))
+    .limit(1)
+    .as("application");
   return db
     .select({
-      ...getTableColumns(jobs),
+      ...jobSummary,
+      supersededDates: jobs.supersededDates,
+      lat: jobs.lat,
+      lng: jobs.lng,
+      dayRatePence: jobs.dayRatePence,
+      description: jobs.description,
+      places: jobs.places,
+      isUnlisted: jobs.isUnlisted,
+      createdAt: jobs.createdAt,
+      publishedAt: jobs.publishedAt,
+      companyId: jobs.companyId,
       company: companySummary,
-      application: { id: applications.id, status: applications.status, note: applications.note },
+      application: { id: application.id, status: application.status, note: application.note },
     })
     .from(jobs)
     .innerJoin(companies, eq(companies.id, jobs.companyId))
-    .leftJoin(
-      applications,
-      and(eq(applications.jobId, jobs.id), eq(applications.crewUserId, crewUserId)),
-    );
+    .leftJoinLateral(application, sql`true`);
 }
 
 export type CrewJobView = Awaited<ReturnType<typeof selectCrewJobs>>[number];
@@ -117,35 +133,61 @@ export async function findCrewJob(db: Database, jobId: string, crewUserId: strin
   return job;
 }
 
-async function listCrewJobs(
-  db: Database,
-  crewUserId: string,
-  condition: SQL | undefined,
-  page: PageRequest,
-) {
-  const rows = await selectCrewJobs(db, crewUserId)
-    .where(and(condition, isBeforeCursor(jobs.id, page)))
+interface FeedQuery extends PageBounds {
+  crewUserId: string;
+  department: string;
+  home: Position & { minDotProduct: number };
+  today: string;
+}
+
+const queryFeedJobs = definePreparedQuery((db, query: Bindings<FeedQuery>) =>
+  selectCrewJobs(db, query.crewUserId)
+    .where(
+      and(
+        sql`${jobs.status} = 'open' and not ${jobs.isUnlisted}`,
+        eq(jobs.department, query.department),
+        gte(jobs.lastDate, query.today),
+        isWithinRadius(jobs, query.home),
+        hasNoBlockWith({ crewUserId: query.crewUserId }, jobs.companyId),
+        isBeforeCursor(jobs.id, query),
+      ),
+    )
     .orderBy(desc(jobs.id))
-    .limit(page.limit + 1);
+    .limit(query.rowLimit),
+);
+
+export async function listFeedJobs(
+  db: Database,
+  profile: ProfileRow,
+  page: PageRequest,
+  today: string,
+) {
+  const { userId: crewUserId, department, x, y, z, minDotProduct } = profile;
+  const home = { x, y, z, minDotProduct };
+  const rows = await queryFeedJobs(db, {
+    crewUserId,
+    department,
+    home,
+    today,
+    ...toPageBounds(page),
+  });
   return toPage(rows, page);
 }
 
-export function listFeedJobs(db: Database, profile: ProfileRow, page: PageRequest, today: string) {
-  const isMatch = and(
-    sql`${jobs.status} = 'open' and not ${jobs.isUnlisted}`,
-    eq(jobs.department, profile.department),
-    gte(jobs.lastDate, today),
-    isWithinRadius(jobs, profile),
-    hasNoBlockWith({ crewUserId: profile.userId }, jobs.companyId),
-  );
-  return listCrewJobs(db, profile.userId, isMatch, page);
-}
-
-export function listAppliedJobs(db: Database, crewUserId: string, page: JobPageRequest) {
-  return listCrewJobs(
-    db,
-    crewUserId,
-    and(isNotNull(applications.id), page.status && eq(jobs.status, page.status)),
-    page,
-  );
+export async function listAppliedJobs(db: Database, crewUserId: string, page: JobPageRequest) {
+  const appliedJobIds = db
+    .select({ id: applications.jobId })
+    .from(applications)
+    .where(eq(applications.crewUserId, crewUserId));
+  const rows = await selectCrewJobs(db, crewUserId)
+    .where(
+      and(
+        inArray(jobs.id, appliedJobIds),
+        page.status && eq(jobs.status, page.status),
+        isBeforeCursor(jobs.id, page),
+      ),
+    )
+    .orderBy(desc(jobs.id))
+    .limit(page.limit + 1);
+  return toPage(rows, page);
 }

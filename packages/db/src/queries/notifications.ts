@@ -11,7 +11,16 @@ import {
 } from "drizzle-orm";
 
 import type { Database } from "../client";
-import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
+import { findDatabaseError } from "../errors";
+import { type Bindings, definePreparedQuery } from "../prepared";
+import {
+  isBeforeCursor,
+  type PageBounds,
+  type PageRequest,
+  toPageBounds,
+  requireRow,
+  toPage,
+} from "../rows";
 import { companies } from "../schema/accounts";
 import { alertPrefs } from "../schema/alert-prefs";
 import { badges } from "../schema/badges";
@@ -19,7 +28,7 @@ import { bookings } from "../schema/bookings";
 import { callSheets, crewCalls } from "../schema/call-sheets";
 import { cancellations } from "../schema/cancellations";
 import { jobs } from "../schema/jobs";
-import { notifications } from "../schema/notifications";
+import { NOTIFICATION_KEY_CONSTRAINT, notifications } from "../schema/notifications";
 import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
 import { messages } from "../schema/threads";
@@ -50,16 +59,24 @@ export async function insertJobAlerts(
   job: JobRow,
   now: Date,
 ): Promise<string[]> {
-  const { rows } = await db.execute<{ userId: string }>(sql`
+  const statement = sql`
     insert into ${notifications} (user_id, id, type, job_id, created_at)
     select ${crewProfiles.userId}, ${id}, 'job_alert', ${job.id}, ${now.toISOString()} from ${crewProfiles}
     where ${crewProfiles.isListed} and ${crewProfiles.department} = ${job.department} and ${isWithinRadius(job)}
       and ${crewProfiles.userId} not in (select ${alertPrefs.userId} from ${alertPrefs} where not ${alertPrefs.enabled})
       and ${hasNoBlockWith({ companyId: job.companyId }, crewProfiles.userId)}
-    on conflict do nothing
-    returning user_id as "userId"
-  `);
-  return rows.map((row) => row.userId);
+    returning user_id as "userId"`;
+  // `on conflict` would probe the primary key twice for every row. The statement stores all of
+  // its rows or none, so one duplicate shows that it has already run.
+  try {
+    const { rows } = await db.transaction((savepoint) =>
+      savepoint.execute<{ userId: string }>(statement),
+    );
+    return rows.map((row) => row.userId);
+  } catch (error) {
+    if (findDatabaseError(error)?.constraint === NOTIFICATION_KEY_CONSTRAINT) return [];
+    throw error;
+  }
 }
 
 /** A booking reminder's call time from the call sheet of its first day, which overrides the job's. */
@@ -126,12 +143,16 @@ function selectNotificationViews(db: Database) {
 
 export type NotificationView = Awaited<ReturnType<typeof selectNotificationViews>>[number];
 
+const queryNotificationViews = definePreparedQuery(
+  (db, query: Bindings<PageBounds & { userId: string }>) =>
+    selectNotificationViews(db)
+      .where(and(eq(notifications.userId, query.userId), isBeforeCursor(notifications.id, query)))
+      .orderBy(desc(notifications.id))
+      .limit(query.rowLimit),
+);
+
 export async function listNotificationViews(db: Database, userId: string, page: PageRequest) {
-  const rows = await selectNotificationViews(db)
-    .where(and(eq(notifications.userId, userId), isBeforeCursor(notifications.id, page)))
-    .orderBy(desc(notifications.id))
-    .limit(page.limit + 1);
-  return toPage(rows, page);
+  return toPage(await queryNotificationViews(db, { userId, ...toPageBounds(page) }), page);
 }
 
 /** Returns notification `id` as each of `userIds` has it. */

@@ -1,9 +1,14 @@
 import { type Column, eq, type SQL } from "drizzle-orm";
 
+import type { Bindable } from "../prepared";
+
 /** One side of a two-party record. */
 export type Party = { crewUserId: string } | { companyId: string };
 
-export function hasParty(table: Record<"crewUserId" | "companyId", Column>, party: Party): SQL {
+export function hasParty(
+  table: Record<"crewUserId" | "companyId", Column>,
+  party: Bindable<Party>,
+): SQL {
   return "crewUserId" in party
     ? eq(table.crewUserId, party.crewUserId)
     : eq(table.companyId, party.companyId);

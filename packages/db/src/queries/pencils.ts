@@ -1,7 +1,15 @@
 import { and, desc, eq, getTableColumns, inArray, lte, not, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
-import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
+import { type Bindable, type Bindings, definePreparedQuery } from "../prepared";
+import {
+  isBeforeCursor,
+  type PageBounds,
+  type PageRequest,
+  toPageBounds,
+  requireRow,
+  toPage,
+} from "../rows";
 import { companies } from "../schema/accounts";
 import { bookings } from "../schema/bookings";
 import { jobs } from "../schema/jobs";
@@ -56,7 +64,7 @@ export function listOverduePencils(db: Database, now: Date) {
 }
 
 /** Selects pencils with their job, parties, rank and booking. */
-export function selectPencilViews(db: Database, now: Date) {
+export function selectPencilViews(db: Database, now: Bindable<Date>) {
   const rank = sql<number | null>`case when ${isOpenAt(pencils, now)} then (
     select max(array_position(facts.pencil_ids, ${pencils.id}))
     from ${selectDayFacts(pencils.crewUserId, pencils.dates, now)} as facts
@@ -80,16 +88,40 @@ export function selectPencilViews(db: Database, now: Date) {
 
 export type PencilView = Awaited<ReturnType<typeof selectPencilViews>>[number];
 
-export async function findPencilView(
-  db: Database,
-  key: { pencilId: string } | { bookingId: string },
-  now: Date,
-) {
-  const [view] = await selectPencilViews(db, now).where(
-    "pencilId" in key ? eq(pencils.id, key.pencilId) : eq(bookings.id, key.bookingId),
-  );
+type PencilKey = { pencilId: string } | { bookingId: string };
+
+const queryPencilView = definePreparedQuery(
+  (db, { key, now }: Bindings<{ key: PencilKey; now: Date }>) =>
+    selectPencilViews(db, now).where(
+      "pencilId" in key ? eq(pencils.id, key.pencilId) : eq(bookings.id, key.bookingId),
+    ),
+);
+
+export async function findPencilView(db: Database, key: PencilKey, now: Date) {
+  const [view] = await queryPencilView(db, { key, now });
   return view;
 }
+
+interface PencilListQuery extends PageBounds {
+  party: Party;
+  jobId: string | undefined;
+  openOnly: boolean;
+  now: Date;
+}
+
+const queryPencilViews = definePreparedQuery((db, query: Bindings<PencilListQuery>) =>
+  selectPencilViews(db, query.now)
+    .where(
+      and(
+        hasParty(pencils, query.party),
+        query.jobId ? eq(pencils.jobId, query.jobId) : undefined,
+        query.openOnly ? isOpenAt(pencils, query.now) : undefined,
+        isBeforeCursor(pencils.id, query),
+      ),
+    )
+    .orderBy(desc(pencils.id))
+    .limit(query.rowLimit),
+);
 
 export async function listPencilViews(
   db: Database,
@@ -97,17 +129,8 @@ export async function listPencilViews(
   query: PageRequest & { jobId?: string; openOnly: boolean },
   now: Date,
 ) {
-  const rows = await selectPencilViews(db, now)
-    .where(
-      and(
-        hasParty(pencils, party),
-        query.jobId ? eq(pencils.jobId, query.jobId) : undefined,
-        query.openOnly ? isOpenAt(pencils, now) : undefined,
-        isBeforeCursor(pencils.id, query),
-      ),
-    )
-    .orderBy(desc(pencils.id))
-    .limit(query.limit + 1);
+  const { jobId, openOnly } = query;
+  const rows = await queryPencilViews(db, { party, jobId, openOnly, now, ...toPageBounds(query) });
   return toPage(rows, query);
 }
 

@@ -1,12 +1,17 @@
 import { eq } from "drizzle-orm";
 
 import type { Database } from "../client";
+import { type Bindings, definePreparedQuery } from "../prepared";
 import { crewProfiles } from "../schema/profiles";
 
 export type ProfileRow = typeof crewProfiles.$inferSelect;
 
+const queryProfile = definePreparedQuery((db, { userId }: Bindings<{ userId: string }>) =>
+  db.select().from(crewProfiles).where(eq(crewProfiles.userId, userId)),
+);
+
 export async function findProfile(db: Database, userId: string): Promise<ProfileRow | undefined> {
-  const [profile] = await db.select().from(crewProfiles).where(eq(crewProfiles.userId, userId));
+  const [profile] = await queryProfile(db, { userId });
   return profile;
 }
 

@@ -1,4 +1,5 @@
-import { and, asc, desc, gt, gte, ilike, inArray, isNotNull, or, type SQL, sql } from "drizzle-orm";
+import { and, asc, desc, gt, gte, inArray, isNotNull, or, type SQL, sql } from "drizzle-orm";
+import { validate as isUuid } from "uuid";
 
 import { toLondonDate } from "@dailies/rules/london-time";
 import {
@@ -9,15 +10,14 @@ import {
 } from "@dailies/rules/refunds";
 
 import type { Database } from "../client";
-import { isBeforeCursor, type PageRequest, toContainsPattern, toPage } from "../rows";
-import { companies, users } from "../schema/accounts";
+import { isBeforeCursor, type PageRequest, toPage } from "../rows";
+import { users } from "../schema/accounts";
 import { bookings } from "../schema/bookings";
 import { cancellations } from "../schema/cancellations";
 import { invoices } from "../schema/invoices";
-import { jobs } from "../schema/jobs";
 import { payments } from "../schema/payments";
-import { crewProfiles } from "../schema/profiles";
 import { toBookingViews } from "./bookings";
+import { selectNameMatches } from "./name-matches";
 import { selectPencilViews } from "./pencils";
 
 function buildFlagConditions(now: Date): Record<BookingFlag, SQL> {
@@ -51,20 +51,21 @@ function matchesFilter(filter: StaffBookingFilter, now: Date): SQL | undefined {
   }[filter];
 }
 
-/** Matches part of a name, job title or PO number, or a whole e-mail address, invoice number or id. */
-function matchesText(text: string): SQL | undefined {
-  const pattern = toContainsPattern(text);
-  const lowerCaseText = text.toLowerCase();
-  return or(
-    ...[jobs.title, jobs.poNumber, companies.name, crewProfiles.displayName].map((column) =>
-      ilike(column, pattern),
-    ),
-    sql`${bookings.id}::text = ${lowerCaseText}`,
-    sql`${bookings.id} in (select booking_id from ${payments} where id::text = ${lowerCaseText})`,
-    sql`${bookings.id} in (select booking_id from ${invoices} where number = ${text.toUpperCase()})`,
-    sql`${bookings.crewUserId} = (select id from ${users} where email = ${lowerCaseText})`,
-    sql`${bookings.companyId} = (select company_id from ${users} where email = ${lowerCaseText})`,
-  );
+/** Matches word starts in a name, job title or PO number, or a whole e-mail address, invoice number or id. */
+function matchesText(text: string): SQL {
+  const { crewUserIds, companyIds, jobIds } = selectNameMatches(text);
+  const email = text.toLowerCase();
+  const id = isUuid(text) ? text : null;
+  // A union, unlike `or` across joined tables, reads each branch from its own index.
+  return sql`${bookings.id} = any(array(
+    select ${id}::uuid
+    union all select booking_id from ${payments} where id = ${id}
+    union all select booking_id from ${invoices} where number = ${text.toUpperCase()}
+    union all select id from ${bookings} where job_id = any(array(${jobIds}))
+    union all select id from ${bookings} where crew_user_id = any(array(
+      ${crewUserIds} union all select id from ${users} where email = ${email}))
+    union all select id from ${bookings} where company_id = any(array(
+      ${companyIds} union all select company_id from ${users} where email = ${email}))))`;
 }
 
 /** Lists bookings of every status: newest first for filter `all`, and oldest first for a queue. */

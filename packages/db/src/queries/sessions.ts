@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull, lte, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
+import { type Bindings, definePreparedQuery } from "../prepared";
 import { requireRow } from "../rows";
 import { users } from "../schema/accounts";
 import { sessions, signInRequests, verifications } from "../schema/sessions";
@@ -8,9 +9,8 @@ import { sessions, signInRequests, verifications } from "../schema/sessions";
 /** Selects the website's request by `email`, or the app's by its PKCE `challenge`. */
 export type SignInRequestKey = { email: string } | { challenge: string };
 
-/** Prepares the look-up that runs on every request. Its placeholder is `token`. */
-export function prepareSessionLookup(db: Database) {
-  return db
+const querySession = definePreparedQuery((db, { token }: Bindings<{ token: string }>) =>
+  db
     .select({
       sessionId: sessions.id,
       expiresAt: sessions.expiresAt,
@@ -23,8 +23,12 @@ export function prepareSessionLookup(db: Database) {
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.token, sql.placeholder("token")), isNull(users.deletedAt)))
-    .prepare("find_session_by_token");
+    .where(and(eq(sessions.token, token), isNull(users.deletedAt))),
+);
+
+export async function findSessionByToken(db: Database, token: string) {
+  const [session] = await querySession(db, { token });
+  return session;
 }
 
 export async function updateSessionExpiry(db: Database, id: string, expiresAt: Date) {

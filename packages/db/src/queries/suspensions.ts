@@ -1,13 +1,14 @@
-import { and, desc, eq, ilike, inArray, isNotNull, isNull, or } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, isNull, or, sql } from "drizzle-orm";
 
 import type { ApplicationStatus } from "@dailies/rules/applications";
 
 import type { Database } from "../client";
-import { isBeforeCursor, type PageRequest, toContainsPattern, toPage } from "../rows";
+import { isBeforeCursor, type PageRequest, toPrefixPattern, toPage } from "../rows";
 import { companies, users } from "../schema/accounts";
 import { applications } from "../schema/applications";
 import { jobs } from "../schema/jobs";
 import { crewProfiles } from "../schema/profiles";
+import { selectNameMatches } from "./name-matches";
 
 const isActive = and(isNull(users.suspendedAt), isNull(users.deletedAt));
 
@@ -111,9 +112,15 @@ interface PersonSearch {
 }
 
 function matchesSearch({ text, emailHash }: PersonSearch) {
-  const columns = [users.email, users.name, crewProfiles.displayName, companies.name];
-  const containsText = or(...columns.map((column) => ilike(column, toContainsPattern(text))));
-  return or(and(isNull(users.deletedAt), containsText), eq(users.barredEmailHash, emailHash));
+  const { userIds, crewUserIds, companyIds } = selectNameMatches(text);
+  const isBarredAddress = eq(users.barredEmailHash, emailHash);
+  // A union, unlike `or` across joined tables, reads each branch from its own index.
+  const isMatch = sql`${users.id} = any(array(
+    select id from ${users} where email like ${toPrefixPattern(text.toLowerCase())} or ${isBarredAddress}
+    union all select id from ${users} where company_id in (${companyIds})
+    union all ${userIds}
+    union all ${crewUserIds}))`;
+  return and(isMatch, or(isNull(users.deletedAt), isBarredAddress));
 }
 
 /** Lists the users who match `search` or, when it is null, the suspended users. */

@@ -2,7 +2,7 @@ import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { findDatabaseError } from "../errors";
-import { definePreparedQuery } from "../prepared";
+import { type Bindings, definePreparedQuery } from "../prepared";
 import { type PageRequest, requireRow, toPage } from "../rows";
 import { users } from "../schema/accounts";
 import {
@@ -22,28 +22,27 @@ interface Delivery {
   notifyAt: Date;
 }
 
-const getAppendQuery = definePreparedQuery((db) => {
-  const { placeholder } = sql;
-  const startsBurst = sql`state.unread_count = 0 or state.last_received_at < ${placeholder("burstCutoff")}`;
+const executeAppend = definePreparedQuery((db, values: Bindings<NewMessage & Delivery>) => {
+  const startsBurst = sql`state.unread_count = 0 or state.last_received_at < ${values.burstCutoff}`;
 
   // The update locks the thread's row, which serialises its messages across servers.
   const thread = db.$with("thread", {}).as(sql`
-    update ${threads} set last_sequence = last_sequence + 1, last_message_id = ${placeholder("id")}
-    where id = ${placeholder("threadId")}
+    update ${threads} set last_sequence = last_sequence + 1, last_message_id = ${values.id}
+    where id = ${values.threadId}
     returning id, last_sequence, last_message_id
   `);
   const message = db.$with("message", {}).as(sql`
     insert into ${messages} (id, thread_id, sequence, sender_user_id, client_id, text, is_masked, created_at)
-    select last_message_id, id, last_sequence, ${placeholder("senderUserId")}, ${placeholder("clientId")},
-      ${placeholder("text")}, ${placeholder("isMasked")}, ${placeholder("createdAt")}
+    select last_message_id, id, last_sequence, ${values.senderUserId}, ${values.clientId},
+      ${values.text}, ${values.isMasked}, ${values.createdAt}
     from thread
     returning id, thread_id, sequence, created_at
   `);
   const readStates = db.$with("read_states", {}).as(sql`
     insert into ${threadReadStates} as state
       (user_id, thread_id, read_sequence, unread_count, last_received_at, burst_message_id, notify_at)
-    select user_id, thread_id, sequence - 1, 1, created_at, id, ${placeholder("notifyAt")}
-    from message, unnest(${placeholder("recipientIds")}::uuid[]) as user_id
+    select user_id, thread_id, sequence - 1, 1, created_at, id, ${values.notifyAt}
+    from message, unnest(${values.recipientIds}::uuid[]) as user_id
     on conflict (user_id, thread_id) do update set
       unread_count = state.unread_count + 1,
       last_received_at = excluded.last_received_at,
@@ -57,8 +56,7 @@ const getAppendQuery = definePreparedQuery((db) => {
       sequence: sql<number>`message.sequence`,
       startsBurst: sql<boolean>`message.id in (select burst_message_id from read_states)`,
     })
-    .from(sql`message`)
-    .prepare("append_message");
+    .from(sql`message`);
 });
 
 function isDuplicateClientId(error: unknown): boolean {
@@ -71,7 +69,7 @@ function isDuplicateClientId(error: unknown): boolean {
  */
 export async function appendMessage(db: Database, message: NewMessage, delivery: Delivery) {
   try {
-    return requireRow(await getAppendQuery(db).execute({ ...message, ...delivery }));
+    return requireRow(await executeAppend(db, { ...message, ...delivery }));
   } catch (error) {
     if (isDuplicateClientId(error)) return null;
     throw error;

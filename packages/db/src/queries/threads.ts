@@ -1,7 +1,7 @@
 import { and, desc, eq, exists, getTableColumns, isNotNull, isNull, or, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
-import { definePreparedQuery } from "../prepared";
+import { type Bindings, definePreparedQuery } from "../prepared";
 import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
 import { companies, users } from "../schema/accounts";
 import { applications } from "../schema/applications";
@@ -59,7 +59,7 @@ export async function hasApplicationOrPencil(db: Database, key: ThreadKey): Prom
   return rows.length > 0;
 }
 
-const getThreadAccessQuery = definePreparedQuery((db) =>
+const queryThreadAccess = definePreparedQuery((db, { threadId }: Bindings<{ threadId: string }>) =>
   db
     .select({
       ...getTableColumns(threads),
@@ -73,14 +73,13 @@ const getThreadAccessQuery = definePreparedQuery((db) =>
     })
     .from(threads)
     .innerJoin(users, isThreadMember)
-    .where(eq(threads.id, sql.placeholder("threadId")))
-    .groupBy(threads.id)
-    .prepare("find_thread_access"),
+    .where(eq(threads.id, threadId))
+    .groupBy(threads.id),
 );
 
 /** Reads, in one round trip, everything that decides whether and how a message is sent. */
 export async function findThreadAccess(db: Database, threadId: string) {
-  const [access] = await getThreadAccessQuery(db).execute({ threadId });
+  const [access] = await queryThreadAccess(db, { threadId });
   return access;
 }
 

@@ -13,6 +13,7 @@ import {
 import { USER_ROLES } from "@dailies/rules/accounts";
 
 import { instant, primaryId } from "./columns";
+import { toNameVector } from "./name-search";
 
 export const users = pgTable(
   "users",
@@ -40,6 +41,8 @@ export const users = pgTable(
   },
   (table) => [
     index().on(table.companyId),
+    index("users_email_prefix_index").on(table.email.op("text_pattern_ops")),
+    index("users_name_index").using("gin", toNameVector(sql`name`)),
     index("users_suspended_index")
       .on(table.id)
       .where(sql`suspended_at is not null`),
@@ -52,14 +55,18 @@ export const users = pgTable(
   ],
 );
 
-export const companies = pgTable("companies", {
-  id: primaryId(),
-  ownerUserId: uuid()
-    .notNull()
-    .references(() => users.id),
-  name: text().notNull(),
-  billingAddress: text().notNull(),
-  vatNumber: text(),
-  ratingAvg: doublePrecision().notNull().default(0),
-  ratingCount: integer().notNull().default(0),
-});
+export const companies = pgTable(
+  "companies",
+  {
+    id: primaryId(),
+    ownerUserId: uuid()
+      .notNull()
+      .references(() => users.id),
+    name: text().notNull(),
+    billingAddress: text().notNull(),
+    vatNumber: text(),
+    ratingAvg: doublePrecision().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+  },
+  () => [index("companies_name_index").using("gin", toNameVector(sql`name`))],
+);

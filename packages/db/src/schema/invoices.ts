@@ -44,6 +44,7 @@ export const invoices = pgTable(
   (table) => [
     uniqueIndex("invoices_booking_index").on(table.bookingId, table.kind, table.issuer),
     uniqueIndex("invoices_sequence_index").on(table.seriesKey, table.sequence),
+    index().on(table.number),
     index().on(table.companyId, table.id),
     index().on(table.crewUserId, table.issuer, table.id),
   ],

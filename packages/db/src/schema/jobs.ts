@@ -14,6 +14,7 @@ import { JOB_STATUSES } from "@dailies/rules/jobs";
 
 import { companies } from "./accounts";
 import { instant, locationColumns, primaryId } from "./columns";
+import { toJobVector } from "./name-search";
 import { shoots } from "./shoots";
 
 export const jobs = pgTable(
@@ -55,6 +56,8 @@ export const jobs = pgTable(
   },
   (table) => [
     index().on(table.companyId, table.id),
+    index().on(table.companyId, table.status, table.id),
+    index("jobs_search_index").using("gin", toJobVector(table)),
     index().on(table.shootId, table.id),
     index("jobs_feed_index")
       .on(table.department, table.id, table.lastDate, table.x, table.y, table.z)

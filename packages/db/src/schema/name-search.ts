@@ -1,4 +1,4 @@
-import { type SQL, sql } from "drizzle-orm";
+import { type Column, type Placeholder, type SQL, sql } from "drizzle-orm";
 import { customType } from "drizzle-orm/pg-core";
 
 export const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
@@ -12,9 +12,11 @@ export function toNameVector(name: SQL): SQL {
   return sql`to_tsvector('simple', ${normaliseName(name)})`;
 }
 
-/** Matches a name that has a word starting with each word of `text`. Operators in `text` are dropped. */
-export function toNameQuery(text: string): SQL {
-  const words = text.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [];
-  const prefixQuery = words.map((word) => `${word}:*`).join(" & ");
+export function toNameQuery(prefixQuery: string | Placeholder): SQL {
   return sql`to_tsquery('simple', ${normaliseName(sql`${prefixQuery}`)})`;
+}
+
+/** The expression of both a GIN index and the searches that use it. */
+export function toJobVector(job: Record<"title" | "poNumber", Column>): SQL {
+  return toNameVector(sql`${job.title} || ' ' || coalesce(${job.poNumber}, '')`);
 }

@@ -5,6 +5,8 @@ import type { NotificationType } from "@dailies/rules/notifications";
 
 import { instant } from "./columns";
 
+export const NOTIFICATION_KEY_CONSTRAINT = "notifications_user_id_id_pk";
+
 /**
  * Stores ids and no names; the text is rendered on read. It has no foreign keys, because their
  * per-row checks would dominate a job alert's fan-out and the referenced rows are never deleted.
@@ -34,7 +36,7 @@ export const notifications = pgTable(
     pushedTokenIds: uuid().array(),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.id] }),
+    primaryKey({ name: NOTIFICATION_KEY_CONSTRAINT, columns: [table.userId, table.id] }),
     index("notifications_unread_message_index")
       .on(table.userId)
       .where(sql`message_id is not null and read_at is null`),

@@ -70,6 +70,7 @@ export const pencils = pgTable(
     index().on(table.companyId, table.id),
     index().on(table.crewUserId, table.id),
     index("pencils_open_crew_index").on(table.crewUserId, table.sequence).where(hasOpenStatus),
+    index("pencils_open_company_index").on(table.companyId, table.id).where(hasOpenStatus),
     index("pencils_open_expiry_index").on(table.expiresAt).where(hasOpenStatus),
   ],
 );

@@ -44,7 +44,7 @@ function PeoplePage() {
           <EmptyState
             icon={IconUserSearch}
             title={query ? "Nobody matches" : "Nobody is suspended"}
-            description="Search by part of a name, a company or an e-mail address."
+            description="Search by the start of a name, a company or an e-mail address."
           />
         }
       >
