@@ -103,11 +103,16 @@ describe("writing a review", () => {
     ]);
   });
 
-  test("it moves from pending to written, and reaches the other side", async () => {
-    const { crew, production, booking } = await createEndedBooking(server);
+  test("it moves from pending to written", async () => {
+    const { crew, booking } = await createEndedBooking(server);
     const { id } = await createReview(crew, booking);
     expect(await listItems(crew, "/reviews/pending")).toEqual([]);
     expect(await listItems(crew, "/reviews/written")).toMatchObject([{ id }]);
+  });
+
+  test("it reaches the other side", async () => {
+    const { crew, production, booking } = await createEndedBooking(server);
+    const { id } = await createReview(crew, booking);
     expect(await listItems(production, "/reviews/pending")).toMatchObject([
       { bookingId: booking.id },
     ]);

@@ -53,7 +53,7 @@ function createControlRoutes(services: Services) {
 }
 
 exitOnUncaughtError();
-// The IPC channel closes when the driver dies, and no server may outlive the driver.
+// The IPC channel closes when the driver exits, and no server may outlive the driver.
 process.on("disconnect", () => process.exit(1));
 
 const config: ServerConfig = JSON.parse(String(process.argv[2]));

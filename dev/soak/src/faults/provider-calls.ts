@@ -25,7 +25,7 @@ export async function interceptProviderCall(
     if (interception || !caller || !pathPattern.test(c.req.path)) return next();
     interception = intercept({ caller, applyCall: next });
     await interception;
-    // The caller has died or timed out, so nothing reads this response.
+    // The caller has crashed or timed out, so nothing reads this response.
     return c.body(null, 504);
   };
   await cluster.provider.applyOverrides(

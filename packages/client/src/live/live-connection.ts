@@ -52,12 +52,12 @@ export function createLiveConnection({ baseUrl, getToken, openTransport }: LiveC
       name: Name,
       onEvent: (payload: EventPayloads[Name]) => void,
     ): () => void {
-      const listener = (eventName: string, payload: unknown) => {
+      const handleEvent = (eventName: string, payload: unknown) => {
         // Payloads arrive untyped from the network. The server emits them by the same map.
         if (eventName === name) onEvent(payload as EventPayloads[Name]);
       };
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+      listeners.add(handleEvent);
+      return () => void listeners.delete(handleEvent);
     },
   };
 }

@@ -12,7 +12,7 @@ import { runTransaction } from "../transaction";
 import { requireOwnThread } from "./require-thread";
 
 export async function countUnreadMessages({ db, actor }: ActorContext) {
-  // The website asks before it knows whether the account's setup is complete.
+  // The website requests this before it has loaded the account's setup state.
   if (actor.role !== "crew" && actor.companyId === null) return { unreadCount: 0 };
   return { unreadCount: await sumUnreadCounts(db, requireParty(actor), actor.userId) };
 }
