@@ -20,6 +20,7 @@ const OFFLINE_PATHS: (keyof paths)[] = [
   "/calendar",
   "/diary",
   "/diary/totals",
+  "/feed",
   "/jobs",
   "/pencils",
   "/pencils/{id}",

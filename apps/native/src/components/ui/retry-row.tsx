@@ -1,16 +1,17 @@
-import { getErrorMessage } from "@dailies/client/http/api-error";
+import { getErrorMessage, hasStatus } from "@dailies/client/http/api-error";
 
 import { Button } from "./button";
 import { Card } from "./card";
 import { Text } from "./text";
 
 export function RetryRow({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const canRetry = !hasStatus(error, 403, 404);
   return (
     <Card className="flex-row items-center">
       <Text role="alert" className="flex-1 text-sm">
         {getErrorMessage(error)}
       </Text>
-      <Button label="Try again" variant="secondary" size="small" onPress={onRetry} />
+      {canRetry && <Button label="Try again" variant="secondary" size="small" onPress={onRetry} />}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { DatesField } from "@/components/ui/date-picker";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
 import { SegmentedField } from "@/components/ui/segmented";
 import type { Shoot } from "@dailies/api/types.gen";
 import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-form";
@@ -26,7 +27,11 @@ function MoveForm({ shoot }: { shoot: Shoot }) {
     return (
       <Screen overline={shoot.name} {...header} footer={footer}>
         <BookingsToCancel pencils={outcome.bookingsToCancel} />
-        <ResultList results={outcome.results} />
+        {outcome.results.length > 0 && (
+          <Section title="Pencils">
+            <ResultList results={outcome.results} />
+          </Section>
+        )}
       </Screen>
     );
   }
