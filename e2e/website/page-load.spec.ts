@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { createCrew, createOfferedPencil } from "@dailies/test/fixtures";
+import { TEST_START_TIME } from "@dailies/test/server";
 
 import { expectText } from "../support/content";
 import { measurePageLoad, SCRIPT_BUDGETS_KB, waitForContent } from "../support/page-load";
@@ -21,6 +22,8 @@ for (const role of ["crew", "production"] as const) {
     // The first visit stores the session hint, which a signed-in browser has.
     const page = await openAs(users[role], "/home");
     await waitForContent(page);
+    // A device in another month than the server would request a second calendar range.
+    await page.clock.setSystemTime(TEST_START_TIME);
 
     const { scriptKb, roundCount } = await measurePageLoad(page, "/home");
 
