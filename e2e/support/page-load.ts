@@ -1,4 +1,5 @@
 /// <reference lib="dom" />
+/// <reference lib="dom.iterable" />
 import { gzipSync } from "node:zlib";
 
 import type { Page, Request, Response } from "@playwright/test";
