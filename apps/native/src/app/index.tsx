@@ -56,7 +56,7 @@ export default function WelcomeScreen() {
     >
       <ScrollView contentContainerClassName="grow justify-center gap-8 p-5">
         <View className="gap-2">
-          <Text variant="overline">UK film, TV and event crew</Text>
+          <Text variant="eyebrow">UK film, TV and event crew</Text>
           <Text variant="title" role="heading" className="text-[44px] leading-[50px]">
             From first pencil to paid booking
           </Text>

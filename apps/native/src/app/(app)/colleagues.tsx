@@ -50,7 +50,7 @@ export default function ColleaguesScreen() {
   const query = useQuery(getColleaguesQuery(useClient()));
   return (
     <Screen
-      overline={useAccount().company?.name}
+      eyebrow={useAccount().company?.name}
       title={COLLEAGUES_TEXT.title}
       subtitle={COLLEAGUES_TEXT.description}
     >

@@ -47,7 +47,7 @@ export default function CrewListScreen() {
   const list = usePagedList(getCrewListQuery(useClient()));
   return (
     <ListScreen
-      overline={useAccount().company?.name}
+      eyebrow={useAccount().company?.name}
       title={CREW_LIST_TEXT.title}
       subtitle={CREW_LIST_TEXT.description}
       list={list}

@@ -32,11 +32,11 @@ export function AlertToggles({ prefs, userRole }: { prefs: AlertPrefs; userRole:
       {mainToggle.value && (
         <Card className="gap-0 p-0">
           <View className="flex-row py-3 pr-1 pl-4" aria-hidden>
-            <Text variant="overline" className="flex-1">
+            <Text variant="eyebrow" className="flex-1">
               Tell me about
             </Text>
             {channelLabels.map((label) => (
-              <Text key={label} variant="overline" className="w-18 text-center">
+              <Text key={label} variant="eyebrow" className="w-18 text-center">
                 {label}
               </Text>
             ))}

@@ -15,7 +15,7 @@ export function ApplyForm({ job, children }: { job: Job; children: ReactNode }) 
   const { toasts } = useDevice();
   const { form, noteHint } = useApplyForm(job.id, toasts.showSuccess);
   return (
-    <FormScreen overline={job.company.name} title={job.title} form={form} submitLabel="Apply">
+    <FormScreen eyebrow={job.company.name} title={job.title} form={form} submitLabel="Apply">
       {children}
       <Note icon={IconBuildingBank}>{describeJobPay(job)}</Note>
       <form.Field name="note">

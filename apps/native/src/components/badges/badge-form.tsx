@@ -26,7 +26,7 @@ export function BadgeForm({ badge }: { badge: Badge }) {
   });
   return (
     <FormScreen
-      overline="Badges"
+      eyebrow="Badges"
       title={BADGE_NAMES[badge.type]}
       subtitle={DOCUMENT_DESCRIPTIONS[badge.type]}
       form={form}

@@ -39,7 +39,7 @@ export function DeviceCalendarsForm({ calendars }: { calendars: OtherCalendar[] 
 
   return (
     <FormScreen
-      overline="Calendar"
+      eyebrow="Calendar"
       title="Phone calendars"
       subtitle={SOURCES_DESCRIPTION}
       form={form}

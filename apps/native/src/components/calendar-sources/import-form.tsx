@@ -16,7 +16,7 @@ import {
 export function ImportForm({ preview }: { preview: FilePreview }) {
   const { form, groups, warning, submitLabel } = useImportForm(preview, useGoBack());
   return (
-    <FormScreen overline="Calendar" title="Import a file" form={form} submitLabel={submitLabel}>
+    <FormScreen eyebrow="Calendar" title="Import a file" form={form} submitLabel={submitLabel}>
       <form.Field name="name">
         {(field) => <TextField field={field} label="Name" hint={IMPORT_NAME_HINT} />}
       </form.Field>

@@ -65,7 +65,7 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
   return (
     <FormScreen
       form={form}
-      overline={`Call sheet · ${sheet.shootName}`}
+      eyebrow={`Call sheet · ${sheet.shootName}`}
       title={formatLongDay(sheet.date)}
       subtitle={describeSending(sheet, useNow())}
       submitLabel={editor.submitLabel}

@@ -32,7 +32,7 @@ export function CrewFilterBar({ filters, onChange, department, children }: CrewF
   return (
     <View className="-my-2 gap-3">
       <View className="flex-row items-center gap-3">
-        <Text variant="overline" role="heading" className="flex-1">
+        <Text variant="eyebrow" role="heading" className="flex-1">
           Best match first
         </Text>
         <Button

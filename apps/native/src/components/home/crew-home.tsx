@@ -42,12 +42,12 @@ export function CrewHome() {
   );
 
   return (
-    <QueryScreen query={profileQuery} overline={dateLabel} title="Home">
+    <QueryScreen query={profileQuery} eyebrow={dateLabel} title="Home">
       {(profile) =>
         profile && (
           <JobFeed
             travelRadiusMiles={profile.travelRadiusMiles}
-            overline={dateLabel}
+            eyebrow={dateLabel}
             title={title ?? "Home"}
             action={<NotificationsButton />}
           >

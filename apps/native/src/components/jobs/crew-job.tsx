@@ -50,7 +50,7 @@ export function CrewJob({ job }: { job: Job }) {
   }
 
   return (
-    <Screen overline={job.company.name} title={job.title}>
+    <Screen eyebrow={job.company.name} title={job.title}>
       <JobFacts job={job} />
       <Card>
         <Text>{notice}</Text>

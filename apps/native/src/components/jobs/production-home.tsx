@@ -20,7 +20,7 @@ export function ProductionHome() {
   const { status, setStatus, list, emptyText } = useProductionJobs();
   return (
     <ListScreen
-      overline={company?.name}
+      eyebrow={company?.name}
       title="Jobs"
       action={<NotificationsButton />}
       list={list}

@@ -18,7 +18,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     <ListRow title={notification.title} subtitle={notification.body} onPress={onPress}>
       <View className="flex-row flex-wrap items-center gap-2 pt-1.5">
         {!notification.isRead && <StatusTag label="New" tone="primary" />}
-        <Text variant="overline">{formatInstant(new Date(notification.createdAt), now)}</Text>
+        <Text variant="eyebrow">{formatInstant(new Date(notification.createdAt), now)}</Text>
       </View>
     </ListRow>
   );

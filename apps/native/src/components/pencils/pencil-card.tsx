@@ -23,7 +23,7 @@ function StatusRow({ pencil }: { pencil: Pencil }) {
   return (
     <View className="flex-row items-center gap-3">
       <Text
-        variant="overline"
+        variant="eyebrow"
         className={twJoin(
           "flex-1",
           pencil.status === "held" && "text-primary",

@@ -27,7 +27,7 @@ export function ShootCheckout({ summary }: { summary: ShootCheckoutSummary }) {
     </>
   );
   return (
-    <Screen overline="Payment" title={title} subtitle={description} footer={footer}>
+    <Screen eyebrow="Payment" title={title} subtitle={description} footer={footer}>
       <View className="gap-2.5">
         {rows.map(({ booking, result }) => (
           <LinkRow

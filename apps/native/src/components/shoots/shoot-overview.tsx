@@ -86,7 +86,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
 
   return (
     <Screen
-      overline="Shoot"
+      eyebrow="Shoot"
       title={shoot.name}
       subtitle={facts.map((fact) => fact.text).join(" · ")}
       action={<ShootActions id={shoot.id} />}

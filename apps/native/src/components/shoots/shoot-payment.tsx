@@ -66,7 +66,7 @@ export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: Book
 
   if (groups.length === 0) {
     return (
-      <Screen overline={shoot.name} title={PAYMENT_TITLE}>
+      <Screen eyebrow={shoot.name} title={PAYMENT_TITLE}>
         <EmptyState icon={IconPencilOff} {...NO_HOLDS} />
       </Screen>
     );
@@ -85,7 +85,7 @@ export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: Book
   );
   return (
     <Screen
-      overline={shoot.name}
+      eyebrow={shoot.name}
       title={PAYMENT_TITLE}
       subtitle={describePaymentChoice(shoot)}
       footer={footer}

@@ -20,7 +20,7 @@ const SEGMENT_CLASSES: Record<CellState, string> = {
 function Cost({ label, pence }: { label: string; pence: number }) {
   return (
     <View accessible className="grow basis-32">
-      <Text variant="overline">{label}</Text>
+      <Text variant="eyebrow">{label}</Text>
       <Text variant="heading">{formatMoney(pence)}</Text>
     </View>
   );

@@ -14,7 +14,7 @@ export function MessageBubble({ row }: { row: MessageRow }) {
   return (
     <View className={twMerge("gap-1 pt-2.5", isOwnSide ? "items-end" : "items-start")}>
       {row.dayLabel ? (
-        <Text variant="overline" className="my-2 self-center">
+        <Text variant="eyebrow" className="my-2 self-center">
           {row.dayLabel}
         </Text>
       ) : null}

@@ -32,7 +32,7 @@ export function MonthGrid({ month, range, renderDay }: MonthGridProps) {
     <View className="gap-[5px]">
       <View aria-hidden className="flex-row gap-[5px] pb-1">
         {WEEKDAY_NAMES.map((name) => (
-          <Text key={name} variant="overline" className="flex-1 text-center">
+          <Text key={name} variant="eyebrow" className="flex-1 text-center">
             {name[0]}
           </Text>
         ))}

@@ -46,13 +46,13 @@ export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundary
 /** A `QueryBoundary` whose `children` render a whole screen. `title` shows until they can. */
 export function QueryScreen<Data>({
   title,
-  overline,
+  eyebrow,
   ...boundary
-}: QueryBoundaryProps<Data> & Pick<ScreenHeaderProps, "title" | "overline">) {
+}: QueryBoundaryProps<Data> & Pick<ScreenHeaderProps, "title" | "eyebrow">) {
   const data = getVisibleData(boundary.query);
   if (data !== undefined) return boundary.children(data);
   return (
-    <Screen title={title} overline={overline}>
+    <Screen title={title} eyebrow={eyebrow}>
       <QueryBoundary {...boundary} />
     </Screen>
   );

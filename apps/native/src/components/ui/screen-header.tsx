@@ -7,17 +7,17 @@ export interface ScreenHeaderProps {
   /** To colour one word, nest `<Text variant="title" className="text-free">`. */
   title?: ReactNode;
   /** The small upper-case line above the title. */
-  overline?: string;
+  eyebrow?: string;
   subtitle?: string;
   /** A control beside the title. */
   action?: ReactNode;
 }
 
-export function ScreenHeader({ title, overline, subtitle, action }: ScreenHeaderProps) {
+export function ScreenHeader({ title, eyebrow, subtitle, action }: ScreenHeaderProps) {
   if (!title) return null;
   return (
     <View className="gap-1">
-      {overline ? <Text variant="overline">{overline}</Text> : null}
+      {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
       <View className="flex-row items-start gap-2">
         <Text variant="title" role="heading" className="flex-1">
           {title}

@@ -6,7 +6,7 @@ import { Text } from "./text";
 export function Section({ title, children }: { title: string; children?: ReactNode }) {
   return (
     <View className="gap-2.5">
-      <Text variant="overline" role="heading">
+      <Text variant="eyebrow" role="heading">
         {title}
       </Text>
       {children}

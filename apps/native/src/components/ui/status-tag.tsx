@@ -25,7 +25,7 @@ export function StatusTag({ label, tone = "neutral", icon }: StatusTagProps) {
       className={twJoin("flex-row items-center gap-1 self-start rounded-md px-2 py-1", container)}
     >
       {icon && <Icon icon={icon} color={color} size={14} />}
-      <Text variant="overline" className={text}>
+      <Text variant="eyebrow" className={text}>
         {label}
       </Text>
     </View>

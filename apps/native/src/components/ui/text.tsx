@@ -8,7 +8,7 @@ const VARIANT_CLASSES = {
   body: "font-sans text-base text-foreground",
   muted: "font-sans text-base text-muted",
   caption: "font-sans text-sm text-muted",
-  overline: "font-mono text-xs uppercase tracking-[1px] text-muted",
+  eyebrow: "font-mono text-xs uppercase tracking-[1px] text-muted",
 };
 
 interface TextProps extends NativeTextProps {

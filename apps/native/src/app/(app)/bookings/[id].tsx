@@ -24,7 +24,7 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
   const dates = summariseDates(booking.pencil.dates, useToday());
   const priceTable = useBookingPriceTable(booking);
   return (
-    <Screen overline="Booking" title={booking.pencil.job.title} subtitle={dates}>
+    <Screen eyebrow="Booking" title={booking.pencil.job.title} subtitle={dates}>
       <BookingSummary booking={booking} />
       <CancellationCard booking={booking} />
       <CounterpartSection pencil={booking.pencil} contact={booking.contact} />

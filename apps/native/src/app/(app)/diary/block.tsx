@@ -25,7 +25,7 @@ export default function BlockScreen() {
   });
   return (
     <FormScreen
-      overline="Calendar"
+      eyebrow="Calendar"
       title="Block days"
       subtitle={BLOCK_DESCRIPTION}
       form={form}

@@ -17,7 +17,7 @@ import { getDiaryQuery } from "@dailies/client/diary/queries";
 export default function LinkedCalendarsScreen() {
   const query = useQuery(getDiaryQuery(useClient()));
   return (
-    <Screen overline="Calendar" title="Linked calendars" subtitle={SOURCES_DESCRIPTION}>
+    <Screen eyebrow="Calendar" title="Linked calendars" subtitle={SOURCES_DESCRIPTION}>
       <QueryBoundary query={query}>
         {({ sources, feedUrl }) => (
           <>

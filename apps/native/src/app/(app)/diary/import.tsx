@@ -25,7 +25,7 @@ export default function ImportScreen() {
       .then(fileField.handleChange, () => toasts.showError("That file couldn’t be opened."));
 
   return (
-    <Screen overline="Calendar" title="Import a file" subtitle={SOURCES_DESCRIPTION}>
+    <Screen eyebrow="Calendar" title="Import a file" subtitle={SOURCES_DESCRIPTION}>
       <EmptyState
         icon={IconUpload}
         title="Calendar file (.ics)"

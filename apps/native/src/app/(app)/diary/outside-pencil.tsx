@@ -18,7 +18,7 @@ export default function OutsidePencilScreen() {
   });
   return (
     <FormScreen
-      overline="Calendar"
+      eyebrow="Calendar"
       title="Outside pencil"
       subtitle={OUTSIDE_PENCIL_DESCRIPTION}
       form={form}

@@ -34,7 +34,7 @@ export default function PhoneCalendarsScreen() {
   const query = useOtherCalendarsQuery();
   if (query.data?.length) return <DeviceCalendarsForm calendars={query.data} />;
   return (
-    <Screen overline="Calendar" title="Phone calendars">
+    <Screen eyebrow="Calendar" title="Phone calendars">
       <QueryBoundary query={query}>
         {(calendars) =>
           calendars === null ? (

@@ -16,7 +16,7 @@ export default function SubscribeScreen() {
   const form = useSubscriptionForm(useGoBack());
   return (
     <FormScreen
-      overline="Calendar"
+      eyebrow="Calendar"
       title={SUBSCRIPTION_TEXT.title}
       subtitle={SOURCES_DESCRIPTION}
       form={form}

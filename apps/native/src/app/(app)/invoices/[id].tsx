@@ -36,7 +36,7 @@ function InvoiceViewer({ invoice, pdfQuery }: InvoiceViewerProps) {
   return (
     <ScreenFrame footer={footer}>
       <View className="flex-1 gap-4 px-5">
-        <ScreenHeader overline={reference} title={amount} subtitle={`${name} · ${status}`} />
+        <ScreenHeader eyebrow={reference} title={amount} subtitle={`${name} · ${status}`} />
         <QueryBoundary query={pdfQuery}>
           {(bytes) => <PdfDocument file={toInvoiceFile(invoice, bytes)} />}
         </QueryBoundary>

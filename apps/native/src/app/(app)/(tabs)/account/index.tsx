@@ -77,7 +77,7 @@ export default function AccountScreen() {
 
   return (
     <Screen
-      overline={isCrew ? "Profile" : "Company"}
+      eyebrow={isCrew ? "Profile" : "Company"}
       title={account.company?.name ?? getAccountName(account)}
       subtitle={account.email}
       action={

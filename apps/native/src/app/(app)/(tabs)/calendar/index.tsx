@@ -28,7 +28,7 @@ export default function CalendarScreen() {
 
   return (
     <Screen
-      overline="Calendar"
+      eyebrow="Calendar"
       title={formatMonth(view.month)}
       action={
         <MonthStepper month={view.month} maxDate={view.maxDate} onChange={view.selectMonth} />

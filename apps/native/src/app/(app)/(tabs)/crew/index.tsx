@@ -16,7 +16,7 @@ export default function CrewSearchScreen() {
   const list = usePagedList(getCrewSearchQuery(useClient(), filters));
   return (
     <CrewResults
-      overline="Search"
+      eyebrow="Search"
       title="Find crew"
       list={list}
       filters={filters}

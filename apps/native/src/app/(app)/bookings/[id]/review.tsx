@@ -20,7 +20,7 @@ function BookingReview({ booking }: { booking: BookingDetail }) {
   const { id, pencil, reviews } = booking;
   const today = useToday();
   const header = {
-    overline: "Review",
+    eyebrow: "Review",
     title: useCounterpart(pencil).name,
     subtitle: `${pencil.job.title} · ${summariseDates(pencil.dates, today)}`,
   };

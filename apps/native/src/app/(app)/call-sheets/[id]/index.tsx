@@ -34,7 +34,7 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
   );
   return (
     <Screen
-      overline={`Call sheet · ${sheet.companyName}`}
+      eyebrow={`Call sheet · ${sheet.companyName}`}
       title={formatLongDay(sheet.date)}
       subtitle={`${sheet.shootName} · ${getGradeName(sheet.grade)}`}
       footer={footer}
@@ -42,7 +42,7 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
       <Card>
         <View className="flex-row flex-wrap justify-between gap-2">
           <View accessible>
-            <Text variant="overline">Your call</Text>
+            <Text variant="eyebrow">Your call</Text>
             <Text variant="title" className="tabular-nums">
               {sheet.callTime}
             </Text>

@@ -16,7 +16,7 @@ export default function CallSheetPdfScreen() {
   return (
     <ScreenFrame footer={<SharePdfButton file={query.data} />}>
       <View className="flex-1 gap-4 px-5">
-        <ScreenHeader overline="PDF" title="Call sheet" />
+        <ScreenHeader eyebrow="PDF" title="Call sheet" />
         <QueryBoundary query={query}>{(file) => <PdfDocument file={file} />}</QueryBoundary>
       </View>
     </ScreenFrame>

@@ -21,7 +21,7 @@ export default function CompanyReviewsScreen() {
     <QueryScreen title="Reviews" query={query}>
       {(company) => (
         <ListScreen
-          overline="Reviews by crew"
+          eyebrow="Reviews by crew"
           title={company.name}
           list={list}
           getKey={(review) => review.id}

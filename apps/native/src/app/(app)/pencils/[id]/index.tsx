@@ -26,7 +26,7 @@ function PencilSections({ pencil }: { pencil: PencilDetail }) {
   const isOpen = isPencilOpen(pencil.status);
   return (
     <Screen
-      overline="Pencil"
+      eyebrow="Pencil"
       title={pencil.job.title}
       subtitle={dates}
       footer={hasActions && <PencilActions pencil={pencil} />}

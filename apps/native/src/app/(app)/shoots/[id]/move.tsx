@@ -25,7 +25,7 @@ function MoveForm({ shoot }: { shoot: Shoot }) {
       />
     );
     return (
-      <Screen overline={shoot.name} {...header} footer={footer}>
+      <Screen eyebrow={shoot.name} {...header} footer={footer}>
         <BookingsToCancel pencils={outcome.bookingsToCancel} />
         {outcome.results.length > 0 && (
           <Section title="Pencils">
@@ -36,7 +36,7 @@ function MoveForm({ shoot }: { shoot: Shoot }) {
     );
   }
   return (
-    <FormScreen overline={shoot.name} {...header} form={form} submitLabel={submitLabel}>
+    <FormScreen eyebrow={shoot.name} {...header} form={form} submitLabel={submitLabel}>
       <form.Field name="dates">
         {(field) => <DatesField field={field} label="New dates" />}
       </form.Field>

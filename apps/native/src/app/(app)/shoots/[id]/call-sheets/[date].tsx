@@ -18,7 +18,7 @@ function UnbookedDay({ sheet }: { sheet: CallSheet }) {
     <Button label="Book crew" onPress={() => router.dismissTo(`/shoots/${sheet.shootId}`)} />
   );
   return (
-    <Screen overline={`Call sheet · ${sheet.shootName}`} title={formatLongDay(sheet.date)}>
+    <Screen eyebrow={`Call sheet · ${sheet.shootName}`} title={formatLongDay(sheet.date)}>
       <EmptyState icon={IconUsers} action={action} {...NOBODY_BOOKED} />
     </Screen>
   );

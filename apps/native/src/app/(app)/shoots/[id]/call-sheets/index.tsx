@@ -39,7 +39,7 @@ export default function CallSheetDaysScreen() {
   return (
     <QueryScreen title="Call sheets" query={query}>
       {({ shootName, days }) => (
-        <Screen overline={shootName} title="Call sheets" subtitle={CALL_SHEET_TEXT.daysDescription}>
+        <Screen eyebrow={shootName} title="Call sheets" subtitle={CALL_SHEET_TEXT.daysDescription}>
           <Section title="Days">
             {days.map((day) => (
               <DayRow key={day.date} shootId={id} day={day} />
