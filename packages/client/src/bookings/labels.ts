@@ -1,6 +1,7 @@
 import type { Booking, Contact } from "@dailies/api/types.gen";
 import type { BookingStatus } from "@dailies/rules/bookings";
 import { formatInstant, summariseDates } from "@dailies/rules/date-format";
+import { toLondonDate } from "@dailies/rules/london-time";
 import { formatMoney } from "@dailies/rules/money";
 import { calculatePayeePence } from "@dailies/rules/pricing";
 
@@ -68,9 +69,10 @@ export function useBookingSummary({ status, paidAt, pencil }: Booking) {
     };
   }
   const paid = `Paid ${formatInstant(new Date(paidAt), now)}`;
-  return isCrew
-    ? { title: "You’re booked", description: `${paid}, straight to your payout account.` }
-    : { title: `${pencil.crew.displayName} is booked`, description: `${paid}, by card.` };
+  const description = `${paid}, ${isCrew ? "straight to your payout account" : "by card"}.`;
+  if (pencil.dates.every((date) => date < toLondonDate(now)))
+    return { title: "Wrapped", description };
+  return { title: isCrew ? "You’re booked" : `${pencil.crew.displayName} is booked`, description };
 }
 
 export interface ContactLink {
