@@ -11,7 +11,7 @@ export type TestSocket = Socket & {
   listEvents(name: string): any[];
 };
 
-/** Resolves once connected, and rejects with the `connect_error` of a refused handshake. */
+/** Resolves once connected. Rejects if the handshake is refused or the transport closes during it. */
 export async function connectSocket(
   serverUrl: string,
   { token, headers }: SocketCredentials,
@@ -29,6 +29,8 @@ export async function connectSocket(
   await new Promise<void>((resolve, reject) => {
     socket.once("connect", resolve);
     socket.once("connect_error", reject);
+    // A transport that closes after it opened emits `disconnect`, and never `connect_error`.
+    socket.once("disconnect", (reason) => reject(new Error(`Handshake interrupted: ${reason}`)));
   });
   return Object.assign(socket, {
     listEvents: (name: string) =>
