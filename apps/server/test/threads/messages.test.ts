@@ -148,6 +148,43 @@ describe("masking", () => {
     ).toEqual([{ text: MASKED_TEXT }]);
   });
 
+  describe("a clientId that holds contact details", () => {
+    async function sendWithContactClientId() {
+      const scenario = await createThread(server);
+      const crewSocket = await server.connectSocket(scenario.crew);
+      const productionSocket = await server.connectSocket(scenario.production);
+      const input = { ...buildMessageInput(scenario.thread, "Hello"), clientId: CONTACT_TEXT };
+      const { message } = await crewSocket.emitWithAck("message:send", input);
+      return { ...scenario, crewSocket, productionSocket, message };
+    }
+
+    test("is not emitted to the other side", async () => {
+      const { productionSocket, message } = await sendWithContactClientId();
+      await expect
+        .poll(() => productionSocket.listEvents("message:new"))
+        .toEqual([{ ...message, clientId: message.id }]);
+    });
+
+    test("is not listed for the other side", async () => {
+      const { production, thread, message } = await sendWithContactClientId();
+      const { body } = await production.get(`/threads/${thread.id}/messages`);
+      expect(body.items).toMatchObject([{ clientId: message.id }]);
+    });
+
+    test("is not in the other side's data export", async () => {
+      const { production, message } = await sendWithContactClientId();
+      const { body } = await production.get("/me/export");
+      expect(body.threads).toMatchObject([{ messages: [{ clientId: message.id }] }]);
+    });
+
+    test("is returned to its sender, whose outbox matches by it", async () => {
+      const { crew, crewSocket, thread } = await sendWithContactClientId();
+      const expected = [{ clientId: CONTACT_TEXT }];
+      await expect.poll(() => crewSocket.listEvents("message:new")).toMatchObject(expected);
+      expect((await crew.get(`/threads/${thread.id}/messages`)).body.items).toMatchObject(expected);
+    });
+  });
+
   test("payment unmasks only later messages", async () => {
     const scenario = await createOpenCheckout(server);
     const thread = await openThread(scenario.crew, scenario);

@@ -24,6 +24,7 @@ import { listPencils } from "../pencils/read";
 import { getProfile } from "../profiles/profile";
 import { listReceivedReviews, listWrittenReviews } from "../reviews/read";
 import { listShoots } from "../shoots/read";
+import { maskClientId } from "../threads/client-id";
 import { listThreads } from "../threads/read";
 
 type ListPage<Item> = (context: ActorContext, query: PageQuery) => Promise<Page<Item>>;
@@ -54,7 +55,10 @@ async function exportThreads(context: ActorContext) {
     const messages = await listAllPages(context, ({ db }, page) =>
       listMessageViews(db, thread.id, page),
     );
-    threads.push({ ...thread, messages });
+    threads.push({
+      ...thread,
+      messages: messages.map((message) => maskClientId(message, context.actor.userId)),
+    });
   }
   return threads;
 }

@@ -10,6 +10,7 @@ import { getBooking } from "../bookings/read";
 import type { ActorContext } from "../context";
 import { listHistory } from "../history/history";
 import { toPencil } from "../pencils/read";
+import { maskClientId } from "./client-id";
 import { findClosedReason, requireOwnThread } from "./require-thread";
 
 export async function getThread(context: ActorContext, threadId: string): Promise<ThreadDetail> {
@@ -50,7 +51,8 @@ export async function listMessages(
   { id, ...page }: PageQuery & { id: string },
 ): Promise<Page<Message>> {
   await requireOwnThread(context, id);
-  return listMessageViews(context.db, id, page);
+  const { items, nextCursor } = await listMessageViews(context.db, id, page);
+  return { items: items.map((message) => maskClientId(message, context.actor.userId)), nextCursor };
 }
 
 /**
