@@ -6,14 +6,22 @@ import { LIMITS } from "@dailies/rules/limits";
 import { defineLine, defineRequiredText, VatNumberField } from "./fields";
 
 export const CompanySummary = z
-  .object({ id: z.string(), name: z.string(), ratingAvg: z.number(), ratingCount: z.number() })
+  .object({
+    id: z.string(),
+    name: z.string(),
+    ratingAvg: z.number(),
+    ratingCount: z.number(),
+    isDeleted: z.boolean().describe("True once its last member has deleted their account."),
+  })
   .meta({ id: "CompanySummary" });
 
-export const Company = CompanySummary.extend({
-  ownerUserId: z.string(),
-  billingAddress: z.string(),
-  vatNumber: z.string().nullable(),
-}).meta({ id: "Company" });
+export const Company = CompanySummary.omit({ isDeleted: true })
+  .extend({
+    ownerUserId: z.string(),
+    billingAddress: z.string(),
+    vatNumber: z.string().nullable(),
+  })
+  .meta({ id: "Company" });
 export type Company = z.infer<typeof Company>;
 
 export const CompanyInput = z.object({

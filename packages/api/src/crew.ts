@@ -20,6 +20,9 @@ export const CrewSummary = z
   })
   .meta({ id: "CrewSummary" });
 
+/** The crew member of a record that outlives their account. */
+export const CrewParty = CrewSummary.extend({ isDeleted: z.boolean() }).meta({ id: "CrewParty" });
+
 export const DayAvailability = z
   .object({ date: z.string(), state: z.enum(DAY_STATES), pencilCount: z.number() })
   .meta({ id: "DayAvailability" });

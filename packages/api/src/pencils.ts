@@ -4,7 +4,7 @@ import * as z from "zod";
 import { EXPIRY_HOURS, PENCIL_STATUSES } from "@dailies/rules/pencils";
 
 import { CompanySummary } from "./companies";
-import { CrewSummary } from "./crew";
+import { CrewParty } from "./crew";
 import { DateListField, DayRateField, Id, IdParam } from "./fields";
 import { HistoryEvent } from "./history";
 import { JobSummary } from "./jobs";
@@ -27,7 +27,7 @@ export const Pencil = z
     crewUserId: z.string(),
     job: JobSummary,
     company: CompanySummary,
-    crew: CrewSummary,
+    crew: CrewParty,
     dates: z.array(z.string()),
     dayRatePence: z.number(),
     kit: z.array(z.object({ name: z.string(), dailyHirePence: z.number() })),

@@ -6,7 +6,7 @@ import { LIMITS } from "@dailies/rules/limits";
 import { MAX_STARS, REVIEW_STATES } from "@dailies/rules/reviews";
 
 import { CompanySummary } from "./companies";
-import { CrewSummary } from "./crew";
+import { CrewParty } from "./crew";
 import { defineText, Id, IdParam } from "./fields";
 import { definePage, PageQuery } from "./paging";
 
@@ -57,7 +57,7 @@ export const PendingReview = z
     jobTitle: z.string(),
     dates: z.array(z.string()),
     company: CompanySummary,
-    crew: CrewSummary,
+    crew: CrewParty,
   })
   .meta({ id: "PendingReview" });
 export type PendingReview = z.infer<typeof PendingReview>;

@@ -5,7 +5,7 @@ import { LIMITS } from "@dailies/rules/limits";
 
 import { BookingDetail } from "./bookings";
 import { CompanySummary } from "./companies";
-import { CrewSummary } from "./crew";
+import { CrewParty } from "./crew";
 import { defineLine, defineRequiredText, Id, IdParam } from "./fields";
 import { HistoryEvent } from "./history";
 import { JobSummary } from "./jobs";
@@ -34,7 +34,7 @@ export const Thread = z
     crewUserId: z.string(),
     job: JobSummary,
     company: CompanySummary,
-    crew: CrewSummary,
+    crew: CrewParty,
     lastMessage: Message.pick({ senderUserId: true, text: true, createdAt: true }).nullable(),
     unreadCount: z.number().describe("The other side's messages that this user has not read."),
   })

@@ -7,8 +7,3 @@ export const DELETED_TEXT = {
   kitName: "Kit",
   reason: "This reason was deleted.",
 } as const;
-
-/** For presentation only: screens omit their links to an account whose name has been erased. */
-export function isDeletedName(name: string): boolean {
-  return name === DELETED_TEXT.name;
-}

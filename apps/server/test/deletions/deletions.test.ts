@@ -126,6 +126,15 @@ describe.each([
       }
     });
 
+    test("flags only the deleted side of a pencil and a thread", async () => {
+      for (const path of [`/pencils/${history.openPencil.id}`, `/threads/${history.thread.id}`]) {
+        expect(await requireSuccess(history[otherSide].get(path))).toMatchObject({
+          crew: { isDeleted: otherSide === "production" },
+          company: { isDeleted: otherSide === "crew" },
+        });
+      }
+    });
+
     test("removes their contact details from the booking", async () => {
       expect(
         (await history[otherSide].get(`/bookings/${history.booking.id}`)).body.contact,
@@ -166,6 +175,12 @@ describe.each([
     });
   },
 );
+
+test("a company that names itself like a deleted account is not flagged", async () => {
+  await server.setClock(BEFORE_JOB, { runDueWork: false });
+  const job = await createJob(await createProduction(server, { name: "Deleted account" }));
+  expect(job.company).toMatchObject({ name: "Deleted account", isDeleted: false });
+});
 
 describe("DELETE /me", () => {
   beforeEach(async () => {
@@ -250,7 +265,10 @@ describe("DELETE /me", () => {
       name: "Northlight",
       ownerUserId: colleague.userId,
     });
-    expect((await colleague.get(`/jobs/${job.id}`)).body.status).toBe("open");
+    expect((await colleague.get(`/jobs/${job.id}`)).body).toMatchObject({
+      status: "open",
+      company: { isDeleted: false },
+    });
     expect((await colleague.get(`/bookings/${booking.id}`)).body.status).toBe("paid");
   });
 

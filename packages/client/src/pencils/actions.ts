@@ -1,6 +1,5 @@
 import type { Job, Pencil } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
-import { isDeletedName } from "@dailies/rules/deletions";
 import { canReofferPencil } from "@dailies/rules/negotiations";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
@@ -32,7 +31,7 @@ export function getPrimaryAction(
   if (pencil.status === "booked") return "viewBooking";
   if (pencil.replacedById !== null) return "viewReplacement";
   if (pencil.status === "offered") return isCrew ? "accept" : null;
-  if (isCrew || isDeletedName(pencil.crew.displayName)) return null;
+  if (isCrew || pencil.crew.isDeleted) return null;
   if (pencil.status === "held") return "pay";
   if (listRemainingDates(pencil, today).length === 0) return null;
   return canReofferPencil(pencil) ? "reoffer" : "offerAgain";

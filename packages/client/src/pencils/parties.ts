@@ -6,6 +6,7 @@ interface Counterpart {
   id: string;
   name: string;
   photoUrl: string | null;
+  isDeleted: boolean;
 }
 
 export function useIsCrew(): boolean {
@@ -15,6 +16,11 @@ export function useIsCrew(): boolean {
 /** Returns the other party to a record: the company for crew, the crew member for a production. */
 export function useCounterpart({ company, crew }: Pick<Pencil, "company" | "crew">): Counterpart {
   return useIsCrew()
-    ? { id: company.id, name: company.name, photoUrl: null }
-    : { id: crew.userId, name: crew.displayName, photoUrl: crew.photoUrl };
+    ? { id: company.id, name: company.name, photoUrl: null, isDeleted: company.isDeleted }
+    : {
+        id: crew.userId,
+        name: crew.displayName,
+        photoUrl: crew.photoUrl,
+        isDeleted: crew.isDeleted,
+      };
 }

@@ -8,7 +8,7 @@ import type { ReportSubject } from "./labels";
 
 export interface SafetyTarget {
   /** A company when the user is crew, and a crew member when the user is a production. */
-  counterpart: { id: string; name: string };
+  counterpart: { id: string; name: string; isDeleted?: boolean };
   /** When set, the report is of this job instead of `counterpart`. */
   jobId?: string;
 }

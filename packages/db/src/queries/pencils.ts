@@ -17,7 +17,7 @@ import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
 import { hasOpenStatus, isOpenAt, selectDayFacts } from "./day-facts";
 import { hasParty, type Party } from "./parties";
-import { companySummary, crewSummary, jobSummary } from "./summaries";
+import { companySummary, crewParty, jobSummary } from "./summaries";
 
 export type PencilRow = typeof pencils.$inferSelect;
 type NewPencil = typeof pencils.$inferInsert;
@@ -75,7 +75,7 @@ export function selectPencilViews(db: Database, now: Bindable<Date>) {
       rank,
       job: jobSummary,
       company: companySummary,
-      crew: crewSummary,
+      crew: crewParty,
       isVatRegistered: sql<boolean>`${crewProfiles.vatNumber} is not null`,
       booking: getTableColumns(bookings),
     })

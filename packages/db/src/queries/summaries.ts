@@ -1,14 +1,23 @@
-import { companies } from "../schema/accounts";
+import { type Column, sql } from "drizzle-orm";
+
+import { companies, users } from "../schema/accounts";
 import { jobs } from "../schema/jobs";
 import { crewProfiles } from "../schema/profiles";
 
 // The public columns that a record embeds of its company, crew member and job.
+
+function isUserDeleted(userId: Column) {
+  return sql<boolean>`(select account.deleted_at is not null from ${users} as account
+    where account.id = ${userId})`;
+}
 
 export const companySummary = {
   id: companies.id,
   name: companies.name,
   ratingAvg: companies.ratingAvg,
   ratingCount: companies.ratingCount,
+  // Ownership passes to any remaining member, so a deleted owner was the last one.
+  isDeleted: isUserDeleted(companies.ownerUserId),
 };
 
 export const crewSummary = {
@@ -17,6 +26,8 @@ export const crewSummary = {
   grade: crewProfiles.grade,
   photoUrl: crewProfiles.photoUrl,
 };
+
+export const crewParty = { ...crewSummary, isDeleted: isUserDeleted(crewProfiles.userId) };
 
 export const jobSummary = {
   id: jobs.id,

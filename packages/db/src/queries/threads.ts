@@ -13,7 +13,7 @@ import { messages, threadReadStates, threads } from "../schema/threads";
 import { selectBlockingSides } from "./blocks";
 import { isPaidBookingOf } from "./bookings";
 import { hasParty, type Party } from "./parties";
-import { companySummary, crewSummary, jobSummary } from "./summaries";
+import { companySummary, crewParty, jobSummary } from "./summaries";
 
 interface ThreadKey {
   jobId: string;
@@ -91,7 +91,7 @@ function selectThreadViews(db: Database, userId: string) {
       ...getTableColumns(threads),
       job: jobSummary,
       company: companySummary,
-      crew: crewSummary,
+      crew: crewParty,
       lastMessage: {
         senderUserId: messages.senderUserId,
         text: messages.text,

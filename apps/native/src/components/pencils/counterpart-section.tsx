@@ -10,7 +10,6 @@ import { Text } from "@/components/ui/text";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
 import { formatContactPerson } from "@dailies/client/bookings/labels";
 import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
-import { isDeletedName } from "@dailies/rules/deletions";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {
@@ -24,14 +23,13 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
   const profilePath = isCrew
     ? `/companies/${pencil.company.id}/reviews`
     : `/crew/${pencil.crewUserId}`;
-  const isDeleted = isDeletedName(counterpart.name);
   const contactPerson = formatContactPerson(contact, counterpart.name);
   return (
     <Section title={isCrew ? "Production" : "Crew"}>
       <ListRow
         leading={<Avatar {...counterpart} />}
         title={counterpart.name}
-        onPress={isDeleted ? undefined : () => router.navigate(profilePath)}
+        onPress={counterpart.isDeleted ? undefined : () => router.navigate(profilePath)}
       >
         {isCrew ? (
           <Rating average={pencil.company.ratingAvg} count={pencil.company.ratingCount} />
@@ -41,7 +39,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
         {contactPerson ? <Text variant="caption">{contactPerson}</Text> : null}
       </ListRow>
       {contact && <ContactDetails contact={contact} />}
-      {!isDeleted && (
+      {!counterpart.isDeleted && (
         <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="small" />
       )}
     </Section>

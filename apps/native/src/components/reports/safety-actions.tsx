@@ -14,6 +14,7 @@ export function SafetyActions(target: SafetyTarget) {
   const { subject, block, blockLabel, confirmation } = useSafetyActions(target, () =>
     router.replace("/blocked"),
   );
+  if (target.counterpart.isDeleted) return null;
   return (
     <View className="flex-row flex-wrap justify-center">
       <Button

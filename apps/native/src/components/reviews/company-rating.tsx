@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/text";
 import type { CompanySummary } from "@dailies/api/types.gen";
 
 export function CompanyRating({ company }: { company: CompanySummary }) {
+  if (company.isDeleted) return null;
   return (
     <Section title="Production">
       <LinkRow

@@ -22,7 +22,6 @@ import {
   listCurrentPencils,
 } from "@dailies/client/threads/sections";
 import { useToday } from "@dailies/client/time/hooks";
-import { isDeletedName } from "@dailies/rules/deletions";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
 function PencilSection({ pencil }: { pencil: Pencil }) {
@@ -57,7 +56,7 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
 
 function JobSection({ thread }: { thread: ThreadDetail }) {
   const { job, crew } = thread;
-  const showsCrewActions = !useIsCrew() && !isDeletedName(crew.displayName);
+  const showsCrewActions = !useIsCrew() && !crew.isDeleted;
   const today = useToday();
   return (
     <Section title="Job">
@@ -84,7 +83,7 @@ export function ThreadSections({ thread }: { thread: ThreadDetail }) {
       ))}
       <JobSection thread={thread} />
       {thread.history.length > 0 && <HistorySection events={thread.history} />}
-      {!isDeletedName(counterpart.name) && <SafetyActions counterpart={counterpart} />}
+      <SafetyActions counterpart={counterpart} />
     </>
   );
 }

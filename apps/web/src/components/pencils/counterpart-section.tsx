@@ -9,7 +9,6 @@ import { Rating } from "@/components/ui/rating";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
 import { formatContactPerson } from "@dailies/client/bookings/labels";
 import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
-import { isDeletedName } from "@dailies/rules/deletions";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {
@@ -20,7 +19,6 @@ interface CounterpartSectionProps {
 export function CounterpartSection({ pencil, contact = null }: CounterpartSectionProps) {
   const isCrew = useIsCrew();
   const counterpart = useCounterpart(pencil);
-  const isDeleted = isDeletedName(counterpart.name);
   const contactPerson = formatContactPerson(contact, counterpart.name);
   return (
     <DetailSection title={isCrew ? "Production" : "Crew"}>
@@ -37,7 +35,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
           </p>
           {contactPerson && <p className="text-muted text-[0.8125rem]">{contactPerson}</p>}
         </div>
-        {!isDeleted && (
+        {!counterpart.isDeleted && (
           <div className="flex flex-wrap items-center gap-2">
             {isCrew ? (
               <CompanyReviewsLink company={pencil.company} />

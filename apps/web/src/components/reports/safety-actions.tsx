@@ -12,6 +12,7 @@ export function SafetyActions(target: SafetyTarget) {
   const { subject, block, blockLabel, confirmation } = useSafetyActions(target, () =>
     navigate({ to: "/blocked", replace: true }),
   );
+  if (target.counterpart.isDeleted) return null;
   return (
     <div className="flex flex-wrap justify-center gap-1">
       <ReportDialog {...subject} />

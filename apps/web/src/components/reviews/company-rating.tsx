@@ -14,6 +14,7 @@ export function CompanyReviewsLink({ company }: { company: CompanySummary }) {
 }
 
 export function CompanyRating({ company }: { company: CompanySummary }) {
+  if (company.isDeleted) return null;
   return (
     <CardSection title="Production">
       <div className="flex flex-wrap items-center gap-3">

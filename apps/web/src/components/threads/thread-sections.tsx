@@ -21,7 +21,6 @@ import {
   listCurrentPencils,
 } from "@dailies/client/threads/sections";
 import { useToday } from "@dailies/client/time/hooks";
-import { isDeletedName } from "@dailies/rules/deletions";
 
 export const SECTIONS_ID = "details";
 
@@ -44,7 +43,7 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
 
 function JobSection({ thread }: { thread: ThreadDetail }) {
   const { job, crew } = thread;
-  const showsCrewActions = !useIsCrew() && !isDeletedName(crew.displayName);
+  const showsCrewActions = !useIsCrew() && !crew.isDeleted;
   const today = useToday();
   return (
     <DetailSection title="Job">
@@ -87,7 +86,7 @@ export function ThreadSections({ thread }: { thread: ThreadDetail }) {
       ))}
       <JobSection thread={thread} />
       {thread.history.length > 0 && <HistorySection events={thread.history} />}
-      {!isDeletedName(counterpart.name) && <SafetyActions counterpart={counterpart} />}
+      <SafetyActions counterpart={counterpart} />
     </div>
   );
 }
