@@ -1,0 +1,6 @@
+export const ROLE_LABELS = {
+  dayRate: "Day rate",
+  department: "Department",
+  grade: "Grade",
+  role: "Role",
+};
