@@ -20,6 +20,7 @@ import {
   PostcodeField,
   TimeField,
 } from "./fields";
+import { HistoryEvent } from "./history";
 import { definePage, PageQuery } from "./paging";
 
 const PLACES_MESSAGE = `Places must be between 1 and ${LIMITS.jobPlaceCount}.`;
@@ -60,6 +61,14 @@ export const Job = JobSummary.extend({
     .describe("Production only: applicants not withdrawn or declined."),
   pencilCount: z.number().optional().describe("Production only: open pencils."),
   bookingCount: z.number().optional().describe("Production only: paid bookings."),
+  supersededDates: z
+    .array(z.string())
+    .optional()
+    .describe("Production only: those of `dates` that the shoot has moved from."),
+  history: z
+    .array(HistoryEvent)
+    .optional()
+    .describe("Production only, and not in lists: the latest 100 changes, oldest first."),
 }).meta({ id: "Job" });
 export type Job = z.infer<typeof Job>;
 

@@ -122,7 +122,7 @@ function defineBatch<Item extends z.ZodType>(item: Item) {
 }
 
 const OffersInput = IdParam.extend({
-  offers: defineBatch(PencilInput.pick({ jobId: true, crewUserId: true, dates: true })),
+  offers: defineBatch(PencilInput.pick({ jobId: true, crewUserId: true, dates: true, kit: true })),
   expiresInHours,
 });
 export type OffersInput = z.infer<typeof OffersInput>;

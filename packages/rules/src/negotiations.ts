@@ -26,3 +26,24 @@ export function canReofferPencil(pencil: {
   if (pencil.status === "offered") return pencil.counterOffer !== null;
   return pencil.status === "expired" || pencil.status === "released";
 }
+
+/** Returns why `pencil` cannot challenge the pencils ahead of it, or null if it can. */
+export function findChallengeProblem(pencil: {
+  status: PencilStatus;
+  rank: number | null;
+  hasChallenged: boolean;
+}): { code: string; message: string } | null {
+  if (pencil.hasChallenged)
+    return {
+      code: "already_challenged",
+      message: "The pencils ahead of yours have already been told.",
+    };
+  if (pencil.rank === 1) return { code: "first_pencil", message: "You already have first pencil." };
+  // A challenge announces a payment, and only a held pencil can be paid.
+  if (pencil.status !== "held")
+    return {
+      code: "pencil_not_held",
+      message: "You can challenge once your hold has been accepted.",
+    };
+  return null;
+}

@@ -15,6 +15,7 @@ export const NOTIFICATION_KINDS = {
 
   job_filled: "applications",
   job_cancelled: "applications",
+  job_moved: "applications",
   application_received: "applications",
   application_declined: "applications",
 
@@ -41,6 +42,7 @@ export const NOTIFICATION_KINDS = {
   cancellation_withdrawn: "bookings",
   cancellation_declined: "bookings",
   booking_reminder: "bookings",
+  shoot_moved: "bookings",
   call_sheet_sent: "bookings",
   call_sheet_changed: "bookings",
   call_sheet_reminder: "bookings",

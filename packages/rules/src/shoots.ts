@@ -14,6 +14,13 @@ export function listCurrentDates(job: {
   return job.dates.filter((date) => !job.supersededDates.includes(date));
 }
 
+export function isOnSupersededDates(
+  { dates }: { dates: readonly IsoDate[] },
+  job: { supersededDates: readonly IsoDate[] },
+): boolean {
+  return dates.some((date) => job.supersededDates.includes(date));
+}
+
 /** A shoot's sorted dates before and after a move. */
 export interface DateMove {
   from: readonly IsoDate[];

@@ -116,6 +116,7 @@ async function createPencilRecords(server: TestServer, { crew, production, appli
   );
   const held = await createOpenCheckout(server, buildOptions({ dates: ["2027-03-18"] }));
   await requireSuccess(production.post(`/pencils/${held.pencil.id}/renewal`, { hours: 24 }));
+  const later = await createHeldPencil(server, buildOptions({ dates: ["2027-03-15"] }));
   const released = await createOfferedPencil(server, buildOptions({ dates: ["2027-03-19"] }));
   await requireSuccess(production.post(`/pencils/${released.pencil.id}/release`));
 
@@ -125,8 +126,9 @@ async function createPencilRecords(server: TestServer, { crew, production, appli
     jobWithoutApplicants: released.job,
     unlistedJob: offered.job,
     draftJob: await createJob(production, { title: PRIVATE_TEXT.draftTitle, status: "draft" }),
-    /** Second pencil, behind the unpaid pair's. */
     offeredPencil: offered.pencil,
+    /** Held, and behind the unpaid pair's. */
+    laterPencil: later.pencil,
     /** Has a renewal request, `unpaidBooking` and `checkout`. */
     heldPencil: held.pencil,
     unpaidBooking: held.booking,

@@ -106,7 +106,7 @@ export function buildInputs(fixture: Fixture): Record<string, Input> {
     "jobs.get (unlisted)": { id: fixture.unlistedJob.id },
     "jobs.get (draft)": { id: fixture.draftJob.id },
     "jobs.update": { ...JOB_INPUT, id: job.id },
-    "negotiations.challenge": { id: offeredPencil.id },
+    "negotiations.challenge": { id: fixture.laterPencil.id },
     "negotiations.requestRenewal": { id: offeredPencil.id, hours: 24 },
     "negotiations.reoffer": { id: fixture.releasedPencil.id },
     "negotiations.acceptRenewal": { id: heldPencil.id },

@@ -45,6 +45,7 @@ export const KEPT_TABLE_REASONS = {
   checkouts: "Reconciles payments with the provider. It holds ids.",
   history_events: "The other party's record. It holds ids.",
   invoices: "Tax law requires the other party to keep them as issued.",
+  job_events: "The company's record of its jobs. It holds ids and field names.",
   reviews: "Shown without an author, or not shown when they are of the deleted account.",
   secured_days: "The days of paid bookings. It holds ids and dates.",
   threads: "Holds the other party's messages.",

@@ -75,6 +75,15 @@ describe("challenge", async () => {
     );
   });
 
+  test("is refused for a pencil that has not been accepted", async () => {
+    const first = await createHeldPencil(server);
+    const { pencil } = await createOfferedPencil(server, { crew: first.crew, production });
+    expect((await production.post(`/pencils/${pencil.id}/challenge`)).body.code).toBe(
+      "pencil_not_held",
+    );
+    expect(await listNotifications(server, first.production, "pencil_challenged")).toEqual([]);
+  });
+
   test("is refused for a first pencil", async () => {
     const { pencil } = await createHeldPencil(server, { production });
     expect((await production.post(`/pencils/${pencil.id}/challenge`)).body.code).toBe(

@@ -9,6 +9,7 @@ import {
   createHeldPencil,
   createPaidBooking,
   createProduction,
+  listNotifications,
   requireSuccess,
 } from "@dailies/test/fixtures";
 import { refundBooking } from "@dailies/test/refunds";
@@ -203,6 +204,55 @@ describe("moving a shoot with a paid booking", () => {
       dates: SHOOT_INPUT.dates,
       supersededDates: [],
     });
+  });
+});
+
+describe("announcing a move", () => {
+  async function createApplicant(job: { id: string }) {
+    const crew = await createCrew(server);
+    await requireSuccess(crew.post(`/jobs/${job.id}/applications`));
+    return crew;
+  }
+
+  test("an applicant is told the new dates, without those of a paid booking", async () => {
+    const scenario = await setUpShoot();
+    const applicant = await createApplicant(scenario.job);
+    await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move());
+    expect(await listNotifications(server, applicant, "job_moved")).toMatchObject([
+      { body: expect.stringContaining("to Wed 10 – Fri 12 March.") },
+    ]);
+  });
+
+  test("an applicant whose role the move fills is not told its dates", async () => {
+    const scenario = await setUpShoot();
+    const applicant = await createApplicant(scenario.job);
+    await createPaidBooking(server, { ...scenario, pencilInput: { dates: ["2027-03-03"] } });
+    await requireSuccess(scenario.move(["2027-03-03"]));
+    expect(await listNotifications(server, applicant, "job_moved")).toEqual([]);
+  });
+
+  test("paid crew are told that their booking stays on the old dates", async () => {
+    const scenario = await setUpShoot();
+    const { crew, booking } = await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move());
+    expect(await listNotifications(server, crew, "shoot_moved")).toMatchObject([
+      {
+        body: expect.stringContaining(
+          "is now on Wed 10 – Fri 12 March. Your booking for Wed 3 – Fri 5 March stands",
+        ),
+        path: `/bookings/${booking.id}`,
+      },
+    ]);
+  });
+
+  test("paid crew are told when an added day leaves their booking as it is", async () => {
+    const scenario = await setUpShoot();
+    const { crew } = await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move([...SHOOT_INPUT.dates, "2027-03-06"]));
+    expect(await listNotifications(server, crew, "shoot_moved")).toMatchObject([
+      { body: expect.stringContaining("is not affected") },
+    ]);
   });
 });
 

@@ -21,6 +21,7 @@ import { settleCheckout } from "../payments/helpers";
 const server = await startTestServer();
 afterAll(() => server.stop());
 
+const FOCUS_KIT = { name: "Focus kit", dailyHirePence: 75_00 };
 const GRIP_ROLE = { department: "grip", grade: "key-grip", dayRatePence: 450_00 };
 
 async function setUpShoot(overrides = {}) {
@@ -29,11 +30,12 @@ async function setUpShoot(overrides = {}) {
   return { production, shoot, path: `/shoots/${shoot.id}`, job: shoot.roles[0] };
 }
 
-function buildOffers(job: any, crew: Pick<TestUser, "userId">[]) {
+function buildOffers(job: any, crew: Pick<TestUser, "userId">[], kit?: object[]) {
   const offers = crew.map(({ userId }) => ({
     jobId: job.id,
     crewUserId: userId,
     dates: job.dates,
+    kit,
   }));
   return { offers, expiresInHours: 24 };
 }
@@ -186,6 +188,25 @@ describe("pencilling and releasing many", () => {
     expect((await freeCrew.get("/pencils")).body.items).toMatchObject([
       { status: "offered", dayRatePence: job.dayRatePence },
     ]);
+  });
+
+  test("an offer hires the chosen kit", async () => {
+    const { production, path, job } = await setUpShoot();
+    const crew = await createCrew(server, { kit: [FOCUS_KIT, { name: "Monitor" }] });
+    await requireSuccess(production.post(`${path}/pencils`, buildOffers(job, [crew], [FOCUS_KIT])));
+    expect((await crew.get("/pencils")).body.items).toMatchObject([
+      { kit: [FOCUS_KIT], kitPence: 225_00 },
+    ]);
+  });
+
+  test("an offer is refused when its kit's hire has changed", async () => {
+    const { production, path, job } = await setUpShoot();
+    const crew = await createCrew(server, { kit: [{ ...FOCUS_KIT, dailyHirePence: 90_00 }] });
+    const { body } = await production.post(
+      `${path}/pencils`,
+      buildOffers(job, [crew], [FOCUS_KIT]),
+    );
+    expect(body.results).toMatchObject([{ outcome: "refused", problem: { code: "kit_changed" } }]);
   });
 
   test("a refused result holds only the public summary of its crew member", async () => {

@@ -1,6 +1,7 @@
 import type { Pencil } from "@dailies/api/types.gen";
 import { formatDates } from "@dailies/rules/date-format";
 import { formatRate } from "@dailies/rules/money";
+import { findChallengeProblem } from "@dailies/rules/negotiations";
 import { EXPIRY_HOURS } from "@dailies/rules/pencils";
 
 import { isPencilActive } from "../pencils/actions";
@@ -50,14 +51,13 @@ function findCounterNotice(
   };
 }
 
-function findChallengeNotice({ rank, hasChallenged, status }: Pencil): NegotiationNotice | null {
-  if (rank === 1) return null;
-  if (hasChallenged)
+function findChallengeNotice(pencil: Pencil): NegotiationNotice | null {
+  if (pencil.hasChallenged && pencil.rank !== 1)
     return {
       text: "The pencils ahead of yours have been told to confirm or release.",
       actions: [],
     };
-  if (status !== "held") return null;
+  if (findChallengeProblem(pencil)) return null;
   return {
     text: "About to book? Ask the pencils ahead of yours to confirm or release. You won’t be named.",
     actions: [{ label: "Challenge", step: "challenge", variant: "secondary" }],

@@ -1,10 +1,10 @@
 import type { CrewCard, ShootRole } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
 import { getGradeName } from "@dailies/rules/roles";
-import { listCurrentDates } from "@dailies/rules/shoots";
+import { isOnSupersededDates, listCurrentDates } from "@dailies/rules/shoots";
 
 import { toOfferDay } from "../pencils/offer-terms";
-import { buildGridRow, type DraftOffer, type GridRow, isOnSupersededDates } from "./grid";
+import { buildGridRow, type DraftOffer, type GridRow } from "./grid";
 
 /** Someone who could be pencilled for a role. */
 export interface Candidate {

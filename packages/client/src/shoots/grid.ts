@@ -2,7 +2,12 @@ import type { CrewCard, CrewSummary, Pencil, Shoot, ShootRole } from "@dailies/a
 import { type IsoDate, sortUniqueDates } from "@dailies/rules/dates";
 import { isPencilOpen } from "@dailies/rules/pencils";
 import { calculatePrice } from "@dailies/rules/pricing";
-import { countOnDate, listCurrentDates, markBackups } from "@dailies/rules/shoots";
+import {
+  countOnDate,
+  isOnSupersededDates,
+  listCurrentDates,
+  markBackups,
+} from "@dailies/rules/shoots";
 
 export const CELL_STATES = ["booked", "held", "offered", "chosen", "open"] as const;
 export type CellState = (typeof CELL_STATES)[number];
@@ -45,10 +50,6 @@ function toPencilLine(pencil: Pencil): UnrankedLine {
 function toDraftLine({ crew, dates }: DraftOffer, { dayRatePence }: ShootRole): UnrankedLine {
   const { totalPence } = calculatePrice({ dates, dayRatePence, kit: [] }, crew);
   return { key: crew.userId, state: "chosen", crew, pencil: null, dates, totalPence };
-}
-
-export function isOnSupersededDates({ dates }: { dates: IsoDate[] }, role: ShootRole): boolean {
-  return dates.some((date) => role.supersededDates.includes(date));
 }
 
 /** Orders a role's lines as booked, then pencilled oldest first, then drafts, and ranks them. */

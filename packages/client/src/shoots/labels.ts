@@ -4,16 +4,10 @@ import type { IsoDate } from "@dailies/rules/dates";
 import { formatMoney, formatRate } from "@dailies/rules/money";
 import { formatPencilRank } from "@dailies/rules/pencils";
 import { getGradeName } from "@dailies/rules/roles";
+import { isOnSupersededDates } from "@dailies/rules/shoots";
 import { formatCount } from "@dailies/rules/text";
 
-import {
-  CELL_STATES,
-  type CellState,
-  type CrewLine,
-  type Grid,
-  type GridRow,
-  isOnSupersededDates,
-} from "./grid";
+import { CELL_STATES, type CellState, type CrewLine, type Grid, type GridRow } from "./grid";
 
 export const CELL_STATE_LABELS: Record<CellState, string> = {
   booked: "Booked",

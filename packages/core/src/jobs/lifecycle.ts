@@ -13,6 +13,7 @@ import { transitionPencil } from "../pencils/transition";
 import { getToday } from "../ports/clock";
 import { ConflictError } from "../refusal";
 import { runTransaction } from "../transaction";
+import { appendJobHistory } from "./history";
 import { getJob } from "./read";
 import { assertJobStatus, lockOwnJob } from "./require-job";
 
@@ -30,6 +31,7 @@ export async function closeJob(
   { actorUserId, skipsCapturing = false }: CloseJobOptions = {},
 ): Promise<void> {
   await updateJobRow(tx.db, jobId, { status });
+  await appendJobHistory(tx, jobId, status === "filled" ? "job.fill" : "job.cancel", actorUserId);
   for (const pencil of await listOpenPencils(tx.db, { jobId }, tx.clock.now())) {
     if (pencil.isCapturing && skipsCapturing) continue;
     await transitionPencil(tx, pencil, "release", { actorUserId });
@@ -65,6 +67,7 @@ export async function refreshJobStatus(tx: Context, jobId: string): Promise<void
     // A refund must not reopen the job of a suspended or deleted company.
     const status = (await hasActiveMember(tx.db, job.companyId)) ? "open" : "cancelled";
     await updateJobRow(tx.db, jobId, { status });
+    await appendJobHistory(tx, jobId, status === "open" ? "job.reopen" : "job.cancel");
   }
 }
 

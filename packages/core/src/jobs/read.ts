@@ -17,12 +17,14 @@ import { mapPage } from "../paging";
 import { getToday } from "../ports/clock";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { NotFoundError } from "../refusal";
+import { listJobHistory } from "./history";
 import { requireVisibleJob } from "./visibility";
 
 function toCrewJob(job: CrewJobView, home: Coordinates): Job {
   return {
     ...job,
     dates: listCurrentDates(job),
+    supersededDates: undefined,
     distanceMiles: Math.round(calculateDistanceMiles(home, job)),
   };
 }
@@ -36,7 +38,7 @@ export async function getJob(context: ActorContext, jobId: string): Promise<Job>
   }
   const job = await findCompanyJob(db, jobId, clock.now());
   if (!job || (job.companyId !== actor.companyId && !actor.isStaff)) throw new NotFoundError("job");
-  return job;
+  return { ...job, history: await listJobHistory(context, job) };
 }
 
 export async function listJobs(context: ActorContext, query: JobQuery): Promise<Page<Job>> {

@@ -5,6 +5,7 @@ import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import { requireCompanyId } from "../access";
 import { lockActiveActor } from "../accounts/lock-actor";
+import { notifyApplicantsOfNewDates } from "../applications/notify";
 import { assertDatesInRange } from "../calendar/date-range";
 import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext } from "../context";
@@ -14,6 +15,7 @@ import { assertRateMeetsMinimum } from "../rate-minimums/current";
 import { InvalidFieldError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { assertCommitmentsKept } from "./commitments";
+import { appendJobEdit, appendJobHistory } from "./history";
 import { refreshJobStatus } from "./lifecycle";
 import { getJob } from "./read";
 import { assertJobStatus, lockOwnJob } from "./require-job";
@@ -32,6 +34,7 @@ async function publishJob(tx: ActorContext, jobId: string, input: JobInput): Pro
   assertDatesInRange(tx, input.dates, "dates");
   await assertRateMeetsMinimum(tx, input);
   await updateJobRow(tx.db, jobId, { status: "open", publishedAt: tx.clock.now() });
+  await appendJobHistory(tx, jobId, "job.publish", tx.actor.userId);
   const { isUnlisted } = await getJobRow(tx.db, jobId);
   if (!isUnlisted) await enqueueJobAlerts(tx, jobId);
 }
@@ -53,6 +56,7 @@ export async function createJob(
       createdAt: tx.clock.now(),
     });
     if (input.status === "open") await publishJob(tx, job.id, input);
+    else await appendJobHistory(tx, job.id, "job.draft", tx.actor.userId);
     await broadcastCompanyUpdate(tx, companyId);
     return getJob(tx, job.id);
   });
@@ -77,8 +81,10 @@ export function updateJob(
     if (job.status !== "draft" && isRateEdited) await assertRateMeetsMinimum(tx, input);
 
     await updateJobRow(tx.db, id, toJobFields(input));
+    await appendJobEdit(tx, job, await getJobRow(tx.db, id));
     if (job.status === "draft" && input.status === "open") await publishJob(tx, id, input);
     await refreshJobStatus(tx, id);
+    if (input.dates.join() !== job.dates.join()) await notifyApplicantsOfNewDates(tx, id);
     await broadcastCompanyUpdate(tx, job.companyId);
     return getJob(tx, id);
   });
@@ -94,7 +100,9 @@ export function addJobPlace(context: ActorContext, jobId: string): Promise<Job> 
         `A job can have at most ${LIMITS.jobPlaceCount} places.`,
       );
     }
-    await updateJobRow(tx.db, jobId, { places: job.places + 1 });
+    const places = job.places + 1;
+    await updateJobRow(tx.db, jobId, { places });
+    await appendJobEdit(tx, job, { ...job, places });
     await refreshJobStatus(tx, jobId);
     await broadcastCompanyUpdate(tx, job.companyId);
     return getJob(tx, jobId);

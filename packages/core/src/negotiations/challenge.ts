@@ -1,5 +1,6 @@
 import type { PencilDetail } from "@dailies/api/pencils";
 import { listOpenPencils, type PencilRow, updatePencil } from "@dailies/db/queries/pencils";
+import { findChallengeProblem } from "@dailies/rules/negotiations";
 
 import { requireCompanyId } from "../access";
 import type { ActorContext, Context } from "../context";
@@ -27,14 +28,9 @@ export async function challengePencilsAhead(
 ): Promise<PencilDetail> {
   requireCompanyId(context.actor);
   return amendOpenPencil(context, pencilId, "challenge.send", async (tx, pencil) => {
-    if (pencil.hasChallenged)
-      throw new ConflictError(
-        "already_challenged",
-        "The pencils ahead of yours have already been told.",
-      );
     const pencilsAhead = await listPencilsAhead(tx, pencil);
-    if (pencilsAhead.length === 0)
-      throw new ConflictError("first_pencil", "You already have first pencil.");
+    const problem = findChallengeProblem({ ...pencil, rank: pencilsAhead.length + 1 });
+    if (problem) throw new ConflictError(problem.code, problem.message);
 
     for (const pencilAhead of pencilsAhead) {
       // The event has no actor, because the challenger is anonymous.

@@ -5,6 +5,7 @@ import { toLondonDate } from "@dailies/rules/london-time";
 import { formatRate } from "@dailies/rules/money";
 import type { NotificationType } from "@dailies/rules/notifications";
 import { getPencilStatus } from "@dailies/rules/pencils";
+import { listCurrentDates } from "@dailies/rules/shoots";
 
 import type { NotificationContent, Template } from "./template";
 import { badgeTemplates } from "./templates/badges";
@@ -41,7 +42,7 @@ export function renderNotification(
   view: NotificationView,
   now: Date,
 ): Notification & NotificationContent {
-  const terms = view.pencil ?? view.job;
+  const terms = view.pencil ?? (view.job && { ...view.job, dates: listCurrentDates(view.job) });
   const content = TEMPLATES[view.type]({
     ...view,
     jobTitle: view.job?.title ?? "",

@@ -1,17 +1,22 @@
 import type { MoveInput, PencilMove, PencilResult, PencilResults } from "@dailies/api/shoots";
 import { countTakenPlaces } from "@dailies/db/queries/calendar";
 import { type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
-import { listShootJobs, updateShootRow } from "@dailies/db/queries/shoots";
+import type { PencilView } from "@dailies/db/queries/pencils";
+import { listShootJobs, listShootPencilViews, updateShootRow } from "@dailies/db/queries/shoots";
 import { sortUniqueDates } from "@dailies/rules/dates";
 import type { ExpiryHours } from "@dailies/rules/pencils";
 import { type DateMove, listCurrentDates, moveDates } from "@dailies/rules/shoots";
 
+import { notifyApplicantsOfNewDates } from "../applications/notify";
 import { withdrawCallSheets } from "../call-sheets/send";
 import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext } from "../context";
+import { appendJobHistory } from "../jobs/history";
 import { refreshJobStatus } from "../jobs/lifecycle";
+import { notifyPencilParties } from "../notifications/notify";
 import { offerPencil } from "../pencils/offer";
 import { releasePencil } from "../pencils/respond";
+import { getToday } from "../ports/clock";
 import { catchRefusal, InvalidFieldError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { previewShootMove } from "./move-preview";
@@ -19,19 +24,46 @@ import { toProblem } from "./pencils";
 import { lockOwnShoot } from "./require-shoot";
 
 /** A date under a paid booking stays on `job`, as superseded, until that booking is refunded. */
-async function moveJob(tx: ActorContext, job: JobRow, move: DateMove): Promise<void> {
-  const newDates = moveDates(listCurrentDates(job), move);
+async function moveJob(tx: ActorContext, job: JobRow, newDates: string[]): Promise<void> {
   const paidCounts = await countTakenPlaces(tx.db, job.id, { paidOnly: true });
   const supersededDates = [...paidCounts.keys()].filter((date) => !newDates.includes(date));
   await updateJobRow(tx.db, job.id, {
     dates: sortUniqueDates([...newDates, ...supersededDates]),
     supersededDates: sortUniqueDates(supersededDates),
   });
+  await appendJobHistory(tx, job.id, "job.move", tx.actor.userId);
   await refreshJobStatus(tx, job.id);
+  await notifyApplicantsOfNewDates(tx, job.id);
+}
+
+/** Notifies the crew member of each of `pencils` that is paid and has a day still to come. */
+async function notifyPaidCrew(tx: ActorContext, pencils: PencilView[]): Promise<void> {
+  const today = getToday(tx.clock);
+  for (const pencil of pencils) {
+    if (pencil.booking?.status !== "paid" || pencil.dates.every((date) => date < today)) continue;
+    await notifyPencilParties(tx, pencil, ["crew"], {
+      type: "shoot_moved",
+      bookingId: pencil.booking.id,
+    });
+  }
+}
+
+async function moveJobs(tx: ActorContext, shootId: string, move: DateMove): Promise<void> {
+  const pencils = await listShootPencilViews(tx.db, shootId, tx.clock.now());
+  for (const job of await listShootJobs(tx.db, shootId)) {
+    const currentDates = listCurrentDates(job);
+    const newDates = moveDates(currentDates, move);
+    if (newDates.join() === currentDates.join()) continue;
+    await moveJob(tx, job, newDates);
+    await notifyPaidCrew(
+      tx,
+      pencils.filter((pencil) => pencil.jobId === job.id),
+    );
+  }
 }
 
 /** Offers a released pencil again with the same rate and kit. A refusal leaves it released. */
-async function reofferPencil(
+async function offerMovedPencil(
   tx: ActorContext,
   { pencil, offerDates }: PencilMove,
   expiresInHours: ExpiryHours,
@@ -64,12 +96,10 @@ export function moveShoot(
     for (const { pencil } of preview.pencils) await releasePencil(tx, pencil.id);
     await withdrawCallSheets(tx, shoot, dates);
     await updateShootRow(tx.db, id, { dates });
-    for (const job of await listShootJobs(tx.db, id)) {
-      await moveJob(tx, job, { from: shoot.dates, to: dates });
-    }
+    await moveJobs(tx, id, { from: shoot.dates, to: dates });
     const results: PencilResult[] = [];
     for (const pencilMove of preview.pencils) {
-      results.push(await reofferPencil(tx, pencilMove, expiresInHours));
+      results.push(await offerMovedPencil(tx, pencilMove, expiresInHours));
     }
     await broadcastCompanyUpdate(tx, shoot.companyId);
     return { results };

@@ -49,7 +49,7 @@ export async function offerShootPencils(
 
   const results: PencilResult[] = [];
   for (const { job, offer } of roleOffers) {
-    const input = { ...offer, dayRatePence: job.dayRatePence, expiresInHours, kit: [] };
+    const input = { ...offer, dayRatePence: job.dayRatePence, expiresInHours };
     results.push(await offerRolePencil(context, job.grade, input));
   }
   return { results };

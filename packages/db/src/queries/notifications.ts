@@ -93,6 +93,7 @@ function selectNotificationViews(db: Database) {
       job: {
         title: jobs.title,
         dates: jobs.dates,
+        supersededDates: jobs.supersededDates,
         town: jobs.town,
         callTime: jobs.callTime,
         status: jobs.status,

@@ -1,7 +1,25 @@
+import { summariseDates } from "@dailies/rules/date-format";
 import { isJobUrgent } from "@dailies/rules/jobs";
 import { toLondonDate } from "@dailies/rules/london-time";
+import { isOnSupersededDates, listCurrentDates } from "@dailies/rules/shoots";
 
-import type { Template } from "../template";
+import type { Template, TemplateValues } from "../template";
+
+function describeShootMove({
+  job,
+  pencil,
+  jobTitle,
+  dates,
+  bookingStatus,
+  now,
+}: TemplateValues): string {
+  if (!job || !pencil || bookingStatus !== "paid")
+    return `${jobTitle}. Your booking has since been cancelled.`;
+  const move = `${jobTitle} is now on ${summariseDates(listCurrentDates(job), toLondonDate(now))}.`;
+  return isOnSupersededDates(pencil, job)
+    ? `${move} Your booking for ${dates} stands unless it is cancelled. Check with the production before you travel.`
+    : `${move} Your booking for ${dates} is not affected.`;
+}
 
 export const jobTemplates = {
   job_alert: ({ jobId, job, jobTitle, companyName, dates, dayRate, now }) => ({
@@ -20,6 +38,20 @@ export const jobTemplates = {
     title: "A job you applied for has been cancelled",
     body: `${companyName} has cancelled ${jobTitle}.`,
     path: `/jobs/${jobId}`,
+  }),
+  job_moved: ({ jobId, job, jobTitle, companyName, dates }) => ({
+    title: "A job you applied for has new dates",
+    body: `${companyName} has moved ${jobTitle} to ${dates}. If you can’t do them, withdraw your application.`,
+    path: `/jobs/${jobId}`,
+    action: "View the job",
+    isStale: job?.status !== "open",
+  }),
+  shoot_moved: (values) => ({
+    title: `${values.companyName} has changed the shoot’s dates`,
+    body: describeShootMove(values),
+    path: `/bookings/${values.bookingId}`,
+    action: "View the booking",
+    isStale: values.bookingStatus !== "paid",
   }),
   application_received: ({ jobId, jobTitle, crewName }) => ({
     title: `${crewName} has applied`,
