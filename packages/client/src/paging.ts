@@ -61,3 +61,16 @@ export function usePagedList<Item>(
     retry: query.isFetchNextPageError ? loadMore : () => void query.refetch(),
   };
 }
+
+/** Wraps `items` that arrived in one response, for a component that takes a paged list. */
+export function toLoadedList<Item>(items: Item[]): PagedList<Item> {
+  return {
+    items,
+    isPending: false,
+    error: null,
+    hasMore: false,
+    isLoadingMore: false,
+    loadMore: () => {},
+    retry: () => {},
+  };
+}

@@ -5,13 +5,11 @@ import { View } from "react-native";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
 import type { PagedList } from "@dailies/client/paging";
 
-import { LoadingState } from "./query-boundary";
-import { RetryRow } from "./retry-row";
+import { ListStatus } from "./list-status";
 import type { ScreenProps } from "./screen";
 import { ScreenFrame, useContentPadding } from "./screen-frame";
 import { ScreenHeader } from "./screen-header";
 import { Section } from "./section";
-import { Spinner } from "./spinner";
 
 interface ListScreenProps<Item> extends ScreenProps {
   list: PagedList<Item>;
@@ -20,7 +18,9 @@ interface ListScreenProps<Item> extends ScreenProps {
   getKey: (item: Item) => string;
   /** Rows are recycled, so a row with local state needs a `key` on the stateful component. */
   renderItem: (item: Item) => ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
+  /** False when the rows set their own spacing. */
+  hasRowGap?: boolean;
 }
 
 /** A screen that ends in a paged list. `children` scroll above the rows. */
@@ -30,6 +30,7 @@ export function ListScreen<Item>({
   getKey,
   renderItem,
   empty,
+  hasRowGap = true,
   topBar,
   footer,
   children,
@@ -37,14 +38,15 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>) {
   const refreshControl = useRefreshControl();
   const contentPadding = useContentPadding();
-  const isEmpty = list.items.length === 0 && !list.isPending && !list.error;
 
   return (
     <ScreenFrame topBar={topBar} footer={footer}>
       <FlashList
         data={list.items}
         keyExtractor={getKey}
-        renderItem={({ item }) => <View className="pb-2.5">{renderItem(item)}</View>}
+        renderItem={({ item }) => (
+          <View className={hasRowGap ? "pb-2.5" : undefined}>{renderItem(item)}</View>
+        )}
         onEndReached={list.loadMore}
         // The default would hold the first visible row in place and hide new rows above it.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -59,14 +61,7 @@ export function ListScreen<Item>({
             {listTitle ? <Section title={listTitle} /> : null}
           </View>
         }
-        ListFooterComponent={
-          <View>
-            {isEmpty && empty}
-            {list.isPending && <LoadingState />}
-            {list.isLoadingMore && <Spinner />}
-            {list.error && <RetryRow error={list.error} onRetry={list.retry} />}
-          </View>
-        }
+        ListFooterComponent={<ListStatus list={list} empty={empty} />}
       />
     </ScreenFrame>
   );

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   isOpen: boolean;
   onClose: () => void;
@@ -16,7 +16,8 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps) {
+/** A sheet whose `children` do their own scrolling. */
+export function SheetFrame({ title, isOpen, onClose, children, footer }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -42,16 +43,21 @@ export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps) 
               </Text>
               <IconButton label="Close" icon={IconX} onPress={onClose} />
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 px-5 pb-4"
-            >
-              {children}
-            </ScrollView>
+            {children}
             {footer && <View className="gap-2 px-5 pt-2 pb-4">{footer}</View>}
           </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+export function Sheet({ children, ...frame }: SheetProps) {
+  return (
+    <SheetFrame {...frame}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-4">
+        {children}
+      </ScrollView>
+    </SheetFrame>
   );
 }
