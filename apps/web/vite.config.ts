@@ -13,7 +13,7 @@ const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
   // Sign-in needs these too, and must not download the shell for them.
   { name: "primitives", test: /ui.(notice|field-error|control-classes)\.tsx?$/ },
   // The signed-in layout, and what both homes share.
-  { name: "shell", test: /(app-layout|job-row|review-prompt|ui.tabs|jobs.lists)\.tsx?$/ },
+  { name: "shell", test: /(app-layout|job-row|review-prompt|ui.tabs)\.tsx?$/ },
   { name: "crew-home", test: /crew-home\.tsx$/ },
 ];
 

@@ -1,16 +1,14 @@
-import type { Job } from "@dailies/api/types.gen";
-import { APPLICATION_STATUS_LABELS, type ApplicationStatus } from "@dailies/rules/applications";
+import type { Job, Pencil } from "@dailies/api/types.gen";
+import type { ApplicationStatus } from "@dailies/rules/applications";
 import type { IsoDate } from "@dailies/rules/dates";
-import { isJobUrgent, JOB_STATUS_LABELS } from "@dailies/rules/jobs";
 import { formatMoney } from "@dailies/rules/money";
 import { formatCount } from "@dailies/rules/text";
 
-const APPLICATION_STATUS_TONES = {
-  applied: "free",
-  pencilled: "primary",
-  withdrawn: "neutral",
-  declined: "neutral",
-} as const satisfies Record<ApplicationStatus, string>;
+export const APPLICATION_LABELS = {
+  apply: "Apply",
+  decline: "Decline",
+  withdraw: "Withdraw application",
+};
 
 export const NO_APPLICANTS = {
   title: "No applicants yet",
@@ -24,30 +22,31 @@ export const WITHDRAW_CONFIRMATION = {
   confirmLabel: "Withdraw",
 };
 
+/** Returns the accessible names of an applicant's buttons. */
+export function getApplicantLabels(displayName: string) {
+  return { decline: `Decline ${displayName}`, message: `Message ${displayName}` };
+}
+
 export function getDeclineConfirmation(displayName: string) {
   return {
     title: `Decline ${displayName}?`,
     description: "They are told, and cannot apply to this job again.",
-    confirmLabel: "Decline",
+    confirmLabel: APPLICATION_LABELS.decline,
   };
 }
 
-export function getApplicationTag(status: ApplicationStatus) {
-  return { label: APPLICATION_STATUS_LABELS[status], tone: APPLICATION_STATUS_TONES[status] };
-}
-
-/** Returns the tag that crew see on a job. A closed job's status outranks their application's. */
-export function getCrewJobTag({ status, application, dates }: Job, today: IsoDate) {
-  if (status !== "open") return { label: JOB_STATUS_LABELS[status], tone: "neutral" as const };
-  if (application) return getApplicationTag(application.status);
-  return isJobUrgent({ dates }, today) ? { label: "Urgent", tone: "danger" as const } : null;
-}
-
-/** Returns the sentence that replaces the application form, or null when crew can apply. */
+/**
+ * Returns the sentence that replaces the application form, or null when crew can apply.
+ * `pencils` are their open and paid pencils on `job`.
+ */
 export function findApplicationNotice(
   job: Pick<Job, "status" | "application" | "dates" | "company" | "isUnlisted">,
+  pencils: readonly Pick<Pencil, "status">[],
   today: IsoDate,
 ): string | null {
+  if (pencils.some(({ status }) => status === "booked")) return "You’re booked for this job.";
+  if (pencils.length > 0 && !job.application)
+    return `${job.company.name} has pencilled you, so there is no need to apply.`;
   if (job.status === "cancelled") return "This job has been cancelled.";
   if (job.status === "filled") return "This job has been filled.";
   if (job.dates.every((date) => date < today)) return "This job’s dates have passed.";

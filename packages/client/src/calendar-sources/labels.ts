@@ -1,5 +1,9 @@
 import { BUSY_DAY_HOURS } from "@dailies/rules/calendar-sources";
 
+export const SOURCES_TITLE = "Your busy days";
+
+export const IMPORT_TEXT = { title: "Import a file", fileLabel: "Calendar file (.ics)" };
+
 export const SOURCES_DESCRIPTION = `A day is busy for an all-day event, or ${BUSY_DAY_HOURS} hours or more of timed ones. Only dates are kept, never titles.`;
 
 export const NO_SOURCES = {
@@ -14,6 +18,8 @@ export const FREE_EVENTS_OPTION = {
 
 export const SUBSCRIPTION_TEXT = {
   title: "Subscribe to a calendar",
+  urlLabel: "Calendar address",
+  submitLabel: "Subscribe",
   nameHint: "Such as Work or Family.",
   instructionsTitle: "Where to find the address",
 };

@@ -2,10 +2,14 @@ import type { CrewListEntry } from "@dailies/api/types.gen";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatCount } from "@dailies/rules/text";
 
+import { SCREEN_TITLES } from "../screen-titles";
+
 export const CREW_LIST_TEXT = {
-  title: "Crew list",
+  title: SCREEN_TITLES.crewList,
   description: "People you have saved, and everyone you have booked.",
   filterLabel: "Our crew list",
+  availabilityLabel: "See who is free",
+  removeLabel: "Remove from list",
 };
 
 export const EMPTY_CREW_LIST = {

@@ -3,6 +3,24 @@ import { formatDistance } from "@dailies/rules/distance";
 import { formatRate } from "@dailies/rules/money";
 import { getDepartmentName, getGradeName } from "@dailies/rules/roles";
 
+import { ROLE_LABELS } from "../roles/labels";
+
+export const CREW_LABELS = {
+  crew: "Crew",
+  availability: "Availability",
+  clearFilters: "Clear filters",
+  contact: "Contact",
+  filters: "Filters",
+  kit: "Kit",
+  maxRate: "Maximum rate",
+  order: "Best match first",
+  postcodeFilter: "Near postcode",
+  queryFilter: "Name or role",
+  searchAll: "Search all crew",
+  showreel: "Showreel",
+  viewProfile: "View profile",
+};
+
 export const NO_FILTERED_CREW = {
   title: "Nobody matches these filters",
   description: "Remove a filter to see more crew.",
@@ -39,9 +57,9 @@ export function listKitDetails({ kit }: CrewCard) {
 
 export function listCrewDetails(crew: CrewProfile) {
   return [
-    { label: "Department", value: getDepartmentName(crew.department) },
-    { label: "Grade", value: getGradeName(crew.grade) },
-    { label: "Day rate", value: formatRate(crew.dayRatePence) },
+    { label: ROLE_LABELS.department, value: getDepartmentName(crew.department) },
+    { label: ROLE_LABELS.grade, value: getGradeName(crew.grade) },
+    { label: ROLE_LABELS.dayRate, value: formatRate(crew.dayRatePence) },
     { label: "Based in", value: crew.town },
     { label: "Travels", value: `Up to ${formatDistance(crew.travelRadiusMiles)}` },
   ];

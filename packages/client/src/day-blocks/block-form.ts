@@ -15,8 +15,16 @@ import { useApiForm } from "../forms/use-api-form";
 import { readData } from "../http/read-data";
 import { useToday } from "../time/hooks";
 
-export const BLOCK_DESCRIPTION =
-  "Productions see only that you’re unavailable. Booked days stay booked.";
+export const BLOCK_LABELS = {
+  description: "Productions see only that you’re unavailable. Booked days stay booked.",
+  kind: "When",
+  weekdays: "Weekdays",
+  from: "From",
+  to: "Until",
+  submit: "Save block",
+  saved: "Block saved",
+};
+
 export const BLOCK_KIND_OPTIONS = [
   { value: "dates", label: "Chosen dates" },
   { value: "weekly", label: "Every week" },

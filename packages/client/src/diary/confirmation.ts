@@ -8,6 +8,8 @@ import { useClient } from "../context";
 import { useToday } from "../time/hooks";
 import { getDiaryQuery } from "./queries";
 
+export const CONFIRM_DIARY_LABEL = "Confirm diary";
+
 const STALE_DAY_COUNT = 7;
 
 export const CONFIRMATION_HINT =

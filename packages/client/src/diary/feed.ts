@@ -5,6 +5,8 @@ export const FEED_TITLE = "Dailies in your own calendar";
 export const FEED_DESCRIPTION =
   "Subscribe from Google, Apple or Outlook to see pencils as tentative and bookings as confirmed. Anyone with the link can read them, so keep it private.";
 
+export const OPEN_FEED_LABEL = "Open in calendar app";
+
 /** Returns the address that opens the subscription dialog of a calendar app. */
 export function toWebcalUrl(feedUrl: string): string {
   return feedUrl.replace(/^https?:/, "webcal:");

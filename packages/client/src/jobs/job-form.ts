@@ -3,6 +3,7 @@ import { useState } from "react";
 import { JobInput } from "@dailies/api/jobs";
 import type { Job } from "@dailies/api/types.gen";
 
+import { COMMON_LABELS } from "../common-labels";
 import { useClient } from "../context";
 import { useApiForm } from "../forms/use-api-form";
 import { readData } from "../http/read-data";
@@ -14,6 +15,7 @@ import {
   toJobInput,
   toJobValues,
 } from "./job-values";
+import { JOB_LABELS } from "./labels";
 
 export const JOB_FIELD_TEXT = {
   title: { label: "Title", placeholder: "1st AC, three-day studio shoot" },
@@ -88,13 +90,13 @@ export function useJobForm(
 
   return {
     form: { ...form, submit: () => submitWithStatus("open") },
-    title: job ? "Edit job" : "Post a job",
+    title: job ? JOB_LABELS.edit : JOB_LABELS.newTitle,
     subtitle: isPublished
       ? "Existing pencils and bookings keep their rate."
       : describePublishing(form.values),
     // Crew have already seen a job that was published as listed.
     canUnlist: !isPublished || job?.isUnlisted === true,
-    submitLabel: isPublished ? "Save changes" : "Publish",
+    submitLabel: isPublished ? COMMON_LABELS.saveChanges : "Publish",
     saveDraft: isPublished ? null : () => submitWithStatus("draft"),
   };
 }

@@ -11,7 +11,3 @@ export function useOpenJobPencils(jobId: string): PagedList<Pencil> {
   const otherPencils = list.items.filter((pencil) => pencil.status !== "held");
   return { ...list, items: [...heldPencils, ...otherPencils] };
 }
-
-export function usePencilledCrewIds(jobId: string): string[] {
-  return useOpenJobPencils(jobId).items.map((pencil) => pencil.crewUserId);
-}

@@ -40,6 +40,7 @@ export function useCounterForm({ pencil, onSuccess }: ProposalFormProps) {
   return {
     form,
     days,
+    submitLabel: "Send suggestion",
     datesHint: `Untick the days you can’t do. ${pencil.company.name} can then offer again.`,
   };
 }
@@ -57,6 +58,8 @@ export function useRenewalForm({ pencil, onSuccess }: ProposalFormProps) {
   const expiry = formatRenewedExpiry(pencil, form.values.hours, useNow());
   return {
     form,
+    label: "Extend by",
+    submitLabel: "Send request",
     hint: expiry
       ? `If ${pencil.crew.displayName} agrees, the pencil keeps its place until ${expiry}.`
       : undefined,

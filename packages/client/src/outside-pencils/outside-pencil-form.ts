@@ -5,9 +5,14 @@ import { useClient } from "../context";
 import { useApiForm } from "../forms/use-api-form";
 import { readData } from "../http/read-data";
 
-export const OUTSIDE_PENCIL_DESCRIPTION =
-  "A pencil from outside Dailies. You still show as free, and we warn you before you accept a hold on these days.";
-export const OUTSIDE_PENCIL_NOTE_HINT = "Who it’s with.";
+export const OUTSIDE_PENCIL_LABELS = {
+  title: "Outside pencil",
+  description:
+    "A pencil from outside Dailies. You still show as free, and we warn you before you accept a hold on these days.",
+  noteHint: "Who it’s with.",
+  submit: "Save outside pencil",
+  saved: "Outside pencil saved",
+};
 
 const DEFAULT_VALUES: OutsidePencilInput = { note: "", dates: [] };
 

@@ -57,3 +57,16 @@ export function getActionLabels(pencil: Pencil): Record<PencilAction, string> {
 export function canOfferPencil(job?: Job): boolean {
   return !job || job.status === "open";
 }
+
+/** Returns the screen that `action` opens, or null if it is not a link. */
+export function getActionPath(pencil: Pencil, action: PencilAction): string | null {
+  const paths: Record<PencilAction, string | null> = {
+    accept: null,
+    pay: `/pencils/${pencil.id}/pay`,
+    viewBooking: `/bookings/${pencil.bookingId}`,
+    viewReplacement: `/pencils/${pencil.replacedById}`,
+    reoffer: null,
+    offerAgain: null,
+  };
+  return paths[action];
+}

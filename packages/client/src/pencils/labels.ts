@@ -1,11 +1,20 @@
 import type { Pencil } from "@dailies/api/types.gen";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
-import { formatDates } from "@dailies/rules/date-format";
-import { groupConsecutiveDates, type IsoDate, listDates } from "@dailies/rules/dates";
-import { formatRate } from "@dailies/rules/money";
 import { formatPencilRank, PENCIL_STATUS_LABELS, type PencilStatus } from "@dailies/rules/pencils";
-import { getGradeName } from "@dailies/rules/roles";
-import { formatCount } from "@dailies/rules/text";
+
+export const PENCIL_LABELS = {
+  pencil: "Pencil",
+  expiry: "Hold for",
+  offer: "Offer pencil",
+  openPencils: "Open pencils",
+  ownPencil: "Your pencil",
+  terms: "The work",
+  view: "View pencil",
+};
+
+export function getOfferTitle(displayName: string): string {
+  return `${PENCIL_LABELS.pencil} ${displayName}`;
+}
 
 export const CAPTURING_LABEL = "Payment is going through";
 export const NO_OPEN_PENCILS =
@@ -25,19 +34,4 @@ export function formatPencilStatus({ status, rank, isRefunded }: Pencil): string
   if (isRefunded) return BOOKING_STATUS_LABELS.refunded;
   const label = PENCIL_STATUS_LABELS[status];
   return rank === null ? label : `${label} · ${formatPencilRank(rank)}`;
-}
-
-/** Returns labelled values. A value has one line for each run of dates or item of kit. */
-export function listPencilTerms({ dates, job, dayRatePence, kit }: Pencil, today: IsoDate) {
-  const dateRanges = groupConsecutiveDates(dates).map(({ from, to }) =>
-    formatDates(listDates(from, to), today),
-  );
-  return [
-    { label: formatCount(dates.length, "day"), value: dateRanges.join("\n") },
-    { label: "Call time", value: job.callTime ?? "To be confirmed" },
-    { label: "Location", value: `${job.town}, ${job.postcode}` },
-    { label: "Grade", value: getGradeName(job.grade) },
-    { label: "Day rate", value: formatRate(dayRatePence) },
-    { label: "Kit", value: kit.map((item) => item.name).join("\n") || "None" },
-  ];
 }

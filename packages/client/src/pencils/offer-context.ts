@@ -14,6 +14,8 @@ export interface OfferContext {
   ownPencilDates: IsoDate[];
 }
 
+export const CHOOSE_JOB_TITLE = "Choose a job";
+
 export const CHOOSE_JOB_TEXT = "Which job is this for?";
 
 export const NO_OPEN_JOBS = {

@@ -1,21 +1,16 @@
 import { PencilInput } from "@dailies/api/pencils";
 import type { IsoDate } from "@dailies/rules/dates";
 import { formatRate, parsePounds } from "@dailies/rules/money";
-import { EXPIRY_HOURS, type ExpiryHours } from "@dailies/rules/pencils";
-import { calculatePrice, type KitLine } from "@dailies/rules/pricing";
+import type { ExpiryHours } from "@dailies/rules/pencils";
+import { calculatePrice } from "@dailies/rules/pricing";
 
 import { useClient } from "../context";
-import { formatKitHire } from "../crew/labels";
 import { formatMoneyText, parseMoneyText } from "../forms/text-values";
 import { useApiForm } from "../forms/use-api-form";
 import { useNow } from "../time/hooks";
+import { listKitOptions, listSelectedKit } from "./kit";
 import type { OfferContext } from "./offer-context";
 import { describeOfferExpiry, describeOfferRank, toOfferDay } from "./offer-terms";
-
-export const EXPIRY_OPTIONS = EXPIRY_HOURS.map((hours) => ({
-  value: hours,
-  label: `${hours} hours`,
-}));
 
 interface OfferValues {
   dates: IsoDate[];
@@ -35,12 +30,6 @@ export function useOfferForm(
   const days = crew.availability.map((day) => toOfferDay(day, { callTime, ownPencilDates, now }));
   const offerableDates = days.filter((day) => !day.isBlocked).map((day) => day.date);
 
-  function listSelectedKit(indexes: number[]): KitLine[] {
-    return crew.kit
-      .filter((_, index) => indexes.includes(index))
-      .map(({ name, dailyHirePence }) => ({ name, dailyHirePence: dailyHirePence ?? 0 }));
-  }
-
   const defaultValues: OfferValues = {
     dates: offerableDates,
     dayRatePence: formatMoneyText(job.dayRatePence),
@@ -56,7 +45,7 @@ export function useOfferForm(
       dates: values.dates,
       dayRatePence: parseMoneyText(values.dayRatePence),
       expiresInHours: values.expiresInHours,
-      kit: listSelectedKit(values.kitIndexes),
+      kit: listSelectedKit(crew, values.kitIndexes),
     }),
     send: (body) => http.POST("/pencils", { body }),
     onSuccess: () => onSuccess(`Pencil offered to ${crew.displayName}`),
@@ -74,7 +63,7 @@ export function useOfferForm(
   function getQuote() {
     const dayRatePence = parsePounds(form.values.dayRatePence);
     if (!hasDates || dayRatePence === null) return null;
-    const terms = { dates, dayRatePence, kit: listSelectedKit(kitIndexes) };
+    const terms = { dates, dayRatePence, kit: listSelectedKit(crew, kitIndexes) };
     return { ...terms, price: calculatePrice(terms, crew) };
   }
 
@@ -89,14 +78,8 @@ export function useOfferForm(
       : undefined,
     quote: getQuote(),
     paymentNote: `Nothing is charged now. You pay once ${crew.displayName} accepts the hold.`,
-    kitOptions: crew.kit.map((item, index) => ({
-      label: `${item.name} · ${formatKitHire(item)}`,
-      isSelected: kitIndexes.includes(index),
-      setSelected: (isSelected: boolean) =>
-        form.setFieldValue(
-          "kitIndexes",
-          isSelected ? [...kitIndexes, index] : kitIndexes.filter((other) => other !== index),
-        ),
-    })),
+    kitOptions: listKitOptions(crew, kitIndexes, (indexes) =>
+      form.setFieldValue("kitIndexes", indexes),
+    ),
   };
 }

@@ -12,6 +12,12 @@ import {
 import { formatDayState } from "../crew/availability";
 import { toggleDate } from "../forms/date-selection";
 import type { FormField } from "../forms/field";
+import { PENCIL_LABELS } from "./labels";
+
+export const EXPIRY_OPTIONS = EXPIRY_HOURS.map((hours) => ({
+  value: hours,
+  label: `${hours} hours`,
+}));
 
 export interface OfferDay extends DayAvailability {
   label: string;
@@ -29,7 +35,8 @@ export function toOfferDay(
   { callTime, ownPencilDates, now }: OfferDayOptions,
 ): OfferDay {
   if (!canPencilDay(day.state)) return { ...day, label: formatDayState(day), isBlocked: true };
-  if (ownPencilDates.includes(day.date)) return { ...day, label: "Your pencil", isBlocked: true };
+  if (ownPencilDates.includes(day.date))
+    return { ...day, label: PENCIL_LABELS.ownPencil, isBlocked: true };
   const expiry = calculatePencilExpiry(
     { dates: [day.date], callTime, expiresInHours: EXPIRY_HOURS[0] },
     now,

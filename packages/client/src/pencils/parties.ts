@@ -24,3 +24,8 @@ export function useCounterpart({ company, crew }: Pick<Pencil, "company" | "crew
         isDeleted: crew.isDeleted,
       };
 }
+
+/** Returns the heading of the section that shows the other party. */
+export function useCounterpartTitle(): string {
+  return useIsCrew() ? "Production" : "Crew";
+}

@@ -92,7 +92,7 @@ export function chooseBestMatches(
     if (takenIds.has(crew.userId) || role.declinedCrewUserIds.includes(crew.userId)) continue;
     const openDates = [...buildGridRow(role, nextDrafts).openCounts.keys()];
     if (openDates.length > 0 && openDates.every((date) => offerDates.includes(date))) {
-      nextDrafts.push({ jobId: role.id, crew, dates: openDates });
+      nextDrafts.push({ jobId: role.id, crew, dates: openDates, kitIndexes: [] });
       takenIds.add(crew.userId);
     }
   }

@@ -9,6 +9,8 @@ import {
   markBackups,
 } from "@dailies/rules/shoots";
 
+import { listSelectedKit } from "../pencils/kit";
+
 export const CELL_STATES = ["booked", "held", "offered", "chosen", "open"] as const;
 export type CellState = (typeof CELL_STATES)[number];
 
@@ -17,6 +19,8 @@ export interface DraftOffer {
   jobId: string;
   crew: CrewCard;
   dates: IsoDate[];
+  /** Indexes into the crew member's kit list. */
+  kitIndexes: number[];
 }
 
 /** One person in one role. */
@@ -47,8 +51,12 @@ function toPencilLine(pencil: Pencil): UnrankedLine {
   return { key: id, state, crew, pencil, dates, totalPence: price.totalPence };
 }
 
-function toDraftLine({ crew, dates }: DraftOffer, { dayRatePence }: ShootRole): UnrankedLine {
-  const { totalPence } = calculatePrice({ dates, dayRatePence, kit: [] }, crew);
+function toDraftLine(
+  { crew, dates, kitIndexes }: DraftOffer,
+  { dayRatePence }: ShootRole,
+): UnrankedLine {
+  const kit = listSelectedKit(crew, kitIndexes);
+  const { totalPence } = calculatePrice({ dates, dayRatePence, kit }, crew);
   return { key: crew.userId, state: "chosen", crew, pencil: null, dates, totalPence };
 }
 

@@ -1,13 +1,30 @@
-import type { PencilResult, Shoot, ShootRole, ShootSummary } from "@dailies/api/types.gen";
+import type { Shoot, ShootRole, ShootSummary } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { formatMoney, formatRate } from "@dailies/rules/money";
 import { formatPencilRank } from "@dailies/rules/pencils";
-import { getGradeName } from "@dailies/rules/roles";
 import { isOnSupersededDates } from "@dailies/rules/shoots";
 import { formatCount } from "@dailies/rules/text";
 
 import { CELL_STATES, type CellState, type CrewLine, type Grid, type GridRow } from "./grid";
+
+export const SHOOT_LABELS = {
+  addRole: "Add role",
+  back: "Back to shoot",
+  chooseBestMatches: "Choose best matches",
+  committed: "Committed",
+  create: "Create shoot",
+  edit: "Edit shoot",
+  manage: "Manage shoot",
+  move: "Move dates",
+  newDates: "New dates",
+  newShoot: "New shoot",
+  pencilled: "Pencilled",
+  roles: "Roles",
+  saved: "Shoot saved",
+  selectAll: "Select all pencils",
+  reuse: "Use again",
+};
 
 export const CELL_STATE_LABELS: Record<CellState, string> = {
   booked: "Booked",
@@ -93,34 +110,4 @@ export function formatPayLabel({ rows }: Grid): string {
     .flatMap((row) => row.lines)
     .filter((line) => line.state === "held" && !line.isBackup);
   return holds.length > 0 ? `Pay for ${formatCount(holds.length, "hold")}` : "Pay for a backup";
-}
-
-const RESULT_TAGS = {
-  offered: { label: "Offered", tone: "primary" },
-  released: { label: "Released", tone: "neutral" },
-  refused: { label: "Not done", tone: "danger" },
-} as const;
-
-/** Example: "11 offered, 1 not done". */
-export function summariseResults(results: PencilResult[]): string {
-  return Object.entries(RESULT_TAGS)
-    .flatMap(([outcome, { label }]) => {
-      const count = results.filter((result) => result.outcome === outcome).length;
-      return count > 0 ? `${count} ${label.toLowerCase()}` : [];
-    })
-    .join(", ");
-}
-
-/** Lists the results that have a problem first. */
-export function listResultRows(results: PencilResult[], today: IsoDate) {
-  const orderedResults = [
-    ...results.filter((result) => result.problem),
-    ...results.filter((result) => !result.problem),
-  ];
-  return orderedResults.map(({ crew, grade, outcome, dates, problem }, index) => ({
-    key: index,
-    name: crew?.displayName ?? "Crew member",
-    detail: `${getGradeName(grade)} · ${problem?.message ?? summariseDates(dates, today)}`,
-    tag: RESULT_TAGS[outcome],
-  }));
 }

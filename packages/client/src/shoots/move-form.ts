@@ -11,7 +11,7 @@ import { useApiForm } from "../forms/use-api-form";
 import { readData } from "../http/read-data";
 import { useToday } from "../time/hooks";
 import { buildGrid } from "./grid";
-import { BOOKINGS_TO_CANCEL } from "./labels";
+import { BOOKINGS_TO_CANCEL, SHOOT_LABELS } from "./labels";
 import { getMovePreviewQuery } from "./queries";
 
 export const NO_MOVE_DATES = {
@@ -58,7 +58,7 @@ export function useMoveForm(shoot: Shoot) {
 
   return {
     form,
-    title: results ? "Dates moved" : "Move dates",
+    title: results ? "Dates moved" : SHOOT_LABELS.move,
     subtitle: results ? `The shoot is now on ${shootDates}.` : `Currently ${shootDates}.`,
     /** Null until a date is picked. */
     preview: dates.length > 0 ? preview : null,

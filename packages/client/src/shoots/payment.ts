@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { BookingDetail, Checkout, Shoot } from "@dailies/api/types.gen";
+import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
 import { formatMoney, formatRate } from "@dailies/rules/money";
 import type { Price } from "@dailies/rules/pricing";
@@ -8,7 +8,6 @@ import { getGradeName } from "@dailies/rules/roles";
 import { formatList } from "@dailies/rules/text";
 
 import { buildCombinedTable } from "../payments/price-lines";
-import { describePayment } from "../payments/results";
 import { CAPTURING_LABEL } from "../pencils/labels";
 import { useToday } from "../time/hooks";
 import { buildGridRow, type CrewLine, type GridRow } from "./grid";
@@ -114,37 +113,3 @@ export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
 }
 
 export type HoldOption = ReturnType<typeof useShootPayment>["groups"][number]["options"][number];
-
-/** Words the result of a checkout for several bookings of a shoot. Null for any other checkout. */
-export function summariseShootCheckout({ payments }: Checkout, now: Date) {
-  const shootId = payments[0]?.booking.pencil.job.shootId;
-  if (!shootId || payments.length < 2) return null;
-  const rows = payments.map((payment) => ({
-    booking: payment.booking,
-    result: describePayment(payment, now),
-  }));
-  const bookedCount = rows.filter(({ result }) => result.kind === "paid").length;
-  const { totalPence } = sumPrices(
-    payments.filter(({ outcome }) => outcome === "paid").map(({ booking }) => booking),
-  );
-  const chargeNote =
-    totalPence > 0
-      ? `You paid ${formatMoney(totalPence)}.`
-      : "Nothing has been taken from your card.";
-  const isProcessing = rows.some(({ result }) => result.kind === "processing");
-  return {
-    shootId,
-    rows,
-    title: `${bookedCount} of ${payments.length} booked`,
-    description: isProcessing ? `${CAPTURING_LABEL}. There’s no need to pay again.` : chargeNote,
-    canRetry: rows.some(({ result }) => result.nextStep === "retry"),
-  };
-}
-
-export type ShootCheckoutSummary = NonNullable<ReturnType<typeof summariseShootCheckout>>;
-
-export const PAYMENT_RESULT_TONES = {
-  paid: "booked",
-  processing: "primary",
-  unpaid: "danger",
-} as const;

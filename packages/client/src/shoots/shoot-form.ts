@@ -1,36 +1,21 @@
-import { RoleInput, ShootDetailsInput, ShootInput } from "@dailies/api/shoots";
+import { ShootDetailsInput, ShootInput } from "@dailies/api/shoots";
 import type { Shoot } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
-import { formatMoney, parsePounds } from "@dailies/rules/money";
-import { DEPARTMENTS, getGradeName } from "@dailies/rules/roles";
-import { formatCount } from "@dailies/rules/text";
 
 import { useClient } from "../context";
-import { formatMoneyText, parseIntegerText, parseMoneyText } from "../forms/text-values";
+import { formatMoneyText } from "../forms/text-values";
 import { useApiForm } from "../forms/use-api-form";
 import { readData } from "../http/read-data";
 import { JOB_FIELD_TEXT } from "../jobs/job-form";
 import { normaliseTimeText } from "../jobs/job-values";
+import { type RoleValues, toRoleInput } from "./role-form";
 
 export const SHOOT_FIELD_TEXT = {
   ...JOB_FIELD_TEXT,
   name: { label: "Shoot name", placeholder: "Spring car commercial" },
 };
 
-export const ADD_ROLE_TEXT = {
-  title: "Add a role",
-  description: "It becomes a job on the shoot’s dates.",
-};
-
-interface RoleValues {
-  department: string;
-  grade: string;
-  places: string;
-  dayRatePence: string;
-  templateJobId?: string;
-}
-
-interface ShootValues {
+export interface ShootValues {
   name: string;
   dates: IsoDate[];
   postcode: string;
@@ -40,8 +25,6 @@ interface ShootValues {
   isUnlisted: boolean;
   roles: RoleValues[];
 }
-
-const EMPTY_ROLE_VALUES: RoleValues = { department: "", grade: "", places: "1", dayRatePence: "" };
 
 function toShootValues(shoot?: Shoot): ShootValues {
   return {
@@ -59,14 +42,6 @@ function toShootValues(shoot?: Shoot): ShootValues {
       dayRatePence: formatMoneyText(role.dayRatePence),
       templateJobId: role.id,
     })),
-  };
-}
-
-function toRoleInput(values: RoleValues) {
-  return {
-    ...values,
-    places: parseIntegerText(values.places),
-    dayRatePence: parseMoneyText(values.dayRatePence),
   };
 }
 
@@ -108,52 +83,3 @@ export function useEditShootForm(shoot: Shoot, onSuccess: () => unknown) {
 }
 
 export type ShootForm = ReturnType<typeof useNewShootForm>["form"];
-
-/** Example: "12 roles · £14,400.00 in day rates, before kit, VAT and commission". */
-function describeBudget({ roles, dates }: ShootValues): string {
-  const dailyPence = roles.reduce(
-    (sum, role) =>
-      sum + (parsePounds(role.dayRatePence) ?? 0) * (parseIntegerText(role.places) || 0),
-    0,
-  );
-  const roleCount = formatCount(roles.length, "role");
-  if (dates.length === 0) return `${roleCount} · ${formatMoney(dailyPence)} a day`;
-  return `${roleCount} · ${formatMoney(dailyPence * dates.length)} in day rates, before kit, VAT and commission`;
-}
-
-export function getRolesEditor(form: ShootForm) {
-  return {
-    rows: form.values.roles.map(({ grade }, index) => {
-      const name = getGradeName(grade);
-      return {
-        grade,
-        name,
-        placesField: `roles[${index}].places` as const,
-        placesLabel: `${name} places`,
-        rateField: `roles[${index}].dayRatePence` as const,
-        rateLabel: `${name} day rate`,
-        removeLabel: `Remove ${name}`,
-        removeRow: () => void form.removeFieldValue("roles", index),
-      };
-    }),
-    budget: describeBudget(form.values),
-    addRow(grade: string): void {
-      const department = DEPARTMENTS.find(({ grades }) => grades.some(({ id }) => id === grade));
-      if (department)
-        form.pushFieldValue("roles", { ...EMPTY_ROLE_VALUES, department: department.id, grade });
-    },
-  };
-}
-
-export type RoleEditorRow = ReturnType<typeof getRolesEditor>["rows"][number];
-
-export function useAddRoleForm(shootId: string, onSuccess: () => unknown) {
-  const { http } = useClient();
-  return useApiForm({
-    defaultValues: EMPTY_ROLE_VALUES,
-    schema: RoleInput,
-    toInput: toRoleInput,
-    send: (body) => http.POST("/shoots/{id}/roles", { params: { path: { id: shootId } }, body }),
-    onSuccess,
-  });
-}

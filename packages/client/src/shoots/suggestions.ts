@@ -4,6 +4,7 @@ import { useClient } from "../context";
 import { countActiveFilters, type CrewFilters } from "../crew/filters";
 import { NO_FILTERED_CREW, NO_SUGGESTED_CREW } from "../crew/labels";
 import { getSuggestedCrewQuery } from "../crew/queries";
+import { JOB_STATUS_NOTES } from "../jobs/details";
 import { usePagedList } from "../paging";
 import { useNow } from "../time/hooks";
 import { type Candidate, getCandidateTag, listCandidates } from "./candidates";
@@ -19,9 +20,8 @@ export function useRoleSuggestions({ role, openCounts }: GridRow, { grid, offers
   const candidates = listCandidates({ ...role, previousCrew }, list.items, useNow());
 
   function toSuggestion({ crew, offerDates }: Candidate) {
-    const isChosen = offers.drafts.some(
-      (draft) => draft.jobId === role.id && draft.crew.userId === crew.userId,
-    );
+    const draft = offers.findDraft(role.id, crew.userId);
+    const isChosen = draft !== undefined;
     // Someone who can fill open dates is offered those. Anyone else is offered as a backup.
     const openDates = offerDates.filter((date) => openCounts.has(date));
     const dates = openDates.length > 0 ? openDates : offerDates;
@@ -29,12 +29,12 @@ export function useRoleSuggestions({ role, openCounts }: GridRow, { grid, offers
       crew,
       tag: getCandidateTag(crew.userId, role, grid.rows),
       isChosen,
-      canToggle: isChosen || dates.length > 0,
+      canToggle: isChosen || (role.status === "open" && dates.length > 0),
       toggleLabel: `Choose ${crew.displayName}`,
       toggleChosen: () =>
-        isChosen
-          ? offers.removeDraft(role.id, crew.userId)
-          : offers.setDrafts([...offers.drafts, { jobId: role.id, crew, dates }]),
+        draft
+          ? offers.removeDraft(draft)
+          : offers.setDrafts([...offers.drafts, { jobId: role.id, crew, dates, kitIndexes: [] }]),
     };
   }
 
@@ -42,6 +42,7 @@ export function useRoleSuggestions({ role, openCounts }: GridRow, { grid, offers
     list: { ...list, items: candidates.map(toSuggestion) },
     filters,
     setFilters,
+    notice: role.status === "open" ? null : JOB_STATUS_NOTES[role.status],
     emptyText: isFiltered ? NO_FILTERED_CREW : NO_SUGGESTED_CREW,
   };
 }

@@ -18,6 +18,7 @@ import {
 } from "@dailies/client/crew-list/labels";
 import { getCrewListQuery } from "@dailies/client/crew-list/queries";
 import { usePagedList } from "@dailies/client/paging";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { formatRate } from "@dailies/rules/money";
 
 function CrewListRow({ entry }: { entry: CrewListEntry }) {
@@ -51,12 +52,23 @@ export default function CrewListScreen() {
       title={CREW_LIST_TEXT.title}
       subtitle={CREW_LIST_TEXT.description}
       list={list}
+      footer={
+        list.items.length > 0 && (
+          <Button
+            label={CREW_LIST_TEXT.availabilityLabel}
+            role="link"
+            onPress={() => router.dismissTo("/crew?isInCrewList=true")}
+          />
+        )
+      }
       getKey={(entry) => entry.userId}
       renderItem={(entry) => <CrewListRow entry={entry} />}
       empty={
         <EmptyState
           icon={IconBookmark}
-          action={<Button label="Find crew" onPress={() => router.dismissTo("/crew")} />}
+          action={
+            <Button label={SCREEN_TITLES.findCrew} onPress={() => router.dismissTo("/crew")} />
+          }
           {...EMPTY_CREW_LIST}
         />
       }

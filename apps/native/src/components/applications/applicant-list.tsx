@@ -11,7 +11,8 @@ import type { ScreenProps } from "@/components/ui/screen";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { Applicant, Job } from "@dailies/api/types.gen";
 import {
-  getApplicationTag,
+  APPLICATION_LABELS,
+  getApplicantLabels,
   getDeclineConfirmation,
   NO_APPLICANTS,
 } from "@dailies/client/applications/labels";
@@ -20,6 +21,7 @@ import {
   useDeclineApplication,
 } from "@dailies/client/applications/mutations";
 import { getApplicantsQuery } from "@dailies/client/applications/queries";
+import { getApplicationTag } from "@dailies/client/applications/tags";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
 
@@ -30,7 +32,7 @@ function MessageApplicantButton({ applicant: { jobId, crew } }: { applicant: App
     <MessageButton
       jobId={jobId}
       crewUserId={crew.userId}
-      aria-label={`Message ${crew.displayName}`}
+      aria-label={getApplicantLabels(crew.displayName).message}
       size="small"
     />
   );
@@ -43,8 +45,8 @@ function ApplicantActions({ applicant }: { applicant: Applicant }) {
     <View className="flex-row flex-wrap gap-2">
       <MessageApplicantButton applicant={applicant} />
       <ConfirmButton
-        label="Decline"
-        aria-label={`Decline ${crew.displayName}`}
+        label={APPLICATION_LABELS.decline}
+        aria-label={getApplicantLabels(crew.displayName).decline}
         variant="secondary"
         size="small"
         className="grow"

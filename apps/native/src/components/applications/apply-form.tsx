@@ -8,18 +8,26 @@ import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import type { Job } from "@dailies/api/types.gen";
 import { useApplyForm } from "@dailies/client/applications/apply-form";
-import { describeJobPay } from "@dailies/client/applications/labels";
+import { APPLICATION_LABELS, describeJobPay } from "@dailies/client/applications/labels";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 /** The screen of a job that is open to an application. `children` describe the job. */
 export function ApplyForm({ job, children }: { job: Job; children: ReactNode }) {
   const { toasts } = useDevice();
   const { form, noteHint } = useApplyForm(job.id, toasts.showSuccess);
   return (
-    <FormScreen eyebrow={job.company.name} title={job.title} form={form} submitLabel="Apply">
+    <FormScreen
+      eyebrow={job.company.name}
+      title={job.title}
+      form={form}
+      submitLabel={APPLICATION_LABELS.apply}
+    >
       {children}
       <Note icon={IconBuildingBank}>{describeJobPay(job)}</Note>
       <form.Field name="note">
-        {(field) => <TextField field={field} label="Note" hint={noteHint} multiline />}
+        {(field) => (
+          <TextField field={field} label={COMMON_LABELS.note} hint={noteHint} multiline />
+        )}
       </form.Field>
       <SafetyActions counterpart={job.company} jobId={job.id} />
     </FormScreen>

@@ -15,6 +15,7 @@ import { FREE_EVENTS_OPTION, SOURCES_DESCRIPTION } from "@dailies/client/calenda
 import { useClient } from "@dailies/client/context";
 import { getFieldError } from "@dailies/client/forms/field";
 import { useApiForm } from "@dailies/client/forms/use-api-form";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export function DeviceCalendarsForm({ calendars }: { calendars: OtherCalendar[] }) {
   const client = useClient();
@@ -39,7 +40,7 @@ export function DeviceCalendarsForm({ calendars }: { calendars: OtherCalendar[] 
 
   return (
     <FormScreen
-      eyebrow="Calendar"
+      eyebrow={SCREEN_TITLES.calendar}
       title="Phone calendars"
       subtitle={SOURCES_DESCRIPTION}
       form={form}

@@ -10,6 +10,7 @@ import { Switch } from "@/components/ui/switch";
 import { DEVICE_CALENDAR_TITLE } from "@/device/device-calendar";
 import { useSession } from "@/sessions/session";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 const STATUS_NOTES: Partial<Record<SyncStatus, string>> = {
   denied:
@@ -34,7 +35,7 @@ export function CalendarSyncSection() {
   }
 
   return (
-    <Section title="Calendar">
+    <Section title={SCREEN_TITLES.calendar}>
       <Switch
         label="Sync booked days"
         hint={`Keeps them in a “${DEVICE_CALENDAR_TITLE}” calendar on this phone. Turning this off or signing out removes it.`}

@@ -40,7 +40,7 @@ function EntryForm({ entry }: { entry: CrewListEntry }) {
       />
       {canRemove && (
         <ConfirmButton
-          label="Remove from list"
+          label={CREW_LIST_TEXT.removeLabel}
           variant="ghost"
           size="small"
           confirmation={getRemoveEntryConfirmation(entry)}

@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Checkbox } from "@/components/ui/checkbox";
-import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Select } from "@/components/ui/select";
 import { Text } from "@/components/ui/text";
 import { CREW_LIST_TEXT } from "@dailies/client/crew-list/labels";
@@ -12,10 +11,12 @@ import { listGradeFilterOptions, listMaxRateOptions } from "@dailies/client/crew
 import {
   countActiveFilters,
   type CrewFilterProps,
-  toggleBadgeFilter,
   updateFilters,
 } from "@dailies/client/crew/filters";
-import { BADGE_LABELS, BADGE_TYPES } from "@dailies/rules/badges";
+import { CREW_LABELS } from "@dailies/client/crew/labels";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
+
+import { BadgeFilter } from "./badge-filter";
 
 interface CrewFilterBarProps extends CrewFilterProps {
   /** Limits the grades on offer. An empty string offers every grade. */
@@ -27,13 +28,13 @@ interface CrewFilterBarProps extends CrewFilterProps {
 /** The heading of a crew list. Its filters expand inline, since a `Select` opens its own sheet. */
 export function CrewFilterBar({ filters, onChange, department, children }: CrewFilterBarProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { grade = "", badges = [], maxRatePence = 0 } = filters;
+  const { grade = "", maxRatePence = 0 } = filters;
   const filterCount = countActiveFilters(filters);
   return (
     <View className="-my-2 gap-3">
       <View className="flex-row items-center gap-3">
         <Text variant="eyebrow" role="heading" className="flex-1">
-          Best match first
+          {CREW_LABELS.order}
         </Text>
         <Button
           label={filterCount > 0 ? `Filters · ${filterCount}` : "Filters"}
@@ -54,27 +55,18 @@ export function CrewFilterBar({ filters, onChange, department, children }: CrewF
           />
           {children}
           <Select
-            label="Grade"
+            label={ROLE_LABELS.grade}
             options={listGradeFilterOptions(department)}
             value={grade}
             onChange={(value) => onChange(updateFilters(filters, { grade: value }))}
           />
           <Select
-            label="Maximum rate"
+            label={CREW_LABELS.maxRate}
             options={listMaxRateOptions(maxRatePence)}
             value={maxRatePence}
             onChange={(value) => onChange(updateFilters(filters, { maxRatePence: value }))}
           />
-          <ChipGroup label="Verified badges">
-            {BADGE_TYPES.map((type) => (
-              <Chip
-                key={type}
-                label={BADGE_LABELS[type]}
-                value={badges.includes(type)}
-                onChange={() => onChange(toggleBadgeFilter(filters, type))}
-              />
-            ))}
-          </ChipGroup>
+          <BadgeFilter filters={filters} onChange={onChange} />
         </>
       )}
     </View>

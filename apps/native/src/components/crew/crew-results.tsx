@@ -9,9 +9,11 @@ import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
 import type { CrewCard, Job, Pencil } from "@dailies/api/types.gen";
 import { countActiveFilters, type CrewFilterProps } from "@dailies/client/crew/filters";
-import { NO_FILTERED_CREW } from "@dailies/client/crew/labels";
+import { CREW_LABELS, NO_FILTERED_CREW } from "@dailies/client/crew/labels";
+import { findOwnPencils } from "@dailies/client/crew/own-pencils";
 import type { PagedList } from "@dailies/client/paging";
 import { canOfferPencil } from "@dailies/client/pencils/actions";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 
 import { CrewRow } from "./crew-row";
 
@@ -26,12 +28,11 @@ interface CrewResultsProps extends CrewFilterProps, ScreenProps {
 
 function CrewAction({ crew, job, pencil }: { crew: CrewCard; job?: Job; pencil?: Pencil }) {
   const button = { variant: "secondary", size: "small", className: "grow" } as const;
-  // A pencil that covers every date leaves nothing to offer.
-  if (pencil && job?.dates.every((date) => pencil.dates.includes(date))) {
+  if (pencil) {
     return (
       <Button
         {...button}
-        label="View pencil"
+        label={PENCIL_LABELS.view}
         role="link"
         onPress={() => router.navigate(`/pencils/${pencil.id}`)}
       />
@@ -50,20 +51,25 @@ export function CrewResults({
   ...screen
 }: CrewResultsProps) {
   const clearButton = (
-    <Button label="Clear filters" variant="secondary" size="small" onPress={() => onChange({})} />
+    <Button
+      label={CREW_LABELS.clearFilters}
+      variant="secondary"
+      size="small"
+      onPress={() => onChange({})}
+    />
   );
   const filteredEmpty = (
     <EmptyState icon={IconFilterOff} action={clearButton} {...NO_FILTERED_CREW} />
   );
 
   function renderCrew(crew: CrewCard) {
-    const pencil = pencils?.find(({ crewUserId }) => crewUserId === crew.userId);
+    const { isPencilled, coveringPencil } = findOwnPencils(crew, pencils);
     return (
       <CrewRow
         crew={crew}
         jobId={job?.id}
-        isPencilled={pencil !== undefined}
-        action={canOfferPencil(job) && <CrewAction crew={crew} job={job} pencil={pencil} />}
+        isPencilled={isPencilled}
+        action={canOfferPencil(job) && <CrewAction crew={crew} job={job} pencil={coveringPencil} />}
       />
     );
   }

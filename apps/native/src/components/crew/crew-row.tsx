@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { CrewCard } from "@dailies/api/types.gen";
 import { describeCrew } from "@dailies/client/crew/labels";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { formatRate } from "@dailies/rules/money";
 
 import { AvailabilityDays } from "./availability-days";
@@ -43,7 +44,7 @@ export function CrewRow({ crew, jobId, isPencilled, action, children }: CrewRowP
                 {displayName}
               </Text>
               <Rating average={crew.ratingAvg} count={crew.ratingCount} />
-              {isPencilled && <StatusTag tone="primary" label="Your pencil" />}
+              {isPencilled && <StatusTag tone="primary" label={PENCIL_LABELS.ownPencil} />}
             </View>
             <Text variant="strong" className="tabular-nums">
               {formatRate(crew.dayRatePence)}

@@ -9,10 +9,13 @@ import { DisclosureButton } from "@/components/ui/disclosure-button";
 import { Select } from "@/components/ui/select";
 import { Sheet } from "@/components/ui/sheet";
 import { Input } from "@/components/ui/text-field";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { DEPARTMENT_FILTER_OPTIONS, formatDatesFilter } from "@dailies/client/crew/filter-options";
 import { type CrewFilterProps, updateFilters } from "@dailies/client/crew/filters";
+import { CREW_LABELS } from "@dailies/client/crew/labels";
 import { useCrewSearchForm } from "@dailies/client/crew/search-form";
 import { type FormField, getFieldError } from "@dailies/client/forms/field";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
 import { LIMITS } from "@dailies/rules/limits";
 
 import { CrewFilterBar } from "./crew-filter-bar";
@@ -24,17 +27,17 @@ function DatesFilter({ filters, onChange }: CrewFilterProps) {
   return (
     <>
       <DisclosureButton
-        label="Dates"
+        label={COMMON_LABELS.dates}
         valueText={formatDatesFilter(dates)}
-        placeholder="Dates"
+        placeholder={COMMON_LABELS.dates}
         icon={IconCalendar}
         onPress={() => setIsOpen(true)}
       />
       <Sheet
-        title="Dates"
+        title={COMMON_LABELS.dates}
         isOpen={isOpen}
         onClose={closeSheet}
-        footer={<Button label="Done" onPress={closeSheet} />}
+        footer={<Button label={COMMON_LABELS.done} onPress={closeSheet} />}
       >
         <DatePicker
           value={dates}
@@ -45,7 +48,12 @@ function DatesFilter({ filters, onChange }: CrewFilterProps) {
   );
 }
 
-export function CrewSearchControls({ filters, onChange }: CrewFilterProps) {
+interface CrewSearchControlsProps extends CrewFilterProps {
+  /** The server's refusal of `filters.postcode`. */
+  postcodeError?: string;
+}
+
+export function CrewSearchControls({ filters, onChange, postcodeError }: CrewSearchControlsProps) {
   const form = useCrewSearchForm({ filters, onChange });
   const { department = "" } = filters;
 
@@ -54,8 +62,8 @@ export function CrewSearchControls({ filters, onChange }: CrewFilterProps) {
     void form.handleSubmit();
   }
 
-  function renderInput(field: FormField<string>, label: string) {
-    const error = getFieldError(field);
+  function renderInput(field: FormField<string>, label: string, serverError?: string) {
+    const error = getFieldError(field) ?? serverError;
     return (
       <>
         <Input
@@ -77,20 +85,28 @@ export function CrewSearchControls({ filters, onChange }: CrewFilterProps) {
   return (
     <>
       <View className="gap-2">
-        <form.Field name="query">{(field) => renderInput(field, "Name or role")}</form.Field>
+        <form.Field name="query">
+          {(field) => renderInput(field, CREW_LABELS.queryFilter)}
+        </form.Field>
         <View className="flex-row items-start gap-2">
           <View className="flex-1 gap-1.5">
             <form.Field name="postcode">
-              {(field) => renderInput(field, "Near postcode")}
+              {(field) =>
+                renderInput(
+                  field,
+                  CREW_LABELS.postcodeFilter,
+                  field.state.meta.isDefaultValue ? postcodeError : undefined,
+                )
+              }
             </form.Field>
           </View>
-          <Button label="Search" className="min-h-12" onPress={submitSearch} />
+          <Button label={COMMON_LABELS.search} className="min-h-12" onPress={submitSearch} />
         </View>
       </View>
       <CrewFilterBar filters={filters} onChange={onChange} department={department}>
         <DatesFilter filters={filters} onChange={onChange} />
         <Select
-          label="Department"
+          label={ROLE_LABELS.department}
           options={DEPARTMENT_FILTER_OPTIONS}
           value={department}
           onChange={(value) => onChange(updateFilters(filters, { department: value, grade: "" }))}

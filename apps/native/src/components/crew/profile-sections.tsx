@@ -13,6 +13,7 @@ import { Text } from "@/components/ui/text";
 import { useDevice } from "@/device/device";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import {
+  CREW_LABELS,
   formatShowreelUrl,
   HIDDEN_CONTACT_TEXT,
   listKitDetails,
@@ -27,7 +28,7 @@ interface SectionProps {
 
 export function AvailabilitySection({ crew }: SectionProps) {
   return (
-    <Section title="Availability">
+    <Section title={CREW_LABELS.availability}>
       <Card>
         <AvailabilityDays days={crew.availability} />
         <DayLegend />
@@ -40,7 +41,7 @@ export function ShowreelSection({ crew: { showreelUrl } }: SectionProps) {
   const { toasts } = useDevice();
   if (showreelUrl === null) return null;
   return (
-    <Section title="Showreel">
+    <Section title={CREW_LABELS.showreel}>
       <ListRow
         icon={IconPlayerPlay}
         title={formatShowreelUrl(showreelUrl)}
@@ -56,7 +57,7 @@ export function ShowreelSection({ crew: { showreelUrl } }: SectionProps) {
 
 export function KitSection({ crew }: SectionProps) {
   return (
-    <Section title="Kit">
+    <Section title={CREW_LABELS.kit}>
       {crew.kit.length > 0 ? (
         <DetailList details={listKitDetails(crew)} />
       ) : (
@@ -68,7 +69,7 @@ export function KitSection({ crew }: SectionProps) {
 
 export function ContactSection({ crew: { contact } }: SectionProps) {
   return (
-    <Section title="Contact">
+    <Section title={CREW_LABELS.contact}>
       {contact ? (
         <ContactDetails contact={contact} />
       ) : (

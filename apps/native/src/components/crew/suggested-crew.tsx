@@ -7,7 +7,7 @@ import type { ScreenProps } from "@/components/ui/screen";
 import type { Job } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import type { CrewFilterProps } from "@dailies/client/crew/filters";
-import { NO_SUGGESTED_CREW } from "@dailies/client/crew/labels";
+import { CREW_LABELS, NO_SUGGESTED_CREW } from "@dailies/client/crew/labels";
 import { getSuggestedCrewQuery } from "@dailies/client/crew/queries";
 import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
 import { usePagedList } from "@dailies/client/paging";
@@ -25,7 +25,7 @@ export function SuggestedCrew({ children, ...props }: SuggestedCrewProps) {
   const pencils = useOpenJobPencils(job.id).items;
   const searchButton = (
     <Button
-      label="Search all crew"
+      label={CREW_LABELS.searchAll}
       variant="secondary"
       size="small"
       onPress={() => router.dismissTo("/crew")}

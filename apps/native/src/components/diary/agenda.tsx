@@ -2,20 +2,40 @@ import { View } from "react-native";
 
 import { EntryRow } from "@/components/calendar/entry-row";
 import { Card } from "@/components/ui/card";
+import { ListScreen } from "@/components/ui/list-screen";
 import { QueryBoundary } from "@/components/ui/query-boundary";
+import type { ScreenProps } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import type { MonthView } from "@dailies/client/calendar/month-view";
 import { EMPTY_AGENDA_TEXT, useAgenda } from "@dailies/client/diary/agenda";
+import { toLoadedList } from "@dailies/client/paging";
 
 import { NoteRow } from "./note-row";
 
-export function Agenda({ view }: { view: MonthView }) {
+/** A screen that ends in the agenda of the visible month. `children` scroll above it. */
+export function Agenda({ view, children, ...screen }: ScreenProps & { view: MonthView }) {
   const agenda = useAgenda(view);
+
   return (
-    <QueryBoundary query={agenda}>
-      {({ totals, rows }) => (
-        <View className="gap-2.5">
-          <Card className="flex-row">
+    <ListScreen
+      {...screen}
+      list={toLoadedList(agenda.data?.rows ?? [])}
+      getKey={(row) => row.id}
+      renderItem={(row) =>
+        "entry" in row ? <EntryRow entry={row.entry} /> : <NoteRow key={row.id} note={row.note} />
+      }
+      empty={
+        agenda.data && (
+          <Card>
+            <Text variant="caption">{EMPTY_AGENDA_TEXT}</Text>
+          </Card>
+        )
+      }
+    >
+      {children}
+      <QueryBoundary query={agenda}>
+        {({ totals }) => (
+          <Card className="-mb-2.5 flex-row">
             {totals.map(({ label, amount, days }) => (
               <View key={label} accessible className="flex-1">
                 <Text variant="caption">{label}</Text>
@@ -26,20 +46,8 @@ export function Agenda({ view }: { view: MonthView }) {
               </View>
             ))}
           </Card>
-          {rows.map((row) =>
-            "entry" in row ? (
-              <EntryRow key={row.id} entry={row.entry} />
-            ) : (
-              <NoteRow key={row.id} note={row.note} />
-            ),
-          )}
-          {rows.length === 0 && (
-            <Card>
-              <Text variant="caption">{EMPTY_AGENDA_TEXT}</Text>
-            </Card>
-          )}
-        </View>
-      )}
-    </QueryBoundary>
+        )}
+      </QueryBoundary>
+    </ListScreen>
   );
 }

@@ -3,7 +3,11 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { CONFIRMATION_HINT, useDiaryConfirmation } from "@dailies/client/diary/confirmation";
+import {
+  CONFIRM_DIARY_LABEL,
+  CONFIRMATION_HINT,
+  useDiaryConfirmation,
+} from "@dailies/client/diary/confirmation";
 
 export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?: boolean }) {
   const confirmation = useDiaryConfirmation();
@@ -22,7 +26,7 @@ export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?
         <Button
           variant="secondary"
           size="small"
-          label="Confirm diary"
+          label={CONFIRM_DIARY_LABEL}
           isPending={mutation.isPending}
           onPress={() => mutation.mutate()}
         />

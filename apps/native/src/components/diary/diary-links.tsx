@@ -4,13 +4,18 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 
 import { LinkRow } from "@/components/ui/link-row";
 import { Section } from "@/components/ui/section";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
 
 export function DiaryLinks() {
   return (
-    <Section title="Work from elsewhere">
-      <LinkRow icon={IconCalendarOff} href="/diary/block" title="Block days" />
-      <LinkRow icon={IconPencil} href="/diary/outside-pencil" title="Add outside pencil" />
-      <LinkRow icon={IconLink} href="/diary/calendars" title="Linked calendars" />
+    <Section title={DIARY_LABELS.outsideWork}>
+      <LinkRow icon={IconCalendarOff} href="/diary/block" title={DIARY_LABELS.blockDays} />
+      <LinkRow
+        icon={IconPencil}
+        href="/diary/outside-pencil"
+        title={DIARY_LABELS.addOutsidePencil}
+      />
+      <LinkRow icon={IconLink} href="/diary/calendars" title={DIARY_LABELS.linkedCalendars} />
     </Section>
   );
 }

@@ -9,6 +9,7 @@ import { useDevice } from "@/device/device";
 import {
   FEED_DESCRIPTION,
   FEED_TITLE,
+  OPEN_FEED_LABEL,
   toWebcalUrl,
   useFeedAction,
 } from "@dailies/client/diary/feed";
@@ -27,7 +28,7 @@ function FeedLink({ feedUrl }: { feedUrl: string }) {
         <Button
           variant="secondary"
           size="small"
-          label="Open in calendar app"
+          label={OPEN_FEED_LABEL}
           onPress={() => Linking.openURL(toWebcalUrl(feedUrl)).catch(reportError)}
         />
       )}

@@ -18,6 +18,7 @@ import { useClient } from "@dailies/client/context";
 import { useCrewHome } from "@dailies/client/home/crew-home";
 import { prefetchCrewHome } from "@dailies/client/home/queries";
 import { getProfileQuery } from "@dailies/client/profiles/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 const STATUS_CLASSES = {
   free: "text-free",
@@ -42,7 +43,7 @@ export function CrewHome() {
   );
 
   return (
-    <QueryScreen query={profileQuery} eyebrow={dateLabel} title="Home">
+    <QueryScreen query={profileQuery} eyebrow={dateLabel} title={SCREEN_TITLES.home}>
       {(profile) =>
         profile && (
           <JobFeed

@@ -1,47 +1,29 @@
 import { ApplicationNote } from "@/components/applications/application-note";
 import { ApplyForm } from "@/components/applications/apply-form";
+import { WithdrawButton } from "@/components/applications/withdraw-button";
+import { PencilCard } from "@/components/pencils/pencil-card";
 import { SafetyActions } from "@/components/reports/safety-actions";
 import { CompanyRating } from "@/components/reviews/company-rating";
 import { MessageProductionButton } from "@/components/threads/message-button";
 import { Card } from "@/components/ui/card";
-import { ConfirmButton } from "@/components/ui/confirm-button";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import type { Job } from "@dailies/api/types.gen";
-import { findApplicationNotice, WITHDRAW_CONFIRMATION } from "@dailies/client/applications/labels";
-import {
-  isApplicationPending,
-  useWithdrawApplication,
-} from "@dailies/client/applications/mutations";
-import { useToday } from "@dailies/client/time/hooks";
+import { useCrewJob } from "@dailies/client/jobs/crew-job";
 
 import { JobAbout } from "./job-about";
 import { JobFacts } from "./job-facts";
-import { OpenJobPencils } from "./job-pencils";
-
-function WithdrawButton({ applicationId }: { applicationId: string }) {
-  const withdraw = useWithdrawApplication(applicationId);
-  return (
-    <ConfirmButton
-      label="Withdraw application"
-      variant="secondary"
-      size="small"
-      confirmation={WITHDRAW_CONFIRMATION}
-      isPending={withdraw.isPending}
-      onConfirm={withdraw.mutate}
-    />
-  );
-}
 
 export function CrewJob({ job }: { job: Job }) {
-  const notice = findApplicationNotice(job, useToday());
+  const { pencils, notice, withdrawableId } = useCrewJob(job);
+  const pencilCards = pencils.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />);
   const { application } = job;
 
   if (notice === null) {
     return (
       <ApplyForm job={job}>
         <JobFacts job={job} />
-        <OpenJobPencils jobId={job.id} />
+        {pencilCards}
         <MessageProductionButton job={job} />
         <JobAbout job={job} />
         <CompanyRating company={job.company} />
@@ -55,11 +37,9 @@ export function CrewJob({ job }: { job: Job }) {
       <Card>
         <Text>{notice}</Text>
         {application?.note ? <ApplicationNote note={application.note} /> : null}
-        {application && isApplicationPending(job, application) && (
-          <WithdrawButton applicationId={application.id} />
-        )}
+        {withdrawableId !== null && <WithdrawButton applicationId={withdrawableId} />}
       </Card>
-      <OpenJobPencils jobId={job.id} />
+      {pencilCards}
       <MessageProductionButton job={job} />
       <JobAbout job={job} />
       <CompanyRating company={job.company} />

@@ -2,13 +2,14 @@ import { DetailList } from "@/components/ui/detail-list";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Job } from "@dailies/api/types.gen";
-import { listJobDetails } from "@dailies/client/jobs/labels";
+import { listJobDetails } from "@dailies/client/jobs/details";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { useToday } from "@dailies/client/time/hooks";
 
 export function JobAbout({ job }: { job: Job }) {
   const today = useToday();
   return (
-    <Section title="About the job">
+    <Section title={JOB_LABELS.about}>
       {job.description ? <Text selectable>{job.description}</Text> : null}
       <DetailList details={listJobDetails(job, today)} />
     </Section>

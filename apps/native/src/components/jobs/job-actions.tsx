@@ -2,12 +2,14 @@ import IconDots from "@tabler/icons-react-native/IconDots";
 import { type Href, router } from "expo-router";
 import { useState } from "react";
 
+import { HistorySection } from "@/components/history/history-section";
 import { Button } from "@/components/ui/button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Sheet } from "@/components/ui/sheet";
 import type { Job } from "@dailies/api/types.gen";
-import { CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/labels";
+import { CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/details";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { useCancelJob } from "@dailies/client/jobs/mutations";
 
 import { JobAbout } from "./job-about";
@@ -30,15 +32,17 @@ export function JobActions({ job }: { job: Job }) {
 
   const buttons = (
     <>
-      {isEditable && <Button label="Edit job" onPress={() => openScreen(`/jobs/${job.id}/edit`)} />}
+      {isEditable && (
+        <Button label={JOB_LABELS.edit} onPress={() => openScreen(`/jobs/${job.id}/edit`)} />
+      )}
       <Button
-        label="Duplicate"
+        label={JOB_LABELS.duplicate}
         variant="secondary"
         onPress={() => openScreen(`/jobs/new?templateId=${job.id}`)}
       />
       {isEditable && (
         <ConfirmButton
-          label="Cancel job"
+          label={JOB_LABELS.cancel}
           variant="danger"
           confirmation={CANCEL_JOB_CONFIRMATION}
           isPending={cancelJob.isPending}
@@ -59,6 +63,7 @@ export function JobActions({ job }: { job: Job }) {
       />
       <Sheet title="Manage job" isOpen={isOpen} onClose={() => setIsOpen(false)} footer={buttons}>
         <JobAbout job={job} />
+        {job.history?.length ? <HistorySection events={job.history} /> : null}
       </Sheet>
     </>
   );

@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { Icon, type IconComponent } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Job } from "@dailies/api/types.gen";
-import { type JobFactKind, listJobFacts } from "@dailies/client/jobs/labels";
+import { type JobFactKind, listJobFacts } from "@dailies/client/jobs/details";
 import { useToday } from "@dailies/client/time/hooks";
 
 const FACT_ICONS: Record<JobFactKind, IconComponent> = {

@@ -10,8 +10,8 @@ import type { ScreenProps } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
-import { getCrewJobTag } from "@dailies/client/applications/labels";
-import { CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/lists";
+import { getCrewJobTag } from "@dailies/client/applications/tags";
+import { CREW_JOB_LABELS, CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/crew-jobs";
 import { useToday } from "@dailies/client/time/hooks";
 
 import { JobRow } from "./job-row";
@@ -27,14 +27,14 @@ export function JobFeed({ travelRadiusMiles, children, ...screen }: JobFeedProps
   const emptyAction =
     view === "matching" ? (
       <Button
-        label="Change radius"
+        label={CREW_JOB_LABELS.changeRadius}
         variant="secondary"
         size="small"
         onPress={() => router.navigate("/profile/edit")}
       />
     ) : (
       <Button
-        label="See matching jobs"
+        label={CREW_JOB_LABELS.seeMatching}
         variant="secondary"
         size="small"
         onPress={() => setView("matching")}
@@ -61,7 +61,7 @@ export function JobFeed({ travelRadiusMiles, children, ...screen }: JobFeedProps
       <View className="-mb-2.5">
         <Section title={heading}>
           <Segmented
-            label="Jobs to show"
+            label={CREW_JOB_LABELS.views}
             options={CREW_JOB_VIEWS}
             value={view}
             onChange={setView}

@@ -7,7 +7,9 @@ import { FormScreen } from "@/components/ui/form-screen";
 import { SwitchField } from "@/components/ui/switch";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { JOB_FIELD_TEXT, type JobFormSource, useJobForm } from "@dailies/client/jobs/job-form";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 
 export function JobForm(source: JobFormSource) {
   const { toasts } = useDevice();
@@ -21,7 +23,7 @@ export function JobForm(source: JobFormSource) {
     <FormScreen
       {...screen}
       form={form}
-      secondarySubmit={saveDraft ? { label: "Save draft", submit: saveDraft } : undefined}
+      secondarySubmit={saveDraft ? { label: JOB_LABELS.saveDraft, submit: saveDraft } : undefined}
     >
       <form.Field name="title">
         {(field) => <TextField field={field} {...JOB_FIELD_TEXT.title} />}
@@ -38,7 +40,9 @@ export function JobForm(source: JobFormSource) {
       <form.Field name="dayRatePence">
         {(field) => <DayRateField field={field} grade={form.values.grade} />}
       </form.Field>
-      <form.Field name="dates">{(field) => <DatesField field={field} label="Dates" />}</form.Field>
+      <form.Field name="dates">
+        {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
+      </form.Field>
       <form.Field name="postcode">
         {(field) => (
           <TextField

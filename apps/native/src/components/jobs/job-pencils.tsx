@@ -1,29 +1,34 @@
 import IconPencil from "@tabler/icons-react-native/IconPencil";
+import { router } from "expo-router";
 
 import { PencilCard } from "@/components/pencils/pencil-card";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
 import { useClient } from "@dailies/client/context";
-import { NO_JOB_PENCILS } from "@dailies/client/jobs/labels";
-import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
+import { NO_JOB_PENCILS, SEE_SUGGESTED_LABEL } from "@dailies/client/jobs/details";
 import { usePagedList } from "@dailies/client/paging";
 import { getPencilsQuery } from "@dailies/client/pencils/queries";
 
 export function JobPencils({ jobId, ...screen }: ScreenProps & { jobId: string }) {
   const list = usePagedList(getPencilsQuery(useClient(), { jobId }));
+  const emptyAction = (
+    <Button
+      label={SEE_SUGGESTED_LABEL}
+      variant="secondary"
+      size="small"
+      onPress={() => router.setParams({ tab: "suggested" })}
+    />
+  );
+
   return (
     <ListScreen
       {...screen}
       list={list}
       getKey={(pencil) => pencil.id}
       renderItem={(pencil) => <PencilCard key={pencil.id} pencil={pencil} />}
-      empty={<EmptyState icon={IconPencil} {...NO_JOB_PENCILS} />}
+      empty={<EmptyState icon={IconPencil} action={emptyAction} {...NO_JOB_PENCILS} />}
     />
   );
-}
-
-export function OpenJobPencils({ jobId }: { jobId: string }) {
-  const { items } = useOpenJobPencils(jobId);
-  return items.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />);
 }

@@ -12,7 +12,8 @@ import type { ScreenProps } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import type { Job } from "@dailies/api/types.gen";
 import type { CrewFilters } from "@dailies/client/crew/filters";
-import { JOB_STATUS_NOTES } from "@dailies/client/jobs/labels";
+import { JOB_STATUS_NOTES } from "@dailies/client/jobs/details";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { getDefaultJobTab, type JobTab, listJobTabs } from "@dailies/client/jobs/tabs";
 
 import { JobActions } from "./job-actions";
@@ -26,7 +27,10 @@ export function ProductionJob({ job, requestedTab }: { job: Job; requestedTab?: 
     title: job.title,
     action: <JobActions job={job} />,
     footer: job.status === "draft" && (
-      <Button label="Review and publish" onPress={() => router.navigate(`/jobs/${job.id}/edit`)} />
+      <Button
+        label={JOB_LABELS.reviewDraft}
+        onPress={() => router.navigate(`/jobs/${job.id}/edit`)}
+      />
     ),
     children: (
       <>
@@ -36,7 +40,7 @@ export function ProductionJob({ job, requestedTab }: { job: Job; requestedTab?: 
         ) : null}
         {job.status !== "open" && <Note icon={IconInfoCircle}>{JOB_STATUS_NOTES[job.status]}</Note>}
         <Segmented
-          label="Crew for this job"
+          label={JOB_LABELS.tabs}
           options={listJobTabs(job)}
           value={tab}
           onChange={(nextTab) => router.setParams({ tab: nextTab })}

@@ -12,11 +12,11 @@ import {
   useCounterForm,
   useRenewalForm,
 } from "@dailies/client/negotiations/forms";
-import { PROPOSAL_LABELS, useAvailableProposal } from "@dailies/client/negotiations/notices";
-import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-form";
+import { PROPOSAL_LABELS, useAvailableProposal } from "@dailies/client/negotiations/proposals";
+import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
 
 function CounterForm(props: ProposalFormProps) {
-  const { form, days, datesHint } = useCounterForm(props);
+  const { form, days, datesHint, submitLabel } = useCounterForm(props);
   return (
     <>
       <form.Field name="dates">
@@ -25,21 +25,21 @@ function CounterForm(props: ProposalFormProps) {
       <form.Field name="dayRatePence">
         {(field) => <DayRateField field={field} grade={props.pencil.job.grade} />}
       </form.Field>
-      <SubmitButton form={form} label="Send suggestion" />
+      <SubmitButton form={form} label={submitLabel} />
     </>
   );
 }
 
 function RenewalForm(props: ProposalFormProps) {
-  const { form, hint } = useRenewalForm(props);
+  const { form, label, hint, submitLabel } = useRenewalForm(props);
   return (
     <>
       <form.Field name="hours">
         {(field) => (
-          <SegmentedField field={field} label="Extend by" options={EXPIRY_OPTIONS} hint={hint} />
+          <SegmentedField field={field} label={label} options={EXPIRY_OPTIONS} hint={hint} />
         )}
       </form.Field>
-      <SubmitButton form={form} label="Send request" />
+      <SubmitButton form={form} label={submitLabel} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
 import { formatContactPerson } from "@dailies/client/bookings/labels";
-import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
+import { useCounterpart, useCounterpartTitle, useIsCrew } from "@dailies/client/pencils/parties";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {
@@ -19,13 +19,14 @@ interface CounterpartSectionProps {
 
 export function CounterpartSection({ pencil, contact = null }: CounterpartSectionProps) {
   const isCrew = useIsCrew();
+  const title = useCounterpartTitle();
   const counterpart = useCounterpart(pencil);
   const profilePath = isCrew
     ? `/companies/${pencil.company.id}/reviews`
     : `/crew/${pencil.crewUserId}`;
   const contactPerson = formatContactPerson(contact, counterpart.name);
   return (
-    <Section title={isCrew ? "Production" : "Crew"}>
+    <Section title={title}>
       <ListRow
         leading={<Avatar {...counterpart} />}
         title={counterpart.name}

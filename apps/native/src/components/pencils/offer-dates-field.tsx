@@ -6,6 +6,7 @@ import { Field } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { groupDaysByMonth } from "@dailies/client/crew/availability";
 import { type FormField, getFieldError } from "@dailies/client/forms/field";
 import { bindOfferDay, type OfferDay } from "@dailies/client/pencils/offer-terms";
@@ -43,7 +44,7 @@ interface OfferDatesFieldProps {
 
 export function OfferDatesField({ field, days, hint }: OfferDatesFieldProps) {
   return (
-    <Field label="Dates" hint={hint} error={getFieldError(field)}>
+    <Field label={COMMON_LABELS.dates} hint={hint} error={getFieldError(field)}>
       {groupDaysByMonth(days).map((group) => (
         <View key={group.month} className="gap-1.5">
           <Text variant="caption">{group.month}</Text>

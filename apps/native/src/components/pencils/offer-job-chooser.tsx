@@ -8,7 +8,11 @@ import { useClient } from "@dailies/client/context";
 import { describeJob } from "@dailies/client/jobs/labels";
 import { getJobsQuery } from "@dailies/client/jobs/queries";
 import { usePagedList } from "@dailies/client/paging";
-import { CHOOSE_JOB_TEXT, NO_OPEN_JOBS } from "@dailies/client/pencils/offer-context";
+import {
+  CHOOSE_JOB_TEXT,
+  CHOOSE_JOB_TITLE,
+  NO_OPEN_JOBS,
+} from "@dailies/client/pencils/offer-context";
 import { useToday } from "@dailies/client/time/hooks";
 
 export function OfferJobChooser({ onChoose }: { onChoose: (jobId: string) => void }) {
@@ -16,7 +20,7 @@ export function OfferJobChooser({ onChoose }: { onChoose: (jobId: string) => voi
   const today = useToday();
   return (
     <ListScreen
-      title="Choose a job"
+      title={CHOOSE_JOB_TITLE}
       subtitle={CHOOSE_JOB_TEXT}
       list={list}
       getKey={(job) => job.id}

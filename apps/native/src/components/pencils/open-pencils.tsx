@@ -1,35 +1,37 @@
-import { Button } from "@/components/ui/button";
+import IconPencil from "@tabler/icons-react-native/IconPencil";
+
 import { Card } from "@/components/ui/card";
-import { RetryRow } from "@/components/ui/retry-row";
+import { LinkRow } from "@/components/ui/link-row";
+import { ListStatus } from "@/components/ui/list-status";
 import { Section } from "@/components/ui/section";
-import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { NO_OPEN_PENCILS } from "@dailies/client/pencils/labels";
+import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { useOpenPencils } from "@dailies/client/pencils/queries";
 
 import { PencilCard } from "./pencil-card";
 
+/** Home's header is not virtualised, so further pencils are on a screen of their own. */
+const MAX_CARD_COUNT = 5;
+
 export function OpenPencils() {
-  const { items, isPending, error, retry, hasMore, isLoadingMore, loadMore } = useOpenPencils();
-  const isEmpty = items.length === 0 && !isPending && !error;
+  const list = useOpenPencils();
+
   return (
-    <Section title="Open pencils">
-      {items.map((pencil) => (
+    <Section title={PENCIL_LABELS.openPencils}>
+      {list.items.slice(0, MAX_CARD_COUNT).map((pencil) => (
         <PencilCard key={pencil.id} pencil={pencil} />
       ))}
-      {isPending && <SkeletonRows rowCount={1} />}
-      {isEmpty && (
-        <Card>
-          <Text variant="caption">{NO_OPEN_PENCILS}</Text>
-        </Card>
+      {list.items.length > MAX_CARD_COUNT && (
+        <LinkRow href="/pencils" icon={IconPencil} title="All open pencils" />
       )}
-      {error && <RetryRow error={error} onRetry={retry} />}
-      {hasMore && !error && (
-        <Button
-          label="Show more"
-          variant="secondary"
-          isPending={isLoadingMore}
-          onPress={loadMore}
+      {list.items.length === 0 && (
+        <ListStatus
+          list={list}
+          empty={
+            <Card>
+              <Text variant="caption">{NO_OPEN_PENCILS}</Text>
+            </Card>
+          }
         />
       )}
     </Section>

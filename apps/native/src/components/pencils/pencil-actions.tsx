@@ -7,8 +7,15 @@ import { OutsidePencilWarning } from "@/components/outside-pencils/outside-penci
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import type { Pencil } from "@dailies/api/types.gen";
-import { getActionLabels, isPencilActive, usePrimaryAction } from "@dailies/client/pencils/actions";
+import {
+  getActionLabels,
+  getActionPath,
+  isPencilActive,
+  usePrimaryAction,
+} from "@dailies/client/pencils/actions";
 import { useAcceptPencil, useEndPencil } from "@dailies/client/pencils/mutations";
+
+import { OfferButton } from "./offer-button";
 
 interface PencilActionsProps {
   pencil: Pencil;
@@ -20,37 +27,11 @@ interface PencilActionsProps {
 export function PencilActions({ pencil, size, children }: PencilActionsProps) {
   const action = usePrimaryAction(pencil);
   const labels = getActionLabels(pencil);
+  const path = action && getActionPath(pencil, action);
   const accept = useAcceptPencil(pencil);
   const end = useEndPencil(pencil);
   const canEnd = isPencilActive(pencil);
   if (action === null && !canEnd && !children) return null;
-
-  const primaryButtons = {
-    accept: { label: labels.accept, isPending: accept.isPending, onPress: () => accept.mutate() },
-    pay: {
-      label: labels.pay,
-      role: "link",
-      onPress: () => router.navigate(`/pencils/${pencil.id}/pay`),
-    },
-    viewBooking: {
-      label: labels.viewBooking,
-      role: "link",
-      variant: "secondary",
-      onPress: () => router.navigate(`/bookings/${pencil.bookingId}`),
-    },
-    viewReplacement: {
-      label: labels.viewReplacement,
-      role: "link",
-      variant: "secondary",
-      onPress: () => router.navigate(`/pencils/${pencil.replacedById}`),
-    },
-    offerAgain: {
-      label: labels.offerAgain,
-      role: "link",
-      variant: "secondary",
-      onPress: () => router.navigate(`/crew/${pencil.crewUserId}?jobId=${pencil.jobId}`),
-    },
-  } satisfies Record<string, ButtonProps>;
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -76,8 +57,34 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
           label={labels.reoffer}
         />
       )}
-      {action && action !== "reoffer" && (
-        <Button size={size} className="grow-2" {...primaryButtons[action]} />
+      {action === "accept" && (
+        <Button
+          label={labels.accept}
+          size={size}
+          className="grow-2"
+          isPending={accept.isPending}
+          onPress={() => accept.mutate()}
+        />
+      )}
+      {action === "offerAgain" && (
+        <OfferButton
+          crew={pencil.crew}
+          jobId={pencil.jobId}
+          label={labels.offerAgain}
+          variant="secondary"
+          size={size}
+          className="grow"
+        />
+      )}
+      {action !== null && path !== null && (
+        <Button
+          label={labels[action]}
+          role="link"
+          variant={action === "pay" ? "primary" : "secondary"}
+          size={size}
+          className="grow-2"
+          onPress={() => router.navigate(path)}
+        />
       )}
     </View>
   );

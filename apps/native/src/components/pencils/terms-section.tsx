@@ -4,15 +4,17 @@ import { DetailList } from "@/components/ui/detail-list";
 import { LinkRow } from "@/components/ui/link-row";
 import { Section } from "@/components/ui/section";
 import type { Pencil } from "@dailies/api/types.gen";
-import { listPencilTerms } from "@dailies/client/pencils/labels";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { listPencilTerms } from "@dailies/client/pencils/terms";
 import { useToday } from "@dailies/client/time/hooks";
 
 export function TermsSection({ pencil }: { pencil: Pencil }) {
   const terms = listPencilTerms(pencil, useToday());
   return (
-    <Section title="The work">
+    <Section title={PENCIL_LABELS.terms}>
       <DetailList details={terms} />
-      <LinkRow href={`/jobs/${pencil.jobId}`} icon={IconBriefcase} title="View job" />
+      <LinkRow href={`/jobs/${pencil.jobId}`} icon={IconBriefcase} title={JOB_LABELS.view} />
     </Section>
   );
 }

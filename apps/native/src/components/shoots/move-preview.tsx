@@ -4,11 +4,14 @@ import { View } from "react-native";
 import { AvailabilityDays } from "@/components/crew/availability-days";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ListScreen } from "@/components/ui/list-screen";
 import { QueryBoundary } from "@/components/ui/query-boundary";
+import type { ScreenProps } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { PencilMove } from "@dailies/api/types.gen";
+import { toLoadedList } from "@dailies/client/paging";
 import {
   getMoveTag,
   listMoveSections,
@@ -32,20 +35,38 @@ function MoveCard({ move }: { move: PencilMove }) {
   );
 }
 
-export function MovePreview({ query }: { query: MovePreviewQuery }) {
-  if (!query) return <EmptyState icon={IconCalendarShare} {...NO_MOVE_DATES} />;
+/** A screen that ends in the preview of a move. `children` scroll above it. */
+export function MovePreview({
+  query,
+  children,
+  ...screen
+}: ScreenProps & { query: MovePreviewQuery }) {
+  const sections = query?.data ? listMoveSections(query.data) : [];
+  const rows = sections.flatMap((section) => [section, ...section.moves]);
+
   return (
-    <QueryBoundary query={query}>
-      {(preview) =>
-        listMoveSections(preview).map(({ title, description, moves }) => (
-          <Section key={title} title={title}>
-            <Text variant="muted">{description}</Text>
-            {moves.map((move) => (
-              <MoveCard key={move.pencil.id} move={move} />
-            ))}
-          </Section>
-        ))
+    <ListScreen
+      {...screen}
+      list={toLoadedList(rows)}
+      getKey={(row) => ("pencil" in row ? row.pencil.id : row.title)}
+      renderItem={(row) =>
+        "pencil" in row ? (
+          <MoveCard move={row} />
+        ) : (
+          <View className="pt-2.5">
+            <Section title={row.title}>
+              <Text variant="muted">{row.description}</Text>
+            </Section>
+          </View>
+        )
       }
-    </QueryBoundary>
+    >
+      {children}
+      {query ? (
+        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      ) : (
+        <EmptyState icon={IconCalendarShare} {...NO_MOVE_DATES} />
+      )}
+    </ListScreen>
   );
 }

@@ -11,11 +11,10 @@ import { Text } from "@/components/ui/text";
 import { MoneyField, TextField } from "@/components/ui/text-field";
 import { getFieldError } from "@dailies/client/forms/field";
 import { useMinimumRateHint } from "@dailies/client/rate-minimums/minimum-hint";
-import {
-  getRolesEditor,
-  type RoleEditorRow,
-  type ShootForm,
-} from "@dailies/client/shoots/shoot-form";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
+import { getRolesEditor, type RoleEditorRow } from "@dailies/client/shoots/roles-editor";
+import { SHOOT_FIELD_TEXT, type ShootForm } from "@dailies/client/shoots/shoot-form";
 
 function RoleRow({ form, row }: { form: ShootForm; row: RoleEditorRow }) {
   const minimumHint = useMinimumRateHint(row.grade);
@@ -38,7 +37,7 @@ function RoleRow({ form, row }: { form: ShootForm; row: RoleEditorRow }) {
             {(field) => (
               <TextField
                 field={field}
-                label="Places"
+                label={SHOOT_FIELD_TEXT.places.label}
                 aria-label={row.placesLabel}
                 inputMode="numeric"
               />
@@ -50,7 +49,7 @@ function RoleRow({ form, row }: { form: ShootForm; row: RoleEditorRow }) {
             {(field) => (
               <MoneyField
                 field={field}
-                label="Day rate"
+                label={ROLE_LABELS.dayRate}
                 aria-label={row.rateLabel}
                 hint={minimumHint}
               />
@@ -65,7 +64,7 @@ function RoleRow({ form, row }: { form: ShootForm; row: RoleEditorRow }) {
 export function RolesEditor({ form }: { form: ShootForm }) {
   const { rows, budget, addRow } = getRolesEditor(form);
   return (
-    <Section title="Roles">
+    <Section title={SHOOT_LABELS.roles}>
       {rows.map((row) => (
         <RoleRow key={row.rateField} form={form} row={row} />
       ))}

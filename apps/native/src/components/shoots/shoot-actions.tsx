@@ -9,16 +9,15 @@ import { useState } from "react";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
-
-const TITLE = "Manage shoot";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 
 export function ShootActions({ id }: { id: string }) {
   const [isOpen, setIsOpen] = useState(false);
   const links = [
     { title: "Call sheets and costs", icon: IconClipboardText, path: `/shoots/${id}/call-sheets` },
-    { title: "Move dates", icon: IconCalendarShare, path: `/shoots/${id}/move` },
-    { title: "Edit shoot", icon: IconEdit, path: `/shoots/${id}/edit` },
-    { title: "Use again", icon: IconCopy, path: `/shoots/new?templateId=${id}` },
+    { title: SHOOT_LABELS.move, icon: IconCalendarShare, path: `/shoots/${id}/move` },
+    { title: SHOOT_LABELS.edit, icon: IconEdit, path: `/shoots/${id}/edit` },
+    { title: SHOOT_LABELS.reuse, icon: IconCopy, path: `/shoots/new?templateId=${id}` },
   ];
 
   function openScreen(path: string): void {
@@ -29,13 +28,13 @@ export function ShootActions({ id }: { id: string }) {
   return (
     <>
       <IconButton
-        label={TITLE}
+        label={SHOOT_LABELS.manage}
         icon={IconDots}
         color="foreground"
         className="bg-raised rounded-control"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={TITLE} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet title={SHOOT_LABELS.manage} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         {links.map(({ path, ...row }) => (
           <ListRow key={path} {...row} onPress={() => openScreen(path)} />
         ))}

@@ -3,9 +3,12 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { LinkRow } from "@/components/ui/link-row";
-import { Screen } from "@/components/ui/screen";
+import { ListScreen } from "@/components/ui/list-screen";
 import { StatusTag } from "@/components/ui/status-tag";
-import { PAYMENT_RESULT_TONES, type ShootCheckoutSummary } from "@dailies/client/shoots/payment";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { toLoadedList } from "@dailies/client/paging";
+import { PAYMENT_RESULT_TONES, type ShootCheckoutSummary } from "@dailies/client/shoots/checkout";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 
 export function ShootCheckout({ summary }: { summary: ShootCheckoutSummary }) {
   const { shootId, title, description, rows, canRetry } = summary;
@@ -13,13 +16,13 @@ export function ShootCheckout({ summary }: { summary: ShootCheckoutSummary }) {
     <>
       {canRetry && (
         <Button
-          label="Try again"
+          label={COMMON_LABELS.tryAgain}
           role="link"
           onPress={() => router.dismissTo(`/shoots/${shootId}/pay`)}
         />
       )}
       <Button
-        label="Back to shoot"
+        label={SHOOT_LABELS.back}
         role="link"
         variant={canRetry ? "secondary" : "primary"}
         onPress={() => router.dismissTo(`/shoots/${shootId}`)}
@@ -27,25 +30,20 @@ export function ShootCheckout({ summary }: { summary: ShootCheckoutSummary }) {
     </>
   );
   return (
-    <Screen eyebrow="Payment" title={title} subtitle={description} footer={footer}>
-      <View className="gap-2.5">
-        {rows.map(({ booking, result }) => (
-          <LinkRow
-            key={booking.id}
-            href={
-              result.nextStep === "booking"
-                ? `/bookings/${booking.id}`
-                : `/pencils/${booking.pencilId}`
-            }
-            title={booking.pencil.crew.displayName}
-            subtitle={result.description}
-          >
-            <View className="mt-1 flex-row">
-              <StatusTag label={result.title} tone={PAYMENT_RESULT_TONES[result.kind]} />
-            </View>
-          </LinkRow>
-        ))}
-      </View>
-    </Screen>
+    <ListScreen
+      eyebrow="Payment"
+      title={title}
+      subtitle={description}
+      footer={footer}
+      list={toLoadedList(rows)}
+      getKey={({ booking }) => booking.id}
+      renderItem={({ booking, result, path }) => (
+        <LinkRow href={path} title={booking.pencil.crew.displayName} subtitle={result.description}>
+          <View className="mt-1 flex-row">
+            <StatusTag label={result.title} tone={PAYMENT_RESULT_TONES[result.kind]} />
+          </View>
+        </LinkRow>
+      )}
+    />
   );
 }

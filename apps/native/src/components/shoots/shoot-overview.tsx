@@ -1,104 +1,87 @@
-import IconCreditCard from "@tabler/icons-react-native/IconCreditCard";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
-import IconSend from "@tabler/icons-react-native/IconSend";
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import IconWand from "@tabler/icons-react-native/IconWand";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { useState } from "react";
+import { View } from "react-native";
+import { twJoin } from "tailwind-merge";
 
 import { Button } from "@/components/ui/button";
-import { ConfirmButton } from "@/components/ui/confirm-button";
+import { Checkbox } from "@/components/ui/checkbox";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
+import { ListScreen } from "@/components/ui/list-screen";
+import { ListSheet } from "@/components/ui/list-sheet";
 import { Section } from "@/components/ui/section";
-import { Segmented } from "@/components/ui/segmented";
-import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import type { Shoot } from "@dailies/api/types.gen";
-import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-form";
-import { type Crewing, useCrewing } from "@dailies/client/shoots/crewing";
-import {
-  formatPayLabel,
-  listShootFacts,
-  NO_ROLES,
-  summariseResults,
-} from "@dailies/client/shoots/labels";
+import { toLoadedList } from "@dailies/client/paging";
+import { useCrewing } from "@dailies/client/shoots/crewing";
+import { listShootFacts, NO_ROLES, SHOOT_LABELS } from "@dailies/client/shoots/labels";
+import { listResultRows, summariseResults } from "@dailies/client/shoots/results";
 import { useToday } from "@dailies/client/time/hooks";
 
 import { BookingsToCancel } from "./bookings-to-cancel";
-import { ResultList } from "./result-list";
-import { RoleCard } from "./role-card";
+import { KitSheet } from "./kit-sheet";
+import { LineRow } from "./line-row";
+import { ResultItem } from "./result-item";
+import { RoleHeading } from "./role-heading";
 import { ShootActions } from "./shoot-actions";
+import { renderShootFooter } from "./shoot-footer";
 import { ShootSummary } from "./shoot-summary";
 import { SuggestionsSheet } from "./suggestions-sheet";
 
-/** Returns the one next step, or null so that the screen draws no footer. */
-function renderFooter(shootId: string, { grid, offers, releases }: Crewing): ReactNode {
-  if (releases.pencilIds.length > 0) {
-    return (
-      <ConfirmButton
-        label={releases.label}
-        variant="danger"
-        confirmation={releases.confirmation}
-        isPending={releases.send.isPending}
-        onConfirm={() => releases.send.mutate()}
-      />
-    );
-  }
-  if (offers.drafts.length > 0) {
-    return (
-      <>
-        <Segmented
-          label="Hold for"
-          options={EXPIRY_OPTIONS}
-          value={offers.expiresInHours}
-          onChange={offers.setExpiresInHours}
-        />
-        <Text variant="caption">{offers.expiryHint}</Text>
-        <Button
-          label={offers.sendLabel}
-          icon={IconSend}
-          isPending={offers.send.isPending}
-          onPress={() => offers.send.mutate()}
-        />
-      </>
-    );
-  }
-  if (grid.holdCount === 0) return null;
-  return (
-    <Button
-      label={formatPayLabel(grid)}
-      role="link"
-      icon={IconCreditCard}
-      onPress={() => router.navigate(`/shoots/${shootId}/pay`)}
-    />
-  );
-}
-
 export function ShootOverview({ shoot }: { shoot: Shoot }) {
   const crewing = useCrewing(shoot);
-  const { grid, bestMatches, results } = crewing;
-  const facts = listShootFacts(shoot, useToday());
+  const { grid, bestMatches, releases, results } = crewing;
+  const today = useToday();
+  const facts = listShootFacts(shoot, today);
   const [selectedJobId, setSelectedJobId] = useState<string>();
   const selectedRow = grid.rows.find((row) => row.role.id === selectedJobId);
   useUnsavedChangesGuard(crewing.offers.drafts.length > 0);
 
+  // A role's card is drawn in parts, so that the list can recycle each person's line.
+  const cardParts = grid.rows.flatMap((row) => [null, ...row.lines].map((line) => ({ row, line })));
+
+  function renderCardPart({ row, line }: (typeof cardParts)[number]) {
+    const isLast = line === (row.lines.at(-1) ?? null);
+    return (
+      <View
+        className={twJoin(
+          "bg-card border-line border-x px-4",
+          !line && "rounded-t-card border-t",
+          isLast && "rounded-b-card mb-2.5 border-b",
+        )}
+      >
+        {line ? (
+          <LineRow line={line} row={row} crewing={crewing} />
+        ) : (
+          <RoleHeading row={row} onFindCrew={() => setSelectedJobId(row.role.id)} />
+        )}
+      </View>
+    );
+  }
+
   return (
-    <Screen
-      eyebrow="Shoot"
-      title={shoot.name}
-      subtitle={facts.map((fact) => fact.text).join(" · ")}
-      action={<ShootActions id={shoot.id} />}
-      footer={renderFooter(shoot.id, crewing)}
-    >
-      <ShootSummary grid={grid} />
-      <BookingsToCancel pencils={grid.bookingsToCancel} />
-      <Section title="Roles">
+    <>
+      <ListScreen
+        eyebrow="Shoot"
+        title={shoot.name}
+        subtitle={facts.map((fact) => fact.text).join(" · ")}
+        action={<ShootActions id={shoot.id} />}
+        footer={renderShootFooter(shoot.id, crewing)}
+        list={toLoadedList(cardParts)}
+        getKey={({ row, line }) => `${row.role.id} ${line?.key}`}
+        renderItem={renderCardPart}
+        hasRowGap={false}
+        empty={<EmptyState icon={IconUsers} {...NO_ROLES} />}
+      >
+        <ShootSummary grid={grid} />
+        <BookingsToCancel pencils={grid.bookingsToCancel} />
         {bestMatches.isAvailable && (
-          <>
+          <View className="gap-2.5">
             <Button
-              label="Choose best matches"
+              label={SHOOT_LABELS.chooseBestMatches}
               variant={bestMatches.isNextStep ? "primary" : "secondary"}
               icon={IconWand}
               isPending={bestMatches.choose.isPending}
@@ -107,25 +90,29 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
             <Text variant="caption" aria-live="polite">
               {bestMatches.prompt}
             </Text>
-          </>
+          </View>
         )}
-        {grid.nextToExpire && <Text variant="caption">To release pencils, tick them.</Text>}
-        {grid.rows.map((row) => (
-          <RoleCard
-            key={row.role.id}
-            row={row}
-            crewing={crewing}
-            onFindCrew={() => setSelectedJobId(row.role.id)}
-          />
-        ))}
-        {grid.rows.length === 0 && <EmptyState icon={IconUsers} {...NO_ROLES} />}
-        <Button
-          label="Add role"
-          variant="secondary"
-          icon={IconPlus}
-          onPress={() => router.navigate(`/shoots/${shoot.id}/add-role`)}
-        />
-      </Section>
+        <View className="-mb-2.5">
+          <View className="flex-row items-center justify-between gap-3">
+            <Section title={SHOOT_LABELS.roles} />
+            <Button
+              label={SHOOT_LABELS.addRole}
+              variant="secondary"
+              size="small"
+              icon={IconPlus}
+              onPress={() => router.navigate(`/shoots/${shoot.id}/add-role`)}
+            />
+          </View>
+          {grid.openPencils.length > 0 && (
+            <Checkbox
+              label={SHOOT_LABELS.selectAll}
+              hint="To release pencils, tick them."
+              value={releases.isAllSelected}
+              onChange={releases.setAllSelected}
+            />
+          )}
+        </View>
+      </ListScreen>
       {selectedRow && (
         <SuggestionsSheet
           row={selectedRow}
@@ -133,11 +120,17 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
           onClose={() => setSelectedJobId(undefined)}
         />
       )}
+      <KitSheet editor={crewing.kitEditor} />
       {results && (
-        <Sheet isOpen title={summariseResults(results)} onClose={crewing.dismissResults}>
-          <ResultList results={results} />
-        </Sheet>
+        <ListSheet
+          isOpen
+          title={summariseResults(results)}
+          onClose={crewing.dismissResults}
+          list={toLoadedList(listResultRows(results, today))}
+          getKey={(row) => row.key}
+          renderItem={(row) => <ResultItem row={row} />}
+        />
       )}
-    </Screen>
+    </>
   );
 }

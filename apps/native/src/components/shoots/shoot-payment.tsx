@@ -1,6 +1,7 @@
 import IconCreditCard from "@tabler/icons-react-native/IconCreditCard";
 import IconPencilOff from "@tabler/icons-react-native/IconPencilOff";
 import { router } from "expo-router";
+import { View } from "react-native";
 
 import { AlertText } from "@/components/ui/alert-text";
 import { Button } from "@/components/ui/button";
@@ -8,6 +9,7 @@ import { Card } from "@/components/ui/card";
 import { Checkbox } from "@/components/ui/checkbox";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
+import { ListScreen } from "@/components/ui/list-screen";
 import { Note } from "@/components/ui/note";
 import { PriceLines } from "@/components/ui/price-lines";
 import { Screen } from "@/components/ui/screen";
@@ -16,6 +18,7 @@ import { Text } from "@/components/ui/text";
 import { usePayBookings } from "@/payments/use-pay-bookings";
 import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
 import { getErrorMessage } from "@dailies/client/http/api-error";
+import { toLoadedList } from "@dailies/client/paging";
 import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
 import {
   describePaymentChoice,
@@ -84,23 +87,27 @@ export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: Book
     </>
   );
   return (
-    <Screen
+    <ListScreen
       eyebrow={shoot.name}
       title={PAYMENT_TITLE}
       subtitle={describePaymentChoice(shoot)}
       footer={footer}
+      list={toLoadedList(groups)}
+      getKey={({ jobId }) => jobId}
+      renderItem={({ title, options }) => (
+        <View className="pb-2.5">
+          <Section title={title}>
+            {options.map((option) => (
+              <HoldRow key={option.pencil.id} option={option} />
+            ))}
+          </Section>
+        </View>
+      )}
     >
-      {groups.map(({ jobId, title, options }) => (
-        <Section key={jobId} title={title}>
-          {options.map((option) => (
-            <HoldRow key={option.pencil.id} option={option} />
-          ))}
-        </Section>
-      ))}
       <Card>
         <PriceLines {...table} size="lg" />
       </Card>
       <Note icon={IconCreditCard}>{SHOOT_PAYMENT_NOTE}</Note>
-    </Screen>
+    </ListScreen>
   );
 }

@@ -4,7 +4,7 @@ import { twJoin } from "tailwind-merge";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { CellState, Grid } from "@dailies/client/shoots/grid";
-import { summariseProgress } from "@dailies/client/shoots/labels";
+import { SHOOT_LABELS, summariseProgress } from "@dailies/client/shoots/labels";
 import { useNow } from "@dailies/client/time/hooks";
 import { formatInstant } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
@@ -46,8 +46,8 @@ export function ShootSummary({ grid }: { grid: Grid }) {
       </View>
       <Text variant="caption">{notes.join(" · ")}</Text>
       <View className="border-line mt-1 flex-row flex-wrap gap-3 border-t pt-3">
-        <Cost label="Committed" pence={grid.committedPence} />
-        <Cost label="Pencilled" pence={grid.pencilledPence} />
+        <Cost label={SHOOT_LABELS.committed} pence={grid.committedPence} />
+        <Cost label={SHOOT_LABELS.pencilled} pence={grid.pencilledPence} />
       </View>
     </Card>
   );

@@ -2,18 +2,18 @@ import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { View } from "react-native";
 
 import { AvailabilityDays } from "@/components/crew/availability-days";
+import { BadgeFilter } from "@/components/crew/badge-filter";
 import { VerifiedBadges } from "@/components/crew/verified-badges";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Checkbox } from "@/components/ui/checkbox";
 import { EmptyState } from "@/components/ui/empty-state";
-import { LoadingState } from "@/components/ui/query-boundary";
+import { ListSheet } from "@/components/ui/list-sheet";
 import { Rating } from "@/components/ui/rating";
-import { RetryRow } from "@/components/ui/retry-row";
-import { Sheet } from "@/components/ui/sheet";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { describeCrew } from "@dailies/client/crew/labels";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
@@ -58,29 +58,19 @@ interface SuggestionsSheetProps {
 }
 
 export function SuggestionsSheet({ row, crewing, onClose }: SuggestionsSheetProps) {
-  const { list, emptyText } = useRoleSuggestions(row, crewing);
-  const isEmpty = list.items.length === 0 && !list.isPending && !list.error;
+  const { list, filters, setFilters, emptyText } = useRoleSuggestions(row, crewing);
+
   return (
-    <Sheet
+    <ListSheet
       isOpen
       title={getGradeName(row.role.grade)}
       onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
-    >
-      {list.items.map((suggestion) => (
-        <SuggestionCard key={suggestion.crew.userId} {...suggestion} />
-      ))}
-      {list.isPending && <LoadingState />}
-      {isEmpty && <EmptyState icon={IconUsers} {...emptyText} />}
-      {list.error && <RetryRow error={list.error} onRetry={list.retry} />}
-      {list.hasMore && !list.error && (
-        <Button
-          label="Show more"
-          variant="secondary"
-          isPending={list.isLoadingMore}
-          onPress={list.loadMore}
-        />
-      )}
-    </Sheet>
+      footer={<Button label={COMMON_LABELS.done} onPress={onClose} />}
+      header={<BadgeFilter filters={filters} onChange={setFilters} />}
+      list={list}
+      getKey={({ crew }) => crew.userId}
+      renderItem={(suggestion) => <SuggestionCard {...suggestion} />}
+      empty={<EmptyState icon={IconUsers} {...emptyText} />}
+    />
   );
 }

@@ -10,7 +10,8 @@ import { PagedList } from "@/components/ui/paged-list";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { Applicant, Job } from "@dailies/api/types.gen";
 import {
-  getApplicationTag,
+  APPLICATION_LABELS,
+  getApplicantLabels,
   getDeclineConfirmation,
   NO_APPLICANTS,
 } from "@dailies/client/applications/labels";
@@ -19,6 +20,7 @@ import {
   useDeclineApplication,
 } from "@dailies/client/applications/mutations";
 import { getApplicantsQuery } from "@dailies/client/applications/queries";
+import { getApplicationTag } from "@dailies/client/applications/tags";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
 
@@ -46,7 +48,7 @@ function ApplicantRow({
           crewUserId={crew.userId}
           variant="ghost"
           size="sm"
-          aria-label={`Message ${crew.displayName}`}
+          aria-label={getApplicantLabels(crew.displayName).message}
           className="ml-auto"
         />
         {isAnswerable && (
@@ -55,10 +57,10 @@ function ApplicantRow({
               <Button
                 variant="ghost"
                 size="sm"
-                aria-label={`Decline ${crew.displayName}`}
+                aria-label={getApplicantLabels(crew.displayName).decline}
                 className="w-23"
               >
-                Decline
+                {APPLICATION_LABELS.decline}
               </Button>
             }
             onConfirm={decline.mutateAsync}

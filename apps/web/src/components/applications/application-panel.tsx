@@ -2,12 +2,9 @@ import { Button } from "@/components/ui/button";
 import { CardSection } from "@/components/ui/card-section";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Job } from "@dailies/api/types.gen";
-import { findApplicationNotice, WITHDRAW_CONFIRMATION } from "@dailies/client/applications/labels";
-import {
-  isApplicationPending,
-  useWithdrawApplication,
-} from "@dailies/client/applications/mutations";
-import { useToday } from "@dailies/client/time/hooks";
+import { APPLICATION_LABELS, WITHDRAW_CONFIRMATION } from "@dailies/client/applications/labels";
+import { useWithdrawApplication } from "@dailies/client/applications/mutations";
+import { useCrewJob } from "@dailies/client/jobs/crew-job";
 
 import { ApplicationNote } from "./application-note";
 import { ApplyForm } from "./apply-form";
@@ -16,7 +13,7 @@ function WithdrawButton({ applicationId }: { applicationId: string }) {
   const withdraw = useWithdrawApplication(applicationId);
   return (
     <ConfirmDialog
-      trigger={<Button>Withdraw application</Button>}
+      trigger={<Button>{APPLICATION_LABELS.withdraw}</Button>}
       onConfirm={withdraw.mutateAsync}
       {...WITHDRAW_CONFIRMATION}
     />
@@ -24,15 +21,13 @@ function WithdrawButton({ applicationId }: { applicationId: string }) {
 }
 
 export function ApplicationPanel({ job }: { job: Job }) {
-  const notice = findApplicationNotice(job, useToday());
+  const { notice, withdrawableId } = useCrewJob(job);
   const { application } = job;
   return (
-    <CardSection title="Your application">
+    <CardSection title={application || notice === null ? "Your application" : "Status"}>
       {notice === null ? <ApplyForm job={job} /> : <p>{notice}</p>}
       {application?.note && <ApplicationNote note={application.note} />}
-      {application && isApplicationPending(job, application) && (
-        <WithdrawButton applicationId={application.id} />
-      )}
+      {withdrawableId && <WithdrawButton applicationId={withdrawableId} />}
     </CardSection>
   );
 }

@@ -5,7 +5,8 @@ import { TextareaField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import type { Job } from "@dailies/api/types.gen";
 import { useApplyForm } from "@dailies/client/applications/apply-form";
-import { describeJobPay } from "@dailies/client/applications/labels";
+import { APPLICATION_LABELS, describeJobPay } from "@dailies/client/applications/labels";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 export function ApplyForm({ job }: { job: Job }) {
   const { form, noteHint } = useApplyForm(job.id, toast.success);
@@ -14,10 +15,10 @@ export function ApplyForm({ job }: { job: Job }) {
       <Form form={form} className="gap-4">
         <p>{describeJobPay(job)}</p>
         <form.Field name="note">
-          {(field) => <TextareaField field={field} label="Note" hint={noteHint} />}
+          {(field) => <TextareaField field={field} label={COMMON_LABELS.note} hint={noteHint} />}
         </form.Field>
         <FormError form={form} />
-        <SubmitButton form={form}>Apply</SubmitButton>
+        <SubmitButton form={form}>{APPLICATION_LABELS.apply}</SubmitButton>
       </Form>
       <UnsavedChangesGuard form={form} />
     </>

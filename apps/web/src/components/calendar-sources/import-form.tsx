@@ -11,6 +11,7 @@ import {
   NO_BUSY_DAYS_TEXT,
   useImportForm,
 } from "@dailies/client/calendar-sources/import-form";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 export function ImportForm({ preview }: { preview: FilePreview }) {
   const navigate = useNavigate();
@@ -20,7 +21,7 @@ export function ImportForm({ preview }: { preview: FilePreview }) {
   return (
     <DiaryForm form={form} submitLabel={submitLabel}>
       <form.Field name="name">
-        {(field) => <TextField field={field} label="Name" hint={IMPORT_NAME_HINT} />}
+        {(field) => <TextField field={field} label={COMMON_LABELS.name} hint={IMPORT_NAME_HINT} />}
       </form.Field>
       {warning && <Notice tone="danger">{warning}</Notice>}
       {groups.length === 0 && <Notice>{NO_BUSY_DAYS_TEXT}</Notice>}

@@ -37,7 +37,7 @@ function EntryForm({ entry }: { entry: CrewListEntry }) {
         </SubmitButton>
         {canRemove && (
           <ConfirmDialog
-            trigger={<Button variant="ghost">Remove from list</Button>}
+            trigger={<Button variant="ghost">{CREW_LIST_TEXT.removeLabel}</Button>}
             onConfirm={removal.mutateAsync}
             {...getRemoveEntryConfirmation(entry)}
           />

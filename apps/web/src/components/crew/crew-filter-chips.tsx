@@ -9,6 +9,8 @@ import {
   toggleBadgeFilter,
   updateFilters,
 } from "@dailies/client/crew/filters";
+import { CREW_LABELS } from "@dailies/client/crew/labels";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
 import { BADGE_LABELS, BADGE_TYPES } from "@dailies/rules/badges";
 
 interface CrewFilterChipsProps extends CrewFilterProps {
@@ -21,7 +23,7 @@ interface CrewFilterChipsProps extends CrewFilterProps {
 export function CrewFilterChips({ filters, onChange, department, children }: CrewFilterChipsProps) {
   const { grade = "", badges = [], maxRatePence = 0 } = filters;
   return (
-    <fieldset aria-label="Filters" className="mb-3.5 flex min-w-0 flex-wrap gap-2">
+    <fieldset aria-label={CREW_LABELS.filters} className="mb-3.5 flex min-w-0 flex-wrap gap-2">
       {children}
       <ToggleChip
         pressed={filters.isInCrewList === true}
@@ -31,7 +33,7 @@ export function CrewFilterChips({ filters, onChange, department, children }: Cre
       </ToggleChip>
       <Select
         variant="chip"
-        aria-label="Grade"
+        aria-label={ROLE_LABELS.grade}
         options={listGradeFilterOptions(department)}
         value={grade}
         onValueChange={(value) => onChange(updateFilters(filters, { grade: value }))}
@@ -47,7 +49,7 @@ export function CrewFilterChips({ filters, onChange, department, children }: Cre
       ))}
       <Select
         variant="chip"
-        aria-label="Maximum rate"
+        aria-label={CREW_LABELS.maxRate}
         options={listMaxRateOptions(maxRatePence)}
         value={maxRatePence}
         onValueChange={(value) => onChange(updateFilters(filters, { maxRatePence: value }))}

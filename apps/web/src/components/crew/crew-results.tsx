@@ -4,9 +4,10 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
-import type { CrewCard, Job } from "@dailies/api/types.gen";
+import type { CrewCard, Job, Pencil } from "@dailies/api/types.gen";
 import { countActiveFilters, type CrewFilterProps } from "@dailies/client/crew/filters";
-import { NO_FILTERED_CREW } from "@dailies/client/crew/labels";
+import { CREW_LABELS, NO_FILTERED_CREW } from "@dailies/client/crew/labels";
+import { findOwnPencils } from "@dailies/client/crew/own-pencils";
 import type { PagedList as PagedListState } from "@dailies/client/paging";
 import { canOfferPencil } from "@dailies/client/pencils/actions";
 
@@ -16,24 +17,17 @@ import { CrewTable, JOB_DATE_COLUMN_LIMIT } from "./crew-table";
 interface CrewResultsProps extends CrewFilterProps {
   list: PagedListState<CrewCard>;
   job?: Job;
-  /** The crew who have an open pencil on `job`. */
-  pencilledCrewIds?: string[];
+  /** The open pencils on `job`. */
+  pencils?: Pencil[];
   /** Shown when the list is empty and no filter is set. */
   empty: ReactNode;
 }
 
-export function CrewResults({
-  list,
-  job,
-  pencilledCrewIds,
-  empty,
-  filters,
-  onChange,
-}: CrewResultsProps) {
+export function CrewResults({ list, job, pencils, empty, filters, onChange }: CrewResultsProps) {
   const filteredEmpty = (
     <EmptyState
       icon={IconFilterOff}
-      action={<Button onClick={() => onChange({})}>Clear filters</Button>}
+      action={<Button onClick={() => onChange({})}>{CREW_LABELS.clearFilters}</Button>}
       {...NO_FILTERED_CREW}
     />
   );
@@ -42,8 +36,8 @@ export function CrewResults({
     <PagedList list={list} empty={countActiveFilters(filters) > 0 ? filteredEmpty : empty}>
       {(items) => (
         <CrewTable
-          label="Crew"
-          caption="Best match first"
+          label={CREW_LABELS.crew}
+          caption={CREW_LABELS.order}
           dates={dates}
           dateColumnLimit={job && JOB_DATE_COLUMN_LIMIT}
         >
@@ -52,7 +46,7 @@ export function CrewResults({
               key={crew.userId}
               crew={crew}
               jobId={job?.id}
-              isPencilled={pencilledCrewIds?.includes(crew.userId)}
+              {...findOwnPencils(crew, pencils)}
               canPencil={canOfferPencil(job)}
             />
           ))}

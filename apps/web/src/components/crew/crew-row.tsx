@@ -4,10 +4,12 @@ import type { ReactNode } from "react";
 import { ConfirmationLabel } from "@/components/diary/confirmation-label";
 import { OfferDialog } from "@/components/pencils/offer-dialog";
 import { Avatar } from "@/components/ui/avatar";
+import { ButtonLink } from "@/components/ui/button";
 import { Rating } from "@/components/ui/rating";
 import { StatusTag } from "@/components/ui/status-tag";
-import type { CrewCard } from "@dailies/api/types.gen";
+import type { CrewCard, Pencil } from "@dailies/api/types.gen";
 import { describeCrew } from "@dailies/client/crew/labels";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { formatRate } from "@dailies/rules/money";
 
 import { AvailabilityDays } from "./availability-days";
@@ -18,12 +20,21 @@ interface CrewRowProps {
   jobId?: string;
   /** True when the crew member has an open pencil on the job. */
   isPencilled?: boolean;
+  /** A pencil that leaves no date to offer. A link to it replaces the Pencil button. */
+  coveringPencil?: Pencil;
   canPencil: boolean;
   /** Rendered across the bottom of the row. */
   children?: ReactNode;
 }
 
-export function CrewRow({ crew, jobId, isPencilled, canPencil, children }: CrewRowProps) {
+export function CrewRow({
+  crew,
+  jobId,
+  isPencilled,
+  coveringPencil,
+  canPencil,
+  children,
+}: CrewRowProps) {
   const { userId, displayName } = crew;
   return (
     <li
@@ -44,7 +55,7 @@ export function CrewRow({ crew, jobId, isPencilled, canPencil, children }: CrewR
           <Rating average={crew.ratingAvg} count={crew.ratingCount} />
           {isPencilled && (
             <StatusTag tone="primary" className="ml-2 py-0.5">
-              Your pencil
+              {PENCIL_LABELS.ownPencil}
             </StatusTag>
           )}
           <div className="text-muted flex flex-wrap items-center gap-x-2 text-[0.8125rem]">
@@ -61,7 +72,17 @@ export function CrewRow({ crew, jobId, isPencilled, canPencil, children }: CrewR
         {formatRate(crew.dayRatePence)}
       </span>
       <div className="grid w-full max-sm:order-2 max-sm:empty:hidden sm:w-23">
-        {canPencil && <OfferDialog crew={crew} jobId={jobId} size="sm" />}
+        {coveringPencil && (
+          <ButtonLink
+            to="/pencils/$id"
+            params={{ id: coveringPencil.id }}
+            size="sm"
+            className="px-0"
+          >
+            {PENCIL_LABELS.view}
+          </ButtonLink>
+        )}
+        {canPencil && !coveringPencil && <OfferDialog crew={crew} jobId={jobId} size="sm" />}
       </div>
       {children && <div className="order-2 w-full sm:pl-13.5">{children}</div>}
     </li>

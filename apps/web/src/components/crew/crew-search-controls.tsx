@@ -7,9 +7,12 @@ import { DatePicker } from "@/components/ui/date-picker";
 import { Popover } from "@/components/ui/popover";
 import { Select } from "@/components/ui/select";
 import { TextField } from "@/components/ui/text-field";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { DEPARTMENT_FILTER_OPTIONS, formatDatesFilter } from "@dailies/client/crew/filter-options";
 import { type CrewFilterProps, updateFilters } from "@dailies/client/crew/filters";
+import { CREW_LABELS } from "@dailies/client/crew/labels";
 import { useCrewSearchForm } from "@dailies/client/crew/search-form";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
 import { LIMITS } from "@dailies/rules/limits";
 
 import { CrewFilterChips } from "./crew-filter-chips";
@@ -38,7 +41,7 @@ export function CrewSearchControls({ filters, onChange, postcodeError }: CrewSea
           {(field) => (
             <TextField
               field={field}
-              label="Name or role"
+              label={CREW_LABELS.queryFilter}
               isLabelHidden
               placeholder="Name or role, such as focus puller"
               maxLength={LIMITS.nameLength}
@@ -51,22 +54,22 @@ export function CrewSearchControls({ filters, onChange, postcodeError }: CrewSea
           {(field) => (
             <TextField
               field={field}
-              label="Near postcode"
+              label={CREW_LABELS.postcodeFilter}
               error={field.state.meta.isDefaultValue ? postcodeError : undefined}
               isLabelHidden
-              placeholder="Near postcode"
+              placeholder={CREW_LABELS.postcodeFilter}
               autoCapitalize="characters"
               adornment={<IconMapPin />}
             />
           )}
         </form.Field>
         <Button type="submit" variant="primary" className="min-h-11">
-          Search
+          {COMMON_LABELS.search}
         </Button>
       </form>
       <CrewFilterChips filters={filters} onChange={onChange} department={department}>
         <Popover
-          aria-label="Dates"
+          aria-label={COMMON_LABELS.dates}
           trigger={
             <Chip isActive={dates.length > 0}>
               <IconCalendar aria-hidden />
@@ -81,7 +84,7 @@ export function CrewSearchControls({ filters, onChange, postcodeError }: CrewSea
         </Popover>
         <Select
           variant="chip"
-          aria-label="Department"
+          aria-label={ROLE_LABELS.department}
           options={DEPARTMENT_FILTER_OPTIONS}
           value={department}
           onValueChange={(value) =>

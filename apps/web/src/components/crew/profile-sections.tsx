@@ -7,6 +7,7 @@ import { DetailList } from "@/components/ui/detail-list";
 import { Fact } from "@/components/ui/page-header";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import {
+  CREW_LABELS,
   formatShowreelUrl,
   HIDDEN_CONTACT_TEXT,
   listCrewDetails,
@@ -22,7 +23,7 @@ interface SectionProps {
 
 export function AvailabilitySection({ crew }: SectionProps) {
   return (
-    <CardSection title="Availability">
+    <CardSection title={CREW_LABELS.availability}>
       <AvailabilityDays days={crew.availability} />
       <DayLegend />
     </CardSection>
@@ -32,7 +33,7 @@ export function AvailabilitySection({ crew }: SectionProps) {
 export function ShowreelSection({ crew: { showreelUrl } }: SectionProps) {
   if (showreelUrl === null) return null;
   return (
-    <CardSection title="Showreel">
+    <CardSection title={CREW_LABELS.showreel}>
       <Fact icon={IconPlayerPlay}>
         <a href={showreelUrl} target="_blank" rel="noreferrer nofollow ugc" className="link">
           {formatShowreelUrl(showreelUrl)}
@@ -44,7 +45,7 @@ export function ShowreelSection({ crew: { showreelUrl } }: SectionProps) {
 
 export function KitSection({ crew }: SectionProps) {
   return (
-    <CardSection title="Kit">
+    <CardSection title={CREW_LABELS.kit}>
       {crew.kit.length > 0 ? (
         <DetailList details={listKitDetails(crew)} />
       ) : (
@@ -65,7 +66,7 @@ export function DetailsSection({ crew }: SectionProps) {
 export function ContactSection({ crew: { contact } }: SectionProps) {
   if (contact) return <ContactDetails contact={contact} />;
   return (
-    <CardSection title="Contact">
+    <CardSection title={CREW_LABELS.contact}>
       <div className="text-muted">
         <Fact icon={IconLock}>{HIDDEN_CONTACT_TEXT}</Fact>
       </div>

@@ -5,9 +5,9 @@ import { EmptyState } from "@/components/ui/empty-state";
 import type { Job } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import type { CrewFilterProps } from "@dailies/client/crew/filters";
-import { NO_SUGGESTED_CREW } from "@dailies/client/crew/labels";
+import { CREW_LABELS, NO_SUGGESTED_CREW } from "@dailies/client/crew/labels";
 import { getSuggestedCrewQuery } from "@dailies/client/crew/queries";
-import { usePencilledCrewIds } from "@dailies/client/jobs/open-pencils";
+import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
 import { usePagedList } from "@dailies/client/paging";
 
 import { CrewFilterChips } from "./crew-filter-chips";
@@ -15,14 +15,14 @@ import { CrewResults } from "./crew-results";
 
 export function SuggestedCrew({ job, ...filterProps }: CrewFilterProps & { job: Job }) {
   const list = usePagedList(getSuggestedCrewQuery(useClient(), job.id, filterProps.filters));
-  const pencilledCrewIds = usePencilledCrewIds(job.id);
-  const searchLink = <ButtonLink to="/crew">Search all crew</ButtonLink>;
+  const pencils = useOpenJobPencils(job.id).items;
+  const searchLink = <ButtonLink to="/crew">{CREW_LABELS.searchAll}</ButtonLink>;
   return (
     <>
       <CrewFilterChips department={job.department} {...filterProps} />
       <CrewResults
         list={list}
-        pencilledCrewIds={pencilledCrewIds}
+        pencils={pencils}
         job={job}
         empty={<EmptyState icon={IconUsers} action={searchLink} {...NO_SUGGESTED_CREW} />}
         {...filterProps}

@@ -5,6 +5,7 @@ import { ErrorState } from "@/components/ui/error-state";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import type { MonthView } from "@dailies/client/calendar/month-view";
 import { EMPTY_AGENDA_TEXT, useAgenda } from "@dailies/client/diary/agenda";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
 
 import { NoteRow } from "./note-row";
 
@@ -12,7 +13,7 @@ export function Agenda({ view }: { view: MonthView }) {
   const { data, error, refetch } = useAgenda(view);
   if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
   return (
-    <DetailSection title="Agenda">
+    <DetailSection title={DIARY_LABELS.agenda}>
       <Card className="grid grid-cols-2 gap-4">
         {data.totals.map(({ label, amount, days }) => (
           <dl key={label} className="text-muted text-[0.8125rem]">

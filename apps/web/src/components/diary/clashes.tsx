@@ -5,12 +5,13 @@ import { DetailSection } from "@/components/ui/detail-layout";
 import { Notice } from "@/components/ui/notice";
 import type { MonthView } from "@dailies/client/calendar/month-view";
 import { CLASH_HINT, listClashes } from "@dailies/client/diary/agenda";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
 
 export function Clashes({ view }: { view: MonthView }) {
   const clashes = listClashes(view);
   if (clashes.length === 0) return null;
   return (
-    <DetailSection title="Clashes">
+    <DetailSection title={DIARY_LABELS.clashes}>
       <Notice tone="primary" icon={IconAlertTriangle}>
         {CLASH_HINT}
       </Notice>

@@ -2,7 +2,11 @@ import { IconCalendarCheck } from "@tabler/icons-react";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { CONFIRMATION_HINT, useDiaryConfirmation } from "@dailies/client/diary/confirmation";
+import {
+  CONFIRM_DIARY_LABEL,
+  CONFIRMATION_HINT,
+  useDiaryConfirmation,
+} from "@dailies/client/diary/confirmation";
 
 export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?: boolean }) {
   const confirmation = useDiaryConfirmation();
@@ -16,7 +20,7 @@ export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?
       isPending={mutation.isPending}
       onClick={() => mutation.mutate()}
     >
-      Confirm diary
+      {CONFIRM_DIARY_LABEL}
     </Button>
   );
   return (

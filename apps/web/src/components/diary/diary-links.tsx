@@ -2,19 +2,20 @@ import { IconCalendarOff, IconLink, IconPencil } from "@tabler/icons-react";
 
 import { ButtonLink } from "@/components/ui/button";
 import { DetailSection } from "@/components/ui/detail-layout";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
 
 export function DiaryLinks() {
   return (
-    <DetailSection title="Work from elsewhere">
+    <DetailSection title={DIARY_LABELS.outsideWork}>
       <div className="grid gap-2 sm:grid-cols-3">
         <ButtonLink icon={IconCalendarOff} to="/diary/block">
-          Block days
+          {DIARY_LABELS.blockDays}
         </ButtonLink>
         <ButtonLink icon={IconPencil} to="/diary/outside-pencil">
-          Add outside pencil
+          {DIARY_LABELS.addOutsidePencil}
         </ButtonLink>
         <ButtonLink icon={IconLink} to="/diary/calendars">
-          Linked calendars
+          {DIARY_LABELS.linkedCalendars}
         </ButtonLink>
       </div>
     </DetailSection>

@@ -6,6 +6,7 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import type { FormStatus } from "@dailies/client/forms/field";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 interface DiaryPageProps {
   title: string;
@@ -16,7 +17,10 @@ interface DiaryPageProps {
 export function DiaryPage({ title, description, children }: DiaryPageProps) {
   return (
     <div className="mx-auto max-w-2xl">
-      <PageHeader title={title} eyebrow={<BackLink to="/calendar">Calendar</BackLink>}>
+      <PageHeader
+        title={title}
+        eyebrow={<BackLink to="/calendar">{SCREEN_TITLES.calendar}</BackLink>}
+      >
         {description}
       </PageHeader>
       <div className="flex flex-col gap-7">{children}</div>

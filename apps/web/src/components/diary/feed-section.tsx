@@ -7,6 +7,7 @@ import { CardSection } from "@/components/ui/card-section";
 import {
   FEED_DESCRIPTION,
   FEED_TITLE,
+  OPEN_FEED_LABEL,
   toWebcalUrl,
   useFeedAction,
 } from "@dailies/client/diary/feed";
@@ -39,7 +40,7 @@ export function FeedSection({ feedUrl }: { feedUrl: string | null }) {
         <ActionButton key={action.label} action={action} />
         {feedUrl && (
           <a className="link px-2 py-3" href={toWebcalUrl(feedUrl)}>
-            Open in calendar app
+            {OPEN_FEED_LABEL}
           </a>
         )}
       </div>

@@ -13,6 +13,7 @@ import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
 import { useCrewHome } from "@dailies/client/home/crew-home";
 import { getProfileQuery } from "@dailies/client/profiles/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 const STATUS_CLASSES = {
   free: "text-free",
@@ -33,7 +34,7 @@ export function CrewHome() {
 
   return (
     <>
-      <PageHeader title="Home" eyebrow={dateLabel} heading={heading} />
+      <PageHeader title={SCREEN_TITLES.home} eyebrow={dateLabel} heading={heading} />
       <div className="mb-7 flex flex-col gap-2.5 empty:hidden">
         {profile && <RatePrompt profile={profile} />}
         <PayoutPrompt />

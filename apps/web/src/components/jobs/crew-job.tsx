@@ -1,15 +1,18 @@
 import { ApplicationPanel } from "@/components/applications/application-panel";
+import { PencilCard } from "@/components/pencils/pencil-card";
 import { SafetyActions } from "@/components/reports/safety-actions";
 import { CompanyRating } from "@/components/reviews/company-rating";
 import { MessageProductionButton } from "@/components/threads/message-button";
 import { PageHeader } from "@/components/ui/page-header";
 import type { Job } from "@dailies/api/types.gen";
+import { useCrewJob } from "@dailies/client/jobs/crew-job";
 
 import { JobAbout } from "./job-about";
 import { JobFacts } from "./job-facts";
-import { OpenJobPencils } from "./job-pencils";
 
 export function CrewJob({ job }: { job: Job }) {
+  const { pencils } = useCrewJob(job);
+
   return (
     <div className="mx-auto max-w-5xl">
       <PageHeader
@@ -22,7 +25,9 @@ export function CrewJob({ job }: { job: Job }) {
       <div className="grid grid-cols-1 items-start gap-6 md:grid-cols-[minmax(0,1fr)_23rem]">
         <JobAbout job={job} />
         <div className="flex flex-col gap-3">
-          <OpenJobPencils jobId={job.id} />
+          {pencils.map((pencil) => (
+            <PencilCard key={pencil.id} pencil={pencil} />
+          ))}
           <ApplicationPanel job={job} />
           <SafetyActions counterpart={job.company} jobId={job.id} />
           <CompanyRating company={job.company} />

@@ -1,7 +1,8 @@
 import { Button, ButtonLink } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Job } from "@dailies/api/types.gen";
-import { CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/labels";
+import { CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/details";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { useCancelJob } from "@dailies/client/jobs/mutations";
 
 export function JobActions({ job: { id, status } }: { job: Job }) {
@@ -15,21 +16,21 @@ export function JobActions({ job: { id, status } }: { job: Job }) {
         variant={isCancelled ? "secondary" : "ghost"}
         size="sm"
       >
-        Duplicate
+        {JOB_LABELS.duplicate}
       </ButtonLink>
       {!isCancelled && (
         <>
           <ConfirmDialog
             trigger={
               <Button variant="ghost" size="sm">
-                Cancel job
+                {JOB_LABELS.cancel}
               </Button>
             }
             onConfirm={cancelJob.mutateAsync}
             {...CANCEL_JOB_CONFIRMATION}
           />
           <ButtonLink to="/jobs/$id/edit" params={{ id }} size="sm">
-            Edit job
+            {JOB_LABELS.edit}
           </ButtonLink>
         </>
       )}

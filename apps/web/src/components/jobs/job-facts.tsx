@@ -9,7 +9,7 @@ import {
 
 import { Fact } from "@/components/ui/page-header";
 import type { Job } from "@dailies/api/types.gen";
-import { type JobFactKind, listJobFacts } from "@dailies/client/jobs/labels";
+import { type JobFactKind, listJobFacts } from "@dailies/client/jobs/details";
 import { useToday } from "@dailies/client/time/hooks";
 
 const FACT_ICONS: Record<JobFactKind, Icon> = {

@@ -7,8 +7,9 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Rating } from "@/components/ui/rating";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Tabs } from "@/components/ui/tabs";
-import { getCrewJobTag } from "@dailies/client/applications/labels";
-import { CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/lists";
+import { getCrewJobTag } from "@dailies/client/applications/tags";
+import { CREW_JOB_LABELS, CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/crew-jobs";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { useToday } from "@dailies/client/time/hooks";
 
 import { JobRow } from "./job-row";
@@ -18,14 +19,19 @@ export function JobFeed({ travelRadiusMiles }: { travelRadiusMiles: number }) {
   const today = useToday();
   const emptyAction =
     view === "matching" ? (
-      <ButtonLink to="/profile/edit">Change radius</ButtonLink>
+      <ButtonLink to="/profile/edit">{CREW_JOB_LABELS.changeRadius}</ButtonLink>
     ) : (
-      <Button onClick={() => setView("matching")}>See matching jobs</Button>
+      <Button onClick={() => setView("matching")}>{CREW_JOB_LABELS.seeMatching}</Button>
     );
   return (
-    <section aria-label="Jobs" className="min-w-0">
+    <section aria-label={SCREEN_TITLES.jobs} className="min-w-0">
       <SectionLabel>{heading}</SectionLabel>
-      <Tabs aria-label="Jobs to show" tabs={CREW_JOB_VIEWS} value={view} onValueChange={setView}>
+      <Tabs
+        aria-label={CREW_JOB_LABELS.views}
+        tabs={CREW_JOB_VIEWS}
+        value={view}
+        onValueChange={setView}
+      >
         <PagedList
           list={list}
           empty={<EmptyState icon={IconMovie} action={emptyAction} {...emptyText} />}

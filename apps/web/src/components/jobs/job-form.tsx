@@ -11,7 +11,10 @@ import { PageHeader } from "@/components/ui/page-header";
 import { SwitchField } from "@/components/ui/switch";
 import { TextareaField, TextField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { JOB_FIELD_TEXT, type JobFormSource, useJobForm } from "@dailies/client/jobs/job-form";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export function JobForm(source: JobFormSource) {
   const navigate = useNavigate();
@@ -24,10 +27,10 @@ export function JobForm(source: JobFormSource) {
   );
   const backLink = source.job ? (
     <BackLink to="/jobs/$id" params={{ id: source.job.id }}>
-      Job
+      {JOB_LABELS.job}
     </BackLink>
   ) : (
-    <BackLink to="/home">Jobs</BackLink>
+    <BackLink to="/home">{SCREEN_TITLES.jobs}</BackLink>
   );
 
   return (
@@ -80,7 +83,7 @@ export function JobForm(source: JobFormSource) {
           </form.Field>
         </div>
         <form.Field name="dates">
-          {(field) => <DatesField field={field} label="Dates" />}
+          {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
         </form.Field>
         <div className="flex flex-col gap-4">
           <FormError form={form} />
@@ -96,7 +99,7 @@ export function JobForm(source: JobFormSource) {
                   focusFirstInvalidControl(currentTarget.form);
                 }}
               >
-                Save draft
+                {JOB_LABELS.saveDraft}
               </Button>
             )}
           </div>

@@ -4,10 +4,8 @@ import { PencilCard } from "@/components/pencils/pencil-card";
 import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
-import { ListSkeleton } from "@/components/ui/skeleton";
 import { useClient } from "@dailies/client/context";
-import { NO_JOB_PENCILS } from "@dailies/client/jobs/labels";
-import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
+import { NO_JOB_PENCILS, SEE_SUGGESTED_LABEL } from "@dailies/client/jobs/details";
 import { usePagedList } from "@dailies/client/paging";
 import { getPencilsQuery } from "@dailies/client/pencils/queries";
 
@@ -15,7 +13,7 @@ export function JobPencils({ jobId }: { jobId: string }) {
   const list = usePagedList(getPencilsQuery(useClient(), { jobId }));
   const emptyAction = (
     <ButtonLink to="/jobs/$id" params={{ id: jobId }} search={{ tab: "suggested" }}>
-      See suggested crew
+      {SEE_SUGGESTED_LABEL}
     </ButtonLink>
   );
   return (
@@ -30,15 +28,6 @@ export function JobPencils({ jobId }: { jobId: string }) {
           ))}
         </div>
       )}
-    </PagedList>
-  );
-}
-
-export function OpenJobPencils({ jobId }: { jobId: string }) {
-  const list = useOpenJobPencils(jobId);
-  return (
-    <PagedList list={list} empty={null} skeleton={<ListSkeleton rowCount={1} />}>
-      {(pencils) => pencils.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />)}
     </PagedList>
   );
 }

@@ -2,6 +2,7 @@ import { getRouteApi } from "@tanstack/react-router";
 
 import { ApplicantList } from "@/components/applications/applicant-list";
 import { SuggestedCrew } from "@/components/crew/suggested-crew";
+import { HistorySection } from "@/components/history/history-section";
 import { ShootLink } from "@/components/shoots/shoot-link";
 import { BackLink } from "@/components/ui/back-link";
 import { ButtonLink } from "@/components/ui/button";
@@ -10,14 +11,18 @@ import { PageHeader } from "@/components/ui/page-header";
 import { Tabs } from "@/components/ui/tabs";
 import type { Job } from "@dailies/api/types.gen";
 import type { CrewFilters } from "@dailies/client/crew/filters";
-import { JOB_STATUS_NOTES } from "@dailies/client/jobs/labels";
+import { JOB_STATUS_NOTES } from "@dailies/client/jobs/details";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { getDefaultJobTab, type JobTab, listJobTabs } from "@dailies/client/jobs/tabs";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { getDepartmentName } from "@dailies/rules/roles";
 
 import { JobAbout } from "./job-about";
 import { JobActions } from "./job-actions";
 import { JobFacts } from "./job-facts";
-import { JobPencils, OpenJobPencils } from "./job-pencils";
+import { JobPencils } from "./job-pencils";
+import { OpenJobPencils } from "./open-job-pencils";
 
 const route = getRouteApi("/_app/jobs/$id/");
 
@@ -25,7 +30,7 @@ function JobStatusNotice({ job: { id, status } }: { job: Job }) {
   if (status === "open") return null;
   const action = status === "draft" && (
     <ButtonLink to="/jobs/$id/edit" params={{ id }} variant="primary" size="sm">
-      Review and publish
+      {JOB_LABELS.reviewDraft}
     </ButtonLink>
   );
   return (
@@ -52,7 +57,7 @@ export function ProductionJob({ job }: { job: Job }) {
             {job.shootId && job.shootName ? (
               <ShootLink id={job.shootId} name={job.shootName} />
             ) : (
-              <BackLink to="/home">Jobs</BackLink>
+              <BackLink to="/home">{SCREEN_TITLES.jobs}</BackLink>
             )}{" "}
             / {getDepartmentName(job.department)}
           </>
@@ -65,7 +70,7 @@ export function ProductionJob({ job }: { job: Job }) {
       <div className="grid grid-cols-1 items-start gap-6 xl:grid-cols-[minmax(0,1fr)_20rem]">
         <div className="-mt-3">
           <Tabs
-            aria-label="Crew for this job"
+            aria-label={JOB_LABELS.tabs}
             tabs={listJobTabs(job)}
             value={tab}
             onValueChange={(nextTab) => updateSearch(nextTab, filters)}
@@ -83,11 +88,16 @@ export function ProductionJob({ job }: { job: Job }) {
         </div>
         <div className="flex flex-col gap-3">
           {tab !== "pencils" && (
-            <section aria-label="Open pencils" className="empty:hidden max-xl:hidden">
+            <section aria-label={PENCIL_LABELS.openPencils} className="empty:hidden max-xl:hidden">
               <OpenJobPencils jobId={job.id} />
             </section>
           )}
           <JobAbout job={job} />
+          {job.history?.length ? (
+            <div className="mt-3">
+              <HistorySection events={job.history} />
+            </div>
+          ) : null}
         </div>
       </div>
     </>

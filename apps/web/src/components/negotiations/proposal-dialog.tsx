@@ -12,11 +12,11 @@ import {
   useCounterForm,
   useRenewalForm,
 } from "@dailies/client/negotiations/forms";
-import { PROPOSAL_LABELS, useAvailableProposal } from "@dailies/client/negotiations/notices";
-import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-form";
+import { PROPOSAL_LABELS, useAvailableProposal } from "@dailies/client/negotiations/proposals";
+import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
 
 function CounterForm(props: ProposalFormProps) {
-  const { form, days, datesHint } = useCounterForm(props);
+  const { form, days, datesHint, submitLabel } = useCounterForm(props);
   return (
     <Form form={form}>
       <form.Field name="dates">
@@ -27,24 +27,22 @@ function CounterForm(props: ProposalFormProps) {
       </form.Field>
       <FormError form={form} />
       <DialogActions>
-        <SubmitButton form={form}>Send suggestion</SubmitButton>
+        <SubmitButton form={form}>{submitLabel}</SubmitButton>
       </DialogActions>
     </Form>
   );
 }
 
 function RenewalForm(props: ProposalFormProps) {
-  const { form, hint } = useRenewalForm(props);
+  const { form, label, hint, submitLabel } = useRenewalForm(props);
   return (
     <Form form={form}>
       <form.Field name="hours">
-        {(field) => (
-          <RadioField field={field} label="Extend by" options={EXPIRY_OPTIONS} hint={hint} />
-        )}
+        {(field) => <RadioField field={field} label={label} options={EXPIRY_OPTIONS} hint={hint} />}
       </form.Field>
       <FormError form={form} />
       <DialogActions>
-        <SubmitButton form={form}>Send request</SubmitButton>
+        <SubmitButton form={form}>{submitLabel}</SubmitButton>
       </DialogActions>
     </Form>
   );

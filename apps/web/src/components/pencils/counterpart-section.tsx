@@ -8,7 +8,8 @@ import { DetailSection } from "@/components/ui/detail-layout";
 import { Rating } from "@/components/ui/rating";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
 import { formatContactPerson } from "@dailies/client/bookings/labels";
-import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
+import { CREW_LABELS } from "@dailies/client/crew/labels";
+import { useCounterpart, useCounterpartTitle, useIsCrew } from "@dailies/client/pencils/parties";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {
@@ -18,10 +19,11 @@ interface CounterpartSectionProps {
 
 export function CounterpartSection({ pencil, contact = null }: CounterpartSectionProps) {
   const isCrew = useIsCrew();
+  const title = useCounterpartTitle();
   const counterpart = useCounterpart(pencil);
   const contactPerson = formatContactPerson(contact, counterpart.name);
   return (
-    <DetailSection title={isCrew ? "Production" : "Crew"}>
+    <DetailSection title={title}>
       <Card className="flex flex-wrap items-center gap-3">
         <Avatar {...counterpart} />
         <div className="min-w-0 grow basis-28">
@@ -41,7 +43,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
               <CompanyReviewsLink company={pencil.company} />
             ) : (
               <ButtonLink to="/crew/$userId" params={{ userId: pencil.crewUserId }} size="sm">
-                View profile
+                {CREW_LABELS.viewProfile}
               </ButtonLink>
             )}
             <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="sm" />

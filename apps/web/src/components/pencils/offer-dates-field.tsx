@@ -4,6 +4,7 @@ import { IconCheck } from "@tabler/icons-react";
 import { DAY_STATE_CLASSES } from "@/components/ui/day-cell";
 import { FieldError } from "@/components/ui/field-error";
 import { cn } from "@/lib/cn";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { groupDaysByMonth } from "@dailies/client/crew/availability";
 import { type FormField, getFieldError } from "@dailies/client/forms/field";
 import { bindOfferDay, type OfferDay } from "@dailies/client/pencils/offer-terms";
@@ -42,7 +43,7 @@ export function OfferDatesField({ field, days, hint }: OfferDatesFieldProps) {
   const error = getFieldError(field);
   return (
     <fieldset data-invalid={error && ""} className="min-w-0 space-y-2">
-      <legend className="mb-1 font-medium">Dates</legend>
+      <legend className="mb-1 font-medium">{COMMON_LABELS.dates}</legend>
       {groupDaysByMonth(days).map((group) => (
         <div key={group.month}>
           <p className="text-muted mb-1 text-xs">{group.month}</p>

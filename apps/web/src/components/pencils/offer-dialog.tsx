@@ -9,6 +9,7 @@ import { ErrorState } from "@/components/ui/error-state";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import type { CrewSummary } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
+import { getOfferTitle, PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { getOfferContextQuery } from "@dailies/client/pencils/offer-context";
 
 import { OfferForm } from "./offer-form";
@@ -27,17 +28,19 @@ function OfferLoader({ jobId, userId, onSuccess }: OfferLoaderProps) {
   return <ListSkeleton rowCount={6} />;
 }
 
-interface OfferDialogProps extends Pick<ButtonProps, "variant" | "size"> {
+interface OfferDialogProps extends Pick<ButtonProps, "variant" | "size" | "className"> {
   crew: CrewSummary;
   /** Without it, the user first chooses one of their open jobs. */
   jobId?: string;
+  /** Replaces the button's text. */
+  label?: string;
 }
 
 /** The Pencil button and the dialog that it opens. */
-export function OfferDialog({ crew, jobId, ...buttonProps }: OfferDialogProps) {
+export function OfferDialog({ crew, jobId, label, ...buttonProps }: OfferDialogProps) {
   const [isOpen, setIsOpen] = useState(false);
   const [selectedJobId, setSelectedJobId] = useState(jobId);
-  const title = `Pencil ${crew.displayName}`;
+  const title = getOfferTitle(crew.displayName);
 
   function handleOpenChange(isNowOpen: boolean): void {
     if (isNowOpen) setSelectedJobId(jobId);
@@ -55,8 +58,8 @@ export function OfferDialog({ crew, jobId, ...buttonProps }: OfferDialogProps) {
       open={isOpen}
       onOpenChange={handleOpenChange}
       trigger={
-        <Button icon={IconPencil} aria-label={title} {...buttonProps}>
-          Pencil
+        <Button icon={IconPencil} aria-label={label ?? title} {...buttonProps}>
+          {label ?? PENCIL_LABELS.pencil}
         </Button>
       }
     >

@@ -1,13 +1,15 @@
 import { DayRateField } from "@/components/rate-minimums/day-rate-field";
-import { Checkbox } from "@/components/ui/checkbox";
 import { DialogActions } from "@/components/ui/dialog";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PriceLines } from "@/components/ui/price-lines";
 import { RadioField } from "@/components/ui/radio-group";
 import { buildCostTable } from "@dailies/client/payments/price-lines";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import type { OfferContext } from "@dailies/client/pencils/offer-context";
-import { EXPIRY_OPTIONS, useOfferForm } from "@dailies/client/pencils/offer-form";
+import { useOfferForm } from "@dailies/client/pencils/offer-form";
+import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
 
+import { KitField } from "./kit-field";
 import { OfferDatesField } from "./offer-dates-field";
 
 interface OfferFormProps {
@@ -26,24 +28,12 @@ export function OfferForm({ context, onSuccess }: OfferFormProps) {
       <form.Field name="dayRatePence">
         {(field) => <DayRateField field={field} grade={context.job.grade} />}
       </form.Field>
-      {offer.kitOptions.length > 0 && (
-        <fieldset className="min-w-0">
-          <legend className="font-medium">Kit</legend>
-          {offer.kitOptions.map(({ label, isSelected, setSelected }, index) => (
-            <Checkbox
-              key={index}
-              label={label}
-              checked={isSelected}
-              onCheckedChange={setSelected}
-            />
-          ))}
-        </fieldset>
-      )}
+      {offer.kitOptions.length > 0 && <KitField options={offer.kitOptions} />}
       <form.Field name="expiresInHours">
         {(field) => (
           <RadioField
             field={field}
-            label="Hold for"
+            label={PENCIL_LABELS.expiry}
             options={EXPIRY_OPTIONS}
             hint={offer.expiryHint}
           />
@@ -58,7 +48,7 @@ export function OfferForm({ context, onSuccess }: OfferFormProps) {
       <FormError form={form} />
       <DialogActions>
         <SubmitButton form={form} disabled={!offer.canOffer}>
-          Offer pencil
+          {PENCIL_LABELS.offer}
         </SubmitButton>
       </DialogActions>
     </Form>

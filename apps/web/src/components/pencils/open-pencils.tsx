@@ -2,7 +2,7 @@ import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import { PagedList } from "@/components/ui/paged-list";
 import { ListSkeleton } from "@/components/ui/skeleton";
-import { NO_OPEN_PENCILS } from "@dailies/client/pencils/labels";
+import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { useOpenPencils } from "@dailies/client/pencils/queries";
 
 import { PencilCard } from "./pencil-card";
@@ -10,7 +10,7 @@ import { PencilCard } from "./pencil-card";
 export function OpenPencils() {
   const list = useOpenPencils();
   return (
-    <DetailSection title="Open pencils">
+    <DetailSection title={PENCIL_LABELS.openPencils}>
       <PagedList
         list={list}
         skeleton={<ListSkeleton rowCount={1} />}

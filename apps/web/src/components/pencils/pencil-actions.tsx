@@ -1,12 +1,20 @@
-import type { ReactNode } from "react";
+import { lazy, type ReactNode, Suspense } from "react";
 
 import { StepButton } from "@/components/negotiations/step-button";
 import { OutsidePencilWarning } from "@/components/outside-pencils/outside-pencil-warning";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Pencil } from "@dailies/api/types.gen";
-import { getActionLabels, isPencilActive, usePrimaryAction } from "@dailies/client/pencils/actions";
+import {
+  getActionLabels,
+  getActionPath,
+  isPencilActive,
+  usePrimaryAction,
+} from "@dailies/client/pencils/actions";
 import { useAcceptPencil, useEndPencil } from "@dailies/client/pencils/mutations";
+
+// Loaded on first use, which keeps the offer form out of the crew home's bundle.
+const OfferDialog = lazy(async () => ({ default: (await import("./offer-dialog")).OfferDialog }));
 
 function EndPencilButton({ pencil }: { pencil: Pencil }) {
   const { label, confirmation, mutation } = useEndPencil(pencil);
@@ -22,6 +30,7 @@ function EndPencilButton({ pencil }: { pencil: Pencil }) {
 export function PencilActions({ pencil, children }: { pencil: Pencil; children?: ReactNode }) {
   const action = usePrimaryAction(pencil);
   const labels = getActionLabels(pencil);
+  const path = action && getActionPath(pencil, action);
   const accept = useAcceptPencil(pencil);
   return (
     <div className="flex flex-wrap gap-2 empty:hidden">
@@ -38,38 +47,27 @@ export function PencilActions({ pencil, children }: { pencil: Pencil; children?:
           {labels.accept}
         </Button>
       )}
-      {action === "pay" && (
+      {action && path && (
         <ButtonLink
-          variant="primary"
+          to={path}
+          variant={action === "pay" ? "primary" : "secondary"}
           className="grow-3"
-          to="/pencils/$id/pay"
-          params={{ id: pencil.id }}
         >
-          {labels.pay}
-        </ButtonLink>
-      )}
-      {action === "viewBooking" && pencil.bookingId && (
-        <ButtonLink className="grow" to="/bookings/$id" params={{ id: pencil.bookingId }}>
-          {labels.viewBooking}
-        </ButtonLink>
-      )}
-      {action === "viewReplacement" && pencil.replacedById && (
-        <ButtonLink className="grow" to="/pencils/$id" params={{ id: pencil.replacedById }}>
-          {labels.viewReplacement}
+          {labels[action]}
         </ButtonLink>
       )}
       {action === "reoffer" && (
         <StepButton pencil={pencil} step="reoffer" variant="secondary" label={labels.reoffer} />
       )}
       {action === "offerAgain" && (
-        <ButtonLink
-          className="grow"
-          to="/crew/$userId"
-          params={{ userId: pencil.crewUserId }}
-          search={{ jobId: pencil.jobId }}
-        >
-          {labels.offerAgain}
-        </ButtonLink>
+        <Suspense>
+          <OfferDialog
+            crew={pencil.crew}
+            jobId={pencil.jobId}
+            label={labels.offerAgain}
+            className="grow"
+          />
+        </Suspense>
       )}
     </div>
   );

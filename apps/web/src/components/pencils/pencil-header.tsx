@@ -3,6 +3,7 @@ import { IconCalendar, IconMapPin } from "@tabler/icons-react";
 import { ButtonLink } from "@/components/ui/button";
 import { Fact, PageHeader } from "@/components/ui/page-header";
 import type { Pencil } from "@dailies/api/types.gen";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { useToday } from "@dailies/client/time/hooks";
 import { summariseDates } from "@dailies/rules/date-format";
 
@@ -15,7 +16,7 @@ export function PencilHeader({ pencil, eyebrow }: { pencil: Pencil; eyebrow: str
       title={pencil.job.title}
       actions={
         <ButtonLink to="/jobs/$id" params={{ id: pencil.jobId }} size="sm">
-          View job
+          {JOB_LABELS.view}
         </ButtonLink>
       }
     >

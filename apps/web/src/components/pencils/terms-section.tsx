@@ -1,13 +1,14 @@
 import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import type { Pencil } from "@dailies/api/types.gen";
-import { listPencilTerms } from "@dailies/client/pencils/labels";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { listPencilTerms } from "@dailies/client/pencils/terms";
 import { useToday } from "@dailies/client/time/hooks";
 
 export function TermsSection({ pencil }: { pencil: Pencil }) {
   const terms = listPencilTerms(pencil, useToday());
   return (
-    <DetailSection title="The work">
+    <DetailSection title={PENCIL_LABELS.terms}>
       <Card>
         <dl className="space-y-3">
           {terms.map(({ label, value }) => (

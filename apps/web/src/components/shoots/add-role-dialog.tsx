@@ -7,7 +7,9 @@ import { Button } from "@/components/ui/button";
 import { Dialog, DialogActions } from "@/components/ui/dialog";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { TextField } from "@/components/ui/text-field";
-import { ADD_ROLE_TEXT, SHOOT_FIELD_TEXT, useAddRoleForm } from "@dailies/client/shoots/shoot-form";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
+import { ADD_ROLE_TEXT, useAddRoleForm } from "@dailies/client/shoots/role-form";
+import { SHOOT_FIELD_TEXT } from "@dailies/client/shoots/shoot-form";
 
 function AddRoleForm({ shootId, onSuccess }: { shootId: string; onSuccess: () => void }) {
   const form = useAddRoleForm(shootId, onSuccess);
@@ -30,7 +32,7 @@ function AddRoleForm({ shootId, onSuccess }: { shootId: string; onSuccess: () =>
       </div>
       <FormError form={form} />
       <DialogActions>
-        <SubmitButton form={form}>Add role</SubmitButton>
+        <SubmitButton form={form}>{SHOOT_LABELS.addRole}</SubmitButton>
       </DialogActions>
     </Form>
   );
@@ -45,7 +47,7 @@ export function AddRoleDialog({ shootId }: { shootId: string }) {
       {...ADD_ROLE_TEXT}
       trigger={
         <Button size="sm" icon={IconPlus}>
-          Add role
+          {SHOOT_LABELS.addRole}
         </Button>
       }
     >

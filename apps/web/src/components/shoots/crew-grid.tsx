@@ -4,11 +4,9 @@ import type { GridRow } from "@dailies/client/shoots/grid";
 import { formatRoleTerms } from "@dailies/client/shoots/labels";
 import { getGradeName } from "@dailies/rules/roles";
 
+import { MAX_LABELLED_DATE_COUNT } from "./day-cells";
 import { GridFoot, GridHead } from "./grid-frame";
 import { CrewLineCells, OpenLineCells } from "./grid-lines";
-
-/** With more days than this, cells show only their icon. */
-const MAX_LABELLED_DATE_COUNT = 3;
 
 interface RoleRowsProps {
   row: GridRow;

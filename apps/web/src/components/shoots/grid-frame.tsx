@@ -1,10 +1,14 @@
-import { Checkbox } from "@/components/ui/checkbox";
 import { cn } from "@/lib/cn";
 import { groupDaysByMonth } from "@dailies/client/crew/availability";
+import { CREW_LABELS } from "@dailies/client/crew/labels";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import { countDayPlaces, type Grid } from "@dailies/client/shoots/grid";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { formatLongDay, formatShortDay } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
+
+import { GridCheckbox } from "./grid-checkbox";
 
 function MonthRow({ grid }: { grid: Grid }) {
   const groups = groupDaysByMonth(grid.dates.map((date) => ({ date })));
@@ -28,10 +32,10 @@ export function GridHead({ crewing: { grid, releases } }: { crewing: Crewing }) 
       <MonthRow grid={grid} />
       <tr className="text-muted *:eyebrow h-11">
         <th scope="col" className="bg-card sticky left-0 z-2 w-px pl-4 text-left">
-          Role
+          {ROLE_LABELS.role}
         </th>
         <th scope="col" className="w-px text-left">
-          Crew
+          {CREW_LABELS.crew}
         </th>
         {grid.dates.map((date) => (
           <th key={date} scope="col" title={formatLongDay(date)} className="px-0.5">
@@ -48,12 +52,10 @@ export function GridHead({ crewing: { grid, releases } }: { crewing: Crewing }) 
         </th>
         <td className="w-12">
           {grid.openPencils.length > 0 && (
-            <Checkbox
-              isLabelHidden
-              label="Select all pencils"
-              className="flex justify-center"
-              checked={releases.isAllSelected}
-              onCheckedChange={(isChecked) => releases.setAllSelected(isChecked)}
+            <GridCheckbox
+              label={SHOOT_LABELS.selectAll}
+              value={releases.isAllSelected}
+              onChange={releases.setAllSelected}
             />
           )}
         </td>

@@ -1,20 +1,23 @@
 import { IconUserPlus, IconX } from "@tabler/icons-react";
-import { Link, linkOptions } from "@tanstack/react-router";
+import { Link } from "@tanstack/react-router";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
-import { Checkbox } from "@/components/ui/checkbox";
 import { cn } from "@/lib/cn";
 import type { Pencil } from "@dailies/api/types.gen";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { CrewLine, GridRow } from "@dailies/client/shoots/grid";
 import { describeLineRank } from "@dailies/client/shoots/labels";
+import { getLineControls } from "@dailies/client/shoots/line-controls";
 import { useCountdown } from "@dailies/client/time/hooks";
 import { HOUR_MS } from "@dailies/rules/dates";
 import { formatMoney } from "@dailies/rules/money";
 import { getGradeName } from "@dailies/rules/roles";
+import { countOnDate } from "@dailies/rules/shoots";
 
-import { GridCell } from "./grid-cell";
+import { DayCells } from "./day-cells";
+import { GridCheckbox } from "./grid-checkbox";
 
 const URGENT_EXPIRY_MS = 6 * HOUR_MS;
 
@@ -28,15 +31,6 @@ function Expiry({ pencil }: { pencil: Pencil }) {
   );
 }
 
-function getLineLink({ pencil, crew, state }: CrewLine) {
-  // A new tab keeps the unsent choices on this page.
-  if (!pencil)
-    return linkOptions({ to: "/crew/$userId", params: { userId: crew.userId }, target: "_blank" });
-  if (state === "booked" && pencil.bookingId)
-    return linkOptions({ to: "/bookings/$id", params: { id: pencil.bookingId } });
-  return linkOptions({ to: "/pencils/$id", params: { id: pencil.id } });
-}
-
 interface LineProps {
   row: GridRow;
   crewing: Crewing;
@@ -44,9 +38,8 @@ interface LineProps {
 
 /** The cells of one person, which follow the role's heading cell. */
 export function CrewLineCells({ line, row, crewing }: LineProps & { line: CrewLine }) {
-  const { grid, offers, releases } = crewing;
   const { crew, state } = line;
-  const openPencil = state === "booked" ? null : line.pencil;
+  const { path, openPencil, alert, selection, draft } = getLineControls(line, row, crewing);
   return (
     <>
       <td className="py-1.5 pr-2">
@@ -58,23 +51,35 @@ export function CrewLineCells({ line, row, crewing }: LineProps & { line: CrewLi
             size="sm"
             className="max-sm:hidden"
           />
-          <Link {...getLineLink(line)} className="group/link min-w-0 py-0.5">
+          {/* A new tab keeps the unsent choices on this page. */}
+          <Link to={path} target={draft && "_blank"} className="group/link min-w-0 py-0.5">
             <span className="block truncate font-medium underline-offset-4 group-hover/link:underline">
               {crew.displayName}
             </span>
             <span className="text-muted block text-xs first-letter:uppercase">
               {describeLineRank(line, row)}
             </span>
+            {alert && <span className="text-primary block text-xs font-medium">{alert}</span>}
           </Link>
         </div>
       </td>
-      {grid.dates.map((date) => (
-        <td key={date} className="px-0.5 py-1.5">
-          {line.dates.includes(date) && <GridCell state={state} />}
-        </td>
-      ))}
+      <DayCells
+        dates={crewing.grid.dates}
+        state={state}
+        getCount={(date) => countOnDate([line], date)}
+      />
       <td className="text-muted pl-3 text-right text-[0.8125rem] whitespace-nowrap">
         {openPencil && <Expiry pencil={openPencil} />}
+        {draft?.hasKit && (
+          <Button
+            size="sm"
+            aria-label={draft.kitLabel}
+            className="px-2.5 text-xs"
+            onClick={draft.editKit}
+          >
+            {draft.kitText}
+          </Button>
+        )}
       </td>
       <td
         className={cn(
@@ -86,21 +91,14 @@ export function CrewLineCells({ line, row, crewing }: LineProps & { line: CrewLi
       </td>
       <td>
         <div className="flex w-12 justify-center">
-          {openPencil && !openPencil.isCapturing && (
-            <Checkbox
-              isLabelHidden
-              label={`Select ${crew.displayName}`}
-              checked={releases.pencilIds.includes(openPencil.id)}
-              onCheckedChange={(isChecked) => releases.setSelected(openPencil.id, isChecked)}
-            />
-          )}
-          {state === "chosen" && (
+          {selection && <GridCheckbox {...selection} />}
+          {draft && (
             <Button
               variant="ghost"
               size="icon"
               icon={IconX}
-              aria-label={`Remove ${crew.displayName}`}
-              onClick={() => offers.removeDraft(row.role.id, crew.userId)}
+              aria-label={draft.removeLabel}
+              onClick={draft.removeDraft}
             />
           )}
         </div>
@@ -124,14 +122,14 @@ export function OpenLineCells({ row, crewing, onSelect }: LineProps & { onSelect
             aria-hidden
             className="border-input size-8 rounded-full border border-dashed p-1.75 max-sm:hidden"
           />
-          Find crew
+          {SCREEN_TITLES.findCrew}
         </button>
       </td>
-      {crewing.grid.dates.map((date) => (
-        <td key={date} className="px-0.5 py-1.5">
-          {row.openCounts.has(date) && <GridCell state="open" count={row.openCounts.get(date)} />}
-        </td>
-      ))}
+      <DayCells
+        dates={crewing.grid.dates}
+        state="open"
+        getCount={(date) => row.openCounts.get(date) ?? 0}
+      />
       <td colSpan={3} aria-label="No pencil" />
     </>
   );

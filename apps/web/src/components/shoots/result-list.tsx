@@ -1,7 +1,7 @@
 import { CardList } from "@/components/ui/card";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { PencilResult } from "@dailies/api/types.gen";
-import { listResultRows } from "@dailies/client/shoots/labels";
+import { listResultRows } from "@dailies/client/shoots/results";
 import { useToday } from "@dailies/client/time/hooks";
 
 export function ResultList({ results }: { results: PencilResult[] }) {

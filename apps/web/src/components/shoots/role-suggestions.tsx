@@ -7,6 +7,7 @@ import { VerifiedBadges } from "@/components/crew/verified-badges";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Notice } from "@/components/ui/notice";
 import { PagedList } from "@/components/ui/paged-list";
 import { Rating } from "@/components/ui/rating";
 import { StatusTag } from "@/components/ui/status-tag";
@@ -75,7 +76,7 @@ interface RoleSuggestionsProps {
 
 export function RoleSuggestions({ row, crewing, onClose }: RoleSuggestionsProps) {
   const { role } = row;
-  const { list, filters, setFilters, emptyText } = useRoleSuggestions(row, crewing);
+  const { list, filters, setFilters, notice, emptyText } = useRoleSuggestions(row, crewing);
   return (
     <>
       <div className="mb-3 flex items-start justify-between gap-2">
@@ -98,6 +99,7 @@ export function RoleSuggestions({ row, crewing, onClose }: RoleSuggestionsProps)
           onClick={onClose}
         />
       </div>
+      {notice && <Notice className="mb-3.5">{notice}</Notice>}
       <CrewFilterChips department={role.department} filters={filters} onChange={setFilters} />
       <PagedList
         list={list}

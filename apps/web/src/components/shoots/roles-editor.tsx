@@ -6,12 +6,12 @@ import { ComboboxField } from "@/components/ui/combobox";
 import { MoneyField, TextField } from "@/components/ui/text-field";
 import { cn } from "@/lib/cn";
 import { useMinimumRateHint } from "@dailies/client/rate-minimums/minimum-hint";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
 import { listGradeOptions } from "@dailies/client/roles/role-fields";
-import {
-  getRolesEditor,
-  type RoleEditorRow,
-  type ShootForm,
-} from "@dailies/client/shoots/shoot-form";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
+import { ADD_ROLE_TEXT } from "@dailies/client/shoots/role-form";
+import { getRolesEditor, type RoleEditorRow } from "@dailies/client/shoots/roles-editor";
+import { SHOOT_FIELD_TEXT, type ShootForm } from "@dailies/client/shoots/shoot-form";
 
 const COLUMN_CLASSES =
   "grid grid-cols-[4.5rem_1fr_2.75rem] items-start gap-x-3 border-b px-4.5 py-2 sm:grid-cols-[1fr_5rem_16rem_2.75rem]";
@@ -37,7 +37,12 @@ function RoleRow({ form, row }: { form: ShootForm; row: RoleEditorRow }) {
       </form.Field>
       <form.Field name={row.rateField}>
         {(field) => (
-          <MoneyField field={field} isLabelHidden label={row.rateLabel} placeholder="Day rate" />
+          <MoneyField
+            field={field}
+            isLabelHidden
+            label={row.rateLabel}
+            placeholder={ROLE_LABELS.dayRate}
+          />
         )}
       </form.Field>
       <Button
@@ -56,16 +61,16 @@ export function RolesEditor({ form }: { form: ShootForm }) {
   const editor = getRolesEditor(form);
   return (
     <fieldset className="min-w-0 lg:col-span-2">
-      <legend className="font-display mb-2 text-2xl">Roles</legend>
+      <legend className="font-display mb-2 text-2xl">{SHOOT_LABELS.roles}</legend>
       <Card className="p-0">
         {editor.rows.length > 0 && (
           <div
             aria-hidden
             className={cn(COLUMN_CLASSES, "eyebrow text-muted py-2.5 max-sm:hidden")}
           >
-            <span>Role</span>
-            <span>Places</span>
-            <span>Day rate</span>
+            <span>{ROLE_LABELS.role}</span>
+            <span>{SHOOT_FIELD_TEXT.places.label}</span>
+            <span>{ROLE_LABELS.dayRate}</span>
           </div>
         )}
         {editor.rows.map((row) => (
@@ -82,7 +87,7 @@ export function RolesEditor({ form }: { form: ShootForm }) {
                   handleChange: (grade) => editor.addRow(grade),
                 }}
                 isLabelHidden
-                label="Add a role"
+                label={ADD_ROLE_TEXT.title}
                 placeholder="Add a role: gaffer, focus puller…"
                 options={listGradeOptions("")}
                 className="w-full sm:w-96"

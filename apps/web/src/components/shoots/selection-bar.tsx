@@ -3,7 +3,9 @@ import { IconSend } from "@tabler/icons-react";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { RadioGroup } from "@/components/ui/radio-group";
-import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-form";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 
 const BAR_CLASSES =
@@ -22,14 +24,14 @@ export function SelectionBar({ crewing: { offers, releases } }: { crewing: Crewi
             </p>
           </div>
           <RadioGroup
-            aria-label="Hold for"
+            aria-label={PENCIL_LABELS.expiry}
             options={EXPIRY_OPTIONS}
             value={offers.expiresInHours}
             onValueChange={offers.setExpiresInHours}
             className="max-sm:w-full"
           />
           <Button variant="ghost" onClick={() => offers.setDrafts([])}>
-            Clear
+            {COMMON_LABELS.clear}
           </Button>
           <Button
             variant="primary"

@@ -14,25 +14,25 @@ import { Menu, MenuItem } from "@/components/ui/menu";
 import { saveFile } from "@/lib/save-file";
 import { useCostReportExport } from "@dailies/client/call-sheets/mutations";
 import type { Grid } from "@dailies/client/shoots/grid";
-import { formatPayLabel } from "@dailies/client/shoots/labels";
+import { formatPayLabel, SHOOT_LABELS } from "@dailies/client/shoots/labels";
 
 export function ShootActions({ id, grid }: { id: string; grid: Grid }) {
   const costReport = useCostReportExport(id, saveFile);
   return (
     <>
-      <Menu trigger={<Button size="icon" icon={IconDots} aria-label="Manage shoot" />}>
+      <Menu trigger={<Button size="icon" icon={IconDots} aria-label={SHOOT_LABELS.manage} />}>
         <MenuItem icon={IconEdit} render={<Link to="/shoots/$id/edit" params={{ id }} />}>
-          Edit shoot
+          {SHOOT_LABELS.edit}
         </MenuItem>
         <MenuItem icon={IconCopy} render={<Link to="/shoots/new" search={{ templateId: id }} />}>
-          Use again
+          {SHOOT_LABELS.reuse}
         </MenuItem>
         <MenuItem icon={IconDownload} onClick={() => costReport.mutate()}>
           Cost report (CSV)
         </MenuItem>
       </Menu>
       <ButtonLink to="/shoots/$id/move" params={{ id }} size="sm" icon={IconCalendarShare}>
-        Move dates
+        {SHOOT_LABELS.move}
       </ButtonLink>
       <ButtonLink to="/shoots/$id/call-sheets" params={{ id }} size="sm" icon={IconClipboardText}>
         Call sheets

@@ -1,22 +1,21 @@
-import { Link, linkOptions } from "@tanstack/react-router";
+import { Link } from "@tanstack/react-router";
 
 import { Avatar } from "@/components/ui/avatar";
 import { ButtonLink } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { PageHeader } from "@/components/ui/page-header";
 import { StatusTag } from "@/components/ui/status-tag";
-import { PAYMENT_RESULT_TONES, type ShootCheckoutSummary } from "@dailies/client/shoots/payment";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { PAYMENT_RESULT_TONES, type ShootCheckoutSummary } from "@dailies/client/shoots/checkout";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { getGradeName } from "@dailies/rules/roles";
 
-function PaymentItem({ booking, result }: ShootCheckoutSummary["rows"][number]) {
+function PaymentItem({ booking, result, path }: ShootCheckoutSummary["rows"][number]) {
   const { crew, job } = booking.pencil;
-  const link =
-    result.nextStep === "booking"
-      ? linkOptions({ to: "/bookings/$id", params: { id: booking.id } })
-      : linkOptions({ to: "/pencils/$id", params: { id: booking.pencilId } });
+
   return (
     <li>
-      <Link {...link} className="hover:bg-raised/50 flex flex-wrap items-center gap-3 px-4 py-2.5">
+      <Link to={path} className="hover:bg-raised/50 flex flex-wrap items-center gap-3 px-4 py-2.5">
         <Avatar id={crew.userId} name={crew.displayName} photoUrl={crew.photoUrl} size="sm" />
         <div className="min-w-0 grow basis-36">
           <p className="font-semibold">{crew.displayName}</p>
@@ -39,11 +38,11 @@ export function ShootCheckout({ summary }: { summary: ShootCheckoutSummary }) {
         params={params}
         variant={summary.canRetry ? "secondary" : "primary"}
       >
-        Back to shoot
+        {SHOOT_LABELS.back}
       </ButtonLink>
       {summary.canRetry && (
         <ButtonLink to="/shoots/$id/pay" params={params} variant="primary">
-          Try again
+          {COMMON_LABELS.tryAgain}
         </ButtonLink>
       )}
     </>

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { BackLink } from "@/components/ui/back-link";
 import { Fact, PageHeader } from "@/components/ui/page-header";
 import type { Shoot } from "@dailies/api/types.gen";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { listShootFacts, type ShootFactKind } from "@dailies/client/shoots/labels";
 import { useToday } from "@dailies/client/time/hooks";
 
@@ -19,7 +20,7 @@ export function ShootHeader({ shoot, actions }: { shoot: Shoot; actions?: ReactN
   return (
     <PageHeader
       title={shoot.name}
-      eyebrow={<BackLink to="/shoots">Shoots</BackLink>}
+      eyebrow={<BackLink to="/shoots">{SCREEN_TITLES.shoots}</BackLink>}
       actions={actions}
     >
       {facts.map(({ kind, text }) => (

@@ -10,11 +10,13 @@ import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { cn } from "@/lib/cn";
 import type { Shoot } from "@dailies/api/types.gen";
 import { useCrewing } from "@dailies/client/shoots/crewing";
-import { NO_ROLES, summariseResults } from "@dailies/client/shoots/labels";
+import { NO_ROLES, SHOOT_LABELS } from "@dailies/client/shoots/labels";
+import { summariseResults } from "@dailies/client/shoots/results";
 
 import { AddRoleDialog } from "./add-role-dialog";
 import { BookingsToCancel } from "./bookings-to-cancel";
 import { CrewGrid } from "./crew-grid";
+import { KitDialog } from "./kit-dialog";
 import { ResultList } from "./result-list";
 import { RoleSuggestions } from "./role-suggestions";
 import { SelectionBar } from "./selection-bar";
@@ -62,7 +64,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
                 isPending={bestMatches.choose.isPending}
                 onClick={() => bestMatches.choose.mutate()}
               >
-                Choose best matches
+                {SHOOT_LABELS.chooseBestMatches}
               </Button>
             )}
           </div>
@@ -89,6 +91,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
         )}
       </div>
       <SelectionBar crewing={crewing} />
+      <KitDialog editor={crewing.kitEditor} />
       <UnsavedChangesGuard form={{ hasUnsavedChanges: crewing.offers.drafts.length > 0 }} />
       {results && (
         <Dialog open onOpenChange={crewing.dismissResults} title={summariseResults(results)}>

@@ -12,6 +12,7 @@ import { PriceLines } from "@/components/ui/price-lines";
 import { cn } from "@/lib/cn";
 import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
 import { getErrorMessage } from "@dailies/client/http/api-error";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import {
   type HoldOption,
   NO_HOLDS,
@@ -62,7 +63,7 @@ export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: Book
   if (payment.groups.length === 0) {
     const action = (
       <ButtonLink to="/shoots/$id" params={{ id: shoot.id }}>
-        Back to shoot
+        {SHOOT_LABELS.back}
       </ButtonLink>
     );
     return <EmptyState icon={IconPencilOff} action={action} {...NO_HOLDS} />;

@@ -2,13 +2,15 @@ import type { ReactNode } from "react";
 
 import { cn } from "@/lib/cn";
 import type { Pencil } from "@dailies/api/types.gen";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { CREW_LABELS } from "@dailies/client/crew/labels";
 import type { Grid } from "@dailies/client/shoots/grid";
-import { summariseProgress } from "@dailies/client/shoots/labels";
+import { SHOOT_LABELS, summariseProgress } from "@dailies/client/shoots/labels";
 import { useCountdown, useNow } from "@dailies/client/time/hooks";
 import { formatInstant } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 
-import { CELL_STYLES } from "./grid-cell";
+import { CELL_STYLES } from "./cell-styles";
 
 interface FigureProps {
   label: string;
@@ -47,7 +49,7 @@ function Progress({ grid }: { grid: Grid }) {
     </span>
   );
   return (
-    <Figure label="Crew" value={value} className="max-lg:col-span-2">
+    <Figure label={CREW_LABELS.crew} value={value} className="max-lg:col-span-2">
       <ul className="flex flex-wrap gap-x-3.5 gap-y-1">
         {segments.map(({ state, label }) => {
           const { icon: StateIcon, className } = CELL_STYLES[state];
@@ -77,16 +79,24 @@ export function ShootSummary({ grid }: { grid: Grid }) {
   return (
     <dl className="rounded-card bg-line mb-4 grid grid-cols-2 gap-px overflow-hidden border lg:grid-cols-[2fr_1fr_1fr_1.35fr]">
       <Progress grid={grid} />
-      <Figure label="Committed" value={formatMoney(grid.committedPence)} className="text-booked">
+      <Figure
+        label={SHOOT_LABELS.committed}
+        value={formatMoney(grid.committedPence)}
+        className="text-booked"
+      >
         Paid, with commission
       </Figure>
-      <Figure label="Pencilled" value={formatMoney(grid.pencilledPence)} className="text-primary">
+      <Figure
+        label={SHOOT_LABELS.pencilled}
+        value={formatMoney(grid.pencilledPence)}
+        className="text-primary"
+      >
         If first choices are booked
       </Figure>
       {grid.nextToExpire ? (
         <NextExpiry pencil={grid.nextToExpire} />
       ) : (
-        <Figure label="Next expiry" value="None" className="max-lg:col-span-2">
+        <Figure label="Next expiry" value={COMMON_LABELS.none} className="max-lg:col-span-2">
           No open pencils
         </Figure>
       )}

@@ -13,6 +13,7 @@ import { PageHeader } from "@/components/ui/page-header";
 import { useMonthView } from "@dailies/client/calendar/month-view";
 import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
 import { getDiaryQuery, getDiaryTotalsQuery } from "@dailies/client/diary/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { formatMonth } from "@dailies/rules/date-format";
 import { getMonthEnd, type IsoDate } from "@dailies/rules/dates";
 import { toLondonDate } from "@dailies/rules/london-time";
@@ -50,8 +51,8 @@ function CalendarPage() {
   return (
     <div className="grid grid-cols-1 items-start gap-x-7 lg:grid-cols-[minmax(0,1fr)_24rem] lg:grid-rows-[auto_auto_1fr]">
       <PageHeader
-        title="Calendar"
-        eyebrow="Calendar"
+        title={SCREEN_TITLES.calendar}
+        eyebrow={SCREEN_TITLES.calendar}
         heading={formatMonth(view.month)}
         actions={<MonthStepper view={view} />}
       />

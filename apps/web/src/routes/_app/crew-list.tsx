@@ -17,6 +17,7 @@ import {
 } from "@dailies/client/crew-list/labels";
 import { getCrewListQuery } from "@dailies/client/crew-list/queries";
 import { usePagedList } from "@dailies/client/paging";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { formatRate } from "@dailies/rules/money";
 
 export const Route = createFileRoute("/_app/crew-list")({
@@ -56,12 +57,12 @@ function CrewListPage() {
   const list = usePagedList(getCrewListQuery(useClient()));
   const availabilityLink = (
     <ButtonLink to="/crew" search={{ isInCrewList: true }} variant="primary">
-      See who is free
+      {CREW_LIST_TEXT.availabilityLabel}
     </ButtonLink>
   );
   const searchLink = (
     <ButtonLink to="/crew" variant="primary">
-      Find crew
+      {SCREEN_TITLES.findCrew}
     </ButtonLink>
   );
   return (

@@ -9,7 +9,7 @@ import { getPendingReviewsQuery } from "@dailies/client/reviews/queries";
 // Each role downloads only its own home.
 const CrewHome = lazyRouteComponent(() => import("@/components/home/crew-home"), "CrewHome");
 const ProductionHome = lazyRouteComponent(
-  () => import("@/components/jobs/production-home"),
+  () => import("@/components/home/production-home"),
   "ProductionHome",
 );
 

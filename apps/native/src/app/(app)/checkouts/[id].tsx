@@ -8,7 +8,7 @@ import { Screen } from "@/components/ui/screen";
 import { useClient } from "@dailies/client/context";
 import { getCheckoutQuery } from "@dailies/client/payments/queries";
 import { findSolePaidBookingId } from "@dailies/client/payments/results";
-import { summariseShootCheckout } from "@dailies/client/shoots/payment";
+import { summariseShootCheckout } from "@dailies/client/shoots/checkout";
 import { useNow } from "@dailies/client/time/hooks";
 
 export default function CheckoutScreen() {

@@ -1,68 +1,62 @@
+import { WeekdaysField } from "@/components/day-blocks/weekdays-field";
 import { Checkbox } from "@/components/ui/checkbox";
-import { Chip, ChipGroup } from "@/components/ui/chip";
 import { DatesField } from "@/components/ui/date-picker";
-import { Field } from "@/components/ui/field";
 import { FormScreen } from "@/components/ui/form-screen";
 import { SegmentedField } from "@/components/ui/segmented";
 import { SelectField } from "@/components/ui/select";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useGoBack } from "@/hooks/use-go-back";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import {
-  BLOCK_DESCRIPTION,
   BLOCK_KIND_OPTIONS,
-  listWeekdayToggles,
+  BLOCK_LABELS,
   useBlockForm,
 } from "@dailies/client/day-blocks/block-form";
-import { getFieldError } from "@dailies/client/forms/field";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export default function BlockScreen() {
   const { toasts } = useDevice();
   const goBack = useGoBack();
   const { form, fromOptions, toOptions, declineConsent } = useBlockForm(() => {
-    toasts.showSuccess("Block saved");
+    toasts.showSuccess(BLOCK_LABELS.saved);
     goBack();
   });
   return (
     <FormScreen
-      eyebrow="Calendar"
-      title="Block days"
-      subtitle={BLOCK_DESCRIPTION}
+      eyebrow={SCREEN_TITLES.calendar}
+      title={DIARY_LABELS.blockDays}
+      subtitle={BLOCK_LABELS.description}
       form={form}
-      submitLabel="Save block"
+      submitLabel={BLOCK_LABELS.submit}
     >
       <form.Field name="kind">
-        {(field) => <SegmentedField field={field} label="When" options={BLOCK_KIND_OPTIONS} />}
+        {(field) => (
+          <SegmentedField field={field} label={BLOCK_LABELS.kind} options={BLOCK_KIND_OPTIONS} />
+        )}
       </form.Field>
       {form.values.kind === "dates" && (
         <form.Field name="dates">
-          {(field) => <DatesField field={field} label="Dates" />}
+          {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
         </form.Field>
       )}
       {form.values.kind === "weekly" && (
         <>
-          <form.Field name="weekdays">
+          <form.Field name="weekdays">{(field) => <WeekdaysField field={field} />}</form.Field>
+          <form.Field name="from">
             {(field) => (
-              <Field label="Weekdays" error={getFieldError(field)}>
-                <ChipGroup label="Weekdays">
-                  {listWeekdayToggles(field).map((toggle) => (
-                    <Chip key={toggle.label} {...toggle} />
-                  ))}
-                </ChipGroup>
-              </Field>
+              <SelectField field={field} label={BLOCK_LABELS.from} options={fromOptions} />
             )}
           </form.Field>
-          <form.Field name="from">
-            {(field) => <SelectField field={field} label="From" options={fromOptions} />}
-          </form.Field>
           <form.Field name="to">
-            {(field) => <SelectField field={field} label="Until" options={toOptions} />}
+            {(field) => <SelectField field={field} label={BLOCK_LABELS.to} options={toOptions} />}
           </form.Field>
         </>
       )}
       {declineConsent && <Checkbox {...declineConsent} />}
       <form.Field name="note">
-        {(field) => <TextField field={field} label="Private note" isOptional />}
+        {(field) => <TextField field={field} label={DIARY_LABELS.privateNote} isOptional />}
       </form.Field>
     </FormScreen>
   );

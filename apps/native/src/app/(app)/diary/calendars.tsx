@@ -10,18 +10,30 @@ import { LinkRow } from "@/components/ui/link-row";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import { NO_SOURCES, SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
+import {
+  IMPORT_TEXT,
+  NO_SOURCES,
+  SOURCES_DESCRIPTION,
+  SOURCES_TITLE,
+  SUBSCRIPTION_TEXT,
+} from "@dailies/client/calendar-sources/labels";
 import { useClient } from "@dailies/client/context";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
 import { getDiaryQuery } from "@dailies/client/diary/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export default function LinkedCalendarsScreen() {
   const query = useQuery(getDiaryQuery(useClient()));
   return (
-    <Screen eyebrow="Calendar" title="Linked calendars" subtitle={SOURCES_DESCRIPTION}>
+    <Screen
+      eyebrow={SCREEN_TITLES.calendar}
+      title={DIARY_LABELS.linkedCalendars}
+      subtitle={SOURCES_DESCRIPTION}
+    >
       <QueryBoundary query={query}>
         {({ sources, feedUrl }) => (
           <>
-            <Section title="Your busy days">
+            <Section title={SOURCES_TITLE}>
               {sources.map((source) => (
                 <SourceRow key={source.id} source={source} />
               ))}
@@ -31,8 +43,8 @@ export default function LinkedCalendarsScreen() {
                 href="/diary/phone-calendars"
                 title="Choose phone calendars"
               />
-              <LinkRow icon={IconLink} href="/diary/subscribe" title="Subscribe to a calendar" />
-              <LinkRow icon={IconUpload} href="/diary/import" title="Import a file" />
+              <LinkRow icon={IconLink} href="/diary/subscribe" title={SUBSCRIPTION_TEXT.title} />
+              <LinkRow icon={IconUpload} href="/diary/import" title={IMPORT_TEXT.title} />
             </Section>
             <FeedSection feedUrl={feedUrl} />
           </>

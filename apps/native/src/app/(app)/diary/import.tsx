@@ -8,8 +8,10 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { useDevice } from "@/device/device";
 import { useImportPreview } from "@dailies/client/calendar-sources/import-form";
-import { SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
+import { IMPORT_TEXT, SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { getFieldError } from "@dailies/client/forms/field";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 /** Android reports a downloaded file by the type that its server sent. */
 const CONTENT_TYPES = ["text/calendar", "application/ics", "application/octet-stream"];
@@ -25,13 +27,21 @@ export default function ImportScreen() {
       .then(fileField.handleChange, () => toasts.showError("That file couldn’t be opened."));
 
   return (
-    <Screen eyebrow="Calendar" title="Import a file" subtitle={SOURCES_DESCRIPTION}>
+    <Screen
+      eyebrow={SCREEN_TITLES.calendar}
+      title={IMPORT_TEXT.title}
+      subtitle={SOURCES_DESCRIPTION}
+    >
       <EmptyState
         icon={IconUpload}
-        title="Calendar file (.ics)"
+        title={IMPORT_TEXT.fileLabel}
         description="Export one from Google, Apple or Outlook. You check the days before they’re saved."
         action={
-          <Button label="Choose a file" isPending={uploadPercent !== null} onPress={chooseFile} />
+          <Button
+            label={COMMON_LABELS.chooseFile}
+            isPending={uploadPercent !== null}
+            onPress={chooseFile}
+          />
         }
       />
       {uploadPercent !== null && <UploadProgress percent={uploadPercent} />}

@@ -3,33 +3,41 @@ import { FormScreen } from "@/components/ui/form-screen";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useGoBack } from "@/hooks/use-go-back";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
 import {
-  OUTSIDE_PENCIL_DESCRIPTION,
-  OUTSIDE_PENCIL_NOTE_HINT,
+  OUTSIDE_PENCIL_LABELS,
   useOutsidePencilForm,
 } from "@dailies/client/outside-pencils/outside-pencil-form";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export default function OutsidePencilScreen() {
   const { toasts } = useDevice();
   const goBack = useGoBack();
   const form = useOutsidePencilForm(() => {
-    toasts.showSuccess("Outside pencil saved");
+    toasts.showSuccess(OUTSIDE_PENCIL_LABELS.saved);
     goBack();
   });
   return (
     <FormScreen
-      eyebrow="Calendar"
-      title="Outside pencil"
-      subtitle={OUTSIDE_PENCIL_DESCRIPTION}
+      eyebrow={SCREEN_TITLES.calendar}
+      title={OUTSIDE_PENCIL_LABELS.title}
+      subtitle={OUTSIDE_PENCIL_LABELS.description}
       form={form}
-      submitLabel="Save outside pencil"
+      submitLabel={OUTSIDE_PENCIL_LABELS.submit}
     >
       <form.Field name="note">
         {(field) => (
-          <TextField field={field} label="Private note" hint={OUTSIDE_PENCIL_NOTE_HINT} />
+          <TextField
+            field={field}
+            label={DIARY_LABELS.privateNote}
+            hint={OUTSIDE_PENCIL_LABELS.noteHint}
+          />
         )}
       </form.Field>
-      <form.Field name="dates">{(field) => <DatesField field={field} label="Dates" />}</form.Field>
+      <form.Field name="dates">
+        {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
+      </form.Field>
     </FormScreen>
   );
 }

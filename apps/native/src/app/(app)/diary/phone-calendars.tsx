@@ -9,6 +9,8 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { useDevice } from "@/device/device";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 function PermissionPrompt() {
   const { deviceCalendar } = useDevice();
@@ -23,7 +25,11 @@ function PermissionPrompt() {
         isDenied ? (
           <Button label="Open phone settings" onPress={() => Linking.openSettings()} />
         ) : (
-          <Button label="Continue" isPending={request.isPending} onPress={() => request.mutate()} />
+          <Button
+            label={COMMON_LABELS.continue}
+            isPending={request.isPending}
+            onPress={() => request.mutate()}
+          />
         )
       }
     />
@@ -34,7 +40,7 @@ export default function PhoneCalendarsScreen() {
   const query = useOtherCalendarsQuery();
   if (query.data?.length) return <DeviceCalendarsForm calendars={query.data} />;
   return (
-    <Screen eyebrow="Calendar" title="Phone calendars">
+    <Screen eyebrow={SCREEN_TITLES.calendar} title="Phone calendars">
       <QueryBoundary query={query}>
         {(calendars) =>
           calendars === null ? (

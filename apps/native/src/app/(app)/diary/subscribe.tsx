@@ -11,22 +11,24 @@ import {
   SUBSCRIPTION_TEXT,
 } from "@dailies/client/calendar-sources/labels";
 import { useSubscriptionForm } from "@dailies/client/calendar-sources/subscription-form";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export default function SubscribeScreen() {
   const form = useSubscriptionForm(useGoBack());
   return (
     <FormScreen
-      eyebrow="Calendar"
+      eyebrow={SCREEN_TITLES.calendar}
       title={SUBSCRIPTION_TEXT.title}
       subtitle={SOURCES_DESCRIPTION}
       form={form}
-      submitLabel="Subscribe"
+      submitLabel={SUBSCRIPTION_TEXT.submitLabel}
     >
       <form.Field name="url">
         {(field) => (
           <TextField
             field={field}
-            label="Calendar address"
+            label={SUBSCRIPTION_TEXT.urlLabel}
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}
@@ -34,7 +36,9 @@ export default function SubscribeScreen() {
         )}
       </form.Field>
       <form.Field name="name">
-        {(field) => <TextField field={field} label="Name" hint={SUBSCRIPTION_TEXT.nameHint} />}
+        {(field) => (
+          <TextField field={field} label={COMMON_LABELS.name} hint={SUBSCRIPTION_TEXT.nameHint} />
+        )}
       </form.Field>
       <form.Field name="includesFreeEvents">
         {(field) => <SwitchField field={field} {...FREE_EVENTS_OPTION} />}

@@ -4,12 +4,13 @@ import { useLocalSearchParams } from "expo-router";
 import { JobForm } from "@/components/jobs/job-form";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { useClient } from "@dailies/client/context";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { getJobQuery } from "@dailies/client/jobs/queries";
 
 function DuplicateJobForm({ templateId }: { templateId: string }) {
   const query = useQuery(getJobQuery(useClient(), templateId));
   return (
-    <QueryScreen title="Post a job" query={query}>
+    <QueryScreen title={JOB_LABELS.newTitle} query={query}>
       {(template) => <JobForm template={template} />}
     </QueryScreen>
   );

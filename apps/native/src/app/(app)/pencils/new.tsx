@@ -5,12 +5,13 @@ import { OfferForm } from "@/components/pencils/offer-form";
 import { OfferJobChooser } from "@/components/pencils/offer-job-chooser";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { useClient } from "@dailies/client/context";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { getOfferContextQuery } from "@dailies/client/pencils/offer-context";
 
 function OfferLoader({ jobId, userId }: { jobId: string; userId: string }) {
   const query = useQuery(getOfferContextQuery(useClient(), jobId, userId));
   return (
-    <QueryScreen title="Pencil" query={query}>
+    <QueryScreen title={PENCIL_LABELS.pencil} query={query}>
       {(context) => <OfferForm context={context} />}
     </QueryScreen>
   );

@@ -9,7 +9,13 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
-import { describeShoot, formatShootCounts, NO_SHOOTS } from "@dailies/client/shoots/labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import {
+  describeShoot,
+  formatShootCounts,
+  NO_SHOOTS,
+  SHOOT_LABELS,
+} from "@dailies/client/shoots/labels";
 import { getShootsQuery } from "@dailies/client/shoots/queries";
 import { useToday } from "@dailies/client/time/hooks";
 
@@ -18,7 +24,7 @@ export default function ShootsScreen() {
   const list = usePagedList(getShootsQuery(useClient()));
   return (
     <ListScreen
-      title="Shoots"
+      title={SCREEN_TITLES.shoots}
       list={list}
       getKey={(shoot) => shoot.id}
       renderItem={(shoot) => (
@@ -33,7 +39,7 @@ export default function ShootsScreen() {
       empty={<EmptyState icon={IconLayoutGrid} {...NO_SHOOTS} />}
       footer={
         <Button
-          label="New shoot"
+          label={SHOOT_LABELS.newShoot}
           role="link"
           icon={IconPlus}
           onPress={() => router.navigate("/shoots/new")}

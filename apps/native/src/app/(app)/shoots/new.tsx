@@ -7,16 +7,23 @@ import { DatesField } from "@/components/ui/date-picker";
 import { FormScreen } from "@/components/ui/form-screen";
 import { SwitchField } from "@/components/ui/switch";
 import type { Shoot } from "@dailies/api/types.gen";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { SHOOT_FIELD_TEXT, useNewShootForm } from "@dailies/client/shoots/shoot-form";
-
-const TITLE = "New shoot";
 
 function NewShootForm({ template }: { template?: Shoot }) {
   const { form, subtitle } = useNewShootForm(template, ({ id }) => router.replace(`/shoots/${id}`));
   return (
-    <FormScreen title={TITLE} subtitle={subtitle} form={form} submitLabel="Create shoot">
+    <FormScreen
+      title={SHOOT_LABELS.newShoot}
+      subtitle={subtitle}
+      form={form}
+      submitLabel={SHOOT_LABELS.create}
+    >
       <RequiredFields form={form} />
-      <form.Field name="dates">{(field) => <DatesField field={field} label="Dates" />}</form.Field>
+      <form.Field name="dates">
+        {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
+      </form.Field>
       <RolesEditor form={form} />
       <OptionalFields form={form} />
       <form.Field name="isUnlisted">
@@ -30,7 +37,7 @@ export default function NewShootScreen() {
   const { templateId } = useLocalSearchParams<{ templateId?: string }>();
   if (!templateId) return <NewShootForm />;
   return (
-    <ShootQueryScreen id={templateId} title={TITLE}>
+    <ShootQueryScreen id={templateId} title={SHOOT_LABELS.newShoot}>
       {(template) => <NewShootForm template={template} />}
     </ShootQueryScreen>
   );

@@ -8,7 +8,7 @@ import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
 import { getCheckoutQuery } from "@dailies/client/payments/queries";
 import { findSolePaidBookingId } from "@dailies/client/payments/results";
-import { summariseShootCheckout } from "@dailies/client/shoots/payment";
+import { summariseShootCheckout } from "@dailies/client/shoots/checkout";
 import { useNow } from "@dailies/client/time/hooks";
 
 export const Route = createFileRoute("/_app/checkouts/$id")({

@@ -6,12 +6,12 @@ import { CrewSearchControls } from "@/components/crew/crew-search-controls";
 import { PostJobLink } from "@/components/jobs/post-job-link";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
-import { useClient } from "@dailies/client/context";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { type CrewSearchFilters, parseCrewSearchFilters } from "@dailies/client/crew/filters";
 import { NO_CREW } from "@dailies/client/crew/labels";
 import { getCrewSearchQuery } from "@dailies/client/crew/queries";
-import { ApiError } from "@dailies/client/http/api-error";
-import { usePagedList } from "@dailies/client/paging";
+import { useCrewSearch } from "@dailies/client/crew/search";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/crew/")({
   staticData: { role: "production" },
@@ -27,22 +27,21 @@ export const Route = createFileRoute("/_app/crew/")({
 function CrewSearchPage() {
   const filters = Route.useLoaderDeps();
   const navigate = Route.useNavigate();
-  const list = usePagedList(getCrewSearchQuery(useClient(), filters));
+  const { list, postcodeError } = useCrewSearch(filters);
   const setFilters = (search: CrewSearchFilters) =>
     navigate({ search, replace: true, resetScroll: false });
-  const postcodeError = list.error instanceof ApiError ? list.error.fields.postcode : undefined;
+
   return (
     <>
-      <PageHeader title="Find crew" eyebrow="Search" />
+      <PageHeader title={SCREEN_TITLES.findCrew} eyebrow={COMMON_LABELS.search} />
       <CrewSearchControls filters={filters} onChange={setFilters} postcodeError={postcodeError} />
-      {postcodeError === undefined && (
-        <CrewResults
-          list={list}
-          filters={filters}
-          onChange={setFilters}
-          empty={<EmptyState icon={IconUsers} action={<PostJobLink />} {...NO_CREW} />}
-        />
-      )}
+
+      <CrewResults
+        list={list}
+        filters={filters}
+        onChange={setFilters}
+        empty={<EmptyState icon={IconUsers} action={<PostJobLink />} {...NO_CREW} />}
+      />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { createFileRoute } from "@tanstack/react-router";
+import { toast } from "sonner";
 
 import { WeekdaysField } from "@/components/day-blocks/weekdays-field";
 import { DiaryForm, DiaryPage } from "@/components/diary/diary-page";
@@ -8,11 +9,13 @@ import { RadioField } from "@/components/ui/radio-group";
 import { SelectField } from "@/components/ui/select";
 import { TextField } from "@/components/ui/text-field";
 import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import {
-  BLOCK_DESCRIPTION,
   BLOCK_KIND_OPTIONS,
+  BLOCK_LABELS,
   useBlockForm,
 } from "@dailies/client/day-blocks/block-form";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
 
 export const Route = createFileRoute("/_app/diary/block")({
   staticData: { role: "crew" },
@@ -24,18 +27,21 @@ export const Route = createFileRoute("/_app/diary/block")({
 
 function BlockPage() {
   const navigate = Route.useNavigate();
-  const { form, fromOptions, toOptions, declineConsent } = useBlockForm(({ dates }) =>
-    navigate({ to: "/calendar", search: { date: dates[0] } }),
-  );
+  const { form, fromOptions, toOptions, declineConsent } = useBlockForm(({ dates }) => {
+    toast.success(BLOCK_LABELS.saved);
+    return navigate({ to: "/calendar", search: { date: dates[0] } });
+  });
   return (
-    <DiaryPage title="Block days" description={BLOCK_DESCRIPTION}>
-      <DiaryForm form={form} submitLabel="Save block">
+    <DiaryPage title={DIARY_LABELS.blockDays} description={BLOCK_LABELS.description}>
+      <DiaryForm form={form} submitLabel={BLOCK_LABELS.submit}>
         <form.Field name="kind">
-          {(field) => <RadioField field={field} label="When" options={BLOCK_KIND_OPTIONS} />}
+          {(field) => (
+            <RadioField field={field} label={BLOCK_LABELS.kind} options={BLOCK_KIND_OPTIONS} />
+          )}
         </form.Field>
         {form.values.kind === "dates" && (
           <form.Field name="dates">
-            {(field) => <DatesField field={field} label="Dates" />}
+            {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
           </form.Field>
         )}
         {form.values.kind === "weekly" && (
@@ -43,16 +49,20 @@ function BlockPage() {
             <form.Field name="weekdays">{(field) => <WeekdaysField field={field} />}</form.Field>
             <div className="grid gap-5 sm:grid-cols-2">
               <form.Field name="from">
-                {(field) => <SelectField field={field} label="From" options={fromOptions} />}
+                {(field) => (
+                  <SelectField field={field} label={BLOCK_LABELS.from} options={fromOptions} />
+                )}
               </form.Field>
               <form.Field name="to">
-                {(field) => <SelectField field={field} label="Until" options={toOptions} />}
+                {(field) => (
+                  <SelectField field={field} label={BLOCK_LABELS.to} options={toOptions} />
+                )}
               </form.Field>
             </div>
           </>
         )}
         <form.Field name="note">
-          {(field) => <TextField field={field} label="Private note" isOptional />}
+          {(field) => <TextField field={field} label={DIARY_LABELS.privateNote} isOptional />}
         </form.Field>
         {declineConsent && (
           <Checkbox

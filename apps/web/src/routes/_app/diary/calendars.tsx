@@ -8,8 +8,15 @@ import { FeedSection } from "@/components/diary/feed-section";
 import { ButtonLink } from "@/components/ui/button";
 import { DetailSection } from "@/components/ui/detail-layout";
 import { EmptyState } from "@/components/ui/empty-state";
-import { NO_SOURCES, SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
+import {
+  IMPORT_TEXT,
+  NO_SOURCES,
+  SOURCES_DESCRIPTION,
+  SOURCES_TITLE,
+  SUBSCRIPTION_TEXT,
+} from "@dailies/client/calendar-sources/labels";
 import { useClient } from "@dailies/client/context";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
 import { getDiaryQuery } from "@dailies/client/diary/queries";
 
 export const Route = createFileRoute("/_app/diary/calendars")({
@@ -21,18 +28,18 @@ export const Route = createFileRoute("/_app/diary/calendars")({
 function LinkedCalendarsPage() {
   const { sources, feedUrl } = useSuspenseQuery(getDiaryQuery(useClient())).data;
   return (
-    <DiaryPage title="Linked calendars" description={SOURCES_DESCRIPTION}>
-      <DetailSection title="Your busy days">
+    <DiaryPage title={DIARY_LABELS.linkedCalendars} description={SOURCES_DESCRIPTION}>
+      <DetailSection title={SOURCES_TITLE}>
         {sources.map((source) => (
           <SourceRow key={source.id} source={source} />
         ))}
         {sources.length === 0 && <EmptyState icon={IconLink} {...NO_SOURCES} />}
         <div className="flex flex-wrap gap-2">
           <ButtonLink variant="primary" icon={IconLink} to="/diary/subscribe">
-            Subscribe to a calendar
+            {SUBSCRIPTION_TEXT.title}
           </ButtonLink>
           <ButtonLink icon={IconUpload} to="/diary/import">
-            Import a file
+            {IMPORT_TEXT.title}
           </ButtonLink>
         </div>
       </DetailSection>

@@ -5,7 +5,7 @@ import { DiaryPage } from "@/components/diary/diary-page";
 import { FileField } from "@/components/files/file-field";
 import { UploadProgress } from "@/components/files/upload-progress";
 import { useImportPreview } from "@dailies/client/calendar-sources/import-form";
-import { SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
+import { IMPORT_TEXT, SOURCES_DESCRIPTION } from "@dailies/client/calendar-sources/labels";
 
 export const Route = createFileRoute("/_app/diary/import")({
   staticData: { role: "crew" },
@@ -15,8 +15,8 @@ export const Route = createFileRoute("/_app/diary/import")({
 function ImportPage() {
   const { fileField, preview, uploadPercent } = useImportPreview();
   return (
-    <DiaryPage title="Import a file" description={SOURCES_DESCRIPTION}>
-      <FileField field={fileField} label="Calendar file (.ics)" accept=".ics,text/calendar" />
+    <DiaryPage title={IMPORT_TEXT.title} description={SOURCES_DESCRIPTION}>
+      <FileField field={fileField} label={IMPORT_TEXT.fileLabel} accept=".ics,text/calendar" />
       {uploadPercent !== null && <UploadProgress percent={uploadPercent} />}
       {preview && <ImportForm preview={preview} />}
     </DiaryPage>

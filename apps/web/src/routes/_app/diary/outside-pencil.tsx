@@ -1,11 +1,13 @@
 import { createFileRoute } from "@tanstack/react-router";
+import { toast } from "sonner";
 
 import { DiaryForm, DiaryPage } from "@/components/diary/diary-page";
 import { DatesField } from "@/components/ui/dates-field";
 import { TextField } from "@/components/ui/text-field";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
 import {
-  OUTSIDE_PENCIL_DESCRIPTION,
-  OUTSIDE_PENCIL_NOTE_HINT,
+  OUTSIDE_PENCIL_LABELS,
   useOutsidePencilForm,
 } from "@dailies/client/outside-pencils/outside-pencil-form";
 
@@ -16,19 +18,24 @@ export const Route = createFileRoute("/_app/diary/outside-pencil")({
 
 function OutsidePencilPage() {
   const navigate = Route.useNavigate();
-  const form = useOutsidePencilForm(({ dates }) =>
-    navigate({ to: "/calendar", search: { date: dates[0] } }),
-  );
+  const form = useOutsidePencilForm(({ dates }) => {
+    toast.success(OUTSIDE_PENCIL_LABELS.saved);
+    return navigate({ to: "/calendar", search: { date: dates[0] } });
+  });
   return (
-    <DiaryPage title="Outside pencil" description={OUTSIDE_PENCIL_DESCRIPTION}>
-      <DiaryForm form={form} submitLabel="Save outside pencil">
+    <DiaryPage title={OUTSIDE_PENCIL_LABELS.title} description={OUTSIDE_PENCIL_LABELS.description}>
+      <DiaryForm form={form} submitLabel={OUTSIDE_PENCIL_LABELS.submit}>
         <form.Field name="note">
           {(field) => (
-            <TextField field={field} label="Private note" hint={OUTSIDE_PENCIL_NOTE_HINT} />
+            <TextField
+              field={field}
+              label={DIARY_LABELS.privateNote}
+              hint={OUTSIDE_PENCIL_LABELS.noteHint}
+            />
           )}
         </form.Field>
         <form.Field name="dates">
-          {(field) => <DatesField field={field} label="Dates" />}
+          {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
         </form.Field>
       </DiaryForm>
     </DiaryPage>

@@ -11,6 +11,7 @@ import {
   SUBSCRIPTION_TEXT,
 } from "@dailies/client/calendar-sources/labels";
 import { useSubscriptionForm } from "@dailies/client/calendar-sources/subscription-form";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 export const Route = createFileRoute("/_app/diary/subscribe")({
   staticData: { role: "crew" },
@@ -22,17 +23,22 @@ function SubscribePage() {
   const form = useSubscriptionForm(() => navigate({ to: "/diary/calendars" }));
   return (
     <DiaryPage title={SUBSCRIPTION_TEXT.title} description={SOURCES_DESCRIPTION}>
-      <DiaryForm form={form} submitLabel="Subscribe">
+      <DiaryForm form={form} submitLabel={SUBSCRIPTION_TEXT.submitLabel}>
         <form.Field name="url">
           {(field) => (
-            <TextField field={field} label="Calendar address" type="url" autoComplete="off" />
+            <TextField
+              field={field}
+              label={SUBSCRIPTION_TEXT.urlLabel}
+              type="url"
+              autoComplete="off"
+            />
           )}
         </form.Field>
         <form.Field name="name">
           {(field) => (
             <TextField
               field={field}
-              label="Name"
+              label={COMMON_LABELS.name}
               hint={SUBSCRIPTION_TEXT.nameHint}
               autoComplete="off"
             />

@@ -11,7 +11,13 @@ import type { ShootSummary } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
-import { describeShoot, formatShootCounts, NO_SHOOTS } from "@dailies/client/shoots/labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import {
+  describeShoot,
+  formatShootCounts,
+  NO_SHOOTS,
+  SHOOT_LABELS,
+} from "@dailies/client/shoots/labels";
 import { getShootsQuery } from "@dailies/client/shoots/queries";
 import { useToday } from "@dailies/client/time/hooks";
 
@@ -39,7 +45,7 @@ function ShootRow({ shoot }: { shoot: ShootSummary }) {
         <p className="text-[0.8125rem]">{formatShootCounts(shoot)}</p>
       </Link>
       <ButtonLink to="/shoots/new" search={{ templateId: shoot.id }} size="sm">
-        Use again
+        {SHOOT_LABELS.reuse}
       </ButtonLink>
     </li>
   );
@@ -52,7 +58,7 @@ function ShootsPage() {
   return (
     <>
       <PageHeader
-        title="Shoots"
+        title={SCREEN_TITLES.shoots}
         eyebrow={company?.name}
         actions={list.items.length > 0 && newShootLink}
       />
@@ -61,7 +67,7 @@ function ShootsPage() {
         empty={<EmptyState icon={IconLayoutGrid} action={newShootLink} {...NO_SHOOTS} />}
       >
         {(shoots) => (
-          <CardList aria-label="Shoots">
+          <CardList aria-label={SCREEN_TITLES.shoots}>
             {shoots.map((shoot) => (
               <ShootRow key={shoot.id} shoot={shoot} />
             ))}

@@ -9,7 +9,10 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { SwitchField } from "@/components/ui/switch";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { getRateMinimumsQuery } from "@dailies/client/rate-minimums/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { getShootQuery, getShootsQuery } from "@dailies/client/shoots/queries";
 import { SHOOT_FIELD_TEXT, useNewShootForm } from "@dailies/client/shoots/shoot-form";
 import { parseTextParam } from "@dailies/client/url-params";
@@ -40,8 +43,8 @@ function NewShootPage() {
   return (
     <div className="mx-auto max-w-5xl">
       <PageHeader
-        title="New shoot"
-        eyebrow={<BackLink to="/shoots">Shoots</BackLink>}
+        title={SHOOT_LABELS.newShoot}
+        eyebrow={<BackLink to="/shoots">{SCREEN_TITLES.shoots}</BackLink>}
         actions={<TemplateSelect templateId={template?.id} />}
       >
         {subtitle}
@@ -54,13 +57,13 @@ function NewShootPage() {
           </form.Field>
         </div>
         <form.Field name="dates">
-          {(field) => <DatesField field={field} label="Dates" />}
+          {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
         </form.Field>
         <RolesEditor form={form} />
         <div className="flex flex-col gap-4">
           <FormError form={form} />
           <SubmitButton form={form} className="sm:min-w-36 sm:self-start">
-            Create shoot
+            {SHOOT_LABELS.create}
           </SubmitButton>
         </div>
       </Form>

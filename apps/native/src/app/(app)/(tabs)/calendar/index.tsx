@@ -13,12 +13,14 @@ import { Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useMonthView } from "@dailies/client/calendar/month-view";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { formatMonth } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 
 const LAYOUT_OPTIONS = [
   { value: "month", label: "Month" },
-  { value: "agenda", label: "Agenda" },
+  { value: "agenda", label: DIARY_LABELS.agenda },
 ];
 
 export default function CalendarScreen() {
@@ -26,27 +28,31 @@ export default function CalendarScreen() {
   const [layout, setLayout] = useState("month");
   const view = useMonthView(selectedDate, setSelectedDate);
 
+  const header = {
+    eyebrow: SCREEN_TITLES.calendar,
+    title: formatMonth(view.month),
+    action: <MonthStepper month={view.month} maxDate={view.maxDate} onChange={view.selectMonth} />,
+  };
+  const layoutControl = (
+    <Segmented label="View" options={LAYOUT_OPTIONS} value={layout} onChange={setLayout} />
+  );
+
+  if (layout === "agenda")
+    return (
+      <Agenda view={view} {...header}>
+        {layoutControl}
+      </Agenda>
+    );
+
   return (
-    <Screen
-      eyebrow="Calendar"
-      title={formatMonth(view.month)}
-      action={
-        <MonthStepper month={view.month} maxDate={view.maxDate} onChange={view.selectMonth} />
-      }
-    >
-      <Segmented label="View" options={LAYOUT_OPTIONS} value={layout} onChange={setLayout} />
-      {layout === "agenda" ? (
-        <Agenda view={view} />
-      ) : (
-        <>
-          <CalendarGrid view={view} />
-          <QueryBoundary query={view.query} skeleton={<SkeletonRows rowCount={1} />}>
-            {(calendar) =>
-              view.selectedDay && <DayDetails calendar={calendar} day={view.selectedDay} />
-            }
-          </QueryBoundary>
-        </>
-      )}
+    <Screen {...header}>
+      {layoutControl}
+      <CalendarGrid view={view} />
+      <QueryBoundary query={view.query} skeleton={<SkeletonRows rowCount={1} />}>
+        {(calendar) =>
+          view.selectedDay && <DayDetails calendar={calendar} day={view.selectedDay} />
+        }
+      </QueryBoundary>
       {!view.isCurrentMonth && (
         <Button
           variant="ghost"

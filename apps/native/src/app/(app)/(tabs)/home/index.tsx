@@ -1,5 +1,5 @@
 import { CrewHome } from "@/components/home/crew-home";
-import { ProductionHome } from "@/components/jobs/production-home";
+import { ProductionHome } from "@/components/home/production-home";
 import { SuspendedHome } from "@/components/suspensions/suspended-home";
 import { useOpenPendingLink } from "@/sessions/pending-link";
 import { useAccount } from "@dailies/client/accounts/queries";

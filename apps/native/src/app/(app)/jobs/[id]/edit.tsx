@@ -4,13 +4,14 @@ import { useLocalSearchParams } from "expo-router";
 import { JobForm } from "@/components/jobs/job-form";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { useClient } from "@dailies/client/context";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { getJobQuery } from "@dailies/client/jobs/queries";
 
 export default function EditJobScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getJobQuery(useClient(), id));
   return (
-    <QueryScreen title="Edit job" query={query}>
+    <QueryScreen title={JOB_LABELS.edit} query={query}>
       {(job) => <JobForm key={id} job={job} />}
     </QueryScreen>
   );

@@ -7,9 +7,10 @@ import { ProductionJob } from "@/components/jobs/production-job";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
+import { prefetchJobLists } from "@dailies/client/jobs/prefetch";
 import { getJobQuery } from "@dailies/client/jobs/queries";
-import { parseJobTab, prefetchJobTab } from "@dailies/client/jobs/tabs";
-import { getPencilsQuery } from "@dailies/client/pencils/queries";
+import { parseJobTab } from "@dailies/client/jobs/tabs";
 
 export default function JobScreen() {
   const client = useClient();
@@ -20,14 +21,11 @@ export default function JobScreen() {
 
   // The lists mount only after the job has loaded, so their requests start here.
   useEffect(() => {
-    void client.queryClient.prefetchInfiniteQuery(
-      getPencilsQuery(client, { jobId, openOnly: true }),
-    );
-    if (!isCrew) void prefetchJobTab(client, jobId, { tab });
+    void prefetchJobLists(client, jobId, { isCrew, tab });
   }, [client, isCrew, jobId, tab]);
 
   return (
-    <QueryScreen key={jobId} title="Job" query={query}>
+    <QueryScreen key={jobId} title={JOB_LABELS.job} query={query}>
       {(job) => (isCrew ? <CrewJob job={job} /> : <ProductionJob job={job} requestedTab={tab} />)}
     </QueryScreen>
   );

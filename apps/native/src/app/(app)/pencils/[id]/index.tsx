@@ -14,6 +14,7 @@ import type { PencilDetail } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { usePriceTable } from "@dailies/client/payments/price-lines";
 import { isPencilActive, usePrimaryAction } from "@dailies/client/pencils/actions";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { getPencilQuery } from "@dailies/client/pencils/queries";
 import { useToday } from "@dailies/client/time/hooks";
 import { summariseDates } from "@dailies/rules/date-format";
@@ -26,7 +27,7 @@ function PencilSections({ pencil }: { pencil: PencilDetail }) {
   const isOpen = isPencilOpen(pencil.status);
   return (
     <Screen
-      eyebrow="Pencil"
+      eyebrow={PENCIL_LABELS.pencil}
       title={pencil.job.title}
       subtitle={dates}
       footer={hasActions && <PencilActions pencil={pencil} />}
@@ -45,7 +46,7 @@ export default function PencilScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getPencilQuery(useClient(), id));
   return (
-    <QueryScreen title="Pencil" query={query}>
+    <QueryScreen title={PENCIL_LABELS.pencil} query={query}>
       {(pencil) => <PencilSections pencil={pencil} />}
     </QueryScreen>
   );

@@ -4,7 +4,9 @@ import { DayRateField } from "@/components/rate-minimums/day-rate-field";
 import { RoleFields } from "@/components/roles/role-fields";
 import { FormScreen } from "@/components/ui/form-screen";
 import { TextField } from "@/components/ui/text-field";
-import { ADD_ROLE_TEXT, SHOOT_FIELD_TEXT, useAddRoleForm } from "@dailies/client/shoots/shoot-form";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
+import { ADD_ROLE_TEXT, useAddRoleForm } from "@dailies/client/shoots/role-form";
+import { SHOOT_FIELD_TEXT } from "@dailies/client/shoots/shoot-form";
 
 export default function AddRoleScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -14,7 +16,7 @@ export default function AddRoleScreen() {
       title={ADD_ROLE_TEXT.title}
       subtitle={ADD_ROLE_TEXT.description}
       form={form}
-      submitLabel="Add role"
+      submitLabel={SHOOT_LABELS.addRole}
     >
       <form.Field name="department">
         {(department) => (

@@ -3,15 +3,25 @@ import { router, useLocalSearchParams } from "expo-router";
 import { OptionalFields, RequiredFields } from "@/components/shoots/details-fields";
 import { ShootQueryScreen } from "@/components/shoots/shoot-query-screen";
 import { FormScreen } from "@/components/ui/form-screen";
+import { useDevice } from "@/device/device";
 import type { Shoot } from "@dailies/api/types.gen";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { useEditShootForm } from "@dailies/client/shoots/shoot-form";
 
-const TITLE = "Edit shoot";
-
 function EditShootForm({ shoot }: { shoot: Shoot }) {
-  const { form, subtitle } = useEditShootForm(shoot, () => router.dismissTo(`/shoots/${shoot.id}`));
+  const { toasts } = useDevice();
+  const { form, subtitle } = useEditShootForm(shoot, () => {
+    toasts.showSuccess(SHOOT_LABELS.saved);
+    router.dismissTo(`/shoots/${shoot.id}`);
+  });
   return (
-    <FormScreen title={TITLE} subtitle={subtitle} form={form} submitLabel="Save changes">
+    <FormScreen
+      title={SHOOT_LABELS.edit}
+      subtitle={subtitle}
+      form={form}
+      submitLabel={COMMON_LABELS.saveChanges}
+    >
       <RequiredFields form={form} />
       <OptionalFields form={form} />
     </FormScreen>
@@ -21,7 +31,7 @@ function EditShootForm({ shoot }: { shoot: Shoot }) {
 export default function EditShootScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <ShootQueryScreen id={id} title={TITLE}>
+    <ShootQueryScreen id={id} title={SHOOT_LABELS.edit}>
       {(shoot) => <EditShootForm shoot={shoot} />}
     </ShootQueryScreen>
   );

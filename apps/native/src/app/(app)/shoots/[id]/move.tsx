@@ -2,56 +2,72 @@ import { router, useLocalSearchParams } from "expo-router";
 
 import { BookingsToCancel } from "@/components/shoots/bookings-to-cancel";
 import { MovePreview } from "@/components/shoots/move-preview";
-import { ResultList } from "@/components/shoots/result-list";
+import { ResultItem } from "@/components/shoots/result-item";
 import { ShootQueryScreen } from "@/components/shoots/shoot-query-screen";
 import { Button } from "@/components/ui/button";
 import { DatesField } from "@/components/ui/date-picker";
-import { FormScreen } from "@/components/ui/form-screen";
-import { Screen } from "@/components/ui/screen";
-import { Section } from "@/components/ui/section";
+import { ListScreen } from "@/components/ui/list-screen";
 import { SegmentedField } from "@/components/ui/segmented";
+import { SubmitButton } from "@/components/ui/submit-button";
 import type { Shoot } from "@dailies/api/types.gen";
-import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-form";
+import { toLoadedList } from "@dailies/client/paging";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { useMoveForm } from "@dailies/client/shoots/move-form";
+import { listResultRows } from "@dailies/client/shoots/results";
+import { useToday } from "@dailies/client/time/hooks";
 
 function MoveForm({ shoot }: { shoot: Shoot }) {
   const { form, preview, outcome, submitLabel, ...header } = useMoveForm(shoot);
+  const today = useToday();
+
   if (outcome) {
     const footer = (
       <Button
-        label="Back to shoot"
+        label={SHOOT_LABELS.back}
         role="link"
         onPress={() => router.dismissTo(`/shoots/${shoot.id}`)}
       />
     );
     return (
-      <Screen eyebrow={shoot.name} {...header} footer={footer}>
+      <ListScreen
+        eyebrow={shoot.name}
+        {...header}
+        footer={footer}
+        listTitle={outcome.results.length > 0 ? "Pencils" : undefined}
+        list={toLoadedList(listResultRows(outcome.results, today))}
+        getKey={(row) => row.key}
+        renderItem={(row) => <ResultItem row={row} />}
+      >
         <BookingsToCancel pencils={outcome.bookingsToCancel} />
-        {outcome.results.length > 0 && (
-          <Section title="Pencils">
-            <ResultList results={outcome.results} />
-          </Section>
-        )}
-      </Screen>
+      </ListScreen>
     );
   }
   return (
-    <FormScreen eyebrow={shoot.name} {...header} form={form} submitLabel={submitLabel}>
+    <MovePreview
+      query={preview}
+      eyebrow={shoot.name}
+      {...header}
+      footer={<SubmitButton form={form} label={submitLabel} />}
+    >
       <form.Field name="dates">
-        {(field) => <DatesField field={field} label="New dates" />}
+        {(field) => <DatesField field={field} label={SHOOT_LABELS.newDates} />}
       </form.Field>
-      <MovePreview query={preview} />
+
       <form.Field name="expiresInHours">
-        {(field) => <SegmentedField field={field} label="Hold for" options={EXPIRY_OPTIONS} />}
+        {(field) => (
+          <SegmentedField field={field} label={PENCIL_LABELS.expiry} options={EXPIRY_OPTIONS} />
+        )}
       </form.Field>
-    </FormScreen>
+    </MovePreview>
   );
 }
 
 export default function MoveShootScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <ShootQueryScreen id={id} title="Move dates">
+    <ShootQueryScreen id={id} title={SHOOT_LABELS.move}>
       {(shoot) => <MoveForm shoot={shoot} />}
     </ShootQueryScreen>
   );

@@ -7,9 +7,9 @@ import { loadRole } from "@/lib/session-hint";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import { type CrewFilters, parseCrewFilters } from "@dailies/client/crew/filters";
+import { prefetchJobLists } from "@dailies/client/jobs/prefetch";
 import { getJobQuery } from "@dailies/client/jobs/queries";
-import { type JobTab, parseJobTab, prefetchJobTab } from "@dailies/client/jobs/tabs";
-import { getPencilsQuery } from "@dailies/client/pencils/queries";
+import { type JobTab, parseJobTab } from "@dailies/client/jobs/tabs";
 
 export const Route = createFileRoute("/_app/jobs/$id/")({
   validateSearch: (search): CrewFilters & { tab?: JobTab } => ({
@@ -18,11 +18,11 @@ export const Route = createFileRoute("/_app/jobs/$id/")({
   }),
   loaderDeps: ({ search }) => ({ tab: search.tab, filters: parseCrewFilters(search) }),
   loader: async ({ context: { client }, params: { id: jobId }, deps }) => {
-    void client.queryClient.prefetchInfiniteQuery(
-      getPencilsQuery(client, { jobId, openOnly: true }),
-    );
-    if ((await loadRole(client)) === "production") void prefetchJobTab(client, jobId, deps);
+    const isCrew = (await loadRole(client)) === "crew";
+    const listRequest = prefetchJobLists(client, jobId, { isCrew, ...deps });
     await client.queryClient.ensureQueryData(getJobQuery(client, jobId));
+    // A crew member's pencils decide whether the application form is shown.
+    if (isCrew) await listRequest;
   },
   component: JobPage,
 });

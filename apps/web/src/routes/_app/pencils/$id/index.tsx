@@ -13,6 +13,7 @@ import { loadRole } from "@/lib/session-hint";
 import { useClient } from "@dailies/client/context";
 import { getDiaryQuery } from "@dailies/client/diary/queries";
 import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { getPencilQuery } from "@dailies/client/pencils/queries";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
@@ -33,7 +34,7 @@ function PencilPage() {
   const { data: pencil } = useSuspenseQuery(getPencilQuery(useClient(), id));
   return (
     <>
-      <PencilHeader pencil={pencil} eyebrow="Pencil" />
+      <PencilHeader pencil={pencil} eyebrow={PENCIL_LABELS.pencil} />
       <DetailLayout
         summary={
           <>

@@ -6,6 +6,8 @@ import { ShootLink } from "@/components/shoots/shoot-link";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { getShootQuery } from "@dailies/client/shoots/queries";
 import { useEditShootForm } from "@dailies/client/shoots/shoot-form";
 
@@ -20,19 +22,19 @@ function EditShootPage() {
   const shoot = Route.useLoaderData();
   const navigate = useNavigate();
   const { form, subtitle } = useEditShootForm(shoot, () => {
-    toast.success("Shoot saved");
+    toast.success(SHOOT_LABELS.saved);
     return navigate({ to: "/shoots/$id", params: { id: shoot.id }, replace: true });
   });
   return (
     <div className="mx-auto max-w-2xl">
-      <PageHeader title="Edit shoot" eyebrow={<ShootLink id={shoot.id} name={shoot.name} />}>
+      <PageHeader title={SHOOT_LABELS.edit} eyebrow={<ShootLink id={shoot.id} name={shoot.name} />}>
         {subtitle}
       </PageHeader>
       <Form form={form}>
         <DetailsFields form={form} />
         <FormError form={form} />
         <SubmitButton form={form} className="sm:self-start">
-          Save changes
+          {COMMON_LABELS.saveChanges}
         </SubmitButton>
       </Form>
       <UnsavedChangesGuard form={form} />

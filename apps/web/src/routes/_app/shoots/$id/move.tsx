@@ -11,7 +11,9 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { RadioField } from "@/components/ui/radio-group";
 import { useClient } from "@dailies/client/context";
-import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-form";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { useMoveForm } from "@dailies/client/shoots/move-form";
 import { getShootQuery } from "@dailies/client/shoots/queries";
 
@@ -39,7 +41,7 @@ function MoveShootPage() {
         <BookingsToCancel pencils={outcome.bookingsToCancel} />
         <ResultList results={outcome.results} />
         <ButtonLink to="/shoots/$id" params={{ id }} variant="primary">
-          Back to shoot
+          {SHOOT_LABELS.back}
         </ButtonLink>
       </div>
     );
@@ -52,14 +54,16 @@ function MoveShootPage() {
         className="gap-x-10 lg:grid lg:grid-cols-[24rem_minmax(0,1fr)] lg:grid-rows-[auto_1fr]"
       >
         <form.Field name="dates">
-          {(field) => <DatesField field={field} label="New dates" />}
+          {(field) => <DatesField field={field} label={SHOOT_LABELS.newDates} />}
         </form.Field>
         <div className="space-y-6 lg:row-span-2">
           <MovePreview query={preview} />
         </div>
         <div className="flex flex-col gap-4">
           <form.Field name="expiresInHours">
-            {(field) => <RadioField field={field} label="Hold for" options={EXPIRY_OPTIONS} />}
+            {(field) => (
+              <RadioField field={field} label={PENCIL_LABELS.expiry} options={EXPIRY_OPTIONS} />
+            )}
           </form.Field>
           <FormError form={form} />
           <SubmitButton form={form} size="lg">

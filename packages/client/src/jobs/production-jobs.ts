@@ -4,7 +4,7 @@ import type { JobStatus } from "@dailies/rules/jobs";
 
 import { useClient } from "../context";
 import { usePagedList } from "../paging";
-import { getFeedQuery, getJobsQuery } from "./queries";
+import { getJobsQuery } from "./queries";
 
 type StatusFilter = JobStatus | "all";
 
@@ -34,31 +34,4 @@ export function useProductionJobs() {
   const [status, setStatus] = useState<StatusFilter>("all");
   const list = usePagedList(getJobsQuery(useClient(), status === "all" ? undefined : status));
   return { status, setStatus, list, emptyText: NO_PRODUCTION_JOBS[status] };
-}
-
-export const CREW_JOB_VIEWS = [
-  { value: "matching", label: "Matching" },
-  { value: "applied", label: "Applied to" },
-] as const;
-
-type CrewJobView = (typeof CREW_JOB_VIEWS)[number]["value"];
-
-const NO_CREW_JOBS: Record<CrewJobView, { title: string; description: string }> = {
-  matching: {
-    title: "No matching jobs yet — widen your radius",
-    description: "Jobs in your department appear here as soon as they are posted.",
-  },
-  applied: {
-    title: "No applications yet",
-    description: "Apply to a matching job and follow it here.",
-  },
-};
-
-export function useCrewJobs(travelRadiusMiles: number) {
-  const client = useClient();
-  const [view, setView] = useState<CrewJobView>("matching");
-  const list = usePagedList(view === "matching" ? getFeedQuery(client) : getJobsQuery(client));
-  const heading =
-    view === "matching" ? `Jobs within ${travelRadiusMiles} miles` : "Jobs you applied to";
-  return { view, setView, list, heading, emptyText: NO_CREW_JOBS[view] };
 }

@@ -2,6 +2,8 @@ import IconLayoutGrid from "@tabler/icons-react-native/IconLayoutGrid";
 import IconMovie from "@tabler/icons-react-native/IconMovie";
 
 import { PushPrompt } from "@/components/alert-prefs/push-prompt";
+import { JobRow } from "@/components/jobs/job-row";
+import { PostJobButton } from "@/components/jobs/post-job-button";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
 import { ReviewPrompt } from "@/components/reviews/review-prompt";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -9,11 +11,9 @@ import { LinkRow } from "@/components/ui/link-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Segmented } from "@/components/ui/segmented";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { formatJobCounts, getJobStatusTag } from "@dailies/client/jobs/labels";
-import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/lists";
-
-import { JobRow } from "./job-row";
-import { PostJobButton } from "./post-job-button";
+import { formatJobCounts, getJobStatusTag, JOB_LABELS } from "@dailies/client/jobs/labels";
+import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/production-jobs";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export function ProductionHome() {
   const { company } = useAccount();
@@ -21,7 +21,7 @@ export function ProductionHome() {
   return (
     <ListScreen
       eyebrow={company?.name}
-      title="Jobs"
+      title={SCREEN_TITLES.jobs}
       action={<NotificationsButton />}
       list={list}
       getKey={(job) => job.id}
@@ -35,11 +35,16 @@ export function ProductionHome() {
       <LinkRow
         href="/shoots"
         icon={IconLayoutGrid}
-        title="Shoots"
+        title={SCREEN_TITLES.shoots}
         subtitle="Crew many roles at once"
       />
       <ReviewPrompt />
-      <Segmented label="Status" options={JOB_STATUS_FILTERS} value={status} onChange={setStatus} />
+      <Segmented
+        label={JOB_LABELS.statusFilter}
+        options={JOB_STATUS_FILTERS}
+        value={status}
+        onChange={setStatus}
+      />
     </ListScreen>
   );
 }

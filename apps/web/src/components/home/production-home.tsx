@@ -1,5 +1,7 @@
 import { IconMovie } from "@tabler/icons-react";
 
+import { JobRow } from "@/components/jobs/job-row";
+import { PostJobLink } from "@/components/jobs/post-job-link";
 import { ReviewPrompt } from "@/components/reviews/review-prompt";
 import { NewShootLink } from "@/components/shoots/new-shoot-link";
 import { CardList } from "@/components/ui/card";
@@ -8,11 +10,9 @@ import { PageHeader } from "@/components/ui/page-header";
 import { PagedList } from "@/components/ui/paged-list";
 import { Tabs } from "@/components/ui/tabs";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { formatJobCounts, getJobStatusTag } from "@dailies/client/jobs/labels";
-import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/lists";
-
-import { JobRow } from "./job-row";
-import { PostJobLink } from "./post-job-link";
+import { formatJobCounts, getJobStatusTag, JOB_LABELS } from "@dailies/client/jobs/labels";
+import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/production-jobs";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export function ProductionHome() {
   const { company } = useAccount();
@@ -20,7 +20,7 @@ export function ProductionHome() {
   return (
     <>
       <PageHeader
-        title="Jobs"
+        title={SCREEN_TITLES.jobs}
         eyebrow={company?.name}
         actions={
           <>
@@ -30,13 +30,18 @@ export function ProductionHome() {
         }
       />
       <ReviewPrompt className="mb-4" />
-      <Tabs aria-label="Status" tabs={JOB_STATUS_FILTERS} value={status} onValueChange={setStatus}>
+      <Tabs
+        aria-label={JOB_LABELS.statusFilter}
+        tabs={JOB_STATUS_FILTERS}
+        value={status}
+        onValueChange={setStatus}
+      >
         <PagedList
           list={list}
           empty={<EmptyState icon={IconMovie} action={<PostJobLink />} {...emptyText} />}
         >
           {(jobs) => (
-            <CardList aria-label="Jobs">
+            <CardList aria-label={SCREEN_TITLES.jobs}>
               {jobs.map((job) => (
                 <JobRow key={job.id} job={job} tag={getJobStatusTag(job.status)}>
                   {formatJobCounts(job)}

@@ -1,0 +1,43 @@
+import IconUserPlus from "@tabler/icons-react-native/IconUserPlus";
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { countOpenPlaces, type GridRow } from "@dailies/client/shoots/grid";
+import { formatRoleTerms } from "@dailies/client/shoots/labels";
+import { getGradeName } from "@dailies/rules/roles";
+
+export function RoleHeading({ row, onFindCrew }: { row: GridRow; onFindCrew: () => void }) {
+  const { role } = row;
+  const name = getGradeName(role.grade);
+  const openCount = countOpenPlaces(row);
+  const findLabel = openCount > 0 ? SCREEN_TITLES.findCrew : "Add backup";
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <Touchable
+        role="link"
+        className="min-h-11 flex-1 justify-center"
+        onPress={() => router.navigate(`/jobs/${role.id}`)}
+      >
+        <Text variant="strong">{name}</Text>
+        <Text variant="caption">
+          {formatRoleTerms(role)}
+          {openCount > 0 ? ` · ${openCount} open` : ""}
+        </Text>
+      </Touchable>
+      {role.status === "open" && (
+        <Button
+          label={findLabel}
+          aria-label={`${findLabel} for ${name}`}
+          variant={openCount > 0 ? "secondary" : "ghost"}
+          size="small"
+          icon={IconUserPlus}
+          onPress={onFindCrew}
+        />
+      )}
+    </View>
+  );
+}

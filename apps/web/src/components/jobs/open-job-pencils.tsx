@@ -1,0 +1,13 @@
+import { PencilCard } from "@/components/pencils/pencil-card";
+import { PagedList } from "@/components/ui/paged-list";
+import { ListSkeleton } from "@/components/ui/skeleton";
+import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
+
+export function OpenJobPencils({ jobId }: { jobId: string }) {
+  const list = useOpenJobPencils(jobId);
+  return (
+    <PagedList list={list} empty={null} skeleton={<ListSkeleton rowCount={1} />}>
+      {(pencils) => pencils.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />)}
+    </PagedList>
+  );
+}

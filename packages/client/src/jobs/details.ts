@@ -1,0 +1,62 @@
+import type { Job } from "@dailies/api/types.gen";
+import { formatDates, summariseDates } from "@dailies/rules/date-format";
+import { groupConsecutiveDates, type IsoDate, listDates } from "@dailies/rules/dates";
+import type { JobStatus } from "@dailies/rules/jobs";
+import { formatRate } from "@dailies/rules/money";
+import { getDepartmentName, getGradeName } from "@dailies/rules/roles";
+import { formatCount } from "@dailies/rules/text";
+
+import { ROLE_LABELS } from "../roles/labels";
+import { formatJobLocation, JOB_LABELS, listJobDates } from "./labels";
+
+/** Tells the production why nobody can be pencilled. */
+export const JOB_STATUS_NOTES: Record<Exclude<JobStatus, "open">, string> = {
+  draft: "This is a draft. Crew cannot see it, or be pencilled, until you publish it.",
+  filled: "Every place is booked. To book more crew, edit the job and add a place.",
+  cancelled: "This job was cancelled. Duplicate it to post it again.",
+};
+
+export const CANCEL_JOB_CONFIRMATION = {
+  title: "Cancel this job?",
+  description: "Its open pencils are released and its applicants are told. This cannot be undone.",
+  confirmLabel: JOB_LABELS.cancel,
+};
+
+export const NO_JOB_PENCILS = {
+  title: "No pencils yet",
+  description: "Pencil someone from Suggested or Applicants to hold their dates.",
+};
+
+export const SEE_SUGGESTED_LABEL = "See suggested crew";
+
+export type JobFactKind = "dates" | "callTime" | "location" | "rate" | "unlisted";
+
+/** Lists the short facts that follow a job's title. */
+export function listJobFacts(job: Job, today: IsoDate) {
+  const facts: { kind: JobFactKind; text: string | null }[] = [
+    { kind: "dates", text: summariseDates(listJobDates(job), today) },
+    { kind: "callTime", text: job.callTime && `${job.callTime} call` },
+    { kind: "location", text: formatJobLocation(job) },
+    { kind: "rate", text: `${formatRate(job.dayRatePence)} a day` },
+    { kind: "unlisted", text: job.isUnlisted ? "Unlisted" : null },
+  ];
+  return facts.filter(({ text }) => text !== null);
+}
+
+export function listJobDetails(job: Job, today: IsoDate) {
+  return [
+    { label: ROLE_LABELS.department, value: getDepartmentName(job.department) },
+    { label: ROLE_LABELS.grade, value: getGradeName(job.grade) },
+    toDatesDetail(listJobDates(job), today),
+    { label: "Postcode", value: job.postcode },
+    { label: "Places", value: String(job.places) },
+  ];
+}
+
+/** Returns a labelled value with one line for each run of `dates`. */
+export function toDatesDetail(dates: IsoDate[], today: IsoDate) {
+  const lines = groupConsecutiveDates(dates).map(({ from, to }) =>
+    formatDates(listDates(from, to), today),
+  );
+  return { label: formatCount(dates.length, "day"), value: lines.join("\n") };
+}

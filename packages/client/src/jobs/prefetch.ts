@@ -1,0 +1,28 @@
+import { getApplicantsQuery } from "../applications/queries";
+import type { Client } from "../client";
+import type { CrewFilters } from "../crew/filters";
+import { getSuggestedCrewQuery } from "../crew/queries";
+import { getPencilsQuery } from "../pencils/queries";
+import type { JobTab } from "./tabs";
+
+interface JobListOptions {
+  isCrew: boolean;
+  tab?: JobTab;
+  filters?: CrewFilters;
+}
+
+/** Starts the requests of a job screen's lists, so that they do not wait for the job itself. */
+export function prefetchJobLists(
+  client: Client,
+  jobId: string,
+  { isCrew, tab, filters = {} }: JobListOptions,
+): Promise<void> {
+  const { queryClient } = client;
+  if (isCrew || tab === "pencils")
+    return queryClient.prefetchInfiniteQuery(getPencilsQuery(client, { jobId }));
+
+  void queryClient.prefetchInfiniteQuery(getPencilsQuery(client, { jobId, openOnly: true }));
+  return tab === "applicants"
+    ? queryClient.prefetchInfiniteQuery(getApplicantsQuery(client, jobId))
+    : queryClient.prefetchInfiniteQuery(getSuggestedCrewQuery(client, jobId, filters));
+}
