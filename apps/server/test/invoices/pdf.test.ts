@@ -78,6 +78,22 @@ describe("a PDF", () => {
     expect(text).toContain("Total (GBP) −£800.00");
   });
 
+  test.each([
+    ["Vietnamese, Greek and Cyrillic", "Nguyễn Ελένη Иван"],
+    ["Chinese and Japanese", "王小明 張偉 髙橋さくら"],
+    ["Korean", "김민준"],
+    ["Arabic", "سعاد خالد"],
+    ["Hebrew", "דוד כהן"],
+    ["Armenian", "Արամ"],
+    ["emoji", "Take 🎬 Two"],
+  ])("draws a name in %s", async (_script, tradingName) => {
+    const crew = await createCrew(server, { tradingName });
+    const { booking } = await createPaidBooking(server, { crew });
+
+    // pdftotext omits missing glyphs, and derives the reading order from glyph positions.
+    expect(await readPdfText(crew, booking.invoices[0])).toContain(tradingName);
+  });
+
   test("has the same bytes after edits and a refund", async () => {
     const { crew, production, job, booking } = await createPaidBooking(server);
     const original = await requireSuccess<Buffer>(crew.get(booking.invoices[0].pdfUrl));

@@ -1,7 +1,8 @@
 import { buffer } from "node:stream/consumers";
 
+import { registerFonts } from "./fonts";
 import { drawRow, PAGE_MARGIN } from "./layout";
-import { COLORS, registerFonts } from "./text";
+import { COLORS } from "./text";
 
 const FOOTER_HEIGHT = 20;
 const ACCENT_BAR_HEIGHT = 6;
@@ -56,7 +57,7 @@ export async function renderPdf(
     info: { Title: options.title, Author: options.author, CreationDate: options.createdAt },
   });
   registerFonts(document);
-  document.lineGap(1.5);
+
   drawContent(document);
   decoratePages(document, options.footer);
   document.end();

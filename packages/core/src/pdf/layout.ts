@@ -1,4 +1,11 @@
-import { COLORS, drawText, measureTextHeight, type PdfText, type TextBox } from "./text";
+import {
+  COLORS,
+  drawText,
+  ensureSpace,
+  measureTextHeight,
+  type PdfText,
+  type TextBox,
+} from "./text";
 
 // Lengths are in points.
 export const PAGE_MARGIN = 50;
@@ -31,13 +38,6 @@ function measureRowHeight(document: PDFKit.PDFDocument, cells: Cell[]): number {
     ),
   );
   return Math.max(...heights);
-}
-
-/** Starts a new page unless `height` fits on the current one. Returns true if it started one. */
-function ensureSpace(document: PDFKit.PDFDocument, height: number): boolean {
-  if (document.y + height <= document.page.maxY()) return false;
-  document.addPage();
-  return true;
 }
 
 /** Draws a horizontal line from `startRatio` of the content's width to the right margin. */

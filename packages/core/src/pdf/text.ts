@@ -1,4 +1,4 @@
-import { createRequire } from "node:module";
+import { layOutParagraph, type TextRun } from "./typesetting";
 
 export const COLORS = {
   text: "#16181d",
@@ -7,25 +7,15 @@ export const COLORS = {
   accent: "#f7d046",
 };
 
-const FONT_SPECIFIERS = {
-  sans: "@expo-google-fonts/dm-sans/400Regular/DMSans_400Regular.ttf",
-  sansStrong: "@expo-google-fonts/dm-sans/600SemiBold/DMSans_600SemiBold.ttf",
-  serif: "@expo-google-fonts/dm-serif-display/400Regular/DMSerifDisplay_400Regular.ttf",
-  extended: "@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf",
-  extendedStrong: "@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf",
-};
-
+/** Sizes and line heights are in points. */
 const TEXT_STYLES = {
-  title: { font: "serif", size: 30, color: COLORS.text },
-  heading: { font: "sansStrong", size: 13, color: COLORS.text },
-  strong: { font: "sansStrong", size: 10, color: COLORS.text },
-  body: { font: "sans", size: 10, color: COLORS.text },
-  label: { font: "sansStrong", size: 7.5, color: COLORS.muted },
-  caption: { font: "sans", size: 8, color: COLORS.muted },
+  title: { variant: "display", size: 30, lineHeight: 42.5, color: COLORS.text },
+  heading: { variant: "strong", size: 13, lineHeight: 18.5, color: COLORS.text },
+  strong: { variant: "strong", size: 10, lineHeight: 14.5, color: COLORS.text },
+  body: { variant: "regular", size: 10, lineHeight: 14.5, color: COLORS.text },
+  label: { variant: "strong", size: 7.5, lineHeight: 11.25, color: COLORS.muted },
+  caption: { variant: "regular", size: 8, lineHeight: 12, color: COLORS.muted },
 } as const;
-
-/** Matches a character that the DM fonts lack, such as a Greek, Cyrillic or Vietnamese letter. */
-const EXTENDED_CHARACTER_PATTERN = /[^\s -ſ–—‘’“”•…€™−]/u;
 
 export interface PdfText {
   text: string;
@@ -38,28 +28,36 @@ export interface TextBox {
   align?: "left" | "right";
 }
 
-/** pdfkit reads a registered font's file on first use. */
-export function registerFonts(document: PDFKit.PDFDocument): void {
-  const { resolve } = createRequire(import.meta.url);
-  for (const [name, specifier] of Object.entries(FONT_SPECIFIERS)) {
-    document.registerFont(name, resolve(specifier));
-  }
+/** Splits `text` at its line breaks, and removes the characters for which fonts have no glyph. */
+function splitParagraphs(text: string): string[] {
+  if (text === "") return [];
+  return text
+    .normalize()
+    .split(/\r\n|[\r\n]/)
+    .map((paragraph) =>
+      paragraph.replace(/\s/g, " ").replace(/[\p{Bidi_Control}\u00ad\u200b]/gu, ""),
+    );
 }
 
-/** Selects the font, size and colour of `style`, and returns `text` in the form that is drawn. */
-function applyStyle(document: PDFKit.PDFDocument, { text, style = "body" }: PdfText): string {
-  const { font, size, color } = TEXT_STYLES[style];
-  // The fonts have no glyph for a tab or a carriage return.
-  const printableText = text
-    .normalize()
-    .replace(/\r\n?/g, "\n")
-    .replace(/[^\S\n]/g, " ");
-  const extendedFont = font === "sans" ? "extended" : "extendedStrong";
-  document
-    .font(EXTENDED_CHARACTER_PATTERN.test(printableText) ? extendedFont : font)
-    .fontSize(size)
-    .fillColor(color);
-  return printableText;
+function measureRuns(document: PDFKit.PDFDocument, runs: TextRun[]): number {
+  return runs.reduce((sum, { text, font }) => sum + document.font(font).widthOfString(text), 0);
+}
+
+/** Selects the font size of `style`, and returns the runs of each line. */
+function layOutText(
+  document: PDFKit.PDFDocument,
+  { text, style = "body" }: PdfText,
+  maxWidth: number,
+): TextRun[][] {
+  const { variant, size } = TEXT_STYLES[style];
+  document.fontSize(size);
+  return splitParagraphs(text).flatMap((paragraph) =>
+    layOutParagraph(paragraph, {
+      variant,
+      maxWidth,
+      measureRuns: (runs) => measureRuns(document, runs),
+    }),
+  );
 }
 
 export function measureTextHeight(
@@ -67,14 +65,32 @@ export function measureTextHeight(
   content: PdfText,
   width: number,
 ): number {
-  return document.heightOfString(applyStyle(document, content), { width });
+  return (
+    layOutText(document, content, width).length * TEXT_STYLES[content.style ?? "body"].lineHeight
+  );
+}
+
+/** Starts a new page unless `height` fits on the current one. Returns true if it started one. */
+export function ensureSpace(document: PDFKit.PDFDocument, height: number): boolean {
+  if (document.y + height <= document.page.maxY()) return false;
+  document.addPage();
+  return true;
 }
 
 /** Draws `content` at `document.y`, and moves `document.y` below it. */
-export function drawText(
-  document: PDFKit.PDFDocument,
-  content: PdfText,
-  { x, width, align }: TextBox,
-): void {
-  document.text(applyStyle(document, content), x, document.y, { width, align });
+export function drawText(document: PDFKit.PDFDocument, content: PdfText, box: TextBox): void {
+  const { size, lineHeight, color } = TEXT_STYLES[content.style ?? "body"];
+  for (const runs of layOutText(document, content, box.width)) {
+    ensureSpace(document, lineHeight);
+    const top = document.y;
+    let x = box.align === "right" ? box.x + box.width - measureRuns(document, runs) : box.x;
+    document.fillColor(color);
+    for (const run of runs) {
+      document
+        .font(run.font)
+        .text(run.text, x, top + size, { baseline: "alphabetic", lineBreak: false });
+      x += measureRuns(document, [run]);
+    }
+    document.y = top + lineHeight;
+  }
 }
