@@ -11,7 +11,7 @@ import {
 import { startTestServer, TEST_START_TIME } from "@dailies/test/server";
 import { createThread, sendMessages } from "@dailies/test/threads";
 
-import { readMatchingMail, registerDevice } from "./helpers";
+import { readMatchingMail, readPushTitles, registerDevice } from "./helpers";
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -27,7 +27,7 @@ describe("a pencil that expires at 09:00 on 16 February", () => {
   test("reminds each party once of its own next step", async () => {
     const { crew, production } = await createHeldPencil(server);
     await server.setClock("2027-02-16T06:02:00Z");
-    await server.setClock("2027-02-16T07:00:00Z");
+    await server.setClock("2027-02-16T08:00:00Z");
 
     expect(await readMatchingMail(server, crew, "expires soon")).toMatchObject([
       { text: expect.stringContaining("They have not confirmed yet.") },
@@ -94,6 +94,46 @@ describe("a paid booking", () => {
     const { crew } = await createPaidBooking(server);
     await server.setClock("2027-03-03T09:00:00Z");
     expect(await listNotifications(server, crew, "booking_reminder")).toEqual([]);
+  });
+});
+
+describe("during quiet hours", () => {
+  async function createEndedBooking() {
+    const { crew } = await createPaidBooking(server, { jobInput: { dates: ["2027-06-10"] } });
+    const token = await registerDevice(crew);
+    await server.setClock("2027-06-10T23:01:00Z");
+    return { crew, token };
+  }
+
+  test("a review prompt shows in the app, without mail or push", async () => {
+    const { crew, token } = await createEndedBooking();
+    await server.setClock("2027-06-11T06:50:00Z");
+
+    expect(await listNotifications(server, crew, "review_open")).toHaveLength(1);
+    expect(await readMatchingMail(server, crew, "How was")).toEqual([]);
+    expect(await readPushTitles(server, token)).toEqual([]);
+  });
+
+  test("a review prompt's mail and push are sent once, at 08:00 London time", async () => {
+    const { crew, token } = await createEndedBooking();
+    await server.setClock("2027-06-11T07:00:00Z");
+    await server.setClock("2027-06-11T07:10:00Z");
+
+    expect(await readMatchingMail(server, crew, "How was")).toHaveLength(1);
+    expect(await readPushTitles(server, token)).toEqual(["How was working with Northlight?"]);
+  });
+
+  test("a pencil that a person offers is mailed at once", async () => {
+    await server.setClock("2027-02-15T23:00:00Z", { runDueWork: false });
+    const { crew } = await createOfferedPencil(server);
+    expect(await readMatchingMail(server, crew, "has pencilled you")).toHaveLength(1);
+  });
+
+  test("an expiring pencil has had its reminder the evening before", async () => {
+    await server.setClock("2027-02-16T06:00:00Z", { runDueWork: false });
+    const { crew } = await createOfferedPencil(server);
+    await server.setClock("2027-02-16T21:00:00Z");
+    expect(await readMatchingMail(server, crew, "expires soon")).toHaveLength(1);
   });
 });
 

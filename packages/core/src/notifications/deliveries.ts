@@ -12,6 +12,7 @@ import {
   NOTIFICATION_KINDS,
   type NotificationType,
 } from "@dailies/rules/notifications";
+import { findQuietHoursEnd, ROUTINE_NOTIFICATION_TYPES } from "@dailies/rules/quiet-hours";
 
 import { splitIntoBatches } from "../batches";
 import type { Context } from "../context";
@@ -79,14 +80,19 @@ export async function dispatchNotification(
 ): Promise<void> {
   if (userIds.length === 0) return;
   const delivery = { notificationId: id, kind: NOTIFICATION_KINDS[type] };
-  await enqueueMail(tx, delivery, userIds);
-  await enqueuePush(tx, delivery, userIds);
+  const quietHoursEnd = ROUTINE_NOTIFICATION_TYPES.has(type) && findQuietHoursEnd(tx.clock.now());
+  if (quietHoursEnd) {
+    await updateMailState(tx.db, id, userIds, { mailDueAt: quietHoursEnd });
+  } else {
+    await enqueueMail(tx, delivery, userIds);
+    await enqueuePush(tx, delivery, userIds);
+  }
   for (const batch of splitIntoBatches(userIds, LIVE_EVENT_BATCH_SIZE)) {
     tx.liveEvents.emit(batch, "data:update", {});
   }
 }
 
-/** Enqueues the mail whose delay has ended. */
+/** Enqueues the mail whose delay has ended, and the push that waited with it. */
 export function enqueueDueMail(context: Context): Promise<void> {
   return runTransaction(context, async (tx) => {
     const dueMail = await claimDueMail(tx.db, tx.clock.now());
@@ -96,5 +102,9 @@ export function enqueueDueMail(context: Context): Promise<void> {
       userId,
     }));
     await tx.queue.enqueue(tx.db, NOTIFICATION_TASKS.mail, payloads);
+    for (const { id, type, userId } of dueMail) {
+      if (!ROUTINE_NOTIFICATION_TYPES.has(type)) continue;
+      await enqueuePush(tx, { notificationId: id, kind: NOTIFICATION_KINDS[type] }, [userId]);
+    }
   });
 }

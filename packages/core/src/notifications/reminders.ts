@@ -3,9 +3,10 @@ import {
   listDuePencilReminders,
 } from "@dailies/db/queries/notification-reminders";
 import type { PencilRow } from "@dailies/db/queries/pencils";
-import { addDays } from "@dailies/rules/dates";
+import { addDays, HOUR_MS } from "@dailies/rules/dates";
 import { toLondonInstant } from "@dailies/rules/london-time";
 import type { NotificationType } from "@dailies/rules/notifications";
+import { findQuietHoursEnd } from "@dailies/rules/quiet-hours";
 
 import { processIndependently } from "../batches";
 import type { Context } from "../context";
@@ -31,9 +32,20 @@ function sendReminders(context: Context, type: NotificationType, reminders: Remi
   );
 }
 
+/** From an hour before quiet hours, this also covers every pencil that expires during them. */
+function getLatestDueExpiry(now: Date): Date {
+  const quietHoursEnd = findQuietHoursEnd(new Date(now.getTime() + HOUR_MS));
+  const leadEndMs = now.getTime() + PENCIL_REMINDER_LEAD_HOURS * HOUR_MS;
+  return new Date(Math.max(leadEndMs, quietHoursEnd?.getTime() ?? 0));
+}
+
 export async function sendPencilReminders(context: Context): Promise<void> {
-  const { db, clock } = context;
-  const reminders = await listDuePencilReminders(db, clock.now(), PENCIL_REMINDER_LEAD_HOURS);
+  const now = context.clock.now();
+  const reminders = await listDuePencilReminders(context.db, {
+    now,
+    expiresBy: getLatestDueExpiry(now),
+    leadHours: PENCIL_REMINDER_LEAD_HOURS,
+  });
   await sendReminders(context, "pencil_expiring", reminders);
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, gt, gte, inArray, lt, lte, notExists, type SQL, sql } from "drizzle-orm";
 
-import { HOUR_MS, type IsoDate } from "@dailies/rules/dates";
+import { type IsoDate } from "@dailies/rules/dates";
 
 import type { Database } from "../client";
 import { bookings } from "../schema/bookings";
@@ -19,8 +19,11 @@ function isUnsent(db: Database, dedupeKey: SQL<string>) {
   );
 }
 
-/** Lists open pencils within `leadHours` of expiry, except those that were offered within it. */
-export function listDuePencilReminders(db: Database, now: Date, leadHours: number) {
+/** Lists open pencils that expire by `expiresBy` and were offered over `leadHours` before expiry. */
+export function listDuePencilReminders(
+  db: Database,
+  { now, expiresBy, leadHours }: { now: Date; expiresBy: Date; leadHours: number },
+) {
   const dedupeKey = sql<string>`concat_ws(':', 'pencil_expiring', ${pencils.id}, extract(epoch from ${pencils.expiresAt}))`;
   return db
     .select({ pencil: pencils, dedupeKey })
@@ -30,7 +33,7 @@ export function listDuePencilReminders(db: Database, now: Date, leadHours: numbe
         inArray(pencils.status, ["offered", "held"]),
         eq(pencils.isCapturing, false),
         gt(pencils.expiresAt, now),
-        lte(pencils.expiresAt, new Date(now.getTime() + leadHours * HOUR_MS)),
+        lte(pencils.expiresAt, expiresBy),
         sql`${pencils.expiresAt} - ${pencils.createdAt} > make_interval(hours => ${leadHours})`,
         isUnsent(db, dedupeKey),
       ),

@@ -30,7 +30,7 @@ export const notifications = pgTable(
     dedupeKey: text(),
     createdAt: instant().notNull(),
     readAt: instant(),
-    /** Set while the notification's mail is delayed. */
+    /** Set while the notification's mail is delayed. During quiet hours, its push waits too. */
     mailDueAt: instant(),
     mailedAt: instant(),
     pushedTokenIds: uuid().array(),
