@@ -18,6 +18,13 @@ afterAll(() => server.stop());
 beforeEach(() => server.setClock(TEST_START_TIME, { runDueWork: false }));
 
 describe("a pencil that expires at 09:00 on 16 February", () => {
+  test("gives its expiry as a date, since a mail can be read on a later day", async () => {
+    const { crew } = await createOfferedPencil(server);
+    expect(await readMatchingMail(server, crew, "has pencilled you")).toMatchObject([
+      { text: expect.stringContaining("expires on Tue 16 February at 09:0") },
+    ]);
+  });
+
   test("has no reminder until three hours before", async () => {
     const { crew } = await createOfferedPencil(server);
     await server.setClock("2027-02-16T05:58:00Z");
@@ -67,6 +74,16 @@ test("a pencil that is offered within three hours of its expiry has no reminder"
 });
 
 describe("a paid booking", () => {
+  test("tells each party its own side of the amount", async () => {
+    const { crew, production } = await createPaidBooking(server);
+    expect(await readMatchingMail(server, crew, "booked")).toMatchObject([
+      { text: expect.stringContaining("£800.00 paid") },
+    ]);
+    expect(await readMatchingMail(server, production, "booked")).toMatchObject([
+      { text: expect.stringContaining("£880.00 paid") },
+    ]);
+  });
+
   test("reminds each party once on the day before it starts", async () => {
     const { crew, production, booking } = await createPaidBooking(server, {
       jobInput: { callTime: "07:30" },

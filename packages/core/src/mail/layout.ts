@@ -25,6 +25,8 @@ const MONO = "'Geist Mono',Menlo,Consolas,monospace";
 
 const STYLES = {
   body: "margin:0;background:#ffffff",
+  // Mail clients show the first text of a mail beside its subject.
+  preview: "display:none",
   table: "width:100%;max-width:560px;table-layout:fixed",
   cell: `padding:32px 24px;font:16px/1.55 ${SANS};color:#14161a;overflow-wrap:break-word`,
   wordmark: `margin:0 0 32px;padding-bottom:16px;border-bottom:3px solid #fbcf44;font:24px/1 ${SERIF}`,
@@ -62,6 +64,7 @@ function renderHtml(content: MailContent, sender: string): string {
 <title>${escapeHtml(heading)}</title>
 </head>
 <body style="${STYLES.body}">
+${renderParagraph(paragraphs[0] ?? "", STYLES.preview)}
 <table role="presentation" align="center" cellspacing="0" style="${STYLES.table}">
 <tr><td style="${STYLES.cell}">
 ${renderParagraph("Dailies", STYLES.wordmark)}

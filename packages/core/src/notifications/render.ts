@@ -2,9 +2,10 @@ import type { Notification } from "@dailies/api/notifications";
 import type { NotificationView } from "@dailies/db/queries/notifications";
 import { summariseDates } from "@dailies/rules/date-format";
 import { toLondonDate } from "@dailies/rules/london-time";
-import { formatRate } from "@dailies/rules/money";
+import { formatMoney, formatRate } from "@dailies/rules/money";
 import type { NotificationType } from "@dailies/rules/notifications";
 import { getPencilStatus } from "@dailies/rules/pencils";
+import { calculatePayeePence } from "@dailies/rules/pricing";
 import { listCurrentDates } from "@dailies/rules/shoots";
 
 import type { NotificationContent, Template } from "./template";
@@ -43,6 +44,8 @@ export function renderNotification(
   now: Date,
 ): Notification & NotificationContent {
   const terms = view.pencil ?? (view.job && { ...view.job, dates: listCurrentDates(view.job) });
+  const isForCrew = view.userId === view.crewUserId;
+  const { price } = view;
   const content = TEMPLATES[view.type]({
     ...view,
     jobTitle: view.job?.title ?? "",
@@ -50,8 +53,9 @@ export function renderNotification(
     crewName: view.crewName ?? "",
     dates: terms ? summariseDates(terms.dates, toLondonDate(now)) : "",
     dayRate: terms ? formatRate(terms.dayRatePence) : "",
+    amount: price ? formatMoney(isForCrew ? calculatePayeePence(price) : price.totalPence) : "",
     pencilStatus: view.pencil && getPencilStatus(view.pencil, now),
-    isForCrew: view.userId === view.crewUserId,
+    isForCrew,
     now,
   });
   return { ...view, ...content, isRead: view.readAt !== null };

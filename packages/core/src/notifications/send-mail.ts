@@ -16,7 +16,7 @@ import type { NotificationContent } from "./template";
 function composeMail(
   settings: Settings,
   { notificationId, userId, kind }: MailDelivery,
-  { title, body, path, action = "Open in Dailies" }: NotificationContent,
+  { title, body, path, action }: NotificationContent,
 ): Omit<Mail, "to"> {
   const unsubscribeUrl = createUnsubscribeUrl(settings, { userId, kind });
   return {

@@ -9,6 +9,8 @@ export interface TemplateValues extends NotificationView {
   /** The pencil's dates and day rate or, without a pencil, the job's. */
   dates: string;
   dayRate: string;
+  /** What the booking pays a crew reader, or costs a production reader. */
+  amount: string;
   /** The status at `now`, with expiry applied. */
   pencilStatus: PencilStatus | null;
   isForCrew: boolean;
@@ -20,7 +22,7 @@ export interface NotificationContent {
   body: string;
   path: string;
   /** The label of the mail's button. */
-  action?: string;
+  action: string;
   /** True once later events have made the text wrong. Mail and push then drop it at delivery. */
   isStale?: boolean;
 }

@@ -109,6 +109,12 @@ function selectNotificationViews(db: Database) {
         isCapturing: pencils.isCapturing,
       },
       bookingStatus: bookings.status,
+      price: {
+        subtotalPence: bookings.subtotalPence,
+        vatPence: bookings.vatPence,
+        commissionPence: bookings.commissionPence,
+        totalPence: bookings.totalPence,
+      },
       cancellation: { status: cancellations.status, isAgreed: cancellations.isAgreed },
       message: { threadId: messages.threadId, text: messages.text },
       badge: {

@@ -14,6 +14,7 @@ function describeCall({
     return {
       body: `${jobTitle}. This call sheet no longer applies.`,
       path: `/bookings/${bookingId}`,
+      action: "View the booking",
       isStale: true,
     };
   }

@@ -41,8 +41,8 @@ export const cancellationTemplates = {
     ...describeBooking(
       values,
       values.isForCrew
-        ? "The payment has gone back to the production and the days are free again."
-        : "The full amount is on its way back to your card, and your credit notes are ready.",
+        ? `Your ${values.amount} has gone back to the production, and the days are free again.`
+        : `The full ${values.amount} is on its way back to your card, and your credit notes are ready.`,
     ),
     title: `Your booking with ${getCounterpartName(values)} is cancelled and refunded`,
   }),

@@ -11,6 +11,7 @@ export const colleagueTemplates = {
     title: "You have been removed from your company",
     body: "You no longer have access to its jobs, messages or invoices. You can set up your own company, or be invited to another.",
     path: "/company",
+    action: "Set up a company",
   }),
   ownership_transferred: () => ({
     title: "You are now your company’s owner",

@@ -33,11 +33,13 @@ export const jobTemplates = {
     title: "A job you applied for has been filled",
     body: `${companyName} has booked its crew for ${jobTitle}.`,
     path: `/jobs/${jobId}`,
+    action: "View the job",
   }),
   job_cancelled: ({ jobId, jobTitle, companyName }) => ({
     title: "A job you applied for has been cancelled",
     body: `${companyName} has cancelled ${jobTitle}.`,
     path: `/jobs/${jobId}`,
+    action: "View the job",
   }),
   job_moved: ({ jobId, job, jobTitle, companyName, dates }) => ({
     title: "A job you applied for has new dates",
@@ -63,5 +65,6 @@ export const jobTemplates = {
     title: "Your application was not taken forward",
     body: `${companyName} has declined your application for ${jobTitle}.`,
     path: `/jobs/${jobId}`,
+    action: "View the job",
   }),
 } satisfies Record<string, Template>;

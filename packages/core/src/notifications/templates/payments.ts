@@ -22,10 +22,11 @@ export const paymentTemplates = {
     crewName,
     jobTitle,
     dates,
+    amount,
     bookingStatus,
   }) => ({
     title: isForCrew ? `${companyName} has booked and paid you` : `${crewName} is booked`,
-    body: `${jobTitle} · ${dates}. You can now see each other’s contact details.`,
+    body: `${jobTitle} · ${dates} · ${amount} paid. The booking has their contact details and your ${isForCrew ? "invoice" : "invoices"}.`,
     path: `/bookings/${bookingId}`,
     action: "View the booking",
     isStale: bookingStatus === "refunded",

@@ -1,4 +1,5 @@
-import { formatDates, formatInstant } from "@dailies/rules/date-format";
+import { formatDates, formatDay } from "@dailies/rules/date-format";
+import { toLondonDate, toLondonTime } from "@dailies/rules/london-time";
 
 import type { Template, TemplateValues } from "../template";
 
@@ -13,15 +14,18 @@ function describeClash({ pencil, crewName, jobTitle }: TemplateValues): string {
 }
 
 /** Gives an open pencil's deadline and the reader's next step, or how the pencil ended. */
-export function describeExpiry({ pencil, pencilStatus, isForCrew, now }: TemplateValues): string {
-  const expiry = pencil && formatInstant(pencil.expiresAt, now);
+export function describeExpiry({ pencil, pencilStatus, isForCrew }: TemplateValues): string {
+  // A mail can be read on a later day, so the date is never "today" or "tomorrow".
+  const expiry =
+    pencil &&
+    `on ${formatDay(toLondonDate(pencil.expiresAt))} at ${toLondonTime(pencil.expiresAt)}`;
   if (pencilStatus === "offered") {
     const nextStep = isForCrew ? "Accept the hold or decline." : "They have not answered yet.";
-    return `It expires ${expiry}. ${nextStep}`;
+    return `The pencil expires ${expiry}. ${nextStep}`;
   }
   if (pencilStatus === "held") {
     const nextStep = isForCrew ? "They have not confirmed yet." : "Confirm and pay to book them.";
-    return `It expires ${expiry}. ${nextStep}`;
+    return `The pencil expires ${expiry}. ${nextStep}`;
   }
   return pencilStatus === "booked" ? "It has since been booked." : "It has since ended.";
 }
@@ -53,10 +57,12 @@ export const pencilTemplates = {
       ? `You are no longer pencilled for ${values.jobTitle} on ${values.dates}.`
       : describeClash(values),
     path: `/pencils/${values.pencilId}`,
+    action: "View the pencil",
   }),
   pencil_expired: ({ pencilId, isForCrew, companyName, crewName, jobTitle, dates }) => ({
     title: `Your pencil ${isForCrew ? `from ${companyName}` : `on ${crewName}`} has expired`,
-    body: `${jobTitle} · ${dates} is no longer pencilled.`,
+    body: `${jobTitle} · ${dates}. ${isForCrew ? "You no longer need to hold these days." : "You can offer it again if they are still free."}`,
     path: `/pencils/${pencilId}`,
+    action: "View the pencil",
   }),
 } satisfies Record<string, Template>;
