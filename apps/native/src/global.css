@@ -2,6 +2,8 @@
 @import "uniwind";
 @import "@dailies/theme/tokens.css";
 
+@source "../../../packages/theme/src";
+
 @theme static {
   /* expo-font registers each weight as its own family, so weight utilities are disabled. */
   --font-weight-*: initial;

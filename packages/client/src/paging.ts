@@ -74,3 +74,8 @@ export function toLoadedList<Item>(items: Item[]): PagedList<Item> {
     retry: () => {},
   };
 }
+
+/** True once `list` has loaded without error and has no items. */
+export function isListEmpty(list: PagedList<unknown>): boolean {
+  return list.items.length === 0 && !list.isPending && !list.error;
+}

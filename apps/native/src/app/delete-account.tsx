@@ -15,6 +15,7 @@ import { Text } from "@/components/ui/text";
 import { useSession } from "@/sessions/session";
 import type { DeletionPreview } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useClient } from "@dailies/client/context";
 import {
   DELETION_CONFIRMATION,
@@ -50,7 +51,7 @@ function DeletionDetails({ preview }: { preview: DeletionPreview }) {
           <Text>{blocker.message}</Text>
           <Button
             role="link"
-            label="View booking"
+            label={BOOKING_LABELS.view}
             variant="secondary"
             size="small"
             onPress={() => router.push(`/bookings/${blocker.bookingId}`)}

@@ -4,6 +4,8 @@
 @import "@fontsource-variable/geist-mono";
 @import "@fontsource/dm-serif-display";
 
+@source "../../../../packages/theme/src";
+
 @theme {
   --font-sans: "DM Sans Variable", system-ui, sans-serif;
   --font-display: "DM Serif Display", Georgia, serif;

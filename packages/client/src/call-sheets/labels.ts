@@ -1,6 +1,19 @@
-import type { CallSheet, CallSheetDay, CrewCallSheet } from "@dailies/api/types.gen";
+import type { CallSheet, CallSheetDay, CrewCall, CrewCallSheet } from "@dailies/api/types.gen";
 import { CALL_STATUS_LABELS, type CallStatus } from "@dailies/rules/call-sheets";
 import { formatDay, formatInstant } from "@dailies/rules/date-format";
+import { getGradeName } from "@dailies/rules/roles";
+
+export const CALL_SHEET_LABELS = {
+  callSheet: "Call sheet",
+  callSheets: "Call sheets",
+  bookCrew: "Book crew",
+  calls: "Crew and call times",
+  confirm: "Confirm call sheet",
+  costReport: "Cost report (CSV)",
+  ownCall: "Your call",
+  remind: "Remind unconfirmed crew",
+  viewPdf: "View PDF",
+};
 
 export const CALL_SHEET_TEXT = {
   daysDescription:
@@ -68,4 +81,21 @@ export function describeCallConfirmation(
   if (status === "confirmed") return "You’ve confirmed. We’ll tell you if anything changes.";
   const verb = revision > 1 ? "Changed" : "Sent";
   return `${verb} ${formatInstant(new Date(sentAt), now)}. Confirm so that ${companyName} knows you’ve read it.`;
+}
+
+/** `name` is the shoot's for a production, and the company's for crew. */
+export function formatCallSheetEyebrow(name: string): string {
+  return `${CALL_SHEET_LABELS.callSheet} · ${name}`;
+}
+
+export function formatCallRole({ shootName, grade }: CrewCallSheet): string {
+  return `${shootName} · ${getGradeName(grade)}`;
+}
+
+export function getContactTitle(name: string): string {
+  return `Contact ${name}`;
+}
+
+export function getCallTimeField({ crew }: CrewCall) {
+  return { label: `Call time for ${crew.displayName}`, placeholder: "hh:mm" };
 }

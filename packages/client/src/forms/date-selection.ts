@@ -4,6 +4,8 @@ import { formatDates, formatDay } from "@dailies/rules/date-format";
 import { getDateBounds, type IsoDate, listDates, sortUniqueDates } from "@dailies/rules/dates";
 import { formatCount } from "@dailies/rules/text";
 
+export const DATE_SELECTION_MODE_LABEL = "How to pick";
+
 export const DATE_SELECTION_MODES = [
   { value: "single", label: "One by one" },
   { value: "range", label: "Range" },

@@ -3,6 +3,8 @@ import { getInvoicesQuery } from "../invoices/queries";
 import { getPendingReviewsQuery } from "../reviews/queries";
 import { getThreadsQuery } from "../threads/queries";
 
+export const INBOX_TABS_LABEL = "Inbox sections";
+
 export const INBOX_TABS = [
   {
     value: "messages",

@@ -6,6 +6,16 @@ import { formatMoney } from "@dailies/rules/money";
 import type { DownloadedFile } from "../http/read-file";
 import { useIsCrew } from "../pencils/parties";
 
+export const INVOICE_LABELS = {
+  invoices: "Invoices",
+  export: "Export",
+  exportCsv: "Export CSV",
+  firstDate: "First date",
+  lastDate: "Last date",
+  goToJobs: "Go to jobs",
+  viewAll: "View invoices",
+};
+
 export const EARNINGS_TEXT = {
   title: "Paid to you",
   empty: "Nothing yet. Each paid booking is added up here by tax year.",

@@ -3,7 +3,9 @@ import { formatInstant } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 import { PAYMENT_FAILURE_MESSAGES } from "@dailies/rules/payments";
 
-import { CAPTURING_LABEL } from "../pencils/labels";
+import { BOOKING_LABELS } from "../bookings/labels";
+import { COMMON_LABELS } from "../common-labels";
+import { CAPTURING_LABEL, PENCIL_LABELS } from "../pencils/labels";
 
 export type CheckoutPayment = Checkout["payments"][number];
 
@@ -15,9 +17,9 @@ export interface PaymentResult {
 }
 
 export const NEXT_STEP_LABELS = {
-  booking: "View booking",
-  retry: "Try again",
-  pencil: "View pencil",
+  booking: BOOKING_LABELS.view,
+  retry: COMMON_LABELS.tryAgain,
+  pencil: PENCIL_LABELS.view,
 };
 
 export const UNPAYABLE_TITLE = "This pencil can’t be paid";

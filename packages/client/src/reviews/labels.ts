@@ -1,10 +1,23 @@
-import type { BookingDetail, PendingReview, Review } from "@dailies/api/types.gen";
-import { formatDay, formatMonth, summariseDates } from "@dailies/rules/date-format";
+import type { PendingReview, Review } from "@dailies/api/types.gen";
+import { formatMonth, summariseDates } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { toLondonDate } from "@dailies/rules/london-time";
 import { MAX_STARS } from "@dailies/rules/reviews";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatCount } from "@dailies/rules/text";
+
+export const REVIEW_LABELS = {
+  review: "Review",
+  reviews: "Reviews",
+  byCrew: "Reviews by crew",
+  company: "Production",
+  post: "Post review",
+  read: "Read reviews",
+  stars: "Rating",
+  text: "Your review",
+  views: "Reviews to show",
+  write: "Write a review",
+};
 
 export const STAR_OPTIONS = Array.from({ length: MAX_STARS }, (_, index) => ({
   value: index + 1,
@@ -52,29 +65,9 @@ export function describeReview({ jobTitle, grade, createdAt }: Review): string {
   return `${jobTitle ?? getGradeName(grade)} · ${formatMonth(toLondonDate(new Date(createdAt)))}`;
 }
 
-export function describePendingReview({ jobTitle, dates }: PendingReview, today: IsoDate): string {
-  return `${jobTitle} · ${summariseDates(dates, today)}`;
-}
-
-/** Returns why the booking cannot be reviewed now, or null if it can be or has been. */
-export function findReviewNotice(
-  { status, reviews }: BookingDetail,
+export function describePendingReview(
+  { jobTitle, dates }: Pick<PendingReview, "jobTitle" | "dates">,
   today: IsoDate,
-): string | null {
-  if (reviews.state === "upcoming") {
-    return `Reviews open on ${formatDay(reviews.opensOn, today)}, the day after this booking ends.`;
-  }
-  if (reviews.state !== "unavailable") return null;
-  if (status === "refunded") return "A refunded booking can’t be reviewed.";
-  return status === "paid"
-    ? "This booking can no longer be reviewed."
-    : "Only a paid booking can be reviewed.";
-}
-
-export function hasReviewSection({ reviews }: BookingDetail): boolean {
-  return reviews.state !== "unavailable" || reviews.received !== null;
-}
-
-export function listBookingReviews({ reviews }: BookingDetail): Review[] {
-  return [reviews.received, reviews.written].filter((review) => review !== null);
+): string {
+  return `${jobTitle} · ${summariseDates(dates, today)}`;
 }

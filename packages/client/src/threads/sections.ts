@@ -1,7 +1,10 @@
-import type { JobSummary, Pencil, ThreadDetail } from "@dailies/api/types.gen";
+import type { Pencil, ThreadDetail } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { isPencilOpen } from "@dailies/rules/pencils";
+
+import { useIsCrew } from "../pencils/parties";
+import { useToday } from "../time/hooks";
 
 /** Lists the open pencils, and the latest one if it ended unbooked. The history covers the rest. */
 export function listCurrentPencils({ pencils }: ThreadDetail): Pencil[] {
@@ -16,15 +19,16 @@ export function getSectionsLabel({ pencils, bookings }: ThreadDetail): string {
   return pencils.length > 0 ? "Pencil" : "Job";
 }
 
-/** After the first pencil, the latest pencil's own actions offer the next one. */
-export function canOfferFirstPencil({ job, pencils }: ThreadDetail): boolean {
-  return job.status === "open" && pencils.length === 0;
-}
-
 export function formatPencilTitle(pencil: Pencil, today: IsoDate): string {
   return `Pencil · ${summariseDates(pencil.dates, today)}`;
 }
 
-export function formatJobLine(job: JobSummary, today: IsoDate): string {
-  return `${summariseDates(job.dates, today)} · ${job.town}`;
+export function useThreadJob({ job, crew, pencils }: ThreadDetail) {
+  const canViewProfile = !useIsCrew() && !crew.isDeleted;
+  return {
+    caption: `${summariseDates(job.dates, useToday())} · ${job.town}`,
+    canViewProfile,
+    // After the first pencil, the latest pencil's own actions offer the next one.
+    canOfferPencil: canViewProfile && job.status === "open" && pencils.length === 0,
+  };
 }

@@ -4,7 +4,8 @@ import { LinkRow } from "@/components/ui/link-row";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { Booking } from "@dailies/api/types.gen";
-import { BOOKING_STATUS_TONES, useBookingRow } from "@dailies/client/bookings/labels";
+import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
+import { useBookingRow } from "@dailies/client/bookings/list";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 
 export function BookingRow({ booking }: { booking: Booking }) {

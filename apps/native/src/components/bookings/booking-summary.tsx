@@ -5,7 +5,9 @@ import { Card } from "@/components/ui/card";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { Booking } from "@dailies/api/types.gen";
-import { BOOKING_STATUS_TONES, useBookingSummary } from "@dailies/client/bookings/labels";
+import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
+import { useBookingSummary } from "@dailies/client/bookings/summary";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 
 export function BookingSummary({ booking }: { booking: Booking }) {
@@ -22,7 +24,7 @@ export function BookingSummary({ booking }: { booking: Booking }) {
       <Text variant="caption">{description}</Text>
       {booking.paidAt === null && (
         <Button
-          label="View pencil"
+          label={PENCIL_LABELS.view}
           role="link"
           variant="secondary"
           size="small"

@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useDevice } from "@/device/device";
 import type { Contact } from "@dailies/api/types.gen";
-import { listContactLinks } from "@dailies/client/bookings/labels";
+import { listContactLinks } from "@dailies/client/bookings/contact";
 
 const ICONS = { phone: IconPhone, email: IconMail };
 const FAILURE_MESSAGES = {

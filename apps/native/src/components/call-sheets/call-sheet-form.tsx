@@ -19,9 +19,12 @@ import { useDevice } from "@/device/device";
 import type { CallSheet, CrewCall } from "@dailies/api/types.gen";
 import {
   CALL_SHEET_FIELDS,
+  CALL_SHEET_LABELS,
   CALL_SHEET_TEXT,
   describeSending,
+  formatCallSheetEyebrow,
   getCallStatusTag,
+  getCallTimeField,
 } from "@dailies/client/call-sheets/labels";
 import { useRemindCrew } from "@dailies/client/call-sheets/mutations";
 import { useCallSheetForm } from "@dailies/client/call-sheets/sheet-form";
@@ -65,7 +68,7 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
   return (
     <FormScreen
       form={form}
-      eyebrow={`Call sheet · ${sheet.shootName}`}
+      eyebrow={formatCallSheetEyebrow(sheet.shootName)}
       title={formatLongDay(sheet.date)}
       subtitle={describeSending(sheet, useNow())}
       submitLabel={editor.submitLabel}
@@ -82,15 +85,14 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
       <form.Field name="notes">
         {(field) => <TextField field={field} multiline isOptional {...CALL_SHEET_FIELDS.notes} />}
       </form.Field>
-      <Section title="Crew and call times">
+      <Section title={CALL_SHEET_LABELS.calls}>
         {sheet.calls.map((call) => (
           <CallCard key={call.bookingId} call={call}>
             <form.Field name={`callTimes.${call.bookingId}`} defaultValue={call.callTime ?? ""}>
               {(field) => (
                 <TextField
                   field={field}
-                  label={`Call time for ${call.crew.displayName}`}
-                  placeholder="hh:mm"
+                  {...getCallTimeField(call)}
                   keyboardType="numbers-and-punctuation"
                 />
               )}
@@ -108,7 +110,7 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
         )}
         {editor.canRemind && (
           <Button
-            label="Remind unconfirmed crew"
+            label={CALL_SHEET_LABELS.remind}
             icon={IconBell}
             variant="secondary"
             size="small"

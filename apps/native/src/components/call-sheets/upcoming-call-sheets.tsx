@@ -1,14 +1,18 @@
 import { LinkRow } from "@/components/ui/link-row";
 import { Section } from "@/components/ui/section";
 import { StatusTag } from "@/components/ui/status-tag";
-import { formatCall, getCallStatusTag } from "@dailies/client/call-sheets/labels";
+import {
+  CALL_SHEET_LABELS,
+  formatCall,
+  getCallStatusTag,
+} from "@dailies/client/call-sheets/labels";
 import { useUpcomingCallSheets } from "@dailies/client/call-sheets/queries";
 
 export function UpcomingCallSheets({ bookingId }: { bookingId?: string }) {
   const sheets = useUpcomingCallSheets(bookingId);
   if (sheets.length === 0) return null;
   return (
-    <Section title="Call sheets">
+    <Section title={CALL_SHEET_LABELS.callSheets}>
       {sheets.map((sheet) => (
         <LinkRow
           key={sheet.id}

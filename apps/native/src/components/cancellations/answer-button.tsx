@@ -8,7 +8,8 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useAnswerForm } from "@dailies/client/cancellations/forms";
-import { ANSWER_TEXT } from "@dailies/client/cancellations/labels";
+import { ANSWER_TEXT, CANCELLATION_LABELS } from "@dailies/client/cancellations/labels";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 export function AnswerButton({ bookingId }: { bookingId: string }) {
   const { title, description, decisionField } = ANSWER_TEXT;
@@ -22,14 +23,14 @@ export function AnswerButton({ bookingId }: { bookingId: string }) {
         title={title}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        footer={<SubmitButton form={form} label="Send answer" />}
+        footer={<SubmitButton form={form} label={CANCELLATION_LABELS.sendAnswer} />}
       >
         <Text variant="muted">{description}</Text>
         <form.Field name="isAgreed">
           {(field) => <SegmentedField field={field} {...decisionField} />}
         </form.Field>
         <form.Field name="answer">
-          {(field) => <TextField field={field} label="Note" isOptional multiline />}
+          {(field) => <TextField field={field} label={COMMON_LABELS.note} isOptional multiline />}
         </form.Field>
       </Sheet>
     </>

@@ -6,7 +6,8 @@ import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { useWithdrawCancellation } from "@dailies/client/cancellations/forms";
-import { useCancellationSummary } from "@dailies/client/cancellations/labels";
+import { CANCELLATION_LABELS } from "@dailies/client/cancellations/labels";
+import { useCancellationSummary } from "@dailies/client/cancellations/summary";
 
 import { AnswerButton } from "./answer-button";
 
@@ -31,7 +32,7 @@ export function CancellationCard({ booking }: { booking: BookingDetail }) {
       {summary.action === "answer" && <AnswerButton bookingId={booking.id} />}
       {summary.action === "withdraw" && (
         <Button
-          label="Withdraw request"
+          label={CANCELLATION_LABELS.withdraw}
           variant="secondary"
           size="small"
           isPending={withdrawal.isPending}

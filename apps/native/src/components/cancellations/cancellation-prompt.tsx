@@ -9,7 +9,9 @@ import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { useReasonForm, useRequestAction } from "@dailies/client/cancellations/forms";
-import { canRequestCancellation, CANCELLATION_PROMPT } from "@dailies/client/cancellations/labels";
+import { CANCELLATION_PROMPT } from "@dailies/client/cancellations/labels";
+import { canRequestCancellation } from "@dailies/client/cancellations/summary";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 function RequestButton({ booking }: { booking: BookingDetail }) {
   const { toasts } = useDevice();
@@ -32,7 +34,9 @@ function RequestButton({ booking }: { booking: BookingDetail }) {
       >
         <Text variant="muted">{action.description}</Text>
         <form.Field name="reason">
-          {(field) => <TextField field={field} label="Reason" hint={action.hint} multiline />}
+          {(field) => (
+            <TextField field={field} label={COMMON_LABELS.reason} hint={action.hint} multiline />
+          )}
         </form.Field>
       </Sheet>
     </>

@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { HistoryEvent } from "@dailies/api/types.gen";
-import { formatEventCaption } from "@dailies/client/history/labels";
+import { formatEventCaption, HISTORY_TITLE } from "@dailies/client/history/labels";
 import { useNow } from "@dailies/client/time/hooks";
 
 function HistoryRow({ event, isLatest }: { event: HistoryEvent; isLatest: boolean }) {
@@ -26,7 +26,7 @@ function HistoryRow({ event, isLatest }: { event: HistoryEvent; isLatest: boolea
 
 export function HistorySection({ events }: { events: HistoryEvent[] }) {
   return (
-    <Section title="History">
+    <Section title={HISTORY_TITLE}>
       <Card className="gap-0">
         {events.map((event, index) => (
           <HistoryRow key={event.id} event={event} isLatest={index === events.length - 1} />

@@ -8,7 +8,7 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { TaxYearTotal } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
-import { describeTaxYear, EARNINGS_TEXT } from "@dailies/client/invoices/labels";
+import { describeTaxYear, EARNINGS_TEXT, INVOICE_LABELS } from "@dailies/client/invoices/labels";
 import { getInvoiceTotalsQuery } from "@dailies/client/invoices/queries";
 
 function TaxYearRows({ taxYears }: { taxYears: TaxYearTotal[] }) {
@@ -28,7 +28,7 @@ function TaxYearRows({ taxYears }: { taxYears: TaxYearTotal[] }) {
         />
       ))}
       <Text variant="caption">{EARNINGS_TEXT.note}</Text>
-      <LinkRow href="/inbox?tab=invoices" icon={IconFileInvoice} title="View invoices" />
+      <LinkRow href="/inbox?tab=invoices" icon={IconFileInvoice} title={INVOICE_LABELS.viewAll} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
 import { useClient } from "@dailies/client/context";
-import { useEmptyInvoicesText } from "@dailies/client/invoices/labels";
+import { INVOICE_LABELS, useEmptyInvoicesText } from "@dailies/client/invoices/labels";
 import { getInvoicesQuery } from "@dailies/client/invoices/queries";
 import { usePagedList } from "@dailies/client/paging";
 
@@ -17,7 +17,12 @@ export function InvoiceList({ children, ...screen }: ScreenProps) {
   const list = usePagedList(getInvoicesQuery(useClient()));
   const emptyText = useEmptyInvoicesText();
   const action = (
-    <Button label="Go to jobs" role="link" size="small" onPress={() => router.navigate("/home")} />
+    <Button
+      label={INVOICE_LABELS.goToJobs}
+      role="link"
+      size="small"
+      onPress={() => router.navigate("/home")}
+    />
   );
   return (
     <ListScreen
@@ -30,7 +35,7 @@ export function InvoiceList({ children, ...screen }: ScreenProps) {
       {children}
       {list.items.length > 0 && (
         <Button
-          label="Export"
+          label={INVOICE_LABELS.export}
           icon={IconDownload}
           variant="secondary"
           size="small"

@@ -5,7 +5,7 @@ import { Section } from "@/components/ui/section";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { Invoice } from "@dailies/api/types.gen";
-import { useInvoiceRow } from "@dailies/client/invoices/labels";
+import { INVOICE_LABELS, useInvoiceRow } from "@dailies/client/invoices/labels";
 
 export function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const { name, subject, reference, date, amount, status, tone } = useInvoiceRow(invoice);
@@ -30,7 +30,7 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }) {
 export function InvoicesSection({ invoices }: { invoices: Invoice[] }) {
   if (invoices.length === 0) return null;
   return (
-    <Section title="Invoices">
+    <Section title={INVOICE_LABELS.invoices}>
       {invoices.map((invoice) => (
         <InvoiceRow key={invoice.id} invoice={invoice} />
       ))}

@@ -8,6 +8,7 @@ import { usePayBooking } from "@/payments/use-pay-booking";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { useAddPlace } from "@dailies/client/jobs/mutations";
 import { usePaymentConfirmation } from "@dailies/client/payments/confirmation";
+import { PAYMENT_LABELS } from "@dailies/client/payments/labels";
 
 export function PayFooter({ booking }: { booking: BookingDetail }) {
   const { payLabel, canPay } = usePaymentConfirmation(booking);
@@ -23,7 +24,7 @@ export function PayFooter({ booking }: { booking: BookingDetail }) {
       )}
       {notice?.canAddPlace && (
         <Button
-          label="Add a place"
+          label={PAYMENT_LABELS.addPlace}
           variant="secondary"
           isPending={addPlace.isPending}
           onPress={() => addPlace.mutate()}

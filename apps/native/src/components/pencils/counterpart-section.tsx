@@ -8,7 +8,7 @@ import { Rating } from "@/components/ui/rating";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
-import { formatContactPerson } from "@dailies/client/bookings/labels";
+import { formatContactPerson } from "@dailies/client/bookings/contact";
 import { useCounterpart, useCounterpartTitle, useIsCrew } from "@dailies/client/pencils/parties";
 import { getGradeName } from "@dailies/rules/roles";
 

@@ -8,7 +8,8 @@ import {
   findReviewNotice,
   hasReviewSection,
   listBookingReviews,
-} from "@dailies/client/reviews/labels";
+} from "@dailies/client/reviews/booking-reviews";
+import { REVIEW_LABELS } from "@dailies/client/reviews/labels";
 import { useToday } from "@dailies/client/time/hooks";
 
 import { ReviewList } from "./review-item";
@@ -17,11 +18,15 @@ export function BookingReviews({ booking }: { booking: BookingDetail }) {
   const notice = findReviewNotice(booking, useToday());
   if (!hasReviewSection(booking)) return null;
   return (
-    <Section title="Reviews">
+    <Section title={REVIEW_LABELS.reviews}>
       {notice ? <Note icon={IconStar}>{notice}</Note> : null}
       <ReviewList reviews={listBookingReviews(booking)} />
       {booking.reviews.state === "open" && (
-        <LinkRow href={`/bookings/${booking.id}/review`} icon={IconStar} title="Write a review" />
+        <LinkRow
+          href={`/bookings/${booking.id}/review`}
+          icon={IconStar}
+          title={REVIEW_LABELS.write}
+        />
       )}
     </Section>
   );

@@ -4,8 +4,9 @@ import { RetryRow } from "@/components/ui/retry-row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Review } from "@dailies/api/types.gen";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import type { PagedList } from "@dailies/client/paging";
-import { NO_REVIEWS_TEXT } from "@dailies/client/reviews/labels";
+import { NO_REVIEWS_TEXT, REVIEW_LABELS } from "@dailies/client/reviews/labels";
 
 import { ReviewList } from "./review-item";
 
@@ -16,7 +17,7 @@ function ListStatus({ list }: { list: PagedList<Review> }) {
   if (!list.hasMore) return null;
   return (
     <Button
-      label="Show more"
+      label={COMMON_LABELS.showMore}
       variant="secondary"
       size="small"
       isPending={list.isLoadingMore}
@@ -27,7 +28,7 @@ function ListStatus({ list }: { list: PagedList<Review> }) {
 
 export function CrewReviews({ list }: { list: PagedList<Review> }) {
   return (
-    <Section title="Reviews">
+    <Section title={REVIEW_LABELS.reviews}>
       <ReviewList reviews={list.items} />
       <ListStatus list={list} />
     </Section>

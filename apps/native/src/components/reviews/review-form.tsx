@@ -5,6 +5,7 @@ import { Note } from "@/components/ui/note";
 import type { ScreenProps } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
+import { REVIEW_LABELS } from "@dailies/client/reviews/labels";
 import { REVIEW_TERMS, useReviewForm } from "@dailies/client/reviews/review-form";
 
 import { StarsField } from "./stars";
@@ -18,12 +19,14 @@ export function ReviewForm({
   const { toasts } = useDevice();
   const { form, starsHint, textHint } = useReviewForm(bookingId, toasts.showSuccess);
   return (
-    <FormScreen {...screen} form={form} submitLabel="Post review">
+    <FormScreen {...screen} form={form} submitLabel={REVIEW_LABELS.post}>
       <form.Field name="stars">
-        {(field) => <StarsField field={field} label="Rating" hint={starsHint} />}
+        {(field) => <StarsField field={field} label={REVIEW_LABELS.stars} hint={starsHint} />}
       </form.Field>
       <form.Field name="text">
-        {(field) => <TextField field={field} label="Your review" hint={textHint} multiline />}
+        {(field) => (
+          <TextField field={field} label={REVIEW_LABELS.text} hint={textHint} multiline />
+        )}
       </form.Field>
       <Note icon={IconEye}>{REVIEW_TERMS}</Note>
       {children}

@@ -15,6 +15,7 @@ import { useCounterpart } from "@dailies/client/pencils/parties";
 import {
   describePendingReview,
   EMPTY_REVIEW_TEXTS,
+  REVIEW_LABELS,
   REVIEW_VIEWS,
   type ReviewView,
 } from "@dailies/client/reviews/labels";
@@ -34,7 +35,7 @@ function PendingRow({ pending }: { pending: PendingReview }) {
       subtitle={describePendingReview(pending, today)}
     >
       <Text variant="strong" className="text-primary text-sm">
-        Write a review
+        {REVIEW_LABELS.write}
       </Text>
     </LinkRow>
   );
@@ -73,7 +74,12 @@ export function ReviewInbox({ children, ...screen }: ScreenProps) {
   const controls = (
     <>
       {children}
-      <Segmented label="Reviews to show" options={REVIEW_VIEWS} value={view} onChange={setView} />
+      <Segmented
+        label={REVIEW_LABELS.views}
+        options={REVIEW_VIEWS}
+        value={view}
+        onChange={setView}
+      />
     </>
   );
   if (view === "pending") return <PendingReviews {...screen}>{controls}</PendingReviews>;

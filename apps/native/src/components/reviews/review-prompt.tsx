@@ -2,6 +2,7 @@ import IconStar from "@tabler/icons-react-native/IconStar";
 
 import { Icon } from "@/components/ui/icon";
 import { LinkRow } from "@/components/ui/link-row";
+import { REVIEW_LABELS } from "@dailies/client/reviews/labels";
 import { useReviewPrompt } from "@dailies/client/reviews/prompt";
 
 export function ReviewPrompt() {
@@ -11,7 +12,7 @@ export function ReviewPrompt() {
     <LinkRow
       href={`/bookings/${prompt.bookingId}/review`}
       leading={<Icon icon={IconStar} color="primary" size={22} />}
-      title="Write a review"
+      title={REVIEW_LABELS.write}
       subtitle={prompt.text}
     />
   );

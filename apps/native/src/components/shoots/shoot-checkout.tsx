@@ -7,6 +7,7 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { StatusTag } from "@/components/ui/status-tag";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { toLoadedList } from "@dailies/client/paging";
+import { PAYMENT_LABELS } from "@dailies/client/payments/labels";
 import { PAYMENT_RESULT_TONES, type ShootCheckoutSummary } from "@dailies/client/shoots/checkout";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 
@@ -31,7 +32,7 @@ export function ShootCheckout({ summary }: { summary: ShootCheckoutSummary }) {
   );
   return (
     <ListScreen
-      eyebrow="Payment"
+      eyebrow={PAYMENT_LABELS.payment}
       title={title}
       subtitle={description}
       footer={footer}

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Input } from "@/components/ui/text-field";
 import type { ThreadDetail } from "@dailies/api/types.gen";
 import { useComposer } from "@dailies/client/threads/composer";
-import { MASKING_HINT } from "@dailies/client/threads/labels";
+import { MASKING_HINT, THREAD_LABELS } from "@dailies/client/threads/labels";
 
 export function Composer({ thread, onSend }: { thread: ThreadDetail; onSend: () => void }) {
   const { text, error, canSend, changeText, sendMessage } = useComposer(thread.id, onSend);
@@ -22,8 +22,8 @@ export function Composer({ thread, onSend }: { thread: ThreadDetail; onSend: () 
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
           <Input
-            label="Write a message"
-            placeholder="Write a message"
+            label={THREAD_LABELS.compose}
+            placeholder={THREAD_LABELS.compose}
             multiline
             error={error}
             value={text}
@@ -32,7 +32,7 @@ export function Composer({ thread, onSend }: { thread: ThreadDetail; onSend: () 
           />
         </View>
         <IconButton
-          label="Send"
+          label={THREAD_LABELS.send}
           icon={IconSend2}
           color="background"
           haptic="press"

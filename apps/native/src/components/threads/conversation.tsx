@@ -6,12 +6,11 @@ import { FlatList, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { ListStatus } from "@/components/ui/list-status";
 import { Note } from "@/components/ui/note";
-import { LoadingState } from "@/components/ui/query-boundary";
-import { RetryRow } from "@/components/ui/retry-row";
-import { Spinner } from "@/components/ui/spinner";
 import { useBottomInset } from "@/hooks/use-tab-bar";
 import type { ThreadDetail } from "@dailies/api/types.gen";
+import { isListEmpty } from "@dailies/client/paging";
 import { useCounterpart } from "@dailies/client/pencils/parties";
 import { useConversation } from "@dailies/client/threads/conversation";
 import { getEmptyThreadText } from "@dailies/client/threads/labels";
@@ -26,7 +25,6 @@ export function Conversation({ thread }: { thread: ThreadDetail }) {
   const bottomInset = useBottomInset();
   const listRef = useRef<FlatList<MessageRow>>(null);
   const newestFirst = useMemo(() => [...list.items].reverse(), [list.items]);
-  const isEmpty = list.items.length === 0 && !list.isPending && !list.error;
 
   return (
     // The open keyboard covers the bottom inset, so the offset removes that padding.
@@ -36,7 +34,7 @@ export function Conversation({ thread }: { thread: ThreadDetail }) {
       keyboardVerticalOffset={-bottomInset}
       style={{ flex: 1 }}
     >
-      {isEmpty ? (
+      {isListEmpty(list) ? (
         <View className="flex-1 justify-center overflow-hidden px-5">
           <EmptyState icon={IconMessages} {...emptyText} />
         </View>
@@ -51,13 +49,7 @@ export function Conversation({ thread }: { thread: ThreadDetail }) {
           maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="px-5 py-3"
-          ListFooterComponent={
-            <View>
-              {list.isPending && <LoadingState />}
-              {list.isLoadingMore && <Spinner />}
-              {list.error && <RetryRow error={list.error} onRetry={list.retry} />}
-            </View>
-          }
+          ListFooterComponent={<ListStatus list={list} />}
         />
       )}
       <View

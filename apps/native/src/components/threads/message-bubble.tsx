@@ -5,6 +5,7 @@ import { ReportLink } from "@/components/reports/report-link";
 import { AlertText } from "@/components/ui/alert-text";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { THREAD_LABELS } from "@dailies/client/threads/labels";
 import type { MessageRow } from "@dailies/client/threads/message-rows";
 import { useThreadsContext } from "@dailies/client/threads/provider";
 
@@ -38,13 +39,13 @@ export function MessageBubble({ row }: { row: MessageRow }) {
           <AlertText message={row.caption} className="text-right" />
           <View className="flex-row gap-2">
             <Button
-              label="Discard"
+              label={THREAD_LABELS.discard}
               variant="ghost"
               size="small"
               onPress={() => outbox.discard(entry.clientId)}
             />
             <Button
-              label="Retry"
+              label={THREAD_LABELS.retry}
               variant="secondary"
               size="small"
               onPress={() => outbox.enqueue(entry)}

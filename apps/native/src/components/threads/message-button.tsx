@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import type { Job } from "@dailies/api/types.gen";
 import { useCrewThreadInput } from "@dailies/client/threads/crew-thread";
+import { THREAD_LABELS } from "@dailies/client/threads/labels";
 import { useOpenThread } from "@dailies/client/threads/mutations";
 
 interface MessageButtonProps extends Omit<ButtonProps, "label" | "onPress"> {
@@ -22,7 +23,7 @@ export function MessageButton({ crewUserId, jobId, ...button }: MessageButtonPro
 
   return (
     <Button
-      label="Message"
+      label={THREAD_LABELS.open}
       variant="secondary"
       icon={IconMessage}
       isPending={openThread.isPending}

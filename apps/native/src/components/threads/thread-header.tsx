@@ -7,6 +7,7 @@ import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { useGoBack } from "@/hooks/use-go-back";
 import type { ThreadDetail } from "@dailies/api/types.gen";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { useCounterpart } from "@dailies/client/pencils/parties";
 import { getSectionsLabel } from "@dailies/client/threads/sections";
 
@@ -24,7 +25,12 @@ export function ThreadHeader({ thread, pane, onPaneChange }: ThreadHeaderProps) 
   return (
     <View className="gap-2.5 px-5 pt-2 pb-3">
       <View className="flex-row items-center gap-3">
-        <IconButton label="Back" icon={IconChevronLeft} className="-mx-3" onPress={goBack} />
+        <IconButton
+          label={COMMON_LABELS.back}
+          icon={IconChevronLeft}
+          className="-mx-3"
+          onPress={goBack}
+        />
         <Avatar {...counterpart} size={40} />
         <View className="flex-1">
           <Text variant="heading" role="heading" numberOfLines={1} className="text-xl">

@@ -15,7 +15,7 @@ import type { Thread } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
 import { useCounterpart } from "@dailies/client/pencils/parties";
-import { useEmptyInboxText, useThreadPreview } from "@dailies/client/threads/labels";
+import { useEmptyInboxText, useThreadPreview } from "@dailies/client/threads/list";
 import { getThreadsQuery } from "@dailies/client/threads/queries";
 
 function ThreadRow({ thread }: { thread: Thread }) {

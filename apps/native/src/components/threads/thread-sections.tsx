@@ -13,13 +13,15 @@ import { LinkRow } from "@/components/ui/link-row";
 import { PriceLines } from "@/components/ui/price-lines";
 import { Section } from "@/components/ui/section";
 import type { BookingDetail, Pencil, ThreadDetail } from "@dailies/api/types.gen";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
+import { CREW_LABELS } from "@dailies/client/crew/labels";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { usePriceTable } from "@dailies/client/payments/price-lines";
-import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
+import { useCounterpart } from "@dailies/client/pencils/parties";
 import {
-  canOfferFirstPencil,
-  formatJobLine,
   formatPencilTitle,
   listCurrentPencils,
+  useThreadJob,
 } from "@dailies/client/threads/sections";
 import { useToday } from "@dailies/client/time/hooks";
 import { isPencilOpen } from "@dailies/rules/pencils";
@@ -42,11 +44,11 @@ function PencilSection({ pencil }: { pencil: Pencil }) {
 function BookingSections({ booking }: { booking: BookingDetail }) {
   return (
     <>
-      <Section title="Booking">
+      <Section title={BOOKING_LABELS.booking}>
         <BookingSummary booking={booking} />
         <CancellationCard booking={booking} />
         {booking.contact && <ContactDetails contact={booking.contact} />}
-        <LinkRow href={`/bookings/${booking.id}`} title="View booking" />
+        <LinkRow href={`/bookings/${booking.id}`} title={BOOKING_LABELS.view} />
       </Section>
       <InvoicesSection invoices={booking.invoices} />
       <BookingReviews booking={booking} />
@@ -56,17 +58,14 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
 
 function JobSection({ thread }: { thread: ThreadDetail }) {
   const { job, crew } = thread;
-  const showsCrewActions = !useIsCrew() && !crew.isDeleted;
-  const today = useToday();
+  const { caption, canViewProfile, canOfferPencil } = useThreadJob(thread);
   return (
-    <Section title="Job">
-      <LinkRow href={`/jobs/${job.id}`} title={job.title} subtitle={formatJobLine(job, today)} />
-      {showsCrewActions && (
-        <LinkRow href={`/crew/${crew.userId}?jobId=${job.id}`} title="View profile" />
+    <Section title={JOB_LABELS.job}>
+      <LinkRow href={`/jobs/${job.id}`} title={job.title} subtitle={caption} />
+      {canViewProfile && (
+        <LinkRow href={`/crew/${crew.userId}?jobId=${job.id}`} title={CREW_LABELS.viewProfile} />
       )}
-      {showsCrewActions && canOfferFirstPencil(thread) && (
-        <OfferButton crew={crew} jobId={job.id} />
-      )}
+      {canOfferPencil && <OfferButton crew={crew} jobId={job.id} />}
     </Section>
   );
 }

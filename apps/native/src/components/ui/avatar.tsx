@@ -3,19 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
 import { useSession } from "@/sessions/session";
-import { getAvatarColorIndex } from "@dailies/client/avatar";
 import { getInitials } from "@dailies/rules/text";
+import { getAvatarClass } from "@dailies/theme/classes";
 
 import { Text } from "./text";
-
-const COLOR_CLASSES = [
-  "bg-avatar-0",
-  "bg-avatar-1",
-  "bg-avatar-2",
-  "bg-avatar-3",
-  "bg-avatar-4",
-  "bg-avatar-5",
-];
 
 interface AvatarProps {
   /** Selects the background colour. */
@@ -34,7 +25,7 @@ export function Avatar({ id, name, photoUrl, size = 44 }: AvatarProps) {
       aria-hidden
       className={twJoin(
         "items-center justify-center overflow-hidden rounded-full",
-        COLOR_CLASSES[getAvatarColorIndex(id)],
+        getAvatarClass(id),
       )}
       style={{ width: size, height: size }}
     >

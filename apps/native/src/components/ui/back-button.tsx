@@ -1,6 +1,7 @@
 import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
 
 import { useGoBack } from "@/hooks/use-go-back";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -11,7 +12,7 @@ export function BackButton() {
   return (
     <Touchable className="min-h-11 flex-row items-center gap-1 self-start px-3.5" onPress={goBack}>
       <Icon icon={IconChevronLeft} />
-      <Text variant="muted">Back</Text>
+      <Text variant="muted">{COMMON_LABELS.back}</Text>
     </Touchable>
   );
 }

@@ -2,8 +2,13 @@ import { useState } from "react";
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { useDateLimits } from "@dailies/client/forms/date-limits";
-import { DATE_SELECTION_MODES, useDateSelection } from "@dailies/client/forms/date-selection";
+import {
+  DATE_SELECTION_MODE_LABEL,
+  DATE_SELECTION_MODES,
+  useDateSelection,
+} from "@dailies/client/forms/date-selection";
 import { getFieldError } from "@dailies/client/forms/field";
 import { formatLongDay, formatMonth, getDayOfMonth } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
@@ -58,7 +63,7 @@ export function DatePicker({ value, onChange, allowedDates }: DatePickerProps) {
   return (
     <View className="gap-2">
       <Segmented
-        label="How to pick"
+        label={DATE_SELECTION_MODE_LABEL}
         options={DATE_SELECTION_MODES}
         value={selection.mode}
         onChange={selection.changeMode}
@@ -75,7 +80,12 @@ export function DatePicker({ value, onChange, allowedDates }: DatePickerProps) {
           {selection.summary}
         </Text>
         {value.length > 0 && (
-          <Button label="Clear" variant="ghost" size="small" onPress={selection.clearDates} />
+          <Button
+            label={COMMON_LABELS.clear}
+            variant="ghost"
+            size="small"
+            onPress={selection.clearDates}
+          />
         )}
       </View>
     </View>

@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use, useLayoutEffect, useRef } from "rea
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import type { FormField } from "@dailies/client/forms/field";
 
 import { AlertText } from "./alert-text";
@@ -56,7 +57,7 @@ export function Field({ label, hint, error, isOptional, children }: FieldProps) 
           <Text variant="strong" className="flex-1 text-sm">
             {label}
           </Text>
-          {isOptional && <Text variant="caption">Optional</Text>}
+          {isOptional && <Text variant="caption">{COMMON_LABELS.optional}</Text>}
         </View>
       ) : null}
       {children}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { PagedList } from "@dailies/client/paging";
+import { isListEmpty, type PagedList } from "@dailies/client/paging";
 
 import { LoadingState } from "./query-boundary";
 import { RetryRow } from "./retry-row";
@@ -9,10 +9,9 @@ import { Spinner } from "./spinner";
 
 /** The end of a list: `empty`, a loading state or a retry row. */
 export function ListStatus({ list, empty }: { list: PagedList<unknown>; empty?: ReactNode }) {
-  const isEmpty = list.items.length === 0 && !list.isPending && !list.error;
   return (
     <View>
-      {isEmpty && empty}
+      {isListEmpty(list) && empty}
       {list.isPending && <LoadingState />}
       {list.isLoadingMore && <Spinner />}
       {list.error && <RetryRow error={list.error} onRetry={list.retry} />}

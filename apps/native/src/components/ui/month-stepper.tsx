@@ -2,6 +2,7 @@ import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { View } from "react-native";
 
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { getMonthEnd, getMonthStart, type IsoDate } from "@dailies/rules/dates";
 
 import { IconButton } from "./icon-button";
@@ -18,13 +19,13 @@ export function MonthStepper({ month, onChange, minDate, maxDate }: MonthStepper
   return (
     <View className="flex-row">
       <IconButton
-        label="Previous month"
+        label={COMMON_LABELS.previousMonth}
         icon={IconChevronLeft}
         disabled={minDate !== undefined && getMonthStart(month) <= minDate}
         onPress={() => onChange(getMonthStart(month, -1))}
       />
       <IconButton
-        label="Next month"
+        label={COMMON_LABELS.nextMonth}
         icon={IconChevronRight}
         disabled={maxDate !== undefined && getMonthEnd(month) >= maxDate}
         onPress={() => onChange(getMonthStart(month, 1))}

@@ -1,3 +1,4 @@
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { getErrorMessage, hasStatus } from "@dailies/client/http/api-error";
 
 import { Button } from "./button";
@@ -11,7 +12,9 @@ export function RetryRow({ error, onRetry }: { error: unknown; onRetry: () => un
       <Text role="alert" className="flex-1 text-sm">
         {getErrorMessage(error)}
       </Text>
-      {canRetry && <Button label="Try again" variant="secondary" size="small" onPress={onRetry} />}
+      {canRetry && (
+        <Button label={COMMON_LABELS.tryAgain} variant="secondary" size="small" onPress={onRetry} />
+      )}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { Platform, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { useThemeColor } from "@/hooks/use-theme-color";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { getFieldError } from "@dailies/client/forms/field";
 
 import { Button } from "./button";
@@ -33,7 +34,7 @@ export function Select<Value>({
   value,
   onChange,
   options,
-  placeholder = "Choose…",
+  placeholder = COMMON_LABELS.choose,
   disabled = false,
   error,
 }: SelectProps<Value>) {
@@ -92,7 +93,7 @@ export function Select<Value>({
         title={label}
         isOpen={isSheetOpen}
         onClose={closeSheet}
-        footer={<Button label="Done" onPress={closeSheet} />}
+        footer={<Button label={COMMON_LABELS.done} onPress={closeSheet} />}
       >
         {picker}
       </Sheet>

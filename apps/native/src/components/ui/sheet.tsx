@@ -4,6 +4,8 @@ import { Modal, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -41,7 +43,7 @@ export function SheetFrame({ title, isOpen, onClose, children, footer }: SheetPr
               <Text variant="heading" role="heading" className="flex-1">
                 {title}
               </Text>
-              <IconButton label="Close" icon={IconX} onPress={onClose} />
+              <IconButton label={COMMON_LABELS.close} icon={IconX} onPress={onClose} />
             </View>
             {children}
             {footer && <View className="gap-2 px-5 pt-2 pb-4">{footer}</View>}

@@ -1,31 +1,28 @@
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
+import { type Tone, TONE_CLASSES } from "@dailies/theme/classes";
+
 import { Icon, type IconComponent } from "./icon";
 import { Text } from "./text";
 
-const TONES = {
-  neutral: { container: "bg-raised", text: "text-muted", color: "muted" },
-  primary: { container: "bg-primary-tint", text: "text-primary", color: "primary" },
-  free: { container: "bg-free-tint", text: "text-free", color: "free" },
-  booked: { container: "bg-booked-tint", text: "text-booked", color: "booked" },
-  danger: { container: "bg-danger-tint", text: "text-danger", color: "danger" },
-} as const;
-
 interface StatusTagProps {
   label: string;
-  tone?: keyof typeof TONES;
+  tone?: Tone;
   icon?: IconComponent;
 }
 
 export function StatusTag({ label, tone = "neutral", icon }: StatusTagProps) {
-  const { container, text, color } = TONES[tone];
+  const [backgroundClass, textClass] = TONE_CLASSES[tone];
   return (
     <View
-      className={twJoin("flex-row items-center gap-1 self-start rounded-md px-2 py-1", container)}
+      className={twJoin(
+        "flex-row items-center gap-1 self-start rounded-md px-2 py-1",
+        backgroundClass,
+      )}
     >
-      {icon && <Icon icon={icon} color={color} size={14} />}
-      <Text variant="eyebrow" className={text}>
+      {icon && <Icon icon={icon} color={tone === "neutral" ? "muted" : tone} size={14} />}
+      <Text variant="eyebrow" className={textClass}>
         {label}
       </Text>
     </View>

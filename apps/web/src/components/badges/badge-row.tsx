@@ -4,12 +4,13 @@ import { toast } from "sonner";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Dialog } from "@/components/ui/dialog";
-import { StatusTag, TONE_CLASSES } from "@/components/ui/status-tag";
+import { StatusTag } from "@/components/ui/status-tag";
 import { cn } from "@/lib/cn";
 import type { Badge } from "@dailies/api/types.gen";
 import { DOCUMENT_DESCRIPTIONS, summariseBadge } from "@dailies/client/badges/labels";
 import { useRemoveBadge } from "@dailies/client/badges/mutations";
 import { useToday } from "@dailies/client/time/hooks";
+import { TONE_CLASSES } from "@dailies/theme/classes";
 
 import { BadgeForm } from "./badge-form";
 import { BADGE_ICONS } from "./badge-icons";

@@ -8,11 +8,8 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { Booking } from "@dailies/api/types.gen";
-import {
-  BOOKING_STATUS_TONES,
-  useBookingRow,
-  useEmptyBookingsText,
-} from "@dailies/client/bookings/labels";
+import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
+import { useBookingRow, useEmptyBookingsText } from "@dailies/client/bookings/list";
 import { type BookingPeriod, getBookingsQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";

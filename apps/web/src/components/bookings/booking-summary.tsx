@@ -3,8 +3,10 @@ import { Card } from "@/components/ui/card";
 import { PriceLines } from "@/components/ui/price-lines";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { Booking } from "@dailies/api/types.gen";
-import { BOOKING_STATUS_TONES, useBookingSummary } from "@dailies/client/bookings/labels";
+import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
 import { useBookingPriceTable } from "@dailies/client/bookings/price";
+import { useBookingSummary } from "@dailies/client/bookings/summary";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 
 export function BookingSummary({ booking }: { booking: Booking }) {
@@ -21,7 +23,7 @@ export function BookingSummary({ booking }: { booking: Booking }) {
       </div>
       {booking.paidAt === null ? (
         <ButtonLink to="/pencils/$id" params={{ id: booking.pencilId }}>
-          View pencil
+          {PENCIL_LABELS.view}
         </ButtonLink>
       ) : (
         <PriceLines {...priceTable} className="border-t pt-4" />

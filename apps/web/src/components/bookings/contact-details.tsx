@@ -2,7 +2,7 @@ import { IconMail, IconPhone } from "@tabler/icons-react";
 
 import { CardList } from "@/components/ui/card";
 import type { Contact } from "@dailies/api/types.gen";
-import { listContactLinks } from "@dailies/client/bookings/labels";
+import { listContactLinks } from "@dailies/client/bookings/contact";
 
 const ICONS = { phone: <IconPhone aria-hidden />, email: <IconMail aria-hidden /> };
 

@@ -10,8 +10,13 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { TextareaField, TextField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import type { CallSheet, CrewCall } from "@dailies/api/types.gen";
-import { listContactLinks } from "@dailies/client/bookings/labels";
-import { CALL_SHEET_FIELDS, CALL_SHEET_TEXT } from "@dailies/client/call-sheets/labels";
+import { listContactLinks } from "@dailies/client/bookings/contact";
+import {
+  CALL_SHEET_FIELDS,
+  CALL_SHEET_LABELS,
+  CALL_SHEET_TEXT,
+  getCallTimeField,
+} from "@dailies/client/call-sheets/labels";
 import { useRemindCrew } from "@dailies/client/call-sheets/mutations";
 import { useCallSheetForm } from "@dailies/client/call-sheets/sheet-form";
 import { getGradeName } from "@dailies/rules/roles";
@@ -63,7 +68,7 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
   return (
     <Form form={form}>
       <DetailLayout summary={details}>
-        <DetailSection title="Crew and call times">
+        <DetailSection title={CALL_SHEET_LABELS.calls}>
           <CardList>
             {sheet.calls.map((call) => (
               <CallRow key={call.bookingId} call={call}>
@@ -71,9 +76,8 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
                   {(field) => (
                     <TextField
                       field={field}
-                      label={`Call time for ${call.crew.displayName}`}
+                      {...getCallTimeField(call)}
                       isLabelHidden
-                      placeholder="hh:mm"
                       autoComplete="off"
                       className="ml-auto w-24"
                       inputClassName="text-center tabular-nums"
@@ -103,7 +107,7 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
               isPending={reminder.isPending}
               onClick={() => reminder.mutate()}
             >
-              Remind unconfirmed crew
+              {CALL_SHEET_LABELS.remind}
             </Button>
           )}
           <p className="text-muted">{editor.submitNote}</p>

@@ -2,7 +2,8 @@ import { IconChevronRight } from "@tabler/icons-react";
 import { createLink } from "@tanstack/react-router";
 import type { ComponentProps } from "react";
 
-import { StatusTag, type Tone } from "@/components/ui/status-tag";
+import { StatusTag } from "@/components/ui/status-tag";
+import type { Tone } from "@dailies/theme/classes";
 
 interface RowAnchorProps extends ComponentProps<"a"> {
   heading: string;

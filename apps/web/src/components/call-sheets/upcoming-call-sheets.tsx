@@ -1,6 +1,10 @@
 import { CardList } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
-import { formatCall, getCallStatusTag } from "@dailies/client/call-sheets/labels";
+import {
+  CALL_SHEET_LABELS,
+  formatCall,
+  getCallStatusTag,
+} from "@dailies/client/call-sheets/labels";
 import { useUpcomingCallSheets } from "@dailies/client/call-sheets/queries";
 
 import { CallSheetRow } from "./call-sheet-row";
@@ -9,7 +13,7 @@ export function UpcomingCallSheets({ bookingId }: { bookingId?: string }) {
   const sheets = useUpcomingCallSheets(bookingId);
   if (sheets.length === 0) return null;
   return (
-    <DetailSection title="Call sheets">
+    <DetailSection title={CALL_SHEET_LABELS.callSheets}>
       <CardList>
         {sheets.map((sheet) => (
           <CallSheetRow

@@ -6,7 +6,9 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { RadioField } from "@/components/ui/radio-group";
 import { TextareaField } from "@/components/ui/text-field";
 import { useAnswerForm } from "@dailies/client/cancellations/forms";
-import { ANSWER_TEXT } from "@dailies/client/cancellations/labels";
+import { ANSWER_TEXT, CANCELLATION_LABELS } from "@dailies/client/cancellations/labels";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { DEFAULT_CANCEL_LABEL } from "@dailies/client/confirmation";
 
 export function AnswerDialog({ bookingId }: { bookingId: string }) {
   const { title, description, decisionField } = ANSWER_TEXT;
@@ -22,11 +24,11 @@ export function AnswerDialog({ bookingId }: { bookingId: string }) {
           {(field) => <RadioField field={field} {...decisionField} />}
         </form.Field>
         <form.Field name="answer">
-          {(field) => <TextareaField field={field} label="Note" isOptional />}
+          {(field) => <TextareaField field={field} label={COMMON_LABELS.note} isOptional />}
         </form.Field>
         <FormError form={form} />
-        <DialogActions cancelLabel="Go back">
-          <SubmitButton form={form}>Send answer</SubmitButton>
+        <DialogActions cancelLabel={DEFAULT_CANCEL_LABEL}>
+          <SubmitButton form={form}>{CANCELLATION_LABELS.sendAnswer}</SubmitButton>
         </DialogActions>
       </Form>
     </Dialog>

@@ -3,7 +3,8 @@ import { Card } from "@/components/ui/card";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { useWithdrawCancellation } from "@dailies/client/cancellations/forms";
-import { useCancellationSummary } from "@dailies/client/cancellations/labels";
+import { CANCELLATION_LABELS } from "@dailies/client/cancellations/labels";
+import { useCancellationSummary } from "@dailies/client/cancellations/summary";
 
 import { AnswerDialog } from "./answer-dialog";
 
@@ -31,7 +32,7 @@ export function CancellationCard({ booking }: { booking: BookingDetail }) {
         {summary.action === "answer" && <AnswerDialog bookingId={booking.id} />}
         {summary.action === "withdraw" && (
           <Button isPending={withdrawal.isPending} onClick={() => withdrawal.mutate()}>
-            Withdraw request
+            {CANCELLATION_LABELS.withdraw}
           </Button>
         )}
       </Card>

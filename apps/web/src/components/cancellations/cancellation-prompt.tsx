@@ -1,7 +1,8 @@
 import { Card } from "@/components/ui/card";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { useRequestAction } from "@dailies/client/cancellations/forms";
-import { canRequestCancellation, CANCELLATION_PROMPT } from "@dailies/client/cancellations/labels";
+import { CANCELLATION_PROMPT } from "@dailies/client/cancellations/labels";
+import { canRequestCancellation } from "@dailies/client/cancellations/summary";
 
 import { ReasonDialog } from "./reason-dialog";
 

@@ -6,6 +6,8 @@ import { Dialog, DialogActions } from "@/components/ui/dialog";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { TextareaField } from "@/components/ui/text-field";
 import { type ReasonAction, useReasonForm } from "@dailies/client/cancellations/forms";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { DEFAULT_CANCEL_LABEL } from "@dailies/client/confirmation";
 
 interface ReasonDialogProps extends Pick<ButtonProps, "variant"> {
   action: ReasonAction;
@@ -28,10 +30,10 @@ export function ReasonDialog({ action, variant }: ReasonDialogProps) {
     >
       <Form form={form}>
         <form.Field name="reason">
-          {(field) => <TextareaField field={field} label="Reason" hint={hint} />}
+          {(field) => <TextareaField field={field} label={COMMON_LABELS.reason} hint={hint} />}
         </form.Field>
         <FormError form={form} />
-        <DialogActions cancelLabel="Go back">
+        <DialogActions cancelLabel={DEFAULT_CANCEL_LABEL}>
           <SubmitButton form={form}>{submitLabel}</SubmitButton>
         </DialogActions>
       </Form>

@@ -1,13 +1,13 @@
 import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import type { HistoryEvent } from "@dailies/api/types.gen";
-import { formatEventCaption } from "@dailies/client/history/labels";
+import { formatEventCaption, HISTORY_TITLE } from "@dailies/client/history/labels";
 import { useNow } from "@dailies/client/time/hooks";
 
 export function HistorySection({ events }: { events: HistoryEvent[] }) {
   const now = useNow();
   return (
-    <DetailSection title="History">
+    <DetailSection title={HISTORY_TITLE}>
       <Card>
         <ol>
           {events.map((event) => (

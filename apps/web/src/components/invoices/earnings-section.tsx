@@ -4,7 +4,7 @@ import { ButtonLink } from "@/components/ui/button";
 import { Card, CardList } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import { useClient } from "@dailies/client/context";
-import { describeTaxYear, EARNINGS_TEXT } from "@dailies/client/invoices/labels";
+import { describeTaxYear, EARNINGS_TEXT, INVOICE_LABELS } from "@dailies/client/invoices/labels";
 import { getInvoiceTotalsQuery } from "@dailies/client/invoices/queries";
 
 export function EarningsSection() {
@@ -28,7 +28,7 @@ export function EarningsSection() {
           </CardList>
           <p className="text-muted text-[0.8125rem]">{EARNINGS_TEXT.note}</p>
           <ButtonLink to="/inbox" search={{ tab: "invoices" }}>
-            View invoices
+            {INVOICE_LABELS.viewAll}
           </ButtonLink>
         </>
       )}

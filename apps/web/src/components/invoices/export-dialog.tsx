@@ -8,6 +8,7 @@ import { SelectField } from "@/components/ui/select";
 import { TextField } from "@/components/ui/text-field";
 import { saveFile } from "@/lib/save-file";
 import { EXPORT_TEXT, useExportForm } from "@dailies/client/invoices/export-form";
+import { INVOICE_LABELS } from "@dailies/client/invoices/labels";
 
 export function ExportDialog() {
   const [isOpen, setIsOpen] = useState(false);
@@ -17,7 +18,7 @@ export function ExportDialog() {
   });
   const trigger = (
     <Button size="sm" icon={IconDownload}>
-      Export
+      {INVOICE_LABELS.export}
     </Button>
   );
   return (
@@ -29,16 +30,16 @@ export function ExportDialog() {
         {isCustomPeriod && (
           <div className="grid gap-5 sm:grid-cols-2">
             <form.Field name="from">
-              {(field) => <TextField field={field} type="date" label="First date" />}
+              {(field) => <TextField field={field} type="date" label={INVOICE_LABELS.firstDate} />}
             </form.Field>
             <form.Field name="to">
-              {(field) => <TextField field={field} type="date" label="Last date" />}
+              {(field) => <TextField field={field} type="date" label={INVOICE_LABELS.lastDate} />}
             </form.Field>
           </div>
         )}
         <FormError form={form} />
         <DialogActions>
-          <SubmitButton form={form}>Export CSV</SubmitButton>
+          <SubmitButton form={form}>{INVOICE_LABELS.exportCsv}</SubmitButton>
         </DialogActions>
       </Form>
     </Dialog>

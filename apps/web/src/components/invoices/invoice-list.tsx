@@ -4,7 +4,7 @@ import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { useClient } from "@dailies/client/context";
-import { useEmptyInvoicesText } from "@dailies/client/invoices/labels";
+import { INVOICE_LABELS, useEmptyInvoicesText } from "@dailies/client/invoices/labels";
 import { getInvoicesQuery } from "@dailies/client/invoices/queries";
 import { usePagedList } from "@dailies/client/paging";
 
@@ -14,7 +14,7 @@ import { InvoiceRows } from "./invoice-rows";
 export function InvoiceList() {
   const list = usePagedList(getInvoicesQuery(useClient()));
   const emptyText = useEmptyInvoicesText();
-  const action = <ButtonLink to="/home">Go to jobs</ButtonLink>;
+  const action = <ButtonLink to="/home">{INVOICE_LABELS.goToJobs}</ButtonLink>;
   return (
     <PagedList
       list={list}

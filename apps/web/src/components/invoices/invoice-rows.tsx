@@ -4,7 +4,7 @@ import { CardList } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { Invoice } from "@dailies/api/types.gen";
-import { useInvoiceRow } from "@dailies/client/invoices/labels";
+import { INVOICE_LABELS, useInvoiceRow } from "@dailies/client/invoices/labels";
 
 function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const { name, subject, reference, date, amount, status, tone } = useInvoiceRow(invoice);
@@ -44,7 +44,7 @@ export function InvoiceRows({ invoices }: { invoices: Invoice[] }) {
 export function InvoicesSection({ invoices }: { invoices: Invoice[] }) {
   if (invoices.length === 0) return null;
   return (
-    <DetailSection title="Invoices">
+    <DetailSection title={INVOICE_LABELS.invoices}>
       <InvoiceRows invoices={invoices} />
     </DetailSection>
   );

@@ -1,11 +1,12 @@
 import { Link } from "@tanstack/react-router";
 import type { ReactNode } from "react";
 
-import { StatusTag, type Tone } from "@/components/ui/status-tag";
+import { StatusTag } from "@/components/ui/status-tag";
 import type { Job } from "@dailies/api/types.gen";
 import { describeJob } from "@dailies/client/jobs/labels";
 import { useToday } from "@dailies/client/time/hooks";
 import { formatRate } from "@dailies/rules/money";
+import type { Tone } from "@dailies/theme/classes";
 
 interface JobRowProps {
   job: Job;

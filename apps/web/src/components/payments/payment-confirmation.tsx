@@ -14,6 +14,7 @@ import { PriceLines } from "@/components/ui/price-lines";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { useAddPlace } from "@dailies/client/jobs/mutations";
 import { getPaymentNotice, usePaymentConfirmation } from "@dailies/client/payments/confirmation";
+import { PAYMENT_LABELS } from "@dailies/client/payments/labels";
 import { useItemisedTable } from "@dailies/client/payments/price-lines";
 
 import { Payee } from "./payee";
@@ -49,7 +50,7 @@ export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
           action={
             notice.canAddPlace && (
               <Button size="sm" isPending={addPlace.isPending} onClick={() => addPlace.mutate()}>
-                Add a place
+                {PAYMENT_LABELS.addPlace}
               </Button>
             )
           }

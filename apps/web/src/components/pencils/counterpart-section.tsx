@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import { Rating } from "@/components/ui/rating";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
-import { formatContactPerson } from "@dailies/client/bookings/labels";
+import { formatContactPerson } from "@dailies/client/bookings/contact";
 import { CREW_LABELS } from "@dailies/client/crew/labels";
 import { useCounterpart, useCounterpartTitle, useIsCrew } from "@dailies/client/pencils/parties";
 import { getGradeName } from "@dailies/rules/roles";

@@ -4,7 +4,7 @@ import { PriceLines } from "@/components/ui/price-lines";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { StaffBookingDetail } from "@dailies/api/types.gen";
 import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
-import { hasOpenCancellation } from "@dailies/client/cancellations/labels";
+import { hasOpenCancellation } from "@dailies/client/cancellations/summary";
 import { buildCostTable } from "@dailies/client/payments/price-lines";
 import { useDeclineAction, useRefundAction } from "@dailies/client/refunds/actions";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";

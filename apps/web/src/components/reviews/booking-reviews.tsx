@@ -7,7 +7,8 @@ import {
   findReviewNotice,
   hasReviewSection,
   listBookingReviews,
-} from "@dailies/client/reviews/labels";
+} from "@dailies/client/reviews/booking-reviews";
+import { REVIEW_LABELS } from "@dailies/client/reviews/labels";
 import { useToday } from "@dailies/client/time/hooks";
 
 import { ReviewList } from "./review-item";
@@ -17,7 +18,7 @@ export function BookingReviews({ booking }: { booking: BookingDetail }) {
   const notice = findReviewNotice(booking, useToday());
   if (!hasReviewSection(booking)) return null;
   return (
-    <DetailSection title="Reviews">
+    <DetailSection title={REVIEW_LABELS.reviews}>
       {notice && <Notice icon={IconStar}>{notice}</Notice>}
       <ReviewList reviews={listBookingReviews(booking)} />
       {booking.reviews.state === "open" && (

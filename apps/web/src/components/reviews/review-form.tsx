@@ -9,7 +9,7 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { TextareaField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { getFieldError } from "@dailies/client/forms/field";
-import { STAR_OPTIONS } from "@dailies/client/reviews/labels";
+import { REVIEW_LABELS, STAR_OPTIONS } from "@dailies/client/reviews/labels";
 import { REVIEW_TERMS, useReviewForm } from "@dailies/client/reviews/review-form";
 
 import { Star } from "./stars";
@@ -47,15 +47,15 @@ export function ReviewForm({ bookingId }: { bookingId: string }) {
     <Card>
       <Form form={form}>
         <form.Field name="stars">
-          {(field) => <StarsField field={field} label="Rating" hint={starsHint} />}
+          {(field) => <StarsField field={field} label={REVIEW_LABELS.stars} hint={starsHint} />}
         </form.Field>
         <form.Field name="text">
-          {(field) => <TextareaField field={field} label="Your review" hint={textHint} />}
+          {(field) => <TextareaField field={field} label={REVIEW_LABELS.text} hint={textHint} />}
         </form.Field>
         <p className="text-muted text-[0.8125rem]">{REVIEW_TERMS}</p>
         <FormError form={form} />
         <SubmitButton form={form} size="lg">
-          Post review
+          {REVIEW_LABELS.post}
         </SubmitButton>
       </Form>
       <UnsavedChangesGuard form={form} />

@@ -13,6 +13,7 @@ import { useCounterpart } from "@dailies/client/pencils/parties";
 import {
   describePendingReview,
   EMPTY_REVIEW_TEXTS,
+  REVIEW_LABELS,
   REVIEW_VIEWS,
   type ReviewView,
 } from "@dailies/client/reviews/labels";
@@ -68,7 +69,7 @@ export function ReviewInbox() {
   return (
     <div className="flex flex-col gap-3.5">
       <RadioGroup
-        aria-label="Reviews to show"
+        aria-label={REVIEW_LABELS.views}
         options={REVIEW_VIEWS}
         value={view}
         onValueChange={setView}

@@ -8,6 +8,7 @@ import {
   describeReview,
   getReviewParty,
   HIDDEN_REVIEW_TEXT,
+  REVIEW_LABELS,
   type ShownParty,
 } from "@dailies/client/reviews/labels";
 
@@ -50,7 +51,7 @@ interface ReviewListProps {
 export function ReviewList({ reviews, shownParty = "author" }: ReviewListProps) {
   if (reviews.length === 0) return null;
   return (
-    <CardList aria-label="Reviews">
+    <CardList aria-label={REVIEW_LABELS.reviews}>
       {reviews.map((review) => (
         <ReviewItem key={review.id} review={review} shownParty={shownParty} />
       ))}

@@ -1,4 +1,5 @@
 import { type ButtonProps, ButtonLink } from "@/components/ui/button";
+import { REVIEW_LABELS } from "@dailies/client/reviews/labels";
 
 interface WriteReviewLinkProps extends Pick<ButtonProps, "variant" | "size"> {
   bookingId: string;
@@ -7,7 +8,7 @@ interface WriteReviewLinkProps extends Pick<ButtonProps, "variant" | "size"> {
 export function WriteReviewLink({ bookingId, ...style }: WriteReviewLinkProps) {
   return (
     <ButtonLink to="/bookings/$id/review" params={{ id: bookingId }} {...style}>
-      Write a review
+      {REVIEW_LABELS.write}
     </ButtonLink>
   );
 }

@@ -12,6 +12,7 @@ import { Link } from "@tanstack/react-router";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { Menu, MenuItem } from "@/components/ui/menu";
 import { saveFile } from "@/lib/save-file";
+import { CALL_SHEET_LABELS } from "@dailies/client/call-sheets/labels";
 import { useCostReportExport } from "@dailies/client/call-sheets/mutations";
 import type { Grid } from "@dailies/client/shoots/grid";
 import { formatPayLabel, SHOOT_LABELS } from "@dailies/client/shoots/labels";
@@ -28,14 +29,14 @@ export function ShootActions({ id, grid }: { id: string; grid: Grid }) {
           {SHOOT_LABELS.reuse}
         </MenuItem>
         <MenuItem icon={IconDownload} onClick={() => costReport.mutate()}>
-          Cost report (CSV)
+          {CALL_SHEET_LABELS.costReport}
         </MenuItem>
       </Menu>
       <ButtonLink to="/shoots/$id/move" params={{ id }} size="sm" icon={IconCalendarShare}>
         {SHOOT_LABELS.move}
       </ButtonLink>
       <ButtonLink to="/shoots/$id/call-sheets" params={{ id }} size="sm" icon={IconClipboardText}>
-        Call sheets
+        {CALL_SHEET_LABELS.callSheets}
       </ButtonLink>
       {grid.holdCount > 0 && (
         <ButtonLink

@@ -6,6 +6,7 @@ import { CardList } from "@/components/ui/card";
 import { PageHeader } from "@/components/ui/page-header";
 import { StatusTag } from "@/components/ui/status-tag";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { PAYMENT_LABELS } from "@dailies/client/payments/labels";
 import { PAYMENT_RESULT_TONES, type ShootCheckoutSummary } from "@dailies/client/shoots/checkout";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { getGradeName } from "@dailies/rules/roles";
@@ -49,7 +50,7 @@ export function ShootCheckout({ summary }: { summary: ShootCheckoutSummary }) {
   );
   return (
     <div className="mx-auto max-w-2xl">
-      <PageHeader title={summary.title} eyebrow="Payment" actions={actions}>
+      <PageHeader title={summary.title} eyebrow={PAYMENT_LABELS.payment} actions={actions}>
         <output>{summary.description}</output>
       </PageHeader>
       <CardList aria-label="Payments">

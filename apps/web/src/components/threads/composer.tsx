@@ -7,7 +7,7 @@ import { FieldError } from "@/components/ui/field-error";
 import { cn } from "@/lib/cn";
 import type { ThreadDetail } from "@dailies/api/types.gen";
 import { useComposer } from "@dailies/client/threads/composer";
-import { MASKING_HINT } from "@dailies/client/threads/labels";
+import { MASKING_HINT, THREAD_LABELS } from "@dailies/client/threads/labels";
 
 export function Composer({ thread, onSend }: { thread: ThreadDetail; onSend: () => void }) {
   const { text, error, canSend, changeText, sendMessage } = useComposer(thread.id, onSend);
@@ -30,10 +30,10 @@ export function Composer({ thread, onSend }: { thread: ThreadDetail; onSend: () 
       <div className="flex items-end gap-2">
         <textarea
           ref={inputRef}
-          aria-label="Write a message"
+          aria-label={THREAD_LABELS.compose}
           aria-describedby={descriptionId}
           aria-invalid={error !== undefined}
-          placeholder="Write a message"
+          placeholder={THREAD_LABELS.compose}
           enterKeyHint="send"
           rows={1}
           value={text}
@@ -51,7 +51,7 @@ export function Composer({ thread, onSend }: { thread: ThreadDetail; onSend: () 
           onClick={handleClick}
           className="min-h-11"
         >
-          <span className="max-sm:sr-only">Send</span>
+          <span className="max-sm:sr-only">{THREAD_LABELS.send}</span>
         </Button>
       </div>
       <div id={descriptionId} className="mt-2 flex flex-col gap-1 empty:hidden">

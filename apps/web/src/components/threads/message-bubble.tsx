@@ -2,6 +2,7 @@ import { ReportDialog } from "@/components/reports/report-dialog";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
 import { cn } from "@/lib/cn";
+import { THREAD_LABELS } from "@dailies/client/threads/labels";
 import type { MessageRow } from "@dailies/client/threads/message-rows";
 import { useThreadsContext } from "@dailies/client/threads/provider";
 
@@ -28,10 +29,10 @@ export function MessageBubble({ row }: { row: MessageRow }) {
           <FieldError>{row.caption}</FieldError>
           <div className="flex gap-2">
             <Button variant="ghost" size="sm" onClick={() => outbox.discard(entry.clientId)}>
-              Discard
+              {THREAD_LABELS.discard}
             </Button>
             <Button size="sm" onClick={() => outbox.enqueue(entry)}>
-              Retry
+              {THREAD_LABELS.retry}
             </Button>
           </div>
         </>

@@ -4,6 +4,7 @@ import { useNavigate } from "@tanstack/react-router";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import type { Job } from "@dailies/api/types.gen";
 import { useCrewThreadInput } from "@dailies/client/threads/crew-thread";
+import { THREAD_LABELS } from "@dailies/client/threads/labels";
 import { useOpenThread } from "@dailies/client/threads/mutations";
 
 export interface MessageButtonProps extends ButtonProps {
@@ -25,7 +26,7 @@ export function MessageButton({ crewUserId, jobId, ...buttonProps }: MessageButt
       onClick={() => openThread.mutate({ jobId, crewUserId })}
       {...buttonProps}
     >
-      Message
+      {THREAD_LABELS.open}
     </Button>
   );
 }

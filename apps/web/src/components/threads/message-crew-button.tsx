@@ -3,6 +3,7 @@ import { IconMessage } from "@tabler/icons-react";
 import { OfferJobChooser } from "@/components/pencils/offer-job-chooser";
 import { Button } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
+import { THREAD_LABELS } from "@dailies/client/threads/labels";
 
 import { MessageButton, type MessageButtonProps, useOpenThreadPage } from "./message-button";
 
@@ -20,7 +21,7 @@ export function MessageCrewButton({ crewUserId, jobId, ...buttonProps }: Message
       title="Choose a job"
       trigger={
         <Button icon={IconMessage} isPending={openThread.isPending} {...buttonProps}>
-          Message
+          {THREAD_LABELS.open}
         </Button>
       }
     >

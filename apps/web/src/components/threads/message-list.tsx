@@ -6,9 +6,10 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Skeleton } from "@/components/ui/skeleton";
 import type { Thread } from "@dailies/api/types.gen";
+import { isListEmpty } from "@dailies/client/paging";
 import { useCounterpart } from "@dailies/client/pencils/parties";
 import { useConversation } from "@dailies/client/threads/conversation";
-import { getEmptyThreadText } from "@dailies/client/threads/labels";
+import { getEmptyThreadText, THREAD_LABELS } from "@dailies/client/threads/labels";
 
 import { MessageBubble } from "./message-bubble";
 
@@ -25,18 +26,20 @@ function MessagesSkeleton() {
 export function MessageList({ thread, ref }: { thread: Thread; ref: Ref<HTMLDivElement> }) {
   const list = useConversation(thread);
   const emptyText = getEmptyThreadText(useCounterpart(thread).name);
-  const isEmpty = list.items.length === 0 && !list.isPending && !list.error;
+
   return (
     // A reversed column scrolls from its end, so it stays at the latest message as rows are added.
     <div
       ref={ref}
       role="log"
-      aria-label="Messages"
+      aria-label={THREAD_LABELS.messages}
       // oxlint-disable-next-line jsx-a11y/no-noninteractive-tabindex -- Keyboard users scroll it.
       tabIndex={0}
       className="flex min-h-0 flex-1 flex-col-reverse overflow-y-auto p-4 -outline-offset-2"
     >
-      {isEmpty && <EmptyState icon={IconMessages} className="my-auto border-0" {...emptyText} />}
+      {isListEmpty(list) && (
+        <EmptyState icon={IconMessages} className="my-auto border-0" {...emptyText} />
+      )}
       <div className="flex flex-col gap-3">
         {list.isPending && <MessagesSkeleton />}
         {list.error && <ErrorState error={list.error} onRetry={list.retry} />}

@@ -13,12 +13,14 @@ import { ButtonLink } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import type { BookingDetail, ThreadDetail } from "@dailies/api/types.gen";
-import { useCounterpart, useIsCrew } from "@dailies/client/pencils/parties";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
+import { CREW_LABELS } from "@dailies/client/crew/labels";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
+import { useCounterpart } from "@dailies/client/pencils/parties";
 import {
-  canOfferFirstPencil,
-  formatJobLine,
   formatPencilTitle,
   listCurrentPencils,
+  useThreadJob,
 } from "@dailies/client/threads/sections";
 import { useToday } from "@dailies/client/time/hooks";
 
@@ -27,12 +29,12 @@ export const SECTIONS_ID = "details";
 function BookingSections({ booking }: { booking: BookingDetail }) {
   return (
     <>
-      <DetailSection title="Booking">
+      <DetailSection title={BOOKING_LABELS.booking}>
         <BookingSummary booking={booking} />
         <CancellationCard booking={booking} />
         {booking.contact && <ContactDetails contact={booking.contact} />}
         <ButtonLink to="/bookings/$id" params={{ id: booking.id }}>
-          View booking
+          {BOOKING_LABELS.view}
         </ButtonLink>
       </DetailSection>
       <InvoicesSection invoices={booking.invoices} />
@@ -43,27 +45,24 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
 
 function JobSection({ thread }: { thread: ThreadDetail }) {
   const { job, crew } = thread;
-  const showsCrewActions = !useIsCrew() && !crew.isDeleted;
-  const today = useToday();
+  const { caption, canViewProfile, canOfferPencil } = useThreadJob(thread);
   return (
-    <DetailSection title="Job">
+    <DetailSection title={JOB_LABELS.job}>
       <Card>
         <Link to="/jobs/$id" params={{ id: job.id }} className="link text-[0.9375rem]">
           {job.title}
         </Link>
-        <p className="text-muted mt-1 text-[0.8125rem]">{formatJobLine(job, today)}</p>
-        {showsCrewActions && (
+        <p className="text-muted mt-1 text-[0.8125rem]">{caption}</p>
+        {canViewProfile && (
           <div className="mt-3.5 flex gap-2 *:grow">
             <ButtonLink
               to="/crew/$userId"
               params={{ userId: crew.userId }}
               search={{ jobId: job.id }}
             >
-              View profile
+              {CREW_LABELS.viewProfile}
             </ButtonLink>
-            {canOfferFirstPencil(thread) && (
-              <OfferDialog crew={crew} jobId={job.id} variant="primary" />
-            )}
+            {canOfferPencil && <OfferDialog crew={crew} jobId={job.id} variant="primary" />}
           </div>
         )}
       </Card>

@@ -1,15 +1,7 @@
 import { cn } from "@/lib/cn";
-import { getAvatarColorIndex } from "@dailies/client/avatar";
 import { getInitials } from "@dailies/rules/text";
+import { getAvatarClass } from "@dailies/theme/classes";
 
-const COLOR_CLASSES = [
-  "bg-avatar-0",
-  "bg-avatar-1",
-  "bg-avatar-2",
-  "bg-avatar-3",
-  "bg-avatar-4",
-  "bg-avatar-5",
-];
 const SIZE_CLASSES = { sm: "size-8 text-sm", md: "size-10.5 text-base", lg: "size-20 text-3xl" };
 
 interface AvatarProps {
@@ -28,7 +20,7 @@ export function Avatar({ id, name, photoUrl, size = "md", className }: AvatarPro
       aria-hidden
       className={cn(
         "font-display text-foreground/90 inline-flex shrink-0 items-center justify-center overflow-hidden rounded-full font-normal select-none",
-        COLOR_CLASSES[getAvatarColorIndex(id)],
+        getAvatarClass(id),
         SIZE_CLASSES[size],
         className,
       )}

@@ -2,8 +2,13 @@ import { IconChevronLeft, IconChevronRight } from "@tabler/icons-react";
 import { type ChevronProps, DayPicker } from "react-day-picker";
 
 import { parsePickerDate, toPickerDate } from "@/lib/picker-dates";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { useDateLimits } from "@dailies/client/forms/date-limits";
-import { DATE_SELECTION_MODES, useDateSelection } from "@dailies/client/forms/date-selection";
+import {
+  DATE_SELECTION_MODE_LABEL,
+  DATE_SELECTION_MODES,
+  useDateSelection,
+} from "@dailies/client/forms/date-selection";
 import { useToday } from "@dailies/client/time/hooks";
 import { formatLongDay } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
@@ -54,7 +59,7 @@ export function DatePicker({ dates, onChange, allowedDates }: DatePickerProps) {
   return (
     <div className="flex flex-col gap-2">
       <RadioGroup
-        aria-label="How to pick"
+        aria-label={DATE_SELECTION_MODE_LABEL}
         options={DATE_SELECTION_MODES}
         value={selection.mode}
         onValueChange={selection.changeMode}
@@ -83,7 +88,7 @@ export function DatePicker({ dates, onChange, allowedDates }: DatePickerProps) {
         </p>
         {dates.length > 0 && (
           <Button variant="ghost" size="sm" onClick={selection.clearDates}>
-            Clear
+            {COMMON_LABELS.clear}
           </Button>
         )}
       </div>

@@ -3,6 +3,7 @@ import { IconX } from "@tabler/icons-react";
 import type { ReactElement, ReactNode } from "react";
 
 import { cn } from "@/lib/cn";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 import { Button } from "./button";
 import { POPUP_CLASSES } from "./control-classes";
@@ -63,7 +64,7 @@ export function Dialog({
                   variant="ghost"
                   size="icon"
                   icon={IconX}
-                  aria-label="Close"
+                  aria-label={COMMON_LABELS.close}
                   className="absolute top-4 right-4"
                 />
               }
@@ -77,7 +78,7 @@ export function Dialog({
 
 /** The dialog's last row: a button that closes it, then `children`. */
 export function DialogActions({
-  cancelLabel = "Cancel",
+  cancelLabel = COMMON_LABELS.cancel,
   children,
 }: {
   cancelLabel?: string;

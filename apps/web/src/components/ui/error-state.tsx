@@ -1,5 +1,6 @@
 import { IconAlertTriangle, IconRefresh } from "@tabler/icons-react";
 
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { getErrorMessage } from "@dailies/client/http/api-error";
 
 import { Button } from "./button";
@@ -14,7 +15,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
         description={getErrorMessage(error)}
         action={
           <Button icon={IconRefresh} onClick={() => onRetry()}>
-            Try again
+            {COMMON_LABELS.tryAgain}
           </Button>
         }
       />

@@ -2,6 +2,7 @@ import { Field as BaseField } from "@base-ui/react/field";
 import type { ReactNode } from "react";
 
 import { cn } from "@/lib/cn";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import type { FormField } from "@dailies/client/forms/field";
 
 import { FieldError } from "./field-error";
@@ -51,7 +52,9 @@ export function Field({
           {label}
         </BaseField.Label>
         {isOptional && (
-          <BaseField.Description className="text-muted text-xs">Optional</BaseField.Description>
+          <BaseField.Description className="text-muted text-xs">
+            {COMMON_LABELS.optional}
+          </BaseField.Description>
         )}
       </div>
       {children}

@@ -2,8 +2,7 @@ import { type Icon, IconInfoCircle } from "@tabler/icons-react";
 import type { ReactNode } from "react";
 
 import { cn } from "@/lib/cn";
-
-import { type Tone, TONE_CLASSES } from "./status-tag";
+import { type Tone, TONE_CLASSES } from "@dailies/theme/classes";
 
 interface NoticeProps {
   tone?: Tone;

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import type { PagedList as PagedListState } from "@dailies/client/paging";
 
 import { Button } from "./button";
@@ -23,7 +24,7 @@ export function PagedList<Item>({ list, empty, skeleton, children }: PagedListPr
       {list.error && <ErrorState error={list.error} onRetry={list.retry} />}
       {list.hasMore && !list.error && (
         <Button className="self-center" isPending={list.isLoadingMore} onClick={list.loadMore}>
-          Show more
+          {COMMON_LABELS.showMore}
         </Button>
       )}
     </div>

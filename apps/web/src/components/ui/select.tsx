@@ -2,6 +2,7 @@ import { Select as BaseSelect } from "@base-ui/react/select";
 import { IconCheck, IconChevronDown } from "@tabler/icons-react";
 
 import { cn } from "@/lib/cn";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { getFieldError } from "@dailies/client/forms/field";
 
 import {
@@ -34,7 +35,7 @@ export function Select<Value extends string | number>({
   options,
   value,
   onValueChange,
-  placeholder = "Choose…",
+  placeholder = COMMON_LABELS.choose,
   disabled,
   variant = "input",
   className,

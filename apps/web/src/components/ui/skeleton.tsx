@@ -1,4 +1,5 @@
 import { cn } from "@/lib/cn";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 export function Skeleton({ className }: { className?: string }) {
   return (
@@ -12,7 +13,7 @@ export function Skeleton({ className }: { className?: string }) {
 export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
   return (
     <div aria-busy className="rounded-card bg-card relative divide-y border">
-      <output className="sr-only">Loading</output>
+      <output className="sr-only">{COMMON_LABELS.loading}</output>
       {Array.from({ length: rowCount }, (_, index) => (
         <div key={index} className="flex items-center gap-3 px-4 py-3.5">
           <Skeleton className="size-10.5 shrink-0 rounded-full" />

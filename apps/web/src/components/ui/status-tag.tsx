@@ -1,16 +1,7 @@
 import type { ComponentProps } from "react";
 
 import { cn } from "@/lib/cn";
-
-export const TONE_CLASSES = {
-  neutral: "bg-raised text-muted",
-  primary: "bg-primary-tint text-primary",
-  free: "bg-free-tint text-free",
-  booked: "bg-booked-tint text-booked",
-  danger: "bg-danger-tint text-danger",
-};
-
-export type Tone = keyof typeof TONE_CLASSES;
+import { type Tone, TONE_CLASSES } from "@dailies/theme/classes";
 
 export function StatusTag({
   tone = "neutral",

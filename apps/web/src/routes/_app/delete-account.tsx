@@ -11,6 +11,7 @@ import { Notice } from "@/components/ui/notice";
 import { Fact, PageHeader } from "@/components/ui/page-header";
 import { endBrowserSession } from "@/lib/use-browser-sign-out";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useClient } from "@dailies/client/context";
 import {
   DELETION_CONFIRMATION,
@@ -42,7 +43,7 @@ function DeleteAccountPage() {
             tone="primary"
             action={
               <ButtonLink to="/bookings/$id" params={{ id: blocker.bookingId }} size="sm">
-                View booking
+                {BOOKING_LABELS.view}
               </ButtonLink>
             }
           >

@@ -6,7 +6,13 @@ import { ReviewInbox } from "@/components/reviews/review-inbox";
 import { ThreadList } from "@/components/threads/thread-list";
 import { PageHeader } from "@/components/ui/page-header";
 import { Tabs } from "@/components/ui/tabs";
-import { getInboxTab, INBOX_TABS, type InboxTab } from "@dailies/client/inbox/tabs";
+import {
+  getInboxTab,
+  INBOX_TABS,
+  INBOX_TABS_LABEL,
+  type InboxTab,
+} from "@dailies/client/inbox/tabs";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/inbox")({
   validateSearch: (search): { tab?: InboxTab } => ({
@@ -29,9 +35,9 @@ function InboxPage() {
   const Panel = PANELS[tab];
   return (
     <div className="mx-auto max-w-3xl">
-      <PageHeader title="Inbox" />
+      <PageHeader title={SCREEN_TITLES.inbox} />
       <Tabs
-        aria-label="Inbox sections"
+        aria-label={INBOX_TABS_LABEL}
         tabs={INBOX_TABS}
         value={tab}
         onValueChange={(nextTab) => navigate({ search: { tab: nextTab }, replace: true })}

@@ -14,6 +14,7 @@ import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import type { BookingDetail } from "@dailies/api/types.gen";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useBookingPriceTable } from "@dailies/client/bookings/price";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
@@ -24,7 +25,7 @@ function BookingSections({ booking }: { booking: BookingDetail }) {
   const dates = summariseDates(booking.pencil.dates, useToday());
   const priceTable = useBookingPriceTable(booking);
   return (
-    <Screen eyebrow="Booking" title={booking.pencil.job.title} subtitle={dates}>
+    <Screen eyebrow={BOOKING_LABELS.booking} title={booking.pencil.job.title} subtitle={dates}>
       <BookingSummary booking={booking} />
       <CancellationCard booking={booking} />
       <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
@@ -43,7 +44,7 @@ export default function BookingScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getBookingQuery(useClient(), id));
   return (
-    <QueryScreen title="Booking" query={query}>
+    <QueryScreen title={BOOKING_LABELS.booking} query={query}>
       {(booking) => <BookingSections booking={booking} />}
     </QueryScreen>
   );

@@ -6,6 +6,7 @@ import { ShootCheckout } from "@/components/shoots/shoot-checkout";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { useClient } from "@dailies/client/context";
+import { PAYMENT_LABELS } from "@dailies/client/payments/labels";
 import { getCheckoutQuery } from "@dailies/client/payments/queries";
 import { findSolePaidBookingId } from "@dailies/client/payments/results";
 import { summariseShootCheckout } from "@dailies/client/shoots/checkout";
@@ -20,7 +21,7 @@ export default function CheckoutScreen() {
   const bookingId = query.data && findSolePaidBookingId(query.data);
   if (bookingId) return <Redirect href={`/bookings/${bookingId}`} />;
   return (
-    <Screen title="Payment">
+    <Screen title={PAYMENT_LABELS.payment}>
       <QueryBoundary query={query}>
         {({ payments }) =>
           payments.map((payment) => (

@@ -8,6 +8,7 @@ import { QueryBoundary, QueryScreen } from "@/components/ui/query-boundary";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import type { Invoice } from "@dailies/api/types.gen";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useClient } from "@dailies/client/context";
 import type { DownloadedFile } from "@dailies/client/http/read-file";
 import { toInvoiceFile, useInvoiceRow } from "@dailies/client/invoices/labels";
@@ -24,7 +25,7 @@ function InvoiceViewer({ invoice, pdfQuery }: InvoiceViewerProps) {
   const footer = (
     <View className="flex-row flex-wrap gap-2">
       <Button
-        label="View booking"
+        label={BOOKING_LABELS.view}
         role="link"
         variant="secondary"
         className="grow"

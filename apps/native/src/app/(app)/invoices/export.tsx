@@ -4,6 +4,7 @@ import { SelectField } from "@/components/ui/select";
 import { SubmitButton } from "@/components/ui/submit-button";
 import { useDevice } from "@/device/device";
 import { EXPORT_TEXT, useExportForm } from "@dailies/client/invoices/export-form";
+import { INVOICE_LABELS } from "@dailies/client/invoices/labels";
 
 export default function InvoiceExportScreen() {
   const { shareSheet } = useDevice();
@@ -13,7 +14,7 @@ export default function InvoiceExportScreen() {
       title={EXPORT_TEXT.title}
       subtitle={EXPORT_TEXT.description}
       isRefreshable={false}
-      footer={<SubmitButton form={form} label="Export CSV" />}
+      footer={<SubmitButton form={form} label={INVOICE_LABELS.exportCsv} />}
     >
       <form.Field name="period">
         {(field) => <SelectField field={field} {...periodField} />}
@@ -21,10 +22,14 @@ export default function InvoiceExportScreen() {
       {isCustomPeriod && (
         <>
           <form.Field name="from">
-            {(field) => <DateField field={field} label="First date" minDate={minDate} />}
+            {(field) => (
+              <DateField field={field} label={INVOICE_LABELS.firstDate} minDate={minDate} />
+            )}
           </form.Field>
           <form.Field name="to">
-            {(field) => <DateField field={field} label="Last date" minDate={minDate} />}
+            {(field) => (
+              <DateField field={field} label={INVOICE_LABELS.lastDate} minDate={minDate} />
+            )}
           </form.Field>
         </>
       )}

@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import type { ThreadDetail } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
+import { THREAD_LABELS } from "@dailies/client/threads/labels";
 import { getMessagesQuery, getThreadQuery } from "@dailies/client/threads/queries";
 
 function ThreadPanes({ thread }: { thread: ThreadDetail }) {
@@ -34,7 +35,7 @@ export default function ThreadScreen() {
   const query = useQuery(getThreadQuery(client, id));
   usePrefetchInfiniteQuery(getMessagesQuery(client, id));
   return (
-    <QueryScreen title="Messages" query={query}>
+    <QueryScreen title={THREAD_LABELS.messages} query={query}>
       {(thread) => <ThreadPanes key={thread.id} thread={thread} />}
     </QueryScreen>
   );

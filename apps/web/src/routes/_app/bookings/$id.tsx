@@ -14,6 +14,7 @@ import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { DetailLayout } from "@/components/ui/detail-layout";
 import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { loadRole } from "@/lib/session-hint";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
 import { getCrewCallSheetsQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
@@ -33,7 +34,7 @@ function BookingPage() {
   const { data: booking } = useSuspenseQuery(getBookingQuery(useClient(), id));
   return (
     <>
-      <PencilHeader pencil={booking.pencil} eyebrow="Booking" />
+      <PencilHeader pencil={booking.pencil} eyebrow={BOOKING_LABELS.booking} />
       <DetailLayout
         summary={
           <>

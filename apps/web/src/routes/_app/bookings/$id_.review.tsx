@@ -7,12 +7,17 @@ import { ReviewList } from "@/components/reviews/review-item";
 import { ButtonLink } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { PageHeader } from "@/components/ui/page-header";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
 import { useCounterpart } from "@dailies/client/pencils/parties";
-import { findReviewNotice, listBookingReviews } from "@dailies/client/reviews/labels";
+import {
+  describeReviewedWork,
+  findReviewNotice,
+  listBookingReviews,
+} from "@dailies/client/reviews/booking-reviews";
+import { REVIEW_LABELS } from "@dailies/client/reviews/labels";
 import { useToday } from "@dailies/client/time/hooks";
-import { summariseDates } from "@dailies/rules/date-format";
 
 export const Route = createFileRoute("/_app/bookings/$id_/review")({
   loader: ({ context: { client }, params }) =>
@@ -29,15 +34,15 @@ function ReviewPage() {
   return (
     <div className="mx-auto max-w-xl">
       <PageHeader
-        eyebrow="Review"
+        eyebrow={REVIEW_LABELS.review}
         title={counterpart.name}
         actions={
           <ButtonLink to="/bookings/$id" params={{ id }}>
-            View booking
+            {BOOKING_LABELS.view}
           </ButtonLink>
         }
       >
-        {booking.pencil.job.title} · {summariseDates(booking.pencil.dates, today)}
+        {describeReviewedWork(booking, today)}
       </PageHeader>
       <div className="flex flex-col gap-3.5">
         {notice && <Notice icon={IconStar}>{notice}</Notice>}

@@ -3,8 +3,10 @@ import { createFileRoute } from "@tanstack/react-router";
 import { BookingList } from "@/components/bookings/booking-list";
 import { PageHeader } from "@/components/ui/page-header";
 import { Tabs } from "@/components/ui/tabs";
-import { BOOKING_PERIODS } from "@dailies/client/bookings/labels";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
+import { BOOKING_PERIODS } from "@dailies/client/bookings/list";
 import { type BookingPeriod, getBookingsQuery } from "@dailies/client/bookings/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { toLondonDate } from "@dailies/rules/london-time";
 
 export const Route = createFileRoute("/_app/bookings/")({
@@ -24,9 +26,9 @@ function BookingsPage() {
   const navigate = Route.useNavigate();
   return (
     <div className="mx-auto max-w-3xl">
-      <PageHeader title="Bookings" />
+      <PageHeader title={SCREEN_TITLES.bookings} />
       <Tabs
-        aria-label="Period"
+        aria-label={BOOKING_LABELS.period}
         tabs={BOOKING_PERIODS}
         value={period}
         onValueChange={(nextPeriod) => navigate({ search: { period: nextPeriod }, replace: true })}

@@ -6,6 +6,7 @@ import { PaymentSkeleton } from "@/components/payments/payment-skeleton";
 import { ShootCheckout } from "@/components/shoots/shoot-checkout";
 import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
+import { PAYMENT_LABELS } from "@dailies/client/payments/labels";
 import { getCheckoutQuery } from "@dailies/client/payments/queries";
 import { findSolePaidBookingId } from "@dailies/client/payments/results";
 import { summariseShootCheckout } from "@dailies/client/shoots/checkout";
@@ -28,7 +29,7 @@ function CheckoutPage() {
   if (bookingId) return <Navigate to="/bookings/$id" params={{ id: bookingId }} replace />;
   return (
     <div className="mx-auto max-w-lg">
-      <PageHeader title="Payment" />
+      <PageHeader title={PAYMENT_LABELS.payment} />
       <div className="flex flex-col gap-3">
         {checkout.payments.map((payment) => (
           <PaymentResultCard key={payment.booking.id} payment={payment} />

@@ -11,6 +11,7 @@ import { PageHeader } from "@/components/ui/page-header";
 import { PdfViewer } from "@/components/ui/pdf-viewer";
 import { StatusTag } from "@/components/ui/status-tag";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useClient } from "@dailies/client/context";
 import { listInvoiceDetails, useInvoiceRow } from "@dailies/client/invoices/labels";
 import { getInvoicePdfQuery, getInvoiceQuery } from "@dailies/client/invoices/queries";
@@ -46,7 +47,7 @@ function InvoicePage() {
           to={isStaff ? "/staff/bookings/$id" : "/bookings/$id"}
           params={{ id: invoice.bookingId }}
         >
-          View booking
+          {BOOKING_LABELS.view}
         </ButtonLink>
       </div>
     </Card>

@@ -7,10 +7,12 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Segmented } from "@/components/ui/segmented";
-import { BOOKING_PERIODS, useEmptyBookingsText } from "@dailies/client/bookings/labels";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
+import { BOOKING_PERIODS, useEmptyBookingsText } from "@dailies/client/bookings/list";
 import { type BookingPeriod, getBookingsQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { useToday } from "@dailies/client/time/hooks";
 
 export default function BookingsScreen() {
@@ -22,13 +24,18 @@ export default function BookingsScreen() {
   ) : null;
   return (
     <ListScreen
-      title="Bookings"
+      title={SCREEN_TITLES.bookings}
       list={list}
       getKey={(booking) => booking.id}
       renderItem={(booking) => <BookingRow booking={booking} />}
       empty={<EmptyState icon={IconCalendarCheck} action={action} {...emptyText} />}
     >
-      <Segmented label="Period" options={BOOKING_PERIODS} value={period} onChange={setPeriod} />
+      <Segmented
+        label={BOOKING_LABELS.period}
+        options={BOOKING_PERIODS}
+        value={period}
+        onChange={setPeriod}
+      />
     </ListScreen>
   );
 }

@@ -6,7 +6,13 @@ import { ReviewInbox } from "@/components/reviews/review-inbox";
 import { ThreadList } from "@/components/threads/thread-list";
 import type { ScreenProps } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
-import { getInboxTab, INBOX_TABS, type InboxTab } from "@dailies/client/inbox/tabs";
+import {
+  getInboxTab,
+  INBOX_TABS,
+  INBOX_TABS_LABEL,
+  type InboxTab,
+} from "@dailies/client/inbox/tabs";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 /** Each panel is a `ListScreen` that passes on the title and children that it receives. */
 const PANELS: Record<InboxTab, ComponentType<ScreenProps>> = {
@@ -19,9 +25,9 @@ export default function InboxScreen() {
   const tab = getInboxTab(useLocalSearchParams().tab).value;
   const Panel = PANELS[tab];
   return (
-    <Panel title="Inbox">
+    <Panel title={SCREEN_TITLES.inbox}>
       <Segmented
-        label="Inbox sections"
+        label={INBOX_TABS_LABEL}
         options={INBOX_TABS}
         value={tab}
         onChange={(nextTab) => router.setParams({ tab: nextTab })}

@@ -9,12 +9,17 @@ import { LinkRow } from "@/components/ui/link-row";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import type { BookingDetail } from "@dailies/api/types.gen";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
 import { useCounterpart } from "@dailies/client/pencils/parties";
-import { findReviewNotice, listBookingReviews } from "@dailies/client/reviews/labels";
+import {
+  describeReviewedWork,
+  findReviewNotice,
+  listBookingReviews,
+} from "@dailies/client/reviews/booking-reviews";
+import { REVIEW_LABELS } from "@dailies/client/reviews/labels";
 import { useToday } from "@dailies/client/time/hooks";
-import { summariseDates } from "@dailies/rules/date-format";
 
 function BookingReview({ booking }: { booking: BookingDetail }) {
   const { id, pencil, reviews } = booking;
@@ -22,7 +27,7 @@ function BookingReview({ booking }: { booking: BookingDetail }) {
   const header = {
     eyebrow: "Review",
     title: useCounterpart(pencil).name,
-    subtitle: `${pencil.job.title} · ${summariseDates(pencil.dates, today)}`,
+    subtitle: describeReviewedWork(booking, today),
   };
   const reviewList = <ReviewList reviews={listBookingReviews(booking)} />;
   if (reviews.state === "open")
@@ -37,7 +42,7 @@ function BookingReview({ booking }: { booking: BookingDetail }) {
     <Screen {...header}>
       {notice ? <EmptyState icon={IconStar} title={notice} /> : null}
       {reviewList}
-      <LinkRow href={`/bookings/${id}`} title="View booking" />
+      <LinkRow href={`/bookings/${id}`} title={BOOKING_LABELS.view} />
     </Screen>
   );
 }
@@ -46,7 +51,7 @@ export default function ReviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getBookingQuery(useClient(), id));
   return (
-    <QueryScreen title="Review" query={query}>
+    <QueryScreen title={REVIEW_LABELS.review} query={query}>
       {(booking) => <BookingReview booking={booking} />}
     </QueryScreen>
   );

@@ -13,20 +13,28 @@ import { Section } from "@/components/ui/section";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { CrewCallSheet } from "@dailies/api/types.gen";
-import { describeCallConfirmation, getCallStatusTag } from "@dailies/client/call-sheets/labels";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
+import {
+  CALL_SHEET_FIELDS,
+  CALL_SHEET_LABELS,
+  describeCallConfirmation,
+  formatCallRole,
+  formatCallSheetEyebrow,
+  getCallStatusTag,
+  getContactTitle,
+} from "@dailies/client/call-sheets/labels";
 import { useConfirmCallSheet } from "@dailies/client/call-sheets/mutations";
 import { useOfflineCallSheetQuery } from "@dailies/client/call-sheets/queries";
 import { useIsOnline } from "@dailies/client/http/use-is-online";
 import { useNow } from "@dailies/client/time/hooks";
 import { formatLongDay } from "@dailies/rules/date-format";
-import { getGradeName } from "@dailies/rules/roles";
 
 function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
   const confirmation = useConfirmCallSheet(sheet);
   const isOnline = useIsOnline();
   const footer = sheet.status !== "confirmed" && (
     <Button
-      label="Confirm call sheet"
+      label={CALL_SHEET_LABELS.confirm}
       disabled={!isOnline}
       isPending={confirmation.isPending}
       onPress={() => confirmation.mutate()}
@@ -34,15 +42,15 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
   );
   return (
     <Screen
-      eyebrow={`Call sheet · ${sheet.companyName}`}
+      eyebrow={formatCallSheetEyebrow(sheet.companyName)}
       title={formatLongDay(sheet.date)}
-      subtitle={`${sheet.shootName} · ${getGradeName(sheet.grade)}`}
+      subtitle={formatCallRole(sheet)}
       footer={footer}
     >
       <Card>
         <View className="flex-row flex-wrap justify-between gap-2">
           <View accessible>
-            <Text variant="eyebrow">Your call</Text>
+            <Text variant="eyebrow">{CALL_SHEET_LABELS.ownCall}</Text>
             <Text variant="title" className="tabular-nums">
               {sheet.callTime}
             </Text>
@@ -51,7 +59,7 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
         </View>
         <Text variant="caption">{describeCallConfirmation(sheet, useNow())}</Text>
       </Card>
-      <Section title="Address">
+      <Section title={CALL_SHEET_FIELDS.address.label}>
         <Card>
           <Text variant="strong" selectable>
             {sheet.address}
@@ -59,14 +67,14 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
         </Card>
       </Section>
       {sheet.notes ? (
-        <Section title="Notes">
+        <Section title={CALL_SHEET_FIELDS.notes.label}>
           <Card>
             <Text selectable>{sheet.notes}</Text>
           </Card>
         </Section>
       ) : null}
       {sheet.contact && (
-        <Section title={`Contact ${sheet.contact.name}`}>
+        <Section title={getContactTitle(sheet.contact.name)}>
           <ContactDetails contact={sheet.contact} />
         </Section>
       )}
@@ -75,7 +83,7 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
         <LinkRow
           href={`/bookings/${sheet.bookingId}`}
           icon={IconClipboardCheck}
-          title="View booking"
+          title={BOOKING_LABELS.view}
         />
       </Section>
     </Screen>
@@ -85,7 +93,7 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
 export default function CrewCallSheetScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen title="Call sheet" query={useOfflineCallSheetQuery(id)}>
+    <QueryScreen title={CALL_SHEET_LABELS.callSheet} query={useOfflineCallSheetQuery(id)}>
       {(sheet) => <CallSheetSections sheet={sheet} />}
     </QueryScreen>
   );

@@ -7,6 +7,7 @@ import { QueryBoundary } from "@/components/ui/query-boundary";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { toCallSheetFile } from "@dailies/client/call-sheets/files";
+import { CALL_SHEET_LABELS } from "@dailies/client/call-sheets/labels";
 import { getCallSheetPdfQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 
@@ -16,7 +17,7 @@ export default function CallSheetPdfScreen() {
   return (
     <ScreenFrame footer={<SharePdfButton file={query.data} />}>
       <View className="flex-1 gap-4 px-5">
-        <ScreenHeader eyebrow="PDF" title="Call sheet" />
+        <ScreenHeader eyebrow="PDF" title={CALL_SHEET_LABELS.callSheet} />
         <QueryBoundary query={query}>{(file) => <PdfDocument file={file} />}</QueryBoundary>
       </View>
     </ScreenFrame>

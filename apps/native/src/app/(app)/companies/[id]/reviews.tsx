@@ -9,7 +9,7 @@ import { QueryScreen } from "@/components/ui/query-boundary";
 import { Rating } from "@/components/ui/rating";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
-import { EMPTY_REVIEW_TEXTS } from "@dailies/client/reviews/labels";
+import { EMPTY_REVIEW_TEXTS, REVIEW_LABELS } from "@dailies/client/reviews/labels";
 import { getCompanyRatingQuery, getCompanyReviewsQuery } from "@dailies/client/reviews/queries";
 
 export default function CompanyReviewsScreen() {
@@ -18,10 +18,10 @@ export default function CompanyReviewsScreen() {
   const query = useQuery(getCompanyRatingQuery(client, id));
   const list = usePagedList(getCompanyReviewsQuery(client, id));
   return (
-    <QueryScreen title="Reviews" query={query}>
+    <QueryScreen title={REVIEW_LABELS.reviews} query={query}>
       {(company) => (
         <ListScreen
-          eyebrow="Reviews by crew"
+          eyebrow={REVIEW_LABELS.byCrew}
           title={company.name}
           list={list}
           getKey={(review) => review.id}

@@ -10,13 +10,20 @@ import { DetailLayout, DetailSection } from "@/components/ui/detail-layout";
 import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { PageHeader } from "@/components/ui/page-header";
 import type { CrewCallSheet } from "@dailies/api/types.gen";
-import { describeCallConfirmation } from "@dailies/client/call-sheets/labels";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
+import {
+  CALL_SHEET_FIELDS,
+  CALL_SHEET_LABELS,
+  describeCallConfirmation,
+  formatCallRole,
+  formatCallSheetEyebrow,
+  getContactTitle,
+} from "@dailies/client/call-sheets/labels";
 import { useConfirmCallSheet } from "@dailies/client/call-sheets/mutations";
 import { getCrewCallSheetQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 import { useNow } from "@dailies/client/time/hooks";
 import { formatLongDay } from "@dailies/rules/date-format";
-import { getGradeName } from "@dailies/rules/roles";
 
 export const Route = createFileRoute("/_app/call-sheets/$id/")({
   staticData: { role: "crew" },
@@ -29,7 +36,7 @@ export const Route = createFileRoute("/_app/call-sheets/$id/")({
 function CallSummary({ sheet }: { sheet: CrewCallSheet }) {
   const confirmation = useConfirmCallSheet(sheet);
   return (
-    <DetailSection title="Your call">
+    <DetailSection title={CALL_SHEET_LABELS.ownCall}>
       <Card className="flex flex-col gap-3.5">
         <div className="flex items-center justify-between gap-3">
           <p className="font-display text-5xl tabular-nums">{sheet.callTime}</p>
@@ -43,7 +50,7 @@ function CallSummary({ sheet }: { sheet: CrewCallSheet }) {
             isPending={confirmation.isPending}
             onClick={() => confirmation.mutate()}
           >
-            Confirm call sheet
+            {CALL_SHEET_LABELS.confirm}
           </Button>
         )}
       </Card>
@@ -57,10 +64,10 @@ function CrewCallSheetPage() {
   const actions = (
     <>
       <ButtonLink to="/bookings/$id" params={{ id: sheet.bookingId }}>
-        View booking
+        {BOOKING_LABELS.view}
       </ButtonLink>
       <ButtonLink to="/call-sheets/$id/pdf" params={{ id }} icon={IconFileText}>
-        View PDF
+        {CALL_SHEET_LABELS.viewPdf}
       </ButtonLink>
     </>
   );
@@ -68,22 +75,22 @@ function CrewCallSheetPage() {
     <div className="mx-auto max-w-5xl">
       <PageHeader
         title={formatLongDay(sheet.date)}
-        eyebrow={`Call sheet · ${sheet.companyName}`}
+        eyebrow={formatCallSheetEyebrow(sheet.companyName)}
         actions={actions}
       >
-        {sheet.shootName} · {getGradeName(sheet.grade)}
+        {formatCallRole(sheet)}
       </PageHeader>
       <DetailLayout summary={<CallSummary sheet={sheet} />}>
-        <DetailSection title="Address">
+        <DetailSection title={CALL_SHEET_FIELDS.address.label}>
           <Card className="text-base font-semibold whitespace-pre-line">{sheet.address}</Card>
         </DetailSection>
         {sheet.notes && (
-          <DetailSection title="Notes">
+          <DetailSection title={CALL_SHEET_FIELDS.notes.label}>
             <Card className="whitespace-pre-line">{sheet.notes}</Card>
           </DetailSection>
         )}
         {sheet.contact && (
-          <DetailSection title={`Contact ${sheet.contact.name}`}>
+          <DetailSection title={getContactTitle(sheet.contact.name)}>
             <ContactDetails contact={sheet.contact} />
           </DetailSection>
         )}

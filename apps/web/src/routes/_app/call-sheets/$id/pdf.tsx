@@ -5,6 +5,7 @@ import { ButtonAnchor } from "@/components/ui/button";
 import { PageHeader } from "@/components/ui/page-header";
 import { PdfViewer } from "@/components/ui/pdf-viewer";
 import { getCallSheetPdfPath } from "@dailies/client/call-sheets/files";
+import { CALL_SHEET_LABELS } from "@dailies/client/call-sheets/labels";
 import { getCallSheetPdfQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 
@@ -27,7 +28,7 @@ function CallSheetPdfPage() {
   );
   return (
     <div className="mx-auto max-w-3xl">
-      <PageHeader title="Call sheet" eyebrow="PDF" actions={downloadLink} />
+      <PageHeader title={CALL_SHEET_LABELS.callSheet} eyebrow="PDF" actions={downloadLink} />
       <PdfViewer
         key={id}
         title="Call sheet PDF"

@@ -9,7 +9,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Rating } from "@/components/ui/rating";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
-import { EMPTY_REVIEW_TEXTS } from "@dailies/client/reviews/labels";
+import { EMPTY_REVIEW_TEXTS, REVIEW_LABELS } from "@dailies/client/reviews/labels";
 import { getCompanyRatingQuery, getCompanyReviewsQuery } from "@dailies/client/reviews/queries";
 
 export const Route = createFileRoute("/_app/companies/$id/reviews")({
@@ -27,7 +27,7 @@ function CompanyReviewsPage() {
   const list = usePagedList(getCompanyReviewsQuery(client, id));
   return (
     <div className="mx-auto max-w-3xl">
-      <PageHeader eyebrow="Reviews by crew" title={company.name}>
+      <PageHeader eyebrow={REVIEW_LABELS.byCrew} title={company.name}>
         <Rating average={company.ratingAvg} count={company.ratingCount} />
       </PageHeader>
       <PagedList

@@ -17,6 +17,7 @@ import {
   NEXT_STEP_LABELS,
   UNPAYABLE_TITLE,
 } from "@dailies/client/payments/results";
+import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 
 export const Route = createFileRoute("/_app/pencils/$id/pay")({
   staticData: { role: "production" },
@@ -59,7 +60,7 @@ function PayPage() {
       <PageHeader
         eyebrow={
           <BackLink to="/pencils/$id" params={{ id }}>
-            Pencil
+            {PENCIL_LABELS.pencil}
           </BackLink>
         }
         title={PAYMENT_TITLE}

@@ -8,17 +8,24 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import type { CallSheet } from "@dailies/api/types.gen";
-import { NOBODY_BOOKED } from "@dailies/client/call-sheets/labels";
+import {
+  CALL_SHEET_LABELS,
+  formatCallSheetEyebrow,
+  NOBODY_BOOKED,
+} from "@dailies/client/call-sheets/labels";
 import { getCallSheetQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 import { formatLongDay } from "@dailies/rules/date-format";
 
 function UnbookedDay({ sheet }: { sheet: CallSheet }) {
   const action = (
-    <Button label="Book crew" onPress={() => router.dismissTo(`/shoots/${sheet.shootId}`)} />
+    <Button
+      label={CALL_SHEET_LABELS.bookCrew}
+      onPress={() => router.dismissTo(`/shoots/${sheet.shootId}`)}
+    />
   );
   return (
-    <Screen eyebrow={`Call sheet · ${sheet.shootName}`} title={formatLongDay(sheet.date)}>
+    <Screen eyebrow={formatCallSheetEyebrow(sheet.shootName)} title={formatLongDay(sheet.date)}>
       <EmptyState icon={IconUsers} action={action} {...NOBODY_BOOKED} />
     </Screen>
   );
@@ -28,7 +35,7 @@ export default function CallSheetScreen() {
   const params = useLocalSearchParams<{ id: string; date: string }>();
   const query = useQuery(getCallSheetQuery(useClient(), params));
   return (
-    <QueryScreen title="Call sheet" query={query}>
+    <QueryScreen title={CALL_SHEET_LABELS.callSheet} query={query}>
       {(sheet) =>
         sheet.calls.length > 0 ? <CallSheetForm sheet={sheet} /> : <UnbookedDay sheet={sheet} />
       }

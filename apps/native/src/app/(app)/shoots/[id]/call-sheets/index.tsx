@@ -11,6 +11,7 @@ import { StatusTag } from "@/components/ui/status-tag";
 import { useDevice } from "@/device/device";
 import type { CallSheetDay } from "@dailies/api/types.gen";
 import {
+  CALL_SHEET_LABELS,
   CALL_SHEET_TEXT,
   describeCallSheetDay,
   getCallSheetDayTag,
@@ -37,16 +38,20 @@ export default function CallSheetDaysScreen() {
   const query = useQuery(getCallSheetDaysQuery(useClient(), id));
   const costReport = useCostReportExport(id, useDevice().shareSheet.shareFile);
   return (
-    <QueryScreen title="Call sheets" query={query}>
+    <QueryScreen title={CALL_SHEET_LABELS.callSheets} query={query}>
       {({ shootName, days }) => (
-        <Screen eyebrow={shootName} title="Call sheets" subtitle={CALL_SHEET_TEXT.daysDescription}>
+        <Screen
+          eyebrow={shootName}
+          title={CALL_SHEET_LABELS.callSheets}
+          subtitle={CALL_SHEET_TEXT.daysDescription}
+        >
           <Section title="Days">
             {days.map((day) => (
               <DayRow key={day.date} shootId={id} day={day} />
             ))}
           </Section>
           <Button
-            label="Cost report (CSV)"
+            label={CALL_SHEET_LABELS.costReport}
             icon={IconShare2}
             variant="secondary"
             isPending={costReport.isPending}

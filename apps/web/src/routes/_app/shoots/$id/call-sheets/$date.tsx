@@ -7,7 +7,12 @@ import { ButtonLink } from "@/components/ui/button";
 import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
-import { describeSending, NOBODY_BOOKED } from "@dailies/client/call-sheets/labels";
+import {
+  CALL_SHEET_LABELS,
+  describeSending,
+  formatCallSheetEyebrow,
+  NOBODY_BOOKED,
+} from "@dailies/client/call-sheets/labels";
 import { getCallSheetQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 import { useNow } from "@dailies/client/time/hooks";
@@ -31,7 +36,7 @@ function CallSheetPage() {
       </ButtonLink>
       {sheet.sent && (
         <ButtonLink to="/call-sheets/$id/pdf" params={{ id: sheet.sent.id }} icon={IconFileText}>
-          View PDF
+          {CALL_SHEET_LABELS.viewPdf}
         </ButtonLink>
       )}
     </>
@@ -40,7 +45,7 @@ function CallSheetPage() {
     <>
       <PageHeader
         title={formatLongDay(date)}
-        eyebrow={`Call sheet · ${sheet.shootName}`}
+        eyebrow={formatCallSheetEyebrow(sheet.shootName)}
         actions={actions}
       >
         {describeSending(sheet, useNow())}
@@ -57,7 +62,7 @@ function CallSheetPage() {
               activeOptions={{ exact: true }}
               variant="primary"
             >
-              Book crew
+              {CALL_SHEET_LABELS.bookCrew}
             </ButtonLink>
           }
           {...NOBODY_BOOKED}

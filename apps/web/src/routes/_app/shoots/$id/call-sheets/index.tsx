@@ -9,6 +9,7 @@ import { CardList } from "@/components/ui/card";
 import { PageHeader } from "@/components/ui/page-header";
 import { saveFile } from "@/lib/save-file";
 import {
+  CALL_SHEET_LABELS,
   CALL_SHEET_TEXT,
   describeCallSheetDay,
   getCallSheetDayTag,
@@ -35,13 +36,13 @@ function CallSheetDaysPage() {
       isPending={costReport.isPending}
       onClick={() => costReport.mutate()}
     >
-      Cost report (CSV)
+      {CALL_SHEET_LABELS.costReport}
     </Button>
   );
   return (
     <div className="mx-auto max-w-3xl">
       <PageHeader
-        title="Call sheets"
+        title={CALL_SHEET_LABELS.callSheets}
         eyebrow={<ShootLink id={id} name={shootName} />}
         actions={actions}
       >

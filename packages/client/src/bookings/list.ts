@@ -1,0 +1,41 @@
+import type { Booking } from "@dailies/api/types.gen";
+import { summariseDates } from "@dailies/rules/date-format";
+import { formatMoney } from "@dailies/rules/money";
+import { calculatePayeePence } from "@dailies/rules/pricing";
+
+import { useCounterpart, useIsCrew } from "../pencils/parties";
+import { useToday } from "../time/hooks";
+import type { BookingPeriod } from "./queries";
+
+export const BOOKING_PERIODS: readonly { value: BookingPeriod; label: string }[] = [
+  { value: "upcoming", label: "Upcoming" },
+  { value: "past", label: "Past" },
+];
+
+export function useEmptyBookingsText(period: BookingPeriod) {
+  const title = `No ${period} bookings`;
+  const isCrew = useIsCrew();
+  if (period === "past") {
+    return { title, description: "A booking moves here after its last day.", actionLabel: null };
+  }
+  return isCrew
+    ? {
+        title,
+        description: "You’re booked when a production pays for a hold you’ve accepted.",
+        actionLabel: "Find work",
+      }
+    : {
+        title,
+        description: "Pencil someone for a job, and pay once they accept the hold.",
+        actionLabel: "Go to your jobs",
+      };
+}
+
+/** Returns the text of a list row. Crew see what they receive, and a production what it paid. */
+export function useBookingRow(booking: Booking) {
+  return {
+    counterpart: useCounterpart(booking.pencil),
+    dates: summariseDates(booking.pencil.dates, useToday()),
+    amount: formatMoney(useIsCrew() ? calculatePayeePence(booking) : booking.totalPence),
+  };
+}
