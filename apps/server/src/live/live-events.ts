@@ -2,6 +2,8 @@ import type { LiveEvents } from "@dailies/core/ports/live-events";
 
 import type { SocketServer } from "./socket-server";
 
+const RELAY_EVENT = "live-event";
+
 export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
@@ -11,11 +13,18 @@ export function getSessionRoom(sessionId: string): string {
 }
 
 export function createLiveEvents(io: SocketServer): LiveEvents {
+  function emitLocally(userIds: string[], name: string, payload: unknown): void {
+    io.local.to(userIds.map(getUserRoom)).emit(name, payload);
+  }
+  io.on(RELAY_EVENT, emitLocally);
+
   return {
     emit(userIds, name, payload) {
       // Socket.IO treats an empty list of rooms as every socket.
       if (userIds.length === 0) return;
-      io.to(userIds.map(getUserRoom)).emit<string>(name, payload);
+      // An ordinary broadcast reaches this server's sockets only after PostgreSQL has relayed it.
+      emitLocally(userIds, name, payload);
+      io.serverSideEmit(RELAY_EVENT, userIds, name, payload);
     },
     disconnect(target) {
       const room =
