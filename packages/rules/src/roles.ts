@@ -27,8 +27,12 @@ export function listGrades(departmentId: string): Grade[] {
   return departmentsById.get(departmentId)?.grades ?? [];
 }
 
+export function listGradeIds(departmentId: string): string[] {
+  return listGrades(departmentId).map((grade) => grade.id);
+}
+
 export function isGradeInDepartment(role: { department: string; grade: string }): boolean {
-  return listGrades(role.department).some((grade) => grade.id === role.grade);
+  return listGradeIds(role.department).includes(role.grade);
 }
 
 export function getDepartmentName(departmentId: string): string {

@@ -1,28 +1,26 @@
 import type { CrewCard, CrewSearchQuery, SuggestedCrewQuery } from "@dailies/api/crew";
 import type { Page } from "@dailies/api/paging";
 import { toPrefixQuery } from "@dailies/db/queries/crew-filters";
+import { loadCrewListScope } from "@dailies/db/queries/crew-list";
 import { type CrewRanking, listRankedProfiles } from "@dailies/db/queries/crew-ranking";
+import { addFreeDays } from "@dailies/db/queries/day-facts";
 import { toUnitVector } from "@dailies/db/queries/distance";
 import { BADGE_TYPES, type BadgeType } from "@dailies/rules/badges";
 import { listGradePenalties } from "@dailies/rules/crew-ranking";
 import { addDays, listDates } from "@dailies/rules/dates";
 import type { Coordinates } from "@dailies/rules/distance";
 import { toLondonDate } from "@dailies/rules/london-time";
-import { listGrades, searchRoles } from "@dailies/rules/roles";
+import { listGradeIds, searchRoles } from "@dailies/rules/roles";
 import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { requireCompanyId } from "../access";
 import type { ActorContext } from "../context";
 import { requireOwnJob } from "../jobs/require-job";
 import { locatePostcode } from "../postcodes/locate";
-import { buildCrewCards } from "./cards";
+import { toCrewCard } from "./cards";
 import { formatCursor, parseCursor } from "./cursor";
 
 const DEFAULT_SEARCH_DAYS = 7;
-
-function listGradeIds(department: string): string[] {
-  return listGrades(department).map((grade) => grade.id);
-}
 
 /** Returns the grades that satisfy both `department` and `grade`, or undefined if neither is set. */
 function listAllowedGrades({ department, grade }: CrewSearchQuery): string[] | undefined {
@@ -36,7 +34,8 @@ function toRequiredBadges(badges: BadgeType[] = []) {
 
 function getPagePosition({ clock }: ActorContext, cursor: string | undefined) {
   const after = cursor === undefined ? undefined : parseCursor(cursor);
-  return { after, rankedAt: after?.rankedAt ?? clock.now() };
+  const now = clock.now();
+  return { after, now, rankedAt: after?.rankedAt ?? now };
 }
 
 async function listRankedCrew(
@@ -46,10 +45,12 @@ async function listRankedCrew(
 ): Promise<Page<CrewCard>> {
   const { limit, dates, rankedAt } = ranking;
   const rows = await listRankedProfiles(context.db, { ...ranking, limit: limit + 1 });
-  const profiles = rows.slice(0, limit).map((row) => row.profile);
+  const today = toLondonDate(ranking.now);
   const cursorRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: await buildCrewCards(context, profiles, { dates, origin }),
+    items: rows
+      .slice(0, limit)
+      .map((row) => toCrewCard(row.profile, addFreeDays(row.busyDays, dates), { origin, today })),
     nextCursor: cursorRow
       ? formatCursor({ score: cursorRow.score, userId: cursorRow.profile.userId, rankedAt })
       : null,
@@ -67,7 +68,7 @@ export async function listSuggestedCrew(
       requiredBadges: toRequiredBadges(badges),
       maxRatePence,
       companyId: job.companyId,
-      crewListCompanyId: isInCrewList ? job.companyId : undefined,
+      crewList: isInCrewList ? await loadCrewListScope(context.db, job.companyId) : undefined,
       origin: toUnitVector(job),
     },
     gradePenalties: listGradePenalties(listGradeIds(job.department), job.grade).filter(
@@ -100,7 +101,7 @@ export async function searchCrew(
       requiredBadges: toRequiredBadges(badges),
       maxRatePence,
       companyId,
-      crewListCompanyId: search.isInCrewList ? companyId : undefined,
+      crewList: search.isInCrewList ? await loadCrewListScope(context.db, companyId) : undefined,
       origin: origin && toUnitVector(origin),
     },
     dates: dates ?? listDates(today, addDays(today, DEFAULT_SEARCH_DAYS - 1)),

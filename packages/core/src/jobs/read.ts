@@ -21,11 +21,12 @@ import { listJobHistory } from "./history";
 import { requireVisibleJob } from "./visibility";
 
 function toCrewJob(job: CrewJobView, home: Coordinates): Job {
+  // In Node 20, a new key after a leading spread gives each object its own hidden class.
   return {
+    distanceMiles: Math.round(calculateDistanceMiles(home, job)),
     ...job,
     dates: listCurrentDates(job),
     supersededDates: undefined,
-    distanceMiles: Math.round(calculateDistanceMiles(home, job)),
   };
 }
 

@@ -6,7 +6,7 @@ import type { Bindable, Bindings } from "../prepared";
 import { toNameQuery } from "../schema/name-search";
 import { crewProfiles } from "../schema/profiles";
 import { hasNoBlockWith } from "./blocks";
-import { isInCrewList } from "./crew-list";
+import { type CrewListScope, isInCrewList } from "./crew-list";
 import { isWithinRadius, type Position } from "./distance";
 
 export interface CrewFilters {
@@ -17,8 +17,8 @@ export interface CrewFilters {
   text?: { prefixQuery: string; grades: string[] };
   requiredBadges?: Partial<Record<BadgeType, boolean>>;
   maxRatePence?: number;
-  /** Matches the crew list of this company. */
-  crewListCompanyId?: string;
+  /** Matches the members of this crew list. */
+  crewList?: CrewListScope;
   /** Matches crew whose travel radius includes this position. */
   origin: Position | null;
 }
@@ -27,6 +27,11 @@ export interface CrewFilters {
 export function toPrefixQuery(text: string): string {
   const words = text.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [];
   return words.map((word) => `${word}:*`).join(" & ");
+}
+
+/** True if the text has several words and names no grade. */
+export function isFullNameSearch({ text }: CrewFilters): boolean {
+  return text?.grades.length === 0 && text.prefixQuery.includes("&");
 }
 
 function hasGradeIn(grades: Bindable<string[]>): SQL {
@@ -55,7 +60,7 @@ export function matchesCrewFilters(
       gte(crewProfiles[`${type}ValidThrough`], today),
     ),
     maxRatePence === undefined ? undefined : lte(crewProfiles.dayRatePence, maxRatePence),
-    filters.crewListCompanyId ? isInCrewList(filters.crewListCompanyId) : undefined,
+    filters.crewList && isInCrewList(filters.crewList),
     origin ? isWithinRadius(origin) : undefined,
   );
 }

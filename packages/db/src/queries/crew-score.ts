@@ -4,7 +4,6 @@ import { RANKING } from "@dailies/rules/crew-ranking";
 import { EARTH_RADIUS_MILES } from "@dailies/rules/distance";
 
 import { type Bindable, bindArray } from "../prepared";
-import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
 import { selectDayFacts } from "./day-facts";
 import { calculateDotProduct, type UnitVector } from "./distance";
@@ -43,14 +42,12 @@ export function selectAvailabilityPenalty(
   rankedAt: Bindable<Date>,
 ): SQL {
   const dateArray = bindArray(dates, "date");
-  const isBlocked = sql`(facts.booking_id is not null or facts.is_unavailable)`;
-  const firstOfferedAt = sql`(select ${pencils.createdAt} from ${pencils} where ${pencils.id} = facts.pencil_ids[1])`;
   return sql`(
     select (blocked_count * ${RANKING.blockedPenalty} + pencilled_count * ${RANKING.pencilledPenalty}) / cardinality(${dateArray})
       + case when blocked_count = cardinality(${dateArray}) then ${RANKING.allDatesBlockedPenalty} else 0 end as penalty
     from (
-      select count(*) filter (where ${isBlocked})::integer as blocked_count,
-        count(*) filter (where not ${isBlocked} and ${firstOfferedAt} <= ${rankedAt})::integer as pencilled_count
+      select count(*) filter (where is_blocked)::integer as blocked_count,
+        count(*) filter (where not is_blocked and first_offered_at <= ${rankedAt})::integer as pencilled_count
       from ${selectDayFacts(crewUserId, dateArray, rankedAt)} as facts
     ) as day_counts
   )`;

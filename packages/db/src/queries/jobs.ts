@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, gte, inArray, sql } from "drizzle-orm";
 import type { JobStatus } from "@dailies/rules/jobs";
 
 import type { Database } from "../client";
+import { selectJson } from "../json";
 import { type Bindable, type Bindings, definePreparedQuery } from "../prepared";
 import {
   isBeforeCursor,
@@ -98,39 +99,33 @@ export async function listCompanyJobs(
 }
 
 function selectCrewJobs(db: Database, crewUserId: Bindable<string>) {
-  // The limit keeps this a look-up for each job. As a join it can read all of the user's applications.
-  const application = db
-    .select({ id: applications.id, status: applications.status, note: applications.note })
-    .from(applications)
-    .where(and(eq(applications.jobId, jobs.id), eq(applications.crewUserId, crewUserId)))
-    .limit(1)
-    .as("application");
-  return db
-    .select({
-      ...jobSummary,
-      supersededDates: jobs.supersededDates,
-      lat: jobs.lat,
-      lng: jobs.lng,
-      dayRatePence: jobs.dayRatePence,
-      description: jobs.description,
-      places: jobs.places,
-      isUnlisted: jobs.isUnlisted,
-      createdAt: jobs.createdAt,
-      publishedAt: jobs.publishedAt,
-      companyId: jobs.companyId,
-      company: companySummary,
-      application: { id: application.id, status: application.status, note: application.note },
-    })
-    .from(jobs)
-    .innerJoin(companies, eq(companies.id, jobs.companyId))
-    .leftJoinLateral(application, sql`true`);
+  const { id, status, note } = applications;
+  const application = sql<Pick<typeof applications.$inferSelect, "id" | "status" | "note"> | null>`(
+    select ${selectJson({ id, status, note })} from ${applications}
+    where ${applications.jobId} = ${jobs.id} and ${applications.crewUserId} = ${crewUserId})`;
+  const job = selectJson({
+    ...jobSummary,
+    supersededDates: jobs.supersededDates,
+    lat: jobs.lat,
+    lng: jobs.lng,
+    dayRatePence: jobs.dayRatePence,
+    description: jobs.description,
+    places: jobs.places,
+    isUnlisted: jobs.isUnlisted,
+    createdAt: jobs.createdAt,
+    publishedAt: jobs.publishedAt,
+    companyId: jobs.companyId,
+    company: selectJson(companySummary),
+    application,
+  });
+  return db.select({ job }).from(jobs).innerJoin(companies, eq(companies.id, jobs.companyId));
 }
 
-export type CrewJobView = Awaited<ReturnType<typeof selectCrewJobs>>[number];
+export type CrewJobView = Awaited<ReturnType<typeof selectCrewJobs>>[number]["job"];
 
 export async function findCrewJob(db: Database, jobId: string, crewUserId: string) {
-  const [job] = await selectCrewJobs(db, crewUserId).where(eq(jobs.id, jobId));
-  return job;
+  const [row] = await selectCrewJobs(db, crewUserId).where(eq(jobs.id, jobId));
+  return row?.job;
 }
 
 interface FeedQuery extends PageBounds {
@@ -171,7 +166,10 @@ export async function listFeedJobs(
     today,
     ...toPageBounds(page),
   });
-  return toPage(rows, page);
+  return toPage(
+    rows.map((row) => row.job),
+    page,
+  );
 }
 
 export async function listAppliedJobs(db: Database, crewUserId: string, page: JobPageRequest) {
@@ -189,5 +187,8 @@ export async function listAppliedJobs(db: Database, crewUserId: string, page: Jo
     )
     .orderBy(desc(jobs.id))
     .limit(page.limit + 1);
-  return toPage(rows, page);
+  return toPage(
+    rows.map((row) => row.job),
+    page,
+  );
 }

@@ -10,9 +10,11 @@ import {
   sql,
 } from "drizzle-orm";
 
+import { listGradeIds } from "@dailies/rules/roles";
+
 import type { Database } from "../client";
 import { findDatabaseError } from "../errors";
-import { type Bindings, definePreparedQuery } from "../prepared";
+import { bindArray, type Bindings, definePreparedQuery } from "../prepared";
 import {
   isBeforeCursor,
   type PageBounds,
@@ -59,12 +61,15 @@ export async function insertJobAlerts(
   job: JobRow,
   now: Date,
 ): Promise<string[]> {
+  // Selecting by grade reads the ranking index alone. The order keeps the index writes sequential.
+  const grades = listGradeIds(job.department);
   const statement = sql`
     insert into ${notifications} (user_id, id, type, job_id, created_at)
     select ${crewProfiles.userId}, ${id}, 'job_alert', ${job.id}, ${now.toISOString()} from ${crewProfiles}
-    where ${crewProfiles.isListed} and ${crewProfiles.department} = ${job.department} and ${isWithinRadius(job)}
+    where ${crewProfiles.isListed} and ${inArray(crewProfiles.grade, grades)} and ${isWithinRadius(job)}
       and ${crewProfiles.userId} not in (select ${alertPrefs.userId} from ${alertPrefs} where not ${alertPrefs.enabled})
       and ${hasNoBlockWith({ companyId: job.companyId }, crewProfiles.userId)}
+    order by ${crewProfiles.userId}
     returning user_id as "userId"`;
   // `on conflict` would probe the primary key twice for every row. The statement stores all of
   // its rows or none, so one duplicate shows that it has already run.
@@ -162,11 +167,19 @@ export async function listNotificationViews(db: Database, userId: string, page: 
   return toPage(await queryNotificationViews(db, { userId, ...toPageBounds(page) }), page);
 }
 
+const queryRecipientViews = definePreparedQuery(
+  (db, { id, userIds }: Bindings<{ id: string; userIds: string[] }>) =>
+    selectNotificationViews(db).where(
+      and(
+        sql`${notifications.userId} = any(${bindArray(userIds, "uuid")})`,
+        eq(notifications.id, id),
+      ),
+    ),
+);
+
 /** Returns notification `id` as each of `userIds` has it. */
 export function listRecipientViews(db: Database, id: string, userIds: string[]) {
-  return selectNotificationViews(db).where(
-    and(inArray(notifications.userId, userIds), eq(notifications.id, id)),
-  );
+  return queryRecipientViews(db, { id, userIds });
 }
 
 /** Counts the unread rows among the user's `windowSize` newest notifications. */

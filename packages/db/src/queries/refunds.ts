@@ -1,4 +1,16 @@
-import { and, asc, desc, gt, gte, inArray, isNotNull, or, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  asc,
+  desc,
+  gt,
+  gte,
+  inArray,
+  isNotNull,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from "drizzle-orm";
 import { validate as isUuid } from "uuid";
 
 import { toLondonDate } from "@dailies/rules/london-time";
@@ -51,21 +63,28 @@ function matchesFilter(filter: StaffBookingFilter, now: Date): SQL | undefined {
   }[filter];
 }
 
-/** Matches word starts in a name, job title or PO number, or a whole e-mail address, invoice number or id. */
-function matchesText(text: string): SQL {
+/**
+ * Matches word starts in a name, job title or PO number, or a whole e-mail address, invoice number or
+ * id. `selectPageIds` selects at most one page of the bookings that meet its condition.
+ */
+function matchesText(text: string, selectPageIds: (condition: SQL) => SQLWrapper): SQL {
   const { crewUserIds, companyIds, jobIds } = selectNameMatches(text);
   const email = text.toLowerCase();
   const id = isUuid(text) ? text : null;
+  const conditions = [
+    sql`id = any(array(
+      select ${id}::uuid
+      union all select booking_id from ${payments} where id = ${id}
+      union all select booking_id from ${invoices} where number = ${text.toUpperCase()}))`,
+    sql`job_id = any(array(${jobIds}))`,
+    // As a join, a common name is found by reading the newest bookings, and a rare one by its index.
+    sql`crew_user_id in (${crewUserIds})`,
+    sql`crew_user_id in (select id from ${users} where email = ${email})`,
+    sql`company_id = any(array(
+      ${companyIds} union all select company_id from ${users} where email = ${email}))`,
+  ];
   // A union, unlike `or` across joined tables, reads each branch from its own index.
-  return sql`${bookings.id} = any(array(
-    select ${id}::uuid
-    union all select booking_id from ${payments} where id = ${id}
-    union all select booking_id from ${invoices} where number = ${text.toUpperCase()}
-    union all select id from ${bookings} where job_id = any(array(${jobIds}))
-    union all select id from ${bookings} where crew_user_id = any(array(
-      ${crewUserIds} union all select id from ${users} where email = ${email}))
-    union all select id from ${bookings} where company_id = any(array(
-      ${companyIds} union all select company_id from ${users} where email = ${email}))))`;
+  return sql`${bookings.id} = any(array(${sql.join(conditions.map(selectPageIds), sql` union all `)}))`;
 }
 
 /** Lists bookings of every status: newest first for filter `all`, and oldest first for a queue. */
@@ -77,16 +96,21 @@ export async function searchBookingViews(
   const { filter, query, cursor, limit } = request;
   const isNewestFirst = filter === "all";
   const isAfterCursor = cursor ? gt(bookings.id, cursor) : undefined;
+  const isInScope = and(
+    matchesFilter(filter, now),
+    isNewestFirst ? isBeforeCursor(bookings.id, request) : isAfterCursor,
+  );
+  const order = isNewestFirst ? desc(bookings.id) : asc(bookings.id);
+  const selectPageIds = (condition: SQL) =>
+    db
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(and(isInScope, condition))
+      .orderBy(order)
+      .limit(limit + 1);
   const pencils = await selectPencilViews(db, now)
-    .where(
-      and(
-        isNotNull(bookings.id),
-        matchesFilter(filter, now),
-        query ? matchesText(query) : undefined,
-        isNewestFirst ? isBeforeCursor(bookings.id, request) : isAfterCursor,
-      ),
-    )
-    .orderBy(isNewestFirst ? desc(bookings.id) : asc(bookings.id))
+    .where(and(isNotNull(bookings.id), query ? matchesText(query, selectPageIds) : isInScope))
+    .orderBy(order)
     .limit(limit + 1);
   return toPage(toBookingViews(pencils), request);
 }

@@ -29,6 +29,9 @@ export const bookings = pgTable(
     index().on(table.jobId),
     index().on(table.companyId, table.lastDate, table.id),
     index().on(table.crewUserId, table.lastDate, table.id),
+    index("bookings_paid_pair_index")
+      .on(table.companyId, table.crewUserId)
+      .where(sql`status = 'paid'`),
     index("bookings_review_prompt_index")
       .on(table.lastDate)
       .where(sql`status = 'paid' and review_prompted_at is null`),

@@ -37,6 +37,9 @@ export const notifications = pgTable(
   },
   (table) => [
     primaryKey({ name: NOTIFICATION_KEY_CONSTRAINT, columns: [table.userId, table.id] }),
+    index("notifications_unread_index")
+      .on(table.userId)
+      .where(sql`read_at is null`),
     index("notifications_unread_message_index")
       .on(table.userId)
       .where(sql`message_id is not null and read_at is null`),

@@ -90,6 +90,10 @@ export const crewProfiles = pgTable(
       index("crew_profiles_quality_index")
         .on(table.quality, ...rankingColumns, table.grade, table.nameVector)
         .where(sql`is_listed`),
+      // An index-only scan needs the column of an indexed expression too.
+      index("crew_profiles_name_order_index")
+        .on(sql`lower(display_name)`, table.userId, table.displayName)
+        .where(sql`is_listed`),
       index("crew_profiles_name_index").using("gin", table.nameVector).with({ fastupdate: false }),
     ];
   },

@@ -1,0 +1,3 @@
+CREATE INDEX "bookings_paid_pair_index" ON "bookings" USING btree ("company_id","crew_user_id") WHERE status = 'paid';--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "crew_profiles_name_order_index" ON "crew_profiles" USING btree (lower(display_name),"user_id","display_name") WHERE is_listed;
