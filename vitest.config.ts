@@ -9,6 +9,8 @@ export default defineConfig({
     maxWorkers: 3,
     // No test mocks a module, so each worker imports the server once for all of its files.
     isolate: false,
+    // The production entry point compiles its schemas too.
+    setupFiles: ["zod/compile"],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 25 } },

@@ -1,3 +1,5 @@
+// Compiles each schema on its first use. It must be imported before any schema is defined.
+import "zod/compile";
 import { fileURLToPath } from "node:url";
 
 import { Config } from "@dailies/config/config";

@@ -21,4 +21,8 @@ export const setSecurityHeaders = secureHeaders({
   referrerPolicy: "same-origin",
   strictTransportSecurity: "max-age=31536000",
   permissionsPolicy: { camera: [], geolocation: [], microphone: [] },
+  // Only Internet Explorer and Flash read these three.
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
 });

@@ -19,9 +19,9 @@ export function provideRequestContext(
     const { headers } = c.req.raw;
     let actorLookup: Promise<Actor | null> | undefined;
     c.set("context", {
+      headers,
       ...context,
       logger: context.logger.child({ requestId: c.get("requestId") }),
-      headers,
       findActor: () => (actorLookup ??= auth.findActor(headers)),
       rateLimiter: guards.rateLimiter,
       getClientAddress: () => getClientAddress(c, guards.trustedProxyCount),

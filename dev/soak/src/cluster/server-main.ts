@@ -1,3 +1,4 @@
+import "zod/compile";
 import { Hono } from "hono";
 
 import { createDevSession, drainTasks } from "@dailies/dev-server/controls";
