@@ -1,24 +1,25 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { SetupForm, useFinishSetup } from "@/components/accounts/setup-form";
-import { CompanyDetails } from "@/components/colleagues/company-details";
+import { SetupForm } from "@/components/accounts/setup-form";
+import { useFinishSetup } from "@/components/accounts/use-finish-setup";
 import { ReceivedInvitations } from "@/components/colleagues/received-invitations";
+import { CompanyDetails } from "@/components/companies/company-details";
 import { CompanySections } from "@/components/companies/company-sections";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import type { Company } from "@dailies/api/types.gen";
 import { canEditCompany } from "@dailies/client/accounts/permissions";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { COLLEAGUES_TEXT } from "@dailies/client/colleagues/labels";
+import { COLLEAGUE_LABELS } from "@dailies/client/colleagues/labels";
 import { useCompanyForm } from "@dailies/client/companies/company-form";
-import { COMPANY_TEXT } from "@dailies/client/companies/labels";
+import { COMPANY_LABELS } from "@dailies/client/companies/labels";
 import { getCompanyQuery } from "@dailies/client/companies/queries";
 import { useClient } from "@dailies/client/context";
 
 function CompanyEditor({ company, children }: { company: Company | null; children: ReactNode }) {
-  const form = useCompanyForm(company, useFinishSetup(COMPANY_TEXT.savedMessage));
+  const form = useCompanyForm(company, useFinishSetup(COMPANY_LABELS.savedMessage));
   return (
-    <SetupForm form={form} text={COMPANY_TEXT}>
+    <SetupForm form={form} text={COMPANY_LABELS}>
       {children}
       <CompanySections form={form} />
     </SetupForm>
@@ -28,9 +29,9 @@ function CompanyEditor({ company, children }: { company: Company | null; childre
 export default function CompanyScreen() {
   const query = useQuery(getCompanyQuery(useClient()));
   const account = useAccount();
-  const finishSetup = useFinishSetup(COLLEAGUES_TEXT.joinedMessage);
+  const finishSetup = useFinishSetup(COLLEAGUE_LABELS.joinedMessage);
   return (
-    <QueryScreen title={COMPANY_TEXT.title} query={query}>
+    <QueryScreen title={COMPANY_LABELS.title} query={query}>
       {(company) =>
         company && !canEditCompany(account, company) ? (
           <CompanyDetails company={company} />

@@ -6,11 +6,16 @@ import { Card } from "@/components/ui/card";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { DATA_CREDITS, DATA_CREDITS_INTRODUCTION } from "@dailies/rules/data-credits";
 
 export default function DataCreditsScreen() {
   return (
-    <Screen title="Data credits" subtitle={DATA_CREDITS_INTRODUCTION} isRefreshable={false}>
+    <Screen
+      title={SCREEN_TITLES.dataCredits}
+      subtitle={DATA_CREDITS_INTRODUCTION}
+      isRefreshable={false}
+    >
       {DATA_CREDITS.map(({ title, statements, links }) => (
         <Section key={title} title={title}>
           <Card>

@@ -19,13 +19,12 @@ import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useClient } from "@dailies/client/context";
 import {
   DELETION_CONFIRMATION,
-  DELETION_SUMMARY,
+  DELETION_LABELS,
   listDeletionEffects,
 } from "@dailies/client/deletions/labels";
 import { useDeleteAccount } from "@dailies/client/deletions/mutations";
 import { getDeletionPreviewQuery } from "@dailies/client/deletions/queries";
-
-const TITLE = "Delete account";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 function DeletionDetails({ preview }: { preview: DeletionPreview }) {
   const effects = listDeletionEffects(useAccount(), preview);
@@ -33,11 +32,11 @@ function DeletionDetails({ preview }: { preview: DeletionPreview }) {
   const { blocker } = preview;
   return (
     <Screen
-      title={TITLE}
-      subtitle={DELETION_SUMMARY}
+      title={SCREEN_TITLES.deleteAccount}
+      subtitle={DELETION_LABELS.summary}
       footer={
         <ConfirmButton
-          label="Delete my account"
+          label={DELETION_LABELS.submit}
           variant="danger"
           confirmation={DELETION_CONFIRMATION}
           disabled={blocker !== null}
@@ -77,7 +76,7 @@ function DeletionDetails({ preview }: { preview: DeletionPreview }) {
 export default function DeleteAccountScreen() {
   const query = useQuery(getDeletionPreviewQuery(useClient()));
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title={SCREEN_TITLES.deleteAccount} query={query}>
       {(preview) => <DeletionDetails preview={preview} />}
     </QueryScreen>
   );

@@ -12,6 +12,8 @@ import { Note } from "@/components/ui/note";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { Text } from "@/components/ui/text";
 import { useSession } from "@/sessions/session";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import type { DayState } from "@dailies/rules/availability";
 import { WEEKDAY_NAMES } from "@dailies/rules/date-format";
 
@@ -38,7 +40,7 @@ export default function WelcomeScreen() {
     <ScreenFrame
       topBar={
         <Text variant="heading" className="px-5 pt-5 text-3xl">
-          Dailies
+          {COMMON_LABELS.appName}
         </Text>
       }
       footer={
@@ -81,14 +83,14 @@ export default function WelcomeScreen() {
         </View>
         <View className="-my-4 flex-row flex-wrap justify-center">
           <Button
-            label="Privacy"
+            label={SCREEN_TITLES.privacy}
             role="link"
             variant="ghost"
             size="small"
             onPress={() => router.navigate("/privacy")}
           />
           <Button
-            label="Terms of use"
+            label={SCREEN_TITLES.terms}
             role="link"
             variant="ghost"
             size="small"

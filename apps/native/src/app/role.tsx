@@ -1,6 +1,5 @@
 import IconCircle from "@tabler/icons-react-native/IconCircle";
 import IconCircleCheckFilled from "@tabler/icons-react-native/IconCircleCheckFilled";
-import { useState } from "react";
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
@@ -11,31 +10,29 @@ import { Icon } from "@/components/ui/icon";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { ROLE_CHOICE_NOTE, ROLE_CHOICE_TITLE, ROLE_OPTIONS } from "@dailies/client/accounts/labels";
-import { useChooseRole } from "@dailies/client/accounts/mutations";
-import type { UserRole } from "@dailies/rules/accounts";
+import { ACCOUNT_LABELS, ROLE_OPTIONS } from "@dailies/client/accounts/labels";
+import { useRoleChoice } from "@dailies/client/accounts/role-choice";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
-/** Once the role is saved, the root navigator's guards open the matching setup screen. */
 export default function RoleScreen() {
-  const [role, setRole] = useState<UserRole | null>(null);
-  const chooseRole = useChooseRole();
+  const { role, selectRole, isSaving, saveRole } = useRoleChoice();
 
   return (
     <Screen
-      title={ROLE_CHOICE_TITLE}
-      subtitle={ROLE_CHOICE_NOTE}
+      title={ACCOUNT_LABELS.roleChoiceTitle}
+      subtitle={ACCOUNT_LABELS.roleChoiceNote}
       topBar={<SetupTopBar />}
       footer={
         <Button
-          label="Continue"
+          label={COMMON_LABELS.continue}
           disabled={role === null}
-          isPending={chooseRole.isPending}
-          onPress={() => role && chooseRole.mutate(role)}
+          isPending={isSaving}
+          onPress={saveRole}
         />
       }
     >
       <ReceivedInvitations />
-      <View role="radiogroup" aria-label={ROLE_CHOICE_TITLE} className="gap-2.5">
+      <View role="radiogroup" aria-label={ACCOUNT_LABELS.roleChoiceTitle} className="gap-2.5">
         {ROLE_OPTIONS.map(({ value, label, description }) => {
           const isSelected = value === role;
           return (
@@ -48,7 +45,7 @@ export default function RoleScreen() {
                 "flex-row items-center gap-4 rounded-card border p-5",
                 isSelected ? "border-primary bg-primary-tint" : "border-line bg-card",
               )}
-              onPress={() => setRole(value)}
+              onPress={() => selectRole(value)}
             >
               <View className="flex-1 gap-1">
                 <Text variant="heading">{label}</Text>

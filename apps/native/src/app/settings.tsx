@@ -10,20 +10,21 @@ import { CalendarSyncSection } from "@/components/calendar/calendar-sync-section
 import { LinkRow } from "@/components/ui/link-row";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export default function SettingsScreen() {
   return (
-    <Screen title="Settings">
+    <Screen title={SCREEN_TITLES.settings}>
       <ContactSection />
       <AlertsSection />
       <CalendarSyncSection />
       <PrivacySection />
-      <Section title="About">
-        <LinkRow href="/privacy" icon={IconShieldLock} title="Privacy" />
-        <LinkRow href="/terms" icon={IconFileText} title="Terms of use" />
-        <LinkRow href="/data-credits" icon={IconDatabase} title="Data credits" />
+      <Section title={SCREEN_TITLES.about}>
+        <LinkRow href="/privacy" icon={IconShieldLock} title={SCREEN_TITLES.privacy} />
+        <LinkRow href="/terms" icon={IconFileText} title={SCREEN_TITLES.terms} />
+        <LinkRow href="/data-credits" icon={IconDatabase} title={SCREEN_TITLES.dataCredits} />
       </Section>
-      <Section title="Account">
+      <Section title={SCREEN_TITLES.account}>
         <SignOutButton variant="secondary" />
       </Section>
     </Screen>

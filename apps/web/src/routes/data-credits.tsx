@@ -3,6 +3,7 @@ import { createFileRoute } from "@tanstack/react-router";
 import { AboutLayout } from "@/components/legal/about-layout";
 import { PageLayout } from "@/components/shell/page-layout";
 import { CardList } from "@/components/ui/card";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { DATA_CREDITS, DATA_CREDITS_INTRODUCTION } from "@dailies/rules/data-credits";
 
 export const Route = createFileRoute("/data-credits")({
@@ -12,7 +13,7 @@ export const Route = createFileRoute("/data-credits")({
 
 function DataCreditsPage() {
   return (
-    <AboutLayout title="Data credits" summary={DATA_CREDITS_INTRODUCTION}>
+    <AboutLayout title={SCREEN_TITLES.dataCredits} summary={DATA_CREDITS_INTRODUCTION}>
       <CardList>
         {DATA_CREDITS.map(({ title, statements, links }) => (
           <li key={title} className="p-5">

@@ -4,8 +4,6 @@ import { useClient } from "../context";
 import { useApiForm } from "../forms/use-api-form";
 import { useAccount } from "./queries";
 
-export const CONTACT_PRIVACY_NOTE = "Shown only to the other side of a paid booking.";
-
 export function useContactForm(onSuccess: (message: string) => unknown) {
   const { http } = useClient();
   const account = useAccount();

@@ -1,8 +1,18 @@
 import type { Account } from "@dailies/api/types.gen";
 import type { UserRole } from "@dailies/rules/accounts";
 
-export const ROLE_CHOICE_TITLE = "How will you use Dailies?";
-export const ROLE_CHOICE_NOTE = "You choose once. To do both, use a second e-mail address.";
+export const ACCOUNT_LABELS = {
+  contactTitle: "Contact details",
+  contactNote: "Shown only to the other side of a paid booking.",
+  email: "E-mail address",
+  name: "Your name",
+  phone: "Phone number",
+  saveContact: "Save contact details",
+  privacyTitle: "Privacy and data",
+  roleChoiceTitle: "How will you use Dailies?",
+  roleChoiceNote: "You choose once. To do both, use a second e-mail address.",
+  signOut: "Sign out",
+};
 
 export const ROLE_OPTIONS: readonly { value: UserRole; label: string; description: string }[] = [
   {

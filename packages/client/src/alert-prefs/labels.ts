@@ -3,7 +3,7 @@ import type { UserRole } from "@dailies/rules/accounts";
 import type { AlertChannel } from "@dailies/rules/alert-prefs";
 import type { AlertKind } from "@dailies/rules/notifications";
 
-export const ALERTS_TITLE = "Alerts";
+export const ALERT_LABELS = { title: "Alerts", kindColumn: "Tell me about" };
 
 export const CHANNEL_LABELS: Record<AlertChannel, string> = { push: "Push", mail: "E-mail" };
 

@@ -4,10 +4,13 @@ import { formatFullDate } from "@dailies/rules/date-format";
 import { countDaysBetween, type IsoDate } from "@dailies/rules/dates";
 import { formatMegabytes, LIMITS } from "@dailies/rules/limits";
 
-export const BADGES_INTRODUCTION =
-  "Productions search for verified badges. Only our staff see your documents.";
-
-export const DOCUMENT_HINT = `A photo or a PDF, up to ${formatMegabytes(LIMITS.uploadBytes)}.`;
+export const BADGE_LABELS = {
+  introduction: "Productions search for verified badges. Only our staff see your documents.",
+  document: "Document",
+  documentHint: `A photo or a PDF, up to ${formatMegabytes(LIMITS.uploadBytes)}.`,
+  expiryDate: "Expiry date",
+  submit: "Send for checking",
+};
 
 const BADGE_STATUS_TAGS = {
   none: { label: "Not added", tone: "neutral" },

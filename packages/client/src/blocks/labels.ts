@@ -2,8 +2,11 @@ import type { Block } from "@dailies/api/types.gen";
 import { formatFullDate } from "@dailies/rules/date-format";
 import { toLondonDate } from "@dailies/rules/london-time";
 
-export const BLOCKS_SUMMARY =
-  "You cannot message, pencil or apply to each other, and they are not told. Paid bookings stand.";
+export const BLOCK_LABELS = {
+  summary:
+    "You cannot message, pencil or apply to each other, and they are not told. Paid bookings stand.",
+  unblock: "Unblock",
+};
 
 export const NO_BLOCKS = {
   title: "You haven’t blocked anyone",
@@ -23,4 +26,8 @@ export function getBlockConfirmation(name: string, isCrew: boolean) {
 
 export function describeBlock({ createdAt }: Block): string {
   return `Blocked on ${formatFullDate(toLondonDate(new Date(createdAt)))}`;
+}
+
+export function getUnblockLabel({ name }: Block): string {
+  return `${BLOCK_LABELS.unblock} ${name}`;
 }

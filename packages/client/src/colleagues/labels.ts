@@ -1,13 +1,21 @@
-import type { Colleague, Colleagues, Company, Invitation } from "@dailies/api/types.gen";
+import type { Colleague, Colleagues, Invitation } from "@dailies/api/types.gen";
 import { INVITATION_LIFETIME_DAYS } from "@dailies/rules/colleagues";
 import { formatDay } from "@dailies/rules/date-format";
 import { toLondonDate } from "@dailies/rules/london-time";
 
-export const COLLEAGUES_TEXT = {
-  title: "Colleagues",
+export const COLLEAGUE_LABELS = {
   description:
     "Everyone here shares the company’s jobs, messages and invoices, and can pencil and pay.",
+  people: "People",
+  owner: "Owner",
+  inviteTitle: "Invite a colleague",
+  inviteEmail: "Colleague’s e-mail address",
   inviteHint: `They have ${INVITATION_LIFETIME_DAYS} days to sign in with this address and accept.`,
+  sendInvitation: "Send invitation",
+  withdrawInvitation: "Withdraw",
+  acceptInvitation: "Accept invitation",
+  declineInvitation: "Decline",
+  leave: "Leave company",
   ownerOnlyNote: "Only the owner can edit the company, and invite or remove people.",
   joinedMessage: "You have joined the company",
 };
@@ -26,6 +34,10 @@ export function isCompanyOwner({ members }: Colleagues, userId: string): boolean
 
 export function describeInvitationExpiry({ expiresAt }: Invitation): string {
   return `Invited · expires ${formatDay(toLondonDate(new Date(expiresAt)))}`;
+}
+
+export function getWithdrawInvitationLabel({ email }: Invitation): string {
+  return `${COLLEAGUE_LABELS.withdrawInvitation} invitation to ${email}`;
 }
 
 export function describeReceivedInvitation({ ownerName, companyName }: Invitation): string {
@@ -64,15 +76,6 @@ export function getLeaveConfirmation(colleagues: Colleagues, userId: string) {
     description: `You lose access to its jobs, messages and invoices at once. ${describeSuccession(colleagues, userId)}`,
     confirmLabel: "Leave",
   };
-}
-
-/** The company as a colleague sees it, in place of the owner's form. */
-export function listCompanyDetails({ name, billingAddress, vatNumber }: Company) {
-  return [
-    { label: "Company name", value: name },
-    { label: "Billing address", value: billingAddress },
-    { label: "VAT number", value: vatNumber ?? "None" },
-  ];
 }
 
 export function getInvitationTitle({ companyName }: Invitation): string {

@@ -1,3 +1,4 @@
+import { AccountInput } from "@dailies/api/accounts";
 import { CompanyInput } from "@dailies/api/companies";
 import { PhoneField } from "@dailies/api/fields";
 import type { Company } from "@dailies/api/types.gen";
@@ -6,7 +7,10 @@ import { useAccount } from "../accounts/queries";
 import { useClient } from "../context";
 import { useApiForm } from "../forms/use-api-form";
 
-const CompanyFormInput = CompanyInput.extend({ phone: PhoneField });
+const CompanyFormInput = CompanyInput.extend({
+  contactName: AccountInput.shape.name,
+  phone: PhoneField,
+});
 
 export type CompanyForm = ReturnType<typeof useCompanyForm>;
 
@@ -16,14 +20,16 @@ export function useCompanyForm(company: Company | null, onSuccess: () => unknown
   return useApiForm({
     defaultValues: {
       name: company?.name ?? "",
-      phone: account.phone ?? "",
       billingAddress: company?.billingAddress ?? "",
       vatNumber: company?.vatNumber ?? "",
+      contactName: account.name ?? "",
+      phone: account.phone ?? "",
     },
     schema: CompanyFormInput,
-    async send({ phone, ...body }) {
+    toInput: (values) => ({ ...values, contactName: values.contactName.trim() || null }),
+    async send({ contactName, phone, ...body }) {
       await http.PUT("/company", { body });
-      await http.PATCH("/me", { body: { phone } });
+      await http.PATCH("/me", { body: { name: contactName, phone } });
     },
     onSuccess,
   });

@@ -1,6 +1,9 @@
 import type { Account, DeletionPreview } from "@dailies/api/types.gen";
 
-export const DELETION_SUMMARY = "This is permanent, and signs you out on every device.";
+export const DELETION_LABELS = {
+  summary: "This is permanent, and signs you out on every device.",
+  submit: "Delete my account",
+};
 
 export const DELETION_CONFIRMATION = {
   title: "Delete your account?",

@@ -1,7 +1,8 @@
+import { SCREEN_TITLES } from "../screen-titles";
 import { describeOperator, type LegalDocument } from "./document";
 
 export const PRIVACY_NOTICE: LegalDocument = {
-  title: "Privacy",
+  title: SCREEN_TITLES.privacy,
   summary: "What Dailies holds about you, who sees it, and how to take it away.",
   listSections: (operator) => [
     {

@@ -1,7 +1,8 @@
+import { SCREEN_TITLES } from "../screen-titles";
 import { describeOperator, type LegalDocument } from "./document";
 
 export const TERMS_OF_USE: LegalDocument = {
-  title: "Terms of use",
+  title: SCREEN_TITLES.terms,
   summary: "What you agree to when you find work or book crew on Dailies.",
   listSections: (operator) => [
     {

@@ -1,4 +1,8 @@
+import { SCREEN_TITLES } from "../screen-titles";
+
 const MAX_DISPLAYED_COUNT = 99;
+
+export const NOTIFICATION_LABELS = { markAllRead: "Mark all as read" };
 
 export const NO_NOTIFICATIONS = {
   title: "Nothing yet",
@@ -10,6 +14,6 @@ export function formatUnreadCount(unreadCount: number): string {
 }
 
 export function getBellLabel(unreadCount: number): string {
-  if (unreadCount === 0) return "Notifications";
-  return `Notifications, ${formatUnreadCount(unreadCount)} unread`;
+  if (unreadCount === 0) return SCREEN_TITLES.notifications;
+  return `${SCREEN_TITLES.notifications}, ${formatUnreadCount(unreadCount)} unread`;
 }

@@ -1,6 +1,10 @@
 import type { PayoutStatus } from "@dailies/api/types.gen";
 
-export const PAYOUT_PROMPT = "Productions can’t pay you until your payouts are set up.";
+export const PAYOUT_LABELS = {
+  prompt: "Productions can’t pay you until your payouts are set up.",
+  setUp: "Set up payouts",
+  finishSetup: "Finish setup",
+};
 
 export const PAYOUT_NOTES = {
   fullRate: "You receive your full day rate and kit hire. The production pays our commission.",

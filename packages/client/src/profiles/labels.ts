@@ -3,9 +3,18 @@ import { LIMITS } from "@dailies/rules/limits";
 import { formatRate } from "@dailies/rules/money";
 import { getGradeName } from "@dailies/rules/roles";
 
-export const PROFILE_TEXT = {
+export const PROFILE_LABELS = {
   title: "Your profile",
   description: "Productions find you by your grade, rate and how far you travel.",
+  edit: "Edit profile",
+  updateRate: "Update day rate",
+  showreel: "Showreel",
+  homePostcode: "Home postcode",
+  travelRadius: "Travel radius in miles",
+  addKit: "Add kit",
+  tradingName: "Trading name",
+  tradingAddress: "Trading address",
+  vatNumber: "VAT number",
   submitLabel: "Save profile",
   savedMessage: "Profile saved",
 };

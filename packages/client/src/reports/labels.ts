@@ -10,9 +10,12 @@ export interface ReportSubject {
   subjectId: string;
 }
 
-export const REPORT_SUMMARY = "Our staff will look at it. Nobody else is told who reported it.";
-
-export const REPORT_DETAILS_HINT = "Optional. Anything that would help us understand.";
+export const REPORT_LABELS = {
+  summary: "Our staff will look at it. Nobody else is told who reported it.",
+  details: "Details",
+  detailsHint: "Anything that would help us understand.",
+  submit: "Send report",
+};
 
 export const REPORT_REASON_OPTIONS = REPORT_REASONS.map((value) => ({
   value,

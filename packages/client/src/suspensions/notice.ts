@@ -4,8 +4,6 @@ import { useAccount } from "../accounts/queries";
 import { useClient } from "../context";
 import { getOperatorQuery } from "../legal/queries";
 
-export const SUSPENSION_TITLE = "Your account is suspended";
-
 export function useSuspensionNotice() {
   const { suspensionReason } = useAccount();
   const operator = useQuery(getOperatorQuery(useClient())).data;

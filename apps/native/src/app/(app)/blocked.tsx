@@ -6,11 +6,17 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { Block } from "@dailies/api/types.gen";
-import { BLOCKS_SUMMARY, describeBlock, NO_BLOCKS } from "@dailies/client/blocks/labels";
+import {
+  BLOCK_LABELS,
+  describeBlock,
+  getUnblockLabel,
+  NO_BLOCKS,
+} from "@dailies/client/blocks/labels";
 import { useUnblock } from "@dailies/client/blocks/mutations";
 import { getBlocksQuery } from "@dailies/client/blocks/queries";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 function BlockRow({ block }: { block: Block }) {
   const unblock = useUnblock(block.id);
@@ -21,9 +27,10 @@ function BlockRow({ block }: { block: Block }) {
       leading={<Avatar id={block.id} name={block.name} size={40} />}
       trailing={
         <Button
-          label="Unblock"
+          label={BLOCK_LABELS.unblock}
           variant="secondary"
           size="small"
+          aria-label={getUnblockLabel(block)}
           isPending={unblock.isPending}
           onPress={unblock.mutate}
         />
@@ -36,8 +43,8 @@ export default function BlockedScreen() {
   const list = usePagedList(getBlocksQuery(useClient()));
   return (
     <ListScreen
-      title="Blocked accounts"
-      subtitle={BLOCKS_SUMMARY}
+      title={SCREEN_TITLES.blocked}
+      subtitle={BLOCK_LABELS.summary}
       list={list}
       getKey={(block) => block.id}
       renderItem={(block) => <BlockRow key={block.id} block={block} />}

@@ -12,13 +12,14 @@ import { Section } from "@/components/ui/section";
 import type { Colleagues } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import {
-  COLLEAGUES_TEXT,
+  COLLEAGUE_LABELS,
   getLeaveConfirmation,
   isCompanyOwner,
 } from "@dailies/client/colleagues/labels";
 import { useLeaveCompany } from "@dailies/client/colleagues/mutations";
 import { getColleaguesQuery } from "@dailies/client/colleagues/queries";
 import { useClient } from "@dailies/client/context";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 function ColleagueSections({ colleagues }: { colleagues: Colleagues }) {
   const account = useAccount();
@@ -26,7 +27,7 @@ function ColleagueSections({ colleagues }: { colleagues: Colleagues }) {
   const isOwner = isCompanyOwner(colleagues, account.id);
   return (
     <>
-      <Section title="People">
+      <Section title={COLLEAGUE_LABELS.people}>
         {colleagues.members.map((colleague) => (
           <ColleagueRow key={colleague.userId} colleague={colleague} canManage={isOwner} />
         ))}
@@ -34,9 +35,9 @@ function ColleagueSections({ colleagues }: { colleagues: Colleagues }) {
           <InvitationRow key={invitation.id} invitation={invitation} canManage={isOwner} />
         ))}
       </Section>
-      {isOwner ? <InviteForm /> : <Note icon={IconLock}>{COLLEAGUES_TEXT.ownerOnlyNote}</Note>}
+      {isOwner ? <InviteForm /> : <Note icon={IconLock}>{COLLEAGUE_LABELS.ownerOnlyNote}</Note>}
       <ConfirmButton
-        label="Leave company"
+        label={COLLEAGUE_LABELS.leave}
         variant="danger"
         confirmation={getLeaveConfirmation(colleagues, account.id)}
         isPending={leave.isPending}
@@ -51,8 +52,8 @@ export default function ColleaguesScreen() {
   return (
     <Screen
       eyebrow={useAccount().company?.name}
-      title={COLLEAGUES_TEXT.title}
-      subtitle={COLLEAGUES_TEXT.description}
+      title={SCREEN_TITLES.colleagues}
+      subtitle={COLLEAGUE_LABELS.description}
     >
       <ReceivedInvitations />
       <QueryBoundary query={query}>

@@ -7,26 +7,26 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { Notification } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
-import { useIsOnline } from "@dailies/client/http/use-is-online";
-import { NO_NOTIFICATIONS } from "@dailies/client/notifications/labels";
-import { useMarkNotificationsRead } from "@dailies/client/notifications/mutations";
+import { NO_NOTIFICATIONS, NOTIFICATION_LABELS } from "@dailies/client/notifications/labels";
+import { useMarkNotificationsRead, useMarkOpened } from "@dailies/client/notifications/mutations";
 import { getNotificationsQuery, useUnreadCount } from "@dailies/client/notifications/queries";
 import { usePagedList } from "@dailies/client/paging";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export default function NotificationsScreen() {
   const list = usePagedList(getNotificationsQuery(useClient()));
   const unreadCount = useUnreadCount();
-  const isOnline = useIsOnline();
+  const markOpened = useMarkOpened();
   const markRead = useMarkNotificationsRead();
 
-  function openNotification({ id, isRead, path }: Notification) {
-    if (!isRead && isOnline) markRead.mutate({ ids: [id] });
-    openPath(path);
+  function openNotification(notification: Notification) {
+    markOpened(notification);
+    openPath(notification.path);
   }
 
   return (
     <ListScreen
-      title="Notifications"
+      title={SCREEN_TITLES.notifications}
       list={list}
       getKey={(notification) => notification.id}
       renderItem={(notification) => (
@@ -39,7 +39,7 @@ export default function NotificationsScreen() {
       footer={
         unreadCount > 0 && (
           <Button
-            label="Mark all as read"
+            label={NOTIFICATION_LABELS.markAllRead}
             variant="secondary"
             isPending={markRead.isPending}
             onPress={() => markRead.mutate({})}

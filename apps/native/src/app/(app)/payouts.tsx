@@ -16,9 +16,10 @@ import { useDevice } from "@/device/device";
 import type { PayoutStatus } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { getInvoiceTotalsQuery } from "@dailies/client/invoices/queries";
-import { PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
+import { PAYOUT_LABELS, PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
 import { useStartOnboarding } from "@dailies/client/payouts/mutations";
 import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 function PayoutSections({ payouts }: { payouts: PayoutStatus }) {
   const { payoutOnboarding } = useDevice();
@@ -26,11 +27,11 @@ function PayoutSections({ payouts }: { payouts: PayoutStatus }) {
   const { tone, status, title, description } = summarisePayouts(payouts);
   return (
     <Screen
-      title="Payouts"
+      title={SCREEN_TITLES.payouts}
       footer={
         !payouts.payoutsEnabled && (
           <Button
-            label="Finish setup"
+            label={PAYOUT_LABELS.finishSetup}
             isPending={onboarding.isPending}
             onPress={() => onboarding.mutate()}
           />
@@ -59,7 +60,7 @@ export default function PayoutsScreen() {
   const query = useQuery(getPayoutStatusQuery(client));
   usePrefetchQuery(getInvoiceTotalsQuery(client));
   return (
-    <QueryScreen title="Payouts" query={query}>
+    <QueryScreen title={SCREEN_TITLES.payouts} query={query}>
       {(payouts) => <PayoutSections payouts={payouts} />}
     </QueryScreen>
   );

@@ -5,11 +5,11 @@ import { SelectField } from "@/components/ui/select";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useGoBack } from "@/hooks/use-go-back";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import {
   getReportLabel,
-  REPORT_DETAILS_HINT,
+  REPORT_LABELS,
   REPORT_REASON_OPTIONS,
-  REPORT_SUMMARY,
   type ReportSubject,
 } from "@dailies/client/reports/labels";
 import { useReportForm } from "@dailies/client/reports/report-form";
@@ -25,16 +25,24 @@ function ReportForm(subject: ReportSubject) {
   return (
     <FormScreen
       title={getReportLabel(subject.subjectType)}
-      subtitle={REPORT_SUMMARY}
+      subtitle={REPORT_LABELS.summary}
       form={form}
-      submitLabel="Send report"
+      submitLabel={REPORT_LABELS.submit}
     >
       <form.Field name="reason">
-        {(field) => <SelectField field={field} label="Reason" options={REPORT_REASON_OPTIONS} />}
+        {(field) => (
+          <SelectField field={field} label={COMMON_LABELS.reason} options={REPORT_REASON_OPTIONS} />
+        )}
       </form.Field>
       <form.Field name="details">
         {(field) => (
-          <TextField field={field} label="Details" hint={REPORT_DETAILS_HINT} multiline />
+          <TextField
+            field={field}
+            label={REPORT_LABELS.details}
+            hint={REPORT_LABELS.detailsHint}
+            isOptional
+            multiline
+          />
         )}
       </form.Field>
     </FormScreen>

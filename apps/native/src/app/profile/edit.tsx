@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { SetupForm, useFinishSetup } from "@/components/accounts/setup-form";
+import { SetupForm } from "@/components/accounts/setup-form";
+import { useFinishSetup } from "@/components/accounts/use-finish-setup";
 import { AboutSection } from "@/components/profiles/about-section";
 import { InvoicingSection } from "@/components/profiles/invoicing-section";
 import { KitSection } from "@/components/profiles/kit-section";
@@ -9,14 +10,14 @@ import { WorkSection } from "@/components/profiles/work-section";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import type { Profile } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
-import { PROFILE_TEXT } from "@dailies/client/profiles/labels";
+import { PROFILE_LABELS } from "@dailies/client/profiles/labels";
 import { useProfileForm } from "@dailies/client/profiles/profile-form";
 import { getProfileQuery } from "@dailies/client/profiles/queries";
 
 function ProfileEditor({ profile }: { profile: Profile | null }) {
-  const form = useProfileForm(profile, useFinishSetup(PROFILE_TEXT.savedMessage));
+  const form = useProfileForm(profile, useFinishSetup(PROFILE_LABELS.savedMessage));
   return (
-    <SetupForm form={form} text={PROFILE_TEXT}>
+    <SetupForm form={form} text={PROFILE_LABELS}>
       <AboutSection form={form} />
       <WorkSection form={form} />
       <TravelSection form={form} />
@@ -29,7 +30,7 @@ function ProfileEditor({ profile }: { profile: Profile | null }) {
 export default function ProfileEditScreen() {
   const query = useQuery(getProfileQuery(useClient()));
   return (
-    <QueryScreen title={PROFILE_TEXT.title} query={query}>
+    <QueryScreen title={PROFILE_LABELS.title} query={query}>
       {(profile) => <ProfileEditor profile={profile} />}
     </QueryScreen>
   );

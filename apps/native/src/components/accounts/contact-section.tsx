@@ -3,12 +3,13 @@ import { Field } from "@/components/ui/field";
 import { Section } from "@/components/ui/section";
 import { SubmitButton } from "@/components/ui/submit-button";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import { useContactForm } from "@dailies/client/accounts/contact-form";
+import { ACCOUNT_LABELS } from "@dailies/client/accounts/labels";
 import { useAccount } from "@dailies/client/accounts/queries";
 
+import { NameField } from "./name-field";
 import { PhoneField } from "./phone-field";
 
 export function ContactSection() {
@@ -18,25 +19,16 @@ export function ContactSection() {
   useUnsavedChangesGuard(form.hasUnsavedChanges);
 
   return (
-    <Section title="Contact details">
+    <Section title={ACCOUNT_LABELS.contactTitle}>
       <Card className="gap-4">
-        <Field label="E-mail address">
+        <Field label={ACCOUNT_LABELS.email}>
           <Text variant="muted">{email}</Text>
         </Field>
         {hasNameField && (
-          <form.Field name="name">
-            {(field) => (
-              <TextField
-                field={field}
-                label="Your name"
-                autoComplete="name"
-                autoCapitalize="words"
-              />
-            )}
-          </form.Field>
+          <form.Field name="name">{(field) => <NameField field={field} isOptional />}</form.Field>
         )}
         <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
-        <SubmitButton form={form} label="Save contact details" variant="secondary" />
+        <SubmitButton form={form} label={ACCOUNT_LABELS.saveContact} variant="secondary" />
       </Card>
     </Section>
   );

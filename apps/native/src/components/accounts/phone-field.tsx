@@ -1,14 +1,14 @@
 import { TextField } from "@/components/ui/text-field";
-import { CONTACT_PRIVACY_NOTE } from "@dailies/client/accounts/contact-form";
+import { ACCOUNT_LABELS } from "@dailies/client/accounts/labels";
 import type { FormField } from "@dailies/client/forms/field";
 
 export function PhoneField({ field }: { field: FormField<string> }) {
   return (
     <TextField
       field={field}
-      label="Phone number"
+      label={ACCOUNT_LABELS.phone}
       isOptional
-      hint={CONTACT_PRIVACY_NOTE}
+      hint={ACCOUNT_LABELS.contactNote}
       inputMode="tel"
       autoComplete="tel"
     />

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { BackButton } from "@/components/ui/back-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 import { SignOutButton } from "./sign-out-button";
 
@@ -14,7 +15,11 @@ export function SetupTopBar() {
   return (
     <View className="flex-row justify-between px-1.5">
       <SignOutButton variant="ghost" size="small" />
-      <IconButton label="Settings" icon={IconSettings} onPress={() => router.push("/settings")} />
+      <IconButton
+        label={SCREEN_TITLES.settings}
+        icon={IconSettings}
+        onPress={() => router.push("/settings")}
+      />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { Card } from "@/components/ui/card";
 import { Switch, SwitchControl } from "@/components/ui/switch";
 import { Text } from "@/components/ui/text";
 import type { AlertPrefs } from "@dailies/api/types.gen";
-import { describeAlertsSwitch } from "@dailies/client/alert-prefs/labels";
+import { ALERT_LABELS, describeAlertsSwitch } from "@dailies/client/alert-prefs/labels";
 import {
   type AlertToggle,
   useAlertSettings,
@@ -33,7 +33,7 @@ export function AlertToggles({ prefs, userRole }: { prefs: AlertPrefs; userRole:
         <Card className="gap-0 p-0">
           <View className="flex-row py-3 pr-1 pl-4" aria-hidden>
             <Text variant="eyebrow" className="flex-1">
-              Tell me about
+              {ALERT_LABELS.kindColumn}
             </Text>
             {channelLabels.map((label) => (
               <Text key={label} variant="eyebrow" className="w-18 text-center">

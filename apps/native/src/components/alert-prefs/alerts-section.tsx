@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Section } from "@/components/ui/section";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { ALERTS_TITLE } from "@dailies/client/alert-prefs/labels";
+import { ALERT_LABELS } from "@dailies/client/alert-prefs/labels";
 import { getAlertPrefsQuery } from "@dailies/client/alert-prefs/queries";
 import { useClient } from "@dailies/client/context";
 
@@ -14,7 +14,7 @@ export function AlertsSection() {
   const query = useQuery(getAlertPrefsQuery(useClient()));
   if (!role) return null;
   return (
-    <Section title={ALERTS_TITLE}>
+    <Section title={ALERT_LABELS.title}>
       <QueryBoundary query={query}>
         {(prefs) => <AlertToggles prefs={prefs} userRole={role} />}
       </QueryBoundary>

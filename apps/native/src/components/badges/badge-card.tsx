@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import type { Badge } from "@dailies/api/types.gen";
 import { summariseBadge } from "@dailies/client/badges/labels";
 import { useRemoveBadge } from "@dailies/client/badges/mutations";
+import { COMMON_LABELS, getRemoveLabel } from "@dailies/client/common-labels";
 import { useToday } from "@dailies/client/time/hooks";
 
 import { BadgeHeading } from "./badge-heading";
@@ -35,8 +36,8 @@ export function BadgeCard({ badge }: { badge: Badge }) {
         />
         {badge.status !== "none" && (
           <ConfirmButton
-            label="Remove"
-            aria-label={`Remove ${name}`}
+            label={COMMON_LABELS.remove}
+            aria-label={getRemoveLabel(name)}
             variant="ghost"
             size="small"
             isPending={removeBadge.isPending}

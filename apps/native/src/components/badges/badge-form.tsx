@@ -9,10 +9,11 @@ import { useGoBack } from "@/hooks/use-go-back";
 import type { Badge } from "@dailies/api/types.gen";
 import { useBadgeForm } from "@dailies/client/badges/forms";
 import {
+  BADGE_LABELS,
   DOCUMENT_DESCRIPTIONS,
-  DOCUMENT_HINT,
   listUploadNotes,
 } from "@dailies/client/badges/labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { BADGE_NAMES, isExpiryOptional } from "@dailies/rules/badges";
 
 import { DocumentField } from "./document-field";
@@ -26,19 +27,29 @@ export function BadgeForm({ badge }: { badge: Badge }) {
   });
   return (
     <FormScreen
-      eyebrow="Badges"
+      eyebrow={SCREEN_TITLES.badges}
       title={BADGE_NAMES[badge.type]}
       subtitle={DOCUMENT_DESCRIPTIONS[badge.type]}
       form={form}
-      submitLabel="Send for checking"
+      submitLabel={BADGE_LABELS.submit}
       footer={form.isSubmitting && <UploadProgress percent={uploadPercent} />}
     >
       <form.Field name="document">
-        {(field) => <DocumentField field={field} label="Document" hint={DOCUMENT_HINT} />}
+        {(field) => (
+          <DocumentField
+            field={field}
+            label={BADGE_LABELS.document}
+            hint={BADGE_LABELS.documentHint}
+          />
+        )}
       </form.Field>
       <form.Field name="expiresOn">
         {(field) => (
-          <DateField field={field} label="Expiry date" isOptional={isExpiryOptional(badge.type)} />
+          <DateField
+            field={field}
+            label={BADGE_LABELS.expiryDate}
+            isOptional={isExpiryOptional(badge.type)}
+          />
         )}
       </form.Field>
       {listUploadNotes(badge).map((note) => (

@@ -8,6 +8,7 @@ import { type BoundFieldProps, Field } from "@/components/ui/field";
 import { ListRow } from "@/components/ui/list-row";
 import { useDevice } from "@/device/device";
 import type { ChosenFile } from "@dailies/api/files";
+import { CV_LABELS } from "@dailies/client/cvs/labels";
 import { getFieldError } from "@dailies/client/forms/field";
 
 export function DocumentField({ field, label, hint }: BoundFieldProps<ChosenFile | null>) {
@@ -28,7 +29,7 @@ export function DocumentField({ field, label, hint }: BoundFieldProps<ChosenFile
       {file && <ListRow icon={IconFile} title={file.name} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
-          label="Choose photo"
+          label={CV_LABELS.choosePhoto}
           icon={IconPhoto}
           variant="secondary"
           className="grow px-3"

@@ -8,12 +8,15 @@ import { StatusTag } from "@/components/ui/status-tag";
 import type { Colleague, Invitation } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import {
+  COLLEAGUE_LABELS,
   describeColleague,
   describeInvitationExpiry,
   getColleagueName,
   getRemoveColleagueConfirmation,
+  getWithdrawInvitationLabel,
 } from "@dailies/client/colleagues/labels";
 import { useRemoveColleague, useRevokeInvitation } from "@dailies/client/colleagues/mutations";
+import { COMMON_LABELS, getRemoveLabel } from "@dailies/client/common-labels";
 
 export function ColleagueRow({
   colleague,
@@ -27,8 +30,8 @@ export function ColleagueRow({
   const name = getColleagueName(colleague);
   const removeButton = canManage && (
     <ConfirmButton
-      label="Remove"
-      aria-label={`Remove ${name}`}
+      label={COMMON_LABELS.remove}
+      aria-label={getRemoveLabel(name)}
       variant="secondary"
       size="small"
       className="mt-1.5"
@@ -44,7 +47,11 @@ export function ColleagueRow({
       leading={<Avatar id={colleague.userId} name={name} />}
     >
       <View className="flex-row">
-        {colleague.isOwner ? <StatusTag tone="primary" label="Owner" /> : removeButton}
+        {colleague.isOwner ? (
+          <StatusTag tone="primary" label={COLLEAGUE_LABELS.owner} />
+        ) : (
+          removeButton
+        )}
       </View>
     </ListRow>
   );
@@ -60,8 +67,8 @@ export function InvitationRow({
   const revocation = useRevokeInvitation(invitation.id);
   const withdrawButton = canManage && (
     <Button
-      label="Withdraw"
-      aria-label={`Withdraw invitation to ${invitation.email}`}
+      label={COLLEAGUE_LABELS.withdrawInvitation}
+      aria-label={getWithdrawInvitationLabel(invitation)}
       variant="secondary"
       size="small"
       className="mt-1.5"

@@ -4,19 +4,19 @@ import { SubmitButton } from "@/components/ui/submit-button";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useInviteForm } from "@dailies/client/colleagues/forms";
-import { COLLEAGUES_TEXT } from "@dailies/client/colleagues/labels";
+import { COLLEAGUE_LABELS } from "@dailies/client/colleagues/labels";
 
 export function InviteForm() {
   const form = useInviteForm(useDevice().toasts.showSuccess);
   return (
-    <Section title="Invite a colleague">
+    <Section title={COLLEAGUE_LABELS.inviteTitle}>
       <Card className="gap-4">
         <form.Field name="email">
           {(field) => (
             <TextField
               field={field}
-              label="Colleague’s e-mail address"
-              hint={COLLEAGUES_TEXT.inviteHint}
+              label={COLLEAGUE_LABELS.inviteEmail}
+              hint={COLLEAGUE_LABELS.inviteHint}
               inputMode="email"
               autoCapitalize="none"
               autoCorrect={false}
@@ -25,7 +25,7 @@ export function InviteForm() {
             />
           )}
         </form.Field>
-        <SubmitButton form={form} label="Send invitation" />
+        <SubmitButton form={form} label={COLLEAGUE_LABELS.sendInvitation} />
       </Card>
     </Section>
   );

@@ -1,14 +1,15 @@
 import { View } from "react-native";
 
+import { NameField } from "@/components/accounts/name-field";
 import { PhoneField } from "@/components/accounts/phone-field";
 import { Card } from "@/components/ui/card";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { SubmitButton } from "@/components/ui/submit-button";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 import type { Invitation } from "@dailies/api/types.gen";
 import { useAcceptInvitationForm } from "@dailies/client/colleagues/forms";
 import {
+  COLLEAGUE_LABELS,
   describeReceivedInvitation,
   getDeclineInvitationConfirmation,
   getInvitationTitle,
@@ -34,15 +35,11 @@ function InvitationCard({
         </Text>
         <Text variant="caption">{describeReceivedInvitation(invitation)}</Text>
       </View>
-      <form.Field name="name">
-        {(field) => (
-          <TextField field={field} label="Your name" autoComplete="name" autoCapitalize="words" />
-        )}
-      </form.Field>
+      <form.Field name="name">{(field) => <NameField field={field} />}</form.Field>
       <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
-      <SubmitButton form={form} label="Accept invitation" />
+      <SubmitButton form={form} label={COLLEAGUE_LABELS.acceptInvitation} />
       <ConfirmButton
-        label="Decline"
+        label={COLLEAGUE_LABELS.declineInvitation}
         variant="ghost"
         size="small"
         confirmation={getDeclineInvitationConfirmation(invitation)}

@@ -1,8 +1,9 @@
+import { NameField } from "@/components/accounts/name-field";
 import { PhoneField } from "@/components/accounts/phone-field";
-import { SetupSection } from "@/components/accounts/setup-form";
+import { SetupSection } from "@/components/accounts/setup-section";
 import { TextField } from "@/components/ui/text-field";
 import type { CompanyForm } from "@dailies/client/companies/company-form";
-import { COMPANY_SECTIONS } from "@dailies/client/companies/labels";
+import { COMPANY_LABELS, COMPANY_SECTIONS } from "@dailies/client/companies/labels";
 
 export function CompanySections({ form }: { form: CompanyForm }) {
   return (
@@ -12,20 +13,17 @@ export function CompanySections({ form }: { form: CompanyForm }) {
           {(field) => (
             <TextField
               field={field}
-              label="Company name"
+              label={COMPANY_LABELS.name}
               autoComplete="organization"
               autoCapitalize="words"
             />
           )}
         </form.Field>
-        <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
-      </SetupSection>
-      <SetupSection {...COMPANY_SECTIONS.billing}>
         <form.Field name="billingAddress">
           {(field) => (
             <TextField
               field={field}
-              label="Billing address"
+              label={COMPANY_LABELS.billingAddress}
               autoComplete="street-address"
               multiline
             />
@@ -35,13 +33,19 @@ export function CompanySections({ form }: { form: CompanyForm }) {
           {(field) => (
             <TextField
               field={field}
-              label="VAT number"
+              label={COMPANY_LABELS.vatNumber}
               isOptional
               autoCapitalize="characters"
               autoCorrect={false}
             />
           )}
         </form.Field>
+      </SetupSection>
+      <SetupSection {...COMPANY_SECTIONS.contact}>
+        <form.Field name="contactName">
+          {(field) => <NameField field={field} isOptional />}
+        </form.Field>
+        <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
       </SetupSection>
     </>
   );

@@ -5,7 +5,7 @@ import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import { useBioForm } from "@dailies/client/cvs/forms";
-import { CV_SECTIONS } from "@dailies/client/cvs/labels";
+import { CV_LABELS, CV_SECTIONS } from "@dailies/client/cvs/labels";
 
 export function BioEditor({ bio }: { bio: string }) {
   const { toasts } = useDevice();
@@ -18,14 +18,14 @@ export function BioEditor({ bio }: { bio: string }) {
           {(field) => (
             <TextField
               field={field}
-              label="Bio"
+              label={CV_LABELS.bio}
               hint={hint}
               placeholder={CV_SECTIONS.bio.description}
               multiline
             />
           )}
         </form.Field>
-        <SubmitButton form={form} label="Save bio" variant="secondary" size="small" />
+        <SubmitButton form={form} label={CV_LABELS.saveBio} variant="secondary" size="small" />
       </Card>
     </Section>
   );

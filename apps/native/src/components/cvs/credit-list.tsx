@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { Credit } from "@dailies/api/types.gen";
 import { useVisibleCredits } from "@dailies/client/cvs/credit-list";
-import { describeCredit, NO_CREDITS_TEXT } from "@dailies/client/cvs/labels";
+import { CV_LABELS, describeCredit } from "@dailies/client/cvs/labels";
 
 interface CreditListProps {
   credits: Credit[];
@@ -15,7 +15,7 @@ interface CreditListProps {
 
 export function CreditList({ credits, renderActions }: CreditListProps) {
   const { visibleCredits, hasMore, showMore } = useVisibleCredits(credits);
-  if (credits.length === 0) return <Text variant="muted">{NO_CREDITS_TEXT}</Text>;
+  if (credits.length === 0) return <Text variant="muted">{CV_LABELS.noCredits}</Text>;
   return (
     <Card>
       {visibleCredits.map((credit) => (
@@ -31,7 +31,7 @@ export function CreditList({ credits, renderActions }: CreditListProps) {
         </View>
       ))}
       {hasMore && (
-        <Button label="Show more credits" variant="ghost" size="small" onPress={showMore} />
+        <Button label={CV_LABELS.showMoreCredits} variant="ghost" size="small" onPress={showMore} />
       )}
     </Card>
   );

@@ -8,7 +8,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Section } from "@/components/ui/section";
 import { useDevice } from "@/device/device";
 import type { Credit } from "@dailies/api/types.gen";
-import { CV_SECTIONS, getRemoveCreditConfirmation } from "@dailies/client/cvs/labels";
+import { getEditLabel, getRemoveLabel } from "@dailies/client/common-labels";
+import { CV_LABELS, CV_SECTIONS, getRemoveCreditConfirmation } from "@dailies/client/cvs/labels";
 import { useRemoveCredit } from "@dailies/client/cvs/mutations";
 
 import { CreditList } from "./credit-list";
@@ -24,12 +25,12 @@ function CreditActions({ credit }: { credit: Credit }) {
   return (
     <>
       <IconButton
-        label={`Edit ${credit.title}`}
+        label={getEditLabel(credit.title)}
         icon={IconEdit}
         onPress={() => router.navigate(`/profile/credit?id=${credit.id}`)}
       />
       <IconButton
-        label={`Remove ${credit.title}`}
+        label={getRemoveLabel(credit.title)}
         icon={IconTrash}
         className="-mr-2"
         disabled={removeCredit.isPending}
@@ -44,7 +45,7 @@ export function CreditsEditor({ credits }: { credits: Credit[] }) {
     <Section title={CV_SECTIONS.credits.title}>
       <CreditList credits={credits} renderActions={(credit) => <CreditActions credit={credit} />} />
       <Button
-        label="Add credit"
+        label={CV_LABELS.addCredit}
         icon={IconPlus}
         variant="secondary"
         size="small"

@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/text";
 import { useDevice } from "@/device/device";
 import { getAccountName } from "@dailies/client/accounts/labels";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { CV_SECTIONS, REMOVE_PHOTO_CONFIRMATION } from "@dailies/client/cvs/labels";
+import { CV_LABELS, CV_SECTIONS, REMOVE_PHOTO_CONFIRMATION } from "@dailies/client/cvs/labels";
 import { usePhotoUpload, useRemovePhoto } from "@dailies/client/cvs/mutations";
 
 export function PhotoEditor({ photoUrl }: { photoUrl: string | null }) {
@@ -37,7 +37,7 @@ export function PhotoEditor({ photoUrl }: { photoUrl: string | null }) {
           <Avatar id={account.id} name={getAccountName(account)} photoUrl={photoUrl} size={88} />
           <View className="flex-1">
             <Button
-              label="Choose photo"
+              label={CV_LABELS.choosePhoto}
               icon={IconPhoto}
               variant="secondary"
               size="small"
@@ -46,7 +46,7 @@ export function PhotoEditor({ photoUrl }: { photoUrl: string | null }) {
             />
             {photoUrl !== null && (
               <ConfirmButton
-                label="Remove photo"
+                label={CV_LABELS.removePhoto}
                 variant="ghost"
                 size="small"
                 confirmation={REMOVE_PHOTO_CONFIRMATION}

@@ -1,6 +1,6 @@
-import { SetupSection } from "@/components/accounts/setup-form";
+import { SetupSection } from "@/components/accounts/setup-section";
 import { TextField } from "@/components/ui/text-field";
-import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import { PROFILE_HINTS, PROFILE_LABELS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import type { ProfileForm } from "@dailies/client/profiles/profile-form";
 
 export function InvoicingSection({ form }: { form: ProfileForm }) {
@@ -8,14 +8,19 @@ export function InvoicingSection({ form }: { form: ProfileForm }) {
     <SetupSection {...PROFILE_SECTIONS.invoicing}>
       <form.Field name="tradingName">
         {(field) => (
-          <TextField field={field} label="Trading name" isOptional autoCapitalize="words" />
+          <TextField
+            field={field}
+            label={PROFILE_LABELS.tradingName}
+            isOptional
+            autoCapitalize="words"
+          />
         )}
       </form.Field>
       <form.Field name="tradingAddress">
         {(field) => (
           <TextField
             field={field}
-            label="Trading address"
+            label={PROFILE_LABELS.tradingAddress}
             isOptional
             autoComplete="street-address"
             multiline
@@ -26,7 +31,7 @@ export function InvoicingSection({ form }: { form: ProfileForm }) {
         {(field) => (
           <TextField
             field={field}
-            label="VAT number"
+            label={PROFILE_LABELS.vatNumber}
             isOptional
             hint={PROFILE_HINTS.vatNumber}
             autoCapitalize="characters"

@@ -2,11 +2,12 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { View } from "react-native";
 
-import { SetupSection } from "@/components/accounts/setup-form";
+import { SetupSection } from "@/components/accounts/setup-section";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { MoneyField, TextField } from "@/components/ui/text-field";
-import { PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { PROFILE_LABELS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import { getKitEditor, type ProfileForm } from "@dailies/client/profiles/profile-form";
 
 export function KitSection({ form }: { form: ProfileForm }) {
@@ -22,7 +23,9 @@ export function KitSection({ form }: { form: ProfileForm }) {
           </View>
           <View className="w-24">
             <form.Field name={row.hireField}>
-              {(field) => <MoneyField field={field} label={row.hireLabel} placeholder="None" />}
+              {(field) => (
+                <MoneyField field={field} label={row.hireLabel} placeholder={COMMON_LABELS.none} />
+              )}
             </form.Field>
           </View>
           <IconButton
@@ -37,7 +40,7 @@ export function KitSection({ form }: { form: ProfileForm }) {
         variant="secondary"
         size="small"
         icon={IconPlus}
-        label="Add kit"
+        label={PROFILE_LABELS.addKit}
         disabled={!canAddRow}
         onPress={addRow}
       />

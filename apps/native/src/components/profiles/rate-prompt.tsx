@@ -3,7 +3,7 @@ import IconCurrencyPound from "@tabler/icons-react-native/IconCurrencyPound";
 import { Icon } from "@/components/ui/icon";
 import { LinkRow } from "@/components/ui/link-row";
 import type { Profile } from "@dailies/api/types.gen";
-import { getRatePrompt } from "@dailies/client/profiles/labels";
+import { getRatePrompt, PROFILE_LABELS } from "@dailies/client/profiles/labels";
 
 /** Renders only when the day rate of `profile` is below the current minimum. */
 export function RatePrompt({ profile }: { profile: Profile }) {
@@ -13,7 +13,7 @@ export function RatePrompt({ profile }: { profile: Profile }) {
     <LinkRow
       href="/profile/edit"
       leading={<Icon icon={IconCurrencyPound} color="primary" size={22} />}
-      title="Update day rate"
+      title={PROFILE_LABELS.updateRate}
       subtitle={prompt}
     />
   );

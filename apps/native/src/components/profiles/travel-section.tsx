@@ -1,6 +1,6 @@
-import { SetupSection } from "@/components/accounts/setup-form";
+import { SetupSection } from "@/components/accounts/setup-section";
 import { TextField } from "@/components/ui/text-field";
-import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import { PROFILE_HINTS, PROFILE_LABELS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import type { ProfileForm } from "@dailies/client/profiles/profile-form";
 
 export function TravelSection({ form }: { form: ProfileForm }) {
@@ -10,7 +10,7 @@ export function TravelSection({ form }: { form: ProfileForm }) {
         {(field) => (
           <TextField
             field={field}
-            label="Home postcode"
+            label={PROFILE_LABELS.homePostcode}
             autoComplete="postal-code"
             autoCapitalize="characters"
             autoCorrect={false}
@@ -21,7 +21,7 @@ export function TravelSection({ form }: { form: ProfileForm }) {
         {(field) => (
           <TextField
             field={field}
-            label="Travel radius in miles"
+            label={PROFILE_LABELS.travelRadius}
             hint={PROFILE_HINTS.travelRadiusMiles}
             inputMode="numeric"
           />

@@ -1,8 +1,8 @@
-import { SetupSection } from "@/components/accounts/setup-form";
+import { SetupSection } from "@/components/accounts/setup-section";
 import { DayRateField } from "@/components/rate-minimums/day-rate-field";
 import { RoleFields } from "@/components/roles/role-fields";
 import { TextField } from "@/components/ui/text-field";
-import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import { PROFILE_HINTS, PROFILE_LABELS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import type { ProfileForm } from "@dailies/client/profiles/profile-form";
 
 export function WorkSection({ form }: { form: ProfileForm }) {
@@ -24,7 +24,7 @@ export function WorkSection({ form }: { form: ProfileForm }) {
         {(field) => (
           <TextField
             field={field}
-            label="Showreel"
+            label={PROFILE_LABELS.showreel}
             isOptional
             hint={PROFILE_HINTS.showreelUrl}
             inputMode="url"

@@ -1,4 +1,5 @@
 import { SelectField } from "@/components/ui/select";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
 import {
   DEPARTMENT_OPTIONS,
   linkRoleFields,
@@ -11,10 +12,14 @@ export function RoleFields(fields: RoleFormFields) {
   const { departmentField, gradeField, gradeOptions, gradeHint } = linkRoleFields(fields);
   return (
     <>
-      <SelectField field={departmentField} label="Department" options={DEPARTMENT_OPTIONS} />
+      <SelectField
+        field={departmentField}
+        label={ROLE_LABELS.department}
+        options={DEPARTMENT_OPTIONS}
+      />
       <SelectField
         field={gradeField}
-        label="Grade"
+        label={ROLE_LABELS.grade}
         options={gradeOptions}
         hint={gradeHint}
         disabled={departmentField.state.value === ""}

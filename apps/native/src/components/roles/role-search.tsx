@@ -6,6 +6,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Input } from "@/components/ui/text-field";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
 import { searchRoles } from "@dailies/rules/roles";
 
 const MAX_RESULT_COUNT = 8;
@@ -41,7 +42,7 @@ export function RoleSearch({ button = DEFAULT_BUTTON, onChoose }: RoleSearchProp
       <Button {...button} onPress={() => setIsOpen(true)} />
       <Sheet title="Find a role" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Input
-          label="Role"
+          label={ROLE_LABELS.role}
           placeholder="Focus puller, spark, runner…"
           autoCorrect={false}
           value={query}

@@ -7,7 +7,9 @@ import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { SUSPENSION_TITLE, useSuspensionNotice } from "@dailies/client/suspensions/notice";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { SUSPENSION_LABELS } from "@dailies/client/suspensions/labels";
+import { useSuspensionNotice } from "@dailies/client/suspensions/notice";
 
 function SuspensionNotice() {
   const { reason, effects, appeal } = useSuspensionNotice();
@@ -26,7 +28,7 @@ function SuspensionNotice() {
           </Text>
         ) : null}
       </Card>
-      <LinkRow href="/settings" icon={IconSettings} title="Settings" />
+      <LinkRow href="/settings" icon={IconSettings} title={SCREEN_TITLES.settings} />
     </>
   );
 }
@@ -34,15 +36,15 @@ function SuspensionNotice() {
 export function SuspendedHome() {
   if (!useAccount().isSetupComplete) {
     return (
-      <Screen title={SUSPENSION_TITLE}>
+      <Screen title={SUSPENSION_LABELS.title}>
         <SuspensionNotice />
       </Screen>
     );
   }
   return (
-    <InvoiceList title={SUSPENSION_TITLE}>
+    <InvoiceList title={SUSPENSION_LABELS.title}>
       <SuspensionNotice />
-      <Section title="Your invoices" />
+      <Section title={SUSPENSION_LABELS.invoices} />
     </InvoiceList>
   );
 }

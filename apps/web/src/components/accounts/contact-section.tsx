@@ -4,32 +4,31 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { TextField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
-import { CONTACT_PRIVACY_NOTE, useContactForm } from "@dailies/client/accounts/contact-form";
+import { useContactForm } from "@dailies/client/accounts/contact-form";
+import { ACCOUNT_LABELS } from "@dailies/client/accounts/labels";
 import { useAccount } from "@dailies/client/accounts/queries";
+
+import { NameField } from "./name-field";
 
 export function ContactSection() {
   const { email } = useAccount();
   const { form, hasNameField } = useContactForm(toast.success);
   return (
-    <SettingsSection title="Contact details" description={CONTACT_PRIVACY_NOTE}>
+    <SettingsSection title={ACCOUNT_LABELS.contactTitle} description={ACCOUNT_LABELS.contactNote}>
       <Form form={form}>
         <dl>
-          <dt className="font-medium">E-mail address</dt>
+          <dt className="font-medium">{ACCOUNT_LABELS.email}</dt>
           <dd className="text-muted mt-1">{email}</dd>
         </dl>
         <div className="grid gap-5 sm:grid-cols-2">
           {hasNameField && (
-            <form.Field name="name">
-              {(field) => (
-                <TextField field={field} label="Your name" autoComplete="name" isOptional />
-              )}
-            </form.Field>
+            <form.Field name="name">{(field) => <NameField field={field} isOptional />}</form.Field>
           )}
           <form.Field name="phone">
             {(field) => (
               <TextField
                 field={field}
-                label="Phone number"
+                label={ACCOUNT_LABELS.phone}
                 type="tel"
                 autoComplete="tel"
                 isOptional
@@ -39,7 +38,7 @@ export function ContactSection() {
         </div>
         <FormError form={form} />
         <SubmitButton form={form} className="sm:self-start">
-          Save contact details
+          {ACCOUNT_LABELS.saveContact}
         </SubmitButton>
       </Form>
       <UnsavedChangesGuard form={form} />

@@ -1,13 +1,13 @@
 import { TextField } from "@/components/ui/text-field";
-import { CONTACT_PRIVACY_NOTE } from "@dailies/client/accounts/contact-form";
+import { ACCOUNT_LABELS } from "@dailies/client/accounts/labels";
 import type { FormField } from "@dailies/client/forms/field";
 
 export function PhoneField({ field }: { field: FormField<string> }) {
   return (
     <TextField
       field={field}
-      label="Phone number"
-      hint={CONTACT_PRIVACY_NOTE}
+      label={ACCOUNT_LABELS.phone}
+      hint={ACCOUNT_LABELS.contactNote}
       type="tel"
       autoComplete="tel"
       isOptional

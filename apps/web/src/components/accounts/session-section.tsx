@@ -3,6 +3,7 @@ import { IconLogout } from "@tabler/icons-react";
 import { Button } from "@/components/ui/button";
 import { SettingsRow, SettingsSection } from "@/components/ui/settings-section";
 import { useBrowserSignOut } from "@/lib/use-browser-sign-out";
+import { ACCOUNT_LABELS } from "@dailies/client/accounts/labels";
 
 export function SessionSection() {
   const signOut = useBrowserSignOut();
@@ -14,7 +15,7 @@ export function SessionSection() {
       <SettingsRow
         action={
           <Button icon={IconLogout} isPending={signOut.isPending} onClick={() => signOut.mutate()}>
-            Sign out
+            {ACCOUNT_LABELS.signOut}
           </Button>
         }
       >

@@ -1,6 +1,4 @@
-import { useNavigate } from "@tanstack/react-router";
 import type { ReactNode } from "react";
-import { toast } from "sonner";
 
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
@@ -14,15 +12,6 @@ interface SetupFormProps {
   actions?: ReactNode;
   /** `SettingsSection` elements. */
   children: ReactNode;
-}
-
-/** Returns the success handler of a setup form, which shows `message` and opens the home page. */
-export function useFinishSetup(message: string) {
-  const navigate = useNavigate();
-  return async () => {
-    await navigate({ to: "/home" });
-    toast.success(message);
-  };
 }
 
 /** The page layout that Profile edit and Company setup share. */

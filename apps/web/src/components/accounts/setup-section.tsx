@@ -2,23 +2,26 @@ import { ButtonLink } from "@/components/ui/button";
 import { SettingsRow, SettingsSection } from "@/components/ui/settings-section";
 import { SETUP_PATHS } from "@dailies/client/accounts/paths";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { COMPANY_LABELS } from "@dailies/client/companies/labels";
+import { PROFILE_LABELS } from "@dailies/client/profiles/labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 const SECTION_TEXTS = {
   crew: {
-    title: "Profile",
+    title: SCREEN_TITLES.profile,
     description: "Your grade, day rate, kit and how far you travel.",
-    action: "Edit profile",
+    action: PROFILE_LABELS.edit,
   },
   production: {
-    title: "Company",
+    title: SCREEN_TITLES.company,
     description: "The name that crew see, and your billing details.",
-    action: "Edit company",
+    action: COMPANY_LABELS.details,
   },
 };
 
 export function SetupSection() {
-  const { role, name, company } = useAccount();
-  if (role === null) return null;
+  const { role, name, company, isSuspended } = useAccount();
+  if (role === null || isSuspended) return null;
   const { title, description, action } = SECTION_TEXTS[role];
   const publicName = role === "crew" ? name : company?.name;
   return (

@@ -1,6 +1,10 @@
 import { Switch, SwitchControl } from "@/components/ui/switch";
 import type { AlertPrefs } from "@dailies/api/types.gen";
-import { describeAlertsSwitch, describePushDevices } from "@dailies/client/alert-prefs/labels";
+import {
+  ALERT_LABELS,
+  describeAlertsSwitch,
+  describePushDevices,
+} from "@dailies/client/alert-prefs/labels";
 import {
   type AlertToggle,
   useAlertSettings,
@@ -39,7 +43,7 @@ export function AlertToggles({ prefs, userRole }: { prefs: AlertPrefs; userRole:
           <thead>
             <tr>
               <th scope="col" className="eyebrow py-2 text-left font-normal">
-                Tell me about
+                {ALERT_LABELS.kindColumn}
               </th>
               {channelLabels.map((label) => (
                 <th

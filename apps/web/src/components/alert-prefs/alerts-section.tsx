@@ -2,7 +2,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 
 import { SettingsSection } from "@/components/ui/settings-section";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { ALERTS_TITLE } from "@dailies/client/alert-prefs/labels";
+import { ALERT_LABELS } from "@dailies/client/alert-prefs/labels";
 import { getAlertPrefsQuery } from "@dailies/client/alert-prefs/queries";
 import { useClient } from "@dailies/client/context";
 
@@ -14,7 +14,7 @@ export function AlertsSection() {
   if (!role) return null;
   return (
     <SettingsSection
-      title={ALERTS_TITLE}
+      title={ALERT_LABELS.title}
       description="Choose what you hear about, and how. Changes save as you go."
     >
       <AlertToggles prefs={prefs} userRole={role} />

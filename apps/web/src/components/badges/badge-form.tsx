@@ -6,7 +6,7 @@ import { Notice } from "@/components/ui/notice";
 import { TextField } from "@/components/ui/text-field";
 import type { Badge } from "@dailies/api/types.gen";
 import { useBadgeForm } from "@dailies/client/badges/forms";
-import { DOCUMENT_HINT, listUploadNotes } from "@dailies/client/badges/labels";
+import { BADGE_LABELS, listUploadNotes } from "@dailies/client/badges/labels";
 import { useToday } from "@dailies/client/time/hooks";
 import { isExpiryOptional } from "@dailies/rules/badges";
 
@@ -25,8 +25,8 @@ export function BadgeForm({
         {(field) => (
           <FileField
             field={field}
-            label="Document"
-            hint={DOCUMENT_HINT}
+            label={BADGE_LABELS.document}
+            hint={BADGE_LABELS.documentHint}
             accept="image/jpeg,image/png,image/webp,application/pdf"
           />
         )}
@@ -35,7 +35,7 @@ export function BadgeForm({
         {(field) => (
           <TextField
             field={field}
-            label="Expiry date"
+            label={BADGE_LABELS.expiryDate}
             type="date"
             min={today}
             isOptional={isExpiryOptional(badge.type)}
@@ -48,7 +48,7 @@ export function BadgeForm({
       {form.isSubmitting && <UploadProgress percent={uploadPercent} />}
       <FormError form={form} />
       <DialogActions>
-        <SubmitButton form={form}>Send for checking</SubmitButton>
+        <SubmitButton form={form}>{BADGE_LABELS.submit}</SubmitButton>
       </DialogActions>
     </Form>
   );

@@ -9,6 +9,7 @@ import { cn } from "@/lib/cn";
 import type { Badge } from "@dailies/api/types.gen";
 import { DOCUMENT_DESCRIPTIONS, summariseBadge } from "@dailies/client/badges/labels";
 import { useRemoveBadge } from "@dailies/client/badges/mutations";
+import { COMMON_LABELS, getRemoveLabel } from "@dailies/client/common-labels";
 import { useToday } from "@dailies/client/time/hooks";
 import { TONE_CLASSES } from "@dailies/theme/classes";
 
@@ -50,8 +51,8 @@ export function BadgeRow({ badge }: { badge: Badge }) {
         {badge.status !== "none" && (
           <ConfirmDialog
             trigger={
-              <Button variant="ghost" size="sm" aria-label={`Remove ${name}`}>
-                Remove
+              <Button variant="ghost" size="sm" aria-label={getRemoveLabel(name)}>
+                {COMMON_LABELS.remove}
               </Button>
             }
             {...removal}

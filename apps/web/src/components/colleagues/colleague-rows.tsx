@@ -7,12 +7,15 @@ import { StatusTag } from "@/components/ui/status-tag";
 import type { Colleague, Invitation } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import {
+  COLLEAGUE_LABELS,
   describeColleague,
   describeInvitationExpiry,
   getColleagueName,
   getRemoveColleagueConfirmation,
+  getWithdrawInvitationLabel,
 } from "@dailies/client/colleagues/labels";
 import { useRemoveColleague, useRevokeInvitation } from "@dailies/client/colleagues/mutations";
+import { COMMON_LABELS, getRemoveLabel } from "@dailies/client/common-labels";
 
 const ROW_CLASSES = "flex flex-wrap items-center gap-3 px-4 py-3.5";
 
@@ -39,12 +42,12 @@ export function ColleagueRow({
     <li className={ROW_CLASSES}>
       <Avatar id={colleague.userId} name={name} />
       <RowText title={name} subtitle={describeColleague(colleague, account.id)} />
-      {colleague.isOwner && <StatusTag tone="primary">Owner</StatusTag>}
+      {colleague.isOwner && <StatusTag tone="primary">{COLLEAGUE_LABELS.owner}</StatusTag>}
       {canManage && !colleague.isOwner && (
         <ConfirmDialog
           trigger={
-            <Button size="sm" aria-label={`Remove ${name}`}>
-              Remove
+            <Button size="sm" aria-label={getRemoveLabel(name)}>
+              {COMMON_LABELS.remove}
             </Button>
           }
           onConfirm={removal.mutateAsync}
@@ -72,11 +75,11 @@ export function InvitationRow({
       {canManage && (
         <Button
           size="sm"
-          aria-label={`Withdraw invitation to ${invitation.email}`}
+          aria-label={getWithdrawInvitationLabel(invitation)}
           isPending={revocation.isPending}
           onClick={() => revocation.mutate()}
         >
-          Withdraw
+          {COLLEAGUE_LABELS.withdrawInvitation}
         </Button>
       )}
     </li>

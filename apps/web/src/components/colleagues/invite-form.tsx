@@ -3,7 +3,7 @@ import { toast } from "sonner";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { TextField } from "@/components/ui/text-field";
 import { useInviteForm } from "@dailies/client/colleagues/forms";
-import { COLLEAGUES_TEXT } from "@dailies/client/colleagues/labels";
+import { COLLEAGUE_LABELS } from "@dailies/client/colleagues/labels";
 
 export function InviteForm() {
   const form = useInviteForm(toast.success);
@@ -13,15 +13,15 @@ export function InviteForm() {
         {(field) => (
           <TextField
             field={field}
-            label="Colleague’s e-mail address"
+            label={COLLEAGUE_LABELS.inviteEmail}
             type="email"
             autoComplete="off"
-            hint={COLLEAGUES_TEXT.inviteHint}
+            hint={COLLEAGUE_LABELS.inviteHint}
           />
         )}
       </form.Field>
       <FormError form={form} />
-      <SubmitButton form={form}>Send invitation</SubmitButton>
+      <SubmitButton form={form}>{COLLEAGUE_LABELS.sendInvitation}</SubmitButton>
     </Form>
   );
 }

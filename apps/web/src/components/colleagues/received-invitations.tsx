@@ -1,12 +1,13 @@
+import { NameField } from "@/components/accounts/name-field";
 import { PhoneField } from "@/components/accounts/phone-field";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
-import { TextField } from "@/components/ui/text-field";
 import type { Invitation } from "@dailies/api/types.gen";
 import { useAcceptInvitationForm } from "@dailies/client/colleagues/forms";
 import {
+  COLLEAGUE_LABELS,
   describeReceivedInvitation,
   getDeclineInvitationConfirmation,
   getInvitationTitle,
@@ -33,16 +34,14 @@ function InvitationCard({
           <p className="text-muted mt-1">{describeReceivedInvitation(invitation)}</p>
         </div>
         <div className="grid gap-5 sm:grid-cols-2">
-          <form.Field name="name">
-            {(field) => <TextField field={field} label="Your name" autoComplete="name" />}
-          </form.Field>
+          <form.Field name="name">{(field) => <NameField field={field} />}</form.Field>
           <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
         </div>
         <FormError form={form} />
         <div className="flex flex-wrap gap-2">
-          <SubmitButton form={form}>Accept invitation</SubmitButton>
+          <SubmitButton form={form}>{COLLEAGUE_LABELS.acceptInvitation}</SubmitButton>
           <ConfirmDialog
-            trigger={<Button>Decline</Button>}
+            trigger={<Button>{COLLEAGUE_LABELS.declineInvitation}</Button>}
             onConfirm={decline.mutateAsync}
             {...getDeclineInvitationConfirmation(invitation)}
           />

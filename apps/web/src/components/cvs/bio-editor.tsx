@@ -5,7 +5,7 @@ import { SettingsSection } from "@/components/ui/settings-section";
 import { TextareaField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { useBioForm } from "@dailies/client/cvs/forms";
-import { CV_SECTIONS } from "@dailies/client/cvs/labels";
+import { CV_LABELS, CV_SECTIONS } from "@dailies/client/cvs/labels";
 
 export function BioEditor({ bio }: { bio: string }) {
   const { form, hint } = useBioForm(bio, toast.success);
@@ -13,11 +13,11 @@ export function BioEditor({ bio }: { bio: string }) {
     <SettingsSection {...CV_SECTIONS.bio}>
       <Form form={form}>
         <form.Field name="bio">
-          {(field) => <TextareaField field={field} label="Bio" hint={hint} />}
+          {(field) => <TextareaField field={field} label={CV_LABELS.bio} hint={hint} />}
         </form.Field>
         <FormError form={form} />
         <SubmitButton form={form} variant="secondary" className="sm:self-start">
-          Save bio
+          {CV_LABELS.saveBio}
         </SubmitButton>
       </Form>
       <UnsavedChangesGuard form={form} />

@@ -6,27 +6,31 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { TextField } from "@/components/ui/text-field";
 import type { Credit } from "@dailies/api/types.gen";
 import { useCreditForm } from "@dailies/client/cvs/forms";
-import { CREDIT_TITLE_HINT, getCreditFormTitle } from "@dailies/client/cvs/labels";
+import { CV_LABELS, getCreditFormTitle } from "@dailies/client/cvs/labels";
 
 function CreditForm({ credit, onSaved }: { credit?: Credit; onSaved: (message: string) => void }) {
   const form = useCreditForm(credit, onSaved);
   return (
     <Form form={form}>
       <form.Field name="title">
-        {(field) => <TextField field={field} label="Title" hint={CREDIT_TITLE_HINT} />}
+        {(field) => (
+          <TextField field={field} label={CV_LABELS.creditTitle} hint={CV_LABELS.creditTitleHint} />
+        )}
       </form.Field>
       <div className="grid gap-5 sm:grid-cols-[1fr_9rem]">
-        <form.Field name="role">{(field) => <TextField field={field} label="Role" />}</form.Field>
+        <form.Field name="role">
+          {(field) => <TextField field={field} label={CV_LABELS.creditRole} />}
+        </form.Field>
         <form.Field name="year">
-          {(field) => <TextField field={field} label="Year" inputMode="numeric" />}
+          {(field) => <TextField field={field} label={CV_LABELS.creditYear} inputMode="numeric" />}
         </form.Field>
       </div>
       <form.Field name="company">
-        {(field) => <TextField field={field} label="Company" isOptional />}
+        {(field) => <TextField field={field} label={CV_LABELS.creditCompany} isOptional />}
       </form.Field>
       <FormError form={form} />
       <DialogActions>
-        <SubmitButton form={form}>Save credit</SubmitButton>
+        <SubmitButton form={form}>{CV_LABELS.saveCredit}</SubmitButton>
       </DialogActions>
     </Form>
   );

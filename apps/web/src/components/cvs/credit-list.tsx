@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import type { Credit } from "@dailies/api/types.gen";
 import { useVisibleCredits } from "@dailies/client/cvs/credit-list";
-import { describeCredit, NO_CREDITS_TEXT } from "@dailies/client/cvs/labels";
+import { CV_LABELS, describeCredit } from "@dailies/client/cvs/labels";
 
 interface CreditListProps {
   credits: Credit[];
@@ -12,7 +12,7 @@ interface CreditListProps {
 
 export function CreditList({ credits, renderActions }: CreditListProps) {
   const { visibleCredits, hasMore, showMore } = useVisibleCredits(credits);
-  if (credits.length === 0) return <p className="text-muted">{NO_CREDITS_TEXT}</p>;
+  if (credits.length === 0) return <p className="text-muted">{CV_LABELS.noCredits}</p>;
   return (
     <>
       <ul className="divide-y">
@@ -29,7 +29,7 @@ export function CreditList({ credits, renderActions }: CreditListProps) {
       </ul>
       {hasMore && (
         <Button variant="ghost" size="sm" onClick={showMore}>
-          Show more credits
+          {CV_LABELS.showMoreCredits}
         </Button>
       )}
     </>

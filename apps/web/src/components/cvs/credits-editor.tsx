@@ -4,7 +4,8 @@ import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { SettingsSection } from "@/components/ui/settings-section";
 import type { Credit } from "@dailies/api/types.gen";
-import { CV_SECTIONS, getRemoveCreditConfirmation } from "@dailies/client/cvs/labels";
+import { getEditLabel, getRemoveLabel } from "@dailies/client/common-labels";
+import { CV_LABELS, CV_SECTIONS, getRemoveCreditConfirmation } from "@dailies/client/cvs/labels";
 import { useRemoveCredit } from "@dailies/client/cvs/mutations";
 
 import { CreditDialog } from "./credit-dialog";
@@ -17,7 +18,12 @@ function CreditActions({ credit }: { credit: Credit }) {
       <CreditDialog
         credit={credit}
         trigger={
-          <Button variant="ghost" size="icon" icon={IconEdit} aria-label={`Edit ${credit.title}`} />
+          <Button
+            variant="ghost"
+            size="icon"
+            icon={IconEdit}
+            aria-label={getEditLabel(credit.title)}
+          />
         }
       />
       <ConfirmDialog
@@ -27,7 +33,7 @@ function CreditActions({ credit }: { credit: Credit }) {
             variant="ghost"
             size="icon"
             icon={IconTrash}
-            aria-label={`Remove ${credit.title}`}
+            aria-label={getRemoveLabel(credit.title)}
           />
         }
         onConfirm={removeCredit.mutateAsync}
@@ -43,7 +49,7 @@ export function CreditsEditor({ credits }: { credits: Credit[] }) {
       <CreditDialog
         trigger={
           <Button icon={IconPlus} className="sm:self-start">
-            Add credit
+            {CV_LABELS.addCredit}
           </Button>
         }
       />

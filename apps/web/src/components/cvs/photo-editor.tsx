@@ -9,7 +9,7 @@ import { FieldError } from "@/components/ui/field-error";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { getAccountName } from "@dailies/client/accounts/labels";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { CV_SECTIONS, REMOVE_PHOTO_CONFIRMATION } from "@dailies/client/cvs/labels";
+import { CV_LABELS, CV_SECTIONS, REMOVE_PHOTO_CONFIRMATION } from "@dailies/client/cvs/labels";
 import { usePhotoUpload, useRemovePhoto } from "@dailies/client/cvs/mutations";
 
 export function PhotoEditor({ photoUrl }: { photoUrl: string | null }) {
@@ -42,12 +42,12 @@ export function PhotoEditor({ photoUrl }: { photoUrl: string | null }) {
             isPending={isUploading}
             onClick={() => inputRef.current?.click()}
           >
-            Choose photo
+            {CV_LABELS.choosePhoto}
           </Button>
           {photoUrl && (
             <ConfirmDialog
               {...REMOVE_PHOTO_CONFIRMATION}
-              trigger={<Button variant="ghost">Remove photo</Button>}
+              trigger={<Button variant="ghost">{CV_LABELS.removePhoto}</Button>}
               onConfirm={removePhoto.mutateAsync}
             />
           )}

@@ -3,6 +3,7 @@ import { IconFile, IconUpload } from "@tabler/icons-react";
 
 import { type BoundFieldProps, Field } from "@/components/ui/field";
 import type { ChosenFile } from "@dailies/api/files";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { getFieldError } from "@dailies/client/forms/field";
 
 interface FileFieldProps extends BoundFieldProps<ChosenFile | null> {
@@ -17,7 +18,7 @@ export function FileField({ field, accept, ...labelProps }: FileFieldProps) {
     <Field {...labelProps} error={getFieldError(field)}>
       <div className="rounded-control border-input hover:bg-raised in-data-invalid:border-danger outline-primary relative flex flex-col items-center gap-1 border border-dashed px-4 py-6 text-center transition-colors has-focus-visible:outline-2">
         <FileIcon aria-hidden stroke={1.5} className="text-muted" />
-        <span className="max-w-full font-semibold">{file?.name ?? "Choose a file"}</span>
+        <span className="max-w-full font-semibold">{file?.name ?? COMMON_LABELS.chooseFile}</span>
         <span className="text-muted text-[0.8125rem]">
           {file ? "Choose another" : "or drop it here"}
         </span>

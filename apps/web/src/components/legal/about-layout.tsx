@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { PageLayout } from "@/components/shell/page-layout";
 import { ButtonLink } from "@/components/ui/button";
 import { PageHeader } from "@/components/ui/page-header";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 import { AboutLinks } from "./about-links";
 
@@ -23,7 +24,7 @@ export function AboutLayout({ title, summary, children }: AboutLayoutProps) {
       }
     >
       <div className="mx-auto max-w-2xl">
-        <PageHeader eyebrow="About" title={title}>
+        <PageHeader eyebrow={SCREEN_TITLES.about} title={title}>
           {summary}
         </PageHeader>
         {children}

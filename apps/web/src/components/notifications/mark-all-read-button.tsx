@@ -1,6 +1,7 @@
 import { IconChecks } from "@tabler/icons-react";
 
 import { Button, type ButtonProps } from "@/components/ui/button";
+import { NOTIFICATION_LABELS } from "@dailies/client/notifications/labels";
 import { useMarkNotificationsRead } from "@dailies/client/notifications/mutations";
 import { useUnreadCount } from "@dailies/client/notifications/queries";
 
@@ -16,7 +17,7 @@ export function MarkAllReadButton({ variant }: Pick<ButtonProps, "variant">) {
       isPending={markRead.isPending}
       onClick={() => markRead.mutate({})}
     >
-      Mark all as read
+      {NOTIFICATION_LABELS.markAllRead}
     </Button>
   );
 }

@@ -5,6 +5,7 @@ import { ButtonLink } from "@/components/ui/button";
 import { CountBadge } from "@/components/ui/count-badge";
 import { getBellLabel } from "@dailies/client/notifications/labels";
 import { useUnreadCount } from "@dailies/client/notifications/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 import { MarkAllReadButton } from "./mark-all-read-button";
 import { NotificationList } from "./notification-list";
@@ -25,7 +26,7 @@ export function NotificationBell() {
       {(close) => (
         <>
           <div className="flex min-h-13 shrink-0 items-center justify-between border-b pr-2 pl-4">
-            <h2 className="font-display text-lg">Notifications</h2>
+            <h2 className="font-display text-lg">{SCREEN_TITLES.notifications}</h2>
             <MarkAllReadButton variant="ghost" />
           </div>
           <div className="max-h-104 overflow-y-auto">

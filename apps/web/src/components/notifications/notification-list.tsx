@@ -7,6 +7,7 @@ import { useClient } from "@dailies/client/context";
 import { NO_NOTIFICATIONS } from "@dailies/client/notifications/labels";
 import { getNotificationsQuery } from "@dailies/client/notifications/queries";
 import { usePagedList } from "@dailies/client/paging";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 import { NotificationRow } from "./notification-row";
 
@@ -24,7 +25,7 @@ export function NotificationList({
       empty={<EmptyState icon={IconBell} className={className} {...NO_NOTIFICATIONS} />}
     >
       {(notifications) => (
-        <CardList aria-label="Notifications" className={className}>
+        <CardList aria-label={SCREEN_TITLES.notifications} className={className}>
           {notifications.map((notification) => (
             <NotificationRow key={notification.id} notification={notification} onOpen={onOpen} />
           ))}

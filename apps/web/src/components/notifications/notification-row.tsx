@@ -2,8 +2,7 @@ import { Link } from "@tanstack/react-router";
 
 import { cn } from "@/lib/cn";
 import type { Notification } from "@dailies/api/types.gen";
-import { useIsOnline } from "@dailies/client/http/use-is-online";
-import { useMarkNotificationsRead } from "@dailies/client/notifications/mutations";
+import { useMarkOpened } from "@dailies/client/notifications/mutations";
 import { useNow } from "@dailies/client/time/hooks";
 import { formatInstant } from "@dailies/rules/date-format";
 
@@ -13,13 +12,12 @@ interface NotificationRowProps {
 }
 
 export function NotificationRow({ notification, onOpen }: NotificationRowProps) {
-  const { id, title, body, path, isRead, createdAt } = notification;
+  const { title, body, path, isRead, createdAt } = notification;
   const now = useNow();
-  const isOnline = useIsOnline();
-  const markRead = useMarkNotificationsRead();
+  const markOpened = useMarkOpened();
 
   function handleClick() {
-    if (!isRead && isOnline) markRead.mutate({ ids: [id] });
+    markOpened(notification);
     onOpen?.();
   }
 

@@ -2,7 +2,7 @@ import { IconBuildingBank } from "@tabler/icons-react";
 
 import { ButtonLink } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { PAYOUT_PROMPT } from "@dailies/client/payouts/labels";
+import { PAYOUT_LABELS } from "@dailies/client/payouts/labels";
 import { useNeedsPayoutSetup } from "@dailies/client/payouts/queries";
 
 /** Renders only for a crew member whose payouts are not ready. */
@@ -14,11 +14,11 @@ export function PayoutPrompt() {
       icon={IconBuildingBank}
       action={
         <ButtonLink to="/payouts" size="sm">
-          Set up payouts
+          {PAYOUT_LABELS.setUp}
         </ButtonLink>
       }
     >
-      {PAYOUT_PROMPT}
+      {PAYOUT_LABELS.prompt}
     </Notice>
   );
 }

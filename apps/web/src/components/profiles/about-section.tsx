@@ -1,6 +1,6 @@
+import { NameField } from "@/components/accounts/name-field";
 import { PhoneField } from "@/components/accounts/phone-field";
 import { SettingsSection } from "@/components/ui/settings-section";
-import { TextField } from "@/components/ui/text-field";
 import { PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import type { ProfileForm } from "@dailies/client/profiles/profile-form";
 
@@ -8,9 +8,7 @@ export function AboutSection({ form }: { form: ProfileForm }) {
   return (
     <SettingsSection {...PROFILE_SECTIONS.about}>
       <div className="grid gap-5 sm:grid-cols-2">
-        <form.Field name="displayName">
-          {(field) => <TextField field={field} label="Your name" autoComplete="name" />}
-        </form.Field>
+        <form.Field name="displayName">{(field) => <NameField field={field} />}</form.Field>
         <form.Field name="phone">{(field) => <PhoneField field={field} />}</form.Field>
       </div>
     </SettingsSection>

@@ -1,6 +1,6 @@
 import { SettingsSection } from "@/components/ui/settings-section";
 import { TextareaField, TextField } from "@/components/ui/text-field";
-import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import { PROFILE_HINTS, PROFILE_LABELS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import type { ProfileForm } from "@dailies/client/profiles/profile-form";
 
 export function InvoicingSection({ form }: { form: ProfileForm }) {
@@ -8,14 +8,19 @@ export function InvoicingSection({ form }: { form: ProfileForm }) {
     <SettingsSection {...PROFILE_SECTIONS.invoicing}>
       <form.Field name="tradingName">
         {(field) => (
-          <TextField field={field} label="Trading name" autoComplete="organization" isOptional />
+          <TextField
+            field={field}
+            label={PROFILE_LABELS.tradingName}
+            autoComplete="organization"
+            isOptional
+          />
         )}
       </form.Field>
       <form.Field name="tradingAddress">
         {(field) => (
           <TextareaField
             field={field}
-            label="Trading address"
+            label={PROFILE_LABELS.tradingAddress}
             autoComplete="street-address"
             isOptional
           />
@@ -25,7 +30,7 @@ export function InvoicingSection({ form }: { form: ProfileForm }) {
         {(field) => (
           <TextField
             field={field}
-            label="VAT number"
+            label={PROFILE_LABELS.vatNumber}
             hint={PROFILE_HINTS.vatNumber}
             autoComplete="off"
             isOptional

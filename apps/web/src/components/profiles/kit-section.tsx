@@ -3,7 +3,8 @@ import { IconPlus, IconTrash } from "@tabler/icons-react";
 import { Button } from "@/components/ui/button";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { MoneyField, TextField } from "@/components/ui/text-field";
-import { PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { PROFILE_LABELS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import { getKitEditor, type ProfileForm } from "@dailies/client/profiles/profile-form";
 
 export function KitSection({ form }: { form: ProfileForm }) {
@@ -19,7 +20,9 @@ export function KitSection({ form }: { form: ProfileForm }) {
             {(field) => <TextField field={field} label={row.nameLabel} autoComplete="off" />}
           </form.Field>
           <form.Field name={row.hireField}>
-            {(field) => <MoneyField field={field} label={row.hireLabel} placeholder="None" />}
+            {(field) => (
+              <MoneyField field={field} label={row.hireLabel} placeholder={COMMON_LABELS.none} />
+            )}
           </form.Field>
           <Button
             variant="ghost"
@@ -32,7 +35,7 @@ export function KitSection({ form }: { form: ProfileForm }) {
         </div>
       ))}
       <Button icon={IconPlus} className="self-start" disabled={!canAddRow} onClick={addRow}>
-        Add kit
+        {PROFILE_LABELS.addKit}
       </Button>
     </SettingsSection>
   );

@@ -3,7 +3,7 @@ import { IconCurrencyPound } from "@tabler/icons-react";
 import { ButtonLink } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import type { Profile } from "@dailies/api/types.gen";
-import { getRatePrompt } from "@dailies/client/profiles/labels";
+import { getRatePrompt, PROFILE_LABELS } from "@dailies/client/profiles/labels";
 
 /** Renders only when the day rate of `profile` is below the current minimum. */
 export function RatePrompt({ profile }: { profile: Profile }) {
@@ -15,7 +15,7 @@ export function RatePrompt({ profile }: { profile: Profile }) {
       icon={IconCurrencyPound}
       action={
         <ButtonLink to="/profile/edit" size="sm">
-          Update day rate
+          {PROFILE_LABELS.updateRate}
         </ButtonLink>
       }
     >

@@ -1,6 +1,6 @@
 import { SettingsSection } from "@/components/ui/settings-section";
 import { TextField } from "@/components/ui/text-field";
-import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import { PROFILE_HINTS, PROFILE_LABELS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import type { ProfileForm } from "@dailies/client/profiles/profile-form";
 
 export function TravelSection({ form }: { form: ProfileForm }) {
@@ -11,7 +11,7 @@ export function TravelSection({ form }: { form: ProfileForm }) {
           {(field) => (
             <TextField
               field={field}
-              label="Home postcode"
+              label={PROFILE_LABELS.homePostcode}
               autoComplete="postal-code"
               autoCapitalize="characters"
             />
@@ -21,7 +21,7 @@ export function TravelSection({ form }: { form: ProfileForm }) {
           {(field) => (
             <TextField
               field={field}
-              label="Travel radius in miles"
+              label={PROFILE_LABELS.travelRadius}
               hint={PROFILE_HINTS.travelRadiusMiles}
               inputMode="numeric"
               autoComplete="off"

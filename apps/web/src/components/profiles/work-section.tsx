@@ -2,7 +2,7 @@ import { DayRateField } from "@/components/rate-minimums/day-rate-field";
 import { RoleFields } from "@/components/roles/role-fields";
 import { SettingsSection } from "@/components/ui/settings-section";
 import { TextField } from "@/components/ui/text-field";
-import { PROFILE_HINTS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
+import { PROFILE_HINTS, PROFILE_LABELS, PROFILE_SECTIONS } from "@dailies/client/profiles/labels";
 import type { ProfileForm } from "@dailies/client/profiles/profile-form";
 
 export function WorkSection({ form }: { form: ProfileForm }) {
@@ -25,7 +25,7 @@ export function WorkSection({ form }: { form: ProfileForm }) {
           {(field) => (
             <TextField
               field={field}
-              label="Showreel"
+              label={PROFILE_LABELS.showreel}
               hint={PROFILE_HINTS.showreelUrl}
               inputMode="url"
               autoComplete="url"

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Dialog, DialogActions } from "@/components/ui/dialog";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { MoneyField, TextField } from "@/components/ui/text-field";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { useRateMinimumForm } from "@dailies/client/rate-minimums/forms";
 
 function MinimumForm({ onSuccess }: { onSuccess: () => void }) {
@@ -31,7 +32,7 @@ function MinimumForm({ onSuccess }: { onSuccess: () => void }) {
       </div>
       <FormError form={form} />
       <DialogActions>
-        <SubmitButton form={form}>Save</SubmitButton>
+        <SubmitButton form={form}>{COMMON_LABELS.save}</SubmitButton>
       </DialogActions>
     </Form>
   );

@@ -7,11 +7,11 @@ import { Dialog, DialogActions } from "@/components/ui/dialog";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { SelectField } from "@/components/ui/select";
 import { TextareaField } from "@/components/ui/text-field";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import {
   getReportLabel,
-  REPORT_DETAILS_HINT,
+  REPORT_LABELS,
   REPORT_REASON_OPTIONS,
-  REPORT_SUMMARY,
   type ReportSubject,
 } from "@dailies/client/reports/labels";
 import { useReportForm } from "@dailies/client/reports/report-form";
@@ -24,14 +24,23 @@ function ReportForm({ subject, onSent }: { subject: ReportSubject; onSent: () =>
   return (
     <Form form={form}>
       <form.Field name="reason">
-        {(field) => <SelectField field={field} label="Reason" options={REPORT_REASON_OPTIONS} />}
+        {(field) => (
+          <SelectField field={field} label={COMMON_LABELS.reason} options={REPORT_REASON_OPTIONS} />
+        )}
       </form.Field>
       <form.Field name="details">
-        {(field) => <TextareaField field={field} label="Details" hint={REPORT_DETAILS_HINT} />}
+        {(field) => (
+          <TextareaField
+            field={field}
+            label={REPORT_LABELS.details}
+            hint={REPORT_LABELS.detailsHint}
+            isOptional
+          />
+        )}
       </form.Field>
       <FormError form={form} />
       <DialogActions>
-        <SubmitButton form={form}>Send report</SubmitButton>
+        <SubmitButton form={form}>{REPORT_LABELS.submit}</SubmitButton>
       </DialogActions>
     </Form>
   );
@@ -50,7 +59,7 @@ export function ReportDialog({ isIconOnly = false, className, ...subject }: Repo
       open={isOpen}
       onOpenChange={setIsOpen}
       title={label}
-      description={REPORT_SUMMARY}
+      description={REPORT_LABELS.summary}
       trigger={
         <Button
           variant="ghost"

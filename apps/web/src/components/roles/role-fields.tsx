@@ -1,5 +1,6 @@
 import { ComboboxField } from "@/components/ui/combobox";
 import { SelectField } from "@/components/ui/select";
+import { ROLE_LABELS } from "@dailies/client/roles/labels";
 import {
   DEPARTMENT_OPTIONS,
   linkRoleFields,
@@ -10,10 +11,14 @@ export function RoleFields(fields: RoleFormFields) {
   const { departmentField, gradeField, gradeOptions, gradeHint } = linkRoleFields(fields);
   return (
     <div className="grid gap-5 sm:grid-cols-2">
-      <SelectField field={departmentField} label="Department" options={DEPARTMENT_OPTIONS} />
+      <SelectField
+        field={departmentField}
+        label={ROLE_LABELS.department}
+        options={DEPARTMENT_OPTIONS}
+      />
       <ComboboxField
         field={gradeField}
-        label="Grade"
+        label={ROLE_LABELS.grade}
         placeholder="Choose or type a role"
         options={gradeOptions}
         hint={gradeHint}

@@ -3,7 +3,7 @@ import { IconLogout } from "@tabler/icons-react";
 import { Avatar } from "@/components/ui/avatar";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { useBrowserSignOut } from "@/lib/use-browser-sign-out";
-import { getAccountName } from "@dailies/client/accounts/labels";
+import { ACCOUNT_LABELS, getAccountName } from "@dailies/client/accounts/labels";
 import { useAccount } from "@dailies/client/accounts/queries";
 
 import { HeaderPopover } from "./header-popover";
@@ -50,7 +50,7 @@ export function AccountMenu() {
               isPending={signOut.isPending}
               onClick={() => signOut.mutate()}
             >
-              Sign out
+              {ACCOUNT_LABELS.signOut}
             </Button>
           </div>
         </>

@@ -6,6 +6,7 @@ import { useState } from "react";
 
 import { OPTION_CLASSES, POPUP_CLASSES } from "@/components/ui/control-classes";
 import { cn } from "@/lib/cn";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { LIMITS } from "@dailies/rules/limits";
 
 import { useCommandGroups } from "./use-command-groups";
@@ -38,7 +39,9 @@ export default function CommandPalette({ onClose }: { onClose: () => void }) {
                 placeholder="Search or jump to…"
                 className="placeholder:text-muted h-13 min-w-0 flex-1 text-base outline-none"
               />
-              <Dialog.Close className="eyebrow text-muted min-h-11">Close</Dialog.Close>
+              <Dialog.Close className="eyebrow text-muted min-h-11">
+                {COMMON_LABELS.close}
+              </Dialog.Close>
             </div>
             <Command.List className="max-h-[min(26rem,60dvh)] scroll-py-2 overflow-y-auto p-1.5">
               <Command.Empty className="text-muted py-10 text-center">{emptyText}</Command.Empty>

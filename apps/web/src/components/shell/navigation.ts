@@ -21,6 +21,7 @@ import type { ComponentType } from "react";
 
 import { InboxBadge } from "@/components/threads/unread-badge";
 import type { Account } from "@dailies/api/types.gen";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import type { UserRole } from "@dailies/rules/accounts";
 
 export interface NavigationItem {
@@ -35,7 +36,7 @@ export interface NavigationItem {
 
 const INBOX_ITEM: NavigationItem = {
   to: "/inbox",
-  label: "Inbox",
+  label: SCREEN_TITLES.inbox,
   icon: IconMessages,
   pathPrefixes: ["/threads", "/invoices"],
   Badge: InboxBadge,
@@ -45,36 +46,50 @@ const NAVIGATION_ITEMS: Record<UserRole, NavigationItem[]> = {
   crew: [
     {
       to: "/home",
-      label: "Home",
+      label: SCREEN_TITLES.home,
       icon: IconHome,
       pathPrefixes: ["/jobs", "/pencils", "/call-sheets"],
     },
-    { to: "/calendar", label: "Calendar", icon: IconCalendar, pathPrefixes: ["/diary"] },
-    { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
+    {
+      to: "/calendar",
+      label: SCREEN_TITLES.calendar,
+      icon: IconCalendar,
+      pathPrefixes: ["/diary"],
+    },
+    { to: "/bookings", label: SCREEN_TITLES.bookings, icon: IconClipboardCheck },
     INBOX_ITEM,
-    { to: "/payouts", label: "Payouts", icon: IconBuildingBank },
+    { to: "/payouts", label: SCREEN_TITLES.payouts, icon: IconBuildingBank },
     {
       to: "/profile/edit",
-      label: "Profile",
+      label: SCREEN_TITLES.profile,
       icon: IconUser,
       pathPrefixes: ["/profile", "/badges"],
     },
   ],
   production: [
-    { to: "/home", label: "Jobs", icon: IconMovie, pathPrefixes: ["/jobs", "/pencils"] },
-    { to: "/shoots", label: "Shoots", icon: IconLayoutGrid },
-    { to: "/crew", label: "Find crew", icon: IconUsers },
-    { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
+    {
+      to: "/home",
+      label: SCREEN_TITLES.jobs,
+      icon: IconMovie,
+      pathPrefixes: ["/jobs", "/pencils"],
+    },
+    { to: "/shoots", label: SCREEN_TITLES.shoots, icon: IconLayoutGrid },
+    { to: "/crew", label: SCREEN_TITLES.findCrew, icon: IconUsers },
+    { to: "/bookings", label: SCREEN_TITLES.bookings, icon: IconClipboardCheck },
     INBOX_ITEM,
   ],
 };
 
 const SUSPENDED_ITEMS: NavigationItem[] = [
-  { to: "/suspended", label: "Home", icon: IconHome, pathPrefixes: ["/invoices"] },
-  { to: "/bookings", label: "Bookings", icon: IconClipboardCheck },
+  { to: "/suspended", label: SCREEN_TITLES.home, icon: IconHome, pathPrefixes: ["/invoices"] },
+  { to: "/bookings", label: SCREEN_TITLES.bookings, icon: IconClipboardCheck },
 ];
 
-const SETTINGS_ITEM: NavigationItem = { to: "/settings", label: "Settings", icon: IconSettings };
+const SETTINGS_ITEM: NavigationItem = {
+  to: "/settings",
+  label: SCREEN_TITLES.settings,
+  icon: IconSettings,
+};
 
 export function listNavigationItems({
   role,
@@ -90,13 +105,13 @@ export function listAccountItems(account: Account): NavigationItem[] {
   if (account.isSuspended) return [SETTINGS_ITEM];
   const items: NavigationItem[] = [];
   if (account.role === "crew" && account.isSetupComplete)
-    items.push({ to: "/badges", label: "Badges", icon: IconRosetteDiscountCheck });
+    items.push({ to: "/badges", label: SCREEN_TITLES.badges, icon: IconRosetteDiscountCheck });
   if (account.role === "production")
-    items.push({ to: "/company", label: "Company", icon: IconBuilding });
+    items.push({ to: "/company", label: SCREEN_TITLES.company, icon: IconBuilding });
   if (account.company) {
     items.push(
-      { to: "/colleagues", label: "Colleagues", icon: IconUsersGroup },
-      { to: "/crew-list", label: "Crew list", icon: IconBookmark },
+      { to: "/colleagues", label: SCREEN_TITLES.colleagues, icon: IconUsersGroup },
+      { to: "/crew-list", label: SCREEN_TITLES.crewList, icon: IconBookmark },
     );
   }
   if (account.isStaff) items.push({ to: "/staff", label: "Staff console", icon: IconShieldCheck });

@@ -2,6 +2,7 @@ import { IconSearch } from "@tabler/icons-react";
 import { lazy, Suspense, useEffect, useState } from "react";
 
 import { Button } from "@/components/ui/button";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { useIsOnline } from "@dailies/client/http/use-is-online";
 
 const CommandPalette = lazy(() => import("./command-palette"));
@@ -35,7 +36,7 @@ export function SearchButton() {
         className="font-normal lg:w-47.5! lg:justify-start lg:gap-1.5 lg:border lg:px-3 lg:[&_svg]:size-4"
       >
         <IconSearch aria-hidden />
-        <span className="text-[0.8125rem] max-lg:hidden">Search</span>
+        <span className="text-[0.8125rem] max-lg:hidden">{COMMON_LABELS.search}</span>
       </Button>
       <kbd
         aria-hidden

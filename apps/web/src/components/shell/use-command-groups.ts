@@ -4,6 +4,7 @@ import type { NavigateOptions } from "@tanstack/react-router";
 import type { Account, CrewCard, Job } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useQuickSearch } from "@dailies/client/quick-search";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { summariseDates } from "@dailies/rules/date-format";
 import { getGradeName } from "@dailies/rules/roles";
 
@@ -23,7 +24,7 @@ function listPageCommands(account: Account, query: string): PaletteCommand[] {
   const items: NavigationItem[] = [
     ...(account.role === "production" ? [POST_JOB_ITEM] : []),
     ...listNavigationItems(account),
-    { to: "/notifications", label: "Notifications", icon: IconBell },
+    { to: "/notifications", label: SCREEN_TITLES.notifications, icon: IconBell },
     ...listAccountItems(account),
   ];
   return items

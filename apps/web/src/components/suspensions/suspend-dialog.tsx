@@ -5,6 +5,7 @@ import { Dialog, DialogActions } from "@/components/ui/dialog";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { TextareaField } from "@/components/ui/text-field";
 import type { Person } from "@dailies/api/types.gen";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { useSuspensionForm } from "@dailies/client/suspensions/suspension-form";
 
 /** Render it only for an active person: it closes by unmounting once the person is suspended. */
@@ -28,7 +29,7 @@ export function SuspendDialog({ person, reportId }: { person: Person; reportId?:
           {(field) => (
             <TextareaField
               field={field}
-              label="Reason"
+              label={COMMON_LABELS.reason}
               hint="They will see this. Do not say who reported them."
             />
           )}

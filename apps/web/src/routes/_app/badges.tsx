@@ -5,9 +5,10 @@ import { BadgeRow } from "@/components/badges/badge-row";
 import { BackLink } from "@/components/ui/back-link";
 import { CardList } from "@/components/ui/card";
 import { PageHeader } from "@/components/ui/page-header";
-import { BADGES_INTRODUCTION } from "@dailies/client/badges/labels";
+import { BADGE_LABELS } from "@dailies/client/badges/labels";
 import { getBadgesQuery } from "@dailies/client/badges/queries";
 import { useClient } from "@dailies/client/context";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/badges")({
   staticData: { role: "crew" },
@@ -19,8 +20,11 @@ function BadgesPage() {
   const { data: badges } = useSuspenseQuery(getBadgesQuery(useClient()));
   return (
     <div className="mx-auto max-w-3xl">
-      <PageHeader eyebrow={<BackLink to="/profile/edit">Profile</BackLink>} title="Badges">
-        {BADGES_INTRODUCTION}
+      <PageHeader
+        eyebrow={<BackLink to="/profile/edit">{SCREEN_TITLES.profile}</BackLink>}
+        title={SCREEN_TITLES.badges}
+      >
+        {BADGE_LABELS.introduction}
       </PageHeader>
       <CardList>
         {badges.items.map((badge) => (

@@ -9,11 +9,17 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
 import { PagedList } from "@/components/ui/paged-list";
 import type { Block } from "@dailies/api/types.gen";
-import { BLOCKS_SUMMARY, describeBlock, NO_BLOCKS } from "@dailies/client/blocks/labels";
+import {
+  BLOCK_LABELS,
+  describeBlock,
+  getUnblockLabel,
+  NO_BLOCKS,
+} from "@dailies/client/blocks/labels";
 import { useUnblock } from "@dailies/client/blocks/mutations";
 import { getBlocksQuery } from "@dailies/client/blocks/queries";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/blocked")({
   loader: ({ context: { client } }) => {
@@ -31,8 +37,13 @@ function BlockRow({ block }: { block: Block }) {
         <p className="font-semibold">{block.name}</p>
         <p className="text-muted text-[0.8125rem]">{describeBlock(block)}</p>
       </div>
-      <Button size="sm" isPending={unblock.isPending} onClick={() => unblock.mutate()}>
-        Unblock
+      <Button
+        size="sm"
+        aria-label={getUnblockLabel(block)}
+        isPending={unblock.isPending}
+        onClick={() => unblock.mutate()}
+      >
+        {BLOCK_LABELS.unblock}
       </Button>
     </li>
   );
@@ -42,8 +53,11 @@ function BlockedPage() {
   const list = usePagedList(getBlocksQuery(useClient()));
   return (
     <div className="mx-auto max-w-2xl">
-      <PageHeader eyebrow={<BackLink to="/settings">Settings</BackLink>} title="Blocked accounts">
-        {BLOCKS_SUMMARY}
+      <PageHeader
+        eyebrow={<BackLink to="/settings">{SCREEN_TITLES.settings}</BackLink>}
+        title={SCREEN_TITLES.blocked}
+      >
+        {BLOCK_LABELS.summary}
       </PageHeader>
       <PagedList list={list} empty={<EmptyState icon={IconBan} {...NO_BLOCKS} />}>
         {(blocks) => (

@@ -12,13 +12,14 @@ import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { PageHeader } from "@/components/ui/page-header";
 import { useAccount } from "@dailies/client/accounts/queries";
 import {
-  COLLEAGUES_TEXT,
+  COLLEAGUE_LABELS,
   getLeaveConfirmation,
   isCompanyOwner,
 } from "@dailies/client/colleagues/labels";
 import { useLeaveCompany } from "@dailies/client/colleagues/mutations";
 import { getColleaguesQuery, getOwnInvitationsQuery } from "@dailies/client/colleagues/queries";
 import { useClient } from "@dailies/client/context";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/colleagues")({
   staticData: { role: "production" },
@@ -36,20 +37,20 @@ function ColleaguesPage() {
   const leave = useLeaveCompany();
   const isOwner = isCompanyOwner(colleagues, account.id);
   const summary = (
-    <DetailSection title="Invite a colleague">
+    <DetailSection title={COLLEAGUE_LABELS.inviteTitle}>
       <Card>
-        {isOwner ? <InviteForm /> : <p className="text-muted">{COLLEAGUES_TEXT.ownerOnlyNote}</p>}
+        {isOwner ? <InviteForm /> : <p className="text-muted">{COLLEAGUE_LABELS.ownerOnlyNote}</p>}
       </Card>
     </DetailSection>
   );
   return (
     <div className="mx-auto max-w-5xl">
-      <PageHeader title={COLLEAGUES_TEXT.title} eyebrow={account.company?.name}>
-        {COLLEAGUES_TEXT.description}
+      <PageHeader title={SCREEN_TITLES.colleagues} eyebrow={account.company?.name}>
+        {COLLEAGUE_LABELS.description}
       </PageHeader>
       <ReceivedInvitations />
       <DetailLayout summary={summary}>
-        <DetailSection title="People">
+        <DetailSection title={COLLEAGUE_LABELS.people}>
           <CardList>
             {colleagues.members.map((colleague) => (
               <ColleagueRow key={colleague.userId} colleague={colleague} canManage={isOwner} />
@@ -62,7 +63,7 @@ function ColleaguesPage() {
         <ConfirmDialog
           trigger={
             <Button variant="danger" className="self-start">
-              Leave company
+              {COLLEAGUE_LABELS.leave}
             </Button>
           }
           onConfirm={leave.mutateAsync}

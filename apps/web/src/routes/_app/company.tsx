@@ -1,17 +1,18 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { SetupForm, useFinishSetup } from "@/components/accounts/setup-form";
-import { CompanyDetails } from "@/components/colleagues/company-details";
+import { SetupForm } from "@/components/accounts/setup-form";
+import { useFinishSetup } from "@/components/accounts/use-finish-setup";
 import { ReceivedInvitations } from "@/components/colleagues/received-invitations";
+import { CompanyDetails } from "@/components/companies/company-details";
 import { CompanySections } from "@/components/companies/company-sections";
 import type { Company } from "@dailies/api/types.gen";
 import { canEditCompany } from "@dailies/client/accounts/permissions";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { COLLEAGUES_TEXT } from "@dailies/client/colleagues/labels";
+import { COLLEAGUE_LABELS } from "@dailies/client/colleagues/labels";
 import { getOwnInvitationsQuery } from "@dailies/client/colleagues/queries";
 import { useCompanyForm } from "@dailies/client/companies/company-form";
-import { COMPANY_TEXT } from "@dailies/client/companies/labels";
+import { COMPANY_LABELS } from "@dailies/client/companies/labels";
 import { getCompanyQuery } from "@dailies/client/companies/queries";
 import { useClient } from "@dailies/client/context";
 
@@ -27,7 +28,7 @@ export const Route = createFileRoute("/_app/company")({
 function CompanyPage() {
   const { data: company } = useSuspenseQuery(getCompanyQuery(useClient()));
   const account = useAccount();
-  const finishSetup = useFinishSetup(COLLEAGUES_TEXT.joinedMessage);
+  const finishSetup = useFinishSetup(COLLEAGUE_LABELS.joinedMessage);
   if (company && !canEditCompany(account, company)) return <CompanyDetails company={company} />;
   return (
     <>
@@ -40,9 +41,9 @@ function CompanyPage() {
 }
 
 function CompanyEditor({ company }: { company: Company | null }) {
-  const form = useCompanyForm(company, useFinishSetup(COMPANY_TEXT.savedMessage));
+  const form = useCompanyForm(company, useFinishSetup(COMPANY_LABELS.savedMessage));
   return (
-    <SetupForm form={form} text={COMPANY_TEXT}>
+    <SetupForm form={form} text={COMPANY_LABELS}>
       <CompanySections form={form} />
     </SetupForm>
   );

@@ -15,11 +15,12 @@ import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useClient } from "@dailies/client/context";
 import {
   DELETION_CONFIRMATION,
-  DELETION_SUMMARY,
+  DELETION_LABELS,
   listDeletionEffects,
 } from "@dailies/client/deletions/labels";
 import { useDeleteAccount } from "@dailies/client/deletions/mutations";
 import { getDeletionPreviewQuery } from "@dailies/client/deletions/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/delete-account")({
   loader: ({ context: { client } }) =>
@@ -34,8 +35,11 @@ function DeleteAccountPage() {
   const { blocker } = preview;
   return (
     <div className="mx-auto max-w-2xl">
-      <PageHeader eyebrow={<BackLink to="/settings">Settings</BackLink>} title="Delete account">
-        {DELETION_SUMMARY}
+      <PageHeader
+        eyebrow={<BackLink to="/settings">{SCREEN_TITLES.settings}</BackLink>}
+        title={SCREEN_TITLES.deleteAccount}
+      >
+        {DELETION_LABELS.summary}
       </PageHeader>
       <div className="flex flex-col gap-3.5">
         {blocker && (
@@ -65,7 +69,7 @@ function DeleteAccountPage() {
             {...DELETION_CONFIRMATION}
             trigger={
               <Button variant="danger" disabled={blocker !== null}>
-                Delete my account
+                {DELETION_LABELS.submit}
               </Button>
             }
             onConfirm={() => deletion.mutateAsync()}

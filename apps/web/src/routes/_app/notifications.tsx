@@ -4,6 +4,7 @@ import { MarkAllReadButton } from "@/components/notifications/mark-all-read-butt
 import { NotificationList } from "@/components/notifications/notification-list";
 import { PageHeader } from "@/components/ui/page-header";
 import { getNotificationsQuery } from "@dailies/client/notifications/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/notifications")({
   loader: ({ context: { client } }) => {
@@ -15,7 +16,7 @@ export const Route = createFileRoute("/_app/notifications")({
 function NotificationsPage() {
   return (
     <div className="mx-auto max-w-2xl">
-      <PageHeader title="Notifications" actions={<MarkAllReadButton />} />
+      <PageHeader title={SCREEN_TITLES.notifications} actions={<MarkAllReadButton />} />
       <NotificationList />
     </div>
   );

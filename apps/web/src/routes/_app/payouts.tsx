@@ -10,9 +10,10 @@ import { Fact, PageHeader } from "@/components/ui/page-header";
 import { StatusTag } from "@/components/ui/status-tag";
 import { useClient } from "@dailies/client/context";
 import { getInvoiceTotalsQuery } from "@dailies/client/invoices/queries";
-import { PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
+import { PAYOUT_LABELS, PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
 import { useStartOnboarding } from "@dailies/client/payouts/mutations";
 import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/payouts")({
   staticData: { role: "crew" },
@@ -31,7 +32,7 @@ function PayoutsPage() {
   const { tone, status, title, description } = summarisePayouts(payouts);
   return (
     <div className="mx-auto max-w-lg">
-      <PageHeader title="Payouts" />
+      <PageHeader title={SCREEN_TITLES.payouts} />
       <Card className="flex flex-col gap-4">
         <div aria-live="polite">
           <StatusTag tone={tone}>{status}</StatusTag>
@@ -46,7 +47,7 @@ function PayoutsPage() {
             isPending={onboarding.isPending}
             onClick={() => onboarding.mutate()}
           >
-            Finish setup
+            {PAYOUT_LABELS.finishSetup}
           </Button>
         )}
       </Card>

@@ -1,14 +1,13 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { useState } from "react";
 
 import { ReceivedInvitations } from "@/components/colleagues/received-invitations";
 import { Button } from "@/components/ui/button";
 import { PageHeader } from "@/components/ui/page-header";
 import { RadioGroup } from "@/components/ui/radio-group";
-import { ROLE_CHOICE_NOTE, ROLE_CHOICE_TITLE, ROLE_OPTIONS } from "@dailies/client/accounts/labels";
-import { useChooseRole } from "@dailies/client/accounts/mutations";
+import { ACCOUNT_LABELS, ROLE_OPTIONS } from "@dailies/client/accounts/labels";
+import { useRoleChoice } from "@dailies/client/accounts/role-choice";
 import { getOwnInvitationsQuery } from "@dailies/client/colleagues/queries";
-import type { UserRole } from "@dailies/rules/accounts";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 export const Route = createFileRoute("/_app/role")({
   loader: ({ context: { client } }) =>
@@ -16,32 +15,30 @@ export const Route = createFileRoute("/_app/role")({
   component: RolePage,
 });
 
-/** The layout's guard opens the setup page as soon as the account has a role. */
 function RolePage() {
-  const [role, setRole] = useState<UserRole | null>(null);
-  const chooseRole = useChooseRole();
+  const { role, selectRole, isSaving, saveRole } = useRoleChoice();
   return (
     <div className="mx-auto max-w-lg sm:pt-16">
       <ReceivedInvitations />
-      <PageHeader eyebrow="Welcome" title={ROLE_CHOICE_TITLE}>
-        {ROLE_CHOICE_NOTE}
+      <PageHeader eyebrow="Welcome" title={ACCOUNT_LABELS.roleChoiceTitle}>
+        {ACCOUNT_LABELS.roleChoiceNote}
       </PageHeader>
       <RadioGroup
-        aria-label={ROLE_CHOICE_TITLE}
+        aria-label={ACCOUNT_LABELS.roleChoiceTitle}
         variant="cards"
         options={ROLE_OPTIONS}
         value={role}
-        onValueChange={setRole}
+        onValueChange={selectRole}
       />
       <Button
         variant="primary"
         size="lg"
         className="mt-6 w-full"
         disabled={role === null}
-        isPending={chooseRole.isPending}
-        onClick={() => role && chooseRole.mutate(role)}
+        isPending={isSaving}
+        onClick={saveRole}
       >
-        Continue
+        {COMMON_LABELS.continue}
       </Button>
     </div>
   );

@@ -8,6 +8,7 @@ import { AlertsSection } from "@/components/alert-prefs/alerts-section";
 import { AboutLinks } from "@/components/legal/about-links";
 import { PageHeader } from "@/components/ui/page-header";
 import { getAlertPrefsQuery } from "@dailies/client/alert-prefs/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/settings")({
   loader: ({ context: { client } }) =>
@@ -18,7 +19,7 @@ export const Route = createFileRoute("/_app/settings")({
 function SettingsPage() {
   return (
     <div className="mx-auto max-w-4xl">
-      <PageHeader eyebrow="Account" title="Settings" />
+      <PageHeader eyebrow={SCREEN_TITLES.account} title={SCREEN_TITLES.settings} />
       <ContactSection />
       <SetupSection />
       <AlertsSection />

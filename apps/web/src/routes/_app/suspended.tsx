@@ -6,7 +6,9 @@ import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { PageHeader } from "@/components/ui/page-header";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { SUSPENSION_TITLE, useSuspensionNotice } from "@dailies/client/suspensions/notice";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { SUSPENSION_LABELS } from "@dailies/client/suspensions/labels";
+import { useSuspensionNotice } from "@dailies/client/suspensions/notice";
 
 export const Route = createFileRoute("/_app/suspended")({ component: SuspendedPage });
 
@@ -15,7 +17,7 @@ function SuspendedPage() {
   const { reason, effects, appeal } = useSuspensionNotice();
   return (
     <div className="mx-auto max-w-3xl">
-      <PageHeader title={SUSPENSION_TITLE} />
+      <PageHeader title={SUSPENSION_LABELS.title} />
       <Card className="flex flex-col gap-3.5">
         {reason && <Notice tone="danger">{reason}</Notice>}
         <p>{effects}</p>
@@ -26,12 +28,12 @@ function SuspendedPage() {
               Your bookings
             </ButtonLink>
           )}
-          <ButtonLink to="/settings">Settings</ButtonLink>
+          <ButtonLink to="/settings">{SCREEN_TITLES.settings}</ButtonLink>
         </div>
       </Card>
       {isSetupComplete && (
         <>
-          <h2 className="font-display mt-8 mb-3 text-xl">Your invoices</h2>
+          <h2 className="font-display mt-8 mb-3 text-xl">{SUSPENSION_LABELS.invoices}</h2>
           <InvoiceList />
         </>
       )}

@@ -11,6 +11,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { defineTab, useTabBarOptions } from "@/components/navigation/tab-options";
 import { useDevice } from "@/device/device";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { useUnreadMessageCount } from "@dailies/client/threads/queries";
 
 export default function TabsLayout() {
@@ -27,20 +28,34 @@ export default function TabsLayout() {
     >
       <Tabs.Screen
         name="home"
-        options={isCrew || isSuspended ? defineTab("Home", IconHome) : defineTab("Jobs", IconMovie)}
+        options={
+          isCrew || isSuspended
+            ? defineTab(SCREEN_TITLES.home, IconHome)
+            : defineTab(SCREEN_TITLES.jobs, IconMovie)
+        }
       />
       <Tabs.Protected guard={isCrew && !isSuspended}>
-        <Tabs.Screen name="calendar" options={defineTab("Calendar", IconCalendar)} />
+        <Tabs.Screen name="calendar" options={defineTab(SCREEN_TITLES.calendar, IconCalendar)} />
       </Tabs.Protected>
       <Tabs.Protected guard={!isCrew && !isSuspended}>
-        <Tabs.Screen name="crew" options={defineTab("Find crew", IconSearch)} />
+        <Tabs.Screen name="crew" options={defineTab(SCREEN_TITLES.findCrew, IconSearch)} />
       </Tabs.Protected>
-      <Tabs.Screen name="bookings" options={defineTab("Bookings", IconClipboardCheck)} />
+      <Tabs.Screen
+        name="bookings"
+        options={defineTab(SCREEN_TITLES.bookings, IconClipboardCheck)}
+      />
       <Tabs.Protected guard={!isSuspended}>
-        <Tabs.Screen name="inbox" options={defineTab("Inbox", IconMessages, unreadCount)} />
+        <Tabs.Screen
+          name="inbox"
+          options={defineTab(SCREEN_TITLES.inbox, IconMessages, unreadCount)}
+        />
         <Tabs.Screen
           name="account"
-          options={isCrew ? defineTab("Profile", IconUser) : defineTab("Company", IconBuilding)}
+          options={
+            isCrew
+              ? defineTab(SCREEN_TITLES.profile, IconUser)
+              : defineTab(SCREEN_TITLES.company, IconBuilding)
+          }
         />
       </Tabs.Protected>
     </Tabs>

@@ -5,12 +5,13 @@ import { BadgeForm } from "@/components/badges/badge-form";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { getBadgesQuery } from "@dailies/client/badges/queries";
 import { useClient } from "@dailies/client/context";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export default function BadgeUploadScreen() {
   const { type } = useLocalSearchParams<{ type: string }>();
   const query = useQuery(getBadgesQuery(useClient()));
   return (
-    <QueryScreen title="Badges" query={query}>
+    <QueryScreen title={SCREEN_TITLES.badges} query={query}>
       {({ items }) => {
         const badge = items.find((candidate) => candidate.type === type);
         return badge ? <BadgeForm badge={badge} /> : <Redirect href="/badges" />;

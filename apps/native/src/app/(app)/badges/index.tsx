@@ -4,14 +4,15 @@ import { View } from "react-native";
 import { BadgeCard } from "@/components/badges/badge-card";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
-import { BADGES_INTRODUCTION } from "@dailies/client/badges/labels";
+import { BADGE_LABELS } from "@dailies/client/badges/labels";
 import { getBadgesQuery } from "@dailies/client/badges/queries";
 import { useClient } from "@dailies/client/context";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export default function BadgesScreen() {
   const query = useQuery(getBadgesQuery(useClient()));
   return (
-    <Screen title="Badges" subtitle={BADGES_INTRODUCTION}>
+    <Screen title={SCREEN_TITLES.badges} subtitle={BADGE_LABELS.introduction}>
       <QueryBoundary query={query}>
         {({ items }) => (
           <View className="gap-2.5">

@@ -11,7 +11,8 @@ import {
   KitSection,
   ShowreelSection,
 } from "@/components/crew/profile-sections";
-import { CvSections, PreviewNotice } from "@/components/cvs/cv-sections";
+import { CvSections } from "@/components/cvs/cv-sections";
+import { PreviewNotice } from "@/components/cvs/preview-notice";
 import { OfferButton } from "@/components/pencils/offer-button";
 import { SafetyActions } from "@/components/reports/safety-actions";
 import { CrewReviews } from "@/components/reviews/crew-reviews";

@@ -9,7 +9,7 @@ import { useGoBack } from "@/hooks/use-go-back";
 import type { Credit } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { useCreditForm } from "@dailies/client/cvs/forms";
-import { CREDIT_TITLE_HINT, getCreditFormTitle } from "@dailies/client/cvs/labels";
+import { CV_LABELS, getCreditFormTitle } from "@dailies/client/cvs/labels";
 import { getCvQuery } from "@dailies/client/cvs/queries";
 
 function CreditForm({ credit }: { credit?: Credit }) {
@@ -20,18 +20,32 @@ function CreditForm({ credit }: { credit?: Credit }) {
     toasts.showSuccess(message);
   });
   return (
-    <FormScreen title={getCreditFormTitle(credit)} form={form} submitLabel="Save credit">
+    <FormScreen title={getCreditFormTitle(credit)} form={form} submitLabel={CV_LABELS.saveCredit}>
       <form.Field name="title">
         {(field) => (
-          <TextField field={field} label="Title" hint={CREDIT_TITLE_HINT} autoCapitalize="words" />
+          <TextField
+            field={field}
+            label={CV_LABELS.creditTitle}
+            hint={CV_LABELS.creditTitleHint}
+            autoCapitalize="words"
+          />
         )}
       </form.Field>
-      <form.Field name="role">{(field) => <TextField field={field} label="Role" />}</form.Field>
+      <form.Field name="role">
+        {(field) => <TextField field={field} label={CV_LABELS.creditRole} />}
+      </form.Field>
       <form.Field name="year">
-        {(field) => <TextField field={field} label="Year" inputMode="numeric" />}
+        {(field) => <TextField field={field} label={CV_LABELS.creditYear} inputMode="numeric" />}
       </form.Field>
       <form.Field name="company">
-        {(field) => <TextField field={field} label="Company" isOptional autoCapitalize="words" />}
+        {(field) => (
+          <TextField
+            field={field}
+            label={CV_LABELS.creditCompany}
+            isOptional
+            autoCapitalize="words"
+          />
+        )}
       </form.Field>
     </FormScreen>
   );

@@ -9,15 +9,15 @@ import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
-import { CV_TEXT } from "@dailies/client/cvs/labels";
+import { CV_LABELS } from "@dailies/client/cvs/labels";
 import { getCvQuery } from "@dailies/client/cvs/queries";
 
 export default function CvScreen() {
   const query = useQuery(getCvQuery(useClient()));
   const userId = useAccount().id;
   return (
-    <Screen title={CV_TEXT.title} subtitle={CV_TEXT.description}>
-      <LinkRow href={`/crew/${userId}`} icon={IconEye} title="Preview profile" />
+    <Screen title={CV_LABELS.title} subtitle={CV_LABELS.description}>
+      <LinkRow href={`/crew/${userId}`} icon={IconEye} title={CV_LABELS.preview} />
       <QueryBoundary query={query}>
         {(cv) => (
           <>

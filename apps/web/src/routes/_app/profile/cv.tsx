@@ -8,8 +8,9 @@ import { PreviewLink } from "@/components/cvs/preview-link";
 import { BackLink } from "@/components/ui/back-link";
 import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
-import { CV_TEXT } from "@dailies/client/cvs/labels";
+import { CV_LABELS } from "@dailies/client/cvs/labels";
 import { getCvQuery } from "@dailies/client/cvs/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/profile/cv")({
   staticData: { role: "crew" },
@@ -22,11 +23,11 @@ function CvPage() {
   return (
     <div className="mx-auto max-w-4xl">
       <PageHeader
-        title={CV_TEXT.title}
-        eyebrow={<BackLink to="/profile/edit">Profile</BackLink>}
+        title={CV_LABELS.title}
+        eyebrow={<BackLink to="/profile/edit">{SCREEN_TITLES.profile}</BackLink>}
         actions={<PreviewLink variant="primary" />}
       >
-        {CV_TEXT.description}
+        {CV_LABELS.description}
       </PageHeader>
       <PhotoEditor photoUrl={cv.photoUrl} />
       <BioEditor bio={cv.bio} />

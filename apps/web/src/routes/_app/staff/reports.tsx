@@ -34,7 +34,7 @@ function ReportsPage() {
         Each shows the content as it was when it was reported.
       </PageHeader>
       <Tabs
-        aria-label="Status"
+        aria-label="Report lists"
         tabs={REPORT_STATUSES.map((value) => ({ value, label: REPORT_STATUS_LABELS[value] }))}
         value={status}
         onValueChange={(nextStatus) => navigate({ search: { status: nextStatus }, replace: true })}

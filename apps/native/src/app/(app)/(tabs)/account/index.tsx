@@ -14,6 +14,10 @@ import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { getAccountName } from "@dailies/client/accounts/labels";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { COMPANY_LABELS } from "@dailies/client/companies/labels";
+import { CV_LABELS } from "@dailies/client/cvs/labels";
+import { PROFILE_LABELS } from "@dailies/client/profiles/labels";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 function CrewLinks() {
   return (
@@ -21,25 +25,25 @@ function CrewLinks() {
       <LinkRow
         href="/profile/edit"
         icon={IconPencil}
-        title="Edit profile"
+        title={PROFILE_LABELS.edit}
         subtitle="Grade, day rate, kit and travel"
       />
       <LinkRow
         href="/profile/cv"
         icon={IconFileCv}
-        title="Your CV"
-        subtitle="Photo, bio and credits"
+        title={CV_LABELS.title}
+        subtitle={CV_LABELS.contents}
       />
       <LinkRow
         href="/badges"
         icon={IconRosetteDiscountCheck}
-        title="Badges"
+        title={SCREEN_TITLES.badges}
         subtitle="Insurance, DBS, union card and licence"
       />
       <LinkRow
         href="/payouts"
         icon={IconBuildingBank}
-        title="Payouts"
+        title={SCREEN_TITLES.payouts}
         subtitle="The account that you’re paid into"
       />
     </Section>
@@ -48,23 +52,23 @@ function CrewLinks() {
 
 function ProductionLinks() {
   return (
-    <Section title="Your company">
+    <Section title={COMPANY_LABELS.title}>
       <LinkRow
         href="/company"
         icon={IconBuilding}
-        title="Company details"
+        title={COMPANY_LABELS.details}
         subtitle="Name, billing address and VAT"
       />
       <LinkRow
         href="/colleagues"
         icon={IconUsersGroup}
-        title="Colleagues"
+        title={SCREEN_TITLES.colleagues}
         subtitle="Who shares your jobs, messages and invoices"
       />
       <LinkRow
         href="/crew-list"
         icon={IconBookmark}
-        title="Crew list"
+        title={SCREEN_TITLES.crewList}
         subtitle="Saved and booked crew, with your notes"
       />
     </Section>
@@ -77,7 +81,7 @@ export default function AccountScreen() {
 
   return (
     <Screen
-      eyebrow={isCrew ? "Profile" : "Company"}
+      eyebrow={isCrew ? SCREEN_TITLES.profile : SCREEN_TITLES.company}
       title={account.company?.name ?? getAccountName(account)}
       subtitle={account.email}
       action={
@@ -87,9 +91,9 @@ export default function AccountScreen() {
       }
     >
       {isCrew ? <CrewLinks /> : <ProductionLinks />}
-      <Section title="Account">
-        <LinkRow href="/notifications" icon={IconBell} title="Notifications" />
-        <LinkRow href="/settings" icon={IconSettings} title="Settings" />
+      <Section title={SCREEN_TITLES.account}>
+        <LinkRow href="/notifications" icon={IconBell} title={SCREEN_TITLES.notifications} />
+        <LinkRow href="/settings" icon={IconSettings} title={SCREEN_TITLES.settings} />
       </Section>
     </Screen>
   );

@@ -15,6 +15,7 @@ import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { Fact, PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
 import { getStaffBookingQuery } from "@dailies/client/refunds/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/staff/bookings/$id")({
   loader: ({ context: { client }, params }) =>
@@ -35,7 +36,10 @@ function StaffBookingPage() {
   );
   return (
     <>
-      <PageHeader eyebrow={<BackLink to="/staff/bookings">Bookings</BackLink>} title={job.title}>
+      <PageHeader
+        eyebrow={<BackLink to="/staff/bookings">{SCREEN_TITLES.bookings}</BackLink>}
+        title={job.title}
+      >
         <Fact icon={IconBuilding}>{company.name}</Fact>
         <Fact icon={IconUser}>{crew.displayName}</Fact>
       </PageHeader>

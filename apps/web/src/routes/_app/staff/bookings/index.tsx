@@ -6,8 +6,10 @@ import { Button } from "@/components/ui/button";
 import { Input } from "@/components/ui/input";
 import { PageHeader } from "@/components/ui/page-header";
 import { Tabs } from "@/components/ui/tabs";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { STAFF_BOOKING_TABS } from "@dailies/client/refunds/labels";
 import { getStaffBookingsQuery, type StaffBookingSearch } from "@dailies/client/refunds/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { parseTextParam } from "@dailies/client/url-params";
 import { LIMITS } from "@dailies/rules/limits";
 import { STAFF_BOOKING_FILTERS } from "@dailies/rules/refunds";
@@ -34,7 +36,7 @@ function StaffBookingsPage() {
 
   return (
     <>
-      <PageHeader title="Bookings">
+      <PageHeader title={SCREEN_TITLES.bookings}>
         Decide requests to cancel, refund, and follow up payments.
       </PageHeader>
       <search>
@@ -48,7 +50,7 @@ function StaffBookingsPage() {
             maxLength={LIMITS.nameLength}
             adornment={<IconSearch />}
           />
-          <Button type="submit">Search</Button>
+          <Button type="submit">{COMMON_LABELS.search}</Button>
         </form>
       </search>
       <Tabs

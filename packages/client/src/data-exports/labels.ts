@@ -1,0 +1,1 @@
+export const DATA_EXPORT_LABELS = { download: "Download my data" };
