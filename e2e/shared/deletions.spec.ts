@@ -20,7 +20,7 @@ test("crew download their data, then delete their account", async ({
 
   const download = page.waitForEvent("download");
   await pressButton(page, "Download my data");
-  expect((await download).suggestedFilename()).toBe("dailies-data-2027-02-15.json");
+  expect((await download).suggestedFilename()).toBe("dailies-data-2027-02-15.zip");
 
   await pressButton(page, "Delete my account");
   await pressButton(page.getByRole("alertdialog"), "Delete for good");

@@ -109,7 +109,7 @@ test("a company's invalid VAT number can be corrected and saved", async ({
   await pressButton(page, "Save company");
   await expectText(page, "Enter a UK VAT number");
   await checkScreen(page, `${surface}-company`);
-  await fillFields(page, { "VAT number": "gb 980 7806 84" });
+  await fillFields(page, { "VAT number": "gb 980 7806 84", "Your name": "Asha Rao" });
   await pressButton(page, "Save company");
 
   await expect(page).toHaveURL("/home");
@@ -117,4 +117,5 @@ test("a company's invalid VAT number can be corrected and saved", async ({
     name: "Quayside Pictures",
     vatNumber: "GB980780684",
   });
+  expect((await production.get("/me")).body.name).toBe("Asha Rao");
 });

@@ -66,6 +66,19 @@ test("sign-in returns to the requested path", async ({ server, openAs }) => {
   await expect(page.getByRole("heading", { name: "Notifications" })).toBeVisible();
 });
 
+test("the first screen after sign-in does not wait for the account request", async ({
+  server,
+  openAs,
+}) => {
+  const crew = await createCrew(server);
+  const page = await openAs(null, "/sign-in");
+  await page.route("**/api/v1/me", () => {});
+
+  await signInByMail(page, server, crew.email);
+
+  await expect(page.getByRole("heading", { name: "You’re free today" })).toBeVisible();
+});
+
 test("sign-in ignores a return address that is not a path", async ({ server, openAs }) => {
   const crew = await createCrew(server);
   const page = await openAs(null, `/sign-in?returnTo=//${new URL(server.url).host}/settings`);

@@ -34,6 +34,7 @@ import { reportsContract } from "./reports";
 import { reviewsContract } from "./reviews";
 import { sessionsContract } from "./sessions";
 import { shootsContract } from "./shoots";
+import { staffQueuesContract } from "./staff-queues";
 import { suspensionsContract } from "./suspensions";
 import { threadsContract } from "./threads";
 
@@ -74,6 +75,7 @@ export const contract = {
   reviews: reviewsContract,
   sessions: sessionsContract,
   shoots: shootsContract,
+  staffQueues: staffQueuesContract,
   suspensions: suspensionsContract,
   threads: threadsContract,
 };

@@ -1,13 +1,17 @@
 import { oc } from "@orpc/contract";
 import * as z from "zod";
 
+import { DATA_ARCHIVE_TYPE } from "@dailies/rules/data-exports";
+
 import { Account } from "./accounts";
 import { AlertPrefs } from "./alert-prefs";
+import { Applicant } from "./applications";
 import { Badge } from "./badges";
 import { Block } from "./blocks";
 import { Booking } from "./bookings";
-import { CrewCallSheet } from "./call-sheets";
+import { CallSheet, CrewCallSheet } from "./call-sheets";
 import { Cancellation } from "./cancellations";
+import { Colleagues, Invitation } from "./colleagues";
 import { Company } from "./companies";
 import { CrewListEntry } from "./crew-list";
 import { Cv } from "./cvs";
@@ -15,7 +19,8 @@ import { Diary } from "./diary";
 import { Invoice } from "./invoices";
 import { Job } from "./jobs";
 import { Notification } from "./notifications";
-import { Pencil } from "./pencils";
+import { PayoutStatus } from "./payouts";
+import { PencilDetail } from "./pencils";
 import { Profile } from "./profiles";
 import { Report } from "./reports";
 import { Review } from "./reviews";
@@ -26,20 +31,24 @@ const CrewData = z.object({
   profile: Profile,
   cv: Cv,
   badges: z.array(Badge),
-  diary: Diary,
+  payouts: PayoutStatus,
+  diary: Diary.describe("Includes past blocks and outside pencils."),
   callSheets: z.array(CrewCallSheet),
   unavailableDates: z.array(z.string()),
 });
 
 const ProductionData = z.object({
   company: Company,
+  colleagues: Colleagues,
   shoots: z.array(ShootSummary),
+  sentCallSheets: z.array(CallSheet),
+  applicants: z.array(Applicant),
   crewList: z.array(CrewListEntry),
 });
 
 const WorkData = z.object({
   jobs: z.array(Job),
-  pencils: z.array(Pencil),
+  pencils: z.array(PencilDetail),
   bookings: z.array(Booking.extend({ cancellations: z.array(Cancellation) })),
   invoices: z.array(Invoice),
   threads: z.array(Thread.extend({ messages: z.array(Message) })),
@@ -49,11 +58,12 @@ const WorkData = z.object({
 });
 
 /** Composed of the screens' own schemas, so it cannot hold a field that they do not. */
-const DataExport = z.object({
+export const DataExport = z.object({
   exportedAt: z.date(),
   account: Account,
   alertPrefs: AlertPrefs,
   notifications: z.array(Notification),
+  invitations: z.array(Invitation),
   reports: z.array(Report),
   ...CrewData.partial().shape,
   ...ProductionData.partial().shape,
@@ -65,4 +75,11 @@ export const dataExportsContract = {
   get: oc
     .route({ method: "GET", path: "/me/export", summary: "Export own data" })
     .output(DataExport),
+  getArchive: oc
+    .route({
+      method: "GET",
+      path: "/me/export/archive",
+      summary: "Export own data and uploaded files as a ZIP file",
+    })
+    .output(z.file().mime(DATA_ARCHIVE_TYPE)),
 };

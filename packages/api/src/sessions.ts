@@ -1,6 +1,8 @@
 import { oc } from "@orpc/contract";
 import * as z from "zod";
 
+import { Account } from "./accounts";
+
 const EMAIL_MESSAGE = "Enter an e-mail address such as sam@example.com.";
 const CODE_MESSAGE = "Enter the six-digit code from the e-mail.";
 const VERIFIER_MESSAGE = "Sign-in could not be finished. Please start again.";
@@ -55,7 +57,7 @@ export const sessionsContract = {
       spec: removeSecurity,
     })
     .input(BrowserSignInInput)
-    .output(z.object({ userId: z.string() })),
+    .output(z.object({ userId: z.string(), account: Account })),
   signInApp: oc
     .route({
       method: "POST",

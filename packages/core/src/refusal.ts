@@ -1,3 +1,5 @@
+import { describeConflictOfInterest } from "@dailies/rules/staff";
+
 export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429;
 
 /** An expected rejection of a request. `message` is shown to the user, beside `field` if set. */
@@ -27,6 +29,13 @@ export class UnauthenticatedError extends Refusal {
 export class ForbiddenError extends Refusal {
   constructor(message: string) {
     super(403, "forbidden", message);
+  }
+}
+
+/** Refuses a staff decision on `subject`, in which that member of staff has an interest. */
+export class ConflictOfInterestError extends Refusal {
+  constructor(subject: string) {
+    super(403, "conflict_of_interest", describeConflictOfInterest(subject));
   }
 }
 

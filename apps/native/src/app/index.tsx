@@ -51,7 +51,7 @@ export default function WelcomeScreen() {
             onPress={codeRequest.mutate}
           />
           <Text variant="caption" className="py-1 text-center">
-            No password. We e-mail you a six-digit code.
+            We e-mail you a code, so there’s no password. Signing in accepts the terms of use.
           </Text>
         </>
       }

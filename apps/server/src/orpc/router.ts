@@ -34,6 +34,7 @@ import { reportsProcedures } from "../procedures/reports";
 import { reviewsProcedures } from "../procedures/reviews";
 import { sessionsProcedures } from "../procedures/sessions";
 import { shootsProcedures } from "../procedures/shoots";
+import { staffQueuesProcedures } from "../procedures/staff-queues";
 import { suspensionsProcedures } from "../procedures/suspensions";
 import { threadsProcedures } from "../procedures/threads";
 import { os } from "./context";
@@ -75,6 +76,7 @@ export const router = os.router({
   reviews: reviewsProcedures,
   sessions: sessionsProcedures,
   shoots: shootsProcedures,
+  staffQueues: staffQueuesProcedures,
   suspensions: suspensionsProcedures,
   threads: threadsProcedures,
 });

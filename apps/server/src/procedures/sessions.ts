@@ -1,4 +1,5 @@
 import { computeChallenge } from "@dailies/auth/codes";
+import { loadAccount } from "@dailies/core/accounts/account";
 import { signOut } from "@dailies/core/sessions/sign-out";
 
 import { limitCodeAttempts, limitCodeRequests } from "../auth/limits";
@@ -17,7 +18,7 @@ export const sessionsProcedures = {
     await limitCodeAttempts(context);
     const { userId, setCookie } = await signInWithCode(context, { email }, code);
     context.resHeaders?.append("set-cookie", setCookie);
-    return { userId };
+    return { userId, account: await loadAccount(context, userId) };
   }),
 
   signInApp: os.sessions.signInApp.handler(async ({ context, input: { verifier, code } }) => {

@@ -1,5 +1,7 @@
 import { execFileSync } from "node:child_process";
 
+import { strFromU8, unzipSync } from "fflate";
+
 import { FEED_ROUTE } from "@dailies/core/diary/feed";
 import type { TestSocket } from "@dailies/test/socket";
 
@@ -24,8 +26,12 @@ function listEntitlements(
   return [accountName, GROUPS[state]].flatMap((entitlement) => entitlement ?? []);
 }
 
+const ZIP_SIGNATURE = "PK";
+
 function readBodyText(body: unknown): string {
   if (!Buffer.isBuffer(body)) return typeof body === "string" ? body : JSON.stringify(body);
+  if (body.toString("latin1", 0, 2) === ZIP_SIGNATURE)
+    return strFromU8(unzipSync(body)["data.json"]!);
   return execFileSync("pdftotext", ["-", "-"], { input: body, encoding: "utf8" });
 }
 

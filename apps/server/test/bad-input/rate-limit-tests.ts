@@ -27,7 +27,7 @@ const ROW_NAMES_BY_LIMIT = {
   ],
   callSheets: ["callSheets.send"],
   reports: ["reports.create"],
-  dataExports: ["dataExports.get"],
+  dataExports: ["dataExports.get", "dataExports.getArchive"],
   messages: ["message:send"],
   uploads: ["badges.upload", "cvs.savePhoto", "rateMinimums.preview"],
   cancellations: ["cancellations.request"],

@@ -1,7 +1,8 @@
+import { strFromU8, unzipSync } from "fflate";
 import { afterAll, expect, test } from "vitest";
 
 import { requireSuccess } from "@dailies/test/fixtures";
-import { startTestServer } from "@dailies/test/server";
+import { startTestServer, type TestUser } from "@dailies/test/server";
 
 import { BEFORE_JOB, createFullHistory, CREW } from "../deletions/helpers";
 
@@ -10,6 +11,10 @@ afterAll(() => server.stop());
 await server.setClock(BEFORE_JOB);
 const history = await createFullHistory(server);
 
+async function downloadArchive(user: TestUser) {
+  return unzipSync(await requireSuccess(user.get("/me/export/archive")));
+}
+
 test("an export holds a crew member's records", async () => {
   const text = expect.stringContaining(CREW.surname);
   expect(await requireSuccess(history.crew.get("/me/export"))).toMatchObject({
@@ -17,6 +22,8 @@ test("an export holds a crew member's records", async () => {
     profile: { homePostcode: CREW.postcode },
     cv: { bio: text, credits: [{ title: text }] },
     unavailableDates: ["2027-06-01", "2027-06-02", "2027-06-04"],
+    payouts: { payoutsEnabled: true },
+    invitations: [{ companyName: "Northlight" }],
     jobs: [{ application: { note: text } }],
     invoices: [{ issuer: "crew" }],
     threads: [{ messages: [{}, { text }] }],
@@ -39,6 +46,9 @@ test("an export holds a production's records", async () => {
   expect(await requireSuccess(history.production.get("/me/export"))).toMatchObject({
     company: { ownerUserId: history.production.userId },
     shoots: [{ id: history.shoot.id }],
+    colleagues: { members: [{ email: history.production.email }] },
+    applicants: [{ crewUserId: history.crew.userId }],
+    sentCallSheets: [{ date: history.job.dates[0], calls: [{ callTime: "07:30" }] }],
     crewList: [{ note: "A private note" }],
     invoices: [{}, {}],
   });
@@ -52,4 +62,51 @@ test("a production's export omits a crew member's home", async () => {
 test("an export works before a role is chosen", async () => {
   const user = await server.signIn();
   expect((await user.get("/me/export")).body.account.email).toBe(user.email);
+});
+
+test("an export holds each pencil's history", async () => {
+  const { pencils } = await requireSuccess(history.crew.get("/me/export"));
+  const pencil = await requireSuccess(history.crew.get(`/pencils/${history.booking.pencilId}`));
+  expect(pencil.history).not.toEqual([]);
+  expect(pencils).toContainEqual(pencil);
+});
+
+test("an export holds the call sheets of past days", async () => {
+  expect((await history.crew.get("/call-sheets")).body.items).toEqual([]);
+  expect((await history.crew.get("/me/export")).body.callSheets).toMatchObject([
+    { date: history.job.dates[0], callTime: "07:30" },
+  ]);
+});
+
+test.each(["crew", "production"] as const)(
+  "a %s archive holds the export and no other field",
+  async (side) => {
+    const archive = await downloadArchive(history[side]);
+    expect(JSON.parse(strFromU8(archive["data.json"]!))).toEqual({
+      ...(await requireSuccess(history[side].get("/me/export"))),
+      exportedAt: expect.any(String),
+    });
+  },
+);
+
+test("an archive holds the photo and badge documents that its owner uploaded", async () => {
+  const archive = await downloadArchive(history.crew);
+  const { items } = await requireSuccess(history.crew.get("/badges"));
+  expect(Object.keys(archive).sort()).toEqual(["badge-insurance.jpg", "data.json", "photo.jpg"]);
+  expect(Buffer.from(archive["badge-insurance.jpg"]!)).toEqual(
+    await requireSuccess(history.crew.get(items[0].documentUrl)),
+  );
+});
+
+test("an archive holds nobody else's files", async () => {
+  expect(Object.keys(await downloadArchive(history.production))).toEqual(["data.json"]);
+});
+
+test("an export holds the diary notes of past days", async () => {
+  await server.setClock("2027-07-01T09:00:00Z", { runDueWork: false });
+  const note = expect.stringContaining(CREW.surname);
+  expect((await history.crew.get("/me/export")).body.diary).toMatchObject({
+    blocks: [{ note, dates: ["2027-06-02"] }],
+    outsidePencils: [{ note, dates: ["2027-06-03"] }],
+  });
 });

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { toLondonDate } from "@dailies/rules/london-time";
+import { DATA_ARCHIVE_TYPE, getDataArchiveName } from "@dailies/rules/data-exports";
 
 import { useClient } from "../context";
 import { type DownloadedFile, readBytes } from "../http/read-file";
@@ -12,10 +12,13 @@ export function useDownloadData(saveFile: (file: DownloadedFile) => unknown) {
   return useMutation({
     async mutationFn() {
       const bytes = await readBytes(
-        http.GET("/me/export", { parseAs: "arrayBuffer", timeoutMs: EXPORT_TIMEOUT_MS }),
+        http.GET("/me/export/archive", { parseAs: "arrayBuffer", timeoutMs: EXPORT_TIMEOUT_MS }),
       );
-      const fileName = `dailies-data-${toLondonDate(clock.now())}.json`;
-      await saveFile({ fileName, mimeType: "application/json", bytes });
+      await saveFile({
+        fileName: getDataArchiveName(clock.now()),
+        mimeType: DATA_ARCHIVE_TYPE,
+        bytes,
+      });
     },
     meta: { skipsRefresh: true },
   });

@@ -32,7 +32,7 @@ function listErasures({ role, company }: Account, { hasColleagues }: DeletionPre
 
 function listRetentions({ isSuspended }: Account, { hasColleagues }: DeletionPreview): string[] {
   const retentions = [
-    "Issued invoices stay with the other party, as tax law requires. Download your own copies first.",
+    "Issued invoices stay with the other party, as tax law requires. Save your own PDFs from your invoices first.",
     "Reviews you wrote stay, without your name.",
     "Past pencils and bookings stay with the other party, without your name.",
   ];

@@ -40,7 +40,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
     {
       heading: "What is stored on your device",
       paragraphs: [
-        "The website sets one cookie, which keeps you signed in, and keeps unsent messages in your browser. The app keeps a copy of your profile, calendar, conversations and call sheets for use offline. Signing out clears them.",
+        "The website sets one cookie, which keeps you signed in, and your browser stores your role and any unsent messages. The app keeps a copy of your profile, calendar, conversations and call sheets for use offline. Signing out clears them.",
       ],
     },
     {
@@ -53,7 +53,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
     {
       heading: "Your rights",
       paragraphs: [
-        `You can correct your details, download your data and delete your account in Settings. To object to a use of your data, restrict it, or ask for anything that the download leaves out, write to ${operator.email}.`,
+        `You can correct your details, download your data and delete your account in Settings. To object to a use of your data, restrict it, or ask for anything that your screens do not show, write to ${operator.email}.`,
         "You can complain to the Information Commissioner’s Office at ico.org.uk.",
       ],
     },

@@ -1,3 +1,5 @@
+import { COMMISSION_PERCENT } from "@dailies/rules/pricing";
+
 import { SCREEN_TITLES } from "../screen-titles";
 import { describeOperator, type LegalDocument } from "./document";
 
@@ -8,7 +10,7 @@ export const TERMS_OF_USE: LegalDocument = {
     {
       heading: "What Dailies is",
       paragraphs: [
-        `${describeOperator(operator)} It is for adults who work in, or hire for, film and television in the UK.`,
+        `${describeOperator(operator)} It is for adults who work in, or hire for, film, television and events in the UK.`,
         "We introduce crew and productions and arrange payment. The agreement for the work is between the two of them. We do not employ crew, and each side looks after its own tax, insurance and safety.",
       ],
     },
@@ -28,7 +30,7 @@ export const TERMS_OF_USE: LegalDocument = {
     {
       heading: "Payment",
       paragraphs: [
-        "The production pays by card for the days and kit, plus VAT where the crew member is registered, plus our commission of 10% of the days and kit. The total is shown before payment. Crew pay nothing, and their share goes to their own payout account.",
+        `The production pays by card for the days and kit, plus VAT where the crew member is registered, plus our commission of ${COMMISSION_PERCENT}% of the days and kit. The total is shown before payment. Crew pay nothing, and their share goes to their own payout account.`,
         "A card is charged only once the days are secured. We issue the crew member’s invoice on their behalf, and our own for the commission.",
       ],
     },

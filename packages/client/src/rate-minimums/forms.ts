@@ -15,7 +15,10 @@ const EMPTY_CARD_VALUES: { file: ChosenFile | null; effectiveFrom: string } = {
 };
 
 /** Edits `minimum`, or adds one if it is null. */
-export function useRateMinimumForm(minimum: RateMinimum | null, onSuccess: () => void) {
+export function useRateMinimumForm(
+  minimum: RateMinimum | null,
+  onSuccess: (message: string) => unknown,
+) {
   const { http } = useClient();
   const today = useToday();
   return useApiForm({
@@ -28,7 +31,7 @@ export function useRateMinimumForm(minimum: RateMinimum | null, onSuccess: () =>
     schema: RateMinimumInput,
     toInput: (values) => ({ ...values, minDayRatePence: parseMoneyText(values.minDayRatePence) }),
     send: (body) => http.PUT("/staff/rate-minimums", { body }),
-    onSuccess,
+    onSuccess: () => onSuccess("Minimum saved"),
   });
 }
 

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { getAccountQuery } from "../accounts/queries";
 import { useClient } from "../context";
 import type { FormField, FormStatus } from "../forms/field";
 import { ApiError, getErrorMessage } from "../http/api-error";
@@ -47,9 +48,12 @@ export function useSignInEmailForm(defaultEmail: string, onCodeSent: (email: str
 }
 
 export function useSignInCodeForm(email: string, onSignedIn: () => unknown) {
-  const { http } = useClient();
+  const client = useClient();
   return useSingleFieldForm("code", "", async (code) => {
-    await http.POST("/sign-in/browser", { body: { email, code } });
+    const body = { email, code };
+    const { account } = await readData(client.http.POST("/sign-in/browser", { body }));
+    // The first screen chooses its queries by role, and would otherwise wait for `/me`.
+    client.queryClient.setQueryData(getAccountQuery(client).queryKey, account);
     await onSignedIn();
   });
 }

@@ -2,18 +2,22 @@ import type { Account, AccountInput } from "@dailies/api/accounts";
 import { getUserView, lockUser, updateUser } from "@dailies/db/queries/accounts";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
-import type { ActorContext } from "../context";
+import type { ActorContext, Context } from "../context";
 import { ConflictError } from "../refusal";
 import { runTransaction } from "../transaction";
 
-export async function getAccount({ db, actor }: ActorContext): Promise<Account> {
-  const user = await getUserView(db, actor.userId);
+export async function loadAccount({ db }: Context, userId: string): Promise<Account> {
+  const user = await getUserView(db, userId);
   return {
     ...user,
     name: user.displayName ?? (user.name || null),
     isSuspended: user.suspendedAt !== null,
     isSetupComplete: user.displayName !== null || user.company !== null,
   };
+}
+
+export function getAccount(context: ActorContext): Promise<Account> {
+  return loadAccount(context, context.actor.userId);
 }
 
 export function updateAccount(

@@ -9,7 +9,7 @@ import { recordStaffAction } from "../audit/record";
 import type { ActorContext } from "../context";
 import { notifyUsers } from "../notifications/notify";
 import { getToday } from "../ports/clock";
-import { ConflictError, NotFoundError } from "../refusal";
+import { ConflictError, ConflictOfInterestError, NotFoundError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { lockBadge } from "./lock";
 import { toBadge } from "./read";
@@ -22,6 +22,7 @@ const AUDIT_ACTIONS_BY_STATUS = { verified: "badge.approve", rejected: "badge.re
 async function lockPendingBadge(tx: ActorContext, id: string): Promise<BadgeRow> {
   const badge = await lockBadge(tx, id);
   if (!badge) throw new NotFoundError("upload");
+  if (badge.crewUserId === tx.actor.userId) throw new ConflictOfInterestError("badge");
   if (!badge.isCurrent) {
     throw new ConflictError("badge_replaced", "Its owner has replaced or removed that document.");
   }

@@ -63,7 +63,8 @@ export async function listPendingBadges(
   query: PageQuery,
 ): Promise<Page<PendingBadge>> {
   assertStaff(actor);
-  return mapPage(await listPendingBadgeViews(db, getToday(clock), query), ({ file, ...view }) => ({
+  const page = await listPendingBadgeViews(db, actor.userId, getToday(clock), query);
+  return mapPage(page, ({ file, ...view }) => ({
     ...view,
     documentUrl: getFileUrl(file.id),
     documentContentType: file.contentType,

@@ -1,8 +1,9 @@
 import { lockDiaries } from "@dailies/db/queries/locks";
 import { findPayment, type PaymentView } from "@dailies/db/queries/payments";
 
+import { isParty } from "../access";
 import type { ActorContext } from "../context";
-import { ConflictError } from "../refusal";
+import { ConflictError, ConflictOfInterestError } from "../refusal";
 import { type BookingView, requireBookingView } from "./read";
 
 export type PaidBooking = BookingView & { payment: PaymentView };
@@ -18,4 +19,14 @@ export async function lockPaidBooking(tx: ActorContext, bookingId: string): Prom
   const payment = booking.paymentId && (await findPayment(tx.db, booking.paymentId));
   if (!payment) throw new ConflictError("booking_not_paid", "This booking has not been paid.");
   return { ...booking, payment };
+}
+
+/** Like `lockPaidBooking`, for a staff decision, which a party to the booking may not make. */
+export async function lockBookingToDecide(
+  tx: ActorContext,
+  bookingId: string,
+): Promise<PaidBooking> {
+  const booking = await lockPaidBooking(tx, bookingId);
+  if (isParty(tx.actor, booking)) throw new ConflictOfInterestError("booking");
+  return booking;
 }

@@ -4,7 +4,7 @@ import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import { assertStaff } from "../access";
 import { recordStaffAction } from "../audit/record";
-import { lockPaidBooking } from "../bookings/lock";
+import { lockBookingToDecide } from "../bookings/lock";
 import type { ActorContext } from "../context";
 import { runTransaction } from "../transaction";
 import { announceChange, requireOpenCancellation } from "./changes";
@@ -16,7 +16,7 @@ export async function declineCancellation(
   assertStaff(context.actor);
   const reason = maskContactDetails(input.reason);
   return runTransaction(context, async (tx) => {
-    const booking = await lockPaidBooking(tx, input.id);
+    const booking = await lockBookingToDecide(tx, input.id);
     const cancellation = await requireOpenCancellation(tx, booking);
     await recordStaffAction(tx, "cancellation.decline", { bookingId: booking.id, reason });
     await announceChange(tx, booking, cancellation, "decline", ["crew", "company"]);

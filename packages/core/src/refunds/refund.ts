@@ -5,7 +5,7 @@ import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import { assertStaff } from "../access";
 import { recordStaffAction } from "../audit/record";
-import { lockPaidBooking } from "../bookings/lock";
+import { lockBookingToDecide } from "../bookings/lock";
 import type { ActorContext } from "../context";
 import { settlePayments } from "../payments/settle";
 import { runTransaction } from "../transaction";
@@ -20,7 +20,7 @@ export async function refundBooking(
   assertStaff(context.actor);
   const reason = maskContactDetails(input.reason);
   const paymentId = await runTransaction(context, async (tx) => {
-    const { payment } = await lockPaidBooking(tx, input.id);
+    const { payment } = await lockBookingToDecide(tx, input.id);
     if (payment.status === "captured") {
       await startRefund(tx, payment, reason);
       await recordStaffAction(tx, "booking.refund", {
@@ -41,7 +41,7 @@ export async function dismissRefundRefusal(
 ): Promise<StaffBookingDetail> {
   assertStaff(context.actor);
   return runTransaction(context, async (tx) => {
-    const { payment } = await lockPaidBooking(tx, bookingId);
+    const { payment } = await lockBookingToDecide(tx, bookingId);
     if (payment.refundRefusal !== null) {
       await updatePayment(tx.db, payment.id, { refundRefusal: null });
       await recordStaffAction(tx, "booking.dismiss_refusal", { bookingId });

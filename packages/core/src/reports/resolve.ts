@@ -3,6 +3,7 @@ import type { ReportQuery, StaffReport } from "@dailies/api/reports";
 import type { SuspensionInput } from "@dailies/api/suspensions";
 import {
   findReport,
+  isConcernedByReport,
   listReportRows,
   lockReport,
   markSubjectHidden,
@@ -15,7 +16,7 @@ import { isContentType } from "@dailies/rules/reports";
 import { assertStaff } from "../access";
 import { recordStaffAction } from "../audit/record";
 import type { ActorContext } from "../context";
-import { ConflictError, NotFoundError } from "../refusal";
+import { ConflictError, ConflictOfInterestError, NotFoundError } from "../refusal";
 import { loadPeople } from "../suspensions/people";
 import { suspendPerson } from "../suspensions/suspend";
 import { runTransaction } from "../transaction";
@@ -35,6 +36,9 @@ async function requireReport(context: ActorContext, reportId: string): Promise<S
   assertStaff(context.actor);
   const row = await findReport(context.db, reportId);
   if (!row) throw new NotFoundError("report");
+  if (await isConcernedByReport(context.db, context.actor, reportId)) {
+    throw new ConflictOfInterestError("report");
+  }
   return requireRow(await attachPeople(context, [row]));
 }
 
@@ -47,7 +51,7 @@ export async function listReports(
   query: ReportQuery,
 ): Promise<Page<StaffReport>> {
   assertStaff(context.actor);
-  const { items, nextCursor } = await listReportRows(context.db, query);
+  const { items, nextCursor } = await listReportRows(context.db, context.actor, query);
   return { items: await attachPeople(context, items), nextCursor };
 }
 

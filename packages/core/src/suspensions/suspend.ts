@@ -7,11 +7,16 @@ import { maskContactDetails } from "@dailies/rules/masking/mask";
 import { assertStaff } from "../access";
 import { endOpenWork, lockAccount } from "../accounts/open-work";
 import { recordStaffAction } from "../audit/record";
-import type { ActorContext } from "../context";
+import type { Actor, ActorContext } from "../context";
 import { notifyUsers } from "../notifications/notify";
-import { ConflictError } from "../refusal";
+import { ConflictError, ConflictOfInterestError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { requirePerson } from "./people";
+
+function assertNotColleague({ companyId }: Actor, user: { companyId: string | null }): void {
+  if (companyId !== null && companyId === user.companyId)
+    throw new ConflictOfInterestError("account");
+}
 
 /** Suspending a suspended person changes nothing. */
 export async function suspendPerson(
@@ -27,6 +32,7 @@ export async function suspendPerson(
   await requirePerson(context, userId);
   await runTransaction(context, async (tx) => {
     const user = await lockAccount(tx, userId);
+    assertNotColleague(tx.actor, user);
     if (user.suspendedAt) return;
     if (user.deletedAt)
       throw new ConflictError("account_deleted", "This account has been deleted.");
@@ -50,6 +56,7 @@ export async function reinstatePerson(context: ActorContext, userId: string): Pr
   await requirePerson(context, userId);
   await runTransaction(context, async (tx) => {
     const user = await lockUser(tx.db, userId);
+    assertNotColleague(tx.actor, user);
     if (!user.suspendedAt) return;
 
     await updateUser(tx.db, userId, {

@@ -1,4 +1,16 @@
-import { and, between, eq, getTableColumns, gt, gte, inArray, isNull, lt, or } from "drizzle-orm";
+import {
+  and,
+  between,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  ne,
+  or,
+} from "drizzle-orm";
 
 import type { BadgeType } from "@dailies/rules/badges";
 import type { DateRange, IsoDate } from "@dailies/rules/dates";
@@ -33,8 +45,31 @@ export function listCurrentBadges(db: Database, crewUserId: string): Promise<Bad
     .where(and(isCurrent, eq(badges.crewUserId, crewUserId)));
 }
 
-/** Lists the uploads that await a decision on `today`, oldest first. */
-export async function listPendingBadgeViews(db: Database, today: IsoDate, page: PageRequest) {
+/** Matches the pending uploads that are valid on `today`, except those of `staffUserId`. */
+function isAwaitingDecision(staffUserId: string, today: IsoDate) {
+  return and(
+    isCurrent,
+    eq(badges.status, "pending"),
+    or(isNull(badges.expiresOn), gte(badges.expiresOn, today)),
+    ne(badges.crewUserId, staffUserId),
+  );
+}
+
+export function countPendingBadges(
+  db: Database,
+  staffUserId: string,
+  today: IsoDate,
+): Promise<number> {
+  return db.$count(badges, isAwaitingDecision(staffUserId, today));
+}
+
+/** Lists the uploads that `staffUserId` can decide, oldest first. */
+export async function listPendingBadgeViews(
+  db: Database,
+  staffUserId: string,
+  today: IsoDate,
+  page: PageRequest,
+) {
   const { userId, displayName, grade, photoUrl, tradingName } = crewProfiles;
   const rows = await db
     .select({
@@ -48,9 +83,7 @@ export async function listPendingBadgeViews(db: Database, today: IsoDate, page: 
     .innerJoin(crewProfiles, eq(userId, badges.crewUserId))
     .where(
       and(
-        isCurrent,
-        eq(badges.status, "pending"),
-        or(isNull(badges.expiresOn), gte(badges.expiresOn, today)),
+        isAwaitingDecision(staffUserId, today),
         page.cursor === undefined ? undefined : gt(badges.id, page.cursor),
       ),
     )

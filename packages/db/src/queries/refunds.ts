@@ -115,6 +115,14 @@ export async function searchBookingViews(
   return toPage(toBookingViews(pencils), request);
 }
 
+export function countStaffBookings(
+  db: Database,
+  filter: StaffBookingFilter,
+  now: Date,
+): Promise<number> {
+  return db.$count(bookings, matchesFilter(filter, now));
+}
+
 /** Maps each of `bookingIds` to its flags. */
 export async function loadBookingFlags(db: Database, bookingIds: string[], now: Date) {
   const conditions = buildFlagConditions(now);

@@ -1,5 +1,3 @@
-import IconEye from "@tabler/icons-react-native/IconEye";
-
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { CrewProfile } from "@dailies/api/types.gen";

@@ -1,6 +1,6 @@
 import { html } from "hono/html";
 
-import { APP_SIGN_IN_PATH, SIGN_IN_CODE } from "@dailies/rules/sessions";
+import { APP_SIGN_IN_PATH, SIGN_IN_LABELS } from "@dailies/rules/sessions";
 
 type Markup = ReturnType<typeof html>;
 
@@ -20,6 +20,7 @@ export function renderPage(title: string, content: Markup): Markup {
         <meta name="color-scheme" content="dark" />
         <meta name="robots" content="noindex" />
         <title>${title} · Dailies</title>
+        <link rel="icon" href="/icon.svg" type="image/svg+xml" />
         <link rel="stylesheet" href="${APP_SIGN_IN_PATH}/assets/styles.css" />
       </head>
       <body>
@@ -42,10 +43,10 @@ function renderError(error?: string) {
 
 export function renderEmailStep({ email, error }: StepProps): Markup {
   return renderPage(
-    "Sign in",
-    html`<p>We will e-mail you a six-digit code. There is no password to remember.</p>
+    SIGN_IN_LABELS.title,
+    html`<p>${SIGN_IN_LABELS.introduction}</p>
       <form method="post" novalidate>
-        <label for="email">E-mail address</label>
+        <label for="email">${SIGN_IN_LABELS.email}</label>
         <input
           id="email"
           name="email"
@@ -60,24 +61,25 @@ export function renderEmailStep({ email, error }: StepProps): Markup {
           ${renderErrorAttributes(error)}
         />
         ${renderError(error)}
-        <button class="button primary" name="intent" value="send">Send code</button>
+        <button class="button primary" name="intent" value="send">
+          ${SIGN_IN_LABELS.sendCode}
+        </button>
       </form>
-      <p class="hint">New to Dailies? The same code creates your account.</p>`,
+      <p class="hint">${SIGN_IN_LABELS.newUserQuestion} ${SIGN_IN_LABELS.newUserAnswer}</p>`,
   );
 }
 
 export function renderCodeStep(props: StepProps & { code?: string; isResent?: boolean }): Markup {
   const { email, code, error, isResent } = props;
   return renderPage(
-    "Check your e-mail",
+    SIGN_IN_LABELS.codeTitle,
     html`<p>
-        We sent a code to <strong>${email}</strong>. It works for ${SIGN_IN_CODE.lifetimeMinutes}
-        minutes.
+        ${SIGN_IN_LABELS.codeSentTo} <strong>${email}</strong>. ${SIGN_IN_LABELS.codeLifetime}
       </p>
-      ${isResent ? html`<p class="notice" role="status">New code sent. Use the latest one.</p>` : ""}
+      ${isResent ? html`<p class="notice" role="status">${SIGN_IN_LABELS.resent}</p>` : ""}
       <form method="post" novalidate>
         <input type="hidden" name="email" value="${email}" />
-        <label for="code">Six-digit code</label>
+        <label for="code">${SIGN_IN_LABELS.code}</label>
         <input
           id="code"
           name="code"
@@ -90,11 +92,11 @@ export function renderCodeStep(props: StepProps & { code?: string; isResent?: bo
           ${renderErrorAttributes(error)}
         />
         ${renderError(error)}
-        <button class="button primary" name="intent" value="verify">Sign in</button>
-        <p class="hint">Nothing yet? Look in your junk folder.</p>
+        <button class="button primary" name="intent" value="verify">${SIGN_IN_LABELS.title}</button>
+        <p class="hint">${SIGN_IN_LABELS.junkHint}</p>
         <div class="actions">
-          <button class="button" name="intent" value="resend">Send a new code</button>
-          <button class="button" name="intent" value="edit">Use another address</button>
+          <button class="button" name="intent" value="resend">${SIGN_IN_LABELS.resend}</button>
+          <button class="button" name="intent" value="edit">${SIGN_IN_LABELS.changeEmail}</button>
         </div>
       </form>`,
   );

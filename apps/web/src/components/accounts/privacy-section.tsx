@@ -19,7 +19,7 @@ export function PrivacySection() {
         </SettingsRow>
       )}
       <SettingsRow action={<DownloadDataButton />}>
-        Get a copy of your records as one JSON file.
+        Get your records and uploads as one ZIP file.
       </SettingsRow>
       <SettingsRow
         action={

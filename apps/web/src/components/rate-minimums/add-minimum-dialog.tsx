@@ -1,5 +1,6 @@
 import { IconPlus } from "@tabler/icons-react";
 import { useState } from "react";
+import { toast } from "sonner";
 
 import { RoleFields } from "@/components/roles/role-fields";
 import { Button } from "@/components/ui/button";
@@ -10,7 +11,10 @@ import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { useRateMinimumForm } from "@dailies/client/rate-minimums/forms";
 
 function MinimumForm({ onSuccess }: { onSuccess: () => void }) {
-  const form = useRateMinimumForm(null, onSuccess);
+  const form = useRateMinimumForm(null, (message) => {
+    toast.success(message);
+    onSuccess();
+  });
   return (
     <Form form={form}>
       <form.Field name="department">

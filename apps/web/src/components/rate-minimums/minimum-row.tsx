@@ -15,7 +15,7 @@ import { formatFullDate } from "@dailies/rules/date-format";
 import { getGradeName } from "@dailies/rules/roles";
 
 function RateForm({ minimum, label }: { minimum: RateMinimum; label: string }) {
-  const form = useRateMinimumForm(minimum, () => toast.success("Minimum saved"));
+  const form = useRateMinimumForm(minimum, toast.success);
   return (
     <Form form={form} className="w-52 gap-2">
       <div className="flex items-start gap-2">

@@ -1,26 +1,33 @@
 import { ReasonDialog } from "@/components/cancellations/reason-dialog";
 import { Card } from "@/components/ui/card";
+import { Notice } from "@/components/ui/notice";
 import { PriceLines } from "@/components/ui/price-lines";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { StaffBookingDetail } from "@dailies/api/types.gen";
+import { useAccount } from "@dailies/client/accounts/queries";
 import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
 import { hasOpenCancellation } from "@dailies/client/cancellations/summary";
 import { buildCostTable } from "@dailies/client/payments/price-lines";
 import { useDeclineAction, useRefundAction } from "@dailies/client/refunds/actions";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
+import { describeConflictOfInterest } from "@dailies/rules/staff";
 
 export function RefundPanel({ booking }: { booking: StaffBookingDetail }) {
   const { id, status, pencil, refund } = booking;
   const refundAction = useRefundAction(booking);
   const declineAction = useDeclineAction(id);
   const isRequested = hasOpenCancellation(booking);
+  const account = useAccount();
+  const isParty = pencil.crewUserId === account.id || pencil.company.id === account.company?.id;
+  const isRefundable = status === "paid" && refund === null;
   return (
     <Card className="flex flex-col gap-4">
       <StatusTag tone={BOOKING_STATUS_TONES[status]} className="self-start">
         {BOOKING_STATUS_LABELS[status]}
       </StatusTag>
       <PriceLines {...buildCostTable({ ...pencil, price: booking })} />
-      {status === "paid" && refund === null && (
+      {isRefundable && isParty && <Notice>{describeConflictOfInterest("booking")}</Notice>}
+      {isRefundable && !isParty && (
         <div className="flex flex-wrap gap-2 *:grow">
           {isRequested && <ReasonDialog action={declineAction} />}
           <ReasonDialog action={refundAction} variant={isRequested ? "primary" : "danger"} />

@@ -1,4 +1,5 @@
 import { IconEyeOff } from "@tabler/icons-react";
+import { toast } from "sonner";
 
 import { PersonSummary } from "@/components/suspensions/person-summary";
 import { SuspendDialog } from "@/components/suspensions/suspend-dialog";
@@ -13,8 +14,8 @@ import { formatInstant } from "@dailies/rules/date-format";
 import { isContentType, REPORT_REASON_LABELS, REPORT_SUBJECT_LABELS } from "@dailies/rules/reports";
 
 function ReportActions({ report }: { report: StaffReport }) {
-  const dismiss = useDecideReport(report.id, "dismiss");
-  const hide = useDecideReport(report.id, "hide");
+  const dismiss = useDecideReport(report.id, "dismiss", toast.success);
+  const hide = useDecideReport(report.id, "hide", toast.success);
   const { subjectType, reportedPerson } = report;
   return (
     <div className="flex flex-wrap gap-2">

@@ -6,7 +6,7 @@ import { TextField } from "@/components/ui/text-field";
 import { focusElement } from "@/lib/focus-element";
 import { getErrorMessage } from "@dailies/client/http/api-error";
 import { useResendSignInCode, useSignInCodeForm } from "@dailies/client/sessions/browser-sign-in";
-import { SIGN_IN_CODE } from "@dailies/rules/sessions";
+import { SIGN_IN_LABELS } from "@dailies/rules/sessions";
 
 interface CodeStepProps {
   email: string;
@@ -19,40 +19,42 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
   const resendCode = useResendSignInCode(email);
   return (
     <>
-      <PageHeader eyebrow="Sign in" title="Check your e-mail">
+      <PageHeader eyebrow={SIGN_IN_LABELS.title} title={SIGN_IN_LABELS.codeTitle}>
         <p className="min-w-0">
-          We sent a code to <strong className="text-foreground font-semibold">{email}</strong>. It
-          works once, for {SIGN_IN_CODE.lifetimeMinutes} minutes.
+          {SIGN_IN_LABELS.codeSentTo}{" "}
+          <strong className="text-foreground font-semibold">{email}</strong>.{" "}
+          {SIGN_IN_LABELS.codeLifetime}
         </p>
       </PageHeader>
       <Form form={form}>
         <TextField
           ref={focusElement}
           field={field}
-          label="Six-digit code"
+          label={SIGN_IN_LABELS.code}
           inputMode="numeric"
           autoComplete="one-time-code"
           inputClassName="h-14 text-center font-mono text-2xl tracking-[0.4em] sm:text-2xl"
         />
         <FormError form={form} />
         <SubmitButton form={form} size="lg">
-          Sign in
+          {SIGN_IN_LABELS.title}
         </SubmitButton>
       </Form>
-      <div className="my-3 flex flex-wrap justify-center">
+      <p className="text-muted mt-5 text-center">{SIGN_IN_LABELS.junkHint}</p>
+      <div className="mb-3 flex flex-wrap justify-center">
         <Button
           variant="ghost"
           isPending={resendCode.isPending}
           onClick={() => resendCode.mutate()}
         >
-          Send a new code
+          {SIGN_IN_LABELS.resend}
         </Button>
         <Button variant="ghost" onClick={onChangeEmail}>
-          Change address
+          {SIGN_IN_LABELS.changeEmail}
         </Button>
       </div>
       <div aria-live="polite">
-        {resendCode.isSuccess && <Notice tone="free">A new code is on its way.</Notice>}
+        {resendCode.isSuccess && <Notice tone="free">{SIGN_IN_LABELS.resent}</Notice>}
         {resendCode.isError && <Notice tone="danger">{getErrorMessage(resendCode.error)}</Notice>}
       </div>
     </>

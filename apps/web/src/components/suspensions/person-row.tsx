@@ -1,13 +1,17 @@
+import { toast } from "sonner";
+
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Person } from "@dailies/api/types.gen";
+import { useAccount } from "@dailies/client/accounts/queries";
 import { useReinstate } from "@dailies/client/suspensions/mutations";
 
 import { PersonSummary } from "./person-summary";
 import { SuspendDialog } from "./suspend-dialog";
 
 export function PersonRow({ person }: { person: Person }) {
-  const reinstate = useReinstate(person.id);
+  const reinstate = useReinstate(person.id, toast.success);
+  const isOwnAccount = useAccount().id === person.id;
   return (
     <li className="flex flex-wrap items-center gap-3 px-4 py-3">
       <PersonSummary person={person} />
@@ -25,7 +29,7 @@ export function PersonRow({ person }: { person: Person }) {
           onConfirm={() => reinstate.mutateAsync()}
         />
       ) : (
-        <SuspendDialog person={person} />
+        !isOwnAccount && <SuspendDialog person={person} />
       )}
     </li>
   );

@@ -1,4 +1,5 @@
 import { IconSearch } from "@tabler/icons-react";
+import { useQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { StaffBookingList } from "@/components/refunds/staff-booking-list";
@@ -7,12 +8,14 @@ import { Input } from "@/components/ui/input";
 import { PageHeader } from "@/components/ui/page-header";
 import { Tabs } from "@/components/ui/tabs";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { useClient } from "@dailies/client/context";
 import { STAFF_BOOKING_TABS } from "@dailies/client/refunds/labels";
 import { getStaffBookingsQuery, type StaffBookingSearch } from "@dailies/client/refunds/queries";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { getStaffQueueCountsQuery } from "@dailies/client/staff-queues/queries";
 import { parseTextParam } from "@dailies/client/url-params";
 import { LIMITS } from "@dailies/rules/limits";
-import { STAFF_BOOKING_FILTERS } from "@dailies/rules/refunds";
+import { STAFF_BOOKING_FILTERS, type StaffBookingFilter } from "@dailies/rules/refunds";
 
 export const Route = createFileRoute("/_app/staff/bookings/")({
   validateSearch: (search): Partial<StaffBookingSearch> => ({
@@ -29,6 +32,8 @@ export const Route = createFileRoute("/_app/staff/bookings/")({
 function StaffBookingsPage() {
   const search = Route.useLoaderDeps();
   const navigate = Route.useNavigate();
+  const { data: counts } = useQuery(getStaffQueueCountsQuery(useClient()));
+  const countsByFilter: Partial<Record<StaffBookingFilter, number>> = counts ?? {};
 
   function searchAllBookings(formData: FormData) {
     return navigate({ search: { filter: "all", query: parseTextParam(formData.get("query")) } });
@@ -55,7 +60,7 @@ function StaffBookingsPage() {
       </search>
       <Tabs
         aria-label="Booking lists"
-        tabs={STAFF_BOOKING_TABS}
+        tabs={STAFF_BOOKING_TABS.map((tab) => ({ ...tab, count: countsByFilter[tab.value] }))}
         value={search.filter}
         onValueChange={(filter) => navigate({ search: { filter }, replace: true })}
       >

@@ -1,0 +1,22 @@
+import { strToU8, type Zippable, zipSync } from "fflate";
+
+import type { DataExport } from "@dailies/api/data-exports";
+import { listUploadedFiles } from "@dailies/db/queries/data-exports";
+import { DATA_ARCHIVE_TYPE, getDataArchiveName } from "@dailies/rules/data-exports";
+
+import type { ActorContext } from "../context";
+
+const FILE_EXTENSIONS = { "image/jpeg": "jpg", "application/pdf": "pdf" };
+
+/** Builds a ZIP file of `data`, which is written as it is, and the actor's uploaded files. */
+export async function buildArchive(context: ActorContext, data: DataExport): Promise<File> {
+  const entries: Zippable = { "data.json": strToU8(JSON.stringify(data, null, 2)) };
+  for (const file of await listUploadedFiles(context.db, context.actor.userId)) {
+    const name = file.badgeType ? `badge-${file.badgeType}` : "photo";
+    // JPEG and PDF are already compressed.
+    entries[`${name}.${FILE_EXTENSIONS[file.contentType]}`] = [file.content, { level: 0 }];
+  }
+  return new File([zipSync(entries)], getDataArchiveName(data.exportedAt), {
+    type: DATA_ARCHIVE_TYPE,
+  });
+}
