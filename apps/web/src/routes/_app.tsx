@@ -1,8 +1,8 @@
 import { createFileRoute } from "@tanstack/react-router";
 
 import { AppLayout } from "@/components/shell/app-layout";
+import { FramedRouteFailure } from "@/components/shell/framed-route-failure";
 import { PageLayout } from "@/components/shell/page-layout";
-import { RouteFailure } from "@/components/shell/route-failure";
 import { PageSkeleton } from "@/components/ui/skeleton";
 import { getAccountQuery } from "@dailies/client/accounts/queries";
 import { getUnreadCountQuery } from "@dailies/client/notifications/queries";
@@ -19,10 +19,6 @@ export const Route = createFileRoute("/_app")({
       <PageSkeleton />
     </PageLayout>
   ),
-  errorComponent: (props) => (
-    <PageLayout>
-      <RouteFailure {...props} />
-    </PageLayout>
-  ),
+  errorComponent: FramedRouteFailure,
   component: AppLayout,
 });

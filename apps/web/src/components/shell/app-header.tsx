@@ -3,6 +3,7 @@ import { IconPlus } from "@tabler/icons-react";
 import { NotificationBell } from "@/components/notifications/notification-bell";
 import { ButtonLink } from "@/components/ui/button";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 
 import { AccountMenu } from "./account-menu";
 import { MainNavigation } from "./main-navigation";
@@ -18,7 +19,7 @@ export function AppHeader() {
         {canAct && <SearchButton />}
         {canAct && role === "production" && (
           <ButtonLink to="/jobs/new" size="sm" icon={IconPlus} className="sm:ml-1.5">
-            <span className="max-sm:sr-only">Post job</span>
+            <span className="max-sm:sr-only">{JOB_LABELS.post}</span>
           </ButtonLink>
         )}
         {isSetupComplete && <NotificationBell />}

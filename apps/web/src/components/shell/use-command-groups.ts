@@ -1,10 +1,23 @@
-import { type Icon, IconBell, IconMovie, IconPlus, IconUser } from "@tabler/icons-react";
+import {
+  type Icon,
+  IconBell,
+  IconCalendarOff,
+  IconFileCv,
+  IconMovie,
+  IconPlus,
+  IconUser,
+} from "@tabler/icons-react";
 import type { NavigateOptions } from "@tanstack/react-router";
 
 import type { Account, CrewCard, Job } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { CV_LABELS } from "@dailies/client/cvs/labels";
+import { DIARY_LABELS } from "@dailies/client/diary/labels";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { useQuickSearch } from "@dailies/client/quick-search";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
+import type { UserRole } from "@dailies/rules/accounts";
 import { summariseDates } from "@dailies/rules/date-format";
 import { getGradeName } from "@dailies/rules/roles";
 
@@ -18,11 +31,21 @@ interface PaletteCommand {
   link: NavigateOptions;
 }
 
-const POST_JOB_ITEM: NavigationItem = { to: "/jobs/new", label: "Post job", icon: IconPlus };
+/** Screens that neither the navigation nor the account menu lists. */
+const ACTION_ITEMS: Record<UserRole, NavigationItem[]> = {
+  crew: [
+    { to: "/diary/block", label: DIARY_LABELS.blockDays, icon: IconCalendarOff },
+    { to: "/profile/cv", label: CV_LABELS.title, icon: IconFileCv },
+  ],
+  production: [
+    { to: "/jobs/new", label: JOB_LABELS.post, icon: IconPlus },
+    { to: "/shoots/new", label: SHOOT_LABELS.newShoot, icon: IconPlus },
+  ],
+};
 
 function listPageCommands(account: Account, query: string): PaletteCommand[] {
   const items: NavigationItem[] = [
-    ...(account.role === "production" ? [POST_JOB_ITEM] : []),
+    ...(account.role ? ACTION_ITEMS[account.role] : []),
     ...listNavigationItems(account),
     { to: "/notifications", label: SCREEN_TITLES.notifications, icon: IconBell },
     ...listAccountItems(account),

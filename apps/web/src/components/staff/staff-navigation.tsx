@@ -7,9 +7,9 @@ import { getStaffQueueCountsQuery } from "@dailies/client/staff-queues/queries";
 
 import { STAFF_SECTIONS, type StaffSection } from "./sections";
 
-function SectionLink({ to, label, icon: SectionIcon, queues = [] }: StaffSection) {
+function SectionLink({ to, label, icon: SectionIcon, queues }: StaffSection) {
   const { data: counts } = useQuery(getStaffQueueCountsQuery(useClient()));
-  const waitingCount = queues.reduce((sum, queue) => sum + (counts?.[queue] ?? 0), 0);
+  const waitingCount = queues?.reduce((sum, queue) => sum + (counts?.[queue] ?? 0), 0) ?? 0;
   return (
     <Link
       to={to}

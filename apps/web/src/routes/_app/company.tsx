@@ -1,6 +1,7 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
+import { SettingsSkeleton } from "@/components/accounts/settings-skeleton";
 import { SetupForm } from "@/components/accounts/setup-form";
 import { useFinishSetup } from "@/components/accounts/use-finish-setup";
 import { ReceivedInvitations } from "@/components/colleagues/received-invitations";
@@ -22,6 +23,7 @@ export const Route = createFileRoute("/_app/company")({
     void client.queryClient.prefetchQuery(getOwnInvitationsQuery(client));
     return client.queryClient.ensureQueryData(getCompanyQuery(client));
   },
+  pendingComponent: SettingsSkeleton,
   component: CompanyPage,
 });
 

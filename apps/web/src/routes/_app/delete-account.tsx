@@ -3,6 +3,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { DownloadDataButton } from "@/components/data-exports/download-data-button";
+import { NarrowPageSkeleton } from "@/components/shell/narrow-page-skeleton";
 import { BackLink } from "@/components/ui/back-link";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { CardSection } from "@/components/ui/card-section";
@@ -25,6 +26,7 @@ import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 export const Route = createFileRoute("/_app/delete-account")({
   loader: ({ context: { client } }) =>
     client.queryClient.ensureQueryData(getDeletionPreviewQuery(client)),
+  pendingComponent: NarrowPageSkeleton,
   component: DeleteAccountPage,
 });
 

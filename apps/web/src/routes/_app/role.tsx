@@ -1,6 +1,7 @@
 import { createFileRoute } from "@tanstack/react-router";
 
 import { ReceivedInvitations } from "@/components/colleagues/received-invitations";
+import { NarrowPageSkeleton } from "@/components/shell/narrow-page-skeleton";
 import { Button } from "@/components/ui/button";
 import { PageHeader } from "@/components/ui/page-header";
 import { RadioGroup } from "@/components/ui/radio-group";
@@ -12,6 +13,7 @@ import { COMMON_LABELS } from "@dailies/client/common-labels";
 export const Route = createFileRoute("/_app/role")({
   loader: ({ context: { client } }) =>
     client.queryClient.prefetchQuery(getOwnInvitationsQuery(client)),
+  pendingComponent: NarrowPageSkeleton,
   component: RolePage,
 });
 

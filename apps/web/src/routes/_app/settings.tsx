@@ -3,6 +3,7 @@ import { createFileRoute } from "@tanstack/react-router";
 import { ContactSection } from "@/components/accounts/contact-section";
 import { PrivacySection } from "@/components/accounts/privacy-section";
 import { SessionSection } from "@/components/accounts/session-section";
+import { SettingsSkeleton } from "@/components/accounts/settings-skeleton";
 import { SetupSection } from "@/components/accounts/setup-section";
 import { AlertsSection } from "@/components/alert-prefs/alerts-section";
 import { AboutLinks } from "@/components/legal/about-links";
@@ -13,6 +14,7 @@ import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 export const Route = createFileRoute("/_app/settings")({
   loader: ({ context: { client } }) =>
     client.queryClient.ensureQueryData(getAlertPrefsQuery(client)),
+  pendingComponent: SettingsSkeleton,
   component: SettingsPage,
 });
 

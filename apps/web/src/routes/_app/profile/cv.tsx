@@ -1,6 +1,7 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
+import { SettingsSkeleton } from "@/components/accounts/settings-skeleton";
 import { BioEditor } from "@/components/cvs/bio-editor";
 import { CreditsEditor } from "@/components/cvs/credits-editor";
 import { PhotoEditor } from "@/components/cvs/photo-editor";
@@ -15,6 +16,7 @@ import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 export const Route = createFileRoute("/_app/profile/cv")({
   staticData: { role: "crew" },
   loader: ({ context: { client } }) => client.queryClient.ensureQueryData(getCvQuery(client)),
+  pendingComponent: SettingsSkeleton,
   component: CvPage,
 });
 

@@ -1,6 +1,7 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
+import { SettingsSkeleton } from "@/components/accounts/settings-skeleton";
 import { SetupForm } from "@/components/accounts/setup-form";
 import { useFinishSetup } from "@/components/accounts/use-finish-setup";
 import { PreviewLink } from "@/components/cvs/preview-link";
@@ -24,6 +25,7 @@ export const Route = createFileRoute("/_app/profile/edit")({
     void client.queryClient.prefetchQuery(getRateMinimumsQuery(client));
     return client.queryClient.ensureQueryData(getProfileQuery(client));
   },
+  pendingComponent: SettingsSkeleton,
   component: ProfileEditPage,
 });
 
