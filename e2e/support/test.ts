@@ -1,22 +1,18 @@
-import { fileURLToPath } from "node:url";
+import { type BrowserContextOptions, expect, type Page, test as baseTest } from "@playwright/test";
 
-import { getRequestListener } from "@hono/node-server";
-import {
-  type BrowserContext,
-  type BrowserContextOptions,
-  expect,
-  type Page,
-  test as baseTest,
-} from "@playwright/test";
-
-import { openListener } from "@dailies/server/http/listener";
 import { createWebsiteRoutes } from "@dailies/server/http/website";
-import { startTestServer, type TestServer, type TestUser } from "@dailies/test/server";
+import { type ReusableServer, startReusableServer } from "@dailies/test/reusable-server";
+import type { TestServer, TestUser } from "@dailies/test/server";
 
-import { buildPhoneOptions, buildWebsiteOptions, type Surface } from "./surfaces";
-
-const WEBSITE_BUILD_DIRECTORY = fileURLToPath(new URL("../../apps/web/dist", import.meta.url));
-const PHONE_BUILD_DIRECTORY = fileURLToPath(new URL("../../dev/phone/dist", import.meta.url));
+import { createDevice, type Device } from "./devices";
+import {
+  definePhoneSite,
+  defineWebsiteSite,
+  servePhoneBuild,
+  type Site,
+  type Surface,
+  WEBSITE_BUILD_DIRECTORY,
+} from "./surfaces";
 
 /** Chromium itself logs every API refusal, and every request made while a context is offline. */
 const BROWSER_LOG_PATTERNS = [
@@ -27,41 +23,59 @@ const BROWSER_LOG_PATTERNS = [
 interface OpenOptions extends BrowserContextOptions {
   /** Defaults to the project's surface. */
   surface?: Surface;
+  /** Opens a device that has downloaded none of the app's files. */
+  hasEmptyCache?: boolean;
 }
 
 interface TestFixtures {
   surface: Surface;
-  /** This test's own server, database and clock. */
+  /** A server that no other test is using, with an empty database and its clock at the start. */
   server: TestServer;
   /** A console error fails the test unless it matches a pattern that was pushed here. */
   expectedConsoleErrors: RegExp[];
-  /** Opens `path` on a new device, signed in as `user`, or signed out when `user` is null. */
+  /** Opens `path` on a separate device, signed in as `user`, or signed out when `user` is null. */
   openAs: (user: TestUser | null, path: string, options?: OpenOptions) => Promise<Page>;
 }
 
+/** A worker resets its server and devices, because starting them costs more than most journeys. */
+interface WorkerFixtures {
+  reusableServer: ReusableServer;
+  sites: Record<Surface, Site>;
+  idleDevices: Record<Surface, Device[]>;
+}
+
 // oxlint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its pattern.
-export const test = baseTest.extend<TestFixtures, { phoneUrl: string }>({
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   surface: ["website", { option: true }],
 
-  phoneUrl: [
+  reusableServer: [
     async ({}, provide) => {
-      const listener = await openListener("127.0.0.1", 0);
-      // Created on request, because a run of the website project has no phone build.
-      listener.setRequestHandler(
-        getRequestListener((request) => createWebsiteRoutes(PHONE_BUILD_DIRECTORY).fetch(request)),
-      );
-      await provide(listener.url);
-      await listener.close();
+      const server = await startReusableServer({
+        websiteRoutes: createWebsiteRoutes(WEBSITE_BUILD_DIRECTORY),
+      });
+      await provide(server);
+      await server.stop();
     },
     { scope: "worker" },
   ],
 
-  async server({}, provide) {
-    const server = await startTestServer({
-      websiteRoutes: createWebsiteRoutes(WEBSITE_BUILD_DIRECTORY),
-    });
-    await provide(server);
-    await server.stop();
+  sites: [
+    async ({ reusableServer }, provide) => {
+      const phoneListener = await servePhoneBuild();
+      await provide({
+        website: defineWebsiteSite(reusableServer.url),
+        phone: definePhoneSite(reusableServer.url, phoneListener.url),
+      });
+      await phoneListener.close();
+    },
+    { scope: "worker" },
+  ],
+
+  idleDevices: [({}, provide) => provide({ website: [], phone: [] }), { scope: "worker" }],
+
+  async server({ reusableServer }, provide) {
+    await provide(reusableServer);
+    await reusableServer.reset();
   },
 
   async expectedConsoleErrors({}, provide) {
@@ -69,37 +83,42 @@ export const test = baseTest.extend<TestFixtures, { phoneUrl: string }>({
   },
 
   async openAs(
-    { browser, server, phoneUrl, surface: projectSurface, expectedConsoleErrors },
+    // Depending on `server` makes Playwright reset it after the devices have stopped calling it.
+    {
+      browser,
+      server: _server,
+      sites,
+      idleDevices,
+      surface: projectSurface,
+      expectedConsoleErrors,
+    },
     provide,
   ) {
-    const contexts: BrowserContext[] = [];
-    const consoleErrors: string[] = [];
+    const leases: { device: Device; pool?: Device[] }[] = [];
 
-    await provide(async (user, path, { surface = projectSurface, ...options } = {}) => {
-      const surfaceOptions =
-        surface === "phone"
-          ? buildPhoneOptions(server, user, phoneUrl)
-          : buildWebsiteOptions(server, user);
-      const context = await browser.newContext({
-        reducedMotion: "reduce",
-        ...surfaceOptions,
-        ...options,
-      });
-      contexts.push(context);
-      context.on("weberror", (webError) => consoleErrors.push(String(webError.error())));
-      context.on("console", (message) => {
-        if (message.type() === "error")
-          consoleErrors.push(`${message.text()} ${message.location().url}`);
-      });
-      const page = await context.newPage();
-      await page.goto(path);
-      return page;
-    });
-
-    await Promise.all(contexts.map((context) => context.close()));
-    const unexpectedErrors = consoleErrors.filter(
-      (text) => !expectedConsoleErrors.some((pattern) => pattern.test(text)),
+    await provide(
+      async (user, path, { surface = projectSurface, hasEmptyCache, ...options } = {}) => {
+        const needsNewDevice = hasEmptyCache || Object.keys(options).length > 0;
+        const pool = needsNewDevice ? undefined : idleDevices[surface];
+        const device = pool?.pop() ?? (await createDevice(browser, sites[surface], options));
+        leases.unshift({ device, pool });
+        await sites[surface].prepareStorage(device.page, user);
+        await device.page.goto(path);
+        return device.page;
+      },
     );
+
+    const unexpectedErrors = leases
+      .flatMap(({ device }) => device.consoleErrors)
+      .filter((text) => !expectedConsoleErrors.some((pattern) => pattern.test(text)));
+    for (const { device, pool } of leases) {
+      if (pool && device.isReusable()) {
+        await device.reset();
+        pool.push(device);
+      } else {
+        await device.page.context().close();
+      }
+    }
     expect(unexpectedErrors, "console errors").toEqual([]);
   },
 });

@@ -56,7 +56,7 @@ test("a page first visited offline opens when the connection returns", async ({
   expectedConsoleErrors,
 }) => {
   expectedConsoleErrors.push(/Offline: /, /ApiError/);
-  const page = await openAs(await createCrew(server), "/home");
+  const page = await openAs(await createCrew(server), "/home", { hasEmptyCache: true });
   await waitForContent(page);
   await page.context().setOffline(true);
   await page.getByRole("link", { name: "Bookings" }).click();

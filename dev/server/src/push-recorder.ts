@@ -7,6 +7,7 @@ import { users } from "@dailies/db/schema/accounts";
 export interface PushRecorder extends PushSender {
   /** Returns every push that was sent, oldest first. */
   listPushes(): Push[];
+  clear(): void;
 }
 
 /** Keeps pushes in memory. With a `relay`, it keeps only those that the relay reports as sent. */
@@ -19,6 +20,9 @@ export function createPushRecorder(relay?: PushSender): PushRecorder {
       return outcomes;
     },
     listPushes: () => [...sentPushes],
+    clear() {
+      sentPushes.length = 0;
+    },
   };
 }
 

@@ -17,11 +17,11 @@ import { createReport, suspendPerson } from "@dailies/test/moderation";
 import { createPhoto } from "@dailies/test/photos";
 import { createReview, CREDIT_INPUT } from "@dailies/test/reviews";
 import { startTestServer, type TestServer, type TestServerOptions } from "@dailies/test/server";
+import { inspectDatabase } from "@dailies/test/snapshot";
 import { openThread, sendMessages } from "@dailies/test/threads";
 
 import { requestAppCode, requestBrowserCode } from "../sessions/helpers";
 import { type Accounts, createAccounts, PRIVATE_TEXT } from "./accounts";
-import { inspectDatabase } from "./snapshot";
 
 export const RATE_MINIMUM = {
   department: "camera",

@@ -6,6 +6,7 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { contract } from "@dailies/api/contract";
 import { DEV_GUARDS } from "@dailies/dev-server/guards";
 import { SANDBOX_CALLBACK_SECRET } from "@dailies/dev-server/start-dev-server";
+import type { Snapshot } from "@dailies/test/snapshot";
 
 import { createApp } from "../../src/app";
 import { type AccountName, prepareCaller } from "./accounts";
@@ -14,7 +15,6 @@ import { CALLERS, isRefusal, matchesOutcome, NO } from "./policies";
 import { createRecorder } from "./recorder";
 import { listPlainRouteRows, listProcedureRows, listSocketEventRows, type Row } from "./rows";
 import { listLeaks, listSecrets } from "./secrets";
-import type { Snapshot } from "./snapshot";
 
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 

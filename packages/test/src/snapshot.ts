@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { TestServer } from "@dailies/test/server";
+import type { TestServer } from "./server";
 
 /** The product's and the sandbox provider's tables, with their writable columns. */
 const TABLES_QUERY = `
