@@ -75,8 +75,9 @@ export const notificationInvariants = {
 
   "Every mail that was due reached the mail server": `
     select id, user_id, type from notifications join recipients using (user_id)
-    where (mailed_at is not null or type in (${ALWAYS_MAILED_TYPES})) and not exists (
-      select from received_mail where "notificationId" = id and "userId" = user_id)`,
+    where (mailed_at is not null or type in (${ALWAYS_MAILED_TYPES}))
+      and (mail_due_at is null or mail_due_at <= (select now from final_clock))
+      and not exists (select from received_mail where "notificationId" = id and "userId" = user_id)`,
 
   "A mail is repeated only by the retry of an interrupted task": `
     select "notificationId", "userId" from received_mail group by 1, 2 having count(*) > 1
