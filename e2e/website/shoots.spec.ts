@@ -57,11 +57,6 @@ function getCells(page: Page, name: string): Locator {
   return page.getByRole("table", { name: "Crew grid" }).getByRole("cell", { name, exact: true });
 }
 
-async function pickMarchDays(page: Page, days: string[]): Promise<void> {
-  await pressButton(page, "Next month");
-  for (const day of days) await pickDate(page, `${day} March`);
-}
-
 test("a production crews twelve roles over three days in at most 60 actions and one card entry", async ({
   server,
   openAs,
@@ -129,7 +124,8 @@ test("a production previews new dates, then moves the shoot", async ({ server, o
   const page = await openAs(production, `/shoots/${shoot.id}`);
 
   await followLink(page, "Move dates");
-  await pickMarchDays(page, ["Wednesday 10", "Thursday 11", "Friday 12"]);
+  for (const day of ["Wednesday 10", "Thursday 11", "Friday 12"])
+    await pickDate(page, `${day} March`);
   await expect(page.getByRole("listitem", { name: "Niamh O'Neill" })).toContainText("Can move");
   await expect(page.getByRole("listitem", { name: "Kofi Mensah" })).toContainText("2 of 3 days");
   await expect(page.getByRole("listitem", { name: "Tom Okafor" })).toContainText("Stays booked");
@@ -208,7 +204,8 @@ test("a shoot started from an earlier one suggests the same people first", async
     "Spring car commercial · Wed 3 – Fri 5 March",
   );
   await expect(getField(page, "Gaffer day rate")).toHaveValue("500");
-  await pickMarchDays(page, ["Monday 22"]);
+  await pressButton(page, "Next month");
+  await pickDate(page, "Monday 22 March");
   await pressButton(page, "Create shoot");
   await pressButton(page, "Find crew for 1st AC");
 

@@ -55,6 +55,7 @@ const SCREENS: [name: string, token: string | null, path: string, expectedText: 
     ["Pay for a shoot", tokens.production, `/shoots/${ids.shoot}/pay`, "Pay £1,650.00"],
     ["Search", tokens.production, "/crew", /Tom Okafor/],
     ["Crew profile", tokens.production, `/crew/${ids.crewUser}`, /Tom Okafor/],
+    ["Open pencils", tokens.crew, "/pencils", "Accept hold"],
     ["Pencil detail", tokens.crew, `/pencils/${ids.offeredPencil}`, "Accept hold"],
     ["Confirm and pay", tokens.production, `/pencils/${ids.heldPencil}/pay`, "£880.00"],
     ["Payment result", tokens.production, `/checkouts/${ids.paidCheckout}`, /Tom Okafor/],

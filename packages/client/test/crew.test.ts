@@ -1,8 +1,13 @@
 import { describe, expect, test } from "vitest";
 
-import { groupDaysByMonth } from "../src/crew/availability";
+import type { DayState } from "@dailies/rules/availability";
+import { addDays } from "@dailies/rules/dates";
+
+import { buildAvailabilityBar, groupDaysByMonth } from "../src/crew/availability";
 import { listMaxRateOptions } from "../src/crew/filter-options";
 import { countActiveFilters, parseCrewSearchFilters, toggleBadgeFilter } from "../src/crew/filters";
+import { findOwnPencils } from "../src/crew/own-pencils";
+import { buildPencil } from "./support/records";
 
 describe("crew filters", () => {
   test("keeps well-formed URL parameters", () => {
@@ -41,4 +46,45 @@ test("groupDaysByMonth separates the same month of different years", () => {
     { month: "March 2027", days: days.slice(0, 2) },
     { month: "March 2028", days: days.slice(2) },
   ]);
+});
+
+function buildDays(...states: DayState[]) {
+  return states.map((state, index) => ({
+    date: addDays("2027-03-03", index),
+    state,
+    pencilCount: 0,
+  }));
+}
+
+describe("the availability bar", () => {
+  const bar = buildAvailabilityBar(buildDays("free", "booked", "booked", "free", "unavailable"));
+
+  test("has a segment for each run of days", () => {
+    expect(bar.segments.map(({ dayCount }) => dayCount)).toEqual([1, 2, 1, 1]);
+  });
+
+  test("names every day that is not free", () => {
+    expect(bar).toMatchObject({
+      headline: "Free on 2 of 5 days",
+      exceptions: ["Booked Thu 4 – Fri 5 March", "Unavailable Sun 7 March"],
+    });
+  });
+});
+
+describe("a production's own pencil", () => {
+  const pencil = buildPencil();
+
+  test.each([
+    ["booked", pencil],
+    ["free", undefined],
+  ] as const)(
+    "covers the job only if the remaining day (%s) cannot be offered",
+    (state, expected) => {
+      const crew = {
+        userId: pencil.crewUserId,
+        availability: buildDays("pencilled", "pencilled", state),
+      };
+      expect(findOwnPencils(crew, [pencil]).coveringPencil).toBe(expected);
+    },
+  );
 });

@@ -1,8 +1,15 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 import type { DayAvailability } from "@dailies/api/types.gen";
+import { listDates } from "@dailies/rules/dates";
 
-import { describeOfferExpiry, describeOfferRank, toOfferDay } from "../src/pencils/offer-terms";
+import {
+  bindAllOfferDays,
+  describeOfferExpiry,
+  describeOfferRank,
+  type OfferDay,
+  toOfferDay,
+} from "../src/pencils/offer-terms";
 
 const NOW = new Date("2027-03-01T09:00:00Z");
 const OPTIONS = { callTime: null, ownPencilDates: [], now: NOW };
@@ -63,4 +70,26 @@ describe("describeOfferExpiry", () => {
       "Expires Wed 3 March, 00:00, when the first date starts.",
     );
   });
+});
+
+test("ticking all days of a long job leaves out the blocked ones", () => {
+  const dates = listDates("2027-03-01", "2027-03-10");
+  const days = dates.map((date, index): OfferDay => ({
+    date,
+    state: "free",
+    pencilCount: 0,
+    label: "",
+    isBlocked: index === 0,
+  }));
+  const handleChange = vi.fn<(dates: string[]) => void>();
+  const field = {
+    name: "dates",
+    state: { value: [], meta: { errors: [] } },
+    handleChange,
+    handleBlur: () => {},
+  };
+
+  bindAllOfferDays(days, field)?.toggleAll();
+
+  expect(handleChange).toHaveBeenCalledWith(dates.slice(1));
 });

@@ -47,6 +47,20 @@ function listBestMatches(roles: ShootRole[], suggestedCrew: CrewCard[]): string[
 }
 
 describe("the grid", () => {
+  test("a draft's cost includes its chosen kit", () => {
+    const kit = [
+      { name: "Monitor", dailyHirePence: 20_00 },
+      { name: "Focus kit", dailyHirePence: 100_00 },
+    ];
+    const draft = {
+      jobId: JOB.id,
+      crew: { ...buildCard("a"), kit },
+      dates: JOB.dates,
+      kitIndexes: [1],
+    };
+    expect(buildGrid({ dates: JOB.dates, roles: [buildRole()] }, [draft]).totalPence).toBe(1100_00);
+  });
+
   test("the pencilled cost excludes backups", () => {
     const role = buildRole({ pencils: [buildPencil(), buildPencil({ dayRatePence: 900_00 })] });
     expect(buildGrid({ dates: JOB.dates, roles: [role] }).pencilledPence).toBe(880_00);

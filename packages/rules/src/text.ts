@@ -26,3 +26,7 @@ export function getInitials(name: string): string {
   const outerInitials = initials.length > 1 ? [initials[0], initials.at(-1)] : initials;
   return outerInitials.join("").toUpperCase();
 }
+
+export function capitalise(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

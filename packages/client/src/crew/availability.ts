@@ -1,9 +1,11 @@
 import type { DayAvailability } from "@dailies/api/types.gen";
-import { DAY_STATE_LABELS, DAY_STATES } from "@dailies/rules/availability";
-import { formatLongDay, formatMonth } from "@dailies/rules/date-format";
+import { DAY_STATE_LABELS, DAY_STATES, type DayState } from "@dailies/rules/availability";
+import { formatDates, formatLongDay, formatMonth } from "@dailies/rules/date-format";
 import { formatCount } from "@dailies/rules/text";
 
-/** Up to this many days are each labelled in words. More are drawn as numbered tiles by month. */
+import { groupAdjacent } from "../group-adjacent";
+
+/** Up to this many days are each labelled in words. More are drawn as a bar or as numbered tiles. */
 export const MAX_LABELLED_DAY_COUNT = 7;
 
 /** Examples: "Free", "2 pencils". */
@@ -26,12 +28,38 @@ export function summariseAvailability(days: readonly DayAvailability[]): string 
 
 /** Groups `days`, which must be in date order. */
 export function groupDaysByMonth<Day extends { date: string }>(days: readonly Day[]) {
-  const groups: { month: string; days: Day[] }[] = [];
-  for (const day of days) {
-    const month = formatMonth(day.date);
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.month === month) lastGroup.days.push(day);
-    else groups.push({ month, days: [day] });
+  return groupAdjacent(days, (day) => formatMonth(day.date)).map(({ key, items }) => ({
+    month: key,
+    days: items,
+  }));
+}
+
+/** Returns the segments of a bar for `days`, and sentences that name every day that is not free. */
+export function buildAvailabilityBar(days: readonly DayAvailability[]) {
+  const listStateDates = (state: DayState) =>
+    days.filter((day) => day.state === state).map((day) => day.date);
+  const segments = groupAdjacent(days, (day) => day.state).map(({ key, items }) => ({
+    state: key,
+    dayCount: items.length,
+  }));
+
+  const soleState = DAY_STATES.find((state) => listStateDates(state).length === days.length);
+  if (soleState) {
+    return {
+      segments,
+      headline: `${DAY_STATE_LABELS[soleState]} on all ${days.length} days`,
+      exceptions: [],
+    };
   }
-  return groups;
+
+  const otherStates = DAY_STATES.filter(
+    (state) => state !== "free" && listStateDates(state).length > 0,
+  );
+  return {
+    segments,
+    headline: `Free on ${listStateDates("free").length} of ${days.length} days`,
+    exceptions: otherStates.map(
+      (state) => `${DAY_STATE_LABELS[state]} ${formatDates(listStateDates(state))}`,
+    ),
+  };
 }

@@ -1,14 +1,13 @@
 import type { Pencil } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
-import { formatRate } from "@dailies/rules/money";
 import { formatPencilRank, PENCIL_STATUS_LABELS } from "@dailies/rules/pencils";
 import { getGradeName } from "@dailies/rules/roles";
 
 import { buildCostTable } from "../payments/price-lines";
 import { useToday } from "../time/hooks";
 import { isPencilActive } from "./actions";
-import { CAPTURING_LABEL } from "./labels";
+import { CAPTURING_LABEL, describePencil } from "./labels";
 import { useCounterpart, useIsCrew } from "./parties";
 
 function formatCompanyLine({ status, rank, isCapturing, company }: Pencil): string {
@@ -20,10 +19,7 @@ function formatCompanyLine({ status, rank, isCapturing, company }: Pencil): stri
 
 /** Returns the lines below the job's title on a crew member's card. */
 function listCrewCardLines(pencil: Pencil, today: IsoDate): string[] {
-  return [
-    formatCompanyLine(pencil),
-    `${summariseDates(pencil.dates, today)} · ${formatRate(pencil.dayRatePence)} a day`,
-  ];
+  return [formatCompanyLine(pencil), describePencil(pencil, today)];
 }
 
 function formatCoverage({ dates, job }: Pencil, today: IsoDate): string {

@@ -1,5 +1,8 @@
 import type { Pencil } from "@dailies/api/types.gen";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
+import { summariseDates } from "@dailies/rules/date-format";
+import type { IsoDate } from "@dailies/rules/dates";
+import { formatRate } from "@dailies/rules/money";
 import { formatPencilRank, PENCIL_STATUS_LABELS, type PencilStatus } from "@dailies/rules/pencils";
 
 export const PENCIL_LABELS = {
@@ -34,4 +37,9 @@ export function formatPencilStatus({ status, rank, isRefunded }: Pencil): string
   if (isRefunded) return BOOKING_STATUS_LABELS.refunded;
   const label = PENCIL_STATUS_LABELS[status];
   return rank === null ? label : `${label} · ${formatPencilRank(rank)}`;
+}
+
+/** Example: "Wed 3 – Fri 5 March · £480 a day". The rate does not break across lines. */
+export function describePencil({ dates, dayRatePence }: Pencil, today: IsoDate): string {
+  return `${summariseDates(dates, today)} · ${formatRate(dayRatePence)}\u00a0a\u00a0day`;
 }

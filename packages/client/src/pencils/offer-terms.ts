@@ -9,7 +9,7 @@ import {
   NO_EXPIRY_MESSAGE,
 } from "@dailies/rules/pencils";
 
-import { formatDayState } from "../crew/availability";
+import { formatDayState, MAX_LABELLED_DAY_COUNT } from "../crew/availability";
 import { toggleDate } from "../forms/date-selection";
 import type { FormField } from "../forms/field";
 import { PENCIL_LABELS } from "./labels";
@@ -72,4 +72,16 @@ export function describeOfferExpiry(
   if (expiresAt === null) return NO_EXPIRY_MESSAGE;
   const isShortened = expiresAt.getTime() < now.getTime() + offer.expiresInHours * HOUR_MS;
   return `Expires ${formatInstant(expiresAt, now)}${isShortened ? ", when the first date starts" : ""}.`;
+}
+
+/** Returns the button that ticks or unticks every day. A short list has none. */
+export function bindAllOfferDays(days: readonly OfferDay[], field: FormField<IsoDate[]>) {
+  const dates = days.filter((day) => !day.isBlocked).map((day) => day.date);
+  if (dates.length <= MAX_LABELLED_DAY_COUNT) return null;
+
+  const isAllSelected = dates.every((date) => field.state.value.includes(date));
+  return {
+    label: isAllSelected ? "Untick all" : `Tick all ${dates.length} days`,
+    toggleAll: () => field.handleChange(isAllSelected ? [] : dates),
+  };
 }

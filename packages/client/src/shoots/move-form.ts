@@ -54,12 +54,15 @@ export function useMoveForm(shoot: Shoot) {
     enabled: dates.length > 0 && !form.isSubmitting && results === null,
   });
   const offerCount = preview.data?.pencils.filter((move) => move.offerDates.length > 0).length;
-  const shootDates = summariseDates(shoot.dates, useToday());
+  const today = useToday();
+  const shootDates = summariseDates(shoot.dates, today);
 
   return {
     form,
     title: results ? "Dates moved" : SHOOT_LABELS.move,
     subtitle: results ? `The shoot is now on ${shootDates}.` : `Currently ${shootDates}.`,
+    defaultMonth: shoot.dates.find((date) => date >= today),
+    copyCurrentDates: () => form.setFieldValue("dates", shoot.dates),
     /** Null until a date is picked. */
     preview: dates.length > 0 ? preview : null,
     /** Null until the shoot has moved. */

@@ -11,7 +11,7 @@ import { buildCombinedTable } from "../payments/price-lines";
 import { CAPTURING_LABEL } from "../pencils/labels";
 import { useToday } from "../time/hooks";
 import { buildGridRow, type CrewLine, type GridRow } from "./grid";
-import { describeLineRank } from "./labels";
+import { describeLineRank } from "./grid-labels";
 import { dropConflicts, isPayable, selectFirstChoices } from "./payment-selection";
 
 export const NO_HOLDS = {

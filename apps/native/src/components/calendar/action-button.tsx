@@ -35,7 +35,7 @@ export function ActionRow({ actions }: { actions: CalendarAction[] }) {
   return (
     <View className="flex-row flex-wrap gap-2">
       {actions.map((action) => (
-        <ActionButton key={action.label} action={action} size="small" className="grow" />
+        <ActionButton key={action.label} action={action} size="small" className="grow px-3" />
       ))}
     </View>
   );

@@ -14,7 +14,7 @@ import { describeCrew } from "@dailies/client/crew/labels";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { formatRate } from "@dailies/rules/money";
 
-import { AvailabilityDays } from "./availability-days";
+import { AvailabilitySummary } from "./availability-summary";
 import { VerifiedBadges } from "./verified-badges";
 
 interface CrewRowProps {
@@ -56,7 +56,7 @@ export function CrewRow({ crew, jobId, isPencilled, action, children }: CrewRowP
         </View>
       </Touchable>
       <View className="flex-row flex-wrap gap-x-2 gap-y-3">
-        <AvailabilityDays days={crew.availability} />
+        <AvailabilitySummary days={crew.availability} />
         {action}
       </View>
       {children}

@@ -8,8 +8,10 @@ import {
   CONFIRMATION_HINT,
   useDiaryConfirmation,
 } from "@dailies/client/diary/confirmation";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 
 export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?: boolean }) {
+  const isOnline = useIsOnline();
   const confirmation = useDiaryConfirmation();
   if (!confirmation || (isHiddenUnlessStale && !confirmation.isStale)) return null;
 
@@ -27,6 +29,7 @@ export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?
           variant="secondary"
           size="small"
           label={CONFIRM_DIARY_LABEL}
+          disabled={!isOnline}
           isPending={mutation.isPending}
           onPress={() => mutation.mutate()}
         />

@@ -13,7 +13,7 @@ export function NegotiationNotices({ pencil }: { pencil: Pencil }) {
       {actions.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {actions.map((action) => (
-            <StepButton key={action.step} pencil={pencil} {...action} />
+            <StepButton key={action.step} pencil={pencil} size="small" {...action} />
           ))}
         </View>
       )}

@@ -2,6 +2,7 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import { View } from "react-native";
 
 import { LabelledDayTile } from "@/components/crew/availability-days";
+import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -9,7 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { groupDaysByMonth } from "@dailies/client/crew/availability";
 import { type FormField, getFieldError } from "@dailies/client/forms/field";
-import { bindOfferDay, type OfferDay } from "@dailies/client/pencils/offer-terms";
+import { bindAllOfferDays, bindOfferDay, type OfferDay } from "@dailies/client/pencils/offer-terms";
 import type { IsoDate } from "@dailies/rules/dates";
 
 function DayCheckbox({ day, field }: { day: OfferDay; field: FormField<IsoDate[]> }) {
@@ -21,7 +22,7 @@ function DayCheckbox({ day, field }: { day: OfferDay; field: FormField<IsoDate[]
       aria-checked={isSelected}
       haptic="selection"
       disabled={isDisabled}
-      className="min-w-20"
+
       onPress={toggleSelected}
     >
       <LabelledDayTile date={day.date} state={day.state} label={day.label} />
@@ -43,14 +44,27 @@ interface OfferDatesFieldProps {
 }
 
 export function OfferDatesField({ field, days, hint }: OfferDatesFieldProps) {
+  const allDays = bindAllOfferDays(days, field);
+
   return (
     <Field label={COMMON_LABELS.dates} hint={hint} error={getFieldError(field)}>
+      {allDays && (
+        <Button
+          label={allDays.label}
+          variant="secondary"
+          size="small"
+          className="self-start"
+          onPress={allDays.toggleAll}
+        />
+      )}
       {groupDaysByMonth(days).map((group) => (
         <View key={group.month} className="gap-1.5">
           <Text variant="caption">{group.month}</Text>
-          <View className="flex-row flex-wrap gap-1.5">
+          <View className="-m-0.5 flex-row flex-wrap">
             {group.days.map((day) => (
-              <DayCheckbox key={day.date} day={day} field={field} />
+              <View key={day.date} className="min-w-1/4 p-0.5">
+                <DayCheckbox day={day} field={field} />
+              </View>
             ))}
           </View>
         </View>

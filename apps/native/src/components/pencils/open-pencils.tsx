@@ -4,6 +4,7 @@ import { Card } from "@/components/ui/card";
 import { LinkRow } from "@/components/ui/link-row";
 import { ListStatus } from "@/components/ui/list-status";
 import { Section } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { useOpenPencils } from "@dailies/client/pencils/queries";
@@ -24,7 +25,8 @@ export function OpenPencils() {
       {list.items.length > MAX_CARD_COUNT && (
         <LinkRow href="/pencils" icon={IconPencil} title="All open pencils" />
       )}
-      {list.items.length === 0 && (
+      {list.isPending && <SkeletonRows rowCount={1} />}
+      {!list.isPending && list.items.length === 0 && (
         <ListStatus
           list={list}
           empty={

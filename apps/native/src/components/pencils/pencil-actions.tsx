@@ -7,6 +7,7 @@ import { OutsidePencilWarning } from "@/components/outside-pencils/outside-penci
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import type { Pencil } from "@dailies/api/types.gen";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 import {
   getActionLabels,
   getActionPath,
@@ -28,6 +29,7 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
   const action = usePrimaryAction(pencil);
   const labels = getActionLabels(pencil);
   const path = action && getActionPath(pencil, action);
+  const isOnline = useIsOnline();
   const accept = useAcceptPencil(pencil);
   const end = useEndPencil(pencil);
   const canEnd = isPencilActive(pencil);
@@ -43,6 +45,7 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
           variant="secondary"
           size={size}
           className="grow"
+          disabled={!isOnline}
           isPending={end.mutation.isPending}
           confirmation={end.confirmation}
           onConfirm={end.mutation.mutate}
@@ -62,6 +65,7 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
           label={labels.accept}
           size={size}
           className="grow-2"
+          disabled={!isOnline}
           isPending={accept.isPending}
           onPress={() => accept.mutate()}
         />

@@ -13,7 +13,7 @@ import type { Pencil } from "@dailies/api/types.gen";
 import { CAPTURING_LABEL, PENCIL_STATUS_TONES } from "@dailies/client/pencils/labels";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { CrewLine, GridRow } from "@dailies/client/shoots/grid";
-import { CELL_STATE_LABELS, describeLine } from "@dailies/client/shoots/labels";
+import { CELL_STATE_LABELS, describeLine } from "@dailies/client/shoots/grid-labels";
 import { getLineControls } from "@dailies/client/shoots/line-controls";
 import { useCountdown, useToday } from "@dailies/client/time/hooks";
 

@@ -1,7 +1,8 @@
 import IconCalendarShare from "@tabler/icons-react-native/IconCalendarShare";
 import { View } from "react-native";
 
-import { AvailabilityDays } from "@/components/crew/availability-days";
+import { AvailabilitySummary } from "@/components/crew/availability-summary";
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
@@ -12,6 +13,7 @@ import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { PencilMove } from "@dailies/api/types.gen";
 import { toLoadedList } from "@dailies/client/paging";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import {
   getMoveTag,
   listMoveSections,
@@ -30,19 +32,23 @@ function MoveCard({ move }: { move: PencilMove }) {
         </View>
         <StatusTag {...getMoveTag(move)} />
       </View>
-      <AvailabilityDays days={move.availability} />
+      <AvailabilitySummary days={move.availability} />
     </Card>
   );
 }
 
+interface MovePreviewProps extends ScreenProps {
+  query: MovePreviewQuery;
+  onCopyDates: () => void;
+}
+
 /** A screen that ends in the preview of a move. `children` scroll above it. */
-export function MovePreview({
-  query,
-  children,
-  ...screen
-}: ScreenProps & { query: MovePreviewQuery }) {
+export function MovePreview({ query, onCopyDates, children, ...screen }: MovePreviewProps) {
   const sections = query?.data ? listMoveSections(query.data) : [];
   const rows = sections.flatMap((section) => [section, ...section.moves]);
+  const copyButton = (
+    <Button label={SHOOT_LABELS.copyDates} variant="secondary" size="small" onPress={onCopyDates} />
+  );
 
   return (
     <ListScreen
@@ -65,7 +71,7 @@ export function MovePreview({
       {query ? (
         <QueryBoundary query={query}>{() => null}</QueryBoundary>
       ) : (
-        <EmptyState icon={IconCalendarShare} {...NO_MOVE_DATES} />
+        <EmptyState icon={IconCalendarShare} action={copyButton} {...NO_MOVE_DATES} />
       )}
     </ListScreen>
   );

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { countOpenPlaces, type GridRow } from "@dailies/client/shoots/grid";
-import { formatRoleTerms } from "@dailies/client/shoots/labels";
+import { formatRoleTerms } from "@dailies/client/shoots/grid-labels";
 import { getGradeName } from "@dailies/rules/roles";
 
 export function RoleHeading({ row, onFindCrew }: { row: GridRow; onFindCrew: () => void }) {
@@ -25,7 +25,7 @@ export function RoleHeading({ row, onFindCrew }: { row: GridRow; onFindCrew: () 
         <Text variant="strong">{name}</Text>
         <Text variant="caption">
           {formatRoleTerms(role)}
-          {openCount > 0 ? ` · ${openCount} open` : ""}
+          {openCount > 0 ? ` · ${openCount}\u00a0open` : ""}
         </Text>
       </Touchable>
       {role.status === "open" && (

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
 import type { Crewing } from "@dailies/client/shoots/crewing";
-import { formatPayLabel } from "@dailies/client/shoots/labels";
+import { formatPayLabel } from "@dailies/client/shoots/grid-labels";
 
 /** Returns the one next step, or null so that the screen draws no footer. */
 export function renderShootFooter(shootId: string, { grid, offers, releases }: Crewing): ReactNode {

@@ -92,7 +92,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
             </Text>
           </View>
         )}
-        <View className="-mb-2.5">
+        <View className="-mb-2 gap-1">
           <View className="flex-row items-center justify-between gap-3">
             <Section title={SHOOT_LABELS.roles} />
             <Button

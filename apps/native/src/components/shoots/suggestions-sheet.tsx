@@ -1,7 +1,7 @@
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { View } from "react-native";
 
-import { AvailabilityDays } from "@/components/crew/availability-days";
+import { AvailabilitySummary } from "@/components/crew/availability-summary";
 import { BadgeFilter } from "@/components/crew/badge-filter";
 import { VerifiedBadges } from "@/components/crew/verified-badges";
 import { Avatar } from "@/components/ui/avatar";
@@ -46,7 +46,7 @@ function SuggestionCard({ crew, tag, toggleLabel, isChosen, canToggle, toggleCho
           onChange={toggleChosen}
         />
       </View>
-      <AvailabilityDays days={crew.availability} />
+      <AvailabilitySummary days={crew.availability} />
     </Card>
   );
 }

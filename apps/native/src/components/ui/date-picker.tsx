@@ -26,12 +26,16 @@ interface DatePickerProps {
   onChange: (dates: IsoDate[]) => void;
   /** Defaults to every date from today to the booking horizon. */
   allowedDates?: readonly IsoDate[];
+  /** The month shown first while no date is selected. */
+  defaultMonth?: IsoDate;
 }
 
-export function DatePicker({ value, onChange, allowedDates }: DatePickerProps) {
+export function DatePicker({ value, onChange, allowedDates, defaultMonth }: DatePickerProps) {
   const { bounds, isDateAllowed } = useDateLimits(value, allowedDates);
   const selection = useDateSelection({ dates: value, onChange, isDateAllowed });
-  const [month, setMonth] = useState(value[0] ?? bounds.from);
+  const [chosenMonth, setMonth] = useState(value[0] ?? defaultMonth);
+  // `bounds` moves when the server's date arrives, if the device's date is wrong.
+  const month = chosenMonth ?? bounds.from;
 
   function renderDay(date: IsoDate) {
     const isSelected = value.includes(date);
@@ -97,13 +101,15 @@ export function DatesField({
   label,
   hint,
   allowedDates,
-}: BoundFieldProps<IsoDate[]> & Pick<DatePickerProps, "allowedDates">) {
+  defaultMonth,
+}: BoundFieldProps<IsoDate[]> & Pick<DatePickerProps, "allowedDates" | "defaultMonth">) {
   return (
     <Field label={label} hint={hint} error={getFieldError(field)}>
       <DatePicker
         value={field.state.value}
         onChange={field.handleChange}
         allowedDates={allowedDates}
+        defaultMonth={defaultMonth}
       />
     </Field>
   );

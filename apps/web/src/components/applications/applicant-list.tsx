@@ -22,6 +22,7 @@ import {
 import { getApplicantsQuery } from "@dailies/client/applications/queries";
 import { getApplicationTag } from "@dailies/client/applications/tags";
 import { useClient } from "@dailies/client/context";
+import { listJobDates } from "@dailies/client/jobs/labels";
 import { usePagedList } from "@dailies/client/paging";
 
 import { ApplicationNote } from "./application-note";
@@ -38,7 +39,7 @@ function ApplicantRow({
   const isAnswerable = isApplicationPending(job, { status });
   return (
     <CrewRow crew={crew} jobId={job.id} canPencil={isAnswerable}>
-      <div className="flex flex-wrap items-center gap-3">
+      <div className="flex flex-wrap items-center gap-y-3 sm:gap-x-3">
         <StatusTag tone={tag.tone}>{tag.label}</StatusTag>
         <div className="min-w-0 grow empty:hidden max-sm:order-first max-sm:w-full sm:basis-0">
           {note && <ApplicationNote note={note} />}
@@ -58,7 +59,7 @@ function ApplicantRow({
                 variant="ghost"
                 size="sm"
                 aria-label={getApplicantLabels(crew.displayName).decline}
-                className="w-23"
+                className="sm:w-23"
               >
                 {APPLICATION_LABELS.decline}
               </Button>
@@ -80,7 +81,7 @@ export function ApplicantList({ job }: { job: Job }) {
         <CrewTable
           label="Applicants"
           caption="Newest first"
-          dates={job.dates}
+          dates={listJobDates(job)}
           dateColumnLimit={JOB_DATE_COLUMN_LIMIT}
         >
           {applicants.map((applicant) => (

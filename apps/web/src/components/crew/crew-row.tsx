@@ -12,7 +12,7 @@ import { describeCrew } from "@dailies/client/crew/labels";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { formatRate } from "@dailies/rules/money";
 
-import { AvailabilityDays } from "./availability-days";
+import { AvailabilitySummary } from "./availability-summary";
 import { VerifiedBadges } from "./verified-badges";
 
 interface CrewRowProps {
@@ -66,7 +66,7 @@ export function CrewRow({
         </div>
       </div>
       <div className="order-2 w-full sm:pl-13.5 lg:group-data-columns:order-none lg:group-data-columns:w-auto lg:group-data-columns:pl-0">
-        <AvailabilityDays days={crew.availability} />
+        <AvailabilitySummary days={crew.availability} />
       </div>
       <span className="text-right font-semibold tabular-nums sm:min-w-16">
         {formatRate(crew.dayRatePence)}

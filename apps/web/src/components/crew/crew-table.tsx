@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 
-import { DayLegend } from "@/components/ui/day-cell";
 import { MAX_LABELLED_DAY_COUNT } from "@dailies/client/crew/availability";
 import { formatShortDay } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
@@ -30,7 +29,7 @@ export function CrewTable({
     <div data-columns={hasDateColumns || undefined} className="group rounded-card bg-card border">
       <div className="text-muted flex min-h-8.5 flex-wrap items-center justify-between gap-x-4 gap-y-2 border-b px-4 py-2">
         <span className="eyebrow">{caption}</span>
-        {dates.length > MAX_LABELLED_DAY_COUNT && <DayLegend />}
+
         {hasDateColumns && (
           <div aria-hidden className="eyebrow mr-27 flex gap-1 max-lg:hidden">
             {dates.map((date) => (

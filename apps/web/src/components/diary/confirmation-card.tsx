@@ -7,8 +7,10 @@ import {
   CONFIRMATION_HINT,
   useDiaryConfirmation,
 } from "@dailies/client/diary/confirmation";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 
 export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?: boolean }) {
+  const isOnline = useIsOnline();
   const confirmation = useDiaryConfirmation();
   if (!confirmation || (isHiddenUnlessStale && !confirmation.isStale)) return null;
 
@@ -17,6 +19,7 @@ export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?
     <Button
       size="sm"
       variant="primary"
+      disabled={!isOnline}
       isPending={mutation.isPending}
       onClick={() => mutation.mutate()}
     >

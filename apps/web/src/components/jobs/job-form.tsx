@@ -70,6 +70,15 @@ export function JobForm(source: JobFormSource) {
               {(field) => <TextField field={field} isOptional {...JOB_FIELD_TEXT.callTime} />}
             </form.Field>
           </div>
+        </div>
+
+        <div className="lg:row-span-3">
+          <form.Field name="dates">
+            {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
+          </form.Field>
+        </div>
+
+        <div className="flex flex-col gap-5">
           <form.Field name="description">
             {(field) => <TextareaField field={field} isOptional {...JOB_FIELD_TEXT.description} />}
           </form.Field>
@@ -82,9 +91,7 @@ export function JobForm(source: JobFormSource) {
             {(field) => <TextField field={field} isOptional {...JOB_FIELD_TEXT.poNumber} />}
           </form.Field>
         </div>
-        <form.Field name="dates">
-          {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
-        </form.Field>
+
         <div className="flex flex-col gap-4">
           <FormError form={form} />
           <div className="flex flex-col gap-2 sm:flex-row">

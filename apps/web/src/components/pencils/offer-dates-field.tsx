@@ -1,13 +1,14 @@
 import { Checkbox } from "@base-ui/react/checkbox";
 import { IconCheck } from "@tabler/icons-react";
 
+import { Button } from "@/components/ui/button";
 import { DAY_STATE_CLASSES } from "@/components/ui/day-cell";
 import { FieldError } from "@/components/ui/field-error";
 import { cn } from "@/lib/cn";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { groupDaysByMonth } from "@dailies/client/crew/availability";
 import { type FormField, getFieldError } from "@dailies/client/forms/field";
-import { bindOfferDay, type OfferDay } from "@dailies/client/pencils/offer-terms";
+import { bindAllOfferDays, bindOfferDay, type OfferDay } from "@dailies/client/pencils/offer-terms";
 import { formatShortDay } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 
@@ -41,9 +42,15 @@ interface OfferDatesFieldProps {
 
 export function OfferDatesField({ field, days, hint }: OfferDatesFieldProps) {
   const error = getFieldError(field);
+  const allDays = bindAllOfferDays(days, field);
   return (
     <fieldset data-invalid={error && ""} className="min-w-0 space-y-2">
       <legend className="mb-1 font-medium">{COMMON_LABELS.dates}</legend>
+      {allDays && (
+        <Button size="sm" onClick={allDays.toggleAll}>
+          {allDays.label}
+        </Button>
+      )}
       {groupDaysByMonth(days).map((group) => (
         <div key={group.month}>
           <p className="text-muted mb-1 text-xs">{group.month}</p>

@@ -5,6 +5,7 @@ import { OutsidePencilWarning } from "@/components/outside-pencils/outside-penci
 import { Button, ButtonLink } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { Pencil } from "@dailies/api/types.gen";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 import {
   getActionLabels,
   getActionPath,
@@ -31,6 +32,7 @@ export function PencilActions({ pencil, children }: { pencil: Pencil; children?:
   const action = usePrimaryAction(pencil);
   const labels = getActionLabels(pencil);
   const path = action && getActionPath(pencil, action);
+  const isOnline = useIsOnline();
   const accept = useAcceptPencil(pencil);
   return (
     <div className="flex flex-wrap gap-2 empty:hidden">
@@ -41,6 +43,7 @@ export function PencilActions({ pencil, children }: { pencil: Pencil; children?:
         <Button
           variant="primary"
           className="grow-3"
+          disabled={!isOnline}
           isPending={accept.isPending}
           onClick={() => accept.mutate()}
         >

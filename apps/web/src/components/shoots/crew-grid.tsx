@@ -1,12 +1,12 @@
 import { cn } from "@/lib/cn";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
-import { formatRoleTerms } from "@dailies/client/shoots/labels";
+import { formatRoleTerms } from "@dailies/client/shoots/grid-labels";
 import { getGradeName } from "@dailies/rules/roles";
 
-import { MAX_LABELLED_DATE_COUNT } from "./day-cells";
 import { GridFoot, GridHead } from "./grid-frame";
 import { CrewLineCells, OpenLineCells } from "./grid-lines";
+import { GridTable } from "./grid-table";
 
 interface RoleRowsProps {
   row: GridRow;
@@ -30,7 +30,7 @@ function RoleRows({ row, crewing, isSelected, onSelect }: RoleRowsProps) {
       <button
         type="button"
         aria-pressed={isSelected}
-        className="hover:text-primary aria-pressed:text-primary block w-28 py-1.5 pr-2 pl-4 text-left -outline-offset-2 sm:w-44"
+        className="hover:text-primary aria-pressed:text-primary block w-full py-1.5 pr-2 pl-4 text-left -outline-offset-2"
         onClick={onSelect}
       >
         <span className="block font-semibold">{getGradeName(role.grade)}</span>{" "}
@@ -48,6 +48,7 @@ function RoleRows({ row, crewing, isSelected, onSelect }: RoleRowsProps) {
       ))}
       {hasOpenLine && (
         <tr className="relative bg-inherit">
+          {" "}
           {lines.length === 0 && heading}
           <OpenLineCells row={row} crewing={crewing} onSelect={onSelect} />
         </tr>
@@ -65,12 +66,8 @@ interface CrewGridProps {
 export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps) {
   const { grid } = crewing;
   return (
-    <div className="relative isolate overflow-x-auto">
-      <table
-        aria-label="Crew grid"
-        data-compact={grid.dates.length > MAX_LABELLED_DATE_COUNT ? "" : undefined}
-        className="group/grid w-full"
-      >
+    <div className="@container relative isolate overflow-x-auto">
+      <GridTable dates={grid.dates}>
         <GridHead crewing={crewing} />
         {grid.rows.map((row) => (
           <RoleRows
@@ -82,7 +79,7 @@ export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps
           />
         ))}
         <GridFoot grid={grid} />
-      </table>
+      </GridTable>
     </div>
   );
 }

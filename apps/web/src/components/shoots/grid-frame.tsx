@@ -1,27 +1,35 @@
 import { cn } from "@/lib/cn";
-import { groupDaysByMonth } from "@dailies/client/crew/availability";
 import { CREW_LABELS } from "@dailies/client/crew/labels";
+import { groupAdjacent } from "@dailies/client/group-adjacent";
 import { ROLE_LABELS } from "@dailies/client/roles/labels";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import { countDayPlaces, type Grid } from "@dailies/client/shoots/grid";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
-import { formatLongDay, formatShortDay } from "@dailies/rules/date-format";
+import { formatLongDay, formatMonth, formatShortDay } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 
 import { GridCheckbox } from "./grid-checkbox";
+import {
+  CREW_COLUMN_CLASSES,
+  hasNarrowColumns,
+  TERMS_COLUMN_CLASSES,
+  TERMS_LAYOUT_CLASSES,
+} from "./grid-table";
 
 function MonthRow({ grid }: { grid: Grid }) {
-  const groups = groupDaysByMonth(grid.dates.map((date) => ({ date })));
-  if (groups.length < 2) return null;
+  const months = groupAdjacent(grid.dates, formatMonth);
+  if (months.length < 2) return null;
+
   return (
-    <tr aria-hidden>
-      <td aria-hidden className="bg-card sticky left-0 z-2" />
-      <td aria-hidden />
-      {groups.map(({ month, days }) => (
-        <td key={month} colSpan={days.length} className="max-w-0 px-0.5 pt-2.5">
+    <tr aria-hidden className="bg-card">
+      <td aria-hidden className="sticky left-0 z-2 bg-inherit" />
+      <td aria-hidden className={CREW_COLUMN_CLASSES} />
+      {months.map(({ key: month, items }) => (
+        <td key={month} colSpan={items.length} className="px-0.5 pt-2.5">
           <span className="eyebrow border-input block truncate border-b pb-1">{month}</span>
         </td>
       ))}
+      <td aria-hidden className={TERMS_COLUMN_CLASSES} />
     </tr>
   );
 }
@@ -30,35 +38,36 @@ export function GridHead({ crewing: { grid, releases } }: { crewing: Crewing }) 
   return (
     <thead>
       <MonthRow grid={grid} />
-      <tr className="text-muted *:eyebrow h-11">
-        <th scope="col" className="bg-card sticky left-0 z-2 w-px pl-4 text-left">
+      <tr className="bg-card text-muted h-11">
+        <th scope="col" className="eyebrow sticky left-0 z-2 bg-inherit pl-4 text-left">
           {ROLE_LABELS.role}
         </th>
-        <th scope="col" className="w-px text-left">
+        <th scope="col" className={cn(CREW_COLUMN_CLASSES, "eyebrow text-left")}>
           {CREW_LABELS.crew}
         </th>
         {grid.dates.map((date) => (
-          <th key={date} scope="col" title={formatLongDay(date)} className="px-0.5">
-            <span className="mx-auto block w-21 group-data-compact/grid:w-8 max-sm:w-8">
-              {formatShortDay(date)}
-            </span>
+          <th
+            key={date}
+            scope="col"
+            title={formatLongDay(date)}
+            className={cn("eyebrow px-0.5", hasNarrowColumns(grid.dates) && "whitespace-pre-line")}
+          >
+            {formatShortDay(date).replace(" ", "\n")}
           </th>
         ))}
-        <th scope="col" className="w-px pl-3 text-right">
-          Expires
+        <th scope="col" className={TERMS_COLUMN_CLASSES}>
+          <div className={cn(TERMS_LAYOUT_CLASSES, "eyebrow")}>
+            <span>Expires</span>
+            <span>Cost</span>
+            {grid.openPencils.length > 0 && (
+              <GridCheckbox
+                label={SHOOT_LABELS.selectAll}
+                value={releases.isAllSelected}
+                onChange={releases.setAllSelected}
+              />
+            )}
+          </div>
         </th>
-        <th scope="col" className="w-22 pl-3 text-right">
-          Cost
-        </th>
-        <td className="w-12">
-          {grid.openPencils.length > 0 && (
-            <GridCheckbox
-              label={SHOOT_LABELS.selectAll}
-              value={releases.isAllSelected}
-              onChange={releases.setAllSelected}
-            />
-          )}
-        </td>
       </tr>
     </thead>
   );
@@ -67,8 +76,12 @@ export function GridHead({ crewing: { grid, releases } }: { crewing: Crewing }) 
 export function GridFoot({ grid }: { grid: Grid }) {
   return (
     <tfoot className="border-t">
-      <tr className="h-11 tabular-nums">
-        <th scope="row" colSpan={2} className="eyebrow text-muted pl-4 text-left">
+      <tr className="bg-card h-11 tabular-nums">
+        <th
+          scope="row"
+          colSpan={2}
+          className="eyebrow text-muted bg-inherit pl-4 text-left lg:sticky lg:left-0"
+        >
           Places covered
         </th>
         {grid.dates.map((date) => {
@@ -77,15 +90,15 @@ export function GridFoot({ grid }: { grid: Grid }) {
             <td
               key={date}
               className={cn(
-                "px-0.5 text-center text-xs",
+                "text-center text-xs",
                 coveredCount === placeCount ? "text-free" : "text-muted",
               )}
             >
-              {coveredCount}/{placeCount}
+              {`${coveredCount}/${placeCount}`}
             </td>
           );
         })}
-        <td colSpan={3} className="pr-12 text-right font-semibold">
+        <td className={cn(TERMS_COLUMN_CLASSES, "pr-12 text-right font-semibold")}>
           {formatMoney(grid.totalPence)}
         </td>
       </tr>

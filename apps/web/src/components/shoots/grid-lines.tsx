@@ -8,7 +8,7 @@ import type { Pencil } from "@dailies/api/types.gen";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { CrewLine, GridRow } from "@dailies/client/shoots/grid";
-import { describeLineRank } from "@dailies/client/shoots/labels";
+import { describeLineRank } from "@dailies/client/shoots/grid-labels";
 import { getLineControls } from "@dailies/client/shoots/line-controls";
 import { useCountdown } from "@dailies/client/time/hooks";
 import { HOUR_MS } from "@dailies/rules/dates";
@@ -18,6 +18,7 @@ import { countOnDate } from "@dailies/rules/shoots";
 
 import { DayCells } from "./day-cells";
 import { GridCheckbox } from "./grid-checkbox";
+import { CREW_COLUMN_CLASSES, TERMS_COLUMN_CLASSES, TERMS_LAYOUT_CLASSES } from "./grid-table";
 
 const URGENT_EXPIRY_MS = 6 * HOUR_MS;
 
@@ -40,10 +41,12 @@ interface LineProps {
 export function CrewLineCells({ line, row, crewing }: LineProps & { line: CrewLine }) {
   const { crew, state } = line;
   const { path, openPencil, alert, selection, draft } = getLineControls(line, row, crewing);
+  const rank = describeLineRank(line, row);
+
   return (
     <>
-      <td className="py-1.5 pr-2">
-        <div className="flex w-24 items-center gap-2.5 sm:w-46">
+      <td className={CREW_COLUMN_CLASSES}>
+        <div className="flex items-center gap-2.5 py-1.5">
           <Avatar
             id={crew.userId}
             name={crew.displayName}
@@ -52,13 +55,14 @@ export function CrewLineCells({ line, row, crewing }: LineProps & { line: CrewLi
             className="max-sm:hidden"
           />
           {/* A new tab keeps the unsent choices on this page. */}
-          <Link to={path} target={draft && "_blank"} className="group/link min-w-0 py-0.5">
-            <span className="block truncate font-medium underline-offset-4 group-hover/link:underline">
-              {crew.displayName}
-            </span>
-            <span className="text-muted block text-xs first-letter:uppercase">
-              {describeLineRank(line, row)}
-            </span>
+          <Link
+            to={path}
+            target={draft && "_blank"}
+            title={crew.displayName}
+            className="hover:text-primary min-w-0 py-0.5"
+          >
+            <span className="block truncate font-medium">{crew.displayName}</span>
+            {rank && <span className="text-muted block text-xs">{rank}</span>}
             {alert && <span className="text-primary block text-xs font-medium">{alert}</span>}
           </Link>
         </div>
@@ -68,29 +72,24 @@ export function CrewLineCells({ line, row, crewing }: LineProps & { line: CrewLi
         state={state}
         getCount={(date) => countOnDate([line], date)}
       />
-      <td className="text-muted pl-3 text-right text-[0.8125rem] whitespace-nowrap">
-        {openPencil && <Expiry pencil={openPencil} />}
-        {draft?.hasKit && (
-          <Button
-            size="sm"
-            aria-label={draft.kitLabel}
-            className="px-2.5 text-xs"
-            onClick={draft.editKit}
-          >
-            {draft.kitText}
-          </Button>
-        )}
-      </td>
-      <td
-        className={cn(
-          "pl-3 text-right tabular-nums",
-          line.isBackup ? "text-muted" : "font-semibold",
-        )}
-      >
-        {formatMoney(line.totalPence)}
-      </td>
-      <td>
-        <div className="flex w-12 justify-center">
+      <td className={TERMS_COLUMN_CLASSES}>
+        <div className={TERMS_LAYOUT_CLASSES}>
+          <span className="text-muted text-[0.8125rem]">
+            {openPencil && <Expiry pencil={openPencil} />}
+            {draft?.hasKit && (
+              <Button
+                size="sm"
+                aria-label={draft.kitLabel}
+                className="border px-2 text-xs"
+                onClick={draft.editKit}
+              >
+                {draft.kitText}
+              </Button>
+            )}
+          </span>
+          <span className={line.isBackup ? "text-muted" : "font-semibold"}>
+            {formatMoney(line.totalPence)}
+          </span>
           {selection && <GridCheckbox {...selection} />}
           {draft && (
             <Button
@@ -98,6 +97,7 @@ export function CrewLineCells({ line, row, crewing }: LineProps & { line: CrewLi
               size="icon"
               icon={IconX}
               aria-label={draft.removeLabel}
+              className="mx-auto"
               onClick={draft.removeDraft}
             />
           )}
@@ -111,11 +111,11 @@ export function CrewLineCells({ line, row, crewing }: LineProps & { line: CrewLi
 export function OpenLineCells({ row, crewing, onSelect }: LineProps & { onSelect: () => void }) {
   return (
     <>
-      <td className="py-1.5 pr-2">
+      <td className={CREW_COLUMN_CLASSES}>
         <button
           type="button"
           aria-label={`Find crew for ${getGradeName(row.role.grade)}`}
-          className="text-muted hover:text-foreground flex min-h-8 w-24 items-center gap-2.5 after:absolute after:inset-0 after:z-1 sm:w-46"
+          className="text-muted hover:text-foreground flex min-h-8 w-full items-center gap-2.5 after:absolute after:inset-y-0 after:left-0 after:z-1 after:w-full lg:after:w-[calc(100cqw-var(--role-width))]"
           onClick={onSelect}
         >
           <IconUserPlus
@@ -130,7 +130,7 @@ export function OpenLineCells({ row, crewing, onSelect }: LineProps & { onSelect
         state="open"
         getCount={(date) => row.openCounts.get(date) ?? 0}
       />
-      <td colSpan={3} aria-label="No pencil" />
+      <td aria-label="No pencil" className={TERMS_COLUMN_CLASSES} />
     </>
   );
 }

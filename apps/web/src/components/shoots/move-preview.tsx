@@ -1,7 +1,8 @@
 import { IconCalendarShare } from "@tabler/icons-react";
 
-import { AvailabilityDays } from "@/components/crew/availability-days";
+import { AvailabilitySummary } from "@/components/crew/availability-summary";
 import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
@@ -9,6 +10,7 @@ import { SectionLabel } from "@/components/ui/section-label";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { PencilMove } from "@dailies/api/types.gen";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import {
   getMoveTag,
   listMoveSections,
@@ -28,13 +30,20 @@ function MoveItem({ move }: { move: PencilMove }) {
         <p className="text-muted text-[0.8125rem]">{getGradeName(job.grade)}</p>
       </div>
       <StatusTag tone={tag.tone}>{tag.label}</StatusTag>
-      <AvailabilityDays days={move.availability} />
+      <AvailabilitySummary days={move.availability} />
     </li>
   );
 }
 
-export function MovePreview({ query }: { query: MovePreviewQuery }) {
-  if (!query) return <EmptyState icon={IconCalendarShare} {...NO_MOVE_DATES} />;
+interface MovePreviewProps {
+  query: MovePreviewQuery;
+  onCopyDates: () => void;
+}
+
+export function MovePreview({ query, onCopyDates }: MovePreviewProps) {
+  const copyButton = <Button onClick={onCopyDates}>{SHOOT_LABELS.copyDates}</Button>;
+
+  if (!query) return <EmptyState icon={IconCalendarShare} action={copyButton} {...NO_MOVE_DATES} />;
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (!query.data) return <ListSkeleton />;
   return listMoveSections(query.data).map(({ title, description, moves }) => (

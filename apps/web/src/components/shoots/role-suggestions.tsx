@@ -1,7 +1,7 @@
 import { IconCheck, IconPlus, IconUsers, IconX } from "@tabler/icons-react";
 import { Link } from "@tanstack/react-router";
 
-import { AvailabilityDays } from "@/components/crew/availability-days";
+import { AvailabilitySummary } from "@/components/crew/availability-summary";
 import { CrewFilterChips } from "@/components/crew/crew-filter-chips";
 import { VerifiedBadges } from "@/components/crew/verified-badges";
 import { Avatar } from "@/components/ui/avatar";
@@ -14,7 +14,7 @@ import { StatusTag } from "@/components/ui/status-tag";
 import { describeCrew } from "@dailies/client/crew/labels";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
-import { formatRoleTerms } from "@dailies/client/shoots/labels";
+import { formatRoleTerms } from "@dailies/client/shoots/grid-labels";
 import { type Suggestion, useRoleSuggestions } from "@dailies/client/shoots/suggestions";
 import { formatRate } from "@dailies/rules/money";
 import { getGradeName } from "@dailies/rules/roles";
@@ -52,7 +52,7 @@ function SuggestionItem({ suggestion, jobId }: { suggestion: Suggestion; jobId: 
         <span className="font-semibold tabular-nums">{formatRate(crew.dayRatePence)}</span>
       </div>
       <div className="flex items-end justify-between gap-2">
-        <AvailabilityDays days={crew.availability} />
+        <AvailabilitySummary days={crew.availability} />
         <Button
           size="icon"
           variant={isChosen ? "primary" : "secondary"}

@@ -15,7 +15,8 @@ import { saveFile } from "@/lib/save-file";
 import { CALL_SHEET_LABELS } from "@dailies/client/call-sheets/labels";
 import { useCostReportExport } from "@dailies/client/call-sheets/mutations";
 import type { Grid } from "@dailies/client/shoots/grid";
-import { formatPayLabel, SHOOT_LABELS } from "@dailies/client/shoots/labels";
+import { formatPayLabel } from "@dailies/client/shoots/grid-labels";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 
 export function ShootActions({ id, grid }: { id: string; grid: Grid }) {
   const costReport = useCostReportExport(id, saveFile);

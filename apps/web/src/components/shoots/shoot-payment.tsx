@@ -34,7 +34,7 @@ function HoldRow({ option }: { option: HoldOption }) {
       <Avatar id={crew.userId} name={crew.displayName} photoUrl={crew.photoUrl} size="sm" />
       <div className="min-w-0 grow basis-40">
         <p className="font-semibold">{crew.displayName}</p>
-        <p className="text-muted text-xs first-letter:uppercase">{option.caption}</p>
+        <p className="text-muted text-xs">{option.caption}</p>
         {option.problem && (
           <Link
             to="/pencils/$id/pay"

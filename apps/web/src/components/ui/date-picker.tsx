@@ -49,9 +49,11 @@ export interface DatePickerProps {
   onChange: (dates: IsoDate[]) => void;
   /** Defaults to every date from today to the booking horizon. */
   allowedDates?: readonly IsoDate[];
+  /** The month shown first while no date is selected. */
+  defaultMonth?: IsoDate;
 }
 
-export function DatePicker({ dates, onChange, allowedDates }: DatePickerProps) {
+export function DatePicker({ dates, onChange, allowedDates, defaultMonth }: DatePickerProps) {
   const today = useToday();
   const { bounds, isDateAllowed } = useDateLimits(dates, allowedDates);
   const selection = useDateSelection({ dates, onChange, isDateAllowed });
@@ -69,7 +71,7 @@ export function DatePicker({ dates, onChange, allowedDates }: DatePickerProps) {
         timeZone="UTC"
         weekStartsOn={1}
         today={toPickerDate(today)}
-        defaultMonth={toPickerDate(dates[0] ?? bounds.from)}
+        defaultMonth={toPickerDate(dates[0] ?? defaultMonth ?? bounds.from)}
         startMonth={toPickerDate(bounds.from)}
         endMonth={toPickerDate(bounds.to)}
         selected={dates.map(toPickerDate)}

@@ -6,12 +6,12 @@ import type { IsoDate } from "@dailies/rules/dates";
 import { DatePicker, type DatePickerProps } from "./date-picker";
 import { FieldError } from "./field-error";
 
-interface DatesFieldProps extends Pick<DatePickerProps, "allowedDates"> {
+interface DatesFieldProps extends Pick<DatePickerProps, "allowedDates" | "defaultMonth"> {
   field: FormField<IsoDate[]>;
   label: string;
 }
 
-export function DatesField({ field, label, allowedDates }: DatesFieldProps) {
+export function DatesField({ field, label, ...pickerProps }: DatesFieldProps) {
   const errorId = useId();
   const error = getFieldError(field);
   return (
@@ -21,11 +21,7 @@ export function DatesField({ field, label, allowedDates }: DatesFieldProps) {
         data-invalid={error && ""}
         className="rounded-card bg-card data-invalid:border-danger border p-2 sm:p-3"
       >
-        <DatePicker
-          dates={field.state.value}
-          onChange={field.handleChange}
-          allowedDates={allowedDates}
-        />
+        <DatePicker dates={field.state.value} onChange={field.handleChange} {...pickerProps} />
       </div>
       {error && <FieldError id={errorId}>{error}</FieldError>}
     </fieldset>

@@ -14,14 +14,13 @@ import type { PencilDetail } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { usePriceTable } from "@dailies/client/payments/price-lines";
 import { isPencilActive, usePrimaryAction } from "@dailies/client/pencils/actions";
-import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { describePencil, PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { getPencilQuery } from "@dailies/client/pencils/queries";
 import { useToday } from "@dailies/client/time/hooks";
-import { summariseDates } from "@dailies/rules/date-format";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
 function PencilSections({ pencil }: { pencil: PencilDetail }) {
-  const dates = summariseDates(pencil.dates, useToday());
+  const subtitle = describePencil(pencil, useToday());
   const priceTable = usePriceTable(pencil);
   const hasActions = usePrimaryAction(pencil) !== null || isPencilActive(pencil);
   const isOpen = isPencilOpen(pencil.status);
@@ -29,7 +28,7 @@ function PencilSections({ pencil }: { pencil: PencilDetail }) {
     <Screen
       eyebrow={PENCIL_LABELS.pencil}
       title={pencil.job.title}
-      subtitle={dates}
+      subtitle={subtitle}
       footer={hasActions && <PencilActions pencil={pencil} />}
     >
       <PencilSummary pencil={pencil} />

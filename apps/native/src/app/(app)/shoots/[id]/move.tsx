@@ -19,7 +19,8 @@ import { listResultRows } from "@dailies/client/shoots/results";
 import { useToday } from "@dailies/client/time/hooks";
 
 function MoveForm({ shoot }: { shoot: Shoot }) {
-  const { form, preview, outcome, submitLabel, ...header } = useMoveForm(shoot);
+  const { form, preview, outcome, defaultMonth, copyCurrentDates, submitLabel, ...header } =
+    useMoveForm(shoot);
   const today = useToday();
 
   if (outcome) {
@@ -47,12 +48,15 @@ function MoveForm({ shoot }: { shoot: Shoot }) {
   return (
     <MovePreview
       query={preview}
+      onCopyDates={copyCurrentDates}
       eyebrow={shoot.name}
       {...header}
       footer={<SubmitButton form={form} label={submitLabel} />}
     >
       <form.Field name="dates">
-        {(field) => <DatesField field={field} label={SHOOT_LABELS.newDates} />}
+        {(field) => (
+          <DatesField field={field} label={SHOOT_LABELS.newDates} defaultMonth={defaultMonth} />
+        )}
       </form.Field>
 
       <form.Field name="expiresInHours">

@@ -3,6 +3,7 @@ import { createFileRoute } from "@tanstack/react-router";
 
 import { CrewJob } from "@/components/jobs/crew-job";
 import { ProductionJob } from "@/components/jobs/production-job";
+import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { loadRole } from "@/lib/session-hint";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
@@ -24,6 +25,7 @@ export const Route = createFileRoute("/_app/jobs/$id/")({
     // A crew member's pencils decide whether the application form is shown.
     if (isCrew) await listRequest;
   },
+  pendingComponent: DetailSkeleton,
   component: JobPage,
 });
 

@@ -27,7 +27,8 @@ export const Route = createFileRoute("/_app/shoots/$id/move")({
 function MoveShootPage() {
   const { id } = Route.useParams();
   const { data: shoot } = useSuspenseQuery(getShootQuery(useClient(), id));
-  const { form, preview, outcome, title, subtitle, submitLabel } = useMoveForm(shoot);
+  const { form, preview, outcome, defaultMonth, copyCurrentDates, title, subtitle, submitLabel } =
+    useMoveForm(shoot);
   const header = (
     <PageHeader title={title} eyebrow={<ShootLink id={id} name={shoot.name} />}>
       <output>{subtitle}</output>
@@ -54,10 +55,12 @@ function MoveShootPage() {
         className="gap-x-10 lg:grid lg:grid-cols-[24rem_minmax(0,1fr)] lg:grid-rows-[auto_1fr]"
       >
         <form.Field name="dates">
-          {(field) => <DatesField field={field} label={SHOOT_LABELS.newDates} />}
+          {(field) => (
+            <DatesField field={field} label={SHOOT_LABELS.newDates} defaultMonth={defaultMonth} />
+          )}
         </form.Field>
         <div className="space-y-6 lg:row-span-2">
-          <MovePreview query={preview} />
+          <MovePreview query={preview} onCopyDates={copyCurrentDates} />
         </div>
         <div className="flex flex-col gap-4">
           <form.Field name="expiresInHours">

@@ -1,0 +1,22 @@
+import { expect, test } from "vitest";
+
+import { findApplicationNotice } from "../src/applications/labels";
+import { buildPencil } from "./support/records";
+
+const TODAY = "2027-03-01";
+const { job, company } = buildPencil();
+const JOB = { ...job, company, isUnlisted: false };
+
+test("crew with no pencil can apply to an open job", () => {
+  expect(findApplicationNotice(JOB, [], TODAY)).toBeNull();
+});
+
+test("crew who were pencilled directly are not asked to apply", () => {
+  expect(findApplicationNotice(JOB, [{ status: "offered" }], TODAY)).toContain("has pencilled you");
+});
+
+test("crew who filled the job are told that they are booked", () => {
+  expect(findApplicationNotice({ ...JOB, status: "filled" }, [{ status: "booked" }], TODAY)).toBe(
+    "You’re booked for this job.",
+  );
+});
