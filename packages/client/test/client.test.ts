@@ -8,6 +8,7 @@ import { createClient } from "../src/client";
 import { PROBE_INTERVAL_MS } from "../src/http/connection";
 import type { Fetch } from "../src/http/timeout";
 import type { OpenLiveTransport } from "../src/live/transport";
+import { settleCheckout } from "../src/payments/checkouts";
 
 const REFUSAL = { code: "conflict", message: "That day is booked.", fields: { dates: "Booked." } };
 
@@ -55,6 +56,12 @@ describe("requests", () => {
     expect(fetch.mock.calls[0]![0].url).toBe(
       "http://dailies.test/api/v1/crew?badges[]=dbs&query=a%26b",
     );
+  });
+
+  test("a checkout that cannot be settled offline is not reported as unchanged", async () => {
+    const { client } = createFixture();
+    client.connection.setOnline(false);
+    await expect(settleCheckout(client, "checkout-id")).rejects.toThrow("no need to pay again");
   });
 
   test("a refusal rejects with its code, message and fields", async () => {

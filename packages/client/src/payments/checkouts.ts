@@ -2,13 +2,25 @@ import type { CheckoutInput } from "@dailies/api/payments";
 import type { Checkout } from "@dailies/api/types.gen";
 
 import type { Client } from "../client";
+import { ApiError, hasStatus } from "../http/api-error";
 import { readData } from "../http/read-data";
+
+const RESULT_UNKNOWN = {
+  code: "RESULT_UNKNOWN",
+  message:
+    "We can’t check your payment right now. If you entered your card, there’s no need to pay again: we’ll tell you once it has gone through.",
+};
 
 /** Requests the provider's card page. It is refused unless `expectedTotalPence` is still the total. */
 export function openCheckout({ http }: Client, body: Required<CheckoutInput>) {
   return readData(http.POST("/checkouts", { body }));
 }
 
-export function settleCheckout({ http }: Client, id: string): Promise<Checkout> {
-  return readData(http.POST("/checkouts/{id}/settle", { params: { path: { id } } }));
+/** The card may have been charged, so a failure must not say that nothing changed. */
+export async function settleCheckout({ http }: Client, id: string): Promise<Checkout> {
+  try {
+    return await readData(http.POST("/checkouts/{id}/settle", { params: { path: { id } } }));
+  } catch (error) {
+    throw hasStatus(error, 400, 401, 403, 404) ? error : new ApiError(null, RESULT_UNKNOWN);
+  }
 }

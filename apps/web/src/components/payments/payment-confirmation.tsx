@@ -18,13 +18,13 @@ import { PAYMENT_LABELS } from "@dailies/client/payments/labels";
 import { useItemisedTable } from "@dailies/client/payments/price-lines";
 
 import { Payee } from "./payee";
-import { useOpenCheckout } from "./use-open-checkout";
+import { usePayBookings } from "./use-pay-bookings";
 
 export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
   const confirmation = usePaymentConfirmation(booking);
   const price = useItemisedTable({ ...booking.pencil, price: booking });
   const addPlace = useAddPlace(booking.pencil.jobId);
-  const pay = useOpenCheckout({ bookingIds: [booking.id], expectedTotalPence: booking.totalPence });
+  const pay = usePayBookings({ bookingIds: [booking.id], expectedTotalPence: booking.totalPence });
   const notice = getPaymentNotice(booking, pay.error);
 
   return (

@@ -1,7 +1,7 @@
 import { IconAlertTriangle, IconCreditCard, IconPencilOff } from "@tabler/icons-react";
 import { Link } from "@tanstack/react-router";
 
-import { useOpenCheckout } from "@/components/payments/use-open-checkout";
+import { usePayBookings } from "@/components/payments/use-pay-bookings";
 import { Avatar } from "@/components/ui/avatar";
 import { Button, ButtonLink } from "@/components/ui/button";
 import { Card, CardList } from "@/components/ui/card";
@@ -57,7 +57,7 @@ function HoldRow({ option }: { option: HoldOption }) {
 
 export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: BookingDetail[] }) {
   const payment = useShootPayment(shoot, bookings);
-  const pay = useOpenCheckout(payment.checkoutInput);
+  const pay = usePayBookings(payment.checkoutInput);
   const notice = payment.lostNotice ?? (pay.error && getErrorMessage(pay.error));
 
   if (payment.groups.length === 0) {
