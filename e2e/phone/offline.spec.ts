@@ -1,8 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 
 import { CALL_SHEET_INPUT, createBookedShoot, sendCallSheet } from "@dailies/test/call-sheets";
-import { createCrew, createPaidBooking } from "@dailies/test/fixtures";
+import { createCrew, createPaidBooking, PRODUCTION_PHONE } from "@dailies/test/fixtures";
 import { TEST_START_TIME, type TestServer } from "@dailies/test/server";
+import { openThread, sendMessages } from "@dailies/test/threads";
 
 import { expectText } from "../support/content";
 import { pressButton } from "../support/controls";
@@ -14,13 +15,18 @@ const QUERY_CACHE_KEY = "dailies.store.query-cache";
 const NEXT_MONTH_TIME = "2027-03-01T09:00:00Z";
 
 /** Opens only Home while online, then cold-starts at `path` in the next month with no server. */
-async function restartOffline(page: Page, server: TestServer, path: string): Promise<void> {
+async function restartOffline(
+  page: Page,
+  server: TestServer,
+  path: string,
+  cachedRoutes: string[] = [],
+): Promise<void> {
   await page.clock.setSystemTime(TEST_START_TIME);
   await page.goto("/home");
   const readCache = () => page.evaluate((key) => localStorage.getItem(key) ?? "", QUERY_CACHE_KEY);
-  await expect.poll(readCache).toContain('"/calendar"');
-  await expect.poll(readCache).toContain('"/profile"');
-  await expect.poll(readCache).toContain('"/call-sheets"');
+  for (const route of ["/calendar", "/profile", ...cachedRoutes]) {
+    await expect.poll(readCache).toContain(`"${route}"`);
+  }
 
   await page.route(`${server.url}/**`, (route) => route.abort("internetdisconnected"));
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
@@ -55,15 +61,29 @@ test("the profile is readable and cannot be saved after an offline cold start", 
   await expect(getField(page, "Day rate")).toHaveValue("500");
 });
 
-test("a call sheet that was never opened is readable after an offline cold start", async ({
+test("a booking, its call sheet and its thread are readable offline without having been opened", async ({
   server,
   openAs,
 }) => {
   const scenario = await createBookedShoot(server);
-  const callSheetId = await sendCallSheet(scenario);
-  const page = await openAs(scenario.crew, "about:blank");
-  await restartOffline(page, server, `/call-sheets/${callSheetId}`);
+  const { crew, production } = scenario;
+  await sendCallSheet(scenario);
+  await sendMessages(server, production, await openThread(production, scenario), "Gate code 41");
+  const page = await openAs(crew, "about:blank");
+  await restartOffline(page, server, "/bookings", [
+    "/bookings/{id}",
+    "/call-sheets",
+    "/threads/{id}",
+    "/threads/{id}/messages",
+  ]);
+
+  await page.getByText("Northlight").click();
+  await expectText(page, PRODUCTION_PHONE);
+  await page.getByText("07:30 call").click();
   await expectText(page, CALL_SHEET_INPUT.notes);
+  await page.goBack();
+  await pressButton(page, "Message");
+  await expectText(page, "Gate code 41");
 });
 
 test("an offline sign-out revokes the session on reconnection", async ({ server, openAs }) => {

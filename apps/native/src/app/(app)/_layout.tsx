@@ -4,6 +4,7 @@ import { ScreenStack } from "@/components/navigation/screen-stack";
 import { useDevice } from "@/device/device";
 import { usePushRegistration } from "@/notifications/push-status";
 import { usePushTaps } from "@/notifications/push-taps";
+import { useOfflinePrefetch } from "@/sessions/offline-prefetch";
 import { ThreadsProvider } from "@dailies/client/threads/provider";
 
 // A deep link opens on top of the tabs, so there is a screen to go back to after a cold start.
@@ -13,6 +14,7 @@ export default function AppLayout() {
   const { keyValueStore } = useDevice();
   useCalendarSync();
   useDeviceImport();
+  useOfflinePrefetch();
   usePushRegistration();
   usePushTaps();
   return (

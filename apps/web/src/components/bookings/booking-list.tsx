@@ -13,7 +13,6 @@ import { useBookingRow, useEmptyBookingsText } from "@dailies/client/bookings/li
 import { type BookingPeriod, getBookingsQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
-import { useToday } from "@dailies/client/time/hooks";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 
 function BookingRow({ booking }: { booking: Booking }) {
@@ -44,7 +43,7 @@ function BookingRow({ booking }: { booking: Booking }) {
 }
 
 export function BookingList({ period }: { period: BookingPeriod }) {
-  const list = usePagedList(getBookingsQuery(useClient(), period, useToday()));
+  const list = usePagedList(getBookingsQuery(useClient(), period));
   const { actionLabel, ...emptyText } = useEmptyBookingsText(period);
   const action = actionLabel && (
     <ButtonLink to="/home" variant="primary">

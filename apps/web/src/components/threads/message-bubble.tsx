@@ -14,6 +14,7 @@ export function MessageBubble({ row }: { row: MessageRow }) {
       {row.dayLabel && <p className="eyebrow text-muted my-2 self-center">{row.dayLabel}</p>}
       <span className="sr-only">{row.senderName}:</span>
       <p
+        dir="auto"
         className={cn(
           "max-w-[min(85%,32rem)] rounded-2xl border border-transparent px-3.5 py-2 text-[0.9375rem] whitespace-pre-wrap",
           isOwnSide ? "bg-primary-tint rounded-br-md" : "bg-raised rounded-bl-md",

@@ -7,7 +7,6 @@ import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { BOOKING_PERIODS } from "@dailies/client/bookings/list";
 import { type BookingPeriod, getBookingsQuery } from "@dailies/client/bookings/queries";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
-import { toLondonDate } from "@dailies/rules/london-time";
 
 export const Route = createFileRoute("/_app/bookings/")({
   validateSearch: (search): { period?: BookingPeriod } => ({
@@ -15,8 +14,7 @@ export const Route = createFileRoute("/_app/bookings/")({
   }),
   loaderDeps: ({ search: { period = "upcoming" } }) => ({ period }),
   loader: ({ context: { client }, deps }) => {
-    const today = toLondonDate(client.clock.now());
-    void client.queryClient.prefetchInfiniteQuery(getBookingsQuery(client, deps.period, today));
+    void client.queryClient.prefetchInfiniteQuery(getBookingsQuery(client, deps.period));
   },
   component: BookingsPage,
 });

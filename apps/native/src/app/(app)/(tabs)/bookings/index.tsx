@@ -13,11 +13,10 @@ import { type BookingPeriod, getBookingsQuery } from "@dailies/client/bookings/q
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
-import { useToday } from "@dailies/client/time/hooks";
 
 export default function BookingsScreen() {
   const [period, setPeriod] = useState<BookingPeriod>("upcoming");
-  const list = usePagedList(getBookingsQuery(useClient(), period, useToday()));
+  const list = usePagedList(getBookingsQuery(useClient(), period));
   const { actionLabel, ...emptyText } = useEmptyBookingsText(period);
   const action = actionLabel ? (
     <Button label={actionLabel} role="link" size="small" onPress={() => router.navigate("/home")} />
