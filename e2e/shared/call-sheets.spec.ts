@@ -47,4 +47,8 @@ test("crew confirm a call sheet, and are asked again when it changes", async ({
   await followLink(crewPage, "View PDF");
   await expect(crewPage.locator("canvas, iframe, embed, object").first()).toBeVisible();
   await checkScreen(crewPage, "call-sheet-pdf");
+
+  await pressButton(crewPage, "Back");
+  await followLink(crewPage, "View booking");
+  await expectText(crewPage, "See your call sheet");
 });

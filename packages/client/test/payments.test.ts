@@ -34,7 +34,7 @@ describe("price tables", () => {
       groups: [
         [
           { label: "40 days × £333.35", pence: 13_334_00 },
-          { label: "Focus kit × 40", pence: 3_000_00 },
+          { label: "Focus kit, 40 days", pence: 3_000_00 },
           { label: "VAT (20%)", pence: 3_266_80 },
         ],
       ],

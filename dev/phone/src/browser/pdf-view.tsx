@@ -27,11 +27,12 @@ async function drawPages(serverUrl: string, bytes: Uint8Array): Promise<HTMLCanv
 
 export function PdfView({ fileName, bytes, onError }: PdfViewProps) {
   const { serverUrl } = useDevice();
-  const containerRef = useRef<HTMLElement>(null);
+  const pagesRef = useRef<HTMLElement>(null);
   useEffect(() => {
     drawPages(serverUrl, bytes)
-      .then((canvases) => containerRef.current?.replaceChildren(...canvases))
+      .then((canvases) => pagesRef.current?.replaceChildren(...canvases))
       .catch(onError);
   }, [serverUrl, bytes, onError]);
-  return <section ref={containerRef} aria-label={fileName} className="overflow-y-auto" />;
+  // oxlint-disable-next-line jsx-a11y/no-noninteractive-tabindex -- Keyboard users scroll it.
+  return <section tabIndex={0} ref={pagesRef} aria-label={fileName} className="overflow-y-auto" />;
 }

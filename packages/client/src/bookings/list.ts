@@ -5,6 +5,7 @@ import { calculatePayeePence } from "@dailies/rules/pricing";
 
 import { useCounterpart, useIsCrew } from "../pencils/parties";
 import { useToday } from "../time/hooks";
+import { useJobsLinkLabel } from "./jobs-link";
 import type { BookingPeriod } from "./queries";
 
 export const BOOKING_PERIODS: readonly { value: BookingPeriod; label: string }[] = [
@@ -15,6 +16,7 @@ export const BOOKING_PERIODS: readonly { value: BookingPeriod; label: string }[]
 export function useEmptyBookingsText(period: BookingPeriod) {
   const title = `No ${period} bookings`;
   const isCrew = useIsCrew();
+  const actionLabel = useJobsLinkLabel();
   if (period === "past") {
     return { title, description: "A booking moves here after its last day.", actionLabel: null };
   }
@@ -22,12 +24,12 @@ export function useEmptyBookingsText(period: BookingPeriod) {
     ? {
         title,
         description: "You’re booked when a production pays for a hold you’ve accepted.",
-        actionLabel: "Find work",
+        actionLabel,
       }
     : {
         title,
         description: "Pencil someone for a job, and pay once they accept the hold.",
-        actionLabel: "Go to your jobs",
+        actionLabel,
       };
 }
 

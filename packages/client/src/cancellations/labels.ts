@@ -7,7 +7,7 @@ export const CANCELLATION_LABELS = {
 };
 
 export const CANCELLATION_PROMPT =
-  "Plans changed? Dailies staff can cancel and refund this booking.";
+  "Plans changed, or the work didn’t happen? Dailies staff can cancel and refund this booking.";
 
 export const ANSWER_TEXT = {
   title: "Answer the request",

@@ -3,6 +3,7 @@ import { formatFullDate } from "@dailies/rules/date-format";
 import { formatTaxYear, INVOICE_KIND_LABELS, INVOICE_STATUS_LABELS } from "@dailies/rules/invoices";
 import { formatMoney } from "@dailies/rules/money";
 
+import { useJobsLinkLabel } from "../bookings/jobs-link";
 import type { DownloadedFile } from "../http/read-file";
 import { useIsCrew } from "../pencils/parties";
 
@@ -12,7 +13,6 @@ export const INVOICE_LABELS = {
   exportCsv: "Export CSV",
   firstDate: "First date",
   lastDate: "Last date",
-  goToJobs: "Go to jobs",
   viewAll: "View invoices",
 };
 
@@ -25,6 +25,7 @@ export const EARNINGS_TEXT = {
 export function useEmptyInvoicesText() {
   return {
     title: "No invoices yet",
+    actionLabel: useJobsLinkLabel(),
     description: useIsCrew()
       ? "When a production pays you, Dailies writes your invoice and files it here."
       : "Each booking that you pay for comes with the crew member’s invoice and ours.",

@@ -49,7 +49,7 @@ function buildDaysLine(dayCount: number, dayRatePence: number, noun = "day"): Pr
 
 function listKitLines({ kit, dates }: PencilTerms): PriceLine[] {
   return kit.map(({ name, dailyHirePence }) => ({
-    label: `${name} × ${dates.length}`,
+    label: `${name}, ${formatCount(dates.length, "day")}`,
     pence: dailyHirePence * dates.length,
   }));
 }

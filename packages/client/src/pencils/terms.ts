@@ -9,10 +9,17 @@ import { toDatesDetail } from "../jobs/details";
 import { ROLE_LABELS } from "../roles/labels";
 
 /** Returns labelled values. A value has one line for each run of dates or item of kit. */
-export function listPencilTerms({ dates, job, dayRatePence, kit }: Pencil, today: IsoDate) {
+export function listPencilTerms(
+  { dates, job, dayRatePence, kit }: Pencil,
+  today: IsoDate,
+  { hasCallSheet = false } = {},
+) {
   return [
     toDatesDetail(dates, today),
-    { label: "Call time", value: job.callTime ?? "To be confirmed" },
+    {
+      label: "Call time",
+      value: hasCallSheet ? "See your call sheet" : (job.callTime ?? "To be confirmed"),
+    },
     { label: "Location", value: `${job.town}, ${job.postcode}` },
     { label: ROLE_LABELS.grade, value: getGradeName(job.grade) },
     { label: ROLE_LABELS.dayRate, value: formatRate(dayRatePence) },

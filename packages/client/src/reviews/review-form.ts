@@ -31,6 +31,6 @@ export function useReviewForm(bookingId: string, onSuccess: (message: string) =>
   return {
     form,
     starsHint: STAR_HINTS[form.values.stars],
-    textHint: `Optional. ${formatInteger(form.values.text.length)} of ${formatInteger(LIMITS.reviewLength)} characters.`,
+    textHint: `${formatInteger(form.values.text.length)} of ${formatInteger(LIMITS.reviewLength)} characters.`,
   };
 }

@@ -5,6 +5,8 @@ import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { HistoryEvent } from "@dailies/api/types.gen";
+import { useAccount } from "@dailies/client/accounts/queries";
+import { listVisibleEvents } from "@dailies/client/history/events";
 import { formatEventCaption, HISTORY_TITLE } from "@dailies/client/history/labels";
 import { useNow } from "@dailies/client/time/hooks";
 
@@ -25,11 +27,12 @@ function HistoryRow({ event, isLatest }: { event: HistoryEvent; isLatest: boolea
 }
 
 export function HistorySection({ events }: { events: HistoryEvent[] }) {
+  const visibleEvents = listVisibleEvents(events, useAccount());
   return (
     <Section title={HISTORY_TITLE}>
       <Card className="gap-0">
-        {events.map((event, index) => (
-          <HistoryRow key={event.id} event={event} isLatest={index === events.length - 1} />
+        {visibleEvents.map((event, index) => (
+          <HistoryRow key={event.id} event={event} isLatest={index === visibleEvents.length - 1} />
         ))}
       </Card>
     </Section>

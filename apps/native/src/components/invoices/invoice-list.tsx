@@ -15,14 +15,9 @@ import { InvoiceRow } from "./invoice-row";
 
 export function InvoiceList({ children, ...screen }: ScreenProps) {
   const list = usePagedList(getInvoicesQuery(useClient()));
-  const emptyText = useEmptyInvoicesText();
-  const action = (
-    <Button
-      label={INVOICE_LABELS.goToJobs}
-      role="link"
-      size="small"
-      onPress={() => router.navigate("/home")}
-    />
+  const { actionLabel, ...emptyText } = useEmptyInvoicesText();
+  const action = actionLabel !== null && (
+    <Button label={actionLabel} role="link" size="small" onPress={() => router.navigate("/home")} />
   );
   return (
     <ListScreen

@@ -25,7 +25,13 @@ export function ReviewForm({
       </form.Field>
       <form.Field name="text">
         {(field) => (
-          <TextField field={field} label={REVIEW_LABELS.text} hint={textHint} multiline />
+          <TextField
+            field={field}
+            label={REVIEW_LABELS.text}
+            hint={textHint}
+            isOptional
+            multiline
+          />
         )}
       </form.Field>
       <Note icon={IconEye}>{REVIEW_TERMS}</Note>

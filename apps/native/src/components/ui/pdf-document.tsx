@@ -7,12 +7,17 @@ import type { DownloadedFile } from "@dailies/client/http/read-file";
 
 import { Button } from "./button";
 import { RetryRow } from "./retry-row";
+import { Skeleton } from "./skeleton";
 
 export function PdfDocument({ file }: { file: DownloadedFile }) {
   const { PdfView } = useDevice();
   const [error, setError] = useState<object | null>(null);
   if (error) return <RetryRow error={error} onRetry={() => setError(null)} />;
   return <PdfView fileName={file.fileName} bytes={file.bytes} onError={setError} />;
+}
+
+export function PdfSkeleton() {
+  return <Skeleton className="aspect-[210/297] w-full" />;
 }
 
 /** Disabled until `file` has loaded. */

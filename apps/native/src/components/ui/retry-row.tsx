@@ -8,8 +8,8 @@ import { Text } from "./text";
 export function RetryRow({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const canRetry = !hasStatus(error, 403, 404);
   return (
-    <Card className="flex-row items-center">
-      <Text role="alert" className="flex-1 text-sm">
+    <Card className="flex-row flex-wrap items-center">
+      <Text role="alert" className="shrink grow text-sm">
         {getErrorMessage(error)}
       </Text>
       {canRetry && (

@@ -32,6 +32,8 @@ export function Screen({
     <ScreenFrame topBar={topBar} footer={footer} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
         ref={scrollRef}
+        // A hardware keyboard can then scroll a screen that has no control in it.
+        tabIndex={0}
         bottomOffset={(footer ? footerHeight : 0) + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

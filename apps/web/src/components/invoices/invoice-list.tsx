@@ -4,7 +4,7 @@ import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { useClient } from "@dailies/client/context";
-import { INVOICE_LABELS, useEmptyInvoicesText } from "@dailies/client/invoices/labels";
+import { useEmptyInvoicesText } from "@dailies/client/invoices/labels";
 import { getInvoicesQuery } from "@dailies/client/invoices/queries";
 import { usePagedList } from "@dailies/client/paging";
 
@@ -13,8 +13,12 @@ import { InvoiceRows } from "./invoice-rows";
 
 export function InvoiceList() {
   const list = usePagedList(getInvoicesQuery(useClient()));
-  const emptyText = useEmptyInvoicesText();
-  const action = <ButtonLink to="/home">{INVOICE_LABELS.goToJobs}</ButtonLink>;
+  const { actionLabel, ...emptyText } = useEmptyInvoicesText();
+  const action = actionLabel && (
+    <ButtonLink to="/home" variant="primary">
+      {actionLabel}
+    </ButtonLink>
+  );
   return (
     <PagedList
       list={list}

@@ -5,8 +5,8 @@ import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { listPencilTerms } from "@dailies/client/pencils/terms";
 import { useToday } from "@dailies/client/time/hooks";
 
-export function TermsSection({ pencil }: { pencil: Pencil }) {
-  const terms = listPencilTerms(pencil, useToday());
+export function TermsSection({ pencil, hasCallSheet }: { pencil: Pencil; hasCallSheet?: boolean }) {
+  const terms = listPencilTerms(pencil, useToday(), { hasCallSheet });
   return (
     <DetailSection title={PENCIL_LABELS.terms}>
       <Card>

@@ -50,7 +50,9 @@ export function ReviewForm({ bookingId }: { bookingId: string }) {
           {(field) => <StarsField field={field} label={REVIEW_LABELS.stars} hint={starsHint} />}
         </form.Field>
         <form.Field name="text">
-          {(field) => <TextareaField field={field} label={REVIEW_LABELS.text} hint={textHint} />}
+          {(field) => (
+            <TextareaField field={field} label={REVIEW_LABELS.text} hint={textHint} isOptional />
+          )}
         </form.Field>
         <p className="text-muted text-[0.8125rem]">{REVIEW_TERMS}</p>
         <FormError form={form} />

@@ -54,7 +54,11 @@ function ThreadRow({ thread }: { thread: Thread }) {
 export function ThreadList() {
   const list = usePagedList(getThreadsQuery(useClient()));
   const { link, ...emptyText } = useEmptyInboxText();
-  const action = <ButtonLink to={link.path}>{link.label}</ButtonLink>;
+  const action = (
+    <ButtonLink to={link.path} variant="primary">
+      {link.label}
+    </ButtonLink>
+  );
   return (
     <PagedList
       list={list}

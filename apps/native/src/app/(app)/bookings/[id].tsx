@@ -17,6 +17,7 @@ import type { BookingDetail } from "@dailies/api/types.gen";
 import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useBookingPriceTable } from "@dailies/client/bookings/price";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
+import { useBookingSections } from "@dailies/client/bookings/sections";
 import { useClient } from "@dailies/client/context";
 import { useToday } from "@dailies/client/time/hooks";
 import { summariseDates } from "@dailies/rules/date-format";
@@ -24,16 +25,18 @@ import { summariseDates } from "@dailies/rules/date-format";
 function BookingSections({ booking }: { booking: BookingDetail }) {
   const dates = summariseDates(booking.pencil.dates, useToday());
   const priceTable = useBookingPriceTable(booking);
+  const { hasCallSheet, showsReviewsFirst } = useBookingSections(booking);
   return (
     <Screen eyebrow={BOOKING_LABELS.booking} title={booking.pencil.job.title} subtitle={dates}>
       <BookingSummary booking={booking} />
       <CancellationCard booking={booking} />
+      {showsReviewsFirst && <BookingReviews booking={booking} />}
       <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
       <UpcomingCallSheets bookingId={booking.id} />
-      <TermsSection pencil={booking.pencil} />
+      <TermsSection pencil={booking.pencil} hasCallSheet={hasCallSheet} />
       {booking.paidAt !== null && <PriceSection table={priceTable} />}
       <InvoicesSection invoices={booking.invoices} />
-      <BookingReviews booking={booking} />
+      {!showsReviewsFirst && <BookingReviews booking={booking} />}
       <CancellationPrompt booking={booking} />
       <HistorySection events={booking.history} />
     </Screen>

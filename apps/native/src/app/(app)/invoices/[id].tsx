@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { PdfDocument, SharePdfButton } from "@/components/ui/pdf-document";
+import { PdfDocument, PdfSkeleton, SharePdfButton } from "@/components/ui/pdf-document";
 import { QueryBoundary, QueryScreen } from "@/components/ui/query-boundary";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -38,7 +38,7 @@ function InvoiceViewer({ invoice, pdfQuery }: InvoiceViewerProps) {
     <ScreenFrame footer={footer}>
       <View className="flex-1 gap-4 px-5">
         <ScreenHeader eyebrow={reference} title={amount} subtitle={`${name} · ${status}`} />
-        <QueryBoundary query={pdfQuery}>
+        <QueryBoundary query={pdfQuery} skeleton={<PdfSkeleton />}>
           {(bytes) => <PdfDocument file={toInvoiceFile(invoice, bytes)} />}
         </QueryBoundary>
       </View>

@@ -16,6 +16,7 @@ import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { loadRole } from "@/lib/session-hint";
 import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
+import { useBookingSections } from "@dailies/client/bookings/sections";
 import { getCrewCallSheetsQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 
@@ -32,6 +33,7 @@ export const Route = createFileRoute("/_app/bookings/$id")({
 function BookingPage() {
   const { id } = Route.useParams();
   const { data: booking } = useSuspenseQuery(getBookingQuery(useClient(), id));
+  const { hasCallSheet, showsReviewsFirst } = useBookingSections(booking);
   return (
     <>
       <PencilHeader pencil={booking.pencil} eyebrow={BOOKING_LABELS.booking} />
@@ -40,14 +42,15 @@ function BookingPage() {
           <>
             <BookingSummary booking={booking} />
             <CancellationCard booking={booking} />
-            <BookingReviews booking={booking} />
+            {showsReviewsFirst && <BookingReviews booking={booking} />}
           </>
         }
       >
         <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
         <UpcomingCallSheets bookingId={booking.id} />
-        <TermsSection pencil={booking.pencil} />
+        <TermsSection pencil={booking.pencil} hasCallSheet={hasCallSheet} />
         <InvoicesSection invoices={booking.invoices} />
+        {!showsReviewsFirst && <BookingReviews booking={booking} />}
         <CancellationPrompt booking={booking} />
         <HistorySection events={booking.history} />
       </DetailLayout>

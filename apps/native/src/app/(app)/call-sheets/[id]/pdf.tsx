@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 
-import { PdfDocument, SharePdfButton } from "@/components/ui/pdf-document";
+import { PdfDocument, PdfSkeleton, SharePdfButton } from "@/components/ui/pdf-document";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -18,7 +18,9 @@ export default function CallSheetPdfScreen() {
     <ScreenFrame footer={<SharePdfButton file={query.data} />}>
       <View className="flex-1 gap-4 px-5">
         <ScreenHeader eyebrow="PDF" title={CALL_SHEET_LABELS.callSheet} />
-        <QueryBoundary query={query}>{(file) => <PdfDocument file={file} />}</QueryBoundary>
+        <QueryBoundary query={query} skeleton={<PdfSkeleton />}>
+          {(file) => <PdfDocument file={file} />}
+        </QueryBoundary>
       </View>
     </ScreenFrame>
   );

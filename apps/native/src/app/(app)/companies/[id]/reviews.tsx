@@ -28,7 +28,9 @@ export default function CompanyReviewsScreen() {
           renderItem={(review) => <ReviewItem review={review} />}
           empty={<EmptyState icon={IconStar} {...EMPTY_REVIEW_TEXTS.received} />}
         >
-          <Rating average={company.ratingAvg} count={company.ratingCount} />
+          {company.ratingCount > 0 && (
+            <Rating average={company.ratingAvg} count={company.ratingCount} />
+          )}
         </ListScreen>
       )}
     </QueryScreen>

@@ -28,7 +28,9 @@ function CompanyReviewsPage() {
   return (
     <div className="mx-auto max-w-3xl">
       <PageHeader eyebrow={REVIEW_LABELS.byCrew} title={company.name}>
-        <Rating average={company.ratingAvg} count={company.ratingCount} />
+        {company.ratingCount > 0 && (
+          <Rating average={company.ratingAvg} count={company.ratingCount} />
+        )}
       </PageHeader>
       <PagedList
         list={list}
