@@ -53,11 +53,11 @@ export const RATE_LIMITS = {
     window: "hour",
     procedures: ["cancellations.request"],
   },
-  invoiceFiles: {
-    label: "invoice downloads",
+  documentDownloads: {
+    label: "invoice and call sheet downloads",
     max: 300,
     window: "minute",
-    procedures: ["invoices.getPdf", "invoices.exportCsv"],
+    procedures: ["invoices.getPdf", "invoices.exportCsv", "callSheets.getPdf"],
   },
   messages: { label: "messages", max: 120, window: "minute" },
   uploads: {
