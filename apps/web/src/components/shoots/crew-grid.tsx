@@ -1,60 +1,30 @@
-import { cn } from "@/lib/cn";
+import { useDeferredValue } from "react";
+
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
-import { formatRoleTerms } from "@dailies/client/shoots/grid-labels";
-import { getGradeName } from "@dailies/rules/roles";
 
 import { GridFoot, GridHead } from "./grid-frame";
-import { CrewLineCells, OpenLineCells } from "./grid-lines";
 import { GridTable } from "./grid-table";
+import { RoleRows } from "./role-rows";
 
-interface RoleRowsProps {
-  row: GridRow;
-  crewing: Crewing;
-  isSelected: boolean;
-  onSelect: () => void;
+/** About the number of lines that a screen shows below the shoot's summary. */
+const FIRST_PAINT_LINE_COUNT = 14;
+const LINE_HEIGHT_PX = 48;
+
+function countLines(rows: readonly GridRow[]): number {
+  return rows.reduce((sum, row) => sum + row.lines.length + (row.openCounts.size > 0 ? 1 : 0), 0);
 }
 
-function RoleRows({ row, crewing, isSelected, onSelect }: RoleRowsProps) {
-  const { role, lines } = row;
-  const hasOpenLine = row.openCounts.size > 0;
-  const heading = (
-    <th
-      scope="rowgroup"
-      rowSpan={lines.length + (hasOpenLine ? 1 : 0)}
-      className={cn(
-        "sticky left-0 z-2 bg-inherit p-0 align-top",
-        isSelected && "shadow-[inset_3px_0_var(--color-primary)]",
-      )}
-    >
-      <button
-        type="button"
-        aria-pressed={isSelected}
-        className="hover:text-primary aria-pressed:text-primary block w-full py-1.5 pr-2 pl-4 text-left -outline-offset-2"
-        onClick={onSelect}
-      >
-        <span className="block font-semibold">{getGradeName(role.grade)}</span>{" "}
-        <span className="text-muted block text-xs font-normal">{formatRoleTerms(role)}</span>
-      </button>
-    </th>
-  );
-  return (
-    <tbody className={cn("border-t", isSelected ? "bg-raised" : "bg-card")}>
-      {lines.map((line, index) => (
-        <tr key={line.key} className="bg-inherit">
-          {index === 0 && heading}
-          <CrewLineCells line={line} row={row} crewing={crewing} />
-        </tr>
-      ))}
-      {hasOpenLine && (
-        <tr className="relative bg-inherit">
-          {" "}
-          {lines.length === 0 && heading}
-          <OpenLineCells row={row} crewing={crewing} onSelect={onSelect} />
-        </tr>
-      )}
-    </tbody>
-  );
+/**
+ * Returns the first screenful of `rows` on mount, and all of them in the deferred render after it.
+ * `spacerHeight` stands for the omitted rows, so that a scroll position can be restored.
+ */
+function useMountedRows(rows: GridRow[]) {
+  const hasPainted = useDeferredValue(true, false);
+  const mountedRows = hasPainted
+    ? rows
+    : rows.filter((_, index) => countLines(rows.slice(0, index)) < FIRST_PAINT_LINE_COUNT);
+  return { mountedRows, spacerHeight: countLines(rows.slice(mountedRows.length)) * LINE_HEIGHT_PX };
 }
 
 interface CrewGridProps {
@@ -65,11 +35,15 @@ interface CrewGridProps {
 
 export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps) {
   const { grid } = crewing;
+  const { mountedRows, spacerHeight } = useMountedRows(grid.rows);
   return (
-    <div className="@container relative isolate overflow-x-auto">
+    <div
+      className="@container relative isolate overflow-x-auto"
+      style={{ paddingBottom: spacerHeight }}
+    >
       <GridTable dates={grid.dates}>
         <GridHead crewing={crewing} />
-        {grid.rows.map((row) => (
+        {mountedRows.map((row) => (
           <RoleRows
             key={row.role.id}
             row={row}
@@ -78,7 +52,7 @@ export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps
             onSelect={() => onSelectRole(row.role.id)}
           />
         ))}
-        <GridFoot grid={grid} />
+        {spacerHeight === 0 && <GridFoot grid={grid} />}
       </GridTable>
     </div>
   );
