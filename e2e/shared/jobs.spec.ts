@@ -8,6 +8,7 @@ import {
   requireSuccess,
 } from "@dailies/test/fixtures";
 
+import { expectText } from "../support/content";
 import { chooseOption, pressButton } from "../support/controls";
 import { fillFields, pickDate } from "../support/forms";
 import { checkScreen } from "../support/screens";
@@ -89,7 +90,7 @@ test("a job below the minimum stays a draft until its rate is raised", async ({
   await page.getByText("Review and publish").click();
   await fillFields(page, { "Day rate": "300" });
   await pressButton(page, "Publish");
-  await expect(page.getByText("Job published")).toBeVisible();
+  await expectText(page, "Job published");
   expect(await requireSuccess(production.get(`/jobs/${job.id}`))).toMatchObject({
     status: "open",
     dayRatePence: 300_00,

@@ -29,8 +29,9 @@ function buildCard(userId: string, bookedDate?: string): CrewCard {
     state: date === bookedDate ? "booked" : "free",
     pencilCount: 0,
   }));
+  const kit: CrewCard["kit"] = [];
   // Choosing reads only these properties.
-  return { userId, grade: JOB.grade, availability } as CrewCard;
+  return { userId, grade: JOB.grade, availability, kit } as CrewCard;
 }
 
 function buildHold(id: string, overrides: Partial<Pencil> = {}) {

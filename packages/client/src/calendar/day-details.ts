@@ -8,7 +8,8 @@ import { listDiaryNotes } from "../diary/notes";
 import { getDiaryQuery } from "../diary/queries";
 import { useDateLimits } from "../forms/date-limits";
 import { useNow } from "../time/hooks";
-import { buildDeclineConfirmation, type CalendarAction } from "./actions";
+import type { CalendarAction } from "./actions";
+import { buildDeclineConfirmation } from "./decline-pencils";
 import { listDayEntries, listDayPencils } from "./entries";
 
 function getDayAction(

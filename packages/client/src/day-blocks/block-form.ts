@@ -7,7 +7,7 @@ import { listBlockDates } from "@dailies/rules/day-blocks";
 import { LIMITS } from "@dailies/rules/limits";
 import { formatCount } from "@dailies/rules/text";
 
-import { formatPencilHolders, listOpenPencilsOn } from "../calendar/actions";
+import { formatPencilHolders, listOpenPencilsOn } from "../calendar/decline-pencils";
 import { getRollingCalendarQuery } from "../calendar/queries";
 import { useClient } from "../context";
 import type { FormField } from "../forms/field";

@@ -4,11 +4,8 @@ import { getDateBounds, type IsoDate } from "@dailies/rules/dates";
 import { formatWeekdays } from "@dailies/rules/day-blocks";
 import { toLondonDate } from "@dailies/rules/london-time";
 
-import {
-  buildDeclineConfirmation,
-  type CalendarAction,
-  listOpenPencilsOn,
-} from "../calendar/actions";
+import type { CalendarAction } from "../calendar/actions";
+import { buildDeclineConfirmation, listOpenPencilsOn } from "../calendar/decline-pencils";
 import type { Client } from "../client";
 
 /** A block, an outside pencil or an outside calendar's days, as a row that only its owner sees. */

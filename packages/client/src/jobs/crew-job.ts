@@ -2,7 +2,7 @@ import type { Job } from "@dailies/api/types.gen";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
 import { findApplicationNotice } from "../applications/labels";
-import { isApplicationPending } from "../applications/mutations";
+import { isApplicationPending } from "../applications/pending";
 import { useClient } from "../context";
 import { usePagedList } from "../paging";
 import { getPencilsQuery } from "../pencils/queries";

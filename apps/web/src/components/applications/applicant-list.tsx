@@ -15,10 +15,8 @@ import {
   getDeclineConfirmation,
   NO_APPLICANTS,
 } from "@dailies/client/applications/labels";
-import {
-  isApplicationPending,
-  useDeclineApplication,
-} from "@dailies/client/applications/mutations";
+import { useDeclineApplication } from "@dailies/client/applications/mutations";
+import { isApplicationPending } from "@dailies/client/applications/pending";
 import { getApplicantsQuery } from "@dailies/client/applications/queries";
 import { getApplicationTag } from "@dailies/client/applications/tags";
 import { useClient } from "@dailies/client/context";
