@@ -31,7 +31,7 @@ const ROW_NAMES_BY_LIMIT = {
   messages: ["message:send"],
   uploads: ["badges.upload", "cvs.savePhoto", "rateMinimums.preview"],
   cancellations: ["cancellations.request"],
-  documentDownloads: ["invoices.getPdf", "invoices.exportCsv"],
+  documentDownloads: ["invoices.getPdf", "invoices.exportCsv", "callSheets.getPdf"],
 };
 type LimitName = keyof typeof ROW_NAMES_BY_LIMIT;
 

@@ -109,7 +109,7 @@ describe("procedure limits", () => {
     ["post", "/jobs", RATE_LIMITS.jobs],
     ["post", "/pencils", RATE_LIMITS.pencils],
     ["get", "/crew", RATE_LIMITS.searches],
-    ["get", "/invoices/export", RATE_LIMITS.invoiceFiles],
+    ["get", "/invoices/export", RATE_LIMITS.documentDownloads],
     ["post", "/bookings/1/cancellation", RATE_LIMITS.cancellations],
   ] as const)("%s %s is limited per user", async (method, path, limit) => {
     const [limitedUser, otherUser] = [await server.signIn(), await server.signIn()];
