@@ -19,7 +19,14 @@
       content="See who’s free, pencil them and pay by card. Free for crew, who keep their full rate."
     />
     <meta property="og:image" content="/link-preview.png" />
+    <meta property="og:image:width" content="1200" />
+    <meta property="og:image:height" content="630" />
+    <meta
+      property="og:image:alt"
+      content="Suggested crew for a job, with who is free on each day"
+    />
     <meta name="twitter:card" content="summary_large_image" />
+    <link rel="icon" href="/apple-touch-icon.png" sizes="180x180" />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
   </head>

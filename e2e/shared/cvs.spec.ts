@@ -23,8 +23,9 @@ test("crew fill in their CV and preview it as productions see it", async ({ serv
   });
   const { production, booking } = await createEndedBooking(server, { crew });
   await createReview(production, booking, { text: "Sharp on every take." });
-  const page = await openAs(crew, "/profile/cv");
+  const page = await openAs(crew, "/home");
 
+  await followLink(page, "Start your CV");
   await choosePhoto(page, await createPhoto());
   await expectText(page, "Remove photo");
   await fillFields(page, { Bio: "Ten years on drama. Call 07700 900123" });

@@ -25,6 +25,7 @@ test("crew download their data, then delete their account", async ({
   await pressButton(page, "Delete my account");
   await pressButton(page.getByRole("alertdialog"), "Delete for good");
   await expect(page).toHaveURL(({ pathname }) => pathname === "/");
+  await expectText(page, "Your account has been deleted.");
 
   const productionPage = await openAs(production, `/pencils/${pencil.id}`);
   await expectText(productionPage, "Deleted account");

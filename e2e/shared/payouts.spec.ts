@@ -26,3 +26,16 @@ test("crew are prompted from a pencil and finish payout setup", async ({
   await expectText(page, "You’re ready to be paid");
   expect((await crew.get("/payouts")).body.payoutsEnabled).toBe(true);
 });
+
+test("crew whose payouts are ready can reopen the provider's page", async ({
+  server,
+  surface,
+  openAs,
+}) => {
+  const page = await openAs(await createCrew(server), "/payouts");
+
+  await pressButton(page, "Change bank details");
+  await submitOnboarding(page, surface);
+
+  await expectText(page, "You’re ready to be paid");
+});

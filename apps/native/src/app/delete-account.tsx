@@ -12,6 +12,7 @@ import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { useDevice } from "@/device/device";
 import { useSession } from "@/sessions/session";
 import type { DeletionPreview } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
@@ -28,7 +29,12 @@ import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 function DeletionDetails({ preview }: { preview: DeletionPreview }) {
   const effects = listDeletionEffects(useAccount(), preview);
-  const deletion = useDeleteAccount(useSession().end);
+  const { toasts } = useDevice();
+  const session = useSession();
+  const deletion = useDeleteAccount(async () => {
+    await session.end();
+    toasts.showSuccess(DELETION_LABELS.done);
+  });
   const { blocker } = preview;
   return (
     <Screen
@@ -57,6 +63,7 @@ function DeletionDetails({ preview }: { preview: DeletionPreview }) {
           />
         </Card>
       )}
+      <DownloadDataButton />
       {effects.map(({ title, isErased, lines }) => (
         <Section key={title} title={title}>
           <Card>
@@ -68,7 +75,6 @@ function DeletionDetails({ preview }: { preview: DeletionPreview }) {
           </Card>
         </Section>
       ))}
-      <DownloadDataButton />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import IconCalendarCheck from "@tabler/icons-react-native/IconCalendarCheck";
 import IconClock from "@tabler/icons-react-native/IconClock";
 import IconCoinPound from "@tabler/icons-react-native/IconCoinPound";
+import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { ScrollView, View } from "react-native";
@@ -8,6 +9,7 @@ import { ScrollView, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { DayLegend } from "@/components/ui/day-legend";
 import { DayTile } from "@/components/ui/day-tile";
+import { Icon } from "@/components/ui/icon";
 import { Note } from "@/components/ui/note";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { Text } from "@/components/ui/text";
@@ -39,9 +41,12 @@ export default function WelcomeScreen() {
   return (
     <ScreenFrame
       topBar={
-        <Text variant="heading" className="px-5 pt-5 text-3xl">
-          {COMMON_LABELS.appName}
-        </Text>
+        <View className="flex-row items-center gap-2 px-5 pt-5">
+          <Icon icon={IconPencil} color="primary" size={28} />
+          <Text variant="heading" className="text-3xl">
+            {COMMON_LABELS.appName}
+          </Text>
+        </View>
       }
       footer={
         <>

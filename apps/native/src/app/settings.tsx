@@ -10,12 +10,15 @@ import { CalendarSyncSection } from "@/components/calendar/calendar-sync-section
 import { LinkRow } from "@/components/ui/link-row";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
+import { canEditDetails } from "@dailies/client/accounts/permissions";
+import { useAccount } from "@dailies/client/accounts/queries";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export default function SettingsScreen() {
+  const account = useAccount();
   return (
     <Screen title={SCREEN_TITLES.settings}>
-      <ContactSection />
+      {canEditDetails(account) && <ContactSection />}
       <AlertsSection />
       <CalendarSyncSection />
       <PrivacySection />

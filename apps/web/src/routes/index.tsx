@@ -7,9 +7,14 @@ import { LandingFooter } from "@/components/landing/landing-footer";
 import { LandingNavigation } from "@/components/landing/landing-navigation";
 import { ProductionOffer } from "@/components/landing/production-offer";
 import { PageLayout } from "@/components/shell/page-layout";
+import { Notice } from "@/components/ui/notice";
 import { hasSessionHint } from "@/lib/session-hint";
+import { DELETION_LABELS } from "@dailies/client/deletions/labels";
 
 export const Route = createFileRoute("/")({
+  validateSearch: (search): { isAccountDeleted?: true } => ({
+    isAccountDeleted: search.isAccountDeleted === true || undefined,
+  }),
   beforeLoad: () => {
     if (hasSessionHint()) throw redirect({ to: "/home" });
   },
@@ -18,8 +23,10 @@ export const Route = createFileRoute("/")({
 });
 
 function LandingPage() {
+  const { isAccountDeleted } = Route.useSearch();
   return (
     <PageLayout header={<LandingNavigation />} footer={<LandingFooter />}>
+      {isAccountDeleted && <Notice tone="free">{DELETION_LABELS.done}</Notice>}
       <div className="space-y-24 sm:space-y-32">
         <Hero />
         <ProductionOffer />

@@ -7,3 +7,7 @@ export function canEditCompany(account: Account, company: Company): boolean {
 export function canManageBlocks({ isSetupComplete, isSuspended }: Account): boolean {
   return isSetupComplete && !isSuspended;
 }
+
+export function canEditDetails({ isSuspended }: Account): boolean {
+  return !isSuspended;
+}

@@ -3,6 +3,7 @@ import type { Account, DeletionPreview } from "@dailies/api/types.gen";
 export const DELETION_LABELS = {
   summary: "This is permanent, and signs you out on every device.",
   submit: "Delete my account",
+  done: "Your account has been deleted.",
 };
 
 export const DELETION_CONFIRMATION = {
@@ -32,7 +33,7 @@ function listErasures({ role, company }: Account, { hasColleagues }: DeletionPre
 
 function listRetentions({ isSuspended }: Account, { hasColleagues }: DeletionPreview): string[] {
   const retentions = [
-    "Issued invoices stay with the other party, as tax law requires. Save your own PDFs from your invoices first.",
+    "Issued invoices stay with the other party, as tax law requires. Save the PDFs that you need first.",
     "Reviews you wrote stay, without your name.",
     "Past pencils and bookings stay with the other party, without your name.",
   ];

@@ -1,6 +1,7 @@
 import { getRollingCalendarQuery } from "../calendar/queries";
 import { getCrewCallSheetsQuery } from "../call-sheets/queries";
 import type { Client } from "../client";
+import { getCvQuery } from "../cvs/queries";
 import { getDiaryQuery } from "../diary/queries";
 import { getFeedQuery } from "../jobs/queries";
 import { getPayoutStatusQuery } from "../payouts/queries";
@@ -12,6 +13,7 @@ import { getPendingReviewsQuery } from "../reviews/queries";
 export function prefetchCrewHome(client: Client): void {
   const { queryClient } = client;
   void queryClient.prefetchQuery(getProfileQuery(client));
+  void queryClient.prefetchQuery(getCvQuery(client));
   void queryClient.prefetchQuery(getRollingCalendarQuery(client));
   void queryClient.prefetchQuery(getDiaryQuery(client));
   void queryClient.prefetchQuery(getPayoutStatusQuery(client));

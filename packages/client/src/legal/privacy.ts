@@ -31,7 +31,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
     {
       heading: "Who sees it",
       paragraphs: [
-        "People signed in to Dailies see a crew member’s profile, reviews, verified badges, town and distance in whole miles, and whether each day is free. They do not see a home postcode, or who else has pencilled a day. A verified union card shows that you are a member.",
+        "People signed in to Dailies see a crew member’s profile, reviews, pending and verified badges, town and distance in whole miles, and whether each day is free. They do not see a home postcode, or who else has pencilled a day. A union card badge shows that you are a member.",
         "Your e-mail address and phone number are shown only to the other side of a paid booking, though a company’s colleagues see each other’s e-mail addresses. Until a booking is paid, we hide contact details typed into messages and other text before we store it.",
         "Our staff see accounts, badge documents, bookings and invoices. The staff console shows a message only when someone in the conversation reports it.",
         "Our payment provider receives what it needs to take and pay out money. E-mail passes through our mail provider, and push notifications through Apple or Google. We do not sell your data, show advertising or use analytics.",

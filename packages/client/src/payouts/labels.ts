@@ -3,7 +3,6 @@ import type { PayoutStatus } from "@dailies/api/types.gen";
 export const PAYOUT_LABELS = {
   prompt: "Productions can’t pay you until your payouts are set up.",
   setUp: "Set up payouts",
-  finishSetup: "Finish setup",
 };
 
 export const PAYOUT_NOTES = {
@@ -19,6 +18,7 @@ export function summarisePayouts({ payoutsEnabled, hasStartedOnboarding }: Payou
       status: "Ready",
       title: "You’re ready to be paid",
       description: "Productions can pay for any hold that you accept.",
+      action: { label: "Change bank details", variant: "secondary" },
     } as const;
   }
   return {
@@ -28,5 +28,6 @@ export function summarisePayouts({ payoutsEnabled, hasStartedOnboarding }: Payou
     description: hasStartedOnboarding
       ? "The payment provider needs more details, or is still checking the ones you gave."
       : "Add your bank details on the payment provider’s page. You’ll come back here afterwards.",
+    action: { label: "Finish setup", variant: "primary" },
   } as const;
 }

@@ -2,6 +2,7 @@ import type { StaffBookingFilter } from "@dailies/rules/refunds";
 
 import type { Client } from "../client";
 import { definePagedQuery } from "../paging";
+import { pollWhileEmpty } from "../staff-queues/queries";
 
 /** Staff receive no live events for a booking, so its page polls for the provider's result. */
 const POLL_INTERVAL_MS = 15_000;
@@ -12,8 +13,10 @@ export interface StaffBookingSearch {
 }
 
 export function getStaffBookingsQuery({ http }: Client, search: StaffBookingSearch) {
-  return definePagedQuery(["/staff/bookings", search], (cursor, signal) =>
-    http.GET("/staff/bookings", { params: { query: { ...search, cursor } }, signal }),
+  return pollWhileEmpty(
+    definePagedQuery(["/staff/bookings", search], (cursor, signal) =>
+      http.GET("/staff/bookings", { params: { query: { ...search, cursor } }, signal }),
+    ),
   );
 }
 

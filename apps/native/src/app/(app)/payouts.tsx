@@ -16,7 +16,7 @@ import { useDevice } from "@/device/device";
 import type { PayoutStatus } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { getInvoiceTotalsQuery } from "@dailies/client/invoices/queries";
-import { PAYOUT_LABELS, PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
+import { PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
 import { useStartOnboarding } from "@dailies/client/payouts/mutations";
 import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
@@ -24,18 +24,12 @@ import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 function PayoutSections({ payouts }: { payouts: PayoutStatus }) {
   const { payoutOnboarding } = useDevice();
   const onboarding = useStartOnboarding("app", (url) => payoutOnboarding.open(url));
-  const { tone, status, title, description } = summarisePayouts(payouts);
+  const { tone, status, title, description, action } = summarisePayouts(payouts);
   return (
     <Screen
       title={SCREEN_TITLES.payouts}
       footer={
-        !payouts.payoutsEnabled && (
-          <Button
-            label={PAYOUT_LABELS.finishSetup}
-            isPending={onboarding.isPending}
-            onPress={() => onboarding.mutate()}
-          />
-        )
+        <Button {...action} isPending={onboarding.isPending} onPress={() => onboarding.mutate()} />
       }
     >
       <Card className="gap-2">

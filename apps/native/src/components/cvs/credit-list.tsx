@@ -20,12 +20,11 @@ export function CreditList({ credits, renderActions }: CreditListProps) {
     <Card>
       {visibleCredits.map((credit) => (
         <View key={credit.id} className="flex-row items-start">
-          <Text variant="muted" className="min-w-13 pr-2 tabular-nums">
-            {credit.year}
-          </Text>
           <View className="flex-1">
             <Text variant="strong">{credit.title}</Text>
-            <Text variant="caption">{describeCredit(credit)}</Text>
+            <Text variant="caption">
+              {credit.year} · {describeCredit(credit)}
+            </Text>
           </View>
           {renderActions?.(credit)}
         </View>

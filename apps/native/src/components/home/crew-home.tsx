@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { PushPrompt } from "@/components/alert-prefs/push-prompt";
 import { EntryRow } from "@/components/calendar/entry-row";
 import { UpcomingCallSheets } from "@/components/call-sheets/upcoming-call-sheets";
+import { CvPrompt } from "@/components/cvs/cv-prompt";
 import { ConfirmationCard } from "@/components/diary/confirmation-card";
 import { JobFeed } from "@/components/jobs/job-feed";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
@@ -63,6 +64,7 @@ export function CrewHome() {
             )}
             <ConfirmationCard isHiddenUnlessStale />
             <ReviewPrompt />
+            <CvPrompt />
             <PushPrompt reason="Get new jobs, pencils and messages the moment they arrive." />
           </JobFeed>
         )

@@ -1,3 +1,4 @@
+import IconBell from "@tabler/icons-react-native/IconBell";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
 
 import { InvoiceList } from "@/components/invoices/invoice-list";
@@ -28,6 +29,7 @@ function SuspensionNotice() {
           </Text>
         ) : null}
       </Card>
+      <LinkRow href="/notifications" icon={IconBell} title={SCREEN_TITLES.notifications} />
       <LinkRow href="/settings" icon={IconSettings} title={SCREEN_TITLES.settings} />
     </>
   );

@@ -10,11 +10,12 @@ import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
 import { useNow } from "@dailies/client/time/hooks";
 import { formatInstant } from "@dailies/rules/date-format";
+import { DELETED_TEXT } from "@dailies/rules/deletions";
 
 function AuditRow({ entry, now }: { entry: AuditEntry; now: Date }) {
   return (
-    <li className="flex flex-wrap justify-between gap-x-6 gap-y-1 px-4 py-3">
-      <div className="min-w-0 grow basis-64">
+    <li className="grid grid-cols-1 gap-x-6 gap-y-1 px-4 py-3 sm:grid-cols-[minmax(0,3fr)_minmax(0,2fr)]">
+      <div>
         <p className="font-semibold">
           {entry.path ? (
             <Link to={entry.path} className="link">
@@ -26,8 +27,8 @@ function AuditRow({ entry, now }: { entry: AuditEntry; now: Date }) {
         </p>
         <p className="text-muted">{entry.summary}</p>
       </div>
-      <div className="min-w-0 text-[0.8125rem]/5 sm:text-right">
-        <p>{entry.staffEmail ?? "Deleted account"}</p>
+      <div className="text-[0.8125rem]/5 sm:text-right">
+        <p>{entry.staffEmail ?? DELETED_TEXT.name}</p>
         <p className="text-muted">{formatInstant(new Date(entry.createdAt), now)}</p>
       </div>
     </li>

@@ -17,11 +17,11 @@ import {
 import { useRemoveColleague, useRevokeInvitation } from "@dailies/client/colleagues/mutations";
 import { COMMON_LABELS, getRemoveLabel } from "@dailies/client/common-labels";
 
-const ROW_CLASSES = "flex flex-wrap items-center gap-3 px-4 py-3.5";
+const ROW_CLASSES = "flex flex-wrap items-center justify-end gap-x-3 gap-y-2 px-4 py-3.5";
 
 function RowText({ title, subtitle }: { title: string; subtitle: string }) {
   return (
-    <div className="min-w-0 flex-1 wrap-anywhere">
+    <div className="min-w-0 grow basis-40 wrap-anywhere">
       <p className="text-[0.9375rem] font-semibold">{title}</p>
       <p className="text-muted text-[0.8125rem]">{subtitle}</p>
     </div>

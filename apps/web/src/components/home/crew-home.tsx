@@ -2,6 +2,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 
 import { EntryRow } from "@/components/calendar/entry-row";
 import { UpcomingCallSheets } from "@/components/call-sheets/upcoming-call-sheets";
+import { CvPrompt } from "@/components/cvs/cv-prompt";
 import { ConfirmationCard } from "@/components/diary/confirmation-card";
 import { JobFeed } from "@/components/jobs/job-feed";
 import { PayoutPrompt } from "@/components/payouts/payout-prompt";
@@ -51,6 +52,7 @@ export function CrewHome() {
                 <EntryRow entry={nextBooking.entry} />
               </DetailSection>
             )}
+            <CvPrompt />
           </>
         }
       >

@@ -56,11 +56,8 @@ export function ImportPreview({ preview, schedule, onBack, onDone }: ImportPrevi
       {rows.length > 0 && (
         <CardList aria-label="Minimums on the card">
           {rows.map(({ minimum, label, tone }) => (
-            <li
-              key={getMinimumKey(minimum)}
-              className="flex flex-wrap items-center gap-x-3 gap-y-1 px-4 py-2"
-            >
-              <div className="min-w-0 grow basis-48">
+            <li key={getMinimumKey(minimum)} className="flex items-center gap-2 px-4 py-2 sm:gap-3">
+              <div className="min-w-0 flex-1">
                 <p className="font-semibold">{getGradeName(minimum.grade)}</p>
                 <p className="text-muted text-[0.8125rem]">
                   {getDepartmentName(minimum.department)} · from{" "}
@@ -68,7 +65,7 @@ export function ImportPreview({ preview, schedule, onBack, onDone }: ImportPrevi
                 </p>
               </div>
               <StatusTag tone={tone}>{label}</StatusTag>
-              <span className="ml-auto min-w-18 text-right font-semibold tabular-nums">
+              <span className="min-w-15 text-right font-semibold tabular-nums">
                 {formatRate(minimum.minDayRatePence)}
               </span>
             </li>

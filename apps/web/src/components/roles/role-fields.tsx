@@ -19,7 +19,7 @@ export function RoleFields(fields: RoleFormFields) {
       <ComboboxField
         field={gradeField}
         label={ROLE_LABELS.grade}
-        placeholder="Choose or type a role"
+        placeholder="Choose or type…"
         options={gradeOptions}
         hint={gradeHint}
       />

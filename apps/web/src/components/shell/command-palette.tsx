@@ -43,8 +43,13 @@ export default function CommandPalette({ onClose }: { onClose: () => void }) {
                 {COMMON_LABELS.close}
               </Dialog.Close>
             </div>
-            <Command.List className="max-h-[min(26rem,60dvh)] scroll-py-2 overflow-y-auto p-1.5">
-              <Command.Empty className="text-muted py-10 text-center">{emptyText}</Command.Empty>
+            <output className="text-muted block py-12 text-center empty:p-0">
+              {groups.length === 0 && emptyText}
+            </output>
+            <Command.List
+              hidden={groups.length === 0}
+              className="max-h-[min(26rem,60dvh)] scroll-py-2 overflow-y-auto p-1.5"
+            >
               {groups.map(({ heading, commands }) => (
                 <Command.Group
                   key={heading}

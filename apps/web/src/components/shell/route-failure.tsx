@@ -34,9 +34,11 @@ export function RouteFailure({ error }: ErrorComponentProps) {
   if (hasStatus(error, 401)) return null;
   // A loader receives a 400 when the address holds a malformed id.
   if (hasStatus(error, 400, 404)) return <NotFound />;
+  const title = isOnline ? "Page not loaded" : "Offline";
   return (
     <>
-      <DocumentTitle title={isOnline ? "This didn’t load" : "Offline"} />
+      <DocumentTitle title={title} />
+      <h1 className="sr-only">{title}</h1>
       {isOnline ? (
         <ErrorState error={error} onRetry={() => router.invalidate()} />
       ) : (

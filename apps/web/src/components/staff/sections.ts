@@ -25,8 +25,8 @@ export const STAFF_SECTIONS = [
     icon: IconReceiptRefund,
     queues: ["cancellations", "attention"],
   },
-  { to: "/staff/rate-minimums", label: "Rate minimums", icon: IconCurrencyPound },
   { to: "/staff/reports", label: "Reports", icon: IconFlag, queues: ["reports"] },
   { to: "/staff/people", label: "People", icon: IconUsers },
+  { to: "/staff/rate-minimums", label: "Rate minimums", icon: IconCurrencyPound },
   { to: "/staff/audit", label: "Audit log", icon: IconHistory },
 ] as const satisfies StaffSection[];

@@ -13,7 +13,7 @@ export function PersonRow({ person }: { person: Person }) {
   const reinstate = useReinstate(person.id, toast.success);
   const isOwnAccount = useAccount().id === person.id;
   return (
-    <li className="flex flex-wrap items-center gap-3 px-4 py-3">
+    <li className="flex flex-wrap items-center justify-end gap-3 px-4 py-3">
       <PersonSummary person={person} />
       {person.suspendedAt ? (
         <ConfirmDialog

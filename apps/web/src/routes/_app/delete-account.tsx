@@ -33,7 +33,7 @@ export const Route = createFileRoute("/_app/delete-account")({
 function DeleteAccountPage() {
   const { data: preview } = useSuspenseQuery(getDeletionPreviewQuery(useClient()));
   const effects = listDeletionEffects(useAccount(), preview);
-  const deletion = useDeleteAccount(endBrowserSession);
+  const deletion = useDeleteAccount(() => endBrowserSession("/?isAccountDeleted=true"));
   const { blocker } = preview;
   return (
     <div className="mx-auto max-w-2xl">

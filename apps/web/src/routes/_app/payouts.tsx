@@ -4,13 +4,13 @@ import { createFileRoute } from "@tanstack/react-router";
 
 import { EarningsSection } from "@/components/invoices/earnings-section";
 import { PaymentSkeleton } from "@/components/payments/payment-skeleton";
-import { Button, ButtonLink } from "@/components/ui/button";
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Fact, PageHeader } from "@/components/ui/page-header";
 import { StatusTag } from "@/components/ui/status-tag";
 import { useClient } from "@dailies/client/context";
 import { getInvoiceTotalsQuery } from "@dailies/client/invoices/queries";
-import { PAYOUT_LABELS, PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
+import { PAYOUT_NOTES, summarisePayouts } from "@dailies/client/payouts/labels";
 import { useStartOnboarding } from "@dailies/client/payouts/mutations";
 import { getPayoutStatusQuery } from "@dailies/client/payouts/queries";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
@@ -29,7 +29,7 @@ export const Route = createFileRoute("/_app/payouts")({
 function PayoutsPage() {
   const { data: payouts } = useSuspenseQuery(getPayoutStatusQuery(useClient()));
   const onboarding = useStartOnboarding("web", (url) => window.location.assign(url));
-  const { tone, status, title, description } = summarisePayouts(payouts);
+  const { tone, status, title, description, action } = summarisePayouts(payouts);
   return (
     <div className="mx-auto max-w-lg">
       <PageHeader title={SCREEN_TITLES.payouts} />
@@ -39,17 +39,13 @@ function PayoutsPage() {
           <h2 className="font-display mt-2.5 text-2xl">{title}</h2>
           <p className="text-muted mt-1">{description}</p>
         </div>
-        {payouts.payoutsEnabled ? (
-          <ButtonLink to="/bookings">View bookings</ButtonLink>
-        ) : (
-          <Button
-            variant="primary"
-            isPending={onboarding.isPending}
-            onClick={() => onboarding.mutate()}
-          >
-            {PAYOUT_LABELS.finishSetup}
-          </Button>
-        )}
+        <Button
+          variant={action.variant}
+          isPending={onboarding.isPending}
+          onClick={() => onboarding.mutate()}
+        >
+          {action.label}
+        </Button>
       </Card>
       <div className="text-muted mt-5 mb-8 space-y-2.5">
         <Fact icon={IconCurrencyPound}>{PAYOUT_NOTES.fullRate}</Fact>

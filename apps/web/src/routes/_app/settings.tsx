@@ -8,6 +8,8 @@ import { SetupSection } from "@/components/accounts/setup-section";
 import { AlertsSection } from "@/components/alert-prefs/alerts-section";
 import { AboutLinks } from "@/components/legal/about-links";
 import { PageHeader } from "@/components/ui/page-header";
+import { canEditDetails } from "@dailies/client/accounts/permissions";
+import { useAccount } from "@dailies/client/accounts/queries";
 import { getAlertPrefsQuery } from "@dailies/client/alert-prefs/queries";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
@@ -19,11 +21,12 @@ export const Route = createFileRoute("/_app/settings")({
 });
 
 function SettingsPage() {
+  const account = useAccount();
   return (
     <div className="mx-auto max-w-4xl">
       <PageHeader eyebrow={SCREEN_TITLES.account} title={SCREEN_TITLES.settings} />
-      <ContactSection />
-      <SetupSection />
+      {canEditDetails(account) && <ContactSection />}
+      {canEditDetails(account) && <SetupSection />}
       <AlertsSection />
       <PrivacySection />
       <SessionSection />
