@@ -1,5 +1,6 @@
 import { afterAll, afterEach, describe, expect, test, vi } from "vitest";
 
+import { grantStaffAccess } from "@dailies/db/queries/staff-access";
 import { createLogger } from "@dailies/logger/logger";
 import { createApiClient } from "@dailies/test/api-client";
 import { startTestServer } from "@dailies/test/server";
@@ -40,7 +41,15 @@ describe("website", () => {
     const code = await readLatestCode(server, "sam@example.com");
 
     const response = await signInBrowser(" SAM@example.com", ` ${code.replace(/^.../, "$& ")} `);
-    expect(response.body).toEqual({ userId });
+    expect(response.body).toMatchObject({ userId, account: { id: userId } });
+  });
+
+  test("an address that was made staff before it had an account signs in", async () => {
+    const email = createEmail();
+    await grantStaffAccess(server.context.db, email, server.clock.now());
+    const { code } = await requestBrowserCode(server, email);
+
+    expect((await signInBrowser(email, code)).body).toMatchObject({ account: { isStaff: true } });
   });
 
   test.each(["", "sam", "sam\0@example.com", "a@example.com\r\nBcc: b@example.com"])(

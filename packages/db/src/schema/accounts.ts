@@ -20,7 +20,11 @@ export const users = pgTable(
   {
     id: primaryId(),
     email: text().notNull().unique(),
-    emailVerified: boolean().notNull().default(false),
+    /**
+     * Always true, because every sign-in proves the address. For false, Better Auth would query its
+     * `account` table, which does not exist here.
+     */
+    emailVerified: boolean().notNull().default(true),
     /** A production user's typed name. Better Auth stores "" when there is none. */
     name: text().notNull().default(""),
     /** Required by Better Auth's user model. */
