@@ -44,8 +44,6 @@ const BadgeDetails = BadgeTypeParam.extend({
 }).refine(({ type, expiresOn }) => expiresOn !== undefined || isExpiryOptional(type), {
   path: ["expiresOn"],
   error: "Enter the expiry date on the document.",
-  // By default, a missing document would skip this check and hide its message.
-  when: ({ issues }) => issues.every(({ path }) => path?.[0] === "document"),
 });
 
 const BadgeInput = BadgeDetails.safeExtend({ document: defineFile(LIMITS.uploadBytes) });

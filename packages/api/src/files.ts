@@ -20,9 +20,10 @@ export function defineFile(maxBytes: number) {
 
 /** The rule of `defineFile` for a form, whose value is not a `File` on a phone. */
 export function defineChosenFile(maxBytes: number) {
+  // Aborting would skip the form's cross-field checks, and hide their messages.
   return z
-    .custom<ChosenFile>((file) => file !== null, MISSING_FILE_MESSAGE)
-    .refine((file) => file.size <= maxBytes, formatSizeMessage(maxBytes));
+    .custom<ChosenFile>((file) => file !== null, { error: MISSING_FILE_MESSAGE, abort: false })
+    .refine((file) => file === null || file.size <= maxBytes, formatSizeMessage(maxBytes));
 }
 
 /** An optional date beside a file. A multipart form sends a blank one as an empty string. */
