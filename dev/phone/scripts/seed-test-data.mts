@@ -78,6 +78,8 @@ export async function seedTestData(server: TestServer): Promise<TestData> {
       crew: crew.token,
       production: production.token,
       reviewingProduction: reviewed.production.token,
+      iosCrew: (await createCrew(server, { displayName: "Callum Reid" })).token,
+      androidCrew: (await createCrew(server, { displayName: "Priya Nair" })).token,
       callSheetCrew: bookedShoot.crew.token,
       callSheetColleague: (await createColleague(server, bookedShoot.production)).token,
       invitee: invitee.token,

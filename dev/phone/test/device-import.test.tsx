@@ -1,5 +1,6 @@
 import { afterEach, expect, test } from "@jest/globals";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { readDeviceSelection } from "@/calendar-sources/device-import";
 import type { Diary } from "@dailies/api/types.gen";
@@ -10,7 +11,9 @@ import { readTestData } from "./support/test-data";
 import { createTestDevice } from "./support/test-device";
 
 const { serverUrl, tokens } = readTestData();
-const headers = { authorization: `Bearer ${tokens.crew}` };
+/** The presets run concurrently, so each stores its sources in its own account. */
+const token = Platform.OS === "ios" ? tokens.iosCrew : tokens.androidCrew;
+const headers = { authorization: `Bearer ${token}` };
 
 async function listSources() {
   const diary: Diary = await (await fetch(`${serverUrl}/api/v1/diary`, { headers })).json();
@@ -35,12 +38,12 @@ async function chooseWorkCalendar() {
       occurrences: [{ isFree: false, from: "2028-07-01", to: "2028-07-01" }],
     },
   ]);
-  const device = createTestDevice(tokens.crew, { deviceCalendar });
+  const device = createTestDevice(token, { deviceCalendar });
   renderApp(device, "/diary/phone-calendars");
   fireEvent.press(await screen.findByRole("checkbox", { name: "Work" }));
   await pressButton("Use these calendars");
   // With no screen to go back to, a successful save opens Home.
-  await screen.findByText("Next booking");
+  await screen.findByText("You’re free today");
   screen.unmount();
   return { device, occurrences };
 }

@@ -8,6 +8,9 @@ export interface TestData {
     production: string;
     /** Has received a review of `endedBooking`, and has yet to write its own. */
     reviewingProduction: string;
+    /** Only device-import.test.tsx uses these two, so it may modify them. */
+    iosCrew: string;
+    androidCrew: string;
     callSheetCrew: string;
     /** A member, and not the owner, of the company that sent the call sheet. */
     callSheetColleague: string;
