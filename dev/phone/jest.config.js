@@ -12,11 +12,22 @@ const TRANSFORMED_PACKAGES = [
 
 /** Parts of those packages that are already CommonJS. */
 const PRECOMPILED_PATHS = [
-  "@react-native/babel-preset/",
   "expo-router/build/",
   "expo/virtual/streams.js",
   "react-native/Libraries/Renderer/implementations/",
 ];
+
+/** SWC replaces the preset's Babel, which takes longer to compile the app than the tests take to run. */
+function defineTransformer(parser) {
+  const options = {
+    jsc: { parser, transform: { react: { runtime: "automatic" }, useDefineForClassFields: false } },
+    // Like Metro, this turns `const` into `var`. The Android picker reads one before declaring it.
+    env: { targets: { node: 20 }, include: ["transform-block-scoping"] },
+    // A test file loads only the modules of the screens that it renders.
+    module: { lazy: true },
+  };
+  return ["@swc/jest", options];
+}
 
 function defineProject(platform) {
   const preset = `jest-expo/${platform}`;
@@ -26,8 +37,17 @@ function defineProject(platform) {
     testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/../../apps/native/src/$1" },
-    setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
-    transform: { "\\.mjs$": "babel-jest" },
+    setupFilesAfterEnv: [
+      "<rootDir>/test/support/setup.ts",
+      "<rootDir>/test/support/fail-on-console.ts",
+    ],
+    // A lookup of a global is slow in Jest's sandbox, and React makes many.
+    sandboxInjectedGlobals: ["Array", "Error", "Math", "Object"],
+    transform: {
+      "\\.ts$": defineTransformer({ syntax: "typescript" }),
+      "\\.tsx$": defineTransformer({ syntax: "typescript", tsx: true }),
+      "\\.m?jsx?$": defineTransformer({ syntax: "flow", jsx: true, components: true, enums: true }),
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
       `/node_modules/(${PRECOMPILED_PATHS.join("|")})`,
@@ -37,8 +57,8 @@ function defineProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(defineProject),
-  // Each worker transforms React Native on a cold cache, so more workers repeat that work.
-  maxWorkers: 2,
+  // Each further worker compiles React Native and the app again.
+  maxWorkers: 1,
   // The first test of a file also loads and transforms the routes.
   testTimeout: 180_000,
 };
