@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { createCrew, createJob, createProduction } from "@dailies/test/fixtures";
 
-import { expectText } from "../support/content";
+import { expectText, followLink } from "../support/content";
 import { pressButton } from "../support/controls";
 import { fillFields } from "../support/forms";
 import { checkScreen } from "../support/screens";
@@ -27,12 +27,12 @@ test("a production saves someone with a note, then filters Search by its crew li
   );
   await checkScreen(page, "crew-list");
 
-  await page.goto("/crew");
-  await expectText(page, "Siân Rees");
-  if (surface === "phone") await pressButton(page, "Filters");
-  await page.getByText("Our crew list", { exact: true }).click();
+  await followLink(page, "See who is free");
+  await expect(page.getByRole("button", { name: "Pencil Tom Okafor" })).toBeVisible();
   await expect(page.getByText("Siân Rees")).toHaveCount(0);
-  await expectText(page, "Tom Okafor");
+  if (surface === "phone") await pressButton(page, "Filters · 1");
+  await page.getByText("Our crew list", { exact: true }).click();
+  await expectText(page, "Siân Rees");
 });
 
 test("listing an unlisted job puts it in the feed", async ({ server, openAs }) => {

@@ -1,6 +1,11 @@
 import { expect } from "@playwright/test";
 
-import { createHeldPencil, createOfferedPencil, createProduction } from "@dailies/test/fixtures";
+import {
+  createHeldPencil,
+  createOfferedPencil,
+  createProduction,
+  requireSuccess,
+} from "@dailies/test/fixtures";
 
 import { expectText, followLink } from "../support/content";
 import { pressButton } from "../support/controls";
@@ -49,6 +54,28 @@ test("a production releases a pencil after confirming", async ({ server, openAs 
   await pressButton(page.getByRole("alertdialog"), "Release pencil");
 
   await expect(page.getByRole("heading", { name: "Pencil released" })).toBeVisible();
+});
+
+test("a declined pencil is offered again from its own screen", async ({ server, openAs }) => {
+  const { crew, production, pencil } = await createOfferedPencil(server);
+  await requireSuccess(crew.post(`/pencils/${pencil.id}/decline`));
+  const page = await openAs(production, `/pencils/${pencil.id}`);
+
+  await pressButton(page, "Pencil again");
+  await pressButton(page, "Offer pencil");
+
+  await expectText(page, "Pencil offered to Tom Okafor");
+});
+
+test("a pencil cannot be answered offline", async ({ server, openAs }) => {
+  const { crew, pencil } = await createOfferedPencil(server);
+  const page = await openAs(crew, `/pencils/${pencil.id}`);
+  await expectText(page, "Accept hold");
+
+  await page.context().setOffline(true);
+
+  await expect(page.getByRole("button", { name: "Accept hold" })).toBeDisabled();
+  await expect(page.getByRole("button", { name: "Decline" })).toBeDisabled();
 });
 
 test("paying releases a clashing pencil, whose production is told and offered the rest", async ({

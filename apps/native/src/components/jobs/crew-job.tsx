@@ -1,7 +1,7 @@
 import { ApplicationNote } from "@/components/applications/application-note";
 import { ApplyForm } from "@/components/applications/apply-form";
 import { WithdrawButton } from "@/components/applications/withdraw-button";
-import { PencilCard } from "@/components/pencils/pencil-card";
+import { CrewPencilCard } from "@/components/pencils/crew-pencil-card";
 import { SafetyActions } from "@/components/reports/safety-actions";
 import { CompanyRating } from "@/components/reviews/company-rating";
 import { MessageProductionButton } from "@/components/threads/message-button";
@@ -16,7 +16,7 @@ import { JobFacts } from "./job-facts";
 
 export function CrewJob({ job }: { job: Job }) {
   const { pencils, notice, withdrawableId } = useCrewJob(job);
-  const pencilCards = pencils.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />);
+  const pencilCards = pencils.map((pencil) => <CrewPencilCard key={pencil.id} pencil={pencil} />);
   const { application } = job;
 
   if (notice === null) {

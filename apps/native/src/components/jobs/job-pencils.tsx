@@ -1,7 +1,7 @@
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { router } from "expo-router";
 
-import { PencilCard } from "@/components/pencils/pencil-card";
+import { ProductionPencilCard } from "@/components/pencils/production-pencil-card";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
@@ -27,7 +27,7 @@ export function JobPencils({ jobId, ...screen }: ScreenProps & { jobId: string }
       {...screen}
       list={list}
       getKey={(pencil) => pencil.id}
-      renderItem={(pencil) => <PencilCard key={pencil.id} pencil={pencil} />}
+      renderItem={(pencil) => <ProductionPencilCard key={pencil.id} pencil={pencil} />}
       empty={<EmptyState icon={IconPencil} action={emptyAction} {...NO_JOB_PENCILS} />}
     />
   );

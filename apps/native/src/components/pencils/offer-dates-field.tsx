@@ -29,7 +29,7 @@ function DayCheckbox({ day, field }: { day: OfferDay; field: FormField<IsoDate[]
       {isSelected && (
         <View className="border-foreground absolute inset-0 items-end rounded-lg border-2">
           <View className="bg-foreground rounded-bl-md">
-            <Icon icon={IconCheck} color="background" size={14} />
+            <Icon icon={IconCheck} color="background" size={11} />
           </View>
         </View>
       )}

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { useOpenPencils } from "@dailies/client/pencils/queries";
 
-import { PencilCard } from "./pencil-card";
+import { CrewPencilCard } from "./crew-pencil-card";
 
 /** Home's header is not virtualised, so further pencils are on a screen of their own. */
 const MAX_CARD_COUNT = 5;
@@ -20,7 +20,7 @@ export function OpenPencils() {
   return (
     <Section title={PENCIL_LABELS.openPencils}>
       {list.items.slice(0, MAX_CARD_COUNT).map((pencil) => (
-        <PencilCard key={pencil.id} pencil={pencil} />
+        <CrewPencilCard key={pencil.id} pencil={pencil} />
       ))}
       {list.items.length > MAX_CARD_COUNT && (
         <LinkRow href="/pencils" icon={IconPencil} title="All open pencils" />

@@ -1,5 +1,5 @@
 import { ApplicationPanel } from "@/components/applications/application-panel";
-import { PencilCard } from "@/components/pencils/pencil-card";
+import { CrewPencilCard } from "@/components/pencils/crew-pencil-card";
 import { SafetyActions } from "@/components/reports/safety-actions";
 import { CompanyRating } from "@/components/reviews/company-rating";
 import { MessageProductionButton } from "@/components/threads/message-button";
@@ -26,7 +26,7 @@ export function CrewJob({ job }: { job: Job }) {
         <JobAbout job={job} />
         <div className="flex flex-col gap-3">
           {pencils.map((pencil) => (
-            <PencilCard key={pencil.id} pencil={pencil} />
+            <CrewPencilCard key={pencil.id} pencil={pencil} />
           ))}
           <ApplicationPanel job={job} />
           <SafetyActions counterpart={job.company} jobId={job.id} />

@@ -1,6 +1,6 @@
 import { IconPencil } from "@tabler/icons-react";
 
-import { PencilCard } from "@/components/pencils/pencil-card";
+import { ProductionPencilCard } from "@/components/pencils/production-pencil-card";
 import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
@@ -24,7 +24,7 @@ export function JobPencils({ jobId }: { jobId: string }) {
       {(pencils) => (
         <div className="grid grid-cols-1 items-start gap-3.5 md:grid-cols-2">
           {pencils.map((pencil) => (
-            <PencilCard key={pencil.id} pencil={pencil} />
+            <ProductionPencilCard key={pencil.id} pencil={pencil} />
           ))}
         </div>
       )}

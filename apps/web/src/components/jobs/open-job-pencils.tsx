@@ -1,4 +1,4 @@
-import { PencilCard } from "@/components/pencils/pencil-card";
+import { ProductionPencilCard } from "@/components/pencils/production-pencil-card";
 import { PagedList } from "@/components/ui/paged-list";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
@@ -7,7 +7,9 @@ export function OpenJobPencils({ jobId }: { jobId: string }) {
   const list = useOpenJobPencils(jobId);
   return (
     <PagedList list={list} empty={null} skeleton={<ListSkeleton rowCount={1} />}>
-      {(pencils) => pencils.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />)}
+      {(pencils) =>
+        pencils.map((pencil) => <ProductionPencilCard key={pencil.id} pencil={pencil} />)
+      }
     </PagedList>
   );
 }

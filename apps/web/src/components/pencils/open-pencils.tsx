@@ -5,7 +5,7 @@ import { ListSkeleton } from "@/components/ui/skeleton";
 import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { useOpenPencils } from "@dailies/client/pencils/queries";
 
-import { PencilCard } from "./pencil-card";
+import { CrewPencilCard } from "./crew-pencil-card";
 
 export function OpenPencils() {
   const list = useOpenPencils();
@@ -16,7 +16,7 @@ export function OpenPencils() {
         skeleton={<ListSkeleton rowCount={1} />}
         empty={<Card className="text-muted">{NO_OPEN_PENCILS}</Card>}
       >
-        {(pencils) => pencils.map((pencil) => <PencilCard key={pencil.id} pencil={pencil} />)}
+        {(pencils) => pencils.map((pencil) => <CrewPencilCard key={pencil.id} pencil={pencil} />)}
       </PagedList>
     </DetailSection>
   );

@@ -1,4 +1,4 @@
-import { PencilCard } from "@/components/pencils/pencil-card";
+import { CrewPencilCard } from "@/components/pencils/crew-pencil-card";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Text } from "@/components/ui/text";
 import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
@@ -10,7 +10,7 @@ export default function OpenPencilsScreen() {
       title={PENCIL_LABELS.openPencils}
       list={useOpenPencils()}
       getKey={(pencil) => pencil.id}
-      renderItem={(pencil) => <PencilCard key={pencil.id} pencil={pencil} />}
+      renderItem={(pencil) => <CrewPencilCard key={pencil.id} pencil={pencil} />}
       empty={<Text variant="muted">{NO_OPEN_PENCILS}</Text>}
     />
   );
