@@ -1,6 +1,6 @@
 import { formatList } from "./text";
 
-export const JOB_EVENT_LABELS = {
+const JOB_EVENT_LABELS = {
   "job.draft": "Draft saved",
   "job.publish": "Job published",
   "job.edit": "Job edited",
