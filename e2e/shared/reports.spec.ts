@@ -47,7 +47,7 @@ test("a production blocks and unblocks a person", async ({
   await expectText(page, "Blocked on");
   await checkScreen(page, "blocked");
 
-  await pressButton(page, "Unblock");
+  await pressButton(page, "Unblock Tom Okafor");
   await expectText(page, "You haven’t blocked anyone");
 });
 
@@ -68,4 +68,17 @@ test("a suspended person sees why, and opens an invoice", async ({
 
   await followLink(page, "INV-");
   await expect(page).toHaveURL(/\/invoices\//);
+});
+
+test("a suspended person's settings offer no form that would be refused", async ({
+  server,
+  openAs,
+}) => {
+  const crew = await createCrew(server, { payoutsEnabled: false });
+  await suspendPerson(await createStaff(server), crew);
+
+  const page = await openAs(crew, "/settings");
+
+  await expectText(page, "Download my data");
+  await expect(page.getByText(/Save contact details|Edit profile/)).toHaveCount(0);
 });

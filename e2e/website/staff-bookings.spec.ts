@@ -46,7 +46,7 @@ test("staff see why the provider refused a refund", async ({ server, openAs }) =
   await expectText(page, "The card issuer refused the refund.");
   await checkScreen(page, "staff-refund-refused");
   await page.goBack();
-  await selectTab(page, "Needs attention");
+  await selectTab(page, "Needs attention 1");
 
   await expect(page.getByRole("link", { name: "Brand film" })).toContainText("Refund refused");
   await checkScreen(page, "staff-bookings");

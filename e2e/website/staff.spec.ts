@@ -16,6 +16,8 @@ test("staff without a role work the badge queue by keyboard", async ({ server, o
   await expect(page.getByRole("region", { name: "Insurance for Tom Okafor" })).toBeFocused();
   await checkScreen(page, "staff-badges");
 
+  await expect(page.getByRole("link", { name: "Badge queue 2 waiting" })).toBeVisible();
+
   await page.keyboard.press("j");
   await expect(page.getByRole("region", { name: "Licence for Tom Okafor" })).toBeFocused();
   await page.keyboard.press("r");
