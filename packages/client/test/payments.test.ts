@@ -102,3 +102,11 @@ test("a refusal is no longer shown once the booking stops reporting its problem"
 
   expect(getPaymentNotice(buildBooking({ paymentProblem: null }), error)).toBeNull();
 });
+
+test("a failed attempt is shown even while payouts are incomplete", () => {
+  const booking = buildBooking({
+    paymentProblem: { code: "payouts_incomplete", message: "Crew payout setup incomplete" },
+  });
+  const error = new ApiError(null, { code: "OFFLINE", message: "You’re offline." });
+  expect(getPaymentNotice(booking, error)?.title).toBe("You’re offline.");
+});

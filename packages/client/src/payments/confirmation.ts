@@ -18,12 +18,17 @@ export function formatPayeeCaption({ job }: Pencil): string {
   return `${getGradeName(job.grade)} · ${job.title}`;
 }
 
-/** Returns what blocks payment of `booking`, or else why the last attempt failed with `error`. */
+/** Returns why the last attempt failed with `error`, or else what blocks payment of `booking`. */
 export function getPaymentNotice(
   { paymentProblem, pencil }: BookingDetail,
   error: Error | null,
 ): PaymentNotice | null {
   const errorCode = error instanceof ApiError ? error.code : "";
+  const canAddPlace = paymentProblem?.code === "job_full";
+  // A payment problem is read from `booking`, because a refusal that named one may be out of date.
+  if (error !== null && !(errorCode in PAYMENT_FAILURE_MESSAGES)) {
+    return { title: getErrorMessage(error), canAddPlace };
+  }
   if (paymentProblem?.code === "payouts_incomplete") {
     const crewName = pencil.crew.displayName;
     return {
@@ -34,12 +39,7 @@ export function getPaymentNotice(
           : `${crewName} can’t be paid yet. Press Pay and we’ll ask them to finish setup, without charging you.`,
     };
   }
-  if (paymentProblem) {
-    return { title: paymentProblem.message, canAddPlace: paymentProblem.code === "job_full" };
-  }
-  // A refusal for a problem that `booking` no longer reports is out of date.
-  if (error === null || errorCode in PAYMENT_FAILURE_MESSAGES) return null;
-  return { title: getErrorMessage(error) };
+  return paymentProblem && { title: paymentProblem.message, canAddPlace };
 }
 
 /** Returns the text and state of Confirm and pay for a `booking` that awaits payment. */

@@ -22,6 +22,7 @@ import {
 import { useConfirmCallSheet } from "@dailies/client/call-sheets/mutations";
 import { getCrewCallSheetQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 import { useNow } from "@dailies/client/time/hooks";
 import { formatLongDay } from "@dailies/rules/date-format";
 
@@ -35,6 +36,7 @@ export const Route = createFileRoute("/_app/call-sheets/$id/")({
 
 function CallSummary({ sheet }: { sheet: CrewCallSheet }) {
   const confirmation = useConfirmCallSheet(sheet);
+  const isOnline = useIsOnline();
   return (
     <DetailSection title={CALL_SHEET_LABELS.ownCall}>
       <Card className="flex flex-col gap-3.5">
@@ -47,6 +49,7 @@ function CallSummary({ sheet }: { sheet: CrewCallSheet }) {
           <Button
             variant="primary"
             size="lg"
+            disabled={!isOnline}
             isPending={confirmation.isPending}
             onClick={() => confirmation.mutate()}
           >
