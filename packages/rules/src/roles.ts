@@ -23,7 +23,7 @@ const gradesById = new Map(
 export const DEPARTMENT_IDS = [...departmentsById.keys()];
 export const GRADE_IDS = [...gradesById.keys()];
 
-export function listGrades(departmentId: string): Grade[] {
+function listGrades(departmentId: string): Grade[] {
   return departmentsById.get(departmentId)?.grades ?? [];
 }
 
