@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { usePrefetchQuery, useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
 import { JobForm } from "@/components/jobs/job-form";
@@ -6,10 +6,13 @@ import { QueryScreen } from "@/components/ui/query-boundary";
 import { useClient } from "@dailies/client/context";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { getJobQuery } from "@dailies/client/jobs/queries";
+import { getRateMinimumsQuery } from "@dailies/client/rate-minimums/queries";
 
 export default function EditJobScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(getJobQuery(useClient(), id));
+  const client = useClient();
+  usePrefetchQuery(getRateMinimumsQuery(client));
+  const query = useQuery(getJobQuery(client, id));
   return (
     <QueryScreen title={JOB_LABELS.edit} query={query}>
       {(job) => <JobForm key={id} job={job} />}
