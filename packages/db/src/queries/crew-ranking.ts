@@ -136,8 +136,13 @@ const queryPreparedPage = definePreparedQuery((db, query: Bindings<PageQuery>) =
 async function queryReplannedPage(db: Database, query: PageQuery) {
   // So few crew match that an estimate would only repeat the search for them.
   if (isFullNameSearch(query.filters)) return selectPage(db, query, NO_MIN_SCORE);
-  const { rows } = await db.execute<{ score: number }>(selectEstimate(query));
-  return selectPage(db, query, requireRow(rows).score);
+  while (true) {
+    const estimate = await db.execute<{ score: number }>(selectEstimate(query));
+    const { score } = requireRow(estimate.rows);
+    const rows = await selectPage(db, query, score);
+    // A write between the two statements can leave too few crew at `score` to fill the shortlist.
+    if ((rows[0]?.shortlistScore ?? NO_MIN_SCORE) >= score) return rows;
+  }
 }
 
 /**
