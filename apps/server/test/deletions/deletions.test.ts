@@ -141,6 +141,12 @@ describe.each([
       ).toBeNull();
     });
 
+    test("replaces the clientId of each erased message", async () => {
+      const { body } = await history[otherSide].get(`/threads/${history.thread.id}/messages`);
+      const erased = body.items.find((item: { text: string }) => item.text.includes("deleted"));
+      expect(erased.clientId).toBe(erased.id);
+    });
+
     test("keeps the other side's messages", async () => {
       const texts = await listMessageTexts(history[otherSide], history.thread);
       expect(texts).toEqual(

@@ -1,10 +1,12 @@
 import { type Invariants, selectDifferences } from "./invariant";
 
 export const messageInvariants = {
+  // Deleting an account replaces each `client_id` with the message's id.
   "Every acknowledged message is stored once, as acknowledged": `
     select acknowledged.id from acknowledged_messages acknowledged
     join users on users.id = "senderUserId"
-    left join messages on (sender_user_id, thread_id, client_id) = ("senderUserId", "threadId", "clientId")
+    left join messages on (sender_user_id, thread_id) = ("senderUserId", "threadId")
+      and client_id in ("clientId", acknowledged.id::text)
     where (messages.id, messages.sequence) is distinct from (acknowledged.id, acknowledged.sequence)
       or (messages.text <> acknowledged.text and deleted_at is null)`,
 

@@ -1,3 +1,5 @@
+import { validate as isUuid } from "uuid";
+
 import type { Message } from "@dailies/api/threads";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
@@ -8,7 +10,7 @@ type MessageIds = Pick<Message, "id" | "clientId" | "senderUserId">;
  * and if it holds contact details, other readers get the message's `id` in its place.
  */
 export function getPublicClientId({ id, clientId }: MessageIds): string {
-  return maskContactDetails(clientId) === clientId ? clientId : id;
+  return isUuid(clientId) || maskContactDetails(clientId) === clientId ? clientId : id;
 }
 
 /** Returns `message` as `readerUserId` may see it. */

@@ -50,7 +50,7 @@ export async function eraseUserRows(db: Database, userId: string) {
   await db.delete(files).where(eq(files.ownerUserId, userId));
   await db
     .update(messages)
-    .set({ text: DELETED_TEXT.message, isMasked: false })
+    .set({ text: DELETED_TEXT.message, isMasked: false, clientId: sql`${messages.id}` })
     .where(eq(messages.senderUserId, userId));
   await db
     .update(cancellations)
