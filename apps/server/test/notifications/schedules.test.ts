@@ -146,12 +146,15 @@ describe("during quiet hours", () => {
     expect(await readMatchingMail(server, crew, "has pencilled you")).toHaveLength(1);
   });
 
-  test("an expiring pencil has had its reminder the evening before", async () => {
-    await server.setClock("2027-02-16T06:00:00Z", { runDueWork: false });
-    const { crew } = await createOfferedPencil(server);
-    await server.setClock("2027-02-16T21:00:00Z");
-    expect(await readMatchingMail(server, crew, "expires soon")).toHaveLength(1);
-  });
+  test.each(["06:00", "08:05"])(
+    "a pencil that expires at %s has its reminder the evening before",
+    async (time) => {
+      await server.setClock(`2027-02-16T${time}:00Z`, { runDueWork: false });
+      const { crew } = await createOfferedPencil(server);
+      await server.setClock("2027-02-16T21:00:00Z");
+      expect(await readMatchingMail(server, crew, "expires soon")).toHaveLength(1);
+    },
+  );
 });
 
 describe("a burst of unread messages", () => {

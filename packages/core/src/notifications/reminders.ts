@@ -3,7 +3,7 @@ import {
   listDuePencilReminders,
 } from "@dailies/db/queries/notification-reminders";
 import type { PencilRow } from "@dailies/db/queries/pencils";
-import { addDays, HOUR_MS } from "@dailies/rules/dates";
+import { addDays, HOUR_MS, MINUTE_MS } from "@dailies/rules/dates";
 import { toLondonInstant } from "@dailies/rules/london-time";
 import type { NotificationType } from "@dailies/rules/notifications";
 import { findQuietHoursEnd } from "@dailies/rules/quiet-hours";
@@ -15,6 +15,7 @@ import { runTransaction } from "../transaction";
 import { notifyPencilParties } from "./notify";
 
 const PENCIL_REMINDER_LEAD_HOURS = 3;
+const MIN_MORNING_LEAD_MS = 45 * MINUTE_MS;
 /** London time, on the day before a booking's first date. */
 const BOOKING_REMINDER_TIME = "08:00";
 
@@ -32,11 +33,12 @@ function sendReminders(context: Context, type: NotificationType, reminders: Remi
   );
 }
 
-/** From an hour before quiet hours, this also covers every pencil that expires during them. */
+/** From an hour before quiet hours, this also covers the pencils for which the morning is too late. */
 function getLatestDueExpiry(now: Date): Date {
   const quietHoursEnd = findQuietHoursEnd(new Date(now.getTime() + HOUR_MS));
   const leadEndMs = now.getTime() + PENCIL_REMINDER_LEAD_HOURS * HOUR_MS;
-  return new Date(Math.max(leadEndMs, quietHoursEnd?.getTime() ?? 0));
+  const overnightEndMs = quietHoursEnd ? quietHoursEnd.getTime() + MIN_MORNING_LEAD_MS : 0;
+  return new Date(Math.max(leadEndMs, overnightEndMs));
 }
 
 export async function sendPencilReminders(context: Context): Promise<void> {

@@ -61,7 +61,7 @@ export const pencilTemplates = {
   }),
   pencil_expired: ({ pencilId, isForCrew, companyName, crewName, jobTitle, dates }) => ({
     title: `Your pencil ${isForCrew ? `from ${companyName}` : `on ${crewName}`} has expired`,
-    body: `${jobTitle} · ${dates}. ${isForCrew ? "You no longer need to hold these days." : "You can offer it again if they are still free."}`,
+    body: `${jobTitle} · ${dates}. ${isForCrew ? "It was not confirmed in time." : "You can offer it again if they are still free."}`,
     path: `/pencils/${pencilId}`,
     action: "View the pencil",
   }),
