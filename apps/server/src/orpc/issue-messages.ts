@@ -1,10 +1,11 @@
 import type * as z from "zod";
 
+import { capitalise } from "@dailies/rules/text";
+
 /** Converts the last key of `path` to words: `["kit", 0, "dayRatePence"]` is "Day rate pence". */
 function formatFieldLabel(path: PropertyKey[]): string {
   const key = path.findLast((segment) => typeof segment === "string") ?? "theRequest";
-  const words = key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalise(key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`));
 }
 
 /** Builds a user-facing sentence for an issue whose schema declares no message. */

@@ -13,10 +13,10 @@ export async function buildArchive(context: ActorContext, data: DataExport): Pro
   const entries: Zippable = { "data.json": strToU8(JSON.stringify(data, null, 2)) };
   for (const file of await listUploadedFiles(context.db, context.actor.userId)) {
     const name = file.badgeType ? `badge-${file.badgeType}` : "photo";
-    // JPEG and PDF are already compressed.
-    entries[`${name}.${FILE_EXTENSIONS[file.contentType]}`] = [file.content, { level: 0 }];
+    entries[`${name}.${FILE_EXTENSIONS[file.contentType]}`] = file.content;
   }
-  return new File([zipSync(entries)], getDataArchiveName(data.exportedAt), {
+  // Compression would block the event loop, and JPEG and PDF gain nothing from it.
+  return new File([zipSync(entries, { level: 0 })], getDataArchiveName(data.exportedAt), {
     type: DATA_ARCHIVE_TYPE,
   });
 }

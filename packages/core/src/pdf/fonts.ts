@@ -47,6 +47,7 @@ const FAMILIES: [RegExp, FontFamily][] = [
     /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\uff01-\uff5e]/u,
     defineGoogleFamily("Noto Sans SC"),
   ],
+  [/[←↑→↓≈≠≤≥№✓★☆●○■□▲▼]/u, defineGoogleFamily("Noto Sans SC")],
 ];
 
 /** Has a low-resolution glyph for every character of the Basic Multilingual Plane. */
