@@ -1,6 +1,7 @@
 import tailwindcss from "@tailwindcss/vite";
 import { tanstackRouter } from "@tanstack/router-plugin/vite";
 import react from "@vitejs/plugin-react";
+import pdfjsPackage from "pdfjs-dist/package.json" with { type: "json" };
 import { defineConfig, type Rolldown } from "vite";
 import { compression } from "vite-plugin-compression2";
 
@@ -17,6 +18,13 @@ const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
   { name: "crew-home", test: /crew-home\.tsx$/ },
 ];
 
+/** PDF.js imports its image decoders by name, so a versioned directory replaces their hash. */
+function getAssetFileName({ names }: Rolldown.PreRenderedAsset): string {
+  return names.some((name) => name.endsWith("_nowasm_fallback.js"))
+    ? `assets/pdfjs-${pdfjsPackage.version}/[name][extname]`
+    : "assets/[name]-[hash][extname]";
+}
+
 export default defineConfig({
   plugins: [
     tanstackRouter({ target: "react", autoCodeSplitting: true }),
@@ -25,5 +33,9 @@ export default defineConfig({
     compression(),
   ],
   resolve: { tsconfigPaths: true },
-  build: { rolldownOptions: { output: { codeSplitting: { groups: CHUNK_GROUPS } } } },
+  build: {
+    rolldownOptions: {
+      output: { assetFileNames: getAssetFileName, codeSplitting: { groups: CHUNK_GROUPS } },
+    },
+  },
 });

@@ -14,6 +14,7 @@ test("staff without a role work the badge queue by keyboard", async ({ server, o
   await requireSuccess(uploadBadge(crew, { type: "licence" }));
   const page = await openAs(await createStaff(server), "/home");
   await expect(page.getByRole("region", { name: "Insurance for Tom Okafor" })).toBeFocused();
+  await expect(page.getByLabel("Document from Tom Okafor").locator("canvas")).toBeVisible();
   await checkScreen(page, "staff-badges");
 
   await expect(page.getByRole("link", { name: "Badge queue 2 waiting" })).toBeVisible();

@@ -9,14 +9,28 @@ GlobalWorkerOptions.workerSrc = new URL(
   import.meta.url,
 ).href;
 
-/** Returns a canvas for each page. Its fallback content is the page's text, for screen readers. */
-export async function renderPdfPages(bytes: Uint8Array): Promise<HTMLCanvasElement[]> {
-  // PDF.js transfers `data` to its worker, so it gets a copy.
-  const loadingTask = getDocument({ data: bytes.slice() });
+/** Scanned pages need these. PDF.js imports them by name from one directory; see vite.config.ts. */
+const IMAGE_DECODER_URLS = [
+  new URL("pdfjs-dist/wasm/jbig2_nowasm_fallback.js", import.meta.url),
+  new URL("pdfjs-dist/wasm/openjpeg_nowasm_fallback.js", import.meta.url),
+];
+
+/**
+ * Returns the document's `pageCount`, and a canvas for each of its first `maxPageCount` pages.
+ * A canvas's fallback content is the page's text, for screen readers.
+ */
+export async function renderPdfPages(bytes: Uint8Array, maxPageCount = Infinity) {
+  const loadingTask = getDocument({
+    // PDF.js transfers `data` to its worker, so it gets a copy.
+    data: bytes.slice(),
+    // The content security policy does not allow WebAssembly.
+    useWasm: false,
+    wasmUrl: new URL(".", IMAGE_DECODER_URLS[0]).href,
+  });
   try {
     const pdf = await loadingTask.promise;
     const canvases = [];
-    for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+    for (let pageNumber = 1; pageNumber <= Math.min(pdf.numPages, maxPageCount); pageNumber++) {
       const page = await pdf.getPage(pageNumber);
       const viewport = page.getViewport({ scale: RENDER_SCALE });
       const { items } = await page.getTextContent();
@@ -27,7 +41,7 @@ export async function renderPdfPages(bytes: Uint8Array): Promise<HTMLCanvasEleme
       await page.render({ canvas, viewport }).promise;
       canvases.push(canvas);
     }
-    return canvases;
+    return { canvases, pageCount: pdf.numPages };
   } finally {
     await loadingTask.destroy();
   }

@@ -1,3 +1,5 @@
+import type { PendingBadge } from "@dailies/api/types.gen";
+
 import type { Client } from "../client";
 import { definePagedQuery } from "../paging";
 import { pollWhileEmpty } from "../staff-queues/queries";
@@ -12,4 +14,12 @@ export function getBadgeQueueQuery({ http }: Client) {
       http.GET("/staff/badges", { params: { query: { cursor } }, signal }),
     ),
   );
+}
+
+export async function fetchBadgeDocument(
+  { baseUrl, wrapFetch }: Client,
+  { documentUrl }: PendingBadge,
+): Promise<Uint8Array> {
+  const response = await wrapFetch(fetch)(new Request(`${baseUrl}${documentUrl}`));
+  return new Uint8Array(await response.arrayBuffer());
 }

@@ -8,33 +8,39 @@ interface PdfViewerProps {
   /** The accessible name. A change of `title` loads the document again. */
   title: string;
   loadBytes: () => Promise<Uint8Array>;
+  maxPageCount?: number;
 }
 
-export function PdfViewer({ title, loadBytes }: PdfViewerProps) {
-  const {
-    data: canvases,
-    error,
-    refetch,
-  } = useQuery({
+export function PdfViewer({ title, loadBytes, maxPageCount }: PdfViewerProps) {
+  const { data, error, refetch } = useQuery({
     queryKey: ["pdf-pages", useId(), title],
     async queryFn() {
       const [{ renderPdfPages }, bytes] = await Promise.all([
         import("@/lib/render-pdf"),
         loadBytes(),
       ]);
-      return renderPdfPages(bytes);
+      return renderPdfPages(bytes, maxPageCount);
     },
     staleTime: "static",
     gcTime: 0,
   });
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!canvases) return <Skeleton className="aspect-210/297" />;
+  if (!data) return <Skeleton className="aspect-210/297" />;
+
+  const { canvases, pageCount } = data;
   return (
-    <section
-      aria-label={title}
-      ref={(section) => section?.replaceChildren(...canvases)}
-      className="flex flex-col gap-4 *:w-full *:rounded-md"
-    />
+    <>
+      <section
+        aria-label={title}
+        ref={(section) => section?.replaceChildren(...canvases)}
+        className="flex flex-col gap-4 *:w-full *:rounded-md"
+      />
+      {pageCount > canvases.length && (
+        <p className="text-muted p-4 text-center">
+          These are the first {canvases.length} of {pageCount} pages.
+        </p>
+      )}
+    </>
   );
 }
