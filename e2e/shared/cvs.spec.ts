@@ -23,6 +23,10 @@ test("crew fill in their CV and preview it as productions see it", async ({ serv
   });
   const { production, booking } = await createEndedBooking(server, { crew });
   await createReview(production, booking, { text: "Sharp on every take." });
+  // The app shows one prompt at a time, and the CV prompt is last.
+  await createReview(crew, booking);
+  await requireSuccess(crew.post("/diary/confirm"));
+  await requireSuccess(crew.put("/alert-prefs", { enabled: false }));
   const page = await openAs(crew, "/home");
 
   await followLink(page, "Start your CV");

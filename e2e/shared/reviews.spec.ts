@@ -43,10 +43,15 @@ test("the Inbox lists reviews to write and received", async ({ server, openAs })
   await expectText(page, "Sharp on every take.");
 });
 
-test("Home prompts for a review that has opened", async ({ server, openAs }) => {
+test("Home prompts for a review that has opened", async ({ server, openAs, surface }) => {
   const { crew, production } = await createEndedBooking(server);
   await createJob(production, { title: "Drama pick-ups", dates: ["2027-03-22"] });
   const page = await openAs(crew, "/home");
+  if (surface === "phone") {
+    // The app shows one prompt at a time.
+    await pressButton(page, "Not now");
+    await pressButton(page, "Confirm diary");
+  }
   await expectText(page, "How was working with Northlight?");
   await checkScreen(page, "review-prompt");
 

@@ -1,33 +1,15 @@
 import IconBellRinging from "@tabler/icons-react-native/IconBellRinging";
-import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useDevice } from "@/device/device";
-import { usePushStatus, useRequestPushPermission } from "@/notifications/push-status";
-import { getAlertPrefsQuery } from "@dailies/client/alert-prefs/queries";
-import { useClient } from "@dailies/client/context";
-
-const ANSWERED_KEY = "push-prompt-answered";
+import { useRequestPushPermission } from "@/notifications/push-status";
 
 /** Gives the reason for push before the system prompt, which iOS shows only once. */
-export function PushPrompt({ reason }: { reason: string }) {
-  const { keyValueStore } = useDevice();
-  const [isAnswered, setIsAnswered] = useState(() => keyValueStore.get(ANSWERED_KEY) !== null);
-  const canAsk = usePushStatus() === "requestable" && !isAnswered;
-  const { data: prefs } = useQuery({ ...getAlertPrefsQuery(useClient()), enabled: canAsk });
+export function PushPrompt({ reason, onAnswer }: { reason: string; onAnswer: () => void }) {
   const request = useRequestPushPermission();
-  if (!canAsk || !prefs?.isPushAvailable || !prefs.enabled) return null;
-
-  function dismissPrompt() {
-    keyValueStore.set(ANSWERED_KEY, "true");
-    setIsAnswered(true);
-  }
-
   return (
     <Card>
       <View className="flex-row gap-3">
@@ -38,13 +20,13 @@ export function PushPrompt({ reason }: { reason: string }) {
         </View>
       </View>
       <View className="flex-row flex-wrap justify-end gap-2.5">
-        <Button variant="ghost" size="small" label="Not now" onPress={dismissPrompt} />
+        <Button variant="ghost" size="small" label="Not now" onPress={onAnswer} />
         <Button
           size="small"
           variant="secondary"
           label="Allow notifications"
           isPending={request.isPending}
-          onPress={() => request.mutate(undefined, { onSuccess: dismissPrompt })}
+          onPress={() => request.mutate(undefined, { onSuccess: onAnswer })}
         />
       </View>
     </Card>

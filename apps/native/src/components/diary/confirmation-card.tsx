@@ -10,10 +10,10 @@ import {
 } from "@dailies/client/diary/confirmation";
 import { useIsOnline } from "@dailies/client/http/use-is-online";
 
-export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?: boolean }) {
+export function ConfirmationCard() {
   const isOnline = useIsOnline();
   const confirmation = useDiaryConfirmation();
-  if (!confirmation || (isHiddenUnlessStale && !confirmation.isStale)) return null;
+  if (!confirmation) return null;
 
   const { label, isConfirmedToday, mutation } = confirmation;
   return (

@@ -1,17 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { PushPrompt } from "@/components/alert-prefs/push-prompt";
 import { EntryRow } from "@/components/calendar/entry-row";
 import { UpcomingCallSheets } from "@/components/call-sheets/upcoming-call-sheets";
-import { CvPrompt } from "@/components/cvs/cv-prompt";
-import { ConfirmationCard } from "@/components/diary/confirmation-card";
 import { JobFeed } from "@/components/jobs/job-feed";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
 import { PayoutPrompt } from "@/components/payouts/payout-prompt";
 import { OpenPencils } from "@/components/pencils/open-pencils";
 import { RatePrompt } from "@/components/profiles/rate-prompt";
-import { ReviewPrompt } from "@/components/reviews/review-prompt";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
@@ -20,6 +16,8 @@ import { useCrewHome } from "@dailies/client/home/crew-home";
 import { prefetchCrewHome } from "@dailies/client/home/queries";
 import { getProfileQuery } from "@dailies/client/profiles/queries";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+
+import { CrewPrompt } from "./crew-prompt";
 
 const STATUS_CLASSES = {
   free: "text-free",
@@ -52,6 +50,7 @@ export function CrewHome() {
             eyebrow={dateLabel}
             title={title ?? "Home"}
             action={<NotificationsButton />}
+            prompt={<CrewPrompt />}
           >
             <RatePrompt profile={profile} />
             <PayoutPrompt />
@@ -62,10 +61,6 @@ export function CrewHome() {
                 <EntryRow entry={nextBooking.entry} />
               </Section>
             )}
-            <ConfirmationCard isHiddenUnlessStale />
-            <ReviewPrompt />
-            <CvPrompt />
-            <PushPrompt reason="Get new jobs, pencils and messages the moment they arrive." />
           </JobFeed>
         )
       }

@@ -2,6 +2,7 @@ import IconLayoutGrid from "@tabler/icons-react-native/IconLayoutGrid";
 import IconMovie from "@tabler/icons-react-native/IconMovie";
 
 import { PushPrompt } from "@/components/alert-prefs/push-prompt";
+import { usePushPrompt } from "@/components/alert-prefs/use-push-prompt";
 import { JobRow } from "@/components/jobs/job-row";
 import { PostJobButton } from "@/components/jobs/post-job-button";
 import { NotificationsButton } from "@/components/notifications/notifications-button";
@@ -16,6 +17,7 @@ import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/prod
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export function ProductionHome() {
+  const pushPrompt = usePushPrompt();
   const { company } = useAccount();
   const { status, setStatus, list, emptyText } = useProductionJobs();
   return (
@@ -31,7 +33,12 @@ export function ProductionHome() {
       empty={<EmptyState icon={IconMovie} {...emptyText} />}
       footer={<PostJobButton />}
     >
-      <PushPrompt reason="Know the moment crew apply, answer a pencil or send a message." />
+      {pushPrompt.isVisible && (
+        <PushPrompt
+          reason="Know the moment crew apply, answer a pencil or send a message."
+          onAnswer={pushPrompt.dismissPrompt}
+        />
+      )}
       <LinkRow
         href="/shoots"
         icon={IconLayoutGrid}

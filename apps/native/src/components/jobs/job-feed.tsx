@@ -1,5 +1,6 @@
 import IconMovie from "@tabler/icons-react-native/IconMovie";
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -16,14 +17,19 @@ import { useToday } from "@dailies/client/time/hooks";
 
 import { JobRow } from "./job-row";
 
+const JOB_COUNT_BEFORE_PROMPT = 3;
+
 interface JobFeedProps extends ScreenProps {
   travelRadiusMiles: number;
+  /** Rendered after the first jobs, so that it does not push them down. */
+  prompt: ReactNode;
 }
 
 /** A screen that ends in the crew member's jobs. `children` scroll above them. */
-export function JobFeed({ travelRadiusMiles, children, ...screen }: JobFeedProps) {
+export function JobFeed({ travelRadiusMiles, prompt, children, ...screen }: JobFeedProps) {
   const { view, setView, list, heading, emptyText } = useCrewJobs(travelRadiusMiles);
   const today = useToday();
+  const jobBeforePrompt = list.items.slice(0, JOB_COUNT_BEFORE_PROMPT).at(-1);
   const emptyAction =
     view === "matching" ? (
       <Button
@@ -46,16 +52,24 @@ export function JobFeed({ travelRadiusMiles, children, ...screen }: JobFeedProps
       list={list}
       getKey={(job) => job.id}
       renderItem={(job) => (
-        <JobRow job={job} tag={getCrewJobTag(job, today)}>
-          <View className="flex-row items-center gap-2">
-            <Text numberOfLines={1} className="shrink text-sm">
-              {job.company.name}
-            </Text>
-            <Rating average={job.company.ratingAvg} count={job.company.ratingCount} />
-          </View>
-        </JobRow>
+        <View className="gap-2.5">
+          <JobRow job={job} tag={getCrewJobTag(job, today)}>
+            <View className="flex-row items-center gap-2">
+              <Text numberOfLines={1} className="shrink text-sm">
+                {job.company.name}
+              </Text>
+              <Rating average={job.company.ratingAvg} count={job.company.ratingCount} />
+            </View>
+          </JobRow>
+          {job === jobBeforePrompt && prompt}
+        </View>
       )}
-      empty={<EmptyState icon={IconMovie} action={emptyAction} {...emptyText} />}
+      empty={
+        <View className="gap-2.5">
+          <EmptyState icon={IconMovie} action={emptyAction} {...emptyText} />
+          {prompt}
+        </View>
+      }
     >
       {children}
       <View className="-mb-2.5">
