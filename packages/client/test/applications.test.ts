@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { groupApplicants } from "../src/applications/groups";
 import { findApplicationNotice } from "../src/applications/labels";
 import { buildPencil } from "./support/records";
 
@@ -19,4 +20,13 @@ test("crew who filled the job are told that they are booked", () => {
   expect(findApplicationNotice({ ...JOB, status: "filled" }, [{ status: "booked" }], TODAY)).toBe(
     "You’re booked for this job.",
   );
+});
+
+test("declined and withdrawn applicants are grouped apart from active ones", () => {
+  const statuses = ["declined", "applied", "withdrawn", "pencilled"] as const;
+
+  expect(groupApplicants(statuses.map((status) => ({ status })))).toEqual({
+    active: [{ status: "applied" }, { status: "pencilled" }],
+    closed: [{ status: "declined" }, { status: "withdrawn" }],
+  });
 });

@@ -6,6 +6,7 @@ import { formatCount } from "@dailies/rules/text";
 
 export const APPLICATION_LABELS = {
   apply: "Apply",
+  closed: "Declined or withdrawn",
   decline: "Decline",
   withdraw: "Withdraw application",
 };

@@ -8,8 +8,10 @@ import { ConfirmButton } from "@/components/ui/confirm-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { Applicant, Job } from "@dailies/api/types.gen";
+import { groupApplicants } from "@dailies/client/applications/groups";
 import {
   APPLICATION_LABELS,
   getApplicantLabels,
@@ -59,6 +61,7 @@ function ApplicantActions({ applicant }: { applicant: Applicant }) {
 
 export function ApplicantList({ job, ...screen }: ScreenProps & { job: Job }) {
   const list = usePagedList(getApplicantsQuery(useClient(), job.id));
+  const { active, closed } = groupApplicants(list.items);
 
   function renderApplicant(applicant: Applicant) {
     return (
@@ -78,12 +81,21 @@ export function ApplicantList({ job, ...screen }: ScreenProps & { job: Job }) {
     );
   }
 
+  function renderRow(applicant: Applicant) {
+    if (applicant !== closed[0]) return renderApplicant(applicant);
+    return (
+      <View className="pt-2.5">
+        <Section title={APPLICATION_LABELS.closed}>{renderApplicant(applicant)}</Section>
+      </View>
+    );
+  }
+
   return (
     <ListScreen
       {...screen}
-      list={list}
+      list={{ ...list, items: [...active, ...closed] }}
       getKey={(applicant) => applicant.id}
-      renderItem={renderApplicant}
+      renderItem={renderRow}
       empty={<EmptyState icon={IconUsers} {...NO_APPLICANTS} />}
     />
   );

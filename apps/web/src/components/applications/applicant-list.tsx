@@ -8,7 +8,8 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { StatusTag } from "@/components/ui/status-tag";
-import type { Applicant, Job } from "@dailies/api/types.gen";
+import type { Applicant, Job, Pencil } from "@dailies/api/types.gen";
+import { groupApplicants } from "@dailies/client/applications/groups";
 import {
   APPLICATION_LABELS,
   getApplicantLabels,
@@ -21,22 +22,24 @@ import { getApplicantsQuery } from "@dailies/client/applications/queries";
 import { getApplicationTag } from "@dailies/client/applications/tags";
 import { useClient } from "@dailies/client/context";
 import { listJobDates } from "@dailies/client/jobs/labels";
+import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
 import { usePagedList } from "@dailies/client/paging";
 
 import { ApplicationNote } from "./application-note";
 
-function ApplicantRow({
-  applicant: { id, crew, note, status },
-  job,
-}: {
+interface ApplicantRowProps {
   applicant: Applicant;
   job: Job;
-}) {
+  /** The applicant's open pencil on `job`. */
+  pencil?: Pencil;
+}
+
+function ApplicantRow({ applicant: { id, crew, note, status }, job, pencil }: ApplicantRowProps) {
   const decline = useDeclineApplication(id);
   const tag = getApplicationTag(status);
   const isAnswerable = isApplicationPending(job, { status });
   return (
-    <CrewRow crew={crew} jobId={job.id} canPencil={isAnswerable}>
+    <CrewRow crew={crew} jobId={job.id} coveringPencil={pencil} canPencil={isAnswerable}>
       <div className="flex flex-wrap items-center gap-y-3 sm:gap-x-3">
         <StatusTag tone={tag.tone}>{tag.label}</StatusTag>
         <div className="min-w-0 grow empty:hidden max-sm:order-first max-sm:w-full sm:basis-0">
@@ -71,21 +74,45 @@ function ApplicantRow({
   );
 }
 
+interface ApplicantTableProps {
+  label: string;
+  caption: string;
+  applicants: Applicant[];
+  job: Job;
+}
+
+function ApplicantTable({ applicants, job, ...text }: ApplicantTableProps) {
+  const pencils = useOpenJobPencils(job.id).items;
+  if (applicants.length === 0) return null;
+  return (
+    <CrewTable {...text} dates={listJobDates(job)} dateColumnLimit={JOB_DATE_COLUMN_LIMIT}>
+      {applicants.map((applicant) => (
+        <ApplicantRow
+          key={applicant.id}
+          applicant={applicant}
+          job={job}
+          pencil={pencils.find((pencil) => pencil.crewUserId === applicant.crew.userId)}
+        />
+      ))}
+    </CrewTable>
+  );
+}
+
 export function ApplicantList({ job }: { job: Job }) {
   const list = usePagedList(getApplicantsQuery(useClient(), job.id));
+  const { active, closed } = groupApplicants(list.items);
   return (
     <PagedList list={list} empty={<EmptyState icon={IconUsers} {...NO_APPLICANTS} />}>
-      {(applicants) => (
-        <CrewTable
-          label="Applicants"
-          caption="Newest first"
-          dates={listJobDates(job)}
-          dateColumnLimit={JOB_DATE_COLUMN_LIMIT}
-        >
-          {applicants.map((applicant) => (
-            <ApplicantRow key={applicant.id} applicant={applicant} job={job} />
-          ))}
-        </CrewTable>
+      {() => (
+        <div className="flex flex-col gap-6">
+          <ApplicantTable label="Applicants" caption="Newest first" applicants={active} job={job} />
+          <ApplicantTable
+            label={APPLICATION_LABELS.closed}
+            caption={APPLICATION_LABELS.closed}
+            applicants={closed}
+            job={job}
+          />
+        </div>
       )}
     </PagedList>
   );
