@@ -64,6 +64,12 @@ describe("requests", () => {
     await expect(settleCheckout(client, "checkout-id")).rejects.toThrow("no need to pay again");
   });
 
+  test("a checkout that cannot be settled keeps the server error's status", async () => {
+    const { client, respondOnce } = createFixture();
+    respondOnce(500);
+    await expect(settleCheckout(client, "checkout-id")).rejects.toMatchObject({ status: 500 });
+  });
+
   test("a refusal rejects with its code, message and fields", async () => {
     const { client, respondOnce } = createFixture();
     respondOnce(409);

@@ -21,6 +21,7 @@ export async function settleCheckout({ http }: Client, id: string): Promise<Chec
   try {
     return await readData(http.POST("/checkouts/{id}/settle", { params: { path: { id } } }));
   } catch (error) {
-    throw hasStatus(error, 400, 401, 403, 404) ? error : new ApiError(null, RESULT_UNKNOWN);
+    if (hasStatus(error, 400, 401, 403, 404)) throw error;
+    throw new ApiError(error instanceof ApiError ? error.status : null, RESULT_UNKNOWN);
   }
 }
