@@ -9,6 +9,7 @@ import { DatesField } from "@/components/ui/date-picker";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SegmentedField } from "@/components/ui/segmented";
 import { SubmitButton } from "@/components/ui/submit-button";
+import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import type { Shoot } from "@dailies/api/types.gen";
 import { toLoadedList } from "@dailies/client/paging";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
@@ -22,6 +23,7 @@ function MoveForm({ shoot }: { shoot: Shoot }) {
   const { form, preview, outcome, defaultMonth, copyCurrentDates, submitLabel, ...header } =
     useMoveForm(shoot);
   const today = useToday();
+  useUnsavedChangesGuard(form.hasUnsavedChanges);
 
   if (outcome) {
     const footer = (
