@@ -4,6 +4,7 @@ import type { CrewCard, Pencil, ShootRole } from "@dailies/api/types.gen";
 
 import { chooseBestMatches, listCandidates } from "../src/shoots/candidates";
 import { buildGrid, buildGridRow } from "../src/shoots/grid";
+import { findPencilAlert } from "../src/shoots/grid-labels";
 import { dropConflicts, selectFirstChoices } from "../src/shoots/payment-selection";
 import { buildPencil, NOW } from "./support/records";
 
@@ -85,6 +86,24 @@ describe("the grid", () => {
   test("a pencil for one day leaves the other open", () => {
     const row = buildGridRow(buildRole({ pencils: [buildPencil({ dates: ["2027-03-03"] })] }));
     expect([...row.openCounts]).toEqual([["2027-03-04", 1]]);
+  });
+});
+
+describe("a grid line's alert", () => {
+  const counterOffer = { dates: JOB.dates, dayRatePence: 450_00 };
+
+  test("flags an unanswered counter-offer", () => {
+    expect(findPencilAlert(buildPencil({ status: "offered", counterOffer }))).toBe(
+      "Changes suggested",
+    );
+  });
+
+  test("ignores a counter-offer once the pencil is held", () => {
+    expect(findPencilAlert(buildPencil({ status: "held", counterOffer }))).toBeNull();
+  });
+
+  test("flags a challenged pencil", () => {
+    expect(findPencilAlert(buildPencil({ isChallenged: true }))).toBe("Challenged");
   });
 });
 

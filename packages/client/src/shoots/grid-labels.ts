@@ -1,4 +1,4 @@
-import type { ShootRole } from "@dailies/api/types.gen";
+import type { Pencil, ShootRole } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { formatMoney, formatRate } from "@dailies/rules/money";
@@ -36,6 +36,12 @@ export function describeLineRank(line: CrewLine, row: GridRow): string {
 export function describeLine(line: CrewLine, row: GridRow, today: IsoDate): string {
   const parts = [summariseDates(line.dates, today), formatMoney(line.totalPence)];
   return [...parts, describeLineRank(line, row)].filter(Boolean).join(" · ");
+}
+
+/** Returns what the production has to answer on an open pencil, if anything. */
+export function findPencilAlert({ status, counterOffer, isChallenged }: Pencil): string | null {
+  if (status === "offered" && counterOffer) return "Changes suggested";
+  return isChallenged ? "Challenged" : null;
 }
 
 export function summariseProgress({ placeStates }: Grid) {

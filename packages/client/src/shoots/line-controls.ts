@@ -1,20 +1,14 @@
-import type { Pencil } from "@dailies/api/types.gen";
 import { formatCount } from "@dailies/rules/text";
 
 import { getRemoveLabel } from "../common-labels";
 import { isPencilActive } from "../pencils/actions";
 import type { Crewing } from "./crewing";
 import type { CrewLine, DraftOffer, GridRow } from "./grid";
+import { findPencilAlert } from "./grid-labels";
 
 function getLinePath({ pencil, crew, state }: CrewLine): string {
   if (!pencil) return `/crew/${crew.userId}`;
   return state === "booked" ? `/bookings/${pencil.bookingId}` : `/pencils/${pencil.id}`;
-}
-
-/** Returns what the production has to answer on `pencil`, if anything. */
-function findAlert({ status, counterOffer, isChallenged }: Pencil): string | null {
-  if (status === "offered" && counterOffer) return "Changes suggested";
-  return isChallenged ? "Challenged" : null;
 }
 
 function getDraftControls(draft: DraftOffer, { offers, kitEditor }: Crewing) {
@@ -41,7 +35,7 @@ export function getLineControls(line: CrewLine, { role }: GridRow, crewing: Crew
   return {
     path: getLinePath(line),
     openPencil: state === "booked" ? null : pencil,
-    alert: activePencil && findAlert(activePencil),
+    alert: activePencil && findPencilAlert(activePencil),
     selection: activePencil && {
       label: `Select ${crew.displayName}`,
       value: releases.pencilIds.includes(activePencil.id),
