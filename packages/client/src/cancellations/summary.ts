@@ -2,6 +2,7 @@ import type { BookingDetail, Cancellation } from "@dailies/api/types.gen";
 import type { UserRole } from "@dailies/rules/accounts";
 
 import { useAccount } from "../accounts/queries";
+import { useIsParty } from "../pencils/parties";
 
 interface Statement {
   label: string;
@@ -97,7 +98,7 @@ function summariseCancellation(
 }
 
 export function useCancellationSummary(booking: BookingDetail): CancellationSummary | null {
-  const { id, role, company } = useAccount();
-  const isParty = id === booking.pencil.crewUserId || company?.id === booking.pencil.company.id;
+  const { role } = useAccount();
+  const isParty = useIsParty(booking.pencil);
   return summariseCancellation(booking, isParty ? role : null);
 }

@@ -29,3 +29,9 @@ export function useCounterpart({ company, crew }: Pick<Pencil, "company" | "crew
 export function useCounterpartTitle(): string {
   return useIsCrew() ? "Production" : "Crew";
 }
+
+/** True when the user is the pencil's crew member or belongs to its company. */
+export function useIsParty({ crewUserId, company }: Pencil): boolean {
+  const account = useAccount();
+  return account.id === crewUserId || account.company?.id === company.id;
+}

@@ -4,10 +4,10 @@ import { Notice } from "@/components/ui/notice";
 import { PriceLines } from "@/components/ui/price-lines";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { StaffBookingDetail } from "@dailies/api/types.gen";
-import { useAccount } from "@dailies/client/accounts/queries";
 import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
 import { hasOpenCancellation } from "@dailies/client/cancellations/summary";
 import { buildCostTable } from "@dailies/client/payments/price-lines";
+import { useIsParty } from "@dailies/client/pencils/parties";
 import { useDeclineAction, useRefundAction } from "@dailies/client/refunds/actions";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 import { describeConflictOfInterest } from "@dailies/rules/staff";
@@ -17,8 +17,7 @@ export function RefundPanel({ booking }: { booking: StaffBookingDetail }) {
   const refundAction = useRefundAction(booking);
   const declineAction = useDeclineAction(id);
   const isRequested = hasOpenCancellation(booking);
-  const account = useAccount();
-  const isParty = pencil.crewUserId === account.id || pencil.company.id === account.company?.id;
+  const isParty = useIsParty(pencil);
   const isRefundable = status === "paid" && refund === null;
   return (
     <Card className="flex flex-col gap-4">
