@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
-import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { Form, FormFooter, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
-import { cn } from "@/lib/cn";
 import { useAccount } from "@dailies/client/accounts/queries";
 import type { FormStatus } from "@dailies/client/forms/field";
 
@@ -29,17 +28,11 @@ export function SetupForm({ form, text, actions, children }: SetupFormProps) {
       </PageHeader>
       <Form form={form} className="gap-0">
         {children}
-        <div
-          className={cn(
-            "bg-background flex flex-col gap-4 border-t py-4",
-            isSetupComplete && "md:sticky md:bottom-0",
-          )}
-        >
-          <FormError form={form} />
-          <SubmitButton form={form} size="lg" className="sm:self-end">
+        <FormFooter form={form} isSticky={isSetupComplete}>
+          <SubmitButton form={form} size="lg">
             {text.submitLabel}
           </SubmitButton>
-        </div>
+        </FormFooter>
       </Form>
       <UnsavedChangesGuard form={form} />
     </div>

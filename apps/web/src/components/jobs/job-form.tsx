@@ -6,7 +6,7 @@ import { RoleFields } from "@/components/roles/role-fields";
 import { BackLink } from "@/components/ui/back-link";
 import { Button } from "@/components/ui/button";
 import { DatesField } from "@/components/ui/dates-field";
-import { focusFirstInvalidControl, Form, FormError, SubmitButton } from "@/components/ui/form";
+import { focusFirstInvalidControl, Form, FormFooter, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { SwitchField } from "@/components/ui/switch";
 import { TextareaField, TextField } from "@/components/ui/text-field";
@@ -38,79 +38,85 @@ export function JobForm(source: JobFormSource) {
       <PageHeader title={title} eyebrow={backLink}>
         {subtitle}
       </PageHeader>
-      <Form form={form} className="gap-x-10 lg:grid lg:grid-cols-[minmax(0,1fr)_24rem]">
-        <div className="flex flex-col gap-5">
-          <form.Field name="title">
-            {(field) => <TextField field={field} {...JOB_FIELD_TEXT.title} />}
-          </form.Field>
-          <form.Field name="department">
-            {(departmentField) => (
-              <form.Field name="grade">
-                {(gradeField) => (
-                  <RoleFields departmentField={departmentField} gradeField={gradeField} />
+      <Form form={form}>
+        <div className="grid grid-cols-1 gap-x-10 gap-y-5 lg:grid-cols-[minmax(0,1fr)_24rem]">
+          <div className="flex flex-col gap-5">
+            <form.Field name="title">
+              {(field) => <TextField field={field} {...JOB_FIELD_TEXT.title} />}
+            </form.Field>
+            <form.Field name="department">
+              {(departmentField) => (
+                <form.Field name="grade">
+                  {(gradeField) => (
+                    <RoleFields departmentField={departmentField} gradeField={gradeField} />
+                  )}
+                </form.Field>
+              )}
+            </form.Field>
+            <div className="grid gap-5 sm:grid-cols-2">
+              <form.Field name="dayRatePence">
+                {(field) => <DayRateField field={field} grade={form.values.grade} />}
+              </form.Field>
+              <form.Field name="places">
+                {(field) => (
+                  <TextField field={field} inputMode="numeric" {...JOB_FIELD_TEXT.places} />
                 )}
               </form.Field>
+              <form.Field name="postcode">
+                {(field) => (
+                  <TextField
+                    field={field}
+                    autoCapitalize="characters"
+                    {...JOB_FIELD_TEXT.postcode}
+                  />
+                )}
+              </form.Field>
+              <form.Field name="callTime">
+                {(field) => <TextField field={field} isOptional {...JOB_FIELD_TEXT.callTime} />}
+              </form.Field>
+            </div>
+          </div>
+
+          <div className="lg:row-span-2">
+            <form.Field name="dates">
+              {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
+            </form.Field>
+          </div>
+
+          <div className="flex flex-col gap-5">
+            <form.Field name="description">
+              {(field) => (
+                <TextareaField field={field} isOptional {...JOB_FIELD_TEXT.description} />
+              )}
+            </form.Field>
+            {canUnlist && (
+              <form.Field name="isUnlisted">
+                {(field) => <SwitchField field={field} {...JOB_FIELD_TEXT.isUnlisted} />}
+              </form.Field>
             )}
-          </form.Field>
-          <div className="grid gap-5 sm:grid-cols-2">
-            <form.Field name="dayRatePence">
-              {(field) => <DayRateField field={field} grade={form.values.grade} />}
-            </form.Field>
-            <form.Field name="places">
-              {(field) => (
-                <TextField field={field} inputMode="numeric" {...JOB_FIELD_TEXT.places} />
-              )}
-            </form.Field>
-            <form.Field name="postcode">
-              {(field) => (
-                <TextField field={field} autoCapitalize="characters" {...JOB_FIELD_TEXT.postcode} />
-              )}
-            </form.Field>
-            <form.Field name="callTime">
-              {(field) => <TextField field={field} isOptional {...JOB_FIELD_TEXT.callTime} />}
+            <form.Field name="poNumber">
+              {(field) => <TextField field={field} isOptional {...JOB_FIELD_TEXT.poNumber} />}
             </form.Field>
           </div>
         </div>
 
-        <div className="lg:row-span-3">
-          <form.Field name="dates">
-            {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
-          </form.Field>
-        </div>
-
-        <div className="flex flex-col gap-5">
-          <form.Field name="description">
-            {(field) => <TextareaField field={field} isOptional {...JOB_FIELD_TEXT.description} />}
-          </form.Field>
-          {canUnlist && (
-            <form.Field name="isUnlisted">
-              {(field) => <SwitchField field={field} {...JOB_FIELD_TEXT.isUnlisted} />}
-            </form.Field>
+        <FormFooter form={form}>
+          {saveDraft && (
+            <Button
+              size="lg"
+              disabled={form.isSubmitting}
+              onClick={async ({ currentTarget }) => {
+                await saveDraft();
+                focusFirstInvalidControl(currentTarget.form);
+              }}
+            >
+              {JOB_LABELS.saveDraft}
+            </Button>
           )}
-          <form.Field name="poNumber">
-            {(field) => <TextField field={field} isOptional {...JOB_FIELD_TEXT.poNumber} />}
-          </form.Field>
-        </div>
-
-        <div className="flex flex-col gap-4">
-          <FormError form={form} />
-          <div className="flex flex-col gap-2 sm:flex-row">
-            <SubmitButton form={form} className="sm:min-w-36">
-              {submitLabel}
-            </SubmitButton>
-            {saveDraft && (
-              <Button
-                disabled={form.isSubmitting}
-                onClick={async ({ currentTarget }) => {
-                  await saveDraft();
-                  focusFirstInvalidControl(currentTarget.form);
-                }}
-              >
-                {JOB_LABELS.saveDraft}
-              </Button>
-            )}
-          </div>
-        </div>
+          <SubmitButton form={form} size="lg" className="sm:min-w-36">
+            {submitLabel}
+          </SubmitButton>
+        </FormFooter>
       </Form>
       <UnsavedChangesGuard form={form} />
     </div>

@@ -1,5 +1,5 @@
 import { IconAlertCircle } from "@tabler/icons-react";
-import type { ComponentProps, SubmitEvent } from "react";
+import type { ComponentProps, ReactNode, SubmitEvent } from "react";
 
 import { cn } from "@/lib/cn";
 import type { FormStatus } from "@dailies/client/forms/field";
@@ -54,4 +54,25 @@ export function FormError({ form }: FormProps) {
 
 export function SubmitButton({ form, ...props }: Omit<ButtonProps, "form"> & FormProps) {
   return <Button type="submit" variant="primary" isPending={form.isSubmitting} {...props} />;
+}
+
+interface FormFooterProps extends FormProps {
+  /** Pins the footer to the bottom edge of a wide window. */
+  isSticky?: boolean;
+  children: ReactNode;
+}
+
+/** The last child of a page-long `Form`: its error, then `children`, which are its buttons. */
+export function FormFooter({ form, isSticky = true, children }: FormFooterProps) {
+  return (
+    <div
+      className={cn(
+        "bg-background flex flex-col gap-4 border-t py-4",
+        isSticky && "md:sticky md:bottom-0 md:z-10",
+      )}
+    >
+      <FormError form={form} />
+      <div className="flex flex-col gap-2 sm:flex-row sm:justify-end">{children}</div>
+    </div>
+  );
 }

@@ -5,7 +5,7 @@ import { RolesEditor } from "@/components/shoots/roles-editor";
 import { TemplateSelect } from "@/components/shoots/template-select";
 import { BackLink } from "@/components/ui/back-link";
 import { DatesField } from "@/components/ui/dates-field";
-import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { Form, FormFooter, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { SwitchField } from "@/components/ui/switch";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
@@ -49,23 +49,24 @@ function NewShootPage() {
       >
         {subtitle}
       </PageHeader>
-      <Form form={form} className="gap-x-10 lg:grid lg:grid-cols-[minmax(0,1fr)_24rem]">
-        <div className="flex flex-col gap-5">
-          <DetailsFields form={form} />
-          <form.Field name="isUnlisted">
-            {(field) => <SwitchField field={field} {...SHOOT_FIELD_TEXT.isUnlisted} />}
+      <Form form={form}>
+        <div className="grid grid-cols-1 gap-x-10 gap-y-5 lg:grid-cols-[minmax(0,1fr)_24rem]">
+          <div className="flex flex-col gap-5">
+            <DetailsFields form={form} />
+            <form.Field name="isUnlisted">
+              {(field) => <SwitchField field={field} {...SHOOT_FIELD_TEXT.isUnlisted} />}
+            </form.Field>
+          </div>
+          <form.Field name="dates">
+            {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
           </form.Field>
+          <RolesEditor form={form} />
         </div>
-        <form.Field name="dates">
-          {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
-        </form.Field>
-        <RolesEditor form={form} />
-        <div className="flex flex-col gap-4">
-          <FormError form={form} />
-          <SubmitButton form={form} className="sm:min-w-36 sm:self-start">
+        <FormFooter form={form}>
+          <SubmitButton form={form} size="lg">
             {SHOOT_LABELS.create}
           </SubmitButton>
-        </div>
+        </FormFooter>
       </Form>
       <UnsavedChangesGuard form={form} />
     </div>
