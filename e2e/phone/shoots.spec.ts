@@ -58,6 +58,11 @@ test("a production creates a shoot, then pencils, releases and pays from its lis
   await pressButton(page.getByRole("alertdialog"), "Release");
   await pressButton(page.getByRole("dialog", { name: "1 released" }), "Close");
 
+  await pressButton(page, "Manage shoot");
+  const download = page.waitForEvent("download");
+  await page.getByText("Cost report (CSV)").click();
+  expect((await download).suggestedFilename()).toMatch(/\.csv$/);
+
   await followLink(page, "Pay for 2 holds");
   await expectText(page, "2 bookings");
   await checkScreen(page, "phone-shoot-pay");

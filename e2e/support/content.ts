@@ -10,6 +10,8 @@ export async function expectText(page: Page, text: string | RegExp): Promise<voi
 }
 
 export async function expectPriceLine(page: Page, label: string, amount: string): Promise<void> {
-  const line = page.getByText(label, { exact: true }).filter({ visible: true }).locator("..");
-  await expect(line).toHaveText(`${label}${amount}`);
+  const lines = page.getByText(label, { exact: true }).filter({ visible: true }).locator("..");
+  await expect(lines.first()).toBeVisible();
+  // A booking in the app repeats its total in the summary.
+  for (const line of await lines.all()) await expect(line).toHaveText(`${label}${amount}`);
 }

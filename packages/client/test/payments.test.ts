@@ -4,8 +4,9 @@ import { listDates } from "@dailies/rules/dates";
 import { calculatePrice } from "@dailies/rules/pricing";
 
 import { ApiError } from "../src/http/api-error";
-import { getPaymentNotice } from "../src/payments/confirmation";
+import { formatPayeeCaption, getPaymentNotice } from "../src/payments/confirmation";
 import {
+  buildCombinedTable,
   buildCostTable,
   buildEarningsTable,
   buildItemisedTable,
@@ -43,6 +44,18 @@ describe("price tables", () => {
     });
   });
 
+  test("VAT on some of several bookings states how many", () => {
+    const { groups } = buildCombinedTable([pricedTerms.price, buildPencil().price]);
+
+    expect(groups.flat()).toContainEqual({ label: "VAT (20%) on 1 booking", pence: 3_266_80 });
+  });
+
+  test("VAT on all of several bookings states no count", () => {
+    const { groups } = buildCombinedTable([pricedTerms.price, pricedTerms.price]);
+
+    expect(groups.flat()).toContainEqual({ label: "VAT (20%)", pence: 6_533_60 });
+  });
+
   test.each([3, 40])(
     "with %i of 40 days listed, the lines add up to the subtotal",
     (listedDayCount) => {
@@ -51,6 +64,15 @@ describe("price tables", () => {
       expect(sumLines(groups[0]!)).toBe(pricedTerms.price.subtotalPence);
     },
   );
+});
+
+test.each([
+  ["Brand film", "1st AC · Brand film"],
+  ["1st AC, studio shoot", "1st AC, studio shoot"],
+])("the payee caption for %s names the grade once", (title, expectedCaption) => {
+  const job = { ...buildPencil().job, title };
+
+  expect(formatPayeeCaption(buildPencil({ job }))).toBe(expectedCaption);
 });
 
 describe("describePayment", () => {

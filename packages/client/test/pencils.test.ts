@@ -1,6 +1,8 @@
 import { expect, test } from "vitest";
 
 import { getPrimaryAction, isPencilActive, listRemainingDates } from "../src/pencils/actions";
+import { listCrewCardLines } from "../src/pencils/crew-card";
+import { listProductionCardLines } from "../src/pencils/production-card";
 import { summarisePencil } from "../src/pencils/summary";
 import { buildPencil, NOW } from "./support/records";
 
@@ -31,4 +33,18 @@ test("a clash on every date offers nothing again", () => {
   const pencil = buildPencil({ status: "released", lostDates: ["2027-03-03", "2027-03-04"] });
 
   expect(getPrimaryAction(pencil, false, "2027-03-01")).toBeNull();
+});
+
+test("a production's card explains the pencil's rank", () => {
+  expect(listProductionCardLines(buildPencil({ rank: 2 }), "2027-03-01")).toContain(
+    "Your pencil is 2nd in their diary",
+  );
+});
+
+test("a crew member's card gives the dates a line of their own", () => {
+  expect(listCrewCardLines(buildPencil(), "2027-03-01")).toEqual([
+    "Held for Northlight",
+    "Wed 3 – Thu 4 March",
+    "£400\u00a0a\u00a0day · first pencil",
+  ]);
 });

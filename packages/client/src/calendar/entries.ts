@@ -14,7 +14,7 @@ export interface CalendarEntry {
   tileText: string;
   companyName: string;
   jobTitle: string;
-  detail: string;
+  details: string[];
 }
 
 /** Returns the open pencils of `day`, first pencil first. */
@@ -35,9 +35,12 @@ function formatPencilDetail({ status, expiresAt, isCapturing }: Pencil, now: Dat
   return `${PENCIL_STATUS_LABELS[status]} · expires ${formatInstant(expiry, now)}`;
 }
 
-function formatBookingDetail({ dates, job }: Pencil, now: Date): string {
+function listBookingDetails({ dates, job }: Pencil, now: Date): string[] {
   const callTime = job.callTime && `${job.callTime}\u00a0call`;
-  return [summariseDates(dates, toLondonDate(now)), callTime, job.town].filter(Boolean).join(" · ");
+  return [
+    summariseDates(dates, toLondonDate(now)),
+    [callTime, job.town].filter(Boolean).join(" · "),
+  ];
 }
 
 /** Returns the booking of `day`, or else its open pencils in order. */
@@ -51,7 +54,7 @@ export function listDayEntries(calendar: Calendar, day: CalendarDay, now: Date):
         tileText: "Paid",
         companyName: bookedPencil.company.name,
         jobTitle: bookedPencil.job.title,
-        detail: formatBookingDetail(bookedPencil, now),
+        details: listBookingDetails(bookedPencil, now),
       },
     ];
   }
@@ -61,6 +64,6 @@ export function listDayEntries(calendar: Calendar, day: CalendarDay, now: Date):
     tileText: formatOrdinal(index + 1),
     companyName: pencil.company.name,
     jobTitle: pencil.job.title,
-    detail: formatPencilDetail(pencil, now),
+    details: [formatPencilDetail(pencil, now)],
   }));
 }

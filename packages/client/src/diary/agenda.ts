@@ -40,7 +40,7 @@ function listPencilRows(
       tileText: String(getDayOfMonth(firstDate)),
       companyName: pencil.company.name,
       jobTitle: pencil.job.title,
-      detail: describeRow(pencil, dates),
+      details: [describeRow(pencil, dates)],
     };
     return { id: entry.id, dates, entry };
   });

@@ -9,7 +9,7 @@ export const OUTSIDE_PENCIL_LABELS = {
   title: "Outside pencil",
   description:
     "A pencil from outside Dailies. You still show as free, and we warn you before you accept a hold on these days.",
-  noteHint: "Who it’s with.",
+  noteHint: "The production or job that pencilled you. Only you see this.",
   submit: "Save outside pencil",
   saved: "Outside pencil saved",
 };

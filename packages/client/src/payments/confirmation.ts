@@ -14,8 +14,10 @@ export interface PaymentNotice {
   canAddPlace?: boolean;
 }
 
+/** Example: "1st AC · Brand film". The grade is omitted when the title names it. */
 export function formatPayeeCaption({ job }: Pencil): string {
-  return `${getGradeName(job.grade)} · ${job.title}`;
+  const gradeName = getGradeName(job.grade);
+  return job.title.includes(gradeName) ? job.title : `${gradeName} · ${job.title}`;
 }
 
 /** Returns why the last attempt failed with `error`, or else what blocks payment of `booking`. */

@@ -79,11 +79,33 @@ export function buildCostTable(terms: PricedTerms): PriceTable {
   };
 }
 
-/** Returns what the production pays for `bookingCount` bookings whose prices sum to `price`. */
-export function buildCombinedTable(bookingCount: number, price: Price): PriceTable {
-  const subtotalLine = { label: formatCount(bookingCount, "booking"), pence: price.subtotalPence };
+function sumPrices(prices: readonly Price[]): Price {
+  const sumBy = (key: keyof Price) => prices.reduce((sum, price) => sum + price[key], 0);
   return {
-    groups: [[subtotalLine, ...listVatLines(price), buildCommissionLine(price)]],
+    subtotalPence: sumBy("subtotalPence"),
+    vatPence: sumBy("vatPence"),
+    commissionPence: sumBy("commissionPence"),
+    totalPence: sumBy("totalPence"),
+  };
+}
+
+/** The label counts the bookings with VAT, unless that is all of `prices`. */
+function listCombinedVatLines(prices: readonly Price[]): PriceLine[] {
+  const lines = listVatLines(sumPrices(prices));
+  const vatBookingCount = prices.filter((price) => price.vatPence > 0).length;
+  if (vatBookingCount === prices.length) return lines;
+  return lines.map(({ label, pence }) => ({
+    label: `${label} on ${formatCount(vatBookingCount, "booking")}`,
+    pence,
+  }));
+}
+
+/** Returns what the production pays for several bookings, each with one of `prices`. */
+export function buildCombinedTable(prices: readonly Price[]): PriceTable {
+  const price = sumPrices(prices);
+  const subtotalLine = { label: formatCount(prices.length, "booking"), pence: price.subtotalPence };
+  return {
+    groups: [[subtotalLine, ...listCombinedVatLines(prices), buildCommissionLine(price)]],
     totalLabel: "Total",
     totalPence: price.totalPence,
   };

@@ -39,7 +39,12 @@ export function formatPencilStatus({ status, rank, isRefunded }: Pencil): string
   return rank === null ? label : `${label} · ${formatPencilRank(rank)}`;
 }
 
-/** Example: "Wed 3 – Fri 5 March · £480 a day". The rate does not break across lines. */
-export function describePencil({ dates, dayRatePence }: Pencil, today: IsoDate): string {
-  return `${summariseDates(dates, today)} · ${formatRate(dayRatePence)}\u00a0a\u00a0day`;
+/** Example: "£480 a day". It does not break across lines. */
+export function formatPencilRate({ dayRatePence }: Pencil): string {
+  return `${formatRate(dayRatePence)}\u00a0a\u00a0day`;
+}
+
+/** Example: "Wed 3 – Fri 5 March · £480 a day". */
+export function describePencil(pencil: Pencil, today: IsoDate): string {
+  return `${summariseDates(pencil.dates, today)} · ${formatPencilRate(pencil)}`;
 }

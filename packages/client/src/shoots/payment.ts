@@ -3,7 +3,6 @@ import { useState } from "react";
 import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
 import { formatMoney, formatRate } from "@dailies/rules/money";
-import type { Price } from "@dailies/rules/pricing";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatList } from "@dailies/rules/text";
 
@@ -28,17 +27,7 @@ export function describePaymentChoice({ roles }: Shoot): string {
 }
 
 export const SHOOT_PAYMENT_NOTE =
-  "One card entry. Each booking has its own payment and invoices, and one that is lost meanwhile is not charged.";
-
-function sumPrices(prices: readonly Price[]): Price {
-  const sumBy = (key: keyof Price) => prices.reduce((sum, price) => sum + price[key], 0);
-  return {
-    subtotalPence: sumBy("subtotalPence"),
-    vatPence: sumBy("vatPence"),
-    commissionPence: sumBy("commissionPence"),
-    totalPence: sumBy("totalPence"),
-  };
-}
+  "You enter your card once, and each booking has its own payment and invoices. If a hold ends before you pay, you aren’t charged for it.";
 
 /** Example: "3 × £480 + £225 kit + £166.50 commission". */
 function describePrice({ pencil, vatPence, commissionPence }: BookingDetail): string {
@@ -66,7 +55,7 @@ export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
         !securedPencilIds.has(pencilId) && !selected.some((booking) => booking.id === id),
     )
     .map((booking) => booking.pencil.crew.displayName);
-  const price = sumPrices(selected);
+  const table = buildCombinedTable(selected);
 
   function toOption(line: CrewLine, row: GridRow) {
     const booking = bookings.find(({ pencilId }) => pencilId === line.pencil?.id);
@@ -102,12 +91,12 @@ export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
       lostNames.length > 0
         ? `${formatList(lostNames)} can no longer be booked, and will not be charged. You can still pay for the rest.`
         : null,
-    table: buildCombinedTable(selected.length, price),
+    table,
     checkoutInput: {
       bookingIds: selected.map((booking) => booking.id),
-      expectedTotalPence: price.totalPence,
+      expectedTotalPence: table.totalPence,
     },
-    payLabel: `Pay ${formatMoney(price.totalPence)}`,
+    payLabel: `Pay ${formatMoney(table.totalPence)}`,
     canPay: selected.length > 0,
   };
 }

@@ -1,17 +1,21 @@
 import { router } from "expo-router";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { PriceLines } from "@/components/ui/price-lines";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { Booking } from "@dailies/api/types.gen";
 import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
+import { useBookingPriceTable } from "@dailies/client/bookings/price";
 import { useBookingSummary } from "@dailies/client/bookings/summary";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 
 export function BookingSummary({ booking }: { booking: Booking }) {
   const { title, description } = useBookingSummary(booking);
+  const priceTable = useBookingPriceTable(booking);
   return (
     <Card className="gap-2">
       <StatusTag
@@ -22,7 +26,7 @@ export function BookingSummary({ booking }: { booking: Booking }) {
         {title}
       </Text>
       <Text variant="caption">{description}</Text>
-      {booking.paidAt === null && (
+      {booking.paidAt === null ? (
         <Button
           label={PENCIL_LABELS.view}
           role="link"
@@ -30,6 +34,10 @@ export function BookingSummary({ booking }: { booking: Booking }) {
           size="small"
           onPress={() => router.navigate(`/pencils/${booking.pencilId}`)}
         />
+      ) : (
+        <View className="border-line mt-1 border-t pt-2.5">
+          <PriceLines {...priceTable} groups={[]} />
+        </View>
       )}
     </Card>
   );

@@ -11,7 +11,7 @@ export function EntryRow({ entry }: { entry: CalendarEntry }) {
       title={entry.companyName}
       subtitle={entry.jobTitle}
     >
-      <Text variant="caption">{entry.detail}</Text>
+      <Text variant="caption">{entry.details.join("\n")}</Text>
     </LinkRow>
   );
 }

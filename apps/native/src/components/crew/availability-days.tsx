@@ -16,6 +16,9 @@ import type { DayState } from "@dailies/rules/availability";
 import { formatShortDay } from "@dailies/rules/date-format";
 import { getDateBounds, type IsoDate } from "@dailies/rules/dates";
 
+/** The number of `LabelledDayTile`s that fit across a card on a 360-point screen. */
+const MAX_TILES_PER_ROW = 4;
+
 export function LabelledDayTile({
   date,
   state,
@@ -35,6 +38,33 @@ export function LabelledDayTile({
   );
 }
 
+/** Fits `days` on one row by moving the words for their states to a caption. */
+function CompactDays({ days }: { days: readonly DayAvailability[] }) {
+  return (
+    <View className="w-full gap-1.5">
+      <View className="flex-row gap-1">
+        {days.map((day) => (
+          <View
+            key={day.date}
+            accessible
+            role="img"
+            aria-label={describeDay(day)}
+            className="flex-1"
+          >
+            <DayTile
+              state={day.state}
+              text={formatShortDay(day.date).replace(" ", "\n")}
+              className="size-auto min-h-11"
+              textClassName="py-1 text-center text-xs"
+            />
+          </View>
+        ))}
+      </View>
+      <Text variant="caption">{summariseAvailability(days)}</Text>
+    </View>
+  );
+}
+
 /** Lays out `days`, which share a month, in weekday columns. */
 function AvailabilityGrid({ days }: { days: readonly DayAvailability[] }) {
   const range = getDateBounds(days.map((day) => day.date));
@@ -48,7 +78,7 @@ function AvailabilityGrid({ days }: { days: readonly DayAvailability[] }) {
 }
 
 export function AvailabilityDays({ days }: { days: readonly DayAvailability[] }) {
-  if (days.length <= MAX_LABELLED_DAY_COUNT) {
+  if (days.length <= MAX_TILES_PER_ROW) {
     return (
       <View className="shrink flex-row flex-wrap gap-1">
         {days.map((day) => (
@@ -59,6 +89,7 @@ export function AvailabilityDays({ days }: { days: readonly DayAvailability[] })
       </View>
     );
   }
+  if (days.length <= MAX_LABELLED_DAY_COUNT) return <CompactDays days={days} />;
 
   return groupDaysByMonth(days).map((group) => (
     <View key={group.month} className="w-full gap-1.5">

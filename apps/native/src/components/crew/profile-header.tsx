@@ -8,6 +8,8 @@ import { Text } from "@/components/ui/text";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import { describeCrew } from "@dailies/client/crew/labels";
 
+import { VerifiedBadges } from "./verified-badges";
+
 export function ProfileHeader({ crew }: { crew: CrewProfile }) {
   return (
     <View className="gap-3">
@@ -18,6 +20,7 @@ export function ProfileHeader({ crew }: { crew: CrewProfile }) {
           <Text>{describeCrew(crew)}</Text>
           <Rating average={crew.ratingAvg} count={crew.ratingCount} />
           <ConfirmationLabel confirmedAt={crew.diaryConfirmedAt} />
+          <VerifiedBadges types={crew.verifiedBadges} />
         </View>
       </View>
     </View>

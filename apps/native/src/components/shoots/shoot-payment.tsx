@@ -103,11 +103,14 @@ export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: Book
           </Section>
         </View>
       )}
-    >
-      <Card>
-        <PriceLines {...table} size="lg" />
-      </Card>
-      <Note icon={IconCreditCard}>{SHOOT_PAYMENT_NOTE}</Note>
-    </ListScreen>
+      listFooter={
+        <View className="gap-5">
+          <Card>
+            <PriceLines {...table} size="lg" />
+          </Card>
+          <Note icon={IconCreditCard}>{SHOOT_PAYMENT_NOTE}</Note>
+        </View>
+      }
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { useRefreshControl } from "@/hooks/use-refresh-control";
@@ -19,6 +19,8 @@ interface ListScreenProps<Item> extends ScreenProps {
   /** Rows are recycled, so a row with local state needs a `key` on the stateful component. */
   renderItem: (item: Item) => ReactElement;
   empty?: ReactElement;
+  /** Scrolls below the rows. */
+  listFooter?: ReactNode;
   /** False when the rows set their own spacing. */
   hasRowGap?: boolean;
 }
@@ -30,6 +32,7 @@ export function ListScreen<Item>({
   getKey,
   renderItem,
   empty,
+  listFooter,
   hasRowGap = true,
   topBar,
   footer,
@@ -61,7 +64,12 @@ export function ListScreen<Item>({
             {listTitle ? <Section title={listTitle} /> : null}
           </View>
         }
-        ListFooterComponent={<ListStatus list={list} empty={empty} />}
+        ListFooterComponent={
+          <>
+            <ListStatus list={list} empty={empty} />
+            {listFooter}
+          </>
+        }
       />
     </ScreenFrame>
   );

@@ -34,7 +34,7 @@ export function ScreenFrame({
       {footer && (
         <KeyboardStickyView enabled={!hasTabBar} offset={{ opened: bottomInset }}>
           <View
-            className="bg-background gap-2 px-5 pt-3"
+            className="border-line bg-background gap-2 border-t px-5 pt-3"
             style={{ paddingBottom: bottomInset + 12 }}
             onLayout={({ nativeEvent }) =>
               onFooterHeightChange?.(nativeEvent.layout.height - bottomInset)

@@ -33,7 +33,7 @@ export function Screen({
       <KeyboardAwareScrollView
         ref={scrollRef}
         // A hardware keyboard can then scroll a screen that has no control in it.
-        tabIndex={0}
+        focusable
         bottomOffset={(footer ? footerHeight : 0) + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

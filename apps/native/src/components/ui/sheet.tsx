@@ -46,7 +46,7 @@ export function SheetFrame({ title, isOpen, onClose, children, footer }: SheetPr
               <IconButton label={COMMON_LABELS.close} icon={IconX} onPress={onClose} />
             </View>
             {children}
-            {footer && <View className="gap-2 px-5 pt-2 pb-4">{footer}</View>}
+            {footer && <View className="border-line gap-2 border-t px-5 pt-3 pb-4">{footer}</View>}
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -17,7 +17,9 @@ export function EntryRow({ entry }: { entry: CalendarEntry }) {
       <div className="min-w-0 flex-1">
         <p className="font-semibold">{entry.companyName}</p>
         <p className="text-muted text-[0.8125rem]">{entry.jobTitle}</p>
-        <p className="text-muted text-[0.8125rem]">{entry.detail}</p>
+        <p className="text-muted text-[0.8125rem] whitespace-pre-line">
+          {entry.details.join("\n")}
+        </p>
       </div>
       <IconChevronRight aria-hidden className="text-muted size-4.5 shrink-0" />
     </Link>

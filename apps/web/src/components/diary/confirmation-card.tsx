@@ -18,7 +18,7 @@ export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?
   const button = (
     <Button
       size="sm"
-      variant="primary"
+      className="mt-2.5"
       disabled={!isOnline}
       isPending={mutation.isPending}
       onClick={() => mutation.mutate()}
@@ -27,15 +27,12 @@ export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?
     </Button>
   );
   return (
-    <Notice
-      tone={isStale ? "primary" : "neutral"}
-      icon={IconCalendarCheck}
-      action={!isConfirmedToday && button}
-    >
+    <Notice tone={isStale ? "primary" : "neutral"} icon={IconCalendarCheck}>
       <p aria-live="polite" className="font-semibold">
         {label}
       </p>
       <p>{CONFIRMATION_HINT}</p>
+      {!isConfirmedToday && button}
     </Notice>
   );
 }

@@ -46,7 +46,6 @@ export function RoleRows({ row, crewing, isSelected, onSelect }: RoleRowsProps) 
       ))}
       {hasOpenLine && (
         <tr className="relative bg-inherit">
-          {" "}
           {lines.length === 0 && heading}
           <OpenLineCells row={row} crewing={crewing} onSelect={onSelect} />
         </tr>

@@ -66,7 +66,7 @@ function CrewListPage() {
     </ButtonLink>
   );
   return (
-    <div className="mx-auto max-w-3xl">
+    <div className="mx-auto max-w-4xl">
       <PageHeader
         title={CREW_LIST_TEXT.title}
         eyebrow={useAccount().company?.name}

@@ -34,7 +34,7 @@ function InboxPage() {
   const navigate = Route.useNavigate();
   const Panel = PANELS[tab];
   return (
-    <div className="mx-auto max-w-3xl">
+    <div className="mx-auto max-w-4xl">
       <PageHeader title={SCREEN_TITLES.inbox} />
       <Tabs
         aria-label={INBOX_TABS_LABEL}

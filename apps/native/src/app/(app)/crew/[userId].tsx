@@ -55,9 +55,9 @@ export default function CrewProfileScreen() {
           <PreviewNotice crew={crew} />
           <ProfileHeader crew={crew} />
           <DetailList details={listCrewDetails(crew)} />
-          <CvSections crew={crew} />
           <AvailabilitySection crew={crew} />
           <BadgesSection crew={crew} />
+          <CvSections crew={crew} />
           <ShowreelSection crew={crew} />
           <KitSection crew={crew} />
           <ContactSection crew={crew} />

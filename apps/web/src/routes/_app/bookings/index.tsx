@@ -23,7 +23,7 @@ function BookingsPage() {
   const { period } = Route.useLoaderDeps();
   const navigate = Route.useNavigate();
   return (
-    <div className="mx-auto max-w-3xl">
+    <div className="mx-auto max-w-4xl">
       <PageHeader title={SCREEN_TITLES.bookings} />
       <Tabs
         aria-label={BOOKING_LABELS.period}

@@ -46,19 +46,19 @@ function CrewProfilePage() {
     <div className="mx-auto max-w-5xl">
       <PreviewNotice crew={crew} />
       <ProfileHeader crew={crew} jobId={jobId} />
-      <div className="grid grid-cols-1 items-start gap-3.5 md:grid-cols-[minmax(0,1fr)_20rem] md:gap-6">
-        <div className="flex flex-col gap-3.5">
-          <CvSections crew={crew} />
-          <AvailabilitySection crew={crew} />
-          <CrewReviews userId={userId} />
-        </div>
-        <div className="flex flex-col gap-3.5">
+      <div className="grid grid-cols-1 items-start gap-3.5 md:grid-cols-[minmax(0,1fr)_20rem] md:grid-rows-[auto_1fr] md:gap-x-6">
+        <AvailabilitySection crew={crew} />
+        <div className="flex flex-col gap-3.5 md:row-span-2">
           <DetailsSection crew={crew} />
-          <CrewListSection userId={userId} />
           <BadgesSection crew={crew} />
           <ShowreelSection crew={crew} />
           <KitSection crew={crew} />
           <ContactSection crew={crew} />
+          <CrewListSection userId={userId} />
+        </div>
+        <div className="flex flex-col gap-3.5">
+          <CvSections crew={crew} />
+          <CrewReviews userId={userId} />
           {isProduction && <SafetyActions counterpart={{ id: userId, name: crew.displayName }} />}
         </div>
       </div>

@@ -33,9 +33,9 @@ function PencilSections({ pencil }: { pencil: PencilDetail }) {
     >
       <PencilSummary pencil={pencil} />
       {isOpen && <PayoutPrompt />}
+      {isOpen && <PriceSection table={priceTable} />}
       <CounterpartSection pencil={pencil} />
       <TermsSection pencil={pencil} />
-      {isOpen && <PriceSection table={priceTable} />}
       <HistorySection events={pencil.history} />
     </Screen>
   );

@@ -1,14 +1,11 @@
-import IconShare2 from "@tabler/icons-react-native/IconShare2";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
-import { Button } from "@/components/ui/button";
 import { LinkRow } from "@/components/ui/link-row";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { StatusTag } from "@/components/ui/status-tag";
-import { useDevice } from "@/device/device";
 import type { CallSheetDay } from "@dailies/api/types.gen";
 import {
   CALL_SHEET_LABELS,
@@ -16,7 +13,6 @@ import {
   describeCallSheetDay,
   getCallSheetDayTag,
 } from "@dailies/client/call-sheets/labels";
-import { useCostReportExport } from "@dailies/client/call-sheets/mutations";
 import { getCallSheetDaysQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 import { formatLongDay } from "@dailies/rules/date-format";
@@ -36,7 +32,6 @@ function DayRow({ shootId, day }: { shootId: string; day: CallSheetDay }) {
 export default function CallSheetDaysScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getCallSheetDaysQuery(useClient(), id));
-  const costReport = useCostReportExport(id, useDevice().shareSheet.shareFile);
   return (
     <QueryScreen title={CALL_SHEET_LABELS.callSheets} query={query}>
       {({ shootName, days }) => (
@@ -50,13 +45,6 @@ export default function CallSheetDaysScreen() {
               <DayRow key={day.date} shootId={id} day={day} />
             ))}
           </Section>
-          <Button
-            label={CALL_SHEET_LABELS.costReport}
-            icon={IconShare2}
-            variant="secondary"
-            isPending={costReport.isPending}
-            onPress={() => costReport.mutate()}
-          />
         </Screen>
       )}
     </QueryScreen>

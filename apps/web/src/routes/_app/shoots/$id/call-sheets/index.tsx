@@ -1,20 +1,16 @@
-import { IconDownload } from "@tabler/icons-react";
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { CallSheetRow } from "@/components/call-sheets/call-sheet-row";
 import { ShootLink } from "@/components/shoots/shoot-link";
-import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { PageHeader } from "@/components/ui/page-header";
-import { saveFile } from "@/lib/save-file";
 import {
   CALL_SHEET_LABELS,
   CALL_SHEET_TEXT,
   describeCallSheetDay,
   getCallSheetDayTag,
 } from "@dailies/client/call-sheets/labels";
-import { useCostReportExport } from "@dailies/client/call-sheets/mutations";
 import { getCallSheetDaysQuery } from "@dailies/client/call-sheets/queries";
 import { useClient } from "@dailies/client/context";
 import { formatLongDay } from "@dailies/rules/date-format";
@@ -29,22 +25,11 @@ export const Route = createFileRoute("/_app/shoots/$id/call-sheets/")({
 function CallSheetDaysPage() {
   const { id } = Route.useParams();
   const { shootName, days } = useSuspenseQuery(getCallSheetDaysQuery(useClient(), id)).data;
-  const costReport = useCostReportExport(id, saveFile);
-  const actions = (
-    <Button
-      icon={IconDownload}
-      isPending={costReport.isPending}
-      onClick={() => costReport.mutate()}
-    >
-      {CALL_SHEET_LABELS.costReport}
-    </Button>
-  );
   return (
     <div className="mx-auto max-w-3xl">
       <PageHeader
         title={CALL_SHEET_LABELS.callSheets}
         eyebrow={<ShootLink id={id} name={shootName} />}
-        actions={actions}
       >
         {CALL_SHEET_TEXT.daysDescription}
       </PageHeader>
