@@ -17,7 +17,7 @@ import { createPostgresRateLimiter } from "./guards/rate-limiter";
 import { openListener } from "./http/listener";
 import { createWebsiteRoutes } from "./http/website";
 import { serveMetrics } from "./metrics";
-import { exitOnUncaughtError, stopOnSignal } from "./process";
+import { exitOnUncaughtError, limitHeapGrowth, stopOnSignal } from "./process";
 import { startServer } from "./start-server";
 
 /** Relative to the bundle in apps/server/dist/js. */
@@ -25,6 +25,7 @@ const WEBSITE_DIRECTORY = fileURLToPath(new URL("../../../web/dist", import.meta
 const PARSER_COMMAND_PATH = fileURLToPath(new URL("parse-calendar-command.js", import.meta.url));
 
 exitOnUncaughtError();
+limitHeapGrowth();
 
 const config = parseEnvironment(Config, process.env);
 const logger = createLogger(config.LOG_LEVEL);
