@@ -1,5 +1,6 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
+import type { DayFacts } from "@dailies/rules/availability";
 import type { GradePenalty } from "@dailies/rules/crew-ranking";
 import { toLondonDate } from "@dailies/rules/london-time";
 
@@ -14,8 +15,8 @@ import { calculateProfileScore, selectAvailabilityPenalty } from "./crew-score";
 import { selectBusyDays } from "./day-facts";
 
 // These affect speed only, never the result.
-const SHORTLIST_SIZE_PER_ROW = 1.5;
-const SHORTLIST_SIZE_PER_ROW_AND_DATE = 0.06;
+const SHORTLIST_SIZE_PER_ROW = 1.3;
+const SHORTLIST_SIZE_PER_ROW_AND_DATE = 0.065;
 const SHORTLIST_GROWTH_FACTOR = 3;
 const SAMPLE_SIZE_PER_SHORTLIST_ROW = { byGrade: 2, wholeMarket: 4 };
 
@@ -106,7 +107,8 @@ function selectPage(
   const page = sql`(
     with candidate as ${selectCandidates(query, { minScore: estimatedScore })},
       shortlist as materialized (select ${selectShortlistScore(query, sql`candidate`)} as min_score)
-    select candidate.user_id, ${score} as score, (select min_score from shortlist) from candidate
+    select candidate.user_id, ${score} as score, availability.is_free, (select min_score from shortlist)
+    from candidate
     cross join lateral ${selectAvailabilityPenalty(sql`candidate.user_id`, dates, rankedAt)} as availability
     where ${and(
       sql`candidate.max_score >= (select min_score from shortlist)`,
@@ -114,10 +116,14 @@ function selectPage(
     )}
     order by score desc, candidate.user_id desc limit ${limit}
   ) as page`;
+  const busyDays = selectBusyDays(sql`page.user_id`, dates, now);
   return db
     .select({
       profile: selectJson(crewCardColumns),
-      busyDays: selectBusyDays(sql`page.user_id`, dates, now),
+      // `is_free` holds at `rankedAt`, which equals `now` only on the first page.
+      busyDays: after
+        ? busyDays
+        : sql<DayFacts[]>`case when page.is_free then '[]' else ${busyDays} end`,
       score: sql<number>`page.score`,
       shortlistScore: sql<number>`page.min_score`,
     })

@@ -44,9 +44,10 @@ export function selectAvailabilityPenalty(
   const dateArray = bindArray(dates, "date");
   return sql`(
     select (blocked_count * ${RANKING.blockedPenalty} + pencilled_count * ${RANKING.pencilledPenalty}) / cardinality(${dateArray})
-      + case when blocked_count = cardinality(${dateArray}) then ${RANKING.allDatesBlockedPenalty} else 0 end as penalty
+      + case when blocked_count = cardinality(${dateArray}) then ${RANKING.allDatesBlockedPenalty} else 0 end as penalty,
+      is_free
     from (
-      select count(*) filter (where is_blocked)::integer as blocked_count,
+      select count(*) = 0 as is_free, count(*) filter (where is_blocked)::integer as blocked_count,
         count(*) filter (where not is_blocked and first_offered_at <= ${rankedAt})::integer as pencilled_count
       from ${selectDayFacts(crewUserId, dateArray, rankedAt)} as facts
     ) as day_counts
