@@ -15,8 +15,10 @@ import { createLogger, type Logger } from "@dailies/logger/logger";
 import type { Guards } from "@dailies/server/guards/guards";
 import { openListener } from "@dailies/server/http/listener";
 import type { RunningServer } from "@dailies/server/start-server";
+import { taskHandlers } from "@dailies/server/tasks/registry";
 
 import { type ApiClient, createApiClient } from "./api-client";
+import { inProcessCalendarParser } from "./calendar-parser";
 import { createTestClock } from "./clock";
 import { createTestDatabase, type TestDatabase } from "./database";
 import { connectSocket, type SocketCredentials, type TestSocket } from "./socket";
@@ -29,7 +31,7 @@ const DATABASE_POOL_SIZE = 5;
 
 export interface TestServerOptions extends Pick<
   DevServerOptions,
-  "calendarFetcher" | "calendarParser" | "websiteRoutes" | "wrapPaymentProvider"
+  "calendarFetcher" | "websiteRoutes" | "wrapPaymentProvider"
 > {
   /** Defaults to the level in LOG_LEVEL, or `error`. */
   logger?: Logger;
@@ -102,11 +104,14 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
     logger: options.logger ?? createLogger(process.env.LOG_LEVEL ?? "error"),
     standIns,
     calendarFetcher: options.calendarFetcher,
-    calendarParser: options.calendarParser,
+    calendarParser: inProcessCalendarParser,
     websiteRoutes: options.websiteRoutes,
     wrapPaymentProvider: options.wrapPaymentProvider,
   });
   servers.add(server);
+  // Tasks then run in batches, on a drain or a two-second poll. Waking a worker for each task
+  // takes more queries than the task itself.
+  for (const { name } of taskHandlers) await server.boss.updateQueue(name, { notify: false });
 
   function createClient({ token }: { token: string }): ApiClient {
     return createApiClient(server.url, { authorization: `Bearer ${token}` });

@@ -1,5 +1,3 @@
-import { parseBusyDates } from "@dailies/core/calendar-sources/ics/parse";
-import { CalendarError, type CalendarParser } from "@dailies/core/ports/outside-calendars";
 import { SAMPLE_CALENDAR_URL } from "@dailies/dev-server/outside-calendars";
 import { createCertificate, uploadBadge } from "@dailies/test/badges";
 import { createBookedShoot, sendCallSheet } from "@dailies/test/call-sheets";
@@ -28,14 +26,6 @@ export const RATE_MINIMUM = {
   grade: "1st-ac",
   minDayRatePence: 300_00,
   effectiveFrom: "2027-01-01",
-};
-
-const inProcessCalendarParser: CalendarParser = {
-  async parseCalendar(content, range) {
-    const preview = parseBusyDates(new TextDecoder().decode(content), range);
-    if (!preview) throw new CalendarError("invalid");
-    return preview;
-  },
 };
 
 async function createCrewRecords({ crew, staff }: Accounts) {
@@ -163,7 +153,7 @@ async function createShootRecords(server: TestServer, { crew, production, applic
 
 /** Starts a server that holds every kind of record, each in a state that its routes accept. */
 export async function startFixture(options: TestServerOptions = {}) {
-  const server = await startTestServer({ calendarParser: inProcessCalendarParser, ...options });
+  const server = await startTestServer(options);
   const accounts = await createAccounts(server);
   const suspendedUser = await server.signIn();
   await suspendPerson(accounts.moderator, suspendedUser);

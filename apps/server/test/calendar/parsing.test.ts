@@ -117,6 +117,12 @@ test.each([
   expect(parseBusyDates(text, RANGE)).toBeNull();
 });
 
+test("the parser process refuses a file that is not a calendar", async () => {
+  const parser = createCalendarParser({ commandArguments: PARSER_COMMAND_ARGUMENTS });
+  const result = parser.parseCalendar(Buffer.from("<!doctype html>"), RANGE);
+  await expect(result).rejects.toMatchObject({ failure: "invalid" });
+});
+
 test("the parser process is killed at its timeout", async () => {
   const parser = createCalendarParser({ commandArguments: PARSER_COMMAND_ARGUMENTS, timeoutMs: 1 });
   const result = parser.parseCalendar(Buffer.from(readFixture("google")), RANGE);
