@@ -73,7 +73,9 @@ export function createClient({
     scheduleRefresh();
   });
   connection.subscribe(() => {
-    if (connection.isOnline()) scheduleRefresh();
+    if (!connection.isOnline()) return;
+    live.reconnect();
+    scheduleRefresh();
   });
 
   return {

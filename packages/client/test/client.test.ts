@@ -151,6 +151,18 @@ describe("offline", () => {
     expect(client.connection.isOnline()).toBe(false);
   });
 
+  test("the socket reconnects as soon as the server is reachable", async () => {
+    const { client, mountQuery, openLiveTransport } = createFixture();
+    const reconnect = vi.fn();
+    openLiveTransport.mockReturnValue({ send: vi.fn(), close: vi.fn(), reconnect });
+    await mountQuery();
+
+    client.connection.setNetworkAvailable(false);
+    client.connection.setNetworkAvailable(true);
+
+    await vi.waitFor(() => expect(reconnect).toHaveBeenCalledOnce());
+  });
+
   test("a write fails at once and is not sent after reconnection", async () => {
     const { client, runMutation, listMethods, onMutationError } = createFixture();
     client.connection.setNetworkAvailable(false);

@@ -40,6 +40,9 @@ export function createLiveConnection({ baseUrl, getToken, openTransport }: LiveC
     open(): void {
       currentTransport ??= connectTransport();
     },
+    reconnect(): void {
+      void currentTransport?.then((transport) => transport.reconnect?.());
+    },
     close(): void {
       void currentTransport?.then((transport) => transport.close());
       currentTransport = null;

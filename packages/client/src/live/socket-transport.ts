@@ -38,6 +38,10 @@ export function openSocketTransport(options: LiveTransportOptions): LiveTranspor
       if (!socket.connected) throw new Error(`Cannot send "${name}": the socket is disconnected.`);
       return socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(name, payload);
     },
+    reconnect() {
+      // An attempt that began offline can close without an error, and then waits for its timeout.
+      if (!socket.connected) socket.disconnect().connect();
+    },
     close() {
       clearTimeout(reconnectTimer);
       socket.disconnect();

@@ -14,6 +14,8 @@ export interface LiveTransportOptions {
 export interface LiveTransport {
   /** Resolves with the acknowledgement. Rejects when disconnected or on timeout. */
   send: (name: string, payload: unknown) => Promise<unknown>;
+  /** Replaces a pending connection attempt with an immediate one. Does nothing when connected. */
+  reconnect?: () => void;
   close: () => void;
 }
 
