@@ -5,8 +5,8 @@ export default defineConfig({
     include: ["{apps,dev,packages}/*/test/**/*.test.{ts,tsx}", "bench/test/**/*.test.ts"],
     // Jest runs the phone's tests.
     exclude: ["apps/native/**", "dev/phone/**"],
-    // Three files at a time stay within PostgreSQL's default limit of 100 connections.
-    maxWorkers: 3,
+    // Beside the other suites, two files stay within PostgreSQL's default limit of 100 connections.
+    maxWorkers: 2,
     // No test mocks a module, so each worker imports the server once for all of its files.
     isolate: false,
     // The production entry point compiles its schemas too.
