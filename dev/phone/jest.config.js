@@ -59,6 +59,6 @@ module.exports = {
   projects: ["ios", "android"].map(defineProject),
   // Each further worker compiles React Native and the app again.
   maxWorkers: 1,
-  // The first test of a file also loads and transforms the routes.
+  // The first test of a file also loads and compiles the routes.
   testTimeout: 180_000,
 };

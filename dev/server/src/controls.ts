@@ -15,17 +15,16 @@ export interface StandIns {
   pushRecorder: PushRecorder;
 }
 
-/** Runs queued tasks until none is ready, and returns their count. Delayed retries stay queued. */
-export async function drainTasks({ boss }: Services): Promise<number> {
-  const { processed, timedOut } = await boss.drain({ timeoutSeconds: DRAIN_TIMEOUT_SECONDS });
+/** Runs queued tasks until none is ready, in `queueName` or in every queue. Delayed retries stay queued. */
+export async function drainTasks({ boss }: Services, queueName?: string): Promise<void> {
+  const options = { timeoutSeconds: DRAIN_TIMEOUT_SECONDS };
+  const { timedOut } = await (queueName ? boss.drain(queueName, options) : boss.drain(options));
   if (timedOut) throw new Error(`Task queues did not drain in ${DRAIN_TIMEOUT_SECONDS} seconds`);
-  return processed;
 }
 
-/** Runs every scheduled task once, in registry order, then the tasks that they enqueued. */
-export async function runDueWork(services: Services): Promise<void> {
-  for (const task of scheduledTasks) await task.run(services.context);
-  await drainTasks(services);
+/** Runs every scheduled task once, in registry order. */
+export async function runScheduledTasks({ context }: Services): Promise<void> {
+  for (const task of scheduledTasks) await task.run(context);
 }
 
 /** Sets `clock` to `instant` and resolves once the work that fell due is done. */
@@ -33,7 +32,8 @@ export async function moveClock(services: Services, clock: MovableClock, instant
   // Tasks that are already queued belong to the time before the change.
   await drainTasks(services);
   clock.setTime(instant);
-  await runDueWork(services);
+  await runScheduledTasks(services);
+  await drainTasks(services);
 }
 
 /** Signs `email` in without a code, creating its account if necessary. */

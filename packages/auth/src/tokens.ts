@@ -10,12 +10,15 @@ export function readSignedToken(headers: Headers, cookieName: string): string | 
   return parseCookies(headers.get("cookie") ?? "").get(cookieName);
 }
 
+export function signToken(token: string, secret: string): string {
+  return `${token}.${createHmac("sha256", secret).update(token).digest("base64")}`;
+}
+
 /**
  * Returns the token in Better Auth's `TOKEN.SIGNATURE` format, or null if `secret` did not sign it.
  * Its own `getSession` does the same at several times the cost per request.
  */
 export function verifySignedToken(signedToken: string, secret: string): string | null {
   const [token = ""] = signedToken.split(".", 1);
-  const signature = createHmac("sha256", secret).update(token).digest("base64");
-  return constantTimeEqual(signedToken, `${token}.${signature}`) ? token : null;
+  return constantTimeEqual(signedToken, signToken(token, secret)) ? token : null;
 }

@@ -70,11 +70,13 @@ async function runStatements(...statements: string[]): Promise<void> {
   });
 }
 
-async function cloneDatabase(templateName: string): Promise<TestDatabase> {
+async function cloneDatabase(templateName: string, settings: string[] = []): Promise<TestDatabase> {
   const name = `dailies_test_${randomBytes(6).toString("hex")}`;
   await runStatements(
     `create database ${name} template ${templateName} encoding 'UTF8'`,
-    `alter database ${name} set synchronous_commit = off`,
+    ...["synchronous_commit = off", ...settings].map(
+      (setting) => `alter database ${name} set ${setting}`,
+    ),
   );
   return {
     url: replaceDatabaseName(SERVER_URL, name),
@@ -87,11 +89,11 @@ async function cloneDatabase(templateName: string): Promise<TestDatabase> {
   };
 }
 
-/** Creates a throwaway database with every migration applied. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** Creates a throwaway database with every migration applied. Each of `settings` is `name = value`. */
+export async function createTestDatabase(settings?: string[]): Promise<TestDatabase> {
   const templateName = getTemplateName();
   await ensureDatabase(replaceDatabaseName(SERVER_URL, templateName), buildTemplate);
-  return cloneDatabase(templateName);
+  return cloneDatabase(templateName, settings);
 }
 
 /** Creates a throwaway database with no tables. */

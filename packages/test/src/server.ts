@@ -1,13 +1,6 @@
-import { randomUUID } from "node:crypto";
-
 import type { Mail, Mailer } from "@dailies/core/ports/mailer";
 import type { Push, PushSender } from "@dailies/core/ports/push-sender";
-import {
-  createDevSession,
-  drainTasks,
-  runDueWork,
-  type StandIns,
-} from "@dailies/dev-server/controls";
+import { runScheduledTasks, type StandIns } from "@dailies/dev-server/controls";
 import { createMailbox } from "@dailies/dev-server/mailbox";
 import { createPushRecorder } from "@dailies/dev-server/push-recorder";
 import { type DevServerOptions, startDevServer } from "@dailies/dev-server/start-dev-server";
@@ -15,19 +8,23 @@ import { createLogger, type Logger } from "@dailies/logger/logger";
 import type { Guards } from "@dailies/server/guards/guards";
 import { openListener } from "@dailies/server/http/listener";
 import type { RunningServer } from "@dailies/server/start-server";
-import { taskHandlers } from "@dailies/server/tasks/registry";
 
+import { insertAccount, signInAccount, type TestAccount } from "./accounts";
 import { type ApiClient, createApiClient } from "./api-client";
 import { inProcessCalendarParser } from "./calendar-parser";
 import { createTestClock } from "./clock";
 import { createTestDatabase, type TestDatabase } from "./database";
 import { connectSocket, type SocketCredentials, type TestSocket } from "./socket";
+import { disableTaskNotifications, drainDueTasks } from "./tasks";
 
 /** A Monday. Every test server's clock starts here. */
 export const TEST_START_TIME = "2027-02-15T09:00:00.000Z";
 
 /** With the queue's and Socket.IO's five connections, a server holds at most ten. */
 const DATABASE_POOL_SIZE = 5;
+
+/** By default a connection plans a prepared statement six times, and few here run it more often. */
+const PLAN_CACHE_SETTING = "plan_cache_mode = force_generic_plan";
 
 export interface TestServerOptions extends Pick<
   DevServerOptions,
@@ -45,13 +42,7 @@ export interface TestServerOptions extends Pick<
   guards?: Guards;
 }
 
-export interface TestUser extends ApiClient {
-  email: string;
-  userId: string;
-  token: string;
-  /** The session as the value of a Cookie header. */
-  cookie: string;
-}
+export type TestUser = TestAccount & ApiClient;
 
 export interface TestServer extends RunningServer, StandIns {
   database: TestDatabase;
@@ -85,14 +76,6 @@ interface Cluster {
   servers: Set<RunningServer>;
 }
 
-/** Repeats until a pass runs nothing, since one server can claim a task that another enqueued. */
-async function drainCluster({ servers }: Cluster): Promise<void> {
-  let taskCounts: number[];
-  do {
-    taskCounts = await Promise.all([...servers].map(drainTasks));
-  } while (taskCounts.some((count) => count > 0));
-}
-
 async function addServer(cluster: Cluster): Promise<TestServer> {
   const { database, standIns, options, servers } = cluster;
   const server = await startDevServer({
@@ -109,22 +92,18 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
     wrapPaymentProvider: options.wrapPaymentProvider,
   });
   servers.add(server);
-  // Tasks then run in batches, on a drain or a two-second poll. Waking a worker for each task
-  // takes more queries than the task itself.
-  for (const { name } of taskHandlers) await server.boss.updateQueue(name, { notify: false });
+  await disableTaskNotifications(server);
+  const drainTasks = () => drainDueTasks([...servers]);
 
   function createClient({ token }: { token: string }): ApiClient {
     return createApiClient(server.url, { authorization: `Bearer ${token}` });
   }
 
-  async function setClock(
-    instant: string | Date,
-    { runDueWork: shouldRunDueWork = true } = {},
-  ): Promise<void> {
-    await drainCluster(cluster);
+  async function setClock(instant: string | Date, { runDueWork = true } = {}): Promise<void> {
+    await drainTasks();
     standIns.clock.setTime(new Date(instant));
-    if (shouldRunDueWork) await runDueWork(server);
-    await drainCluster(cluster);
+    if (runDueWork) await runScheduledTasks(server);
+    await drainTasks();
   }
 
   return {
@@ -133,22 +112,23 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
     database,
     anonymous: createApiClient(server.url),
     createClient,
-    async signIn(email = `user-${randomUUID()}@example.com`, { staff } = {}) {
-      const { token, userId, setCookie } = await createDevSession(server, email, staff);
-      const cookie = setCookie.replace(/;.*/, "");
-      return { ...createClient({ token }), email, userId, token, cookie };
+    async signIn(email, { staff = false } = {}) {
+      const account = email
+        ? await signInAccount(server, email, staff)
+        : await insertAccount(server, staff);
+      return { ...createClient(account), ...account };
     },
     connectSocket: (credentials) => connectSocket(server.url, credentials),
     setClock,
     advanceClock: (durationMs, clockOptions) =>
       setClock(new Date(standIns.clock.now().getTime() + durationMs), clockOptions),
-    drainTasks: () => drainCluster(cluster),
+    drainTasks,
     async readMail(to) {
-      await drainCluster(cluster);
+      await drainTasks();
       return standIns.mailbox.listMail(to);
     },
     async readPushes(token) {
-      await drainCluster(cluster);
+      await drainTasks();
       return standIns.pushRecorder.listPushes().filter((push) => push.token === token);
     },
     query: async (text, values) => (await server.pool.query(text, values)).rows,
@@ -165,7 +145,7 @@ async function addServer(cluster: Cluster): Promise<TestServer> {
  * `stop` also stops any second server and drops the database.
  */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const database = options.database ?? (await createTestDatabase());
+  const database = options.database ?? (await createTestDatabase([PLAN_CACHE_SETTING]));
   const clock = createTestClock(new Date(TEST_START_TIME));
   const mailbox = createMailbox((mail) => options.mailer?.sendMail(mail));
   const standIns = { clock, mailbox, pushRecorder: createPushRecorder(options.pushSender) };

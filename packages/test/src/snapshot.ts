@@ -40,10 +40,6 @@ export async function inspectDatabase(server: TestServer) {
     return prepareQuery(`with ${steps.map((step, index) => `step${index} as (${step})`)} select`);
   }
 
-  // One query, where a drain polls every queue.
-  const findDueTask = prepareQuery(
-    "select from pgboss.job where state < 'completed' and start_after <= now() limit 1",
-  );
   const readContents = prepareAggregate("json_agg(stored)::text");
   const readChecksums = prepareAggregate("sum(hashtext(stored::text))");
   const deleteRows = prepareSingleStatement(tables.map(({ name }) => `delete from ${name}`));
@@ -68,7 +64,7 @@ export async function inspectDatabase(server: TestServer) {
 
     async function restore(): Promise<void> {
       if ((await listChangedTables()).length === 0) return;
-      if ((await findDueTask()).length > 0) await server.drainTasks();
+      await server.drainTasks();
       await deleteRows();
       await insertRows(...tables.map(({ name }) => contents.get(name)));
     }

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 
+import { createLogger } from "@dailies/logger/logger";
 import { createColleague } from "@dailies/test/colleagues";
 import {
   completeProviderPage,
@@ -28,6 +29,7 @@ import { DELETED_TABLES, KEPT_TABLE_REASONS, OVERWRITTEN_TABLES } from "./table-
 
 let isCaptureFailing = false;
 const server = await startTestServer({
+  logger: createLogger("silent"),
   wrapPaymentProvider: (provider) => ({
     ...provider,
     capturePayment: (...args) =>
