@@ -9,6 +9,7 @@ import { requireParty } from "../access";
 import { getBooking } from "../bookings/read";
 import type { ActorContext } from "../context";
 import { listHistory } from "../history/history";
+import { mapPage } from "../paging";
 import { toPencil } from "../pencils/read";
 import { maskClientId } from "./client-id";
 import { findClosedReason, requireOwnThread } from "./require-thread";
@@ -51,8 +52,9 @@ export async function listMessages(
   { id, ...page }: PageQuery & { id: string },
 ): Promise<Page<Message>> {
   await requireOwnThread(context, id);
-  const { items, nextCursor } = await listMessageViews(context.db, id, page);
-  return { items: items.map((message) => maskClientId(message, context.actor.userId)), nextCursor };
+  return mapPage(await listMessageViews(context.db, id, page), (message) =>
+    maskClientId(message, context.actor.userId),
+  );
 }
 
 /**
