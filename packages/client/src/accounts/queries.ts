@@ -14,3 +14,7 @@ export function useAccount(): Account {
   // Many components read the account, so mounting one must not refetch it.
   return useSuspenseQuery({ ...getAccountQuery(useClient()), refetchOnMount: false }).data;
 }
+
+export function useIsCrew(): boolean {
+  return useAccount().role === "crew";
+}

@@ -3,7 +3,8 @@ import { summariseDates } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 import { calculatePayeePence } from "@dailies/rules/pricing";
 
-import { useCounterpart, useIsCrew } from "../pencils/parties";
+import { useIsCrew } from "../accounts/queries";
+import { useCounterpart } from "../pencils/parties";
 import { useToday } from "../time/hooks";
 import { useJobsLinkLabel } from "./jobs-link";
 import type { BookingPeriod } from "./queries";

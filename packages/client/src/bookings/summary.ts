@@ -2,8 +2,8 @@ import type { Booking } from "@dailies/api/types.gen";
 import { formatInstant } from "@dailies/rules/date-format";
 import { toLondonDate } from "@dailies/rules/london-time";
 
+import { useIsCrew } from "../accounts/queries";
 import { CAPTURING_LABEL } from "../pencils/labels";
-import { useIsCrew } from "../pencils/parties";
 import { useNow } from "../time/hooks";
 
 export function useBookingSummary({ status, paidAt, pencil }: Booking) {

@@ -2,10 +2,10 @@ import { queryOptions, useQuery } from "@tanstack/react-query";
 
 import type { CrewCallSheet } from "@dailies/api/types.gen";
 
+import { useIsCrew } from "../accounts/queries";
 import type { Client } from "../client";
 import { useClient } from "../context";
 import { readBytes } from "../http/read-file";
-import { useIsCrew } from "../pencils/parties";
 import { useToday } from "../time/hooks";
 
 export function getCallSheetDaysQuery({ api }: Client, shootId: string) {

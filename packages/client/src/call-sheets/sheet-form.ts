@@ -3,8 +3,8 @@ import type { CallSheet } from "@dailies/api/types.gen";
 import { formatCount } from "@dailies/rules/text";
 
 import { useClient } from "../context";
+import { normaliseTimeText } from "../forms/text-values";
 import { useApiForm } from "../forms/use-api-form";
-import { normaliseTimeText } from "../jobs/job-values";
 import { useToday } from "../time/hooks";
 
 interface CallSheetValues {
@@ -18,7 +18,7 @@ function buildCallTimes({ calls }: CallSheet, typedTimes: CallSheetValues["callT
   return Object.fromEntries(
     calls.map(({ bookingId, callTime }) => [
       bookingId,
-      normaliseTimeText((typedTimes[bookingId] ?? callTime ?? "").trim()),
+      normaliseTimeText(typedTimes[bookingId] ?? callTime ?? ""),
     ]),
   );
 }

@@ -3,9 +3,9 @@ import { useMutation } from "@tanstack/react-query";
 import { BookingReasonInput, CancellationAnswerInput } from "@dailies/api/cancellations";
 import type { BookingDetail } from "@dailies/api/types.gen";
 
+import { useIsCrew } from "../accounts/queries";
 import { useClient } from "../context";
 import { useApiForm } from "../forms/use-api-form";
-import { useIsCrew } from "../pencils/parties";
 import { getRequestText, type ReasonFormText } from "./labels";
 
 /** A step on a paid booking that needs a reason. `send` resolves to the confirmation to show. */

@@ -1,7 +1,7 @@
 import { queryOptions } from "@tanstack/react-query";
 
 import type { Client } from "../client";
-import { readOptionalData } from "../http/read-optional-data";
+import { readOptionalData } from "../http/read-data";
 
 /** The signed-in production's company, or null before its first save. */
 export function getCompanyQuery({ http }: Client) {

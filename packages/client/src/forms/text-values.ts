@@ -15,3 +15,9 @@ export function parseIntegerText(text: string): number | null {
 export function formatMoneyText(pence: number | null | undefined): string {
   return pence === null || pence === undefined ? "" : formatRate(pence).replace("£", "");
 }
+
+/** Converts "7:30", "7.30" and "0730" to "07:30". Other text is left for the schema to refuse. */
+export function normaliseTimeText(text: string): string {
+  const [, hours, minutes] = /^(\d{1,2})[:.]?(\d{2})$/.exec(text.trim()) ?? [];
+  return hours === undefined ? text.trim() : `${hours.padStart(2, "0")}:${minutes}`;
+}

@@ -5,7 +5,7 @@ import { getCvQuery } from "../cvs/queries";
 import { getDiaryQuery } from "../diary/queries";
 import { getFeedQuery } from "../jobs/queries";
 import { getPayoutStatusQuery } from "../payouts/queries";
-import { getOpenPencilsQuery } from "../pencils/queries";
+import { getOpenPencilsQuery } from "../pencils/open-pencils";
 import { getProfileQuery } from "../profiles/queries";
 import { getPendingReviewsQuery } from "../reviews/queries";
 

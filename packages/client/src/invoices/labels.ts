@@ -3,9 +3,9 @@ import { formatFullDate } from "@dailies/rules/date-format";
 import { formatTaxYear, INVOICE_KIND_LABELS, INVOICE_STATUS_LABELS } from "@dailies/rules/invoices";
 import { formatMoney } from "@dailies/rules/money";
 
+import { useIsCrew } from "../accounts/queries";
 import { useJobsLinkLabel } from "../bookings/jobs-link";
 import type { DownloadedFile } from "../http/read-file";
-import { useIsCrew } from "../pencils/parties";
 
 export const INVOICE_LABELS = {
   invoices: "Invoices",

@@ -2,7 +2,12 @@ import type { JobInput } from "@dailies/api/jobs";
 import type { Job } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
 
-import { formatMoneyText, parseIntegerText, parseMoneyText } from "../forms/text-values";
+import {
+  formatMoneyText,
+  normaliseTimeText,
+  parseIntegerText,
+  parseMoneyText,
+} from "../forms/text-values";
 
 export interface JobValues extends Pick<
   JobInput,
@@ -54,16 +59,10 @@ export function toDuplicateJobValues(job: JobFields, today: IsoDate): JobValues 
   return { ...toJobValues(job), dates: job.dates.filter((date) => date >= today) };
 }
 
-/** Converts "7:30", "7.30" and "0730" to "07:30". Other text is left for the schema to refuse. */
-export function normaliseTimeText(text: string): string {
-  const [, hours, minutes] = /^(\d{1,2})[:.]?(\d{2})$/.exec(text) ?? [];
-  return hours === undefined ? text : `${hours.padStart(2, "0")}:${minutes}`;
-}
-
 export function toJobInput(values: JobValues) {
   return {
     ...values,
-    callTime: normaliseTimeText(values.callTime.trim()) || null,
+    callTime: normaliseTimeText(values.callTime) || null,
     dayRatePence: parseMoneyText(values.dayRatePence),
     places: parseIntegerText(values.places),
   };

@@ -6,7 +6,7 @@ import { formatMoneyText, parseMoneyText } from "../forms/text-values";
 import { useApiForm } from "../forms/use-api-form";
 import type { OfferDay } from "../pencils/offer-terms";
 import { useNow } from "../time/hooks";
-import { formatRenewedExpiry } from "./renewal";
+import { formatRenewedExpiry } from "./proposals";
 
 export interface ProposalFormProps {
   pencil: Pencil;

@@ -3,11 +3,11 @@ import { formatDates } from "@dailies/rules/date-format";
 import { formatRate } from "@dailies/rules/money";
 import { findChallengeProblem } from "@dailies/rules/negotiations";
 
+import { useIsCrew } from "../accounts/queries";
 import { isPencilActive } from "../pencils/actions";
-import { useIsCrew } from "../pencils/parties";
 import { useNow } from "../time/hooks";
 import type { NegotiationStep } from "./mutations";
-import { formatRenewedExpiry } from "./renewal";
+import { formatRenewedExpiry } from "./proposals";
 
 export interface NegotiationAction {
   label: string;

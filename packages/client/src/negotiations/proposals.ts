@@ -1,10 +1,11 @@
 import type { Pencil } from "@dailies/api/types.gen";
+import { formatInstant } from "@dailies/rules/date-format";
+import { calculateRenewedExpiry } from "@dailies/rules/negotiations";
 import { EXPIRY_HOURS } from "@dailies/rules/pencils";
 
+import { useIsCrew } from "../accounts/queries";
 import { isPencilActive } from "../pencils/actions";
-import { useIsCrew } from "../pencils/parties";
 import { useNow } from "../time/hooks";
-import { formatRenewedExpiry } from "./renewal";
 
 export const PROPOSAL_LABELS = { counter: "Suggest changes", renewal: "Ask for more time" };
 
@@ -17,4 +18,18 @@ export function useAvailableProposal(pencil: Pencil): keyof typeof PROPOSAL_LABE
   const canRenew =
     pencil.renewalHours === null && formatRenewedExpiry(pencil, EXPIRY_HOURS[0], now) !== null;
   return canRenew ? "renewal" : null;
+}
+
+/** Formats the expiry after a renewal of `hours`. Returns null if `pencil` cannot be extended. */
+export function formatRenewedExpiry(
+  { dates, job, expiresAt }: Pencil,
+  hours: number,
+  now: Date,
+): string | null {
+  const expiry = calculateRenewedExpiry(
+    { dates, callTime: job.callTime, expiresAt: new Date(expiresAt) },
+    hours,
+    now,
+  );
+  return expiry && formatInstant(expiry, now);
 }

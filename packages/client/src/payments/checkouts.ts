@@ -1,3 +1,5 @@
+import { queryOptions } from "@tanstack/react-query";
+
 import type { CheckoutInput } from "@dailies/api/payments";
 import type { Checkout } from "@dailies/api/types.gen";
 
@@ -5,6 +7,7 @@ import type { Client } from "../client";
 import { ApiError, hasStatus } from "../http/api-error";
 import { readData } from "../http/read-data";
 
+const SETTLE_INTERVAL_MS = 3000;
 const RESULT_UNKNOWN = {
   code: "RESULT_UNKNOWN",
   message:
@@ -24,4 +27,18 @@ export async function settleCheckout({ http }: Client, id: string): Promise<Chec
     if (hasStatus(error, 400, 401, 403, 404)) throw error;
     throw new ApiError(error instanceof ApiError ? error.status : null, RESULT_UNKNOWN);
   }
+}
+
+function hasUnfinishedPayment({ payments }: Checkout): boolean {
+  return payments.some(({ outcome }) => outcome === "pending" || outcome === "processing");
+}
+
+/** Settles the checkout, and repeats while any of its payments is unfinished. */
+export function getCheckoutQuery(client: Client, checkoutId: string) {
+  return queryOptions({
+    queryKey: ["checkout", checkoutId],
+    queryFn: () => settleCheckout(client, checkoutId),
+    refetchInterval: ({ state }) =>
+      state.data && hasUnfinishedPayment(state.data) ? SETTLE_INTERVAL_MS : false,
+  });
 }

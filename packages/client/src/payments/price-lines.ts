@@ -12,7 +12,7 @@ import {
 } from "@dailies/rules/pricing";
 import { formatCount } from "@dailies/rules/text";
 
-import { useIsCrew } from "../pencils/parties";
+import { useIsCrew } from "../accounts/queries";
 import { useToday } from "../time/hooks";
 
 /** A longer job folds its later days into one line until the payer expands them. */

@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { useIsCrew } from "../accounts/queries";
 import type { Client } from "../client";
 import { useClient } from "../context";
-import { useIsCrew } from "../pencils/parties";
 
 export function getPayoutStatusQuery({ api }: Client) {
   return api.queryOptions("get", "/payouts");

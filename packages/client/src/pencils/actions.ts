@@ -3,9 +3,9 @@ import type { IsoDate } from "@dailies/rules/dates";
 import { canReofferPencil } from "@dailies/rules/negotiations";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
+import { useIsCrew } from "../accounts/queries";
 import { PAYMENT_TITLE } from "../payments/labels";
 import { useToday } from "../time/hooks";
-import { useIsCrew } from "./parties";
 
 type PencilAction = "accept" | "pay" | "viewBooking" | "viewReplacement" | "reoffer" | "offerAgain";
 

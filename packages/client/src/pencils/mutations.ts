@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 
 import type { Pencil } from "@dailies/api/types.gen";
 
+import { useIsCrew } from "../accounts/queries";
 import { useClient } from "../context";
-import { useIsCrew } from "./parties";
 
 function usePencilTransition(id: string, transition: "accept" | "decline" | "release") {
   const { http } = useClient();

@@ -1,16 +1,12 @@
 import type { Pencil } from "@dailies/api/types.gen";
 
-import { useAccount } from "../accounts/queries";
+import { useAccount, useIsCrew } from "../accounts/queries";
 
 interface Counterpart {
   id: string;
   name: string;
   photoUrl: string | null;
   isDeleted: boolean;
-}
-
-export function useIsCrew(): boolean {
-  return useAccount().role === "crew";
 }
 
 /** Returns the other party to a record: the company for crew, the crew member for a production. */

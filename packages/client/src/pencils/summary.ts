@@ -3,10 +3,10 @@ import { formatDates, formatInstant } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { toLondonDate } from "@dailies/rules/london-time";
 
+import { useIsCrew } from "../accounts/queries";
 import { useNow } from "../time/hooks";
 import { listRemainingDates } from "./actions";
 import { CAPTURING_LABEL } from "./labels";
-import { useIsCrew } from "./parties";
 
 interface PencilSummary {
   title: string;

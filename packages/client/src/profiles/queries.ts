@@ -1,7 +1,7 @@
 import { queryOptions } from "@tanstack/react-query";
 
 import type { Client } from "../client";
-import { readOptionalData } from "../http/read-optional-data";
+import { readOptionalData } from "../http/read-data";
 
 /** The signed-in crew member's profile, or null before its first save. */
 export function getProfileQuery({ http }: Client) {

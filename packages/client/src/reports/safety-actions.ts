@@ -1,9 +1,8 @@
 import type { Review } from "@dailies/api/types.gen";
 
-import { useAccount } from "../accounts/queries";
+import { useAccount, useIsCrew } from "../accounts/queries";
 import { getBlockConfirmation } from "../blocks/labels";
 import { useBlock } from "../blocks/mutations";
-import { useIsCrew } from "../pencils/parties";
 import type { ReportSubject } from "./labels";
 
 export interface SafetyTarget {

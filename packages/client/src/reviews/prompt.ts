@@ -1,9 +1,9 @@
 import type { PendingReview } from "@dailies/api/types.gen";
 import { addDays } from "@dailies/rules/dates";
 
+import { useIsCrew } from "../accounts/queries";
 import { useClient } from "../context";
 import { usePagedList } from "../paging";
-import { useIsCrew } from "../pencils/parties";
 import { useToday } from "../time/hooks";
 import { getPendingReviewsQuery } from "./queries";
 

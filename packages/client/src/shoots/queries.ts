@@ -15,9 +15,9 @@ export function getShootQuery({ api }: Client, id: string) {
 }
 
 /** Creates or re-prices the booking of every held pencil; the call is repeatable. */
-export function getShootQuoteQuery({ http }: Client, id: string) {
+export function getShootBookingsQuery({ http }: Client, id: string) {
   return queryOptions({
-    queryKey: ["shoot-quote", id],
+    queryKey: ["shoot-bookings", id],
     async queryFn({ signal }) {
       const request = { params: { path: { id } }, signal };
       const [shoot, { bookings }] = await Promise.all([

@@ -3,11 +3,10 @@ import type { Shoot } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
 
 import { useClient } from "../context";
-import { formatMoneyText } from "../forms/text-values";
+import { formatMoneyText, normaliseTimeText } from "../forms/text-values";
 import { useApiForm } from "../forms/use-api-form";
 import { readData } from "../http/read-data";
 import { JOB_FIELD_TEXT } from "../jobs/job-form";
-import { normaliseTimeText } from "../jobs/job-values";
 import { type RoleValues, toRoleInput } from "./role-form";
 
 export const SHOOT_FIELD_TEXT = {
@@ -48,7 +47,7 @@ function toShootValues(shoot?: Shoot): ShootValues {
 function toShootInput(values: ShootValues) {
   return {
     ...values,
-    callTime: normaliseTimeText(values.callTime.trim()) || null,
+    callTime: normaliseTimeText(values.callTime) || null,
     roles: values.roles.map(toRoleInput),
   };
 }

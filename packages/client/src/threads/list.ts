@@ -4,8 +4,7 @@ import type { IsoDate } from "@dailies/rules/dates";
 import { toLondonDate, toLondonTime } from "@dailies/rules/london-time";
 import { toPreview } from "@dailies/rules/threads";
 
-import { useAccount } from "../accounts/queries";
-import { useIsCrew } from "../pencils/parties";
+import { useAccount, useIsCrew } from "../accounts/queries";
 import { useToday } from "../time/hooks";
 import { useOutboxEntries } from "./provider";
 

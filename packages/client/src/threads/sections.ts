@@ -3,7 +3,7 @@ import { summariseDates } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
-import { useIsCrew } from "../pencils/parties";
+import { useIsCrew } from "../accounts/queries";
 import { useToday } from "../time/hooks";
 
 /** Lists the open pencils, and the latest one if it ended unbooked. The history covers the rest. */

@@ -9,8 +9,8 @@ import { useClient } from "@dailies/client/context";
 import type { CrewFilterProps } from "@dailies/client/crew/filters";
 import { CREW_LABELS, NO_SUGGESTED_CREW } from "@dailies/client/crew/labels";
 import { getSuggestedCrewQuery } from "@dailies/client/crew/queries";
-import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
 import { usePagedList } from "@dailies/client/paging";
+import { useOpenJobPencils } from "@dailies/client/pencils/open-pencils";
 
 import { CrewFilterBar } from "./crew-filter-bar";
 import { CrewResults } from "./crew-results";

@@ -8,8 +8,9 @@ import { Rating } from "@/components/ui/rating";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
+import { useIsCrew } from "@dailies/client/accounts/queries";
 import { formatContactPerson } from "@dailies/client/bookings/contact";
-import { useCounterpart, useCounterpartTitle, useIsCrew } from "@dailies/client/pencils/parties";
+import { useCounterpart, useCounterpartTitle } from "@dailies/client/pencils/parties";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {

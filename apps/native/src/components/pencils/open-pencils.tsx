@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
-import { useOpenPencils } from "@dailies/client/pencils/queries";
+import { useOpenPencils } from "@dailies/client/pencils/open-pencils";
 
 import { CrewPencilCard } from "./crew-pencil-card";
 

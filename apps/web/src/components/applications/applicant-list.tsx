@@ -22,8 +22,8 @@ import { getApplicantsQuery } from "@dailies/client/applications/queries";
 import { getApplicationTag } from "@dailies/client/applications/tags";
 import { useClient } from "@dailies/client/context";
 import { listJobDates } from "@dailies/client/jobs/labels";
-import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
 import { usePagedList } from "@dailies/client/paging";
+import { useOpenJobPencils } from "@dailies/client/pencils/open-pencils";
 
 import { ApplicationNote } from "./application-note";
 

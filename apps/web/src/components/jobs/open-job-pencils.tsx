@@ -1,7 +1,7 @@
 import { ProductionPencilCard } from "@/components/pencils/production-pencil-card";
 import { PagedList } from "@/components/ui/paged-list";
 import { ListSkeleton } from "@/components/ui/skeleton";
-import { useOpenJobPencils } from "@dailies/client/jobs/open-pencils";
+import { useOpenJobPencils } from "@dailies/client/pencils/open-pencils";
 
 export function OpenJobPencils({ jobId }: { jobId: string }) {
   const list = useOpenJobPencils(jobId);

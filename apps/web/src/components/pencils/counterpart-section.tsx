@@ -7,9 +7,10 @@ import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import { Rating } from "@/components/ui/rating";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
+import { useIsCrew } from "@dailies/client/accounts/queries";
 import { formatContactPerson } from "@dailies/client/bookings/contact";
 import { CREW_LABELS } from "@dailies/client/crew/labels";
-import { useCounterpart, useCounterpartTitle, useIsCrew } from "@dailies/client/pencils/parties";
+import { useCounterpart, useCounterpartTitle } from "@dailies/client/pencils/parties";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {

@@ -3,7 +3,7 @@ import { DetailSection } from "@/components/ui/detail-layout";
 import { PagedList } from "@/components/ui/paged-list";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
-import { useOpenPencils } from "@dailies/client/pencils/queries";
+import { useOpenPencils } from "@dailies/client/pencils/open-pencils";
 
 import { CrewPencilCard } from "./crew-pencil-card";
 

@@ -2,7 +2,7 @@ import { CrewPencilCard } from "@/components/pencils/crew-pencil-card";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Text } from "@/components/ui/text";
 import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
-import { useOpenPencils } from "@dailies/client/pencils/queries";
+import { useOpenPencils } from "@dailies/client/pencils/open-pencils";
 
 export default function OpenPencilsScreen() {
   return (

@@ -10,9 +10,9 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import type { BookingDetail } from "@dailies/api/types.gen";
+import { getOpenBookingQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
 import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
-import { getQuoteQuery } from "@dailies/client/payments/queries";
 import {
   findSecuredPayment,
   NEXT_STEP_LABELS,
@@ -38,7 +38,7 @@ function RefusalScreen({ pencilId, message }: { pencilId: string; message: strin
   );
 }
 
-function QuoteScreen({ booking }: { booking: BookingDetail }) {
+function BookingPaymentScreen({ booking }: { booking: BookingDetail }) {
   const payment = findSecuredPayment(booking);
   return (
     <Screen title={PAYMENT_TITLE} footer={!payment && <PayFooter booking={booking} />}>
@@ -53,14 +53,14 @@ function QuoteScreen({ booking }: { booking: BookingDetail }) {
 
 export default function PayScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(getQuoteQuery(useClient(), id));
+  const query = useQuery(getOpenBookingQuery(useClient(), id));
   return (
     <QueryScreen title={PAYMENT_TITLE} query={query}>
-      {(quote) =>
-        quote.booking === null ? (
-          <RefusalScreen pencilId={id} message={quote.refusalMessage} />
+      {(result) =>
+        result.booking === null ? (
+          <RefusalScreen pencilId={id} message={result.refusalMessage} />
         ) : (
-          <QuoteScreen booking={quote.booking} />
+          <BookingPaymentScreen booking={result.booking} />
         )
       }
     </QueryScreen>

@@ -5,15 +5,15 @@ import { ShootPayment } from "@/components/shoots/shoot-payment";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { useClient } from "@dailies/client/context";
 import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
-import { getShootQuoteQuery } from "@dailies/client/shoots/queries";
+import { getShootBookingsQuery } from "@dailies/client/shoots/queries";
 
 export default function PayShootScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   // The default selection is computed once, so each visit must wait for current holds.
-  const query = useQuery({ ...getShootQuoteQuery(useClient(), id), gcTime: 0 });
+  const query = useQuery({ ...getShootBookingsQuery(useClient(), id), gcTime: 0 });
   return (
     <QueryScreen title={PAYMENT_TITLE} query={query}>
-      {(quote) => <ShootPayment {...quote} />}
+      {(data) => <ShootPayment {...data} />}
     </QueryScreen>
   );
 }

@@ -9,9 +9,9 @@ import { BackLink } from "@/components/ui/back-link";
 import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
+import { getOpenBookingQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
 import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
-import { getQuoteQuery } from "@dailies/client/payments/queries";
 import {
   findSecuredPayment,
   NEXT_STEP_LABELS,
@@ -24,19 +24,19 @@ export const Route = createFileRoute("/_app/pencils/$id/pay")({
   // The loader creates the booking, which hovering over a link must not do.
   preload: false,
   loader: ({ context: { client }, params }) =>
-    client.queryClient.fetchQuery(getQuoteQuery(client, params.id)),
+    client.queryClient.fetchQuery(getOpenBookingQuery(client, params.id)),
   pendingComponent: PaymentSkeleton,
   component: PayPage,
 });
 
-function Quote({ pencilId }: { pencilId: string }) {
-  const { data: quote } = useSuspenseQuery(getQuoteQuery(useClient(), pencilId));
-  if (quote.booking === null) {
+function BookingPayment({ pencilId }: { pencilId: string }) {
+  const { data: result } = useSuspenseQuery(getOpenBookingQuery(useClient(), pencilId));
+  if (result.booking === null) {
     return (
       <EmptyState
         icon={IconPencilOff}
         title={UNPAYABLE_TITLE}
-        description={quote.refusalMessage}
+        description={result.refusalMessage}
         action={
           <ButtonLink variant="primary" to="/pencils/$id" params={{ id: pencilId }}>
             {NEXT_STEP_LABELS.pencil}
@@ -45,11 +45,11 @@ function Quote({ pencilId }: { pencilId: string }) {
       />
     );
   }
-  const payment = findSecuredPayment(quote.booking);
+  const payment = findSecuredPayment(result.booking);
   return payment ? (
     <PaymentResultCard payment={payment} />
   ) : (
-    <PaymentConfirmation booking={quote.booking} />
+    <PaymentConfirmation booking={result.booking} />
   );
 }
 
@@ -65,7 +65,7 @@ function PayPage() {
         }
         title={PAYMENT_TITLE}
       />
-      <Quote key={id} pencilId={id} />
+      <BookingPayment key={id} pencilId={id} />
     </div>
   );
 }

@@ -7,7 +7,7 @@ import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
 import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
 import { describePaymentChoice } from "@dailies/client/shoots/payment";
-import { getShootQuoteQuery } from "@dailies/client/shoots/queries";
+import { getShootBookingsQuery } from "@dailies/client/shoots/queries";
 
 export const Route = createFileRoute("/_app/shoots/$id/pay")({
   staticData: { role: "production" },
@@ -16,19 +16,19 @@ export const Route = createFileRoute("/_app/shoots/$id/pay")({
   // The default selection is computed once, so each visit must wait for current holds.
   gcTime: 0,
   loader: ({ context: { client }, params }) =>
-    client.queryClient.fetchQuery(getShootQuoteQuery(client, params.id)),
+    client.queryClient.fetchQuery(getShootBookingsQuery(client, params.id)),
   component: PayShootPage,
 });
 
 function PayShootPage() {
   const { id } = Route.useParams();
-  const { data: quote } = useSuspenseQuery(getShootQuoteQuery(useClient(), id));
+  const { data } = useSuspenseQuery(getShootBookingsQuery(useClient(), id));
   return (
     <>
-      <PageHeader title={PAYMENT_TITLE} eyebrow={<ShootLink id={id} name={quote.shoot.name} />}>
-        {describePaymentChoice(quote.shoot)}
+      <PageHeader title={PAYMENT_TITLE} eyebrow={<ShootLink id={id} name={data.shoot.name} />}>
+        {describePaymentChoice(data.shoot)}
       </PageHeader>
-      <ShootPayment key={id} {...quote} />
+      <ShootPayment key={id} {...data} />
     </>
   );
 }
