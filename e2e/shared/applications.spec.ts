@@ -31,7 +31,7 @@ test("a production reads an applicant's note and declines them", async ({
   await pressButton(productionPage.getByRole("alertdialog"), "Decline");
 
   await expect(productionPage.getByText("Declined", { exact: true })).toBeVisible();
-  await expect(productionPage.getByText("Declined or withdrawn")).toBeVisible();
+  await expect(productionPage.getByText("Declined applicants")).toBeVisible();
   await expect(crewPage.getByText("Northlight declined your application.")).toBeVisible();
 });
 

@@ -1,12 +1,12 @@
 import { oc } from "@orpc/contract";
 import * as z from "zod";
 
-import { APPLICATION_STATUSES } from "@dailies/rules/applications";
+import { APPLICATION_STATUSES, DECLINED_CURSOR_PREFIX } from "@dailies/rules/applications";
 import { LIMITS } from "@dailies/rules/limits";
 
 import { CrewCard } from "./crew";
 import { defineOptionalText, Id, IdParam } from "./fields";
-import { definePage, PageQuery } from "./paging";
+import { definePage, INVALID_CURSOR_MESSAGE, PageQuery } from "./paging";
 
 export const Application = z
   .object({
@@ -29,14 +29,25 @@ export const ApplicationInput = z.object({
 });
 export type ApplicationInput = z.infer<typeof ApplicationInput>;
 
+const ApplicantQuery = PageQuery.extend({
+  id: Id,
+  cursor: z
+    .templateLiteral([z.enum(["", DECLINED_CURSOR_PREFIX]), z.uuid()], INVALID_CURSOR_MESSAGE)
+    .optional(),
+});
+
 export const applicationsContract = {
   create: oc
     .route({ method: "POST", path: "/jobs/{id}/applications", summary: "Apply to a job" })
     .input(ApplicationInput)
     .output(Application),
   list: oc
-    .route({ method: "GET", path: "/jobs/{id}/applications", summary: "List a job's applicants" })
-    .input(PageQuery.extend({ id: Id }))
+    .route({
+      method: "GET",
+      path: "/jobs/{id}/applications",
+      summary: "List a job's applicants, newest first, with the declined ones last",
+    })
+    .input(ApplicantQuery)
     .output(definePage(Applicant)),
   withdraw: oc
     .route({

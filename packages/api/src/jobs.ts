@@ -94,7 +94,12 @@ export const JobInput = z
   .check(gradeInDepartmentCheck);
 export type JobInput = z.infer<typeof JobInput>;
 
-const JobQuery = PageQuery.extend({ status: z.enum(JOB_STATUSES).optional() });
+const FeedQuery = PageQuery.extend({
+  query: defineText("Search", LIMITS.nameLength).optional().describe("Any part of the title."),
+});
+export type FeedQuery = z.infer<typeof FeedQuery>;
+
+const JobQuery = FeedQuery.extend({ status: z.enum(JOB_STATUSES).optional() });
 export type JobQuery = z.infer<typeof JobQuery>;
 
 export const jobsContract = {
@@ -112,7 +117,7 @@ export const jobsContract = {
     .output(definePage(Job)),
   listFeed: oc
     .route({ method: "GET", path: "/feed", summary: "List open jobs that match the crew profile" })
-    .input(PageQuery)
+    .input(FeedQuery)
     .output(definePage(Job)),
   get: oc
     .route({ method: "GET", path: "/jobs/{id}", summary: "Get a job" })

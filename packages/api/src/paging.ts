@@ -3,6 +3,7 @@ import * as z from "zod";
 import { LIMITS } from "@dailies/rules/limits";
 
 const DEFAULT_PAGE_SIZE = 20;
+export const INVALID_CURSOR_MESSAGE = "That page link is not valid.";
 const PAGE_SIZE_MESSAGE = `Page size must be between 1 and ${LIMITS.pageSize}.`;
 
 export const PageQuery = z.object({
@@ -11,7 +12,7 @@ export const PageQuery = z.object({
     .min(1, PAGE_SIZE_MESSAGE)
     .max(LIMITS.pageSize, PAGE_SIZE_MESSAGE)
     .default(DEFAULT_PAGE_SIZE),
-  cursor: z.uuid("That page link is not valid.").optional(),
+  cursor: z.uuid(INVALID_CURSOR_MESSAGE).optional(),
 });
 export type PageQuery = z.infer<typeof PageQuery>;
 

@@ -1,6 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
-
-import { LIMITS } from "@dailies/rules/limits";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { useAccount } from "./accounts/queries";
 import { useClient } from "./context";
@@ -9,7 +7,7 @@ import { useDebouncedValue } from "./use-debounced-value";
 
 const RESULT_COUNT = 5;
 
-/** Finds the user's recent jobs by title and, for a production, crew by name or role. */
+/** Finds the user's jobs by title and, for a production, crew by name or role. */
 export function useQuickSearch(query: string) {
   const { api } = useClient();
   const isProduction = useAccount().role === "production";
@@ -17,9 +15,12 @@ export function useQuickSearch(query: string) {
   const isTyping = debouncedQuery !== query;
 
   const jobsQuery = useQuery(
-    api.queryOptions("get", isProduction ? "/jobs" : "/feed", {
-      params: { query: { limit: LIMITS.pageSize } },
-    }),
+    api.queryOptions(
+      "get",
+      isProduction ? "/jobs" : "/feed",
+      { params: { query: { query: debouncedQuery, limit: RESULT_COUNT } } },
+      { placeholderData: keepPreviousData },
+    ),
   );
   const crewQuery = useQuery(
     api.queryOptions(
@@ -36,11 +37,12 @@ export function useQuickSearch(query: string) {
     return error ? getErrorMessage(error) : "Nothing matches. Try another word.";
   }
 
+  // The previous query's results stay while they match, so that the list does not flicker.
   const jobs = (jobsQuery.data?.items ?? []).filter((job) =>
     job.title.toLowerCase().includes(query.toLowerCase()),
   );
   return {
-    jobs: jobs.slice(0, RESULT_COUNT),
+    jobs,
     crew: crewQuery.data?.items ?? [],
     emptyText: getEmptyText(),
   };

@@ -2,10 +2,12 @@ import { describe, expect, test } from "vitest";
 
 import type { CrewCard, Pencil, ShootRole } from "@dailies/api/types.gen";
 
+import { loadRoleCandidates } from "../src/shoots/best-matches";
 import { chooseBestMatches, listCandidates } from "../src/shoots/candidates";
 import { buildGrid, buildGridRow } from "../src/shoots/grid";
 import { findPencilAlert } from "../src/shoots/grid-labels";
 import { dropConflicts, selectFirstChoices } from "../src/shoots/payment-selection";
+import { createPagedClient } from "./support/paged-client";
 import { buildPencil, NOW } from "./support/records";
 
 const { job: JOB } = buildPencil();
@@ -148,4 +150,11 @@ describe("the holds to pay for", () => {
     const roles = [buildRole({ id: "a" }), buildRole({ id: "b" })];
     expect(dropConflicts(holds, roles)).toEqual(holds.slice(0, 1));
   });
+});
+
+test("best matches fill roles that together need more than one page of suggestions", async () => {
+  const client = createPagedClient(Array.from({ length: 60 }, (_, index) => buildCard(`${index}`)));
+  const roles = [buildRole({ id: "day", places: 25 }), buildRole({ id: "night", places: 25 })];
+  const candidates = await loadRoleCandidates(client, buildGrid({ dates: JOB.dates, roles }).rows);
+  expect(chooseBestMatches(candidates, [])).toHaveLength(50);
 });

@@ -7,3 +7,9 @@ export const APPLICATION_STATUS_LABELS: Record<ApplicationStatus, string> = {
   declined: "Declined",
   pencilled: "Pencilled",
 };
+
+/** The applications that a job counts, and lists first. */
+export const ACTIVE_APPLICATION_STATUSES: ApplicationStatus[] = ["applied", "pencilled"];
+
+/** Precedes the id in a cursor that is past a job's active applications. */
+export const DECLINED_CURSOR_PREFIX = "declined_";

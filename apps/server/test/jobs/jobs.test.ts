@@ -151,6 +151,54 @@ describe("applications", () => {
   });
 });
 
+describe("pages of applicants", () => {
+  /** Returns the ids of `applicantCount` new applications, newest first. */
+  async function createApplications(jobId: string, applicantCount: number) {
+    const ids: string[] = [];
+    while (ids.length < applicantCount) ids.unshift((await createApplicant(jobId)).application.id);
+    return ids;
+  }
+
+  /** Reads one applicant per page, from `cursor` to the end. */
+  async function listRemainingIds(jobId: string, cursor?: string): Promise<string[]> {
+    const path = `/jobs/${jobId}/applications?limit=1${cursor ? `&cursor=${cursor}` : ""}`;
+    const { items, nextCursor } = await requireSuccess(production.get(path));
+    return [items[0].id, ...(nextCursor ? await listRemainingIds(jobId, nextCursor) : [])];
+  }
+
+  test("declined applicants follow all the others", async () => {
+    const job = await createJob(production);
+    const [fourth, third, second, first] = await createApplications(job.id, 4);
+    await requireSuccess(production.post(`/applications/${fourth}/decline`));
+    await requireSuccess(production.post(`/applications/${second}/decline`));
+    expect(await listRemainingIds(job.id)).toEqual([third, first, fourth, second]);
+  });
+
+  test("declining the last applicant of a page skips nobody", async () => {
+    const job = await createJob(production);
+    const [second, first] = await createApplications(job.id, 2);
+    const page = await requireSuccess(production.get(`/jobs/${job.id}/applications?limit=1`));
+    await requireSuccess(production.post(`/applications/${second}/decline`));
+    expect(await listRemainingIds(job.id, page.nextCursor)).toContain(first);
+  });
+});
+
+describe("search by title", async () => {
+  const job = await createJob(production, { title: "100% wool commercial" });
+  const otherJob = await createJob(production, { title: "100 metres of wool" });
+  const { crew } = await createApplicant(job.id);
+  await requireSuccess(crew.post(`/jobs/${otherJob.id}/applications`));
+
+  test.each([
+    ["the company's jobs", production, "/jobs"],
+    ["the jobs applied to", crew, "/jobs"],
+    ["the feed", crew, "/feed"],
+  ])("%s can be limited to titles that contain the query", async (_name, user, path) => {
+    const { body } = await user.get(`${path}?query=${encodeURIComponent("0% Wool")}`);
+    expect(body.items).toMatchObject([{ id: job.id }]);
+  });
+});
+
 describe("editing under a pencil", () => {
   test.each([
     ["postcode", "M50 2EQ"],

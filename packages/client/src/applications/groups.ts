@@ -1,10 +1,11 @@
 import type { Applicant } from "@dailies/api/types.gen";
+import { ACTIVE_APPLICATION_STATUSES } from "@dailies/rules/applications";
 
 function isApplicantActive({ status }: Pick<Applicant, "status">): boolean {
-  return status === "applied" || status === "pencilled";
+  return ACTIVE_APPLICATION_STATUSES.includes(status);
 }
 
-/** Splits `applicants` into `active`, which a job's `applicantCount` counts, and `closed`. */
+/** The server lists every active applicant first, so `active` is complete once `closed` has any. */
 export function groupApplicants<Item extends Pick<Applicant, "status">>(
   applicants: readonly Item[],
 ) {

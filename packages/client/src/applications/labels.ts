@@ -6,7 +6,7 @@ import { formatCount } from "@dailies/rules/text";
 
 export const APPLICATION_LABELS = {
   apply: "Apply",
-  closed: "Declined or withdrawn",
+  closed: "Declined applicants",
   decline: "Decline",
   withdraw: "Withdraw application",
 };

@@ -2,6 +2,7 @@ import { getApplicantsQuery } from "../applications/queries";
 import type { Client } from "../client";
 import type { CrewFilters } from "../crew/filters";
 import { getSuggestedCrewQuery } from "../crew/queries";
+import { getOpenPencilsQuery } from "../pencils/open-pencils";
 import { getPencilsQuery } from "../pencils/queries";
 import type { JobTab } from "./tabs";
 
@@ -21,7 +22,7 @@ export function prefetchJobLists(
   if (isCrew || tab === "pencils")
     return queryClient.prefetchInfiniteQuery(getPencilsQuery(client, { jobId }));
 
-  void queryClient.prefetchInfiniteQuery(getPencilsQuery(client, { jobId, openOnly: true }));
+  void queryClient.prefetchInfiniteQuery(getOpenPencilsQuery(client, jobId));
   return tab === "applicants"
     ? queryClient.prefetchInfiniteQuery(getApplicantsQuery(client, jobId))
     : queryClient.prefetchInfiniteQuery(getSuggestedCrewQuery(client, jobId, filters));

@@ -2,10 +2,10 @@ import { queryOptions } from "@tanstack/react-query";
 
 import type { CrewCard, Job } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
-import { LIMITS } from "@dailies/rules/limits";
 
 import type { Client } from "../client";
 import { readData } from "../http/read-data";
+import { fetchOpenPencils } from "./open-pencils";
 
 export interface OfferContext {
   job: Job;
@@ -23,7 +23,8 @@ export const NO_OPEN_JOBS = {
   description: "A pencil holds dates on a job, so post one first.",
 };
 
-export function getOfferContextQuery({ http }: Client, jobId: string, userId: string) {
+export function getOfferContextQuery(client: Client, jobId: string, userId: string) {
+  const { http } = client;
   return queryOptions({
     queryKey: ["offer-context", jobId, userId],
     async queryFn({ signal }): Promise<OfferContext> {
@@ -32,14 +33,9 @@ export function getOfferContextQuery({ http }: Client, jobId: string, userId: st
         readData(
           http.GET("/crew/{userId}", { params: { path: { userId }, query: { jobId } }, signal }),
         ),
-        readData(
-          http.GET("/pencils", {
-            params: { query: { jobId, openOnly: true, limit: LIMITS.pageSize } },
-            signal,
-          }),
-        ),
+        fetchOpenPencils(client, jobId, signal),
       ]);
-      const ownPencils = pencils.items.filter((pencil) => pencil.crewUserId === userId);
+      const ownPencils = pencils.filter((pencil) => pencil.crewUserId === userId);
       return { job, crew, ownPencilDates: ownPencils.flatMap((pencil) => pencil.dates) };
     },
     // The form preselects dates when it opens, so it must not start from cached availability.

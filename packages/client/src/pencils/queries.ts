@@ -1,12 +1,7 @@
 import type { Client } from "../client";
 import { definePagedQuery } from "../paging";
 
-interface PencilFilter {
-  jobId?: string;
-  openOnly?: boolean;
-}
-
-export function getPencilsQuery({ http }: Client, filter: PencilFilter) {
+export function getPencilsQuery({ http }: Client, filter: { jobId: string }) {
   return definePagedQuery(["/pencils", filter], (cursor, signal) =>
     http.GET("/pencils", { params: { query: { ...filter, cursor } }, signal }),
   );

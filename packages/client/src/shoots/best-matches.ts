@@ -1,30 +1,46 @@
 import { useMutation } from "@tanstack/react-query";
 
-import type { ShootRole } from "@dailies/api/types.gen";
 import { LIMITS } from "@dailies/rules/limits";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatCount, formatList } from "@dailies/rules/text";
 
+import type { Client } from "../client";
 import { useClient } from "../context";
-import { getSuggestedCrewQuery } from "../crew/queries";
+import { readData } from "../http/read-data";
 import { chooseBestMatches, listCandidates } from "./candidates";
 import type { DraftOffers } from "./draft-offers";
-import { countOpenPlaces, type Grid } from "./grid";
+import { countOpenPlaces, type Grid, type GridRow } from "./grid";
+
+/** Allows for suggested crew who have declined, or who are not free on every date. */
+const SPARE_CANDIDATE_COUNT = 20;
+
+/** Roles of one grade draw on the same people, so each needs enough candidates for them all. */
+function getCandidateLimit(rows: readonly GridRow[], grade: string): number {
+  const placeCount = rows
+    .filter(({ role }) => role.grade === grade)
+    .reduce((sum, { role }) => sum + role.places, 0);
+  return Math.min(placeCount + SPARE_CANDIDATE_COUNT, LIMITS.pageSize);
+}
+
+/** Loads the candidates of each of `rows` that has an open place. */
+export function loadRoleCandidates({ http, clock }: Client, rows: readonly GridRow[]) {
+  async function loadCandidates(row: GridRow) {
+    const { role } = row;
+    if (countOpenPlaces(row) === 0) return { role, candidates: [] };
+    const query = { grade: role.grade, limit: getCandidateLimit(rows, role.grade) };
+    const params = { path: { id: role.id }, query };
+    const { items } = await readData(http.GET("/jobs/{id}/suggested-crew", { params }));
+    return { role, candidates: listCandidates(role, items, clock.now()) };
+  }
+  return Promise.all(rows.map(loadCandidates));
+}
 
 export function useBestMatches(grid: Grid, { drafts, setDrafts }: DraftOffers) {
   const client = useClient();
   const openRoles = grid.rows.filter((row) => countOpenPlaces(row) > 0).map((row) => row.role);
 
-  async function loadCandidates(role: ShootRole) {
-    if (!openRoles.includes(role)) return { role, candidates: [] };
-    const query = getSuggestedCrewQuery(client, role.id, { grade: role.grade });
-    const { pages } = await client.queryClient.fetchInfiniteQuery(query);
-    const suggestedCrew = pages.flatMap((page) => page.items);
-    return { role, candidates: listCandidates(role, suggestedCrew, client.clock.now()) };
-  }
-
   const choose = useMutation({
-    mutationFn: () => Promise.all(grid.rows.map((row) => loadCandidates(row.role))),
+    mutationFn: () => loadRoleCandidates(client, grid.rows),
     meta: { skipsRefresh: true },
     onSuccess: (roles) => setDrafts(chooseBestMatches(roles, drafts).slice(0, LIMITS.pageSize)),
   });

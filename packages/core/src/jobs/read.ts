@@ -1,5 +1,5 @@
-import type { Job, JobQuery } from "@dailies/api/jobs";
-import type { Page, PageQuery } from "@dailies/api/paging";
+import type { FeedQuery, Job, JobQuery } from "@dailies/api/jobs";
+import type { Page } from "@dailies/api/paging";
 import {
   type CrewJobView,
   findCompanyJob,
@@ -52,7 +52,7 @@ export async function listJobs(context: ActorContext, query: JobQuery): Promise<
   );
 }
 
-export async function listFeed(context: ActorContext, query: PageQuery): Promise<Page<Job>> {
+export async function listFeed(context: ActorContext, query: FeedQuery): Promise<Page<Job>> {
   const profile = await requireOwnProfile(context);
   const page = await listFeedJobs(context.db, profile, query, getToday(context.clock));
   return mapPage(page, (job) => toCrewJob(job, profile));

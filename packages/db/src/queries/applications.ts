@@ -1,9 +1,13 @@
-import { and, desc, eq, getTableColumns, ne } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, ne } from "drizzle-orm";
 
-import type { ApplicationStatus } from "@dailies/rules/applications";
+import {
+  ACTIVE_APPLICATION_STATUSES,
+  type ApplicationStatus,
+  DECLINED_CURSOR_PREFIX,
+} from "@dailies/rules/applications";
 
 import type { Database } from "../client";
-import { isBeforeCursor, type PageRequest, toPage } from "../rows";
+import { isBeforeCursor, type PageBounds, type PageRequest, toPage, toPageBounds } from "../rows";
 import { applications } from "../schema/applications";
 import { crewProfiles } from "../schema/profiles";
 import { isVisibleTo } from "./crew-list";
@@ -59,12 +63,13 @@ export async function markApplicationPencilled(
     );
 }
 
-export async function listJobApplications(
+function listApplicationsInStatus(
   db: Database,
   job: { id: string; companyId: string },
-  page: PageRequest,
+  statuses: ApplicationStatus[],
+  bounds: PageBounds,
 ) {
-  const rows = await db
+  return db
     .select(getTableColumns(applications))
     .from(applications)
     .innerJoin(crewProfiles, eq(crewProfiles.userId, applications.crewUserId))
@@ -72,13 +77,38 @@ export async function listJobApplications(
       and(
         eq(applications.jobId, job.id),
         isVisibleTo(job.companyId),
-        ne(applications.status, "withdrawn"),
-        isBeforeCursor(applications.id, page),
+        inArray(applications.status, statuses),
+        isBeforeCursor(applications.id, bounds),
       ),
     )
     .orderBy(desc(applications.id))
-    .limit(page.limit + 1);
-  return toPage(rows, page);
+    .limit(bounds.rowLimit);
+}
+
+/**
+ * Lists the active applications and then the declined ones, each newest first. The cursor names its
+ * group, so that it keeps its position when its application is declined.
+ */
+export async function listJobApplications(
+  db: Database,
+  job: { id: string; companyId: string },
+  page: PageRequest,
+) {
+  const { cursor, rowLimit } = toPageBounds(page);
+  const declinedCursor = cursor?.startsWith(DECLINED_CURSOR_PREFIX)
+    ? cursor.slice(DECLINED_CURSOR_PREFIX.length)
+    : undefined;
+  const rows = declinedCursor
+    ? []
+    : await listApplicationsInStatus(db, job, ACTIVE_APPLICATION_STATUSES, { cursor, rowLimit });
+  if (rows.length < rowLimit) {
+    const bounds = { cursor: declinedCursor, rowLimit: rowLimit - rows.length };
+    rows.push(...(await listApplicationsInStatus(db, job, ["declined"], bounds)));
+  }
+
+  const { items, nextCursor } = toPage(rows, page);
+  const prefix = items.at(-1)?.status === "declined" ? DECLINED_CURSOR_PREFIX : "";
+  return { items, nextCursor: nextCursor && prefix + nextCursor };
 }
 
 export async function listPendingApplicantIds(db: Database, jobId: string): Promise<string[]> {

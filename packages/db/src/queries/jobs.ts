@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, gte, inArray, sql } from "drizzle-orm";
 
+import { ACTIVE_APPLICATION_STATUSES } from "@dailies/rules/applications";
 import type { JobStatus } from "@dailies/rules/jobs";
 
 import type { Database } from "../client";
@@ -27,7 +28,8 @@ import { companySummary, jobSummary } from "./summaries";
 
 export type JobRow = typeof jobs.$inferSelect;
 type NewJob = typeof jobs.$inferInsert;
-type JobPageRequest = PageRequest & { status?: JobStatus };
+type FeedPageRequest = PageRequest & { query?: string };
+type JobPageRequest = FeedPageRequest & { status?: JobStatus };
 
 const queryJob = definePreparedQuery((db, { jobId }: Bindings<{ jobId: string }>) =>
   db.select().from(jobs).where(eq(jobs.id, jobId)),
@@ -50,6 +52,18 @@ export async function updateJobRow(db: Database, jobId: string, changes: Partial
   await db.update(jobs).set(changes).where(eq(jobs.id, jobId));
 }
 
+function hasTitleContaining(text: Bindable<string> | undefined) {
+  return text ? sql`strpos(lower(${jobs.title}), lower(${text})) > 0` : undefined;
+}
+
+function matchesJobPage(page: JobPageRequest) {
+  return and(
+    page.status && eq(jobs.status, page.status),
+    hasTitleContaining(page.query),
+    isBeforeCursor(jobs.id, page),
+  );
+}
+
 function selectCompanyJobs(db: Database, now: Date) {
   return db
     .select({
@@ -60,7 +74,7 @@ function selectCompanyJobs(db: Database, now: Date) {
         applications,
         and(
           eq(applications.jobId, jobs.id),
-          inArray(applications.status, ["applied", "pencilled"]),
+          inArray(applications.status, ACTIVE_APPLICATION_STATUSES),
         ),
       ),
       pencilCount: db.$count(pencils, and(eq(pencils.jobId, jobs.id), isOpenAt(pencils, now))),
@@ -86,13 +100,7 @@ export async function listCompanyJobs(
   now: Date,
 ) {
   const rows = await selectCompanyJobs(db, now)
-    .where(
-      and(
-        eq(jobs.companyId, companyId),
-        page.status && eq(jobs.status, page.status),
-        isBeforeCursor(jobs.id, page),
-      ),
-    )
+    .where(and(eq(jobs.companyId, companyId), matchesJobPage(page)))
     .orderBy(desc(jobs.id))
     .limit(page.limit + 1);
   return toPage(rows, page);
@@ -133,6 +141,7 @@ interface FeedQuery extends PageBounds {
   department: string;
   home: Position & { minDotProduct: number };
   today: string;
+  titleText: string | undefined;
 }
 
 const queryFeedJobs = definePreparedQuery((db, query: Bindings<FeedQuery>) =>
@@ -144,6 +153,7 @@ const queryFeedJobs = definePreparedQuery((db, query: Bindings<FeedQuery>) =>
         gte(jobs.lastDate, query.today),
         isWithinRadius(jobs, query.home),
         hasNoBlockWith({ crewUserId: query.crewUserId }, jobs.companyId),
+        hasTitleContaining(query.titleText),
         isBeforeCursor(jobs.id, query),
       ),
     )
@@ -154,7 +164,7 @@ const queryFeedJobs = definePreparedQuery((db, query: Bindings<FeedQuery>) =>
 export async function listFeedJobs(
   db: Database,
   profile: ProfileRow,
-  page: PageRequest,
+  page: FeedPageRequest,
   today: string,
 ) {
   const { userId: crewUserId, department, x, y, z, minDotProduct } = profile;
@@ -164,6 +174,7 @@ export async function listFeedJobs(
     department,
     home,
     today,
+    titleText: page.query,
     ...toPageBounds(page),
   });
   return toPage(
@@ -178,13 +189,7 @@ export async function listAppliedJobs(db: Database, crewUserId: string, page: Jo
     .from(applications)
     .where(eq(applications.crewUserId, crewUserId));
   const rows = await selectCrewJobs(db, crewUserId)
-    .where(
-      and(
-        inArray(jobs.id, appliedJobIds),
-        page.status && eq(jobs.status, page.status),
-        isBeforeCursor(jobs.id, page),
-      ),
-    )
+    .where(and(inArray(jobs.id, appliedJobIds), matchesJobPage(page)))
     .orderBy(desc(jobs.id))
     .limit(page.limit + 1);
   return toPage(
