@@ -11,4 +11,7 @@
   --font-strong: "DMSans_600SemiBold";
   --font-display: "DMSerifDisplay_400Regular";
   --font-mono: "GeistMono_400Regular";
+
+  /* On a tablet or an unfolded phone, the app is one centred column of this width. */
+  --container-column: 600px;
 }

@@ -3,15 +3,7 @@
 @source "../../../apps/native/src";
 
 html {
-  background: black;
   color-scheme: dark;
-}
-
-/* Limits the preview to a phone's width. The transform also contains fixed-position modals. */
-body {
-  max-width: 430px;
-  margin-inline: auto !important;
-  transform: translateZ(0);
 }
 
 /* The browser's stand-in for the native picker is an unstyled select element. */

@@ -2,6 +2,7 @@ import { DarkTheme, ThemeProvider } from "expo-router/react-navigation";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -28,7 +29,9 @@ export function AppFrame({ children }: { children: ReactNode }) {
         style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}
       >
         <StatusBar style="light" />
-        <ThemeProvider value={{ ...DarkTheme, colors }}>{children}</ThemeProvider>
+        <View className="max-w-column w-full flex-1 self-center">
+          <ThemeProvider value={{ ...DarkTheme, colors }}>{children}</ThemeProvider>
+        </View>
       </GestureHandlerRootView>
     </KeyboardProvider>
   );

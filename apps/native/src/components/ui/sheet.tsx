@@ -35,7 +35,7 @@ export function SheetFrame({ title, isOpen, onClose, children, footer }: SheetPr
         <View className="flex-1 bg-black/60" style={{ paddingTop: insets.top }}>
           <Pressable aria-hidden tabIndex={-1} className="min-h-11 grow" onPress={onClose} />
           <View
-            className="border-line bg-background shrink rounded-t-3xl border border-b-0"
+            className="border-line bg-background max-w-column w-full shrink self-center rounded-t-3xl border border-b-0"
             style={{ paddingBottom: insets.bottom }}
             onAccessibilityEscape={onClose}
           >
