@@ -7,7 +7,7 @@ import { expectAccessible } from "./accessibility";
 const NARROW_VIEWPORT = { width: 360, height: 780 };
 
 /** A half-finished fade would change the measured contrast. Spinners never finish. */
-async function waitForTransitions(page: Page): Promise<void> {
+export async function waitForTransitions(page: Page): Promise<void> {
   await page.waitForFunction(() =>
     document
       .getAnimations()

@@ -5,7 +5,7 @@ import type { Page, ViewportSize } from "@playwright/test";
 
 import { type Listener, openListener } from "@dailies/server/http/listener";
 import { createWebsiteRoutes } from "@dailies/server/http/website";
-import type { TestUser } from "@dailies/test/server";
+import type { TestAccount } from "@dailies/test/accounts";
 
 export type Surface = "website" | "phone";
 
@@ -25,7 +25,7 @@ export interface Site {
   /** A document without scripts at the same origin. Opening it keeps the renderer process alive. */
   idlePath: string;
   /** Stores what the app reads when it starts. `page` must be at `idlePath`. */
-  prepareStorage(page: Page, user: TestUser | null): Promise<void>;
+  prepareStorage(page: Page, user: TestAccount | null): Promise<void>;
 }
 
 export function defineWebsiteSite(serverUrl: string): Site {

@@ -1,9 +1,10 @@
 import { afterAll, expect, test } from "vitest";
 
+import { dumpDatabase, restoreDatabase } from "@dailies/test/dumps";
 import { createPaidBooking } from "@dailies/test/fixtures";
 import { startTestServer } from "@dailies/test/server";
 
-import { dumpDatabase, readAllTables, restoreDatabase } from "./dumps";
+import { readAllTables } from "./tables";
 
 const original = await startTestServer();
 const { production, booking } = await createPaidBooking(original);

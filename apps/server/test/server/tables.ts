@@ -1,22 +1,6 @@
-import { execFileSync } from "node:child_process";
-
 import { Client } from "pg";
 
-import { createUnmigratedDatabase, type TestDatabase } from "@dailies/test/database";
-
-// The commands are those in docs/operating.md.
-
-export function dumpDatabase({ url }: TestDatabase): Buffer {
-  return execFileSync("pg_dump", ["--format=custom", url], { maxBuffer: Infinity });
-}
-
-export async function restoreDatabase(dump: Buffer): Promise<TestDatabase> {
-  const database = await createUnmigratedDatabase();
-  execFileSync("pg_restore", ["--no-owner", "--single-transaction", "--dbname", database.url], {
-    input: dump,
-  });
-  return database;
-}
+import type { TestDatabase } from "@dailies/test/database";
 
 export async function readAllTables({ url }: TestDatabase) {
   const client = new Client(url);

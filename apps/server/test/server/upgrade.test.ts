@@ -3,10 +3,11 @@ import { join } from "node:path";
 
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
+import { restoreDatabase } from "@dailies/test/dumps";
 import { requireSuccess } from "@dailies/test/fixtures";
 import { startTestServer, type TestServer } from "@dailies/test/server";
 
-import { readAllTables, restoreDatabase } from "./dumps";
+import { readAllTables } from "./tables";
 
 /** Each file is a backup of `npm run demo` in one release, named after that release's last migration. */
 const RELEASES_DIRECTORY = join(import.meta.dirname, "releases");

@@ -1,0 +1,16 @@
+import type { Screen } from "./screen";
+
+export const BOOKING_SCREENS: Screen[] = [
+  { name: "pay", user: "production", path: "/pencils/:heldPencil/pay" },
+  { name: "payment-result", user: "production", path: "/checkouts/:checkout" },
+  { name: "crew-list", user: "crew", path: "/bookings" },
+  { name: "production-list", user: "production", path: "/bookings" },
+  { name: "past-list", user: "production", path: "/bookings?period=past", surface: "website" },
+  { name: "crew-booking", user: "crew", path: "/bookings/:paidBooking" },
+  { name: "production-booking", user: "production", path: "/bookings/:paidBooking" },
+  { name: "cancellation-request", user: "crew", path: "/bookings/:disputedBooking" },
+  { name: "ended-booking", user: "production", path: "/bookings/:endedBooking" },
+  { name: "early-review", user: "crew", path: "/bookings/:paidBooking/review" },
+  { name: "review", user: "production", path: "/bookings/:endedBooking/review" },
+  { name: "company-reviews", user: "crew", path: "/companies/:company/reviews" },
+];
