@@ -6,6 +6,7 @@ import type { Surface } from "../support/surfaces";
 export default defineConfig<object, { surface: Surface }>({
   ...journeyConfig,
   expect: { timeout: 10_000 },
+  use: { ...journeyConfig.use, screenshot: "off" },
   projects: [
     { name: "datasets", testMatch: "datasets.setup.ts", timeout: 900_000 },
     {

@@ -13,7 +13,12 @@ export function formatUnreadCount(unreadCount: number): string {
   return unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(unreadCount);
 }
 
+/** Example: "99+ unread". */
+export function getUnreadLabel(unreadCount: number): string {
+  return `${formatUnreadCount(unreadCount)} unread`;
+}
+
 export function getBellLabel(unreadCount: number): string {
   if (unreadCount === 0) return SCREEN_TITLES.notifications;
-  return `${SCREEN_TITLES.notifications}, ${formatUnreadCount(unreadCount)} unread`;
+  return `${SCREEN_TITLES.notifications}, ${getUnreadLabel(unreadCount)}`;
 }

@@ -6,6 +6,7 @@ import { CountBadge } from "@/components/ui/count-badge";
 import { Icon, type IconComponent } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useThemeColor } from "@/hooks/use-theme-color";
+import { getUnreadLabel } from "@dailies/client/notifications/labels";
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -16,7 +17,8 @@ export function defineTab(
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarAccessibilityLabel: unreadCount > 0 ? `${title} ${unreadCount} unread` : undefined,
+    tabBarAccessibilityLabel:
+      unreadCount > 0 ? `${title} ${getUnreadLabel(unreadCount)}` : undefined,
     tabBarIcon: ({ focused }) => (
       <Icon icon={icon} color={focused ? "primary" : "muted"} size={24} />
     ),

@@ -1,7 +1,7 @@
 import { View, type ViewProps } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { formatUnreadCount } from "@dailies/client/notifications/labels";
+import { formatUnreadCount, getUnreadLabel } from "@dailies/client/notifications/labels";
 
 import { Text } from "./text";
 
@@ -10,7 +10,7 @@ export function CountBadge({ count, className, ...props }: ViewProps & { count: 
   return (
     <View className={twMerge("bg-primary min-w-4 rounded-full px-1", className)} {...props}>
       <Text
-        aria-label={`${count} unread`}
+        aria-label={getUnreadLabel(count)}
         variant="strong"
         className="text-background text-center text-xs"
         maxFontSizeMultiplier={1.2}
