@@ -1,7 +1,7 @@
 import type { Notification } from "@dailies/api/notifications";
 import type { Page, PageQuery } from "@dailies/api/paging";
 import {
-  countRecentUnread,
+  countUnreadRows,
   listNotificationViews,
   setNotificationsRead,
 } from "@dailies/db/queries/notifications";
@@ -24,7 +24,7 @@ export async function countUnreadNotifications({
   db,
   actor,
 }: ActorContext): Promise<{ unreadCount: number }> {
-  return { unreadCount: await countRecentUnread(db, actor.userId, LIMITS.pageSize) };
+  return { unreadCount: await countUnreadRows(db, actor.userId, LIMITS.pageSize) };
 }
 
 export async function markNotificationsRead(

@@ -1,28 +1,11 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  inArray,
-  isNotNull,
-  isNull,
-  sql,
-} from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, sql } from "drizzle-orm";
 
 import { listGradeIds } from "@dailies/rules/roles";
 
 import type { Database } from "../client";
 import { findDatabaseError } from "../errors";
 import { bindArray, type Bindings, definePreparedQuery } from "../prepared";
-import {
-  isBeforeCursor,
-  type PageBounds,
-  type PageRequest,
-  toPageBounds,
-  requireRow,
-  toPage,
-} from "../rows";
+import { isBeforeCursor, type PageBounds, type PageRequest, toPage, toPageBounds } from "../rows";
 import { companies } from "../schema/accounts";
 import { alertPrefs } from "../schema/alert-prefs";
 import { badges } from "../schema/badges";
@@ -182,22 +165,14 @@ export function listRecipientViews(db: Database, id: string, userIds: string[]) 
   return queryRecipientViews(db, { id, userIds });
 }
 
-/** Counts the unread rows among the user's `windowSize` newest notifications. */
-export async function countRecentUnread(
-  db: Database,
-  userId: string,
-  windowSize: number,
-): Promise<number> {
-  const recent = db
-    .select({ readAt: notifications.readAt })
+/** Counts the user's unread notifications, up to `maxCount`. */
+export function countUnreadRows(db: Database, userId: string, maxCount: number): Promise<number> {
+  const unread = db
+    .select({ userId: notifications.userId })
     .from(notifications)
-    .where(eq(notifications.userId, userId))
-    .orderBy(desc(notifications.id))
-    .limit(windowSize)
-    .as("recent");
-  return requireRow(
-    await db.select({ rowCount: count() }).from(recent).where(isNull(recent.readAt)),
-  ).rowCount;
+    .where(and(eq(notifications.userId, userId), isNull(notifications.readAt)))
+    .limit(maxCount);
+  return db.$count(unread.as("unread"));
 }
 
 /** Sets `readAt` on the user's unread notifications: those in `ids`, or all if it is undefined. */

@@ -1,0 +1,40 @@
+import { afterAll, expect, test } from "vitest";
+
+import { LIMITS } from "@dailies/rules/limits";
+import { createOfferedPencil, requireSuccess } from "@dailies/test/fixtures";
+import { startTestServer, type TestUser } from "@dailies/test/server";
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+/** Adds a full page of notifications whose ids sort after every other. */
+function insertNewerPage(user: TestUser, readAt: Date | null) {
+  return server.query(
+    `insert into notifications (user_id, id, type, created_at, read_at)
+     select $1, overlay(gen_random_uuid()::text placing 'f' from 1)::uuid, 'colleague_joined', now(), $2
+     from generate_series(1, $3::integer)`,
+    [user.userId, readAt, LIMITS.pageSize],
+  );
+}
+
+async function getUnreadCount(user: TestUser): Promise<number> {
+  return (await requireSuccess(user.get("/notifications/unread"))).unreadCount;
+}
+
+test("an unread notification is counted behind a page of read ones", async () => {
+  const { crew } = await createOfferedPencil(server);
+  await insertNewerPage(crew, new Date());
+  expect(await getUnreadCount(crew)).toBe(1);
+});
+
+test("the count stops at the page size", async () => {
+  const { crew } = await createOfferedPencil(server);
+  await insertNewerPage(crew, null);
+  expect(await getUnreadCount(crew)).toBe(LIMITS.pageSize);
+});
+
+test("marking all notifications read clears the count", async () => {
+  const { crew } = await createOfferedPencil(server);
+  await requireSuccess(crew.post("/notifications/read"));
+  expect(await getUnreadCount(crew)).toBe(0);
+});
