@@ -10,6 +10,7 @@ import {
   createPaidBooking,
   createProduction,
   listNotifications,
+  PROFILE_INPUT,
   requireSuccess,
 } from "@dailies/test/fixtures";
 import { refundBooking } from "@dailies/test/refunds";
@@ -85,6 +86,42 @@ describe("moving open pencils", () => {
       { ...terms, status: "offered", dates: NEW_DATES },
       { status: "released", dates: SHOOT_INPUT.dates },
     ]);
+  });
+
+  test("the released pencil names the pencil that replaces it", async () => {
+    const scenario = await setUpShoot();
+    const { crew } = await createHeldPencil(server, scenario);
+
+    await requireSuccess(scenario.move());
+
+    const [offered, released] = (await crew.get("/pencils")).body.items;
+    expect(released.replacedById).toBe(offered.id);
+  });
+
+  test("of two kit items with one name, the hired one is offered again", async () => {
+    const scenario = await setUpShoot();
+    const hiredItem = { name: "Lens set", dailyHirePence: 200_00 };
+    const crew = await createCrew(server, {
+      kit: [{ ...hiredItem, dailyHirePence: 50_00 }, hiredItem],
+    });
+    await createHeldPencil(server, { ...scenario, crew, pencilInput: { kit: [hiredItem] } });
+
+    await requireSuccess(scenario.move());
+
+    expect((await crew.get("/pencils")).body.items[0].kit).toEqual([hiredItem]);
+  });
+
+  test("kit that was re-priced is offered at its new price", async () => {
+    const scenario = await setUpShoot();
+    const kit = [{ name: "Focus kit", dailyHirePence: 75_00 }];
+    const repricedKit = [{ name: "Focus kit", dailyHirePence: 90_00 }];
+    const crew = await createCrew(server, { kit });
+    await createHeldPencil(server, { ...scenario, crew, pencilInput: { kit } });
+    await requireSuccess(crew.put("/profile", { ...PROFILE_INPUT, kit: repricedKit }));
+
+    await requireSuccess(scenario.move());
+
+    expect((await crew.get("/pencils")).body.items[0].kit).toEqual(repricedKit);
   });
 
   test("someone booked elsewhere on every new date is only released", async () => {

@@ -1,7 +1,9 @@
+import type { Pencil, PencilInput } from "@dailies/api/pencils";
 import type { MoveInput, PencilMove, PencilResult, PencilResults } from "@dailies/api/shoots";
 import { countTakenPlaces } from "@dailies/db/queries/calendar";
 import { type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
-import type { PencilView } from "@dailies/db/queries/pencils";
+import { type PencilView, updatePencil } from "@dailies/db/queries/pencils";
+import { findProfile } from "@dailies/db/queries/profiles";
 import { listShootJobs, listShootPencilViews, updateShootRow } from "@dailies/db/queries/shoots";
 import { sortUniqueDates } from "@dailies/rules/dates";
 import type { ExpiryHours } from "@dailies/rules/pencils";
@@ -17,7 +19,7 @@ import { notifyPencilParties } from "../notifications/notify";
 import { offerPencil } from "../pencils/offer";
 import { releasePencil } from "../pencils/respond";
 import { getToday } from "../ports/clock";
-import { catchRefusal, InvalidFieldError } from "../refusal";
+import { catchRefusal, InvalidFieldError, Refusal } from "../refusal";
 import { runTransaction } from "../transaction";
 import { previewShootMove } from "./move-preview";
 import { toProblem } from "./pencils";
@@ -62,6 +64,17 @@ async function moveJobs(tx: ActorContext, shootId: string, move: DateMove): Prom
   }
 }
 
+/** Requests each line at its price if the profile still lists that, and otherwise by name alone. */
+async function buildKitRequest({ db }: ActorContext, pencil: Pencil): Promise<PencilInput["kit"]> {
+  const listedKit = (await findProfile(db, pencil.crewUserId))?.kit ?? [];
+  return pencil.kit.map(({ name, dailyHirePence }) => {
+    const isListed = listedKit.some(
+      (item) => item.name === name && (item.dailyHirePence ?? 0) === dailyHirePence,
+    );
+    return { name, dailyHirePence: isListed ? dailyHirePence : null };
+  });
+}
+
 /** Offers a released pencil again with the same rate and kit. A refusal leaves it released. */
 async function offerMovedPencil(
   tx: ActorContext,
@@ -74,12 +87,15 @@ async function offerMovedPencil(
     const problem = { code: "not_free", message: "Not free on the new dates." };
     return { ...subject, outcome: "released", dates: pencil.dates, problem };
   }
-  const kit = pencil.kit.map(({ name }) => ({ name, dailyHirePence: null }));
+
+  const kit = await buildKitRequest(tx, pencil);
   const input = { jobId, crewUserId, dates: offerDates, dayRatePence, expiresInHours, kit };
-  const problem = toProblem(await catchRefusal(offerPencil(tx, input)));
-  return problem
-    ? { ...subject, outcome: "released", dates: pencil.dates, problem }
-    : { ...subject, outcome: "offered", dates: offerDates, problem };
+  const result = await catchRefusal(offerPencil(tx, input));
+  if (result instanceof Refusal) {
+    return { ...subject, outcome: "released", dates: pencil.dates, problem: toProblem(result) };
+  }
+  await updatePencil(tx.db, pencil.id, { replacedById: result.id });
+  return { ...subject, outcome: "offered", dates: offerDates, problem: null };
 }
 
 /** Moves a shoot and its jobs, and replaces its open pencils, in one transaction. */
