@@ -29,3 +29,8 @@ export function getDayState(facts: DayFacts): DayState {
 export function canPencilDay(state: DayState): boolean {
   return state === "free" || state === "pencilled";
 }
+
+/** Returns what a production may know of a day. */
+export function toDayAvailability(facts: DayFacts) {
+  return { date: facts.date, state: getDayState(facts), pencilCount: facts.pencilIds.length };
+}

@@ -69,3 +69,8 @@ export function groupConsecutiveDates(dates: readonly IsoDate[]): DateRange[] {
   }
   return ranges;
 }
+
+/** Compares two sorted lists. */
+export function areDatesEqual(first: readonly IsoDate[], second: readonly IsoDate[]): boolean {
+  return first.join() === second.join();
+}

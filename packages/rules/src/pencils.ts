@@ -63,6 +63,10 @@ export function getPencilDeadline(
     : midnight;
 }
 
+export function isTooLateToPencil(date: IsoDate, callTime: string | null, now: Date): boolean {
+  return getPencilDeadline({ dates: [date], callTime }, now) <= now;
+}
+
 /** Returns the earlier of `now` plus `expiresInHours` and the deadline, or null once that has passed. */
 export function calculatePencilExpiry(
   offer: { dates: readonly IsoDate[]; callTime: string | null; expiresInHours: number },

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import type { ZodType } from "zod";
 
 import type { Acknowledgement, ClientEventResults } from "@dailies/api/live";
@@ -35,8 +36,8 @@ export function handleThreadEvents(
   socket: LiveSocket,
   { context, auth, rateLimiter }: LiveDependencies,
 ): void {
-  let lastEvent = disconnectIfSignedOut();
-  let pendingCount = 0;
+  const enqueue = pLimit(1);
+  void enqueue(disconnectIfSignedOut);
 
   /** Reads the session again, because it can end or be suspended after the handshake. */
   async function authenticateSocket(): Promise<ActorContext> {
@@ -69,11 +70,12 @@ export function handleThreadEvents(
     }
 
     socket.on(name, (payload: unknown, acknowledge: unknown) => {
-      if (pendingCount >= MAX_PENDING_EVENT_COUNT) return void socket.disconnect(true);
-      pendingCount += 1;
-      lastEvent = lastEvent.then(async () => {
+      if (enqueue.pendingCount >= MAX_PENDING_EVENT_COUNT) {
+        socket.disconnect(true);
+        return;
+      }
+      void enqueue(async () => {
         const result = await runHandler(payload);
-        pendingCount -= 1;
         if (typeof acknowledge === "function") acknowledge(result);
         if (!result.ok && result.status === 401) socket.disconnect();
       });

@@ -1,8 +1,10 @@
-import { listCurrentMinimums } from "@dailies/core/rate-minimums/current";
-import { importRateMinimums, previewRateCard } from "@dailies/core/rate-minimums/import";
-import { removeRateMinimum } from "@dailies/core/rate-minimums/remove";
-import { saveRateMinimum } from "@dailies/core/rate-minimums/save";
-import { listScheduledMinimums } from "@dailies/core/rate-minimums/schedule";
+import {
+  importRateMinimums,
+  previewRateCard,
+  removeRateMinimum,
+  saveRateMinimum,
+} from "@dailies/core/rate-minimums/edit";
+import { listCurrentMinimums, listScheduledMinimums } from "@dailies/core/rate-minimums/read";
 
 import { signedIn } from "../orpc/context";
 

@@ -1,5 +1,5 @@
 import { RateMinimumInput } from "@dailies/api/rate-minimums";
-import { saveRateMinimum } from "@dailies/core/rate-minimums/save";
+import { saveRateMinimum } from "@dailies/core/rate-minimums/edit";
 import { grantStaffAccess } from "@dailies/db/queries/staff-access";
 
 import { type Demo, getDemoEmail } from "./demo";

@@ -1,5 +1,5 @@
 import type { BookingDetail, Cancellation } from "@dailies/api/types.gen";
-import type { UserRole } from "@dailies/rules/accounts";
+import { getOtherRole, type UserRole } from "@dailies/rules/accounts";
 
 import { useAccount } from "../accounts/queries";
 import { useIsParty } from "../pencils/parties";
@@ -38,7 +38,7 @@ function listStatements(
     { label: `${getName(requestedBy)} asked to cancel`, text: reason },
   ];
   if (isAgreed !== null) {
-    const name = getName(requestedBy === "crew" ? "production" : "crew");
+    const name = getName(getOtherRole(requestedBy));
     statements.push({ label: `${name} ${isAgreed ? "agreed" : "did not agree"}`, text: answer });
   }
   if (declineReason !== null)

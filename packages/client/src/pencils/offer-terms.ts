@@ -6,6 +6,7 @@ import {
   calculatePencilExpiry,
   EXPIRY_HOURS,
   formatPencilRank,
+  isTooLateToPencil,
   NO_EXPIRY_MESSAGE,
 } from "@dailies/rules/pencils";
 
@@ -37,11 +38,8 @@ export function toOfferDay(
   if (!canPencilDay(day.state)) return { ...day, label: formatDayState(day), isBlocked: true };
   if (ownPencilDates.includes(day.date))
     return { ...day, label: PENCIL_LABELS.ownPencil, isBlocked: true };
-  const expiry = calculatePencilExpiry(
-    { dates: [day.date], callTime, expiresInHours: EXPIRY_HOURS[0] },
-    now,
-  );
-  if (expiry === null) return { ...day, state: "unavailable", label: "Too late", isBlocked: true };
+  if (isTooLateToPencil(day.date, callTime, now))
+    return { ...day, state: "unavailable", label: "Too late", isBlocked: true };
   return { ...day, label: formatDayState(day), isBlocked: false };
 }
 

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import type { PencilResult, Shoot } from "@dailies/api/types.gen";
+import { areDatesEqual } from "@dailies/rules/dates";
 
 import { useBestMatches } from "./best-matches";
 import { useDraftOffers } from "./draft-offers";
@@ -13,7 +14,7 @@ function isDraftSent({ jobId, crew, dates }: DraftOffer, shoot: Shoot): boolean 
   return shoot.roles
     .flatMap((role) => role.pencils)
     .filter((pencil) => pencil.jobId === jobId && pencil.crewUserId === crew.userId)
-    .some((pencil) => pencil.dates.join() === dates.join());
+    .some((pencil) => areDatesEqual(pencil.dates, dates));
 }
 
 /** The state of a shoot's screen: its grid, unsent offers, selected pencils and latest results. */

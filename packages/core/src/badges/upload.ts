@@ -6,16 +6,15 @@ import {
   updateBadge,
 } from "@dailies/db/queries/badges";
 import { deleteFile, insertFile } from "@dailies/db/queries/files";
-import { lockDiaries } from "@dailies/db/queries/locks";
 import type { BadgeType } from "@dailies/rules/badges";
 
 import { requireCrewUserId } from "../access";
 import type { ActorContext, Context } from "../context";
 import { prepareFile } from "../files/prepare";
 import { getToday } from "../ports/clock";
+import { runCrewChange } from "../profiles/change";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { InvalidFieldError } from "../refusal";
-import { runTransaction } from "../transaction";
 import { createEmptyBadge, toBadge, type UploadedBadge } from "./read";
 
 /** Keeps the small print of a photographed A4 page legible. */
@@ -49,8 +48,7 @@ export async function uploadBadge(
     },
   });
 
-  return runTransaction(context, async (tx) => {
-    await lockDiaries(tx.db, { crewUserIds: [crewUserId] });
+  return runCrewChange(context, crewUserId, async (tx) => {
     await requireOwnProfile(tx);
     await discardCurrentUpload(tx, crewUserId, type);
     const fileId = await insertFile(tx.db, { ...file, ownerUserId: crewUserId, isPublic: false });
@@ -62,17 +60,14 @@ export async function uploadBadge(
       expiresOn,
       uploadedAt: tx.clock.now(),
     });
-    tx.liveEvents.emit([crewUserId], "data:update", {});
     return toBadge(badge, getToday(tx.clock));
   });
 }
 
 export function removeBadge(context: ActorContext, type: BadgeType): Promise<Badge> {
   const crewUserId = requireCrewUserId(context.actor);
-  return runTransaction(context, async (tx) => {
-    await lockDiaries(tx.db, { crewUserIds: [crewUserId] });
+  return runCrewChange(context, crewUserId, async (tx) => {
     await discardCurrentUpload(tx, crewUserId, type);
-    tx.liveEvents.emit([crewUserId], "data:update", {});
     return createEmptyBadge(type);
   });
 }

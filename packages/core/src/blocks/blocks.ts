@@ -6,7 +6,7 @@ import {
   listBlockViews,
   upsertBlock,
 } from "@dailies/db/queries/blocks";
-import { findCompanyRow } from "@dailies/db/queries/companies";
+import { findCompany } from "@dailies/db/queries/companies";
 import { lockDiaries } from "@dailies/db/queries/locks";
 import { listOpenPencils } from "@dailies/db/queries/pencils";
 import { findProfile } from "@dailies/db/queries/profiles";
@@ -30,7 +30,7 @@ function buildBlockKey(actor: Actor, counterpartId: string): BlockKey {
 async function requireBlockedName({ db }: ActorContext, key: BlockKey): Promise<string> {
   const name =
     key.blockedBy === "crew"
-      ? (await findCompanyRow(db, key.companyId))?.name
+      ? (await findCompany(db, key.companyId))?.name
       : (await findProfile(db, key.crewUserId))?.displayName;
   if (name === undefined) throw new NotFoundError("account");
   return name;

@@ -18,7 +18,7 @@ async function releaseClashingPencils(tx: Context, booked: PencilRow): Promise<v
     const lostDates = pencil.dates.filter((date) => booked.dates.includes(date));
     if (lostDates.length === 0) continue;
     await transitionPencil(tx, pencil, "release", { lostDates });
-    await notifyPencilParties(tx, pencil, ["company"], { type: "pencil_released" });
+    await notifyPencilParties(tx, pencil, ["production"], { type: "pencil_released" });
   }
 }
 

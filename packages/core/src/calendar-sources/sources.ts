@@ -12,11 +12,11 @@ import { getImportRange } from "@dailies/rules/calendar-sources";
 import { LIMITS } from "@dailies/rules/limits";
 
 import { requireCrewUserId } from "../access";
-import { changeDiary } from "../calendar/change-diary";
 import { listCalendarDays, listDayPencilViews } from "../calendar/read";
 import type { ActorContext, Context } from "../context";
 import { notifyPencilParties } from "../notifications/notify";
 import { getToday } from "../ports/clock";
+import { runCrewChange } from "../profiles/change";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { ConflictError, NotFoundError } from "../refusal";
 
@@ -65,7 +65,7 @@ export function replaceSource(
   dates: string[],
 ): Promise<CalendarSource> {
   const crewUserId = context.actor.userId;
-  return changeDiary(context, crewUserId, async (tx) => {
+  return runCrewChange(context, crewUserId, async (tx) => {
     const sources = await listOwnSources(tx);
     const previousSource = sources.find((source) => isSameSource(source, fields));
     if (previousSource) {
@@ -95,7 +95,7 @@ export function updateDeviceDates(
   context: ActorContext,
   { id, dates }: { id: string; dates: string[] },
 ): Promise<CalendarSource> {
-  return changeDiary(context, context.actor.userId, async (tx) => {
+  return runCrewChange(context, context.actor.userId, async (tx) => {
     const source = await requireOwnSource(tx, id);
     if (source.kind !== "device") throw new NotFoundError("phone calendar");
     await storeSourceDates(tx, source, dates);
@@ -104,7 +104,7 @@ export function updateDeviceDates(
 }
 
 export function removeSource(context: ActorContext, sourceId: string): Promise<void> {
-  return changeDiary(context, context.actor.userId, async (tx) => {
+  return runCrewChange(context, context.actor.userId, async (tx) => {
     await requireOwnSource(tx, sourceId);
     await deleteCalendarSource(tx.db, sourceId);
   });

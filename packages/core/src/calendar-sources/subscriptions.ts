@@ -12,9 +12,9 @@ import {
 import { HOUR_MS } from "@dailies/rules/dates";
 
 import { processIndependently } from "../batches";
-import { changeDiary } from "../calendar/change-diary";
 import type { ActorContext, Context } from "../context";
 import { getToday } from "../ports/clock";
+import { runCrewChange } from "../profiles/change";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { InvalidFieldError } from "../refusal";
 import { describeCalendarError } from "./failures";
@@ -63,7 +63,7 @@ async function refreshSubscription(context: Context, sourceId: string): Promise<
   const source = await findCalendarSource(context.db, sourceId);
   if (!source?.url) return;
   const { dates, problem } = await readSubscription(context, source.url, source.includesFreeEvents);
-  await changeDiary(context, source.crewUserId, async (tx) => {
+  await runCrewChange(context, source.crewUserId, async (tx) => {
     // The user can remove the source during the fetch.
     if (!(await findCalendarSource(tx.db, sourceId))) return;
     await updateCalendarSource(tx.db, sourceId, { problem });

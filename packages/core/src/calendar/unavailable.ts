@@ -6,9 +6,9 @@ import { formatDay } from "@dailies/rules/date-format";
 
 import type { ActorContext } from "../context";
 import { transitionPencil } from "../pencils/transition";
+import { runCrewChange } from "../profiles/change";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { ConflictError } from "../refusal";
-import { changeDiary } from "./change-diary";
 import { assertDatesInRange } from "./date-range";
 import { listCalendarDays } from "./read";
 
@@ -44,7 +44,7 @@ export async function markDayUnavailable(
 ): Promise<CalendarDay> {
   const { userId } = await requireOwnProfile(context);
   assertDatesInRange(context, [date], "date");
-  return changeDiary(context, userId, async (tx) => {
+  return runCrewChange(context, userId, async (tx) => {
     const day = await getOwnDay(tx, date);
     if (day.state === "booked") {
       throw new ConflictError(
@@ -63,7 +63,7 @@ export async function clearUnavailableDay(
   date: string,
 ): Promise<CalendarDay> {
   const { userId } = await requireOwnProfile(context);
-  return changeDiary(context, userId, async (tx) => {
+  return runCrewChange(context, userId, async (tx) => {
     await deleteUnavailableDay(tx.db, userId, date);
     return getOwnDay(tx, date);
   });

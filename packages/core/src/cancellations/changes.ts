@@ -1,10 +1,11 @@
 import { type CancellationRow, findOpenCancellation } from "@dailies/db/queries/cancellations";
+import type { UserRole } from "@dailies/rules/accounts";
 import type { NotificationType } from "@dailies/rules/notifications";
 
 import type { PaidBooking } from "../bookings/lock";
 import type { ActorContext } from "../context";
 import { appendHistory } from "../history/history";
-import { notifyPencilParties, type Side } from "../notifications/notify";
+import { notifyPencilParties } from "../notifications/notify";
 import { broadcastPencilUpdate } from "../pencils/broadcast";
 import { ConflictError } from "../refusal";
 
@@ -42,7 +43,7 @@ export async function announceChange(
   { pencil }: PaidBooking,
   { id: cancellationId, bookingId }: CancellationRow,
   change: keyof typeof NOTIFICATION_TYPES,
-  sides: Side[],
+  sides: UserRole[],
 ): Promise<void> {
   await appendHistory(tx, pencil.id, `cancellation.${change}`, tx.actor.userId);
   await notifyPencilParties(tx, pencil, sides, {

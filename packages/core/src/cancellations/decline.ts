@@ -19,7 +19,7 @@ export async function declineCancellation(
     const booking = await lockBookingToDecide(tx, input.id);
     const cancellation = await requireOpenCancellation(tx, booking);
     await recordStaffAction(tx, "cancellation.decline", { bookingId: booking.id, reason });
-    await announceChange(tx, booking, cancellation, "decline", ["crew", "company"]);
+    await announceChange(tx, booking, cancellation, "decline", ["crew", "production"]);
     return updateCancellation(tx.db, cancellation.id, {
       status: "declined",
       declineReason: reason,

@@ -8,12 +8,12 @@ import {
   insertCancellation,
   updateCancellation,
 } from "@dailies/db/queries/cancellations";
+import { getOtherRole } from "@dailies/rules/accounts";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
 import { requirePartyRole } from "../access";
 import { lockPaidBooking } from "../bookings/lock";
 import type { ActorContext } from "../context";
-import { OTHER_SIDES } from "../notifications/notify";
 import { ConflictError, ForbiddenError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { announceChange, assertNotRefunding, requireOpenCancellation } from "./changes";
@@ -40,7 +40,7 @@ export function requestCancellation(
       reason: maskContactDetails(input.reason),
       createdAt: tx.clock.now(),
     });
-    await announceChange(tx, booking, cancellation, "request", [OTHER_SIDES[role]]);
+    await announceChange(tx, booking, cancellation, "request", [getOtherRole(role)]);
     return cancellation;
   });
 }
@@ -58,7 +58,7 @@ export function answerCancellation(
     if (cancellation.isAgreed !== null) {
       throw new ConflictError("cancellation_answered", "This request has already been answered.");
     }
-    await announceChange(tx, booking, cancellation, "answer", [OTHER_SIDES[role]]);
+    await announceChange(tx, booking, cancellation, "answer", [getOtherRole(role)]);
     return updateCancellation(tx.db, cancellation.id, {
       answeredByUserId: tx.actor.userId,
       isAgreed: input.isAgreed,
@@ -77,7 +77,7 @@ export function withdrawCancellation(
     const cancellation = await requireOpenCancellation(tx, booking);
     if (cancellation.requestedBy !== role)
       throw new ForbiddenError("Only the side that asked can withdraw the request.");
-    await announceChange(tx, booking, cancellation, "withdraw", [OTHER_SIDES[role]]);
+    await announceChange(tx, booking, cancellation, "withdraw", [getOtherRole(role)]);
     return updateCancellation(tx.db, cancellation.id, { status: "withdrawn" });
   });
 }

@@ -1,7 +1,7 @@
 import type { CrewCard } from "@dailies/api/crew";
 import type { CrewCardRow } from "@dailies/db/queries/crew";
 import { loadDayFacts } from "@dailies/db/queries/day-facts";
-import { type DayFacts, getDayState } from "@dailies/rules/availability";
+import { type DayFacts, toDayAvailability } from "@dailies/rules/availability";
 import { BADGE_TYPES } from "@dailies/rules/badges";
 import { calculateDistanceMiles, type Coordinates } from "@dailies/rules/distance";
 
@@ -27,11 +27,7 @@ export function toCrewCard(
     ratingAvg: profile.ratingAvg,
     ratingCount: profile.ratingCount,
     verifiedBadges: BADGE_TYPES.filter((type) => (profile[`${type}ValidThrough`] ?? "") >= today),
-    availability: days.map((facts) => ({
-      date: facts.date,
-      state: getDayState(facts),
-      pencilCount: facts.pencilIds.length,
-    })),
+    availability: days.map(toDayAvailability),
     diaryConfirmedAt: profile.diaryConfirmedAt,
   };
 }

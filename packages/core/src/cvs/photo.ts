@@ -1,5 +1,5 @@
 import type { Cv } from "@dailies/api/cvs";
-import { findCvRow, updatePhotoUrl, upsertCv } from "@dailies/db/queries/cvs";
+import { findCv, updatePhotoUrl, upsertCv } from "@dailies/db/queries/cvs";
 import { deleteFile, insertFile } from "@dailies/db/queries/files";
 import { getFileUrl } from "@dailies/rules/files";
 
@@ -15,7 +15,7 @@ async function replacePhoto(
   crewUserId: string,
   photoFileId: string | null,
 ): Promise<Cv> {
-  const previous = await findCvRow(tx.db, crewUserId);
+  const previous = await findCv(tx.db, crewUserId);
   await upsertCv(tx.db, { crewUserId, photoFileId });
   await updatePhotoUrl(tx.db, crewUserId, photoFileId && getFileUrl(photoFileId));
   if (previous?.photoFileId) await deleteFile(tx.db, previous.photoFileId);

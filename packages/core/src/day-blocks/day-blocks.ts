@@ -8,12 +8,12 @@ import { listBlockDates } from "@dailies/rules/day-blocks";
 import { LIMITS } from "@dailies/rules/limits";
 
 import { requireCrewUserId } from "../access";
-import { changeDiary } from "../calendar/change-diary";
 import { assertDatesInRange } from "../calendar/date-range";
 import { listCalendarDays } from "../calendar/read";
 import { declineDayPencils } from "../calendar/unavailable";
 import type { ActorContext } from "../context";
 import { getToday } from "../ports/clock";
+import { runCrewChange } from "../profiles/change";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { ConflictError, InvalidFieldError, NotFoundError } from "../refusal";
 
@@ -38,7 +38,7 @@ export async function createDayBlock(
 ): Promise<DayBlock> {
   const { userId } = await requireOwnProfile(context);
   const dates = requireBlockDates(context, input);
-  return changeDiary(context, userId, async (tx) => {
+  return runCrewChange(context, userId, async (tx) => {
     const blocks = await listUpcomingDayBlocks(tx.db, userId, getToday(tx.clock));
     if (blocks.length >= LIMITS.diaryEntryCount) {
       throw new ConflictError(
@@ -63,7 +63,7 @@ export async function createDayBlock(
 
 export async function removeDayBlock(context: ActorContext, blockId: string): Promise<void> {
   const userId = requireCrewUserId(context.actor);
-  await changeDiary(context, userId, async (tx) => {
+  await runCrewChange(context, userId, async (tx) => {
     if (!(await deleteDayBlock(tx.db, userId, blockId))) throw new NotFoundError("block");
   });
 }

@@ -15,9 +15,9 @@ import { getMonthEnd, getMonthStart } from "@dailies/rules/dates";
 import { getTaxYear, getTaxYearRange } from "@dailies/rules/invoices";
 
 import { requireCrewUserId } from "../access";
-import { changeDiary } from "../calendar/change-diary";
 import type { ActorContext } from "../context";
 import { getToday } from "../ports/clock";
+import { runCrewChange } from "../profiles/change";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { getFeedUrl } from "./feed";
 
@@ -39,7 +39,9 @@ export async function getDiary(context: ActorContext): Promise<Diary> {
 
 export async function confirmDiary(context: ActorContext): Promise<Diary> {
   const userId = requireCrewUserId(context.actor);
-  await changeDiary(context, userId, (tx) => updateDiaryConfirmedAt(tx.db, userId, tx.clock.now()));
+  await runCrewChange(context, userId, (tx) =>
+    updateDiaryConfirmedAt(tx.db, userId, tx.clock.now()),
+  );
   return getDiary(context);
 }
 
@@ -58,12 +60,12 @@ export async function getDiaryTotals(
 export async function createFeed(context: ActorContext): Promise<Diary> {
   const { userId } = await requireOwnProfile(context);
   const token = randomBytes(FEED_TOKEN_BYTES).toString("hex");
-  await changeDiary(context, userId, (tx) => insertFeed(tx.db, userId, token));
+  await runCrewChange(context, userId, (tx) => insertFeed(tx.db, userId, token));
   return getDiary(context);
 }
 
 export async function revokeFeed(context: ActorContext): Promise<Diary> {
   const userId = requireCrewUserId(context.actor);
-  await changeDiary(context, userId, (tx) => deleteFeed(tx.db, userId));
+  await runCrewChange(context, userId, (tx) => deleteFeed(tx.db, userId));
   return getDiary(context);
 }

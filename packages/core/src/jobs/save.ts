@@ -1,5 +1,6 @@
 import type { Job, JobInput } from "@dailies/api/jobs";
 import { getJobRow, insertJob, updateJobRow } from "@dailies/db/queries/jobs";
+import { areDatesEqual } from "@dailies/rules/dates";
 import { LIMITS } from "@dailies/rules/limits";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
@@ -11,7 +12,7 @@ import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext } from "../context";
 import { enqueueJobAlerts } from "../notifications/job-alerts";
 import { locatePostcode } from "../postcodes/locate";
-import { assertRateMeetsMinimum } from "../rate-minimums/current";
+import { assertRateMeetsMinimum } from "../rate-minimums/read";
 import { InvalidFieldError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { assertCommitmentsKept } from "./commitments";
@@ -84,7 +85,7 @@ export function updateJob(
     await appendJobEdit(tx, job, await getJobRow(tx.db, id));
     if (job.status === "draft" && input.status === "open") await publishJob(tx, id, input);
     await refreshJobStatus(tx, id);
-    if (input.dates.join() !== job.dates.join()) await notifyApplicantsOfNewDates(tx, id);
+    if (!areDatesEqual(input.dates, job.dates)) await notifyApplicantsOfNewDates(tx, id);
     await broadcastCompanyUpdate(tx, job.companyId);
     return getJob(tx, id);
   });

@@ -1,5 +1,5 @@
-import { hasPencilOrMessage } from "@dailies/db/queries/crew-list";
 import type { JobRow } from "@dailies/db/queries/jobs";
+import { hasPencilOrMessage } from "@dailies/db/queries/threads";
 
 import type { ActorContext } from "../context";
 import { enqueueJobAlerts } from "../notifications/job-alerts";
@@ -10,7 +10,10 @@ export async function requireVisibleJob<
   Row extends Pick<JobRow, "id" | "publishedAt" | "isUnlisted">,
 >({ db, actor }: ActorContext, job: Row | undefined): Promise<Row> {
   if (!job?.publishedAt) throw new NotFoundError("job");
-  if (job.isUnlisted && !(await hasPencilOrMessage(db, job.id, actor.userId))) {
+  if (
+    job.isUnlisted &&
+    !(await hasPencilOrMessage(db, { jobId: job.id, crewUserId: actor.userId }))
+  ) {
     throw new NotFoundError("job");
   }
   return job;

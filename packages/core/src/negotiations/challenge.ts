@@ -35,7 +35,7 @@ export async function challengePencilsAhead(
     for (const pencilAhead of pencilsAhead) {
       // The event has no actor, because the challenger is anonymous.
       await appendHistory(tx, pencilAhead.id, "challenge.receive");
-      await notifyPencilParties(tx, pencilAhead, ["company"], { type: "pencil_challenged" });
+      await notifyPencilParties(tx, pencilAhead, ["production"], { type: "pencil_challenged" });
       await broadcastPencilUpdate(
         tx,
         await updatePencil(tx.db, pencilAhead.id, { isChallenged: true }),

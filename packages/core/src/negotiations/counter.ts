@@ -6,7 +6,7 @@ import { requireCrewUserId } from "../access";
 import type { ActorContext } from "../context";
 import { notifyPencilParties } from "../notifications/notify";
 import { assertTransitionAllowed } from "../pencils/transition";
-import { assertRateMeetsMinimum } from "../rate-minimums/current";
+import { assertRateMeetsMinimum } from "../rate-minimums/read";
 import { ConflictError, InvalidFieldError, Refusal } from "../refusal";
 import { amendOpenPencil } from "./amend";
 
@@ -33,7 +33,7 @@ export async function counterPencil(
       );
     }
     await assertRateMeetsMinimum(tx, { ...(await getJobRow(tx.db, pencil.jobId)), dayRatePence });
-    await notifyPencilParties(tx, pencil, ["company"], { type: "pencil_countered" });
+    await notifyPencilParties(tx, pencil, ["production"], { type: "pencil_countered" });
     return { counterOffer: { dates, dayRatePence } };
   });
 }

@@ -46,7 +46,7 @@ export async function acceptRenewal(
   requireCrewUserId(context.actor);
   return amendOpenPencil(context, pencilId, "renewal.accept", async (tx, pencil) => {
     const expiresAt = await requireRenewedExpiry(tx, pencil, requireRenewalHours(pencil));
-    await notifyPencilParties(tx, pencil, ["company"], { type: "renewal_accepted" });
+    await notifyPencilParties(tx, pencil, ["production"], { type: "renewal_accepted" });
     return { expiresAt, renewalHours: null };
   });
 }
@@ -58,7 +58,7 @@ export async function declineRenewal(
   requireCrewUserId(context.actor);
   return amendOpenPencil(context, pencilId, "renewal.decline", async (tx, pencil) => {
     requireRenewalHours(pencil);
-    await notifyPencilParties(tx, pencil, ["company"], { type: "renewal_declined" });
+    await notifyPencilParties(tx, pencil, ["production"], { type: "renewal_declined" });
     return { renewalHours: null };
   });
 }

@@ -3,7 +3,8 @@ import type { JobRow } from "@dailies/db/queries/jobs";
 import { updatePencil } from "@dailies/db/queries/pencils";
 import { canPencilDay } from "@dailies/rules/availability";
 import { canReofferPencil } from "@dailies/rules/negotiations";
-import { getPencilDeadline } from "@dailies/rules/pencils";
+import { isTooLateToPencil } from "@dailies/rules/pencils";
+import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { requireCompanyId } from "../access";
 import { listCalendarDays } from "../calendar/read";
@@ -22,12 +23,12 @@ async function filterOfferableDates(
   dates: string[],
 ): Promise<string[]> {
   const now = tx.clock.now();
+  const jobDates = listCurrentDates(job);
   const days = await listCalendarDays(tx, crewUserId, dates);
   return days
     .filter((day) => canPencilDay(day.state))
     .map((day) => day.date)
-    .filter((date) => job.dates.includes(date) && !job.supersededDates.includes(date))
-    .filter((date) => getPencilDeadline({ dates: [date], callTime: job.callTime }, now) > now);
+    .filter((date) => jobDates.includes(date) && !isTooLateToPencil(date, job.callTime, now));
 }
 
 /** Creates a pencil on the terms of `pencilId`, or of its counter-offer, on the dates still available. */

@@ -10,10 +10,7 @@ import { NOTIFICATION_KINDS } from "@dailies/rules/notifications";
 import type { Context } from "../context";
 import { dispatchNotification } from "./deliveries";
 
-export type Side = "crew" | "company";
 type NotificationEvent = Omit<NewNotification, "id" | "userId" | "createdAt" | "readAt">;
-
-export const OTHER_SIDES: Record<UserRole, Side> = { crew: "company", production: "crew" };
 
 /** Stores, mails and pushes `event` to `userIds`. Call it in the transaction that causes it. */
 export async function notifyUsers(
@@ -43,7 +40,7 @@ export async function notifyCompany(
 export async function notifyPencilParties(
   tx: Context,
   pencil: PencilRow,
-  sides: Side[],
+  sides: UserRole[],
   event: NotificationEvent,
 ): Promise<void> {
   const pencilEvent = {
@@ -53,5 +50,5 @@ export async function notifyPencilParties(
     crewUserId: pencil.crewUserId,
   };
   if (sides.includes("crew")) await notifyUsers(tx, [pencil.crewUserId], pencilEvent);
-  if (sides.includes("company")) await notifyCompany(tx, pencil.companyId, pencilEvent);
+  if (sides.includes("production")) await notifyCompany(tx, pencil.companyId, pencilEvent);
 }

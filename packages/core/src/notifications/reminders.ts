@@ -28,7 +28,7 @@ interface Reminder {
 function sendReminders(context: Context, type: NotificationType, reminders: Reminder[]) {
   return processIndependently(context, `Reminder ${type}`, reminders, ({ pencil, ...event }) =>
     runTransaction(context, (tx) =>
-      notifyPencilParties(tx, pencil, ["crew", "company"], { ...event, type }),
+      notifyPencilParties(tx, pencil, ["crew", "production"], { ...event, type }),
     ),
   );
 }

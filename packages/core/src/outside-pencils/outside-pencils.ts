@@ -12,11 +12,11 @@ import {
 import { LIMITS } from "@dailies/rules/limits";
 
 import { requireCrewUserId } from "../access";
-import { changeDiary } from "../calendar/change-diary";
 import { assertDatesInRange } from "../calendar/date-range";
 import type { ActorContext } from "../context";
 import { createDayBlock } from "../day-blocks/day-blocks";
 import { getToday } from "../ports/clock";
+import { runCrewChange } from "../profiles/change";
 import { requireOwnProfile } from "../profiles/require-profile";
 import { ConflictError, NotFoundError } from "../refusal";
 
@@ -26,7 +26,7 @@ export async function createOutsidePencil(
 ): Promise<OutsidePencil> {
   const { userId } = await requireOwnProfile(context);
   assertDatesInRange(context, input.dates, "dates");
-  return changeDiary(context, userId, async (tx) => {
+  return runCrewChange(context, userId, async (tx) => {
     const outsidePencils = await listUpcomingOutsidePencils(tx.db, userId, getToday(tx.clock));
     if (outsidePencils.length >= LIMITS.diaryEntryCount) {
       throw new ConflictError(
@@ -40,7 +40,7 @@ export async function createOutsidePencil(
 
 export async function removeOutsidePencil(context: ActorContext, id: string): Promise<void> {
   const userId = requireCrewUserId(context.actor);
-  await changeDiary(context, userId, async (tx) => {
+  await runCrewChange(context, userId, async (tx) => {
     if (!(await deleteOutsidePencil(tx.db, userId, id))) throw new NotFoundError("outside pencil");
   });
 }
@@ -51,7 +51,7 @@ export async function convertOutsidePencil(
   { id, declinePencilIds }: ConversionInput,
 ): Promise<DayBlock> {
   const userId = requireCrewUserId(context.actor);
-  return changeDiary(context, userId, async (tx) => {
+  return runCrewChange(context, userId, async (tx) => {
     const outsidePencil = await deleteOutsidePencil(tx.db, userId, id);
     if (!outsidePencil) throw new NotFoundError("outside pencil");
     const today = getToday(tx.clock);

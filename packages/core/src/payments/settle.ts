@@ -14,10 +14,10 @@ import { processIndependently } from "../batches";
 import { toPaymentProblem } from "../bookings/payability";
 import { requireBookingView, toBooking } from "../bookings/read";
 import type { ActorContext, Context } from "../context";
-import { refundPayment } from "../refunds/settle";
 import { NotFoundError } from "../refusal";
 import { checkAuthorisation } from "./authorise";
 import { capturePayment } from "./capture";
+import { refundPayment } from "./refund";
 import { voidPayment } from "./void";
 
 const SETTLEMENT_STEPS: Partial<

@@ -14,7 +14,7 @@ import { requireVisibleCrew } from "../crew/require-crew";
 import { appendHistory } from "../history/history";
 import { assertJobStatus, lockOwnJob } from "../jobs/require-job";
 import { notifyPencilParties } from "../notifications/notify";
-import { assertRateMeetsMinimum } from "../rate-minimums/current";
+import { assertRateMeetsMinimum } from "../rate-minimums/read";
 import { ConflictError, InvalidFieldError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { broadcastPencilUpdate } from "./broadcast";

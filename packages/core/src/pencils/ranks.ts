@@ -40,7 +40,7 @@ export function announceRanks(
     )) {
       if (pencil.rank === null || pencil.rank >= pencil.announcedRank) continue;
       await updatePencil(tx.db, pencil.id, { announcedRank: pencil.rank });
-      await notifyPencilParties(tx, pencil, ["company"], { type: "pencil_moved_up" });
+      await notifyPencilParties(tx, pencil, ["production"], { type: "pencil_moved_up" });
       await broadcastPencilUpdate(tx, pencil);
     }
   });

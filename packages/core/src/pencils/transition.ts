@@ -1,5 +1,6 @@
 import { findPencilBooking, updateBooking } from "@dailies/db/queries/bookings";
 import { type PencilRow, updatePencil } from "@dailies/db/queries/pencils";
+import type { UserRole } from "@dailies/rules/accounts";
 import type { NotificationType } from "@dailies/rules/notifications";
 import {
   canTransitionPencil,
@@ -11,7 +12,7 @@ import {
 
 import type { Context } from "../context";
 import { appendHistory } from "../history/history";
-import { notifyPencilParties, type Side } from "../notifications/notify";
+import { notifyPencilParties } from "../notifications/notify";
 import { voidOpenPayment } from "../payments/transition";
 import { ConflictError } from "../refusal";
 import { broadcastPencilUpdate } from "./broadcast";
@@ -26,13 +27,13 @@ const STATUS_MESSAGES: Record<PencilStatus, string> = {
   booked: "This pencil is already booked and paid.",
 };
 
-const NOTIFICATIONS: Record<PencilTransition, { type: NotificationType; sides: Side[] }> = {
-  accept: { type: "pencil_accepted", sides: ["company"] },
-  decline: { type: "pencil_declined", sides: ["company"] },
+const NOTIFICATIONS: Record<PencilTransition, { type: NotificationType; sides: UserRole[] }> = {
+  accept: { type: "pencil_accepted", sides: ["production"] },
+  decline: { type: "pencil_declined", sides: ["production"] },
   release: { type: "pencil_released", sides: ["crew"] },
   replace: { type: "pencil_released", sides: [] },
-  expire: { type: "pencil_expired", sides: ["crew", "company"] },
-  book: { type: "booking_paid", sides: ["crew", "company"] },
+  expire: { type: "pencil_expired", sides: ["crew", "production"] },
+  book: { type: "booking_paid", sides: ["crew", "production"] },
 };
 
 export function assertNotCapturing(pencil: PencilRow): void {

@@ -7,7 +7,7 @@ import { requireCrewUserId } from "../access";
 import { lockActiveActor } from "../accounts/lock-actor";
 import type { ActorContext } from "../context";
 import { locatePostcode } from "../postcodes/locate";
-import { assertRateMeetsMinimum, findMinDayRatePence } from "../rate-minimums/current";
+import { assertRateMeetsMinimum, findMinDayRatePence } from "../rate-minimums/read";
 import { NotFoundError } from "../refusal";
 import { runTransaction } from "../transaction";
 

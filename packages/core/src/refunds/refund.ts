@@ -7,10 +7,10 @@ import { assertStaff } from "../access";
 import { recordStaffAction } from "../audit/record";
 import { lockBookingToDecide } from "../bookings/lock";
 import type { ActorContext } from "../context";
+import { startRefund } from "../payments/refund";
 import { settlePayments } from "../payments/settle";
 import { runTransaction } from "../transaction";
 import { getStaffBooking } from "./read";
-import { startRefund } from "./settle";
 
 /** Commits the intent to refund, then asks the provider. The booking stays paid until it confirms. */
 export async function refundBooking(

@@ -1,8 +1,10 @@
 import type { Report, ReportInput } from "@dailies/api/reports";
-import { findCompanyRow } from "@dailies/db/queries/companies";
+import { findCompany } from "@dailies/db/queries/companies";
 import { findJob } from "@dailies/db/queries/jobs";
 import { findProfile } from "@dailies/db/queries/profiles";
-import { findMessageRow, findReviewRow, upsertReport } from "@dailies/db/queries/reports";
+import { upsertReport } from "@dailies/db/queries/reports";
+import { findReview } from "@dailies/db/queries/reviews";
+import { findMessage } from "@dailies/db/queries/thread-messages";
 import { findThreadAccess } from "@dailies/db/queries/threads";
 import type { ReportSubjectType } from "@dailies/rules/reports";
 import { formatCount } from "@dailies/rules/text";
@@ -32,7 +34,7 @@ async function loadCrew(context: ActorContext, userId: string): Promise<Subject>
 }
 
 async function loadProduction({ db }: ActorContext, companyId: string): Promise<Subject> {
-  const company = await findCompanyRow(db, companyId);
+  const company = await findCompany(db, companyId);
   if (!company) throw new NotFoundError("production");
   return { reportedUserId: company.ownerUserId, lines: [company.name] };
 }
@@ -44,14 +46,14 @@ async function loadJob(context: ActorContext, jobId: string): Promise<Subject> {
 }
 
 async function loadMessage({ db, actor }: ActorContext, messageId: string): Promise<Subject> {
-  const message = await findMessageRow(db, messageId);
+  const message = await findMessage(db, messageId);
   const thread = message && (await findThreadAccess(db, message.threadId));
   if (!message || !thread || !findMember(thread, actor.userId)) throw new NotFoundError("message");
   return { reportedUserId: message.senderUserId, lines: [message.text] };
 }
 
 async function loadReview({ db }: ActorContext, reviewId: string): Promise<Subject> {
-  const review = await findReviewRow(db, reviewId);
+  const review = await findReview(db, reviewId);
   if (!review || review.hiddenAt) throw new NotFoundError("review");
   return {
     reportedUserId: review.authorUserId,

@@ -1,7 +1,8 @@
 import { getJobRow, updateJobRow } from "@dailies/db/queries/jobs";
 import { lockDiaries } from "@dailies/db/queries/locks";
-import { hideMessageRow, hideReviewRow } from "@dailies/db/queries/reports";
 import { refreshRatings } from "@dailies/db/queries/review-ratings";
+import { hideReviewRow } from "@dailies/db/queries/reviews";
+import { hideMessageRow } from "@dailies/db/queries/thread-messages";
 import { findThreadAccess } from "@dailies/db/queries/threads";
 import { HIDDEN_TEXT } from "@dailies/rules/reports";
 

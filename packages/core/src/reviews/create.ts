@@ -1,6 +1,7 @@
 import type { Review, ReviewInput } from "@dailies/api/reviews";
 import { refreshRatings } from "@dailies/db/queries/review-ratings";
 import { insertReview } from "@dailies/db/queries/reviews";
+import { getOtherRole } from "@dailies/rules/accounts";
 import { formatDay } from "@dailies/rules/date-format";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
 
@@ -8,7 +9,7 @@ import { requirePartyRole } from "../access";
 import { lockPaidBooking, type PaidBooking } from "../bookings/lock";
 import { assertNotRefunding } from "../cancellations/changes";
 import type { ActorContext } from "../context";
-import { notifyPencilParties, OTHER_SIDES } from "../notifications/notify";
+import { notifyPencilParties } from "../notifications/notify";
 import { broadcastPencilUpdate } from "../pencils/broadcast";
 import { getToday } from "../ports/clock";
 import { ConflictError } from "../refusal";
@@ -56,7 +57,7 @@ export function createReview(context: ActorContext, input: ReviewInput): Promise
       createdAt: tx.clock.now(),
     });
     await refreshRatings(tx.db, authorRole === "crew" ? { companyId } : { crewUserId });
-    await notifyPencilParties(tx, pencil, [OTHER_SIDES[authorRole]], {
+    await notifyPencilParties(tx, pencil, [getOtherRole(authorRole)], {
       type: "review_received",
       bookingId,
     });

@@ -3,21 +3,18 @@ import { lockDiaries } from "@dailies/db/queries/locks";
 import { getPencilRow } from "@dailies/db/queries/pencils";
 import { isBookingReviewable, listUnpromptedBookings } from "@dailies/db/queries/review-prompts";
 import { listBookingReviews } from "@dailies/db/queries/reviews";
+import { USER_ROLES, type UserRole } from "@dailies/rules/accounts";
 
 import { processIndependently } from "../batches";
 import type { Context } from "../context";
-import { notifyPencilParties, type Side } from "../notifications/notify";
+import { notifyPencilParties } from "../notifications/notify";
 import { getToday } from "../ports/clock";
 import { runTransaction } from "../transaction";
 
-async function listSidesToPrompt({ db }: Context, bookingId: string): Promise<Side[]> {
+async function listSidesToPrompt({ db }: Context, bookingId: string): Promise<UserRole[]> {
   if (!(await isBookingReviewable(db, bookingId))) return [];
   const reviews = await listBookingReviews(db, bookingId);
-  const authorRoles = new Set(reviews.map((review) => review.authorRole));
-  const sides: Side[] = [];
-  if (!authorRoles.has("crew")) sides.push("crew");
-  if (!authorRoles.has("production")) sides.push("company");
-  return sides;
+  return USER_ROLES.filter((role) => !reviews.some((review) => review.authorRole === role));
 }
 
 async function sendPrompt(tx: Context, booking: { id: string; pencilId: string }): Promise<void> {

@@ -3,9 +3,9 @@ import { loadDayFacts } from "@dailies/db/queries/day-facts";
 import type { JobRow } from "@dailies/db/queries/jobs";
 import type { PencilView } from "@dailies/db/queries/pencils";
 import { listShootJobs, listShootPencilViews } from "@dailies/db/queries/shoots";
-import { canPencilDay, type DayFacts, getDayState } from "@dailies/rules/availability";
-import { sortUniqueDates } from "@dailies/rules/dates";
-import { calculatePencilExpiry, EXPIRY_HOURS, isPencilOpen } from "@dailies/rules/pencils";
+import { canPencilDay, type DayFacts, toDayAvailability } from "@dailies/rules/availability";
+import { areDatesEqual, sortUniqueDates } from "@dailies/rules/dates";
+import { isPencilOpen, isTooLateToPencil } from "@dailies/rules/pencils";
 import { type DateMove, listCurrentDates, moveDates } from "@dailies/rules/shoots";
 
 import { assertDatesInRange } from "../calendar/date-range";
@@ -14,9 +14,7 @@ import { toPencil } from "../pencils/read";
 import { requireOwnShoot } from "./require-shoot";
 
 function isReplacedByMove(pencil: PencilView, move: DateMove): boolean {
-  return (
-    isPencilOpen(pencil.status) && moveDates(pencil.dates, move).join() !== pencil.dates.join()
-  );
+  return isPencilOpen(pencil.status) && !areDatesEqual(moveDates(pencil.dates, move), pencil.dates);
 }
 
 function isBookedOnOldDates(pencil: PencilView, jobs: JobRow[], move: DateMove): boolean {
@@ -29,11 +27,7 @@ function isBookedOnOldDates(pencil: PencilView, jobs: JobRow[], move: DateMove):
 /** Describes a day as it will be once the pencils in `releasedIds` have been released. */
 function toAvailability(facts: DayFacts, releasedIds: Set<string>) {
   const pencilIds = facts.pencilIds.filter((pencilId) => !releasedIds.has(pencilId));
-  return {
-    date: facts.date,
-    state: getDayState({ ...facts, pencilIds }),
-    pencilCount: pencilIds.length,
-  };
+  return toDayAvailability({ ...facts, pencilIds });
 }
 
 export async function previewShootMove(
@@ -62,11 +56,10 @@ export async function previewShootMove(
     const availability = getFacts(pencil.crewUserId)
       .filter((facts) => newDates.includes(facts.date))
       .map((facts) => toAvailability(facts, releasedIds));
-    const terms = { callTime: pencil.job.callTime, expiresInHours: EXPIRY_HOURS[0] };
     const offerDates = availability
       .filter((day) => canPencilDay(day.state))
       .map((day) => day.date)
-      .filter((date) => calculatePencilExpiry({ ...terms, dates: [date] }, now) !== null);
+      .filter((date) => !isTooLateToPencil(date, pencil.job.callTime, now));
     return { pencil: toPencil(pencil, now), availability, offerDates };
   }
 

@@ -5,7 +5,7 @@ import { type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
 import { type PencilView, updatePencil } from "@dailies/db/queries/pencils";
 import { findProfile } from "@dailies/db/queries/profiles";
 import { listShootJobs, listShootPencilViews, updateShootRow } from "@dailies/db/queries/shoots";
-import { sortUniqueDates } from "@dailies/rules/dates";
+import { areDatesEqual, sortUniqueDates } from "@dailies/rules/dates";
 import type { ExpiryHours } from "@dailies/rules/pencils";
 import { type DateMove, listCurrentDates, moveDates } from "@dailies/rules/shoots";
 
@@ -55,7 +55,7 @@ async function moveJobs(tx: ActorContext, shootId: string, move: DateMove): Prom
   for (const job of await listShootJobs(tx.db, shootId)) {
     const currentDates = listCurrentDates(job);
     const newDates = moveDates(currentDates, move);
-    if (newDates.join() === currentDates.join()) continue;
+    if (areDatesEqual(newDates, currentDates)) continue;
     await moveJob(tx, job, newDates);
     await notifyPaidCrew(
       tx,
@@ -105,7 +105,7 @@ export function moveShoot(
 ): Promise<PencilResults> {
   return runTransaction(context, async (tx) => {
     const shoot = await lockOwnShoot(tx, id);
-    if (dates.join() === shoot.dates.join())
+    if (areDatesEqual(dates, shoot.dates))
       throw new InvalidFieldError("dates", "The shoot is already on these dates.");
     const preview = await previewShootMove(tx, { id, dates });
 

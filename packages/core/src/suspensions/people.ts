@@ -1,10 +1,6 @@
 import type { Page } from "@dailies/api/paging";
 import type { PeopleQuery, Person } from "@dailies/api/suspensions";
-import {
-  listPersonViews,
-  listPersonViewsByIds,
-  type PersonView,
-} from "@dailies/db/queries/suspensions";
+import { listPersonViews, listPersonViewsByIds, type PersonView } from "@dailies/db/queries/people";
 import { DELETED_TEXT } from "@dailies/rules/deletions";
 
 import { assertStaff } from "../access";

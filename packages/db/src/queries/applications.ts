@@ -10,7 +10,7 @@ import type { Database } from "../client";
 import { isBeforeCursor, type PageBounds, type PageRequest, toPage, toPageBounds } from "../rows";
 import { applications } from "../schema/applications";
 import { crewProfiles } from "../schema/profiles";
-import { isVisibleTo } from "./crew-list";
+import { isVisibleTo } from "./crew";
 
 /** Returns undefined when the crew member already has an application for the job. */
 export async function insertApplication(

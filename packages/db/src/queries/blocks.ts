@@ -8,7 +8,7 @@ import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
 import { companies } from "../schema/accounts";
 import { blocks } from "../schema/blocks";
 import { crewProfiles } from "../schema/profiles";
-import { hasParty, type Party } from "./parties";
+import { getPartyRole, hasParty, type Party } from "./parties";
 
 export interface BlockKey {
   crewUserId: string;
@@ -70,7 +70,7 @@ export async function listBlockViews(db: Database, party: Party, page: PageReque
     .where(
       and(
         hasParty(blocks, party),
-        eq(blocks.blockedBy, isCrew ? "crew" : "production"),
+        eq(blocks.blockedBy, getPartyRole(party)),
         isBeforeCursor(id, page),
       ),
     )

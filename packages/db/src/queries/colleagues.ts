@@ -21,7 +21,7 @@ import { jobs } from "../schema/jobs";
 import { notifications } from "../schema/notifications";
 import { threadReadStates } from "../schema/threads";
 
-/** Serialises changes to one company's members, owner and invitations. Follows `lockUser`. */
+/** Serialises changes to one company's members, owner, invitations and rating. Follows `lockUser`. */
 export async function lockCompany(db: Database, companyId: string) {
   return requireRow(
     await db.select().from(companies).where(eq(companies.id, companyId)).for("no key update"),

@@ -10,7 +10,7 @@ export async function getCompanyRow(db: Database, companyId: string) {
   return requireRow(await db.select().from(companies).where(eq(companies.id, companyId)));
 }
 
-export async function findCompanyRow(db: Database, companyId: string) {
+export async function findCompany(db: Database, companyId: string) {
   const [company] = await db.select().from(companies).where(eq(companies.id, companyId));
   return company;
 }

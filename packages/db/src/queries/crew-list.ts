@@ -1,15 +1,13 @@
-import { and, eq, gt, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { type Bindable, type Bindings, definePreparedQuery } from "../prepared";
 import { type PageRequest, requireRow, toPage } from "../rows";
 import { bookings } from "../schema/bookings";
 import { savedCrew } from "../schema/crew-list";
-import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
-import { threads } from "../schema/threads";
-import { hasNoBlockWith } from "./blocks";
 import { isPaidBookingOf } from "./bookings";
+import { isVisibleTo } from "./crew";
 import { crewSummary } from "./summaries";
 
 /** From this size, scanning profiles in index order reaches a page sooner than sorting the list. */
@@ -46,11 +44,6 @@ export function isInCrewList({ companyId, isLarge }: Bindings<CrewListScope>): S
   return isLarge
     ? sql`(${crewProfiles.userId} in ${crewUserIds}) is true`
     : sql`${crewProfiles.userId} = any(array${crewUserIds})`;
-}
-
-/** Matches the profiles that no suspension, deletion or block hides from the company. */
-export function isVisibleTo(companyId: string) {
-  return and(eq(crewProfiles.isListed, true), hasNoBlockWith({ companyId }, crewProfiles.userId));
 }
 
 function selectEntries(db: Database, companyId: string) {
@@ -113,25 +106,4 @@ export async function deleteSavedCrew(db: Database, companyId: string, crewUserI
   await db
     .delete(savedCrew)
     .where(and(eq(savedCrew.companyId, companyId), eq(savedCrew.crewUserId, crewUserId)));
-}
-
-export async function hasPencilOrMessage(db: Database, jobId: string, crewUserId: string) {
-  const rows = await db
-    .select({ id: pencils.id })
-    .from(pencils)
-    .where(and(eq(pencils.jobId, jobId), eq(pencils.crewUserId, crewUserId)))
-    .unionAll(
-      db
-        .select({ id: threads.id })
-        .from(threads)
-        .where(
-          and(
-            eq(threads.jobId, jobId),
-            eq(threads.crewUserId, crewUserId),
-            gt(threads.lastSequence, 0),
-          ),
-        ),
-    )
-    .limit(1);
-  return rows.length > 0;
 }

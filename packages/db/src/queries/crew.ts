@@ -1,7 +1,8 @@
-import { inArray } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { crewProfiles } from "../schema/profiles";
+import { hasNoBlockWith } from "./blocks";
 import type { ProfileRow } from "./profiles";
 
 export const crewCardColumns = {
@@ -29,4 +30,9 @@ export type CrewCardRow = Pick<ProfileRow, keyof typeof crewCardColumns>;
 
 export function listProfilesByIds(db: Database, userIds: string[]) {
   return db.select().from(crewProfiles).where(inArray(crewProfiles.userId, userIds));
+}
+
+/** Matches the profiles that no suspension, deletion or block hides from the company. */
+export function isVisibleTo(companyId: string) {
+  return and(eq(crewProfiles.isListed, true), hasNoBlockWith({ companyId }, crewProfiles.userId));
 }

@@ -9,7 +9,7 @@ type CreditRow = typeof credits.$inferSelect;
 type NewCredit = typeof credits.$inferInsert;
 type CreditKey = Pick<CreditRow, "id" | "crewUserId">;
 
-export async function findCvRow(db: Database, crewUserId: string) {
+export async function findCv(db: Database, crewUserId: string) {
   const [cv] = await db.select().from(cvs).where(eq(cvs.crewUserId, crewUserId));
   return cv;
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, inArray, lt, lte, notExists, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, gte, lt, lte, notExists, type SQL, sql } from "drizzle-orm";
 
 import { type IsoDate } from "@dailies/rules/dates";
 
@@ -6,6 +6,7 @@ import type { Database } from "../client";
 import { bookings } from "../schema/bookings";
 import { notifications } from "../schema/notifications";
 import { pencils } from "../schema/pencils";
+import { hasOpenStatus } from "./day-facts";
 
 /** Both parties are reminded in one transaction, so the crew member's row stands for both. */
 function isUnsent(db: Database, dedupeKey: SQL<string>) {
@@ -30,7 +31,7 @@ export function listDuePencilReminders(
     .from(pencils)
     .where(
       and(
-        inArray(pencils.status, ["offered", "held"]),
+        hasOpenStatus(pencils),
         eq(pencils.isCapturing, false),
         gt(pencils.expiresAt, now),
         lte(pencils.expiresAt, expiresBy),

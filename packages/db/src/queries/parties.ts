@@ -1,5 +1,7 @@
 import { type Column, eq, type SQL } from "drizzle-orm";
 
+import type { UserRole } from "@dailies/rules/accounts";
+
 import type { Bindable } from "../prepared";
 
 /** One side of a two-party record. */
@@ -12,4 +14,8 @@ export function hasParty(
   return "crewUserId" in party
     ? eq(table.crewUserId, party.crewUserId)
     : eq(table.companyId, party.companyId);
+}
+
+export function getPartyRole(party: Party): UserRole {
+  return "crewUserId" in party ? "crew" : "production";
 }

@@ -1,6 +1,6 @@
 import { and, desc, eq, not, type SQL, sql } from "drizzle-orm";
 
-import { HIDDEN_TEXT, type ReportStatus } from "@dailies/rules/reports";
+import type { ReportStatus } from "@dailies/rules/reports";
 
 import type { Database } from "../client";
 import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
@@ -100,30 +100,4 @@ export async function markSubjectHidden(db: Database, subjectId: string) {
     .update(reports)
     .set({ status: "upheld", isHidden: true })
     .where(eq(reports.subjectId, subjectId));
-}
-
-export async function findMessageRow(db: Database, messageId: string) {
-  const [message] = await db.select().from(messages).where(eq(messages.id, messageId));
-  return message;
-}
-
-export async function hideMessageRow(db: Database, messageId: string) {
-  return requireRow(
-    await db
-      .update(messages)
-      .set({ text: HIDDEN_TEXT.message, isMasked: false })
-      .where(eq(messages.id, messageId))
-      .returning(),
-  );
-}
-
-export async function findReviewRow(db: Database, reviewId: string) {
-  const [review] = await db.select().from(reviews).where(eq(reviews.id, reviewId));
-  return review;
-}
-
-export async function hideReviewRow(db: Database, reviewId: string, hiddenAt: Date) {
-  return requireRow(
-    await db.update(reviews).set({ hiddenAt }).where(eq(reviews.id, reviewId)).returning(),
-  );
 }

@@ -8,8 +8,8 @@ import type { PageRequest } from "../rows";
 import { bookings } from "../schema/bookings";
 import { reviews } from "../schema/reviews";
 import { listBookingViews } from "./bookings";
-import type { Party } from "./parties";
-import { getPartyRole, isCompanyActive, isCrewActive } from "./reviews";
+import { getPartyRole, type Party } from "./parties";
+import { isCompanyActive, isCrewActive } from "./reviews";
 
 const isReviewable = and(
   eq(bookings.status, "paid"),

@@ -6,6 +6,7 @@ import { companies } from "../schema/accounts";
 import { bookings } from "../schema/bookings";
 import { crewProfiles } from "../schema/profiles";
 import { reviews } from "../schema/reviews";
+import { lockCompany } from "./colleagues";
 import { lockDiaries } from "./locks";
 import type { Party } from "./parties";
 import { isCompanyActive, isPublicReviewOf } from "./reviews";
@@ -40,10 +41,9 @@ export async function refreshRatings(
     await db.update(crewProfiles).set(rating).where(eq(crewProfiles.userId, crewUserId));
   }
   if (companyId) {
-    const isCompany = eq(companies.id, companyId);
-    await db.select({ id: companies.id }).from(companies).where(isCompany).for("no key update");
+    await lockCompany(db, companyId);
     const rating = await calculateRating(db, { companyId });
-    await db.update(companies).set(rating).where(isCompany);
+    await db.update(companies).set(rating).where(eq(companies.id, companyId));
   }
 }
 

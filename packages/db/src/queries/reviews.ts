@@ -1,7 +1,5 @@
 import { and, type Column, desc, eq, getTableColumns, isNull, type SQL, sql } from "drizzle-orm";
 
-import type { UserRole } from "@dailies/rules/accounts";
-
 import type { Database } from "../client";
 import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
 import { companies, users } from "../schema/accounts";
@@ -9,7 +7,7 @@ import { bookings } from "../schema/bookings";
 import { jobs } from "../schema/jobs";
 import { crewProfiles } from "../schema/profiles";
 import { reviews } from "../schema/reviews";
-import { hasParty, type Party } from "./parties";
+import { getPartyRole, hasParty, type Party } from "./parties";
 import { crewSummary } from "./summaries";
 
 export function isCrewActive(crewUserId: Column): SQL {
@@ -21,10 +19,6 @@ export function isCrewActive(crewUserId: Column): SQL {
 export function isCompanyActive(companyId: Column): SQL {
   return sql`exists (select from ${users} as member
     where member.company_id = ${companyId} and member.deleted_at is null)`;
-}
-
-export function getPartyRole(party: Party): UserRole {
-  return "crewUserId" in party ? "crew" : "production";
 }
 
 /** Excludes reviews of refunded bookings and of deleted accounts. Needs a join with `bookings`. */
@@ -92,4 +86,15 @@ export async function insertReview(
 ): Promise<ReviewView> {
   const { id } = requireRow(await db.insert(reviews).values(review).returning({ id: reviews.id }));
   return requireRow(await selectReviewViews(db).where(eq(reviews.id, id)));
+}
+
+export async function findReview(db: Database, reviewId: string) {
+  const [review] = await db.select().from(reviews).where(eq(reviews.id, reviewId));
+  return review;
+}
+
+export async function hideReviewRow(db: Database, reviewId: string, hiddenAt: Date) {
+  return requireRow(
+    await db.update(reviews).set({ hiddenAt }).where(eq(reviews.id, reviewId)).returning(),
+  );
 }

@@ -1,5 +1,7 @@
 import { and, desc, eq, getTableColumns, lt, sql } from "drizzle-orm";
 
+import { HIDDEN_TEXT } from "@dailies/rules/reports";
+
 import type { Database } from "../client";
 import { findDatabaseError } from "../errors";
 import { type Bindings, definePreparedQuery } from "../prepared";
@@ -113,4 +115,19 @@ export async function listMessageViews(db: Database, threadId: string, page: Pag
     .orderBy(desc(messages.sequence))
     .limit(page.limit + 1);
   return toPage(rows, page);
+}
+
+export async function findMessage(db: Database, messageId: string) {
+  const [message] = await db.select().from(messages).where(eq(messages.id, messageId));
+  return message;
+}
+
+export async function hideMessageRow(db: Database, messageId: string) {
+  return requireRow(
+    await db
+      .update(messages)
+      .set({ text: HIDDEN_TEXT.message, isMasked: false })
+      .where(eq(messages.id, messageId))
+      .returning(),
+  );
 }

@@ -1,4 +1,15 @@
-import { and, desc, eq, exists, getTableColumns, isNotNull, isNull, or, sql } from "drizzle-orm";
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  getTableColumns,
+  gt,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+} from "drizzle-orm";
 
 import type { Database } from "../client";
 import { type Bindings, definePreparedQuery } from "../prepared";
@@ -49,12 +60,25 @@ export async function upsertThread(db: Database, thread: ThreadKey & { companyId
   return requireRow(rows).id;
 }
 
+function selectPencilIds(db: Database, key: ThreadKey) {
+  return db.select({ id: pencils.id }).from(pencils).where(hasKey(pencils, key));
+}
+
+export async function hasPencilOrMessage(db: Database, key: ThreadKey): Promise<boolean> {
+  const threadsWithMessages = db
+    .select({ id: threads.id })
+    .from(threads)
+    .where(and(hasKey(threads, key), gt(threads.lastSequence, 0)));
+  const rows = await selectPencilIds(db, key).unionAll(threadsWithMessages).limit(1);
+  return rows.length > 0;
+}
+
 export async function hasApplicationOrPencil(db: Database, key: ThreadKey): Promise<boolean> {
   const rows = await db
     .select({ id: applications.id })
     .from(applications)
     .where(hasKey(applications, key))
-    .unionAll(db.select({ id: pencils.id }).from(pencils).where(hasKey(pencils, key)))
+    .unionAll(selectPencilIds(db, key))
     .limit(1);
   return rows.length > 0;
 }

@@ -4,7 +4,7 @@ import type { Context } from "../context";
 import { runTransaction } from "../transaction";
 
 /** Runs `work` under the lock of `crewUserId`, then refreshes that user's open screens. */
-export function changeDiary<Outer extends Context, Result>(
+export function runCrewChange<Outer extends Context, Result>(
   context: Outer,
   crewUserId: string,
   work: (tx: Outer) => Promise<Result>,

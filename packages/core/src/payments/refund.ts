@@ -9,14 +9,14 @@ import type { Context } from "../context";
 import { issueCreditNotes } from "../invoices/issue";
 import { refreshJobStatus } from "../jobs/lifecycle";
 import { notifyPencilParties } from "../notifications/notify";
-import { requireProvider } from "../payments/require-provider";
-import { runIfPaymentUnchanged, transitionPayment } from "../payments/transition";
 import { broadcastPencilUpdate } from "../pencils/broadcast";
 import {
   type PaymentProvider,
   type ProviderPaymentStatus,
   ProviderRefusalError,
 } from "../ports/payment-provider";
+import { requireProvider } from "./require-provider";
+import { runIfPaymentUnchanged, transitionPayment } from "./transition";
 
 /** Any error but a refusal leaves the payment `refunding`, and the reconciler repeats the call. */
 async function requestRefund(
@@ -64,7 +64,7 @@ async function finishRefund(tx: Context, payment: PaymentView): Promise<void> {
   if (cancellation) await updateCancellation(tx.db, cancellation.id, { status: "accepted" });
 
   const pencil = await getPencilRow(tx.db, payment.pencilId);
-  await notifyPencilParties(tx, pencil, ["crew", "company"], {
+  await notifyPencilParties(tx, pencil, ["crew", "production"], {
     type: "booking_refunded",
     bookingId,
   });

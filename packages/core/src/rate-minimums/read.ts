@@ -1,9 +1,10 @@
 import type { Page } from "@dailies/api/paging";
 import type { RateMinimum } from "@dailies/api/rate-minimums";
-import { listMinimumsInForce } from "@dailies/db/queries/rate-minimums";
+import { listFutureMinimums, listMinimumsInForce } from "@dailies/db/queries/rate-minimums";
 import { findRateProblem } from "@dailies/rules/rate-minimums";
 
-import type { Context } from "../context";
+import { assertStaff } from "../access";
+import type { ActorContext, Context } from "../context";
 import { getToday } from "../ports/clock";
 import { Refusal } from "../refusal";
 
@@ -30,4 +31,19 @@ export async function assertRateMeetsMinimum(
 ): Promise<void> {
   const problem = findRateProblem(rate, await findMinDayRatePence(context, rate));
   if (problem) throw new Refusal(400, "rate_below_minimum", problem, "dayRatePence");
+}
+
+/** Lists the minimums in force, and then the future ones in date order. */
+export async function listScheduledMinimums({
+  db,
+  actor,
+  clock,
+}: ActorContext): Promise<Page<RateMinimum>> {
+  assertStaff(actor);
+  const today = getToday(clock);
+  const currentMinimums = await listMinimumsInForce(db, today);
+  return {
+    items: [...currentMinimums, ...(await listFutureMinimums(db, today))],
+    nextCursor: null,
+  };
 }
