@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["{apps,dev,packages}/*/test/**/*.test.{ts,tsx}", "bench/test/**/*.test.ts"],
+    include: ["{apps,dev,packages}/*/test/**/*.test.{ts,tsx}", "{bench,e2e}/test/**/*.test.ts"],
     // Jest runs the phone's tests.
     exclude: ["apps/native/**", "dev/phone/**"],
     // Beside the other suites, two files stay within PostgreSQL's default limit of 100 connections.
