@@ -34,3 +34,8 @@ test.each(["7", "7:30pm", "25:00", "dawn"])("call time %j is refused", (callTime
 test("a duplicate keeps only the dates from today onwards", () => {
   expect(toDuplicateJobValues(JOB, "2027-03-04").dates).toEqual(["2027-03-04"]);
 });
+
+test("a duplicate leaves out the dates that the job's shoot has moved from", () => {
+  const job = { ...JOB, dates: ["2027-03-03", "2027-03-10"], supersededDates: ["2027-03-03"] };
+  expect(toDuplicateJobValues(job, "2027-03-01").dates).toEqual(["2027-03-10"]);
+});

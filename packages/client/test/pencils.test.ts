@@ -48,3 +48,11 @@ test("a crew member's card gives the dates a line of their own", () => {
     "£400\u00a0a\u00a0day · first pencil",
   ]);
 });
+
+test("a booking on the dates that its shoot has left names those dates", () => {
+  const pencil = buildPencil({ status: "booked", rank: null });
+  const job = { ...pencil.job, dates: ["2027-03-10", "2027-03-11"] };
+  expect(listProductionCardLines({ ...pencil, job }, "2027-03-01")).toEqual([
+    "1st AC · Wed 3 – Thu 4 March",
+  ]);
+});

@@ -12,6 +12,7 @@ import {
   requireSuccess,
 } from "@dailies/test/fixtures";
 import { startTestServer, TEST_START_TIME, type TestUser } from "@dailies/test/server";
+import { createShoot } from "@dailies/test/shoots";
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -278,5 +279,51 @@ describe("cancelling", () => {
   test("is refused with an upcoming paid booking", async () => {
     const { job } = await createPaidBooking(server, { production });
     expect((await production.post(`/jobs/${job.id}/cancel`)).body.code).toBe("job_committed");
+  });
+});
+
+describe("a job whose shoot has moved earlier than a paid booking", () => {
+  const NEW_DATES = ["2027-03-02"];
+
+  async function createMovedJob() {
+    const shoot = await createShoot(production);
+    const [job] = shoot.roles;
+    await createPaidBooking(server, { production, job });
+    await requireSuccess(
+      production.post(`/shoots/${shoot.id}/move`, { dates: NEW_DATES, expiresInHours: 24 }),
+    );
+    return { ...job, dates: NEW_DATES };
+  }
+
+  function passNewDates() {
+    return server.setClock("2027-03-03T09:00:00Z", { runDueWork: false });
+  }
+
+  test("has only its new dates on a pencil", async () => {
+    const { pencil } = await createOfferedPencil(server, {
+      production,
+      job: await createMovedJob(),
+    });
+    expect(pencil.job.dates).toEqual(NEW_DATES);
+  });
+
+  test("has only its new dates on a thread", async () => {
+    const job = await createMovedJob();
+    const { crew } = await createApplicant(job.id);
+    const { body } = await crew.post("/threads", { jobId: job.id, crewUserId: crew.userId });
+    expect(body.job.dates).toEqual(NEW_DATES);
+  });
+
+  test("leaves the feed once its new dates have passed", async () => {
+    const job = await createMovedJob();
+    await passNewDates();
+    expect(await findFeedJob(await createCrew(server), job.id)).toBeUndefined();
+  });
+
+  test("refuses an application once its new dates have passed", async () => {
+    const job = await createMovedJob();
+    await passNewDates();
+    const crew = await createCrew(server);
+    expect((await crew.post(`/jobs/${job.id}/applications`)).body.code).toBe("job_ended");
   });
 });

@@ -1,6 +1,7 @@
 import type { JobInput } from "@dailies/api/jobs";
 import type { Job } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
+import { listCurrentDates } from "@dailies/rules/shoots";
 
 import {
   formatMoneyText,
@@ -20,7 +21,7 @@ export interface JobValues extends Pick<
   poNumber: string;
 }
 
-type JobFields = Pick<Job, Exclude<keyof JobValues, "status">>;
+type JobFields = Pick<Job, Exclude<keyof JobValues, "status"> | "supersededDates">;
 
 export const EMPTY_JOB_VALUES: JobValues = {
   title: "",
@@ -54,9 +55,10 @@ export function toJobValues(job: JobFields): JobValues {
   };
 }
 
-/** Copies `job` without its dates before `today`, which a new job cannot have. */
+/** Copies `job` with only its current dates from `today` onwards. */
 export function toDuplicateJobValues(job: JobFields, today: IsoDate): JobValues {
-  return { ...toJobValues(job), dates: job.dates.filter((date) => date >= today) };
+  const dates = listCurrentDates({ supersededDates: [], ...job });
+  return { ...toJobValues(job), dates: dates.filter((date) => date >= today) };
 }
 
 export function toJobInput(values: JobValues) {

@@ -1,13 +1,13 @@
 import type { Pencil } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
-import type { IsoDate } from "@dailies/rules/dates";
+import { areDatesEqual, type IsoDate } from "@dailies/rules/dates";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatOrdinal } from "@dailies/rules/text";
 
 import { CAPTURING_LABEL } from "./labels";
 
 function formatCoverage({ dates, job }: Pencil, today: IsoDate): string {
-  if (dates.length === 1 || dates.length !== job.dates.length) return summariseDates(dates, today);
+  if (dates.length === 1 || !areDatesEqual(dates, job.dates)) return summariseDates(dates, today);
   return dates.length === 2 ? "both days" : `all ${dates.length} days`;
 }
 

@@ -3,7 +3,9 @@ import { insertApplication } from "@dailies/db/queries/applications";
 import { isPairBlocked } from "@dailies/db/queries/blocks";
 import { findJob } from "@dailies/db/queries/jobs";
 import { lockDiaries } from "@dailies/db/queries/locks";
+import { getDateBounds } from "@dailies/rules/dates";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
+import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { lockActiveActor } from "../accounts/lock-actor";
 import type { ActorContext } from "../context";
@@ -27,7 +29,7 @@ export async function applyToJob(
     if (job.isUnlisted || (await isPairBlocked(tx.db, { crewUserId, companyId: job.companyId })))
       throw new ConflictError("job_unlisted", "This job is not taking applications.");
     assertJobStatus(job, ["open"]);
-    if (job.lastDate < getToday(tx.clock))
+    if (getDateBounds(listCurrentDates(job)).to < getToday(tx.clock))
       throw new ConflictError("job_ended", "This job’s dates have passed.");
 
     const application = await insertApplication(tx.db, {

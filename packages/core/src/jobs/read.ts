@@ -9,7 +9,6 @@ import {
   listFeedJobs,
 } from "@dailies/db/queries/jobs";
 import { calculateDistanceMiles, type Coordinates } from "@dailies/rules/distance";
-import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { requireCompanyId } from "../access";
 import type { ActorContext } from "../context";
@@ -22,12 +21,7 @@ import { requireVisibleJob } from "./visibility";
 
 function toCrewJob(job: CrewJobView, home: Coordinates): Job {
   // In Node 20, a new key after a leading spread gives each object its own hidden class.
-  return {
-    distanceMiles: Math.round(calculateDistanceMiles(home, job)),
-    ...job,
-    dates: listCurrentDates(job),
-    supersededDates: undefined,
-  };
+  return { distanceMiles: Math.round(calculateDistanceMiles(home, job)), ...job };
 }
 
 export async function getJob(context: ActorContext, jobId: string): Promise<Job> {

@@ -24,7 +24,7 @@ import { hasNoBlockWith } from "./blocks";
 import { isOpenAt } from "./day-facts";
 import { isWithinRadius, type Position } from "./distance";
 import type { ProfileRow } from "./profiles";
-import { companySummary, jobSummary } from "./summaries";
+import { companySummary, currentJobDates, jobSummary } from "./summaries";
 
 export type JobRow = typeof jobs.$inferSelect;
 type NewJob = typeof jobs.$inferInsert;
@@ -113,7 +113,6 @@ function selectCrewJobs(db: Database, crewUserId: Bindable<string>) {
     where ${applications.jobId} = ${jobs.id} and ${applications.crewUserId} = ${crewUserId})`;
   const job = selectJson({
     ...jobSummary,
-    supersededDates: jobs.supersededDates,
     lat: jobs.lat,
     lng: jobs.lng,
     dayRatePence: jobs.dayRatePence,
@@ -150,7 +149,9 @@ const queryFeedJobs = definePreparedQuery((db, query: Bindings<FeedQuery>) =>
       and(
         sql`${jobs.status} = 'open' and not ${jobs.isUnlisted}`,
         eq(jobs.department, query.department),
+        // `lastDate` is in the index, but can be a superseded date.
         gte(jobs.lastDate, query.today),
+        sql`${query.today}::date <= any(${currentJobDates})`,
         isWithinRadius(jobs, query.home),
         hasNoBlockWith({ crewUserId: query.crewUserId }, jobs.companyId),
         hasTitleContaining(query.titleText),

@@ -29,13 +29,19 @@ export const crewSummary = {
 
 export const crewParty = { ...crewSummary, isDeleted: isUserDeleted(crewProfiles.userId) };
 
+/** The SQL counterpart of `listCurrentDates`. The `case` spares most jobs the subquery. */
+export const currentJobDates =
+  sql`case when ${jobs.supersededDates} = '{}' then ${jobs.dates} else array(
+  select job_date from unnest(${jobs.dates}) as job_date where job_date <> all(${jobs.supersededDates})
+) end`.mapWith(jobs.dates);
+
 export const jobSummary = {
   id: jobs.id,
   shootId: jobs.shootId,
   title: jobs.title,
   department: jobs.department,
   grade: jobs.grade,
-  dates: jobs.dates,
+  dates: currentJobDates,
   callTime: jobs.callTime,
   postcode: jobs.postcode,
   town: jobs.town,
