@@ -1,3 +1,4 @@
+import { pressControl } from "./press";
 import type { Screen } from "./screen";
 
 export const BOOKING_SCREENS: Screen[] = [
@@ -13,4 +14,17 @@ export const BOOKING_SCREENS: Screen[] = [
   { name: "early-review", user: "crew", path: "/bookings/:paidBooking/review" },
   { name: "review", user: "production", path: "/bookings/:endedBooking/review" },
   { name: "company-reviews", user: "crew", path: "/companies/:company/reviews" },
+
+  {
+    name: "ask-to-cancel",
+    user: "production",
+    path: "/bookings/:paidBooking",
+    openDialog: pressControl("Ask to cancel"),
+  },
+  {
+    name: "answer-request",
+    user: "crew",
+    path: "/bookings/:disputedBooking",
+    openDialog: pressControl("Answer the request"),
+  },
 ];

@@ -1,3 +1,4 @@
+import { pressControl } from "./press";
 import type { Screen } from "./screen";
 
 export const INBOX_SCREENS: Screen[] = [
@@ -29,4 +30,39 @@ export const INBOX_SCREENS: Screen[] = [
     isStatic: true,
   },
   { name: "blocked", user: "crew", path: "/blocked" },
+
+  {
+    name: "thread-sections",
+    user: "production",
+    path: "/threads/:thread",
+    surface: "phone",
+    openDialog: pressControl("Pencil", "radio"),
+  },
+  {
+    name: "export-dialog",
+    user: "crew",
+    path: "/inbox?tab=invoices",
+    surface: "website",
+    openDialog: pressControl("Export"),
+  },
+  {
+    name: "received-reviews",
+    user: "crew",
+    path: "/inbox?tab=reviews",
+    openDialog: pressControl("Received", "radio"),
+  },
+  {
+    name: "report-dialog",
+    user: "crew",
+    path: "/threads/:thread",
+    surface: "website",
+    openDialog: pressControl("Report production"),
+  },
+  {
+    name: "block-dialog",
+    user: "crew",
+    path: "/threads/:thread",
+    surface: "website",
+    openDialog: pressControl("Block production"),
+  },
 ];
