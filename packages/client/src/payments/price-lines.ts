@@ -19,6 +19,9 @@ import { useToday } from "../time/hooks";
 const MAX_UNFOLDED_DAY_COUNT = 7;
 const FOLDED_DAY_COUNT = 3;
 
+/** More kit items fold into one line, which keeps the total and its action in view. */
+const MAX_UNFOLDED_KIT_COUNT = 4;
+
 interface PricedTerms extends PencilTerms {
   price: Price;
 }
@@ -54,6 +57,14 @@ function listKitLines({ kit, dates }: PencilTerms): PriceLine[] {
   }));
 }
 
+function listFoldedKitLines(terms: PencilTerms): PriceLine[] {
+  const { kit } = terms;
+  if (kit.length <= MAX_UNFOLDED_KIT_COUNT) return listKitLines(terms);
+  const name = formatCount(kit.length, "kit item");
+  const dailyHirePence = kit.reduce((sum, item) => sum + item.dailyHirePence, 0);
+  return listKitLines({ ...terms, kit: [{ name, dailyHirePence }] });
+}
+
 function listVatLines({ vatPence }: Price): PriceLine[] {
   return vatPence > 0 ? [{ label: `VAT (${VAT_PERCENT}%)`, pence: vatPence }] : [];
 }
@@ -65,7 +76,7 @@ function buildCommissionLine({ commissionPence }: Price): PriceLine {
 function listPayeeLines(terms: PricedTerms): PriceLine[] {
   return [
     buildDaysLine(terms.dates.length, terms.dayRatePence),
-    ...listKitLines(terms),
+    ...listFoldedKitLines(terms),
     ...listVatLines(terms.price),
   ];
 }
@@ -120,20 +131,23 @@ export function buildEarningsTable(terms: PricedTerms): PriceTable {
   };
 }
 
-/** Returns what the production pays, with a line for each of the first `listedDayCount` days. */
+/** Returns what the production pays, day by day. Long lists are folded unless `isExpanded`. */
 export function buildItemisedTable(
   terms: PricedTerms,
-  listedDayCount: number,
   today: IsoDate,
+  { isExpanded }: { isExpanded: boolean },
 ): PriceTable {
   const { dates, dayRatePence, kit, price } = terms;
+  const listedDayCount =
+    isExpanded || dates.length <= MAX_UNFOLDED_DAY_COUNT ? dates.length : FOLDED_DAY_COUNT;
   const dayLines: PriceLine[] = dates
     .slice(0, listedDayCount)
     .map((date) => ({ label: formatDay(date, today), pence: dayRatePence }));
   if (dates.length > listedDayCount) {
     dayLines.push(buildDaysLine(dates.length - listedDayCount, dayRatePence, "more day"));
   }
-  const kitLines = kit.length > 0 ? listKitLines(terms) : [{ label: "Kit hire", pence: null }];
+  const kitLines = isExpanded ? listKitLines(terms) : listFoldedKitLines(terms);
+  if (kit.length === 0) kitLines.push({ label: "Kit hire", pence: null });
   return {
     groups: [
       [...dayLines, ...kitLines],
@@ -155,13 +169,11 @@ export function usePriceTable(terms: PricedTerms): PriceTable {
 
 export function useItemisedTable(terms: PricedTerms) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const dayCount = terms.dates.length;
-  const isFoldable = dayCount > MAX_UNFOLDED_DAY_COUNT;
-  const listedDayCount = isFoldable && !isExpanded ? FOLDED_DAY_COUNT : dayCount;
   return {
-    table: buildItemisedTable(terms, listedDayCount, useToday()),
-    isFoldable,
-    toggleLabel: isExpanded ? "Show fewer days" : `Show all ${dayCount} days`,
-    toggleDays: () => setIsExpanded(!isExpanded),
+    table: buildItemisedTable(terms, useToday(), { isExpanded }),
+    isFoldable:
+      terms.dates.length > MAX_UNFOLDED_DAY_COUNT || terms.kit.length > MAX_UNFOLDED_KIT_COUNT,
+    toggleLabel: isExpanded ? "Show less" : "Show full breakdown",
+    toggleLines: () => setIsExpanded(!isExpanded),
   };
 }

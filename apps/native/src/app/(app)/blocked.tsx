@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { ListScreen } from "@/components/ui/list-screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import type { Block } from "@dailies/api/types.gen";
 import {
   BLOCK_LABELS,
@@ -48,6 +49,7 @@ export default function BlockedScreen() {
       list={list}
       getKey={(block) => block.id}
       renderItem={(block) => <BlockRow key={block.id} block={block} />}
+      skeleton={<SkeletonRows hasAvatar />}
       empty={<EmptyState icon={IconBan} {...NO_BLOCKS} />}
     />
   );

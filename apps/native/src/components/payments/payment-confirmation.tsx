@@ -28,7 +28,7 @@ export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
             label={price.toggleLabel}
             variant="ghost"
             size="small"
-            onPress={price.toggleDays}
+            onPress={price.toggleLines}
           />
         )}
       </View>

@@ -7,6 +7,7 @@ import { LinkRow } from "@/components/ui/link-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { PendingReview } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
@@ -49,6 +50,7 @@ function PendingReviews(screen: ScreenProps) {
       list={list}
       getKey={(pending) => pending.bookingId}
       renderItem={(pending) => <PendingRow pending={pending} />}
+      skeleton={<SkeletonRows hasAvatar />}
       empty={<EmptyState icon={IconStar} {...EMPTY_REVIEW_TEXTS.pending} />}
     />
   );
@@ -64,6 +66,7 @@ function OwnReviews({ view, ...screen }: ScreenProps & { view: "received" | "wri
       renderItem={(review) => (
         <ReviewItem review={review} shownParty={view === "written" ? "subject" : "author"} />
       )}
+      skeleton={<SkeletonRows hasAvatar />}
       empty={<EmptyState icon={IconStar} {...EMPTY_REVIEW_TEXTS[view]} />}
     />
   );

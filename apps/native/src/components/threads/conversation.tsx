@@ -18,6 +18,7 @@ import type { MessageRow } from "@dailies/client/threads/message-rows";
 
 import { Composer } from "./composer";
 import { MessageBubble } from "./message-bubble";
+import { MessagesSkeleton } from "./messages-skeleton";
 
 export function Conversation({ thread }: { thread: ThreadDetail }) {
   const list = useConversation(thread, useIsFocused());
@@ -49,7 +50,7 @@ export function Conversation({ thread }: { thread: ThreadDetail }) {
           maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="px-5 py-3"
-          ListFooterComponent={<ListStatus list={list} />}
+          ListFooterComponent={<ListStatus list={list} skeleton={<MessagesSkeleton />} />}
         />
       )}
       <View

@@ -10,6 +10,7 @@ import { CountBadge } from "@/components/ui/count-badge";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { Thread } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
@@ -71,6 +72,7 @@ export function ThreadList(screen: ScreenProps) {
       list={list}
       getKey={(thread) => thread.id}
       renderItem={(thread) => <ThreadRow thread={thread} />}
+      skeleton={<SkeletonRows hasAvatar />}
       empty={<EmptyState icon={IconMessages} action={action} {...emptyText} />}
     />
   );

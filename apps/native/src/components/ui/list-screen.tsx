@@ -19,6 +19,7 @@ interface ListScreenProps<Item> extends ScreenProps {
   /** Rows are recycled, so a row with local state needs a `key` on the stateful component. */
   renderItem: (item: Item) => ReactElement;
   empty?: ReactElement;
+  skeleton?: ReactElement;
   /** Scrolls below the rows. */
   listFooter?: ReactNode;
   /** False when the rows set their own spacing. */
@@ -32,6 +33,7 @@ export function ListScreen<Item>({
   getKey,
   renderItem,
   empty,
+  skeleton,
   listFooter,
   hasRowGap = true,
   topBar,
@@ -66,7 +68,7 @@ export function ListScreen<Item>({
         }
         ListFooterComponent={
           <>
-            <ListStatus list={list} empty={empty} />
+            <ListStatus list={list} empty={empty} skeleton={skeleton} />
             {listFooter}
           </>
         }

@@ -34,7 +34,7 @@ export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
         <PriceLines {...price.table} size="lg" />
       </Card>
       {price.isFoldable && (
-        <Button variant="ghost" className="-my-3" onClick={price.toggleDays}>
+        <Button variant="ghost" className="-my-3" onClick={price.toggleLines}>
           {price.toggleLabel}
         </Button>
       )}

@@ -13,6 +13,7 @@ import { TermsSection } from "@/components/pencils/terms-section";
 import { BookingReviews } from "@/components/reviews/booking-reviews";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { DetailSkeleton } from "@/components/ui/skeleton";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useBookingPriceTable } from "@dailies/client/bookings/price";
@@ -47,7 +48,7 @@ export default function BookingScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getBookingQuery(useClient(), id));
   return (
-    <QueryScreen title={BOOKING_LABELS.booking} query={query}>
+    <QueryScreen title={BOOKING_LABELS.booking} query={query} skeleton={<DetailSkeleton />}>
       {(booking) => <BookingSections booking={booking} />}
     </QueryScreen>
   );

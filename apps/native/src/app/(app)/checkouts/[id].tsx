@@ -5,6 +5,7 @@ import { PaymentResultCard } from "@/components/payments/payment-result-card";
 import { ShootCheckout } from "@/components/shoots/shoot-checkout";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { useClient } from "@dailies/client/context";
 import { getCheckoutQuery } from "@dailies/client/payments/checkouts";
 import { PAYMENT_LABELS } from "@dailies/client/payments/labels";
@@ -22,7 +23,7 @@ export default function CheckoutScreen() {
   if (bookingId) return <Redirect href={`/bookings/${bookingId}`} />;
   return (
     <Screen title={PAYMENT_LABELS.payment}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={1} hasAvatar />}>
         {({ payments }) =>
           payments.map((payment) => (
             <PaymentResultCard key={payment.booking.id} payment={payment} />

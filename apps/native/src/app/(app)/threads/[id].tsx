@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
 import { Conversation } from "@/components/threads/conversation";
+import { MessagesSkeleton } from "@/components/threads/messages-skeleton";
 import { ThreadHeader, type ThreadPane } from "@/components/threads/thread-header";
 import { ThreadSections } from "@/components/threads/thread-sections";
 import { QueryScreen } from "@/components/ui/query-boundary";
@@ -35,7 +36,7 @@ export default function ThreadScreen() {
   const query = useQuery(getThreadQuery(client, id));
   usePrefetchInfiniteQuery(getMessagesQuery(client, id));
   return (
-    <QueryScreen title={THREAD_LABELS.messages} query={query}>
+    <QueryScreen title={THREAD_LABELS.messages} query={query} skeleton={<MessagesSkeleton />}>
       {(thread) => <ThreadPanes key={thread.id} thread={thread} />}
     </QueryScreen>
   );

@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { LinkRow } from "@/components/ui/link-row";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
@@ -25,7 +26,7 @@ function BookingReview({ booking }: { booking: BookingDetail }) {
   const { id, pencil, reviews } = booking;
   const today = useToday();
   const header = {
-    eyebrow: "Review",
+    eyebrow: REVIEW_LABELS.review,
     title: useCounterpart(pencil).name,
     subtitle: describeReviewedWork(booking, today),
   };
@@ -51,7 +52,11 @@ export default function ReviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getBookingQuery(useClient(), id));
   return (
-    <QueryScreen title={REVIEW_LABELS.review} query={query}>
+    <QueryScreen
+      title={REVIEW_LABELS.review}
+      query={query}
+      skeleton={<FormSkeleton fieldCount={2} />}
+    >
       {(booking) => <BookingReview booking={booking} />}
     </QueryScreen>
   );

@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Rating } from "@/components/ui/rating";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
 import { EMPTY_REVIEW_TEXTS, REVIEW_LABELS } from "@dailies/client/reviews/labels";
@@ -18,7 +19,7 @@ export default function CompanyReviewsScreen() {
   const query = useQuery(getCompanyRatingQuery(client, id));
   const list = usePagedList(getCompanyReviewsQuery(client, id));
   return (
-    <QueryScreen title={REVIEW_LABELS.reviews} query={query}>
+    <QueryScreen title={REVIEW_LABELS.reviews} query={query} skeleton={<SkeletonRows hasAvatar />}>
       {(company) => (
         <ListScreen
           eyebrow={REVIEW_LABELS.byCrew}
@@ -26,6 +27,7 @@ export default function CompanyReviewsScreen() {
           list={list}
           getKey={(review) => review.id}
           renderItem={(review) => <ReviewItem review={review} />}
+          skeleton={<SkeletonRows hasAvatar />}
           empty={<EmptyState icon={IconStar} {...EMPTY_REVIEW_TEXTS.received} />}
         >
           {company.ratingCount > 0 && (

@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { PayFooter } from "@/components/payments/pay-footer";
 import { PaymentConfirmation } from "@/components/payments/payment-confirmation";
 import { PaymentResultCard } from "@/components/payments/payment-result-card";
+import { PaymentSkeleton } from "@/components/payments/payment-skeleton";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryScreen } from "@/components/ui/query-boundary";
@@ -55,7 +56,7 @@ export default function PayScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getOpenBookingQuery(useClient(), id));
   return (
-    <QueryScreen title={PAYMENT_TITLE} query={query}>
+    <QueryScreen title={PAYMENT_TITLE} query={query} skeleton={<PaymentSkeleton />}>
       {(result) =>
         result.booking === null ? (
           <RefusalScreen pencilId={id} message={result.refusalMessage} />
