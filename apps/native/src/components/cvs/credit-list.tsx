@@ -5,8 +5,10 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { Credit } from "@dailies/api/types.gen";
-import { useVisibleCredits } from "@dailies/client/cvs/credit-list";
 import { CV_LABELS, describeCredit } from "@dailies/client/cvs/labels";
+import { useVisibleItems } from "@dailies/client/use-visible-items";
+
+const INITIAL_CREDIT_COUNT = 8;
 
 interface CreditListProps {
   credits: Credit[];
@@ -14,11 +16,11 @@ interface CreditListProps {
 }
 
 export function CreditList({ credits, renderActions }: CreditListProps) {
-  const { visibleCredits, hasMore, showMore } = useVisibleCredits(credits);
+  const { visibleItems, hasMore, showMore } = useVisibleItems(credits, INITIAL_CREDIT_COUNT);
   if (credits.length === 0) return <Text variant="muted">{CV_LABELS.noCredits}</Text>;
   return (
     <Card>
-      {visibleCredits.map((credit) => (
+      {visibleItems.map((credit) => (
         <View key={credit.id} className="flex-row items-start">
           <View className="flex-1">
             <Text variant="strong">{credit.title}</Text>

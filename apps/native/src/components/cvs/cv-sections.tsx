@@ -1,5 +1,5 @@
+import { ExpandableText } from "@/components/ui/expandable-text";
 import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import { CV_LABELS } from "@dailies/client/cvs/labels";
 
@@ -10,7 +10,7 @@ export function CvSections({ crew }: { crew: CrewProfile }) {
     <>
       {crew.bio ? (
         <Section title={CV_LABELS.about}>
-          <Text selectable>{crew.bio}</Text>
+          <ExpandableText text={crew.bio} />
         </Section>
       ) : null}
       <Section title={CV_LABELS.credits}>

@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
 import type { Credit } from "@dailies/api/types.gen";
-import { useVisibleCredits } from "@dailies/client/cvs/credit-list";
 import { CV_LABELS, describeCredit } from "@dailies/client/cvs/labels";
+import { useVisibleItems } from "@dailies/client/use-visible-items";
+
+const INITIAL_CREDIT_COUNT = 8;
 
 interface CreditListProps {
   credits: Credit[];
@@ -11,12 +13,12 @@ interface CreditListProps {
 }
 
 export function CreditList({ credits, renderActions }: CreditListProps) {
-  const { visibleCredits, hasMore, showMore } = useVisibleCredits(credits);
+  const { visibleItems, hasMore, showMore } = useVisibleItems(credits, INITIAL_CREDIT_COUNT);
   if (credits.length === 0) return <p className="text-muted">{CV_LABELS.noCredits}</p>;
   return (
     <>
       <ul className="divide-y">
-        {visibleCredits.map((credit) => (
+        {visibleItems.map((credit) => (
           <li key={credit.id} className="flex items-start py-2.5 first:pt-0 last:pb-0">
             <span className="text-muted w-12 shrink-0 tabular-nums">{credit.year}</span>
             <div className="min-w-0 flex-1">

@@ -1,4 +1,5 @@
 import { CardSection } from "@/components/ui/card-section";
+import { ExpandableText } from "@/components/ui/expandable-text";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import { CV_LABELS } from "@dailies/client/cvs/labels";
 
@@ -9,7 +10,7 @@ export function CvSections({ crew }: { crew: CrewProfile }) {
     <>
       {crew.bio && (
         <CardSection title={CV_LABELS.about}>
-          <p className="text-[0.9375rem] leading-relaxed whitespace-pre-line">{crew.bio}</p>
+          <ExpandableText text={crew.bio} className="text-[0.9375rem] leading-relaxed" />
         </CardSection>
       )}
       <CardSection title={CV_LABELS.credits}>

@@ -47,7 +47,7 @@ export function Dialog({
             role={role}
             className={cn(
               POPUP_CLASSES,
-              "relative max-h-full w-full overflow-y-auto p-5 data-starting-style:translate-y-3 motion-safe:transition-transform max-sm:rounded-b-none sm:max-w-lg sm:p-6",
+              "relative max-h-full w-full scroll-pb-24 overflow-y-auto p-5 data-starting-style:translate-y-3 motion-safe:transition-transform max-sm:rounded-b-none sm:max-w-lg sm:p-6",
               className,
             )}
           >
@@ -76,7 +76,7 @@ export function Dialog({
   );
 }
 
-/** The dialog's last row: a button that closes it, then `children`. */
+/** The dialog's last row, which stays in view: a button that closes it, then `children`. */
 export function DialogActions({
   cancelLabel = COMMON_LABELS.cancel,
   children,
@@ -85,7 +85,7 @@ export function DialogActions({
   children: ReactNode;
 }) {
   return (
-    <div className="flex flex-col-reverse gap-2 sm:flex-row sm:justify-end">
+    <div className="bg-card sticky -bottom-5 -mx-5 -mt-3 -mb-5 flex flex-wrap-reverse justify-end gap-2 px-5 pt-3 pb-5 max-sm:*:grow sm:-bottom-6 sm:-mb-6 sm:pb-6">
       <BaseDialog.Close render={<Button>{cancelLabel}</Button>} />
       {children}
     </div>

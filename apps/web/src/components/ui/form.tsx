@@ -42,11 +42,16 @@ export function Form({ form, className, ...props }: ComponentProps<"form"> & For
   );
 }
 
+/** A pinned submit button can be pressed while the end of its form is out of view. */
+function revealElement(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: "nearest" });
+}
+
 /** Shows a refusal that belongs to no field. Every form needs one, above its submit button. */
 export function FormError({ form }: FormProps) {
   if (form.errorMessage === undefined) return null;
   return (
-    <Notice tone="danger" icon={IconAlertCircle}>
+    <Notice ref={revealElement} tone="danger" icon={IconAlertCircle}>
       {form.errorMessage}
     </Notice>
   );

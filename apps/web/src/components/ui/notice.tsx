@@ -1,10 +1,11 @@
 import { type Icon, IconInfoCircle } from "@tabler/icons-react";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 
 import { cn } from "@/lib/cn";
 import { type Tone, TONE_CLASSES } from "@dailies/theme/classes";
 
 interface NoticeProps {
+  ref?: Ref<HTMLDivElement>;
   tone?: Tone;
   icon?: Icon;
   action?: ReactNode;
@@ -14,6 +15,7 @@ interface NoticeProps {
 
 /** An inline message. Screen readers announce a `danger` notice at once. */
 export function Notice({
+  ref,
   tone = "neutral",
   icon: NoticeIcon = IconInfoCircle,
   action,
@@ -22,6 +24,7 @@ export function Notice({
 }: NoticeProps) {
   return (
     <div
+      ref={ref}
       role={tone === "danger" ? "alert" : undefined}
       className={cn(
         "rounded-control flex flex-wrap items-center gap-3 px-3.5 py-3",
