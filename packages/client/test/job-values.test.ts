@@ -26,7 +26,16 @@ test.each(["07:30", "7:30", "7.30", "0730", " 730 "])("call time %j becomes 07:3
   expect(toJobInput({ ...toJobValues(JOB), callTime }).callTime).toBe("07:30");
 });
 
-test.each(["7", "7:30pm", "25:00", "dawn"])("call time %j is refused", (callTime) => {
+test.each([
+  ["7am", "07:00"],
+  ["7.30 PM", "19:30"],
+  ["12am", "00:00"],
+  ["12:15pm", "12:15"],
+])("call time %j becomes %s", (callTime, expected) => {
+  expect(toJobInput({ ...toJobValues(JOB), callTime }).callTime).toBe(expected);
+});
+
+test.each(["7", "13pm", "25:00", "dawn"])("call time %j is refused", (callTime) => {
   const result = JobInput.safeParse(toJobInput({ ...toJobValues(JOB), callTime }));
   expect(result.error?.issues).toMatchObject([{ path: ["callTime"] }]);
 });

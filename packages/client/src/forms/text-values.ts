@@ -16,8 +16,15 @@ export function formatMoneyText(pence: number | null | undefined): string {
   return pence === null || pence === undefined ? "" : formatRate(pence).replace("£", "");
 }
 
-/** Converts "7:30", "7.30" and "0730" to "07:30". Other text is left for the schema to refuse. */
+const TIME_24_HOUR = /^(\d{1,2})[:.]?(\d{2})$/;
+const TIME_12_HOUR = /^(0?[1-9]|1[0-2])(?:[:.]?(\d{2}))? ?([ap])m$/;
+
+/** Converts "7:30", "0730" and "7.30am" to "07:30". Other text is left for the schema to refuse. */
 export function normaliseTimeText(text: string): string {
-  const [, hours, minutes] = /^(\d{1,2})[:.]?(\d{2})$/.exec(text.trim()) ?? [];
-  return hours === undefined ? text.trim() : `${hours.padStart(2, "0")}:${minutes}`;
+  const time = text.trim().toLowerCase();
+  const [, hours, minutes = "00", period] =
+    TIME_24_HOUR.exec(time) ?? TIME_12_HOUR.exec(time) ?? [];
+  if (hours === undefined) return time;
+  const hour = period ? (Number(hours) % 12) + (period === "p" ? 12 : 0) : Number(hours);
+  return `${String(hour).padStart(2, "0")}:${minutes}`;
 }
