@@ -12,6 +12,10 @@ declare module "@tanstack/react-router" {
   interface Register {
     router: ReturnType<typeof createAppRouter>;
   }
+  interface HistoryState {
+    /** The address that awaits a sign-in code. A mobile browser can reload while the mail is read. */
+    codeRecipient?: string;
+  }
   interface StaticDataRouteOption {
     /** The only role that may open the route. Other users are sent home. */
     role?: UserRole;

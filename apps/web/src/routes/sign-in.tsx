@@ -1,4 +1,4 @@
-import { createFileRoute, redirect } from "@tanstack/react-router";
+import { createFileRoute, redirect, useLocation } from "@tanstack/react-router";
 import { useState } from "react";
 
 import { CodeStep } from "@/components/sessions/code-step";
@@ -21,12 +21,14 @@ export const Route = createFileRoute("/sign-in")({
 function SignInPage() {
   const { returnTo = "/home" } = Route.useSearch();
   const navigate = Route.useNavigate();
-  const [email, setEmail] = useState("");
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const { codeRecipient } = useLocation().state;
+  const [email, setEmail] = useState(codeRecipient ?? "");
+  const [isCodeSent, setIsCodeSent] = useState(codeRecipient !== undefined);
 
-  function handleCodeSent(recipient: string) {
-    setEmail(recipient);
-    setIsCodeSent(true);
+  function setCodeRecipient(recipient: string | undefined) {
+    if (recipient) setEmail(recipient);
+    setIsCodeSent(recipient !== undefined);
+    void navigate({ search: true, state: { codeRecipient: recipient }, replace: true });
   }
 
   return (
@@ -35,11 +37,11 @@ function SignInPage() {
         {isCodeSent ? (
           <CodeStep
             email={email}
-            onChangeEmail={() => setIsCodeSent(false)}
+            onChangeEmail={() => setCodeRecipient(undefined)}
             onSignedIn={() => navigate({ href: returnTo, replace: true })}
           />
         ) : (
-          <EmailStep defaultEmail={email} onCodeSent={handleCodeSent} />
+          <EmailStep defaultEmail={email} onCodeSent={setCodeRecipient} />
         )}
       </div>
     </PageLayout>
