@@ -60,6 +60,7 @@ export const Job = JobSummary.extend({
     .optional()
     .describe("Production only: applicants not withdrawn or declined."),
   pencilCount: z.number().optional().describe("Production only: open pencils."),
+  holdCount: z.number().optional().describe("Production only: the open pencils that are held."),
   bookingCount: z.number().optional().describe("Production only: paid bookings."),
   supersededDates: z
     .array(z.string())
@@ -99,7 +100,10 @@ const FeedQuery = PageQuery.extend({
 });
 export type FeedQuery = z.infer<typeof FeedQuery>;
 
-const JobQuery = FeedQuery.extend({ status: z.enum(JOB_STATUSES).optional() });
+const JobQuery = FeedQuery.extend({
+  status: z.enum(JOB_STATUSES).optional(),
+  upcomingOnly: z.boolean().optional().describe("Only jobs with a date today or later."),
+});
 export type JobQuery = z.infer<typeof JobQuery>;
 
 export const jobsContract = {

@@ -13,3 +13,7 @@ export const JOB_STATUS_LABELS: Record<JobStatus, string> = {
 export function isJobUrgent({ dates }: { dates: readonly IsoDate[] }, today: IsoDate): boolean {
   return dates.includes(today) || dates.includes(addDays(today, 1));
 }
+
+export function hasJobEnded({ dates }: { dates: readonly IsoDate[] }, today: IsoDate): boolean {
+  return dates.every((date) => date < today);
+}

@@ -152,6 +152,23 @@ describe("applications", () => {
   });
 });
 
+describe("the company's job list", () => {
+  test("counts held pencils separately from offered ones", async () => {
+    const { job } = await createOfferedPencil(server, { production });
+    await createHeldPencil(server, { production, job });
+    const { items } = await requireSuccess(production.get("/jobs?limit=1"));
+    expect(items).toMatchObject([{ id: job.id, pencilCount: 2, holdCount: 1 }]);
+  });
+
+  test("with upcomingOnly, omits a job from the day after its last date", async () => {
+    const owner = await createProduction(server);
+    await createJob(owner, { dates: ["2027-03-03"] });
+    const job = await createJob(owner, { dates: ["2027-03-03", "2027-03-04"] });
+    await server.setClock("2027-03-04T09:00:00Z", { runDueWork: false });
+    expect((await owner.get("/jobs?upcomingOnly=true")).body.items).toMatchObject([{ id: job.id }]);
+  });
+});
+
 describe("pages of applicants", () => {
   /** Returns the ids of `applicantCount` new applications, newest first. */
   async function createApplications(jobId: string, applicantCount: number) {

@@ -2,7 +2,7 @@ import type { Job } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { formatDistance } from "@dailies/rules/distance";
-import { JOB_STATUS_LABELS, type JobStatus } from "@dailies/rules/jobs";
+import { hasJobEnded, JOB_STATUS_LABELS, type JobStatus } from "@dailies/rules/jobs";
 import { listCurrentDates } from "@dailies/rules/shoots";
 import { formatCount } from "@dailies/rules/text";
 
@@ -55,6 +55,12 @@ export function formatJobCounts({
   return counts.join(" · ");
 }
 
-export function getJobStatusTag(status: JobStatus) {
+export const ENDED_JOB_TAG = { label: "Ended", tone: "neutral" } as const;
+
+/** Returns the tag that a production sees on its job. */
+export function getJobStatusTag({ status, dates, holdCount = 0 }: Job, today: IsoDate) {
+  if (holdCount > 0)
+    return { label: `${formatCount(holdCount, "hold")} to pay`, tone: "primary" as const };
+  if (status === "open" && hasJobEnded({ dates }, today)) return ENDED_JOB_TAG;
   return { label: JOB_STATUS_LABELS[status], tone: JOB_STATUS_TONES[status] };
 }

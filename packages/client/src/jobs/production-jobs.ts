@@ -23,7 +23,7 @@ const NO_PRODUCTION_JOBS: Record<StatusFilter, { title: string; description: str
   },
   open: {
     title: "No open jobs",
-    description: "A published job stays here until every place is booked.",
+    description: "A published job stays here until it is filled or its dates have passed.",
   },
   draft: { title: "No drafts", description: "Save a job as a draft to finish it later." },
   filled: { title: "No filled jobs", description: "A job moves here once every place is booked." },

@@ -5,8 +5,10 @@ import { definePagedQuery } from "../paging";
 
 /** A production's own jobs or, for crew, the jobs applied to. */
 export function getJobsQuery({ http }: Client, status?: JobStatus) {
+  // An unfilled job keeps the status "open" after its last date.
+  const upcomingOnly = status === "open";
   return definePagedQuery(["/jobs", { status }], (cursor, signal) =>
-    http.GET("/jobs", { params: { query: { status, cursor } }, signal }),
+    http.GET("/jobs", { params: { query: { status, upcomingOnly, cursor } }, signal }),
   );
 }
 

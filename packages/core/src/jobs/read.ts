@@ -38,12 +38,10 @@ export async function getJob(context: ActorContext, jobId: string): Promise<Job>
 
 export async function listJobs(context: ActorContext, query: JobQuery): Promise<Page<Job>> {
   const { db, actor, clock } = context;
-  if (actor.role !== "crew")
-    return listCompanyJobs(db, requireCompanyId(actor), query, clock.now());
+  const page = { ...query, minLastDate: query.upcomingOnly ? getToday(clock) : undefined };
+  if (actor.role !== "crew") return listCompanyJobs(db, requireCompanyId(actor), page, clock.now());
   const profile = await requireOwnProfile(context);
-  return mapPage(await listAppliedJobs(db, profile.userId, query), (job) =>
-    toCrewJob(job, profile),
-  );
+  return mapPage(await listAppliedJobs(db, profile.userId, page), (job) => toCrewJob(job, profile));
 }
 
 export async function listFeed(context: ActorContext, query: FeedQuery): Promise<Page<Job>> {

@@ -29,7 +29,7 @@ import { companySummary, currentJobDates, jobSummary } from "./summaries";
 export type JobRow = typeof jobs.$inferSelect;
 type NewJob = typeof jobs.$inferInsert;
 type FeedPageRequest = PageRequest & { query?: string };
-type JobPageRequest = FeedPageRequest & { status?: JobStatus };
+type JobPageRequest = FeedPageRequest & { status?: JobStatus; minLastDate?: string };
 
 const queryJob = definePreparedQuery((db, { jobId }: Bindings<{ jobId: string }>) =>
   db.select().from(jobs).where(eq(jobs.id, jobId)),
@@ -59,6 +59,7 @@ function hasTitleContaining(text: Bindable<string> | undefined) {
 function matchesJobPage(page: JobPageRequest) {
   return and(
     page.status && eq(jobs.status, page.status),
+    page.minLastDate ? gte(jobs.lastDate, page.minLastDate) : undefined,
     hasTitleContaining(page.query),
     isBeforeCursor(jobs.id, page),
   );
@@ -78,6 +79,10 @@ function selectCompanyJobs(db: Database, now: Date) {
         ),
       ),
       pencilCount: db.$count(pencils, and(eq(pencils.jobId, jobs.id), isOpenAt(pencils, now))),
+      holdCount: db.$count(
+        pencils,
+        and(eq(pencils.jobId, jobs.id), isOpenAt(pencils, now), eq(pencils.status, "held")),
+      ),
       bookingCount: db.$count(
         bookings,
         and(eq(bookings.jobId, jobs.id), eq(bookings.status, "paid")),

@@ -15,11 +15,13 @@ import { useAccount } from "@dailies/client/accounts/queries";
 import { formatJobCounts, getJobStatusTag, JOB_LABELS } from "@dailies/client/jobs/labels";
 import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/production-jobs";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { useToday } from "@dailies/client/time/hooks";
 
 export function ProductionHome() {
   const pushPrompt = usePushPrompt();
   const { company } = useAccount();
   const { status, setStatus, list, emptyText } = useProductionJobs();
+  const today = useToday();
   return (
     <ListScreen
       eyebrow={company?.name}
@@ -28,7 +30,7 @@ export function ProductionHome() {
       list={list}
       getKey={(job) => job.id}
       renderItem={(job) => (
-        <JobRow job={job} tag={getJobStatusTag(job.status)} summary={formatJobCounts(job)} />
+        <JobRow job={job} tag={getJobStatusTag(job, today)} summary={formatJobCounts(job)} />
       )}
       empty={<EmptyState icon={IconMovie} {...emptyText} />}
       footer={<PostJobButton />}

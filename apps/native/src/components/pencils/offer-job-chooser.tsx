@@ -31,7 +31,8 @@ export function OfferJobChooser({ onChoose }: { onChoose: (jobId: string) => voi
           onPress={() => onChoose(job.id)}
         />
       )}
-      empty={<EmptyState icon={IconMovie} action={<PostJobButton />} {...NO_OPEN_JOBS} />}
+      empty={<EmptyState icon={IconMovie} {...NO_OPEN_JOBS} />}
+      footer={<PostJobButton />}
     />
   );
 }

@@ -13,10 +13,12 @@ import { useAccount } from "@dailies/client/accounts/queries";
 import { formatJobCounts, getJobStatusTag, JOB_LABELS } from "@dailies/client/jobs/labels";
 import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/production-jobs";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { useToday } from "@dailies/client/time/hooks";
 
 export function ProductionHome() {
   const { company } = useAccount();
   const { status, setStatus, list, emptyText } = useProductionJobs();
+  const today = useToday();
   return (
     <>
       <PageHeader
@@ -43,7 +45,7 @@ export function ProductionHome() {
           {(jobs) => (
             <CardList aria-label={SCREEN_TITLES.jobs}>
               {jobs.map((job) => (
-                <JobRow key={job.id} job={job} tag={getJobStatusTag(job.status)}>
+                <JobRow key={job.id} job={job} tag={getJobStatusTag(job, today)}>
                   {formatJobCounts(job)}
                 </JobRow>
               ))}

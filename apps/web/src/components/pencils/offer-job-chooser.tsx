@@ -1,11 +1,12 @@
-import { IconChevronRight, IconMovie } from "@tabler/icons-react";
+import { IconChevronRight, IconMovie, IconPlus } from "@tabler/icons-react";
 
 import { PostJobLink } from "@/components/jobs/post-job-link";
+import { ButtonLink } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { useClient } from "@dailies/client/context";
-import { describeJob } from "@dailies/client/jobs/labels";
+import { describeJob, JOB_LABELS } from "@dailies/client/jobs/labels";
 import { getJobsQuery } from "@dailies/client/jobs/queries";
 import { usePagedList } from "@dailies/client/paging";
 import { CHOOSE_JOB_TEXT, NO_OPEN_JOBS } from "@dailies/client/pencils/offer-context";
@@ -39,6 +40,9 @@ export function OfferJobChooser({ onChoose }: { onChoose: (jobId: string) => voi
               </li>
             ))}
           </CardList>
+          <ButtonLink to="/jobs/new" icon={IconPlus}>
+            {JOB_LABELS.post}
+          </ButtonLink>
         </>
       )}
     </PagedList>
