@@ -67,7 +67,7 @@ describe("describeOfferExpiry", () => {
 
   test("explains an expiry that the first date shortens", () => {
     expect(describeOfferExpiry({ ...offer, expiresInHours: 72 }, NOW)).toBe(
-      "Expires Wed 3 March, 00:00, when the first date starts.",
+      "Expires tomorrow, 23:59, as the first date starts.",
     );
   });
 });

@@ -87,6 +87,17 @@ export function formatInstant(instant: Date, now: Date): string {
   return `${day}, ${toLondonTime(instant)}`;
 }
 
+/** Moves a midnight expiry to 23:59, because "tomorrow, 00:00" is misread as the end of tomorrow. */
+export function toDisplayedExpiry(expiresAt: Date): Date {
+  return toLondonTime(expiresAt) === "00:00"
+    ? new Date(expiresAt.getTime() - MINUTE_MS)
+    : expiresAt;
+}
+
+export function formatExpiry(expiresAt: Date, now: Date): string {
+  return formatInstant(toDisplayedExpiry(expiresAt), now);
+}
+
 /** Formats the duration from `now` to `deadline`. Examples: "21 h", "45 min". */
 export function formatTimeRemaining(deadline: Date, now: Date): string {
   const remainingMs = Math.max(0, deadline.getTime() - now.getTime());

@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import {
   formatDates,
   formatFullDate,
+  formatExpiry,
   formatInstant,
   formatLongDay,
   formatTimeRemaining,
@@ -50,6 +51,13 @@ describeInTimeZones(() => {
     ["2028-01-05T09:30Z", "Wed 5 January 2028, 09:30"],
   ])("formats the instant %s as %j", (instant, expected) => {
     expect(formatInstant(new Date(instant), NOW)).toBe(expected);
+  });
+
+  test.each([
+    ["2027-06-30T23:00Z", "today, 23:59"],
+    ["2027-07-01T00:00Z", "tomorrow, 01:00"],
+  ])("formats the expiry %s as %j", (instant, expected) => {
+    expect(formatExpiry(new Date(instant), NOW)).toBe(expected);
   });
 });
 

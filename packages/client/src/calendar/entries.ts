@@ -1,5 +1,5 @@
 import type { Calendar, CalendarDay, Pencil } from "@dailies/api/types.gen";
-import { formatInstant, summariseDates } from "@dailies/rules/date-format";
+import { formatExpiry, summariseDates } from "@dailies/rules/date-format";
 import { toLondonDate } from "@dailies/rules/london-time";
 import { PENCIL_STATUS_LABELS } from "@dailies/rules/pencils";
 import { formatOrdinal } from "@dailies/rules/text";
@@ -31,8 +31,8 @@ function formatPencilDetail({ status, expiresAt, isCapturing }: Pencil, now: Dat
   if (isCapturing) return CAPTURING_LABEL;
   const expiry = new Date(expiresAt);
   // Offline, a stored pencil can outlive its expiry.
-  if (expiry <= now) return `Expired ${formatInstant(expiry, now)}`;
-  return `${PENCIL_STATUS_LABELS[status]} · expires ${formatInstant(expiry, now)}`;
+  if (expiry <= now) return `Expired ${formatExpiry(expiry, now)}`;
+  return `${PENCIL_STATUS_LABELS[status]} · expires ${formatExpiry(expiry, now)}`;
 }
 
 function listBookingDetails({ dates, job }: Pencil, now: Date): string[] {

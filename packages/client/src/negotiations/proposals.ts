@@ -1,5 +1,5 @@
 import type { Pencil } from "@dailies/api/types.gen";
-import { formatInstant } from "@dailies/rules/date-format";
+import { formatExpiry } from "@dailies/rules/date-format";
 import { calculateRenewedExpiry } from "@dailies/rules/negotiations";
 import { EXPIRY_HOURS } from "@dailies/rules/pencils";
 
@@ -31,5 +31,5 @@ export function formatRenewedExpiry(
     hours,
     now,
   );
-  return expiry && formatInstant(expiry, now);
+  return expiry && formatExpiry(expiry, now);
 }

@@ -1,5 +1,5 @@
 import type { BookingDetail, Pencil } from "@dailies/api/types.gen";
-import { formatInstant } from "@dailies/rules/date-format";
+import { formatExpiry } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 import { PAYMENT_FAILURE_MESSAGES } from "@dailies/rules/payments";
 import { calculatePayeePence } from "@dailies/rules/pricing";
@@ -48,7 +48,7 @@ export function getPaymentNotice(
 export function usePaymentConfirmation(booking: BookingDetail) {
   const { pencil, paymentProblem } = booking;
   const { isExpired } = useCountdown(pencil.expiresAt);
-  const expiry = formatInstant(new Date(pencil.expiresAt), useNow());
+  const expiry = formatExpiry(new Date(pencil.expiresAt), useNow());
   // An attempt that is refused for incomplete payouts is what notifies the crew member.
   const isBlocked = paymentProblem !== null && paymentProblem.code !== "payouts_incomplete";
   return {

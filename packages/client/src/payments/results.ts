@@ -1,5 +1,5 @@
 import type { Booking, Checkout } from "@dailies/api/types.gen";
-import { formatInstant } from "@dailies/rules/date-format";
+import { formatExpiry } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 import { PAYMENT_FAILURE_MESSAGES } from "@dailies/rules/payments";
 
@@ -37,7 +37,7 @@ export function describeUnpaidAttempt(
   outcome: keyof typeof UNPAID_TITLES,
   now: Date,
 ) {
-  const expiry = formatInstant(new Date(booking.pencil.expiresAt), now);
+  const expiry = formatExpiry(new Date(booking.pencil.expiresAt), now);
   return {
     title: UNPAID_TITLES[outcome],
     description: `Nothing has been taken from your card. The pencil is still held until ${expiry}.`,

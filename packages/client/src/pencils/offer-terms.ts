@@ -1,6 +1,6 @@
 import type { DayAvailability } from "@dailies/api/types.gen";
 import { canPencilDay } from "@dailies/rules/availability";
-import { formatInstant, formatLongDay } from "@dailies/rules/date-format";
+import { formatExpiry, formatLongDay } from "@dailies/rules/date-format";
 import { HOUR_MS, type IsoDate } from "@dailies/rules/dates";
 import {
   calculatePencilExpiry,
@@ -69,7 +69,7 @@ export function describeOfferExpiry(
   const expiresAt = calculatePencilExpiry(offer, now);
   if (expiresAt === null) return NO_EXPIRY_MESSAGE;
   const isShortened = expiresAt.getTime() < now.getTime() + offer.expiresInHours * HOUR_MS;
-  return `Expires ${formatInstant(expiresAt, now)}${isShortened ? ", when the first date starts" : ""}.`;
+  return `Expires ${formatExpiry(expiresAt, now)}${isShortened ? ", as the first date starts" : ""}.`;
 }
 
 /** Returns the button that ticks or unticks every day. A short list has none. */

@@ -1,5 +1,5 @@
 import type { Pencil } from "@dailies/api/types.gen";
-import { formatDates, formatInstant } from "@dailies/rules/date-format";
+import { formatDates, formatExpiry } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 import { toLondonDate } from "@dailies/rules/london-time";
 
@@ -40,7 +40,7 @@ export function summarisePencil(pencil: Pencil, isCrew: boolean, now: Date): Pen
       description: "The days are secured. This pencil can’t expire or be ended in the meantime.",
     };
   }
-  const expiry = formatInstant(new Date(pencil.expiresAt), now);
+  const expiry = formatExpiry(new Date(pencil.expiresAt), now);
   const crewName = pencil.crew.displayName;
   const companyName = pencil.company.name;
 

@@ -7,7 +7,7 @@ import type { CellState, Grid } from "@dailies/client/shoots/grid";
 import { summariseProgress } from "@dailies/client/shoots/grid-labels";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { useNow } from "@dailies/client/time/hooks";
-import { formatInstant } from "@dailies/rules/date-format";
+import { formatExpiry } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 
 const SEGMENT_CLASSES: Record<CellState, string> = {
@@ -32,7 +32,7 @@ export function ShootSummary({ grid }: { grid: Grid }) {
   const { headline, segments } = summariseProgress(grid);
   const notes = segments.map((segment) => segment.label);
   if (grid.nextToExpire)
-    notes.push(`next expiry ${formatInstant(new Date(grid.nextToExpire.expiresAt), now)}`);
+    notes.push(`next expiry ${formatExpiry(new Date(grid.nextToExpire.expiresAt), now)}`);
   return (
     <Card className="gap-2">
       <Text variant="heading">{headline}</Text>

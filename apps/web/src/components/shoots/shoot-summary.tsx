@@ -8,7 +8,7 @@ import type { Grid } from "@dailies/client/shoots/grid";
 import { summariseProgress } from "@dailies/client/shoots/grid-labels";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { useCountdown, useNow } from "@dailies/client/time/hooks";
-import { formatInstant } from "@dailies/rules/date-format";
+import { formatExpiry } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 
 import { CELL_STYLES } from "./cell-styles";
@@ -68,7 +68,7 @@ function Progress({ grid }: { grid: Grid }) {
 
 function NextExpiry({ pencil }: { pencil: Pencil }) {
   const { label } = useCountdown(pencil.expiresAt);
-  const expiry = formatInstant(new Date(pencil.expiresAt), useNow());
+  const expiry = formatExpiry(new Date(pencil.expiresAt), useNow());
   return (
     <Figure label="Next expiry" value={label} className="max-lg:col-span-2">
       {pencil.crew.displayName} · {expiry}
