@@ -23,6 +23,7 @@ export const HISTORY_EVENT_LABELS: Record<HistoryEventType, string> = {
   "pencil.book": "Booking confirmed",
   "pencil.counter": "Changes suggested",
   "pencil.replace": "Replaced by a new offer",
+  "pencil.reschedule": "Shoot moved to other dates",
   "challenge.send": "Pencils ahead challenged",
   "challenge.receive": "Challenged by a later pencil",
   "renewal.request": "More time requested",

@@ -20,6 +20,7 @@ export const NOTIFICATION_KINDS = {
   application_declined: "applications",
 
   pencil_offered: "pencils",
+  pencil_rescheduled: "pencils",
   pencil_accepted: "pencils",
   pencil_declined: "pencils",
   pencil_released: "pencils",
@@ -28,9 +29,11 @@ export const NOTIFICATION_KINDS = {
   pencil_moved_up: "pencils",
   pencil_challenged: "pencils",
   pencil_countered: "pencils",
+  counter_offer_accepted: "pencils",
   renewal_requested: "pencils",
   renewal_accepted: "pencils",
   renewal_declined: "pencils",
+  payout_setup_finished: "pencils",
   diary_clash: "pencils",
 
   payout_setup_needed: "bookings",
@@ -66,3 +69,8 @@ export const NOTIFICATION_KINDS = {
   badge_expired: "account",
 } as const satisfies Record<string, AlertKind>;
 export type NotificationType = keyof typeof NOTIFICATION_KINDS;
+
+export function listNotificationTypes(kinds: AlertKind[]): NotificationType[] {
+  const types = Object.keys(NOTIFICATION_KINDS) as NotificationType[];
+  return types.filter((type) => kinds.includes(NOTIFICATION_KINDS[type]));
+}

@@ -26,6 +26,7 @@ export const PENCIL_TRANSITIONS = {
   decline: { from: ["offered", "held"], to: "declined" },
   release: { from: ["offered", "held"], to: "released" },
   replace: { from: ["offered"], to: "released" },
+  reschedule: { from: ["offered", "held"], to: "released" },
   expire: { from: ["offered", "held"], to: "expired" },
   book: { from: ["held"], to: "booked" },
 } as const satisfies Record<string, { from: PencilStatus[]; to: PencilStatus }>;

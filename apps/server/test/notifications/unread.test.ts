@@ -1,7 +1,12 @@
 import { afterAll, expect, test } from "vitest";
 
 import { LIMITS } from "@dailies/rules/limits";
-import { createOfferedPencil, requireSuccess } from "@dailies/test/fixtures";
+import {
+  createHeldPencil,
+  createOfferedPencil,
+  listNotifications,
+  requireSuccess,
+} from "@dailies/test/fixtures";
 import { startTestServer, type TestUser } from "@dailies/test/server";
 
 const server = await startTestServer();
@@ -37,4 +42,22 @@ test("marking all notifications read clears the count", async () => {
   const { crew } = await createOfferedPencil(server);
   await requireSuccess(crew.post("/notifications/read"));
   expect(await getUnreadCount(crew)).toBe(0);
+});
+
+test("answering a pencil marks its offer read", async () => {
+  const { crew, pencil } = await createOfferedPencil(server);
+  await requireSuccess(crew.post(`/pencils/${pencil.id}/accept`));
+  expect(await listNotifications(server, crew, "pencil_offered")).toMatchObject([{ isRead: true }]);
+});
+
+test("releasing a hold leaves the acceptance of other crew unread", async () => {
+  const { production, job, pencil } = await createHeldPencil(server);
+  const other = await createHeldPencil(server, { production, job });
+
+  await requireSuccess(production.post(`/pencils/${pencil.id}/release`));
+
+  expect(await listNotifications(server, production, "pencil_accepted")).toMatchObject([
+    { pencilId: other.pencil.id, isRead: false },
+    { pencilId: pencil.id, isRead: true },
+  ]);
 });

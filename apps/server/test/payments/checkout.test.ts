@@ -179,6 +179,18 @@ describe("payout readiness", () => {
     expect(await listNotifications(server, crew, "payout_setup_needed")).toHaveLength(1);
   });
 
+  test("is announced only to a production that has tried to pay", async () => {
+    const crew = await createCrew(server, { payoutsEnabled: false });
+    const payer = (await createUnpaidBooking(server, { crew })).production;
+    const holder = (await createHeldPencil(server, { crew })).production;
+
+    const { url } = await requireSuccess(crew.post("/payouts/onboarding"));
+    await completeProviderPage(server, url);
+
+    expect(await listNotifications(server, payer, "payout_setup_finished")).toHaveLength(1);
+    expect(await listNotifications(server, holder, "payout_setup_finished")).toEqual([]);
+  });
+
   test("blocks the checkout when the provider disabled the account without a callback", async () => {
     const scenario = await createUnpaidBooking(server);
     await disablePayoutAccount(server, scenario);

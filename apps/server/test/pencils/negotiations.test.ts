@@ -168,6 +168,15 @@ describe("counter-offer", () => {
     );
   });
 
+  test("its re-offer is announced as the crew member's own terms", async () => {
+    const { crew, pencil } = await createOfferedPencil(server, { production });
+    await requireSuccess(crew.post(`/pencils/${pencil.id}/counter`, terms));
+    const replacement = await requireSuccess(production.post(`/pencils/${pencil.id}/reoffer`));
+    expect(await listNotifications(server, crew, "counter_offer_accepted")).toMatchObject([
+      { pencilId: replacement.id },
+    ]);
+  });
+
   test("the replaced pencil ends without a release notification", async () => {
     const { crew, pencil } = await createOfferedPencil(server, { production });
     await requireSuccess(crew.post(`/pencils/${pencil.id}/counter`, terms));

@@ -135,6 +135,28 @@ describe("moving open pencils", () => {
     expect(await scenario.getRole()).toMatchObject({ dates: NEW_DATES, pencils: [] });
   });
 
+  test("a replaced pencil is announced once, as moved", async () => {
+    const scenario = await setUpShoot();
+    const { crew } = await createHeldPencil(server, scenario);
+
+    await requireSuccess(scenario.move());
+
+    expect(await listNotifications(server, crew, "pencil_rescheduled")).toMatchObject([
+      { body: expect.stringContaining("Wed 10 – Fri 12 March") },
+    ]);
+    expect(await listNotifications(server, crew, "pencil_released")).toEqual([]);
+  });
+
+  test("a pencil that cannot be replaced is announced as released", async () => {
+    const scenario = await setUpShoot();
+    const { crew } = await createHeldPencil(server, scenario);
+    await createPaidBooking(server, { crew, jobInput: { dates: NEW_DATES } });
+
+    await requireSuccess(scenario.move());
+
+    expect(await listNotifications(server, crew, "pencil_released")).toHaveLength(1);
+  });
+
   test("a hold on a date that does not move stays held", async () => {
     const scenario = await setUpShoot();
     const { pencil } = await createHeldPencil(server, {

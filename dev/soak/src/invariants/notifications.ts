@@ -14,9 +14,26 @@ function countEvents(type: HistoryEventType): string {
   return `(select count(*) from history_events where pencil_id = pencils.id and type = '${type}')`;
 }
 
+/** SQL that is true if the pencil was made from another, whose history has an event of `type`. */
+function hasPredecessorEvent(type: HistoryEventType): string {
+  return `(pencils.id in (
+    select replaced_by_id from pencils predecessors join history_events on pencil_id = predecessors.id
+    where type = '${type}' and replaced_by_id is not null))`;
+}
+
 /** For each notification and side, SQL for how many a pencil's stored state makes due. */
 const DUE_COUNTS: [type: NotificationType, side: "crew" | "company", count: string][] = [
-  ["pencil_offered", "crew", "true"],
+  ["pencil_offered", "crew", `not ${hasPredecessorEvent("pencil.replace")}`],
+  [
+    "pencil_rescheduled",
+    "crew",
+    `${hasPredecessorEvent("pencil.replace")} and ${hasPredecessorEvent("pencil.reschedule")}`,
+  ],
+  [
+    "counter_offer_accepted",
+    "crew",
+    `${hasPredecessorEvent("pencil.replace")} and not ${hasPredecessorEvent("pencil.reschedule")}`,
+  ],
   ["pencil_accepted", "company", WAS_HELD],
   ["pencil_declined", "company", "pencils.status = 'declined'"],
   [

@@ -65,6 +65,7 @@ export async function reofferPencil(
       kit,
       expiresInHours,
       sequence: counterOffer ? previous.sequence : undefined,
+      notificationType: counterOffer ? "counter_offer_accepted" : undefined,
     });
     await updatePencil(tx.db, previous.id, { replacedById: pencil.id });
     return pencil;

@@ -3,11 +3,14 @@ import type { Page, PageQuery } from "@dailies/api/paging";
 import {
   countUnreadRows,
   listNotificationViews,
+  setJobNotificationsRead,
   setNotificationsRead,
 } from "@dailies/db/queries/notifications";
+import type { PencilRow } from "@dailies/db/queries/pencils";
 import { LIMITS } from "@dailies/rules/limits";
+import { listNotificationTypes } from "@dailies/rules/notifications";
 
-import type { ActorContext } from "../context";
+import type { ActorContext, Context } from "../context";
 import { mapPage } from "../paging";
 import { renderNotification } from "./render";
 
@@ -35,4 +38,14 @@ export async function markNotificationsRead(
   await setNotificationsRead(context.db, userId, ids, context.clock.now());
   context.liveEvents.emit([userId], "data:update", {});
   return countUnreadNotifications(context);
+}
+
+/** Marks read what led `userId` to act on `pencil`: its job's alert, application and pencil news. */
+export function markPencilNotificationsRead(
+  tx: Context,
+  userId: string,
+  { jobId, crewUserId }: PencilRow,
+): Promise<void> {
+  const types = listNotificationTypes(["jobs", "applications", "pencils"]);
+  return setJobNotificationsRead(tx.db, userId, { jobId, crewUserId, types }, tx.clock.now());
 }

@@ -1,15 +1,27 @@
+import { findPencilBooking } from "@dailies/db/queries/bookings";
 import {
   findPayoutAccount,
   listOnboardingAccountIds,
   setPayoutsEnabled,
 } from "@dailies/db/queries/payouts";
-import { listOpenPencils } from "@dailies/db/queries/pencils";
+import { listOpenPencils, type PencilRow } from "@dailies/db/queries/pencils";
 import { DAY_MS } from "@dailies/rules/dates";
 
 import { processIndependently } from "../batches";
 import type { Context } from "../context";
+import { notifyPencilParties } from "../notifications/notify";
 import { requireProvider } from "../payments/require-provider";
 import { broadcastPencilUpdate } from "../pencils/broadcast";
+import { runTransaction } from "../transaction";
+
+/** Notifies the production of `pencil` if it has opened Confirm and pay, which creates the booking. */
+async function notifyBlockedPayer(tx: Context, pencil: PencilRow): Promise<void> {
+  if (!(await findPencilBooking(tx.db, pencil.id))) return;
+  await notifyPencilParties(tx, pencil, ["production"], {
+    type: "payout_setup_finished",
+    dedupeKey: `payout_setup_finished:${pencil.id}`,
+  });
+}
 
 /** Copies an account's readiness from the provider. An unknown `payoutAccountId` is ignored. */
 export async function refreshPayoutAccount(
@@ -22,11 +34,14 @@ export async function refreshPayoutAccount(
   if (payoutsEnabled === account.payoutsEnabled) return;
 
   const { crewUserId } = account;
-  await setPayoutsEnabled(context.db, crewUserId, payoutsEnabled);
-  context.liveEvents.emit([crewUserId], "data:update", {});
-  for (const pencil of await listOpenPencils(context.db, { crewUserId }, context.clock.now())) {
-    await broadcastPencilUpdate(context, pencil);
-  }
+  await runTransaction(context, async (tx) => {
+    await setPayoutsEnabled(tx.db, crewUserId, payoutsEnabled);
+    tx.liveEvents.emit([crewUserId], "data:update", {});
+    for (const pencil of await listOpenPencils(tx.db, { crewUserId }, tx.clock.now())) {
+      await broadcastPencilUpdate(tx, pencil);
+      if (payoutsEnabled) await notifyBlockedPayer(tx, pencil);
+    }
+  });
 }
 
 /** Like `refreshPayoutAccount`, but a provider failure is logged and keeps the stored readiness. */

@@ -5,6 +5,7 @@ import { insertPencil, listOpenPencils, updatePencil } from "@dailies/db/queries
 import type { ProfileRow } from "@dailies/db/queries/profiles";
 import { canPencilDay } from "@dailies/rules/availability";
 import { formatDates } from "@dailies/rules/date-format";
+import type { NotificationType } from "@dailies/rules/notifications";
 import { calculatePencilExpiry, NO_EXPIRY_MESSAGE } from "@dailies/rules/pencils";
 import type { KitLine } from "@dailies/rules/pricing";
 
@@ -14,6 +15,7 @@ import { requireVisibleCrew } from "../crew/require-crew";
 import { appendHistory } from "../history/history";
 import { assertJobStatus, lockOwnJob } from "../jobs/require-job";
 import { notifyPencilParties } from "../notifications/notify";
+import { markPencilNotificationsRead } from "../notifications/read";
 import { assertRateMeetsMinimum } from "../rate-minimums/read";
 import { ConflictError, InvalidFieldError } from "../refusal";
 import { runTransaction } from "../transaction";
@@ -91,6 +93,8 @@ interface Offer extends Omit<PencilInput, "jobId" | "expiresInHours"> {
   expiresInHours: number;
   /** The sequence of a replaced pencil, whose rank the new one inherits. */
   sequence?: number;
+  /** Tells the crew member why the pencil was offered. Defaults to "pencil_offered". */
+  notificationType?: NotificationType;
 }
 
 /** Needs the locks of `job` and of the crew member. */
@@ -126,7 +130,10 @@ export async function storeOffer(
   });
   await markApplicationPencilled(tx.db, pencil);
   await appendHistory(tx, pencil.id, "pencil.offer", tx.actor.userId);
-  await notifyPencilParties(tx, pencil, ["crew"], { type: "pencil_offered" });
+  await markPencilNotificationsRead(tx, tx.actor.userId, pencil);
+  await notifyPencilParties(tx, pencil, ["crew"], {
+    type: offer.notificationType ?? "pencil_offered",
+  });
   await broadcastPencilUpdate(tx, pencil);
   const detail = await getPencil(tx, pencil.id);
   if (detail.rank !== null && detail.rank > 1)
@@ -134,8 +141,13 @@ export async function storeOffer(
   return detail;
 }
 
-export function offerPencil(context: ActorContext, input: PencilInput): Promise<PencilDetail> {
-  return runTransaction(context, async (tx) =>
-    storeOffer(tx, await lockOwnJob(tx, input.jobId, [input.crewUserId]), input),
-  );
+export function offerPencil(
+  context: ActorContext,
+  input: PencilInput,
+  notificationType?: NotificationType,
+): Promise<PencilDetail> {
+  return runTransaction(context, async (tx) => {
+    const job = await lockOwnJob(tx, input.jobId, [input.crewUserId]);
+    return storeOffer(tx, job, { ...input, notificationType });
+  });
 }

@@ -13,6 +13,7 @@ import {
 import type { Context } from "../context";
 import { appendHistory } from "../history/history";
 import { notifyPencilParties } from "../notifications/notify";
+import { markPencilNotificationsRead } from "../notifications/read";
 import { voidOpenPayment } from "../payments/transition";
 import { ConflictError } from "../refusal";
 import { broadcastPencilUpdate } from "./broadcast";
@@ -32,6 +33,7 @@ const NOTIFICATIONS: Record<PencilTransition, { type: NotificationType; sides: U
   decline: { type: "pencil_declined", sides: ["production"] },
   release: { type: "pencil_released", sides: ["crew"] },
   replace: { type: "pencil_released", sides: [] },
+  reschedule: { type: "pencil_released", sides: [] },
   expire: { type: "pencil_expired", sides: ["crew", "production"] },
   book: { type: "booking_paid", sides: ["crew", "production"] },
 };
@@ -76,6 +78,7 @@ export async function transitionPencil(
     await voidOpenPayment(tx, booking.id, lostDates ? "days_taken" : "pencil_not_held");
   }
 
+  if (actorUserId) await markPencilNotificationsRead(tx, actorUserId, pencil);
   const { type, sides } = NOTIFICATIONS[transition];
   await notifyPencilParties(tx, pencil, sides, { type, bookingId: booking?.id });
   await broadcastPencilUpdate(tx, updated);

@@ -2,7 +2,7 @@ import type { Pencil, PencilInput } from "@dailies/api/pencils";
 import type { MoveInput, PencilMove, PencilResult, PencilResults } from "@dailies/api/shoots";
 import { countTakenPlaces } from "@dailies/db/queries/calendar";
 import { type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
-import { type PencilView, updatePencil } from "@dailies/db/queries/pencils";
+import { getPencilRow, type PencilView, updatePencil } from "@dailies/db/queries/pencils";
 import { findProfile } from "@dailies/db/queries/profiles";
 import { listShootJobs, listShootPencilViews, updateShootRow } from "@dailies/db/queries/shoots";
 import { areDatesEqual, sortUniqueDates } from "@dailies/rules/dates";
@@ -13,11 +13,13 @@ import { notifyApplicantsOfNewDates } from "../applications/notify";
 import { withdrawCallSheets } from "../call-sheets/send";
 import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext } from "../context";
+import { appendHistory } from "../history/history";
 import { appendJobHistory } from "../jobs/history";
 import { refreshJobStatus } from "../jobs/lifecycle";
 import { notifyPencilParties } from "../notifications/notify";
+import { lockOwnPencil } from "../pencils/lock";
 import { offerPencil } from "../pencils/offer";
-import { releasePencil } from "../pencils/respond";
+import { transitionPencil } from "../pencils/transition";
 import { getToday } from "../ports/clock";
 import { catchRefusal, InvalidFieldError, Refusal } from "../refusal";
 import { runTransaction } from "../transaction";
@@ -90,12 +92,19 @@ async function offerMovedPencil(
 
   const kit = await buildKitRequest(tx, pencil);
   const input = { jobId, crewUserId, dates: offerDates, dayRatePence, expiresInHours, kit };
-  const result = await catchRefusal(offerPencil(tx, input));
+  const result = await catchRefusal(offerPencil(tx, input, "pencil_rescheduled"));
   if (result instanceof Refusal) {
     return { ...subject, outcome: "released", dates: pencil.dates, problem: toProblem(result) };
   }
   await updatePencil(tx.db, pencil.id, { replacedById: result.id });
+  await appendHistory(tx, pencil.id, "pencil.replace", tx.actor.userId);
   return { ...subject, outcome: "offered", dates: offerDates, problem: null };
+}
+
+/** A replaced pencil gets no such notification, which could arrive after that of its replacement. */
+async function notifyOfRelease(tx: ActorContext, pencilId: string): Promise<void> {
+  const pencil = await getPencilRow(tx.db, pencilId);
+  await notifyPencilParties(tx, pencil, ["crew"], { type: "pencil_released" });
 }
 
 /** Moves a shoot and its jobs, and replaces its open pencils, in one transaction. */
@@ -109,13 +118,19 @@ export function moveShoot(
       throw new InvalidFieldError("dates", "The shoot is already on these dates.");
     const preview = await previewShootMove(tx, { id, dates });
 
-    for (const { pencil } of preview.pencils) await releasePencil(tx, pencil.id);
+    for (const { pencil } of preview.pencils) {
+      await transitionPencil(tx, await lockOwnPencil(tx, pencil.id), "reschedule", {
+        actorUserId: tx.actor.userId,
+      });
+    }
     await withdrawCallSheets(tx, shoot, dates);
     await updateShootRow(tx.db, id, { dates });
     await moveJobs(tx, id, { from: shoot.dates, to: dates });
     const results: PencilResult[] = [];
     for (const pencilMove of preview.pencils) {
-      results.push(await offerMovedPencil(tx, pencilMove, expiresInHours));
+      const result = await offerMovedPencil(tx, pencilMove, expiresInHours);
+      if (result.outcome === "released") await notifyOfRelease(tx, pencilMove.pencil.id);
+      results.push(result);
     }
     await broadcastCompanyUpdate(tx, shoot.companyId);
     return { results };

@@ -1,5 +1,6 @@
-import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, or, sql } from "drizzle-orm";
 
+import type { NotificationType } from "@dailies/rules/notifications";
 import { listGradeIds } from "@dailies/rules/roles";
 
 import type { Database } from "../client";
@@ -215,4 +216,32 @@ export async function setMessageNotificationsRead(
     )
     .returning({ id: notifications.id });
   return rows.length;
+}
+
+/** Sets `readAt` on the user's notifications of `types` about a job, except those about other crew. */
+export async function setJobNotificationsRead(
+  db: Database,
+  userId: string,
+  subject: { jobId: string; crewUserId: string; types: NotificationType[] },
+  readAt: Date,
+) {
+  const isOwn = eq(notifications.userId, userId);
+  const unreadIds = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(
+      and(
+        isOwn,
+        isNull(notifications.readAt),
+        inArray(notifications.type, subject.types),
+        eq(notifications.jobId, subject.jobId),
+        or(isNull(notifications.crewUserId), eq(notifications.crewUserId, subject.crewUserId)),
+      ),
+    )
+    // Notifications have no place in the lock order, so waiting for one could deadlock.
+    .for("update", { skipLocked: true });
+  await db
+    .update(notifications)
+    .set({ readAt })
+    .where(and(isOwn, inArray(notifications.id, unreadIds)));
 }

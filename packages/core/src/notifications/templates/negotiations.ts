@@ -1,7 +1,7 @@
 import { formatPencilRank, isPencilOpen } from "@dailies/rules/pencils";
 
 import type { NotificationContent, Template, TemplateValues } from "../template";
-import { describeExpiry } from "./pencils";
+import { buildOfferContent, describeExpiry } from "./pencils";
 
 function buildContent(values: TemplateValues, title: string, advice: string): NotificationContent {
   const { jobTitle, dates, pencilId, pencilStatus } = values;
@@ -34,6 +34,8 @@ export const negotiationTemplates = {
       `${values.crewName} has suggested changes`,
       "See the days and rate they can do.",
     ),
+  counter_offer_accepted: (values) =>
+    buildOfferContent(values, `${values.companyName} has offered your terms`),
   renewal_requested: (values) =>
     buildContent(
       values,

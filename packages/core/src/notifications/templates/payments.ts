@@ -1,4 +1,5 @@
 import type { Template } from "../template";
+import { describeExpiry } from "./pencils";
 
 export const paymentTemplates = {
   payout_setup_needed: ({ companyName, jobTitle, pencilStatus }) => ({
@@ -7,6 +8,13 @@ export const paymentTemplates = {
     path: "/payouts",
     action: "Finish setup",
     isStale: pencilStatus !== "held",
+  }),
+  payout_setup_finished: (values) => ({
+    title: `${values.crewName} can now be paid`,
+    body: `${values.jobTitle} · ${values.dates}. ${describeExpiry(values)}`,
+    path: `/pencils/${values.pencilId}`,
+    action: "View the pencil",
+    isStale: values.pencilStatus !== "held",
   }),
   payment_voided: ({ pencilId, crewName, jobTitle, pencilStatus }) => ({
     title: "You were not charged",

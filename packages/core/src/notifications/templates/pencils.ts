@@ -1,7 +1,7 @@
-import { formatDates, formatDay } from "@dailies/rules/date-format";
+import { formatDates, formatDay, toDisplayedExpiry } from "@dailies/rules/date-format";
 import { toLondonDate, toLondonTime } from "@dailies/rules/london-time";
 
-import type { Template, TemplateValues } from "../template";
+import type { NotificationContent, Template, TemplateValues } from "../template";
 
 /** Names the dates that were lost and those that remain, and never the other production. */
 function describeClash({ pencil, crewName, jobTitle }: TemplateValues): string {
@@ -16,9 +16,8 @@ function describeClash({ pencil, crewName, jobTitle }: TemplateValues): string {
 /** Gives an open pencil's deadline and the reader's next step, or how the pencil ended. */
 export function describeExpiry({ pencil, pencilStatus, isForCrew }: TemplateValues): string {
   // A mail can be read on a later day, so the date is never "today" or "tomorrow".
-  const expiry =
-    pencil &&
-    `on ${formatDay(toLondonDate(pencil.expiresAt))} at ${toLondonTime(pencil.expiresAt)}`;
+  const instant = pencil && toDisplayedExpiry(pencil.expiresAt);
+  const expiry = instant && `on ${formatDay(toLondonDate(instant))} at ${toLondonTime(instant)}`;
   if (pencilStatus === "offered") {
     const nextStep = isForCrew ? "Accept the hold or decline." : "They have not answered yet.";
     return `The pencil expires ${expiry}. ${nextStep}`;
@@ -30,14 +29,20 @@ export function describeExpiry({ pencil, pencilStatus, isForCrew }: TemplateValu
   return pencilStatus === "booked" ? "It has since been booked." : "It has since ended.";
 }
 
-export const pencilTemplates = {
-  pencil_offered: (values) => ({
-    title: `${values.companyName} has pencilled you`,
+export function buildOfferContent(values: TemplateValues, title: string): NotificationContent {
+  return {
+    title,
     body: `${values.jobTitle} · ${values.dates} · ${values.dayRate} a day. ${describeExpiry(values)}`,
     path: `/pencils/${values.pencilId}`,
     action: "Answer the pencil",
     isStale: values.pencilStatus !== "offered",
-  }),
+  };
+}
+
+export const pencilTemplates = {
+  pencil_offered: (values) => buildOfferContent(values, `${values.companyName} has pencilled you`),
+  pencil_rescheduled: (values) =>
+    buildOfferContent(values, `${values.companyName} has moved your pencil to new dates`),
   pencil_accepted: (values) => ({
     title: `${values.crewName} has accepted your hold`,
     body: `${values.jobTitle} · ${values.dates}. ${describeExpiry(values)}`,
