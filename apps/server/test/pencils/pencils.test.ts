@@ -178,6 +178,14 @@ describe("overlapping pencils", () => {
     expect((await getDay(crew)).state).toBe("free");
   });
 
+  test("the crew member is told which booked date released the pencil", async () => {
+    const { crew } = await createHeldPencil(server, { production });
+    await createPaidBooking(server, { crew, jobInput: { dates: ["2027-03-04"] } });
+    expect(await listNotifications(server, crew, "pencil_released")).toMatchObject([
+      { body: expect.stringContaining("booked for another job on Thu 4 March") },
+    ]);
+  });
+
   test("the released production is told the dates and not the other company", async () => {
     const released = await createHeldPencil(server);
     await createPaidBooking(server, { crew: released.crew, jobInput: { dates: ["2027-03-04"] } });

@@ -13,6 +13,13 @@ function describeClash({ pencil, crewName, jobTitle }: TemplateValues): string {
     : loss;
 }
 
+function describeRelease({ pencil, jobTitle, dates }: TemplateValues): string {
+  const release = `You are no longer pencilled for ${jobTitle} on ${dates}`;
+  return pencil?.lostDates.length
+    ? `${release}, because you were booked for another job on ${formatDates(pencil.lostDates)}.`
+    : `${release}.`;
+}
+
 /** Gives an open pencil's deadline and the reader's next step, or how the pencil ended. */
 export function describeExpiry({ pencil, pencilStatus, isForCrew }: TemplateValues): string {
   // A mail can be read on a later day, so the date is never "today" or "tomorrow".
@@ -58,9 +65,7 @@ export const pencilTemplates = {
   }),
   pencil_released: (values) => ({
     title: `Your pencil ${values.isForCrew ? `from ${values.companyName}` : `on ${values.crewName}`} was released`,
-    body: values.isForCrew
-      ? `You are no longer pencilled for ${values.jobTitle} on ${values.dates}.`
-      : describeClash(values),
+    body: values.isForCrew ? describeRelease(values) : describeClash(values),
     path: `/pencils/${values.pencilId}`,
     action: "View the pencil",
   }),
