@@ -44,6 +44,7 @@ export const ShootRole = JobSummary.extend({
     .describe("Dates that the shoot has moved from, which a paid booking still covers."),
   pencils: z.array(Pencil).describe("Open and paid pencils, oldest first."),
   declinedCrewUserIds: z.array(z.string()),
+  applicantUserIds: z.array(z.string()).describe("Crew whose application awaits an answer."),
   previousCrew: z
     .array(CrewCard)
     .describe("Who had this role on the copied shoot, or before a move."),

@@ -21,6 +21,7 @@ function buildRole(overrides: Partial<ShootRole> = {}): ShootRole {
     supersededDates: [],
     pencils: [],
     declinedCrewUserIds: [],
+    applicantUserIds: [],
     previousCrew: [],
     ...overrides,
   };

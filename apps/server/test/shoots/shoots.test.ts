@@ -295,3 +295,14 @@ describe("access", async () => {
     expect((await crew[method](path + suffix, body)).status).toBe(403);
   });
 });
+
+test("a role lists only its applicants who await an answer", async () => {
+  const { production, path, job } = await setUpShoot();
+  const applicant = await createCrew(server);
+  const declinedApplicant = await createCrew(server);
+  await requireSuccess(applicant.post(`/jobs/${job.id}/applications`));
+  const { id } = await requireSuccess(declinedApplicant.post(`/jobs/${job.id}/applications`));
+  await requireSuccess(production.post(`/applications/${id}/decline`));
+
+  expect((await production.get(path)).body.roles[0].applicantUserIds).toEqual([applicant.userId]);
+});

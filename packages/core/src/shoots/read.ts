@@ -1,6 +1,7 @@
 import type { CrewCard } from "@dailies/api/crew";
 import type { Page, PageQuery } from "@dailies/api/paging";
 import type { Shoot, ShootSummary } from "@dailies/api/shoots";
+import { listPendingApplications } from "@dailies/db/queries/applications";
 import type { JobRow } from "@dailies/db/queries/jobs";
 import {
   listCompanyShoots,
@@ -55,6 +56,10 @@ export async function getShoot(context: ActorContext, shootId: string): Promise<
   const shoot = await requireOwnShoot(context, shootId);
   const jobs = await listShootJobs(context.db, shootId);
   const views = await listShootPencilViews(context.db, shootId, now);
+  const applications = await listPendingApplications(
+    context.db,
+    jobs.map((job) => job.id),
+  );
   const getPreviousCrew = await loadPreviousCrew(context, shoot, jobs);
 
   function toRole(job: JobRow) {
@@ -67,6 +72,9 @@ export async function getShoot(context: ActorContext, shootId: string): Promise<
       declinedCrewUserIds: pencils
         .filter((pencil) => pencil.status === "declined")
         .map((pencil) => pencil.crewUserId),
+      applicantUserIds: applications
+        .filter((application) => application.jobId === job.id)
+        .map((application) => application.crewUserId),
       previousCrew: getPreviousCrew(job),
     };
   }

@@ -111,10 +111,14 @@ export async function listJobApplications(
   return { items, nextCursor: nextCursor && prefix + nextCursor };
 }
 
-export async function listPendingApplicantIds(db: Database, jobId: string): Promise<string[]> {
-  const rows = await db
-    .select({ crewUserId: applications.crewUserId })
+export function listPendingApplications(db: Database, jobIds: string[]) {
+  return db
+    .select({ jobId: applications.jobId, crewUserId: applications.crewUserId })
     .from(applications)
-    .where(and(eq(applications.jobId, jobId), eq(applications.status, "applied")));
-  return rows.map((row) => row.crewUserId);
+    .where(and(inArray(applications.jobId, jobIds), eq(applications.status, "applied")))
+    .orderBy(applications.id);
+}
+
+export async function listPendingApplicantIds(db: Database, jobId: string): Promise<string[]> {
+  return (await listPendingApplications(db, [jobId])).map((row) => row.crewUserId);
 }
