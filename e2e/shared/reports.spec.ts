@@ -44,7 +44,7 @@ test("a production blocks and unblocks a person", async ({
   const page = await openAs(await createProduction(server), `/crew/${crew.userId}`);
   await pressButton(page, "Block person");
   await pressButton(page.getByRole("alertdialog"), "Block");
-  await expectText(page, "Blocked on");
+  await expectText(page, "Since 15 February 2027");
   await checkScreen(page, "blocked");
 
   await pressButton(page, "Unblock Tom Okafor");

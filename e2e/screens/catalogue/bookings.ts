@@ -1,8 +1,21 @@
+import { pressButton } from "../../support/controls";
+import { submitCard } from "../../support/payment-provider";
 import { pressControl } from "./press";
 import type { Screen } from "./screen";
 
 export const BOOKING_SCREENS: Screen[] = [
   { name: "pay", user: "production", path: "/pencils/:heldPencil/pay" },
+  ...(["website", "phone"] as const).map((surface): Screen => ({
+    name: `declined-card-on-${surface}`,
+    user: "production",
+    path: "/pencils/:heldPencil/pay",
+    surface,
+    async openDialog(page) {
+      await pressButton(page, /^Pay £/);
+      await submitCard(page, surface, "Declined card");
+      await page.getByText("Card declined").waitFor();
+    },
+  })),
   { name: "payment-result", user: "production", path: "/checkouts/:checkout" },
   { name: "crew-list", user: "crew", path: "/bookings" },
   { name: "production-list", user: "production", path: "/bookings" },

@@ -4,7 +4,7 @@ import { toLondonDate } from "@dailies/rules/london-time";
 
 export const BLOCK_LABELS = {
   summary:
-    "You cannot message, pencil or apply to each other, and they are not told. Paid bookings stand.",
+    "Blocking stops messages, pencils and applications both ways. They aren’t told, and paid bookings stand.",
   unblock: "Unblock",
 };
 
@@ -25,7 +25,7 @@ export function getBlockConfirmation(name: string, isCrew: boolean) {
 }
 
 export function describeBlock({ createdAt }: Block): string {
-  return `Blocked on ${formatFullDate(toLondonDate(new Date(createdAt)))}`;
+  return `Since ${formatFullDate(toLondonDate(new Date(createdAt)))}`;
 }
 
 export function getUnblockLabel({ name }: Block): string {

@@ -4,6 +4,7 @@ export const BOOKING_LABELS = {
   booking: "Booking",
   period: "Period",
   view: "View booking",
+  viewAll: "View bookings",
 };
 
 export const BOOKING_STATUS_TONES = {

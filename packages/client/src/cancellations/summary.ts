@@ -54,6 +54,13 @@ function getOpenAction(
   return readerRole !== null && isAgreed === null ? "answer" : null;
 }
 
+function describeOpenRequest({ isAgreed }: Cancellation, readerRole: UserRole | null): string {
+  if (readerRole !== null) return "The booking stands until Dailies staff decide.";
+  return isAgreed === null
+    ? "The other side hasn’t answered yet. The booking stands until you decide."
+    : "The booking stands until you decide.";
+}
+
 /** Describes the booking's refund or its latest request to cancel. `readerRole` is null for staff. */
 function summariseCancellation(
   booking: BookingDetail,
@@ -91,7 +98,7 @@ function summariseCancellation(
   return {
     tone: "primary",
     status: "Cancellation requested",
-    description: "The booking stands until Dailies staff decide.",
+    description: describeOpenRequest(request, readerRole),
     statements,
     action: getOpenAction(request, readerRole),
   };

@@ -1,7 +1,9 @@
 import IconStar from "@tabler/icons-react-native/IconStar";
+import { router } from "expo-router";
 import { useState } from "react";
 
 import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { LinkRow } from "@/components/ui/link-row";
 import { ListScreen } from "@/components/ui/list-screen";
@@ -10,6 +12,7 @@ import { Segmented } from "@/components/ui/segmented";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { PendingReview } from "@dailies/api/types.gen";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
 import { useCounterpart } from "@dailies/client/pencils/parties";
@@ -44,6 +47,15 @@ function PendingRow({ pending }: { pending: PendingReview }) {
 
 function PendingReviews(screen: ScreenProps) {
   const list = usePagedList(getPendingReviewsQuery(useClient()));
+  const action = (
+    <Button
+      label={BOOKING_LABELS.viewAll}
+      role="link"
+      variant="secondary"
+      size="small"
+      onPress={() => router.navigate("/bookings")}
+    />
+  );
   return (
     <ListScreen
       {...screen}
@@ -51,7 +63,7 @@ function PendingReviews(screen: ScreenProps) {
       getKey={(pending) => pending.bookingId}
       renderItem={(pending) => <PendingRow pending={pending} />}
       skeleton={<SkeletonRows hasAvatar />}
-      empty={<EmptyState icon={IconStar} {...EMPTY_REVIEW_TEXTS.pending} />}
+      empty={<EmptyState icon={IconStar} action={action} {...EMPTY_REVIEW_TEXTS.pending} />}
     />
   );
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ReportLink } from "@/components/reports/report-link";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
+import { ExpandableText } from "@/components/ui/expandable-text";
 import { Note } from "@/components/ui/note";
 import { Text } from "@/components/ui/text";
 import type { Review } from "@dailies/api/types.gen";
@@ -40,7 +41,7 @@ export function ReviewItem({ review, shownParty = "author" }: ReviewItemProps) {
         </View>
         {canReport && <ReportLink subjectType="review" subjectId={review.id} />}
       </View>
-      {review.text ? <Text selectable>{review.text}</Text> : null}
+      {review.text ? <ExpandableText key={review.id} text={review.text} /> : null}
       {review.isHidden && <Note icon={IconEyeOff}>{HIDDEN_REVIEW_TEXT}</Note>}
     </Card>
   );

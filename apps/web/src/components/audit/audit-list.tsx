@@ -4,6 +4,7 @@ import { Link } from "@tanstack/react-router";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
+import { ListSkeleton } from "@/components/ui/skeleton";
 import type { AuditEntry } from "@dailies/api/types.gen";
 import { getAuditQuery } from "@dailies/client/audit/queries";
 import { useClient } from "@dailies/client/context";
@@ -41,6 +42,7 @@ export function AuditList() {
   return (
     <PagedList
       list={list}
+      skeleton={<ListSkeleton hasAvatar={false} />}
       empty={
         <EmptyState
           icon={IconHistory}

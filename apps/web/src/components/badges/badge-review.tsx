@@ -5,6 +5,7 @@ import { toast } from "sonner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { CardSkeleton, Skeleton } from "@/components/ui/skeleton";
 import { TextField } from "@/components/ui/text-field";
 import type { PendingBadge } from "@dailies/api/types.gen";
 import { useRejectBadgeForm } from "@dailies/client/badges/forms";
@@ -20,6 +21,17 @@ const SHORTCUTS = [
   { key: "J", label: "Next" },
   { key: "K", label: "Previous" },
 ] as const;
+
+const LAYOUT_CLASSES = "grid grid-cols-1 gap-4 outline-none md:grid-cols-[minmax(0,1fr)_20rem]";
+
+export function BadgeReviewSkeleton() {
+  return (
+    <div aria-busy className={LAYOUT_CLASSES}>
+      <Skeleton className="rounded-card h-96 md:h-136" />
+      <CardSkeleton className="min-h-96" />
+    </div>
+  );
+}
 
 interface BadgeReviewProps {
   badge: PendingBadge;
@@ -62,7 +74,7 @@ export function BadgeReview({ badge, onMove }: BadgeReviewProps) {
       tabIndex={-1}
       aria-label={label}
       onKeyDown={handleKeyDown}
-      className="grid grid-cols-1 gap-4 outline-none md:grid-cols-[minmax(0,1fr)_20rem]"
+      className={LAYOUT_CLASSES}
     >
       <BadgeDocument badge={badge} />
       <Card className="flex flex-col gap-4">

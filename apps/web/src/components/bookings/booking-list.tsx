@@ -1,6 +1,6 @@
 import { IconCalendarCheck } from "@tabler/icons-react";
-import { Link } from "@tanstack/react-router";
 
+import { AmountRow } from "@/components/payments/amount-row";
 import { Avatar } from "@/components/ui/avatar";
 import { ButtonLink } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
@@ -18,27 +18,18 @@ import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 function BookingRow({ booking }: { booking: Booking }) {
   const { counterpart, dates, amount } = useBookingRow(booking);
   return (
-    <li>
-      <Link
-        to="/bookings/$id"
-        params={{ id: booking.id }}
-        className="hover:bg-raised flex items-center gap-3 px-4 py-3.5"
-      >
-        <Avatar {...counterpart} className="max-sm:hidden" />
-        <div className="min-w-0 flex-1">
-          <p className="text-[0.9375rem] font-semibold">{counterpart.name}</p>
-          <p className="text-muted text-[0.8125rem]">
-            {booking.pencil.job.title} · {dates}
-          </p>
-        </div>
-        <div className="flex shrink-0 flex-col items-end gap-x-4 gap-y-1 sm:flex-row sm:items-center">
-          <span className="font-semibold tabular-nums">{amount}</span>
-          <StatusTag tone={BOOKING_STATUS_TONES[booking.status]}>
-            {BOOKING_STATUS_LABELS[booking.status]}
-          </StatusTag>
-        </div>
-      </Link>
-    </li>
+    <AmountRow
+      link={{ to: "/bookings/$id", params: { id: booking.id } }}
+      leading={<Avatar {...counterpart} className="max-sm:hidden" />}
+      title={counterpart.name}
+      amount={amount}
+      subtitle={booking.pencil.job.title}
+      facts={[dates]}
+    >
+      <StatusTag tone={BOOKING_STATUS_TONES[booking.status]}>
+        {BOOKING_STATUS_LABELS[booking.status]}
+      </StatusTag>
+    </AmountRow>
   );
 }
 

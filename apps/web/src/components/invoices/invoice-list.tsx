@@ -3,6 +3,7 @@ import { IconFileInvoice } from "@tabler/icons-react";
 import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
+import { ListSkeleton } from "@/components/ui/skeleton";
 import { useClient } from "@dailies/client/context";
 import { useEmptyInvoicesText } from "@dailies/client/invoices/labels";
 import { getInvoicesQuery } from "@dailies/client/invoices/queries";
@@ -22,6 +23,7 @@ export function InvoiceList() {
   return (
     <PagedList
       list={list}
+      skeleton={<ListSkeleton hasAvatar={false} />}
       empty={<EmptyState icon={IconFileInvoice} action={action} {...emptyText} />}
     >
       {(invoices) => (

@@ -1,5 +1,4 @@
-import { Link } from "@tanstack/react-router";
-
+import { AmountRow } from "@/components/payments/amount-row";
 import { CardList } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import { StatusTag } from "@/components/ui/status-tag";
@@ -9,25 +8,15 @@ import { INVOICE_LABELS, useInvoiceRow } from "@dailies/client/invoices/labels";
 function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const { name, subject, reference, date, amount, status, tone } = useInvoiceRow(invoice);
   return (
-    <li>
-      <Link
-        to="/invoices/$id"
-        params={{ id: invoice.id }}
-        className="hover:bg-raised flex items-center gap-3 px-4 py-3.5"
-      >
-        <div className="text-muted min-w-0 flex-1 text-[0.8125rem]">
-          <p className="text-foreground text-[0.9375rem] font-semibold">{name}</p>
-          <p>{subject}</p>
-          <p className="flex flex-wrap gap-x-3">
-            <span>{reference}</span> <span>{date}</span>
-          </p>
-        </div>
-        <div className="flex shrink-0 flex-col items-end gap-1.5">
-          <span className="font-semibold tabular-nums">{amount}</span>
-          <StatusTag tone={tone}>{status}</StatusTag>
-        </div>
-      </Link>
-    </li>
+    <AmountRow
+      link={{ to: "/invoices/$id", params: { id: invoice.id } }}
+      title={name}
+      amount={amount}
+      subtitle={subject}
+      facts={[reference, date]}
+    >
+      <StatusTag tone={tone}>{status}</StatusTag>
+    </AmountRow>
   );
 }
 

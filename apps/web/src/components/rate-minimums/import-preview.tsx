@@ -4,6 +4,7 @@ import { toast } from "sonner";
 import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { DialogActions } from "@/components/ui/dialog";
+import { ExpandableList } from "@/components/ui/expandable-list";
 import { Notice } from "@/components/ui/notice";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { RateCardPreview, RateMinimum } from "@dailies/api/types.gen";
@@ -26,13 +27,13 @@ function ProblemList({ problems }: Pick<RateCardPreview, "problems">) {
   return (
     <Notice tone="danger" icon={IconAlertCircle}>
       <p className="font-semibold">{formatCount(problems.length, "row")} will be left out</p>
-      <ul className="mt-1 space-y-0.5">
-        {problems.map(({ line, message }) => (
-          <li key={line}>
+      <ExpandableList items={problems} initialCount={5}>
+        {({ line, message }) => (
+          <p key={line} className="mt-1">
             Line {line}: {message}
-          </li>
-        ))}
-      </ul>
+          </p>
+        )}
+      </ExpandableList>
     </Notice>
   );
 }
@@ -56,7 +57,7 @@ export function ImportPreview({ preview, schedule, onBack, onDone }: ImportPrevi
       {rows.length > 0 && (
         <CardList aria-label="Minimums on the card">
           {rows.map(({ minimum, label, tone }) => (
-            <li key={getMinimumKey(minimum)} className="flex items-center gap-2 px-4 py-2 sm:gap-3">
+            <li key={getMinimumKey(minimum)} className="flex items-center gap-3 px-4 py-2">
               <div className="min-w-0 flex-1">
                 <p className="font-semibold">{getGradeName(minimum.grade)}</p>
                 <p className="text-muted text-[0.8125rem]">
@@ -64,10 +65,12 @@ export function ImportPreview({ preview, schedule, onBack, onDone }: ImportPrevi
                   {formatFullDate(minimum.effectiveFrom)}
                 </p>
               </div>
-              <StatusTag tone={tone}>{label}</StatusTag>
-              <span className="min-w-15 text-right font-semibold tabular-nums">
-                {formatRate(minimum.minDayRatePence)}
-              </span>
+              <div className="flex flex-col-reverse items-end gap-x-3 gap-y-0.5 sm:flex-row sm:items-center">
+                <StatusTag tone={tone}>{label}</StatusTag>
+                <span className="min-w-15 text-right font-semibold tabular-nums">
+                  {formatRate(minimum.minDayRatePence)}
+                </span>
+              </div>
             </li>
           ))}
         </CardList>

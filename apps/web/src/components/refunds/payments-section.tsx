@@ -21,9 +21,12 @@ export function PaymentsSection({ payments }: { payments: StaffPayment[] }) {
             <p className="text-muted text-[0.8125rem]">
               Since {formatInstant(new Date(statusChangedAt), now)}
             </p>
-            <p className="text-muted text-[0.8125rem]">
-              Payment reference <span className="font-mono text-xs select-all">{id}</span>
-            </p>
+            <details className="text-muted text-[0.8125rem]">
+              <summary className="hover:text-foreground w-fit cursor-pointer py-1 pointer-coarse:py-3.5">
+                Payment reference
+              </summary>
+              <p className="text-foreground font-mono text-xs select-all">{id}</p>
+            </details>
           </li>
         ))}
       </CardList>

@@ -1,9 +1,10 @@
 import { IconReceiptRefund } from "@tabler/icons-react";
-import { Link } from "@tanstack/react-router";
 
+import { AmountRow } from "@/components/payments/amount-row";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
+import { ListSkeleton } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { StaffBooking } from "@dailies/api/types.gen";
 import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
@@ -20,31 +21,20 @@ function StaffBookingRow({ booking }: { booking: StaffBooking }) {
   const { id, pencil, status, flags, totalPence } = booking;
   const dates = summariseDates(pencil.dates, useToday());
   return (
-    <li>
-      <Link
-        to="/staff/bookings/$id"
-        params={{ id }}
-        className="hover:bg-raised flex flex-wrap items-center gap-x-4 gap-y-2 px-4 py-3.5"
-      >
-        <div className="min-w-0 grow basis-64">
-          <p className="text-[0.9375rem] font-semibold">{pencil.job.title}</p>
-          <p className="text-muted text-[0.8125rem]">
-            {pencil.company.name} · {pencil.crew.displayName} · {dates}
-          </p>
-        </div>
-        <div className="flex flex-wrap items-center gap-2">
-          {flags.map((flag) => (
-            <StatusTag key={flag} tone={flag === "cancellation_requested" ? "primary" : "danger"}>
-              {BOOKING_FLAG_LABELS[flag]}
-            </StatusTag>
-          ))}
-          <StatusTag tone={BOOKING_STATUS_TONES[status]}>{BOOKING_STATUS_LABELS[status]}</StatusTag>
-          <span className="font-semibold tabular-nums sm:min-w-22 sm:text-right">
-            {formatMoney(totalPence)}
-          </span>
-        </div>
-      </Link>
-    </li>
+    <AmountRow
+      link={{ to: "/staff/bookings/$id", params: { id } }}
+      title={pencil.job.title}
+      amount={formatMoney(totalPence)}
+      subtitle={`${pencil.company.name} · ${pencil.crew.displayName}`}
+      facts={[dates]}
+    >
+      {flags.map((flag) => (
+        <StatusTag key={flag} tone={flag === "cancellation_requested" ? "primary" : "danger"}>
+          {BOOKING_FLAG_LABELS[flag]}
+        </StatusTag>
+      ))}
+      <StatusTag tone={BOOKING_STATUS_TONES[status]}>{BOOKING_STATUS_LABELS[status]}</StatusTag>
+    </AmountRow>
   );
 }
 
@@ -53,6 +43,7 @@ export function StaffBookingList({ search }: { search: StaffBookingSearch }) {
   return (
     <PagedList
       list={list}
+      skeleton={<ListSkeleton hasAvatar={false} />}
       empty={<EmptyState icon={IconReceiptRefund} {...getEmptyBookingsText(search)} />}
     >
       {(bookings) => (

@@ -6,6 +6,7 @@ import { SuspendDialog } from "@/components/suspensions/suspend-dialog";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { ExpandableText } from "@/components/ui/expandable-text";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { StaffReport } from "@dailies/api/types.gen";
 import { getHideConfirmation } from "@dailies/client/reports/labels";
@@ -54,9 +55,11 @@ export function ReportCard({ report, now }: { report: StaffReport; now: Date }) 
         </p>
       </div>
       <div className="grid grid-cols-1 gap-4 md:grid-cols-[minmax(0,3fr)_minmax(0,2fr)]">
-        <blockquote className="rounded-control bg-background self-start border px-3.5 py-3 whitespace-pre-wrap">
-          {report.content ?? (
+        <blockquote className="rounded-control bg-background self-start border px-3.5 py-3">
+          {report.content === null ? (
             <span className="text-muted">Erased when the account was deleted.</span>
+          ) : (
+            <ExpandableText text={report.content} />
           )}
         </blockquote>
         <div>

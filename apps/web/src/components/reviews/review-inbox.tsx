@@ -2,11 +2,13 @@ import { IconStar } from "@tabler/icons-react";
 import { useState } from "react";
 
 import { Avatar } from "@/components/ui/avatar";
+import { ButtonLink } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { RadioGroup } from "@/components/ui/radio-group";
 import type { PendingReview } from "@dailies/api/types.gen";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
 import { useCounterpart } from "@dailies/client/pencils/parties";
@@ -40,8 +42,12 @@ function PendingRow({ pending }: { pending: PendingReview }) {
 
 function PendingReviews() {
   const list = usePagedList(getPendingReviewsQuery(useClient()));
+  const action = <ButtonLink to="/bookings">{BOOKING_LABELS.viewAll}</ButtonLink>;
   return (
-    <PagedList list={list} empty={<EmptyState icon={IconStar} {...EMPTY_REVIEW_TEXTS.pending} />}>
+    <PagedList
+      list={list}
+      empty={<EmptyState icon={IconStar} action={action} {...EMPTY_REVIEW_TEXTS.pending} />}
+    >
       {(items) => (
         <CardList aria-label="Reviews to write">
           {items.map((pending) => (

@@ -1,6 +1,7 @@
 import { ReportDialog } from "@/components/reports/report-dialog";
 import { Avatar } from "@/components/ui/avatar";
 import { CardList } from "@/components/ui/card";
+import { ExpandableText } from "@/components/ui/expandable-text";
 import { Notice } from "@/components/ui/notice";
 import type { Review } from "@dailies/api/types.gen";
 import { useCanReportReview } from "@dailies/client/reports/safety-actions";
@@ -37,7 +38,7 @@ function ReviewItem({ review, shownParty }: { review: Review; shownParty: ShownP
           />
         )}
       </div>
-      {review.text && <p className="leading-relaxed whitespace-pre-line">{review.text}</p>}
+      {review.text && <ExpandableText text={review.text} className="leading-relaxed" />}
       {review.isHidden && <Notice>{HIDDEN_REVIEW_TEXT}</Notice>}
     </li>
   );

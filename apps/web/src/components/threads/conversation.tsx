@@ -6,19 +6,38 @@ import { ButtonAnchor, ButtonLink } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { DocumentTitle } from "@/components/ui/page-header";
+import { Skeleton } from "@/components/ui/skeleton";
 import type { ThreadDetail } from "@dailies/api/types.gen";
 import { useCounterpart } from "@dailies/client/pencils/parties";
-import { getSectionsLabel } from "@dailies/client/threads/sections";
 
 import { Composer } from "./composer";
-import { MessageList } from "./message-list";
+import { MessageList, MessagesSkeleton } from "./message-list";
 import { SECTIONS_ID } from "./thread-sections";
+
+const CARD_CLASSES =
+  "flex h-[calc(100dvh-11.5rem)] min-h-96 flex-col p-0 md:h-[calc(100dvh-8.5rem)] lg:sticky lg:top-22";
+
+export function ConversationSkeleton() {
+  return (
+    <Card className={CARD_CLASSES}>
+      <div className="border-b p-6">
+        <Skeleton className="h-7 w-44" />
+      </div>
+      <div className="mt-auto p-4">
+        <MessagesSkeleton />
+      </div>
+      <div className="border-t p-3">
+        <Skeleton className="rounded-control h-11" />
+      </div>
+    </Card>
+  );
+}
 
 export function Conversation({ thread }: { thread: ThreadDetail }) {
   const counterpart = useCounterpart(thread);
   const listRef = useRef<HTMLDivElement>(null);
   return (
-    <Card className="flex h-[calc(100dvh-11.5rem)] min-h-96 flex-col p-0 md:h-[calc(100dvh-8.5rem)] lg:sticky lg:top-22">
+    <Card className={CARD_CLASSES}>
       <DocumentTitle title={`${counterpart.name} · ${thread.job.title}`} />
       <div className="flex items-center gap-3 border-b py-3 pr-4 pl-2">
         <ButtonLink
@@ -31,11 +50,11 @@ export function Conversation({ thread }: { thread: ThreadDetail }) {
         />
         <Avatar {...counterpart} className="max-sm:hidden" />
         <div className="min-w-0 flex-1">
-          <h1 className="font-display truncate text-2xl">{counterpart.name}</h1>
+          <h1 className="font-display truncate text-xl sm:text-2xl">{counterpart.name}</h1>
           <p className="text-muted truncate text-[0.8125rem]">{thread.job.title}</p>
         </div>
         <ButtonAnchor href={`#${SECTIONS_ID}`} size="sm" className="lg:hidden">
-          {getSectionsLabel(thread)}
+          Details
         </ButtonAnchor>
       </div>
       <MessageList ref={listRef} thread={thread} />

@@ -13,7 +13,7 @@ import { getEmptyThreadText, THREAD_LABELS } from "@dailies/client/threads/label
 
 import { MessageBubble } from "./message-bubble";
 
-function MessagesSkeleton() {
+export function MessagesSkeleton() {
   return (
     <div aria-busy className="flex flex-col gap-3">
       <Skeleton className="h-10 w-64 rounded-2xl" />

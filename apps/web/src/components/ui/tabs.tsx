@@ -25,6 +25,12 @@ function moveFocus(event: KeyboardEvent<HTMLElement>): void {
   nextTab.focus();
 }
 
+/** Scrolls only the tab list. `scrollIntoView` would also move the page. */
+function revealTab(tab: HTMLElement | null): void {
+  const list = tab?.parentElement;
+  if (tab && list) list.scrollLeft = tab.offsetLeft - (list.clientWidth - tab.offsetWidth) / 2;
+}
+
 /**
  * The WAI-ARIA tabs pattern, with manual activation. Base UI's tabs would put both homes over their
  * JavaScript budget.
@@ -39,10 +45,15 @@ export function Tabs<Value extends string>({
   const panelId = useId();
   return (
     <div className="min-w-0">
-      <div role="tablist" className="mb-3.5 flex gap-6 overflow-x-auto border-b" {...listProps}>
+      <div
+        role="tablist"
+        className="relative mb-3.5 flex gap-6 overflow-x-auto border-b"
+        {...listProps}
+      >
         {tabs.map((tab) => (
           <button
             key={tab.value}
+            ref={tab.value === value ? revealTab : undefined}
             type="button"
             role="tab"
             id={`${panelId}-${tab.value}`}

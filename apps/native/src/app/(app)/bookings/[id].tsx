@@ -26,11 +26,12 @@ import { summariseDates } from "@dailies/rules/date-format";
 function BookingSections({ booking }: { booking: BookingDetail }) {
   const dates = summariseDates(booking.pencil.dates, useToday());
   const priceTable = useBookingPriceTable(booking);
-  const { hasCallSheet, showsReviewsFirst } = useBookingSections(booking);
+  const { hasCallSheet, showsCancellationFirst, showsReviewsFirst } = useBookingSections(booking);
   return (
     <Screen eyebrow={BOOKING_LABELS.booking} title={booking.pencil.job.title} subtitle={dates}>
+      {showsCancellationFirst && <CancellationCard booking={booking} />}
       <BookingSummary booking={booking} />
-      <CancellationCard booking={booking} />
+      {!showsCancellationFirst && <CancellationCard booking={booking} />}
       {showsReviewsFirst && <BookingReviews booking={booking} />}
       <CounterpartSection pencil={booking.pencil} contact={booking.contact} />
       <UpcomingCallSheets bookingId={booking.id} />

@@ -33,15 +33,16 @@ export const Route = createFileRoute("/_app/bookings/$id")({
 function BookingPage() {
   const { id } = Route.useParams();
   const { data: booking } = useSuspenseQuery(getBookingQuery(useClient(), id));
-  const { hasCallSheet, showsReviewsFirst } = useBookingSections(booking);
+  const { hasCallSheet, showsCancellationFirst, showsReviewsFirst } = useBookingSections(booking);
   return (
     <>
       <PencilHeader pencil={booking.pencil} eyebrow={BOOKING_LABELS.booking} />
       <DetailLayout
         summary={
           <>
+            {showsCancellationFirst && <CancellationCard booking={booking} />}
             <BookingSummary booking={booking} />
-            <CancellationCard booking={booking} />
+            {!showsCancellationFirst && <CancellationCard booking={booking} />}
             {showsReviewsFirst && <BookingReviews booking={booking} />}
           </>
         }

@@ -7,6 +7,7 @@ import { ReviewList } from "@/components/reviews/review-item";
 import { ButtonLink } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { PageHeader } from "@/components/ui/page-header";
+import { FormSkeleton, PageHeaderSkeleton } from "@/components/ui/skeleton";
 import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { getBookingQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
@@ -22,6 +23,12 @@ import { useToday } from "@dailies/client/time/hooks";
 export const Route = createFileRoute("/_app/bookings/$id_/review")({
   loader: ({ context: { client }, params }) =>
     client.queryClient.ensureQueryData(getBookingQuery(client, params.id)),
+  pendingComponent: () => (
+    <div className="mx-auto max-w-xl">
+      <PageHeaderSkeleton />
+      <FormSkeleton fieldCount={2} />
+    </div>
+  ),
   component: ReviewPage,
 });
 

@@ -6,9 +6,9 @@ import { ButtonAnchor, ButtonLink } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailLayout } from "@/components/ui/detail-layout";
 import { DetailList } from "@/components/ui/detail-list";
-import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { PageHeader } from "@/components/ui/page-header";
 import { PdfViewer } from "@/components/ui/pdf-viewer";
+import { CardSkeleton, PageHeaderSkeleton, Skeleton } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
@@ -22,9 +22,20 @@ export const Route = createFileRoute("/_app/invoices/$id")({
     void client.queryClient.prefetchQuery(getInvoicePdfQuery(client, params.id));
     return client.queryClient.ensureQueryData(getInvoiceQuery(client, params.id));
   },
-  pendingComponent: DetailSkeleton,
+  pendingComponent: InvoiceSkeleton,
   component: InvoicePage,
 });
+
+function InvoiceSkeleton() {
+  return (
+    <>
+      <PageHeaderSkeleton />
+      <DetailLayout summary={<CardSkeleton className="h-72" />}>
+        <Skeleton className="aspect-210/297" />
+      </DetailLayout>
+    </>
+  );
+}
 
 function InvoicePage() {
   const { id } = Route.useParams();

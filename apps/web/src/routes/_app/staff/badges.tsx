@@ -2,6 +2,7 @@ import { IconRosetteDiscountCheck } from "@tabler/icons-react";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { BadgeQueue } from "@/components/badges/badge-queue";
+import { BadgeReviewSkeleton } from "@/components/badges/badge-review";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
 import { PagedList } from "@/components/ui/paged-list";
@@ -25,6 +26,7 @@ function BadgeQueuePage() {
       </PageHeader>
       <PagedList
         list={list}
+        skeleton={<BadgeReviewSkeleton />}
         empty={
           <EmptyState
             icon={IconRosetteDiscountCheck}

@@ -5,6 +5,7 @@ import { ReportCard } from "@/components/reports/report-card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
 import { PagedList } from "@/components/ui/paged-list";
+import { CardSkeleton } from "@/components/ui/skeleton";
 import { Tabs } from "@/components/ui/tabs";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
@@ -31,7 +32,7 @@ function ReportsPage() {
   return (
     <>
       <PageHeader title="Reports">
-        Each shows the content as it was when it was reported.
+        Each report keeps a copy of the content, even if it has since changed.
       </PageHeader>
       <Tabs
         aria-label="Report lists"
@@ -41,6 +42,12 @@ function ReportsPage() {
       >
         <PagedList
           list={list}
+          skeleton={
+            <div aria-busy className="space-y-3">
+              <CardSkeleton className="h-60" />
+              <CardSkeleton className="h-60" />
+            </div>
+          }
           empty={
             <EmptyState
               icon={IconFlag}

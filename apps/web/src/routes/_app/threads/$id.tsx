@@ -1,9 +1,9 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { Conversation } from "@/components/threads/conversation";
+import { Conversation, ConversationSkeleton } from "@/components/threads/conversation";
 import { ThreadSections } from "@/components/threads/thread-sections";
-import { DetailSkeleton } from "@/components/ui/detail-skeleton";
+import { CardSkeleton } from "@/components/ui/skeleton";
 import { useClient } from "@dailies/client/context";
 import { getMessagesQuery, getThreadQuery } from "@dailies/client/threads/queries";
 
@@ -12,15 +12,27 @@ export const Route = createFileRoute("/_app/threads/$id")({
     void client.queryClient.prefetchInfiniteQuery(getMessagesQuery(client, params.id));
     await client.queryClient.ensureQueryData(getThreadQuery(client, params.id));
   },
-  pendingComponent: DetailSkeleton,
+  pendingComponent: ThreadSkeleton,
   component: ThreadPage,
 });
+
+const LAYOUT_CLASSES =
+  "grid grid-cols-1 items-start gap-7 md:-mb-20 lg:grid-cols-[minmax(0,1fr)_24rem]";
+
+function ThreadSkeleton() {
+  return (
+    <div className={LAYOUT_CLASSES}>
+      <ConversationSkeleton />
+      <CardSkeleton className="h-72" />
+    </div>
+  );
+}
 
 function ThreadPage() {
   const { id } = Route.useParams();
   const { data: thread } = useSuspenseQuery(getThreadQuery(useClient(), id));
   return (
-    <div className="grid grid-cols-1 items-start gap-7 md:-mb-20 lg:grid-cols-[minmax(0,1fr)_24rem]">
+    <div className={LAYOUT_CLASSES}>
       <Conversation key={thread.id} thread={thread} />
       <ThreadSections thread={thread} />
     </div>

@@ -3,6 +3,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { ReviewList } from "@/components/reviews/review-item";
+import { NarrowPageSkeleton } from "@/components/shell/narrow-page-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
 import { PagedList } from "@/components/ui/paged-list";
@@ -17,6 +18,7 @@ export const Route = createFileRoute("/_app/companies/$id/reviews")({
     void client.queryClient.prefetchInfiniteQuery(getCompanyReviewsQuery(client, params.id));
     return client.queryClient.ensureQueryData(getCompanyRatingQuery(client, params.id));
   },
+  pendingComponent: NarrowPageSkeleton,
   component: CompanyReviewsPage,
 });
 
@@ -26,7 +28,7 @@ function CompanyReviewsPage() {
   const { data: company } = useSuspenseQuery(getCompanyRatingQuery(client, id));
   const list = usePagedList(getCompanyReviewsQuery(client, id));
   return (
-    <div className="mx-auto max-w-3xl">
+    <div className="mx-auto max-w-2xl">
       <PageHeader eyebrow={REVIEW_LABELS.byCrew} title={company.name}>
         {company.ratingCount > 0 && (
           <Rating average={company.ratingAvg} count={company.ratingCount} />

@@ -42,7 +42,7 @@ function StaffBookingsPage() {
   return (
     <>
       <PageHeader title={SCREEN_TITLES.bookings}>
-        Decide requests to cancel, refund, and follow up payments.
+        Decide cancellations, give refunds and follow up payments.
       </PageHeader>
       <search>
         <form action={searchAllBookings} className="mb-3.5 grid grid-cols-[1fr_auto] gap-2">
@@ -50,7 +50,7 @@ function StaffBookingsPage() {
             key={search.query}
             name="query"
             aria-label="Search bookings"
-            placeholder="Name, job, e-mail address, PO or invoice number"
+            placeholder="Name, job or reference"
             defaultValue={search.query}
             maxLength={LIMITS.nameLength}
             adornment={<IconSearch />}

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { openPath } from "@/components/navigation/open-path";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+
+interface AmountRowProps {
+  href: string;
+  title: string;
+  amount: string;
+  subtitle: string;
+  /** Each has a line of its own. */
+  facts: string[];
+  /** The status tag. */
+  children: ReactNode;
+}
+
+/** A list row for a booking or an invoice. */
+export function AmountRow({ href, title, amount, subtitle, facts, children }: AmountRowProps) {
+  return (
+    <Card className="gap-0.5 py-3.5" onPress={() => openPath(href)}>
+      <View className="flex-row gap-3">
+        <Text variant="strong" numberOfLines={2} className="flex-1">
+          {title}
+        </Text>
+        <Text variant="strong" className="tabular-nums">
+          {amount}
+        </Text>
+      </View>
+      <Text variant="caption" numberOfLines={2}>
+        {subtitle}
+      </Text>
+      <View className="flex-row items-center gap-3">
+        <Text variant="caption" className="flex-1">
+          {facts.join("\n")}
+        </Text>
+        <View>{children}</View>
+      </View>
+    </Card>
+  );
+}
