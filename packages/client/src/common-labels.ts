@@ -10,6 +10,7 @@ export const COMMON_LABELS = {
   continue: "Continue",
   dates: "Dates",
   done: "Done",
+  loadFailed: "This didn’t load",
   loading: "Loading",
   name: "Name",
   nextMonth: "Next month",

@@ -13,7 +13,20 @@ import { usePagedList } from "@dailies/client/paging";
 
 import { InvoiceRow } from "./invoice-row";
 
-export function InvoiceList({ children, ...screen }: ScreenProps) {
+function ExportButton() {
+  return (
+    <Button
+      label={INVOICE_LABELS.export}
+      icon={IconDownload}
+      variant="secondary"
+      size="small"
+      className="-my-px"
+      onPress={() => router.navigate("/invoices/export")}
+    />
+  );
+}
+
+export function InvoiceList(screen: ScreenProps) {
   const list = usePagedList(getInvoicesQuery(useClient()));
   const { actionLabel, ...emptyText } = useEmptyInvoicesText();
   const action = actionLabel !== null && (
@@ -22,21 +35,11 @@ export function InvoiceList({ children, ...screen }: ScreenProps) {
   return (
     <ListScreen
       {...screen}
+      action={list.items.length > 0 && <ExportButton />}
       list={list}
       getKey={(invoice) => invoice.id}
       renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
       empty={<EmptyState icon={IconFileInvoice} action={action} {...emptyText} />}
-    >
-      {children}
-      {list.items.length > 0 && (
-        <Button
-          label={INVOICE_LABELS.export}
-          icon={IconDownload}
-          variant="secondary"
-          size="small"
-          onPress={() => router.navigate("/invoices/export")}
-        />
-      )}
-    </ListScreen>
+    />
   );
 }

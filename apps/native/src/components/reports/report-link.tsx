@@ -1,6 +1,7 @@
+import IconFlag from "@tabler/icons-react-native/IconFlag";
 import { router } from "expo-router";
 
-import { Text } from "@/components/ui/text";
+import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { getReportLabel, type ReportSubject } from "@dailies/client/reports/labels";
 
@@ -14,12 +15,10 @@ export function ReportLink(subject: ReportSubject) {
     <Touchable
       role="button"
       aria-label={getReportLabel(subject.subjectType)}
-      className="-my-3.5 min-h-11 min-w-11 justify-center px-1.5"
+      className="-mx-2 -my-3.5 min-h-11 w-11 items-center justify-center"
       onPress={() => openReportScreen(subject)}
     >
-      <Text variant="caption" className="text-xs underline">
-        Report
-      </Text>
+      <Icon icon={IconFlag} size={16} />
     </Touchable>
   );
 }

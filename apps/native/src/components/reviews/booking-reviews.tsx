@@ -1,6 +1,7 @@
 import IconStar from "@tabler/icons-react-native/IconStar";
+import { router } from "expo-router";
 
-import { LinkRow } from "@/components/ui/link-row";
+import { Button } from "@/components/ui/button";
 import { Note } from "@/components/ui/note";
 import { Section } from "@/components/ui/section";
 import type { BookingDetail } from "@dailies/api/types.gen";
@@ -22,10 +23,11 @@ export function BookingReviews({ booking }: { booking: BookingDetail }) {
       {notice ? <Note icon={IconStar}>{notice}</Note> : null}
       <ReviewList reviews={listBookingReviews(booking)} />
       {booking.reviews.state === "open" && (
-        <LinkRow
-          href={`/bookings/${booking.id}/review`}
+        <Button
+          label={REVIEW_LABELS.write}
+          role="link"
           icon={IconStar}
-          title={REVIEW_LABELS.write}
+          onPress={() => router.navigate(`/bookings/${booking.id}/review`)}
         />
       )}
     </Section>

@@ -4,11 +4,11 @@ import { useState } from "react";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
+import { Chip, ChipGroup } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { LinkRow } from "@/components/ui/link-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
-import { Segmented } from "@/components/ui/segmented";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { PendingReview } from "@dailies/api/types.gen";
@@ -89,12 +89,17 @@ export function ReviewInbox({ children, ...screen }: ScreenProps) {
   const controls = (
     <>
       {children}
-      <Segmented
-        label={REVIEW_LABELS.views}
-        options={REVIEW_VIEWS}
-        value={view}
-        onChange={setView}
-      />
+      <ChipGroup label={REVIEW_LABELS.views} role="radiogroup">
+        {REVIEW_VIEWS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            value={value === view}
+            onChange={() => setView(value)}
+          />
+        ))}
+      </ChipGroup>
     </>
   );
   if (view === "pending") return <PendingReviews {...screen}>{controls}</PendingReviews>;

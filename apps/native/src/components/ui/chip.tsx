@@ -8,10 +8,14 @@ import type { ToggleProps } from "./switch";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-export function Chip({ label, value, onChange, disabled }: Omit<ToggleProps, "hint">) {
+interface ChipProps extends Omit<ToggleProps, "hint"> {
+  role?: "checkbox" | "radio";
+}
+
+export function Chip({ label, value, onChange, disabled, role = "checkbox" }: ChipProps) {
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       aria-checked={value}
       haptic="selection"
       disabled={disabled}
@@ -27,9 +31,15 @@ export function Chip({ label, value, onChange, disabled }: Omit<ToggleProps, "hi
   );
 }
 
-export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
+interface ChipGroupProps {
+  label: string;
+  role?: "group" | "radiogroup";
+  children: ReactNode;
+}
+
+export function ChipGroup({ label, role = "group", children }: ChipGroupProps) {
   return (
-    <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View role={role} aria-label={label} className="flex-row flex-wrap gap-2">
       {children}
     </View>
   );

@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, description, action }: EmptyStateProps
         <Icon icon={icon} size={24} />
       </View>
       <View className="gap-1 self-stretch">
-        <Text variant="strong" className="text-center">
+        <Text variant="heading" className="text-center text-xl">
           {title}
         </Text>
         {description ? (

@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -42,6 +43,7 @@ export function ListScreen<Item>({
   ...header
 }: ListScreenProps<Item>) {
   const refreshControl = useRefreshControl();
+  const isFocused = useIsFocused();
   const contentPadding = useContentPadding();
 
   return (
@@ -52,7 +54,8 @@ export function ListScreen<Item>({
         renderItem={({ item }) => (
           <View className={hasRowGap ? "pb-2.5" : undefined}>{renderItem(item)}</View>
         )}
-        onEndReached={list.loadMore}
+        // A covered screen can have no height, which would count as the end of every page.
+        onEndReached={isFocused ? list.loadMore : undefined}
         // The default would hold the first visible row in place and hide new rows above it.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}

@@ -1,19 +1,38 @@
+import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
+import IconRefresh from "@tabler/icons-react-native/IconRefresh";
+import { View } from "react-native";
+
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { getErrorMessage, hasStatus } from "@dailies/client/http/api-error";
 
 import { Button } from "./button";
 import { Card } from "./card";
+import { Icon } from "./icon";
 import { Text } from "./text";
 
 export function RetryRow({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const canRetry = !hasStatus(error, 403, 404);
   return (
-    <Card className="flex-row flex-wrap items-center">
-      <Text role="alert" className="shrink grow text-sm">
-        {getErrorMessage(error)}
-      </Text>
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <View className="bg-raised size-11 items-center justify-center rounded-full">
+          <Icon icon={IconAlertTriangle} size={22} />
+        </View>
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong">{COMMON_LABELS.loadFailed}</Text>
+          <Text role="alert" variant="caption">
+            {getErrorMessage(error)}
+          </Text>
+        </View>
+      </View>
       {canRetry && (
-        <Button label={COMMON_LABELS.tryAgain} variant="secondary" size="small" onPress={onRetry} />
+        <Button
+          label={COMMON_LABELS.tryAgain}
+          icon={IconRefresh}
+          variant="secondary"
+          size="small"
+          onPress={onRetry}
+        />
       )}
     </Card>
   );

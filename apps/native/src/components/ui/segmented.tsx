@@ -16,11 +16,13 @@ interface SegmentedProps<Value> {
 }
 
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
+  // Without a selected segment, only their borders show that the options are buttons.
+  const hasSelection = options.some((option) => option.value === value);
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="border-line bg-card flex-row rounded-xl border p-0.5"
+      className="border-line bg-card flex-row gap-0.5 rounded-xl border p-0.5"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -32,7 +34,8 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             haptic="selection"
             className={twJoin(
               "min-h-11 shrink grow justify-center rounded-control border px-2",
-              isSelected ? "border-input bg-raised" : "border-transparent",
+              isSelected || !hasSelection ? "border-input" : "border-transparent",
+              isSelected && "bg-raised",
             )}
             onPress={() => onChange(option.value)}
           >

@@ -11,7 +11,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
     <div role="alert">
       <EmptyState
         icon={IconAlertTriangle}
-        title="This didn’t load"
+        title={COMMON_LABELS.loadFailed}
         description={getErrorMessage(error)}
         action={
           <Button icon={IconRefresh} onClick={() => onRetry()}>

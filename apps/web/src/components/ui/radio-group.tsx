@@ -27,7 +27,7 @@ function Segment({ option }: { option: Option<string | number> }) {
     <Radio.Root
       value={option.value}
       aria-labelledby={labelId}
-      className="text-muted hover:text-foreground data-checked:border-input data-checked:bg-raised data-checked:text-foreground flex min-h-8.5 flex-1 cursor-pointer items-center justify-center rounded-lg border border-transparent px-3 text-center font-medium whitespace-nowrap select-none pointer-coarse:min-h-11"
+      className="text-muted hover:text-foreground data-checked:border-input group-not-has-data-checked/segments:border-input data-checked:bg-raised data-checked:text-foreground flex min-h-8.5 flex-1 cursor-pointer items-center justify-center rounded-lg border border-transparent px-3 text-center font-medium whitespace-nowrap select-none pointer-coarse:min-h-11"
     >
       <span id={labelId}>{option.label}</span>
     </Radio.Root>
@@ -71,7 +71,7 @@ export function RadioGroup<Value extends string | number>({
       className={cn(
         variant === "cards"
           ? "grid gap-3"
-          : "rounded-control bg-background flex flex-wrap gap-1 border p-1",
+          : "group/segments rounded-control bg-background flex flex-wrap gap-1 border p-1",
         className,
       )}
       {...props}

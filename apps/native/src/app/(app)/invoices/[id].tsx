@@ -52,7 +52,7 @@ export default function InvoiceScreen() {
   const query = useQuery(getInvoiceQuery(client, id));
   const pdfQuery = useQuery(getInvoicePdfQuery(client, id));
   return (
-    <QueryScreen title="Invoice" query={query}>
+    <QueryScreen title="Invoice" query={query} skeleton={<PdfSkeleton />}>
       {(invoice) => <InvoiceViewer invoice={invoice} pdfQuery={pdfQuery} />}
     </QueryScreen>
   );
