@@ -1,8 +1,34 @@
+import { pressButton } from "../../support/controls";
+import { requestSignInCode } from "../../support/sign-in";
 import type { Screen } from "./screen";
 
 export const ACCOUNT_SCREENS: Screen[] = [
   { name: "welcome", path: "/", isStatic: true },
   { name: "sign-in", path: "/sign-in", surface: "website", isStatic: true },
+  {
+    name: "sign-in-code",
+    path: "/sign-in",
+    surface: "website",
+    openDialog: (page) => requestSignInCode(page, "sam@example.com"),
+  },
+  {
+    name: "hosted-sign-in",
+    path: "/",
+    surface: "phone",
+    async openDialog(page) {
+      await pressButton(page, "Sign in or join");
+      await page.getByLabel("E-mail address").waitFor();
+    },
+  },
+  {
+    name: "hosted-sign-in-code",
+    path: "/",
+    surface: "phone",
+    async openDialog(page) {
+      await pressButton(page, "Sign in or join");
+      await requestSignInCode(page, "sam@example.com");
+    },
+  },
   { name: "privacy", path: "/privacy" },
   { name: "terms", path: "/terms" },
   { name: "data-credits", path: "/data-credits", isStatic: true },
@@ -23,5 +49,29 @@ export const ACCOUNT_SCREENS: Screen[] = [
   { name: "production-settings", user: "production", path: "/settings" },
   { name: "delete-account", user: "crew", path: "/delete-account" },
   { name: "notifications", user: "crew", path: "/notifications" },
+  {
+    name: "notifications-popover",
+    user: "crew",
+    path: "/badges",
+    surface: "website",
+    openDialog: (page) => pressButton(page, /^Notifications/),
+  },
+  {
+    name: "account-menu",
+    user: "production",
+    path: "/company",
+    surface: "website",
+    openDialog: (page) => pressButton(page, "Account menu"),
+  },
+  {
+    name: "command-palette",
+    user: "production",
+    path: "/company",
+    surface: "website",
+    async openDialog(page) {
+      await pressButton(page, "Search Dailies");
+      await page.getByText("Recent jobs").waitFor();
+    },
+  },
   { name: "suspended", user: "suspended", path: "/home", isStatic: true },
 ];

@@ -1,9 +1,38 @@
+import { pressButton } from "../../support/controls";
 import type { Screen } from "./screen";
 
 export const CREW_SCREENS: Screen[] = [
   { name: "home", user: "crew", path: "/home" },
+  {
+    name: "applied-jobs",
+    user: "crew",
+    path: "/home",
+    openDialog: (page) => page.getByText("Applied to").click(),
+  },
   { name: "calendar", user: "crew", path: "/calendar" },
+  {
+    name: "pencilled-day",
+    user: "crew",
+    path: "/calendar",
+    openDialog: (page) => pressButton(page, /^Wednesday 17 February/),
+  },
+  {
+    name: "agenda",
+    user: "crew",
+    path: "/calendar",
+    surface: "phone",
+    openDialog: (page) => page.getByText("Agenda").click(),
+  },
   { name: "block-days", user: "crew", path: "/diary/block" },
+  {
+    name: "weekly-block",
+    user: "crew",
+    path: "/diary/block",
+    async openDialog(page) {
+      await page.getByText("Every week").click();
+      await page.getByText(/^Wed/).click();
+    },
+  },
   { name: "outside-pencil", user: "crew", path: "/diary/outside-pencil" },
   { name: "linked-calendars", user: "crew", path: "/diary/calendars" },
   { name: "import-calendar", user: "crew", path: "/diary/import", isStatic: true },
@@ -18,12 +47,49 @@ export const CREW_SCREENS: Screen[] = [
   { name: "profile-edit", user: "crew", path: "/profile/edit" },
   { name: "cv", user: "crew", path: "/profile/cv" },
   { name: "credit", user: "crew", path: "/profile/credit", surface: "phone", isStatic: true },
+  {
+    name: "credit-dialog",
+    user: "crew",
+    path: "/profile/cv",
+    surface: "website",
+    openDialog: (page) => pressButton(page, "Add credit"),
+  },
   { name: "own-profile", user: "crew", path: "/crew/:crew" },
   { name: "badges", user: "crew", path: "/badges" },
   { name: "badge-upload", user: "crew", path: "/badges/union", surface: "phone" },
+  {
+    name: "badge-dialog",
+    user: "crew",
+    path: "/badges",
+    surface: "website",
+    openDialog: (page) => pressButton(page, /^Replace Union/),
+  },
   { name: "payouts", user: "crew", path: "/payouts" },
   { name: "job", user: "crew", path: "/jobs/:job" },
   { name: "open-pencils", user: "crew", path: "/pencils", surface: "phone" },
   { name: "offered-pencil", user: "crew", path: "/pencils/:offeredPencil" },
   { name: "held-pencil", user: "crew", path: "/pencils/:heldPencil" },
+  { name: "booked-pencil", user: "crew", path: "/pencils/:bookedPencil" },
+  {
+    name: "suggest-changes",
+    user: "crew",
+    path: "/pencils/:offeredPencil",
+    openDialog: (page) => pressButton(page, "Suggest changes"),
+  },
+  {
+    name: "ask-for-more-time",
+    user: "production",
+    path: "/pencils/:heldPencil",
+    openDialog: (page) => pressButton(page, "Ask for more time"),
+  },
+  {
+    name: "decline-pencil",
+    user: "crew",
+    path: "/pencils/:offeredPencil",
+    surface: "website",
+    async openDialog(page) {
+      await pressButton(page, "Decline");
+      await page.getByRole("alertdialog").waitFor();
+    },
+  },
 ];
