@@ -2,8 +2,7 @@ import { createFileRoute } from "@tanstack/react-router";
 
 import { AppLayout } from "@/components/shell/app-layout";
 import { FramedRouteFailure } from "@/components/shell/framed-route-failure";
-import { PageLayout } from "@/components/shell/page-layout";
-import { PageSkeleton } from "@/components/ui/skeleton";
+import { PendingAppLayout } from "@/components/shell/pending-app-layout";
 import { getAccountQuery } from "@dailies/client/accounts/queries";
 import { getUnreadCountQuery } from "@dailies/client/notifications/queries";
 import { getUnreadMessageCountQuery } from "@dailies/client/threads/queries";
@@ -14,11 +13,7 @@ export const Route = createFileRoute("/_app")({
     void client.queryClient.prefetchQuery(getUnreadMessageCountQuery(client));
     await client.queryClient.ensureQueryData(getAccountQuery(client));
   },
-  pendingComponent: () => (
-    <PageLayout>
-      <PageSkeleton />
-    </PageLayout>
-  ),
+  pendingComponent: PendingAppLayout,
   errorComponent: FramedRouteFailure,
   component: AppLayout,
 });
