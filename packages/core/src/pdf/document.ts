@@ -1,6 +1,5 @@
 import { buffer } from "node:stream/consumers";
 
-import { registerFonts } from "./fonts";
 import { drawRow, PAGE_MARGIN } from "./layout";
 import { COLORS } from "./text";
 
@@ -56,7 +55,6 @@ export async function renderPdf(
     displayTitle: true,
     info: { Title: options.title, Author: options.author, CreationDate: options.createdAt },
   });
-  registerFonts(document);
 
   drawContent(document);
   decoratePages(document, options.footer);

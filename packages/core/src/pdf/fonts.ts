@@ -1,4 +1,18 @@
+import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
+
+import type * as Fontkit from "fontkit";
+
+declare global {
+  namespace PDFKit.Mixins {
+    /** pdfkit accepts a fontkit font, which its type definitions omit. */
+    interface PDFFont {
+      font(source: FontFile): this;
+    }
+  }
+}
+
+type FontFile = Fontkit.Font | Fontkit.FontCollection;
 
 export type FontVariant = "regular" | "strong" | "display";
 
@@ -55,17 +69,23 @@ const LAST_RESORT_FAMILY: FontFamily = {
   regular: "@fontsource/unifont/files/unifont-latin-400-normal.woff",
 };
 
-/** Returns the registered name of the font that draws `grapheme`. */
+/** Returns the specifier of the font that draws `grapheme`. */
 export function selectFont(grapheme: string, variant: FontVariant): string {
   const family = FAMILIES.find(([pattern]) => pattern.test(grapheme))?.[1] ?? LAST_RESORT_FAMILY;
   return family[variant] ?? family.strong ?? family.regular;
 }
 
-/** pdfkit reads a registered font's file on first use, and keeps it only as long as `document`. */
-export function registerFonts(document: PDFKit.PDFDocument): void {
-  const { resolve } = createRequire(import.meta.url);
-  for (const family of [...FAMILIES.map((entry) => entry[1]), LAST_RESORT_FAMILY]) {
-    for (const specifier of Object.values(family))
-      document.registerFont(specifier, resolve(specifier));
+const require = createRequire(import.meta.url);
+const fontsBySpecifier = new Map<string, FontFile>();
+
+/** Documents share each font, because decoding its tables takes longer than drawing a document. */
+export function loadFont(specifier: string): FontFile {
+  let font = fontsBySpecifier.get(specifier);
+  if (!font) {
+    // Loaded on first use, so that an idle server does not hold fontkit in memory.
+    const fontkit: typeof Fontkit = require("fontkit");
+    font = fontkit.create(readFileSync(require.resolve(specifier)));
+    fontsBySpecifier.set(specifier, font);
   }
+  return font;
 }

@@ -1,3 +1,4 @@
+import { loadFont } from "./fonts";
 import { layOutParagraph, type TextRun } from "./typesetting";
 
 export const COLORS = {
@@ -40,7 +41,10 @@ function splitParagraphs(text: string): string[] {
 }
 
 function measureRuns(document: PDFKit.PDFDocument, runs: TextRun[]): number {
-  return runs.reduce((sum, { text, font }) => sum + document.font(font).widthOfString(text), 0);
+  return runs.reduce(
+    (sum, { text, font }) => sum + document.font(loadFont(font)).widthOfString(text),
+    0,
+  );
 }
 
 /** Selects the font size of `style`, and returns the runs of each line. */
@@ -87,7 +91,7 @@ export function drawText(document: PDFKit.PDFDocument, content: PdfText, box: Te
     document.fillColor(color);
     for (const run of runs) {
       document
-        .font(run.font)
+        .font(loadFont(run.font))
         .text(run.text, x, top + size, { baseline: "alphabetic", lineBreak: false });
       x += measureRuns(document, [run]);
     }
