@@ -23,7 +23,7 @@ function defineTransformer(parser) {
     jsc: { parser, transform: { react: { runtime: "automatic" }, useDefineForClassFields: false } },
     // Like Metro, this turns `const` into `var`. The Android picker reads one before declaring it.
     env: { targets: { node: 20 }, include: ["transform-block-scoping"] },
-    // A test file loads only the modules of the screens that it renders.
+    // Loads only the modules that the tests reach.
     module: { lazy: true },
   };
   return ["@swc/jest", options];
@@ -41,6 +41,8 @@ function defineProject(platform) {
       "<rootDir>/test/support/setup.ts",
       "<rootDir>/test/support/fail-on-console.ts",
     ],
+    // The calls that React Native's mocks record would keep every rendered tree in memory.
+    clearMocks: true,
     // A lookup of a global is slow in Jest's sandbox, and React makes many.
     sandboxInjectedGlobals: ["Array", "Error", "Math", "Object"],
     transform: {
@@ -59,6 +61,6 @@ module.exports = {
   projects: ["ios", "android"].map(defineProject),
   // Each further worker compiles React Native and the app again.
   maxWorkers: 1,
-  // The first test of a file also loads and compiles the routes.
+  // The first test also loads and compiles the routes.
   testTimeout: 180_000,
 };

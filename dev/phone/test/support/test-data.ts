@@ -8,7 +8,7 @@ export interface TestData {
     production: string;
     /** Has received a review of `endedBooking`, and has yet to write its own. */
     reviewingProduction: string;
-    /** Only device-import.test.tsx uses these two, so it may modify them. */
+    /** Only device-import-tests.tsx uses these two, so it may modify them. */
     iosCrew: string;
     androidCrew: string;
     callSheetCrew: string;

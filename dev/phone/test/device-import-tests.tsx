@@ -11,7 +11,7 @@ import { readTestData } from "./support/test-data";
 import { createTestDevice } from "./support/test-device";
 
 const { serverUrl, tokens } = readTestData();
-/** The presets run concurrently, so each stores its sources in its own account. */
+/** Each preset stores its sources in its own account. */
 const token = Platform.OS === "ios" ? tokens.iosCrew : tokens.androidCrew;
 const headers = { authorization: `Bearer ${token}` };
 
