@@ -8,6 +8,7 @@ import { checkInvariants } from "./invariants/registry";
 import { createMarket, type Market } from "./market/market";
 import { createPopulation } from "./market/population";
 import { createMonitor, type Violation } from "./monitor";
+import { recordMoveNotices } from "./move-notices";
 import { createRandom } from "./random";
 import { type OperationResult, startTraffic } from "./traffic";
 import { countTransitions, recordChanges } from "./transitions";
@@ -54,6 +55,7 @@ export async function runSoak(options: SoakOptions, cleanups: Cleanup[]): Promis
   const cluster = await startCluster(monitor, random, cleanups);
   const { pool } = cluster;
   await recordChanges(pool);
+  await recordMoveNotices(pool);
   const market = createMarket({ cluster, monitor, random, targetUserCount: options.userCount });
   await createPopulation(market);
 

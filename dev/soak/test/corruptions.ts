@@ -18,6 +18,11 @@ export const CORRUPTIONS: Record<keyof typeof INVARIANTS, string> = {
     insert into unavailable_days (crew_user_id, date) select crew_user_id, date from booked_days on conflict do nothing`,
   "Every booking's status agrees with its pencil's": "update bookings set status = 'cancelled'",
   "Every change of status is an allowed transition": "update pencils set status = 'offered'",
+  "A job's history holds every change of its status, in order":
+    "delete from job_events where type = 'job.publish'",
+  "New dates are announced once to a job's applicants and paid crew, and to nobody else": `
+    ${RESTORE_USERS} ${MARK_BOOKINGS_PAID} set constraints all immediate;
+    insert into job_events (job_id, type, created_at) select id, 'job.move', '2020-01-01' from jobs`,
   "Every capture has exactly one paid or refunded booking, and the reverse":
     "update bookings set status = 'cancelled'",
   "No authorisation is left open": "update provider_payments set status = 'authorised'",

@@ -3,12 +3,14 @@ import type { Pool } from "pg";
 import type { Violation } from "../monitor";
 import { bookingInvariants } from "./bookings";
 import { departureInvariants } from "./departures";
+import { jobInvariants } from "./jobs";
 import { messageInvariants } from "./messages";
 import { moneyInvariants } from "./money";
 import { notificationInvariants } from "./notifications";
 
 export const INVARIANTS = {
   ...bookingInvariants,
+  ...jobInvariants,
   ...moneyInvariants,
   ...messageInvariants,
   ...notificationInvariants,
