@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import { renderPdf } from "@dailies/core/pdf/document";
 
 import { requireSuccess } from "./fixtures";
@@ -42,4 +44,9 @@ export async function createVerifiedBadge(
 ) {
   const { id } = await requireSuccess(uploadBadge(crew, options));
   return requireSuccess(staff.post(`/staff/badges/${id}/approve`));
+}
+
+/** Six black pages, in the two encodings that scanners use: CCITT fax and JPEG 2000, alternately. */
+export async function readScan(): Promise<File> {
+  return new File([await readFile(new URL("../fixtures/scan.pdf", import.meta.url))], "scan.pdf");
 }
