@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { afterAll, beforeEach, describe, expect, onTestFinished, test } from "vitest";
 
 import {
   createCrew,
@@ -9,6 +9,7 @@ import {
   JOB_INPUT,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { listBlockedQueries } from "@dailies/test/locks";
 import { startTestServer, TEST_START_TIME, type TestUser } from "@dailies/test/server";
 
 const server = await startTestServer();
@@ -147,7 +148,7 @@ describe("paging", () => {
   });
 
   test.each(["malformed", job.id, `99999999999_${job.id}_0`, `1_${job.id}_tomorrow`])(
-    "refuses malformed cursor %#",
+    "refuses the malformed cursor %j",
     async (cursor) => {
       const response = await production.get(`${suggestedPath}?cursor=${cursor}`);
       expect(response).toMatchObject({ status: 400, body: { code: "invalid_input" } });
@@ -199,5 +200,22 @@ describe("search", () => {
     await addCrew("Free");
     await markUnavailable(await addCrew("Away"), ["2027-06-01"]);
     expect(await listNames("/crew?dates[]=2027-06-01")).toEqual(["Free", "Away"]);
+  });
+
+  test("lists the remaining crew when the best are unlisted during the search", async () => {
+    await addCrew("Newcomer");
+    for (const name of ["First", "Second", "Third", "Fourth"]) {
+      await updateProfile(await addCrew(name), "rating_avg = 5, rating_count = 50");
+    }
+    const writer = await server.pool.connect();
+    onTestFinished(() => writer.release(true));
+    // The search has estimated the shortlist's lowest score when it first reads a diary.
+    await writer.query("begin; lock table unavailable_days");
+    const names = listNames("/crew?limit=1");
+    await expect.poll(() => listBlockedQueries(server)).toHaveLength(1);
+
+    await writer.query("update crew_profiles set is_listed = false where rating_count > 0; commit");
+
+    expect(await names).toEqual(["Newcomer"]);
   });
 });

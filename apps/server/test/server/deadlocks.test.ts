@@ -6,6 +6,7 @@ import { createLogger } from "@dailies/logger/logger";
 import { MINUTE_MS } from "@dailies/rules/dates";
 import type { ApiResponse } from "@dailies/test/api-client";
 import { createCrew, requireSuccess } from "@dailies/test/fixtures";
+import { listBlockedQueries } from "@dailies/test/locks";
 import { startTestServer } from "@dailies/test/server";
 import { createThread, sendMessages } from "@dailies/test/threads";
 
@@ -18,11 +19,6 @@ beforeEach(() => {
 });
 afterAll(() => server.stop());
 
-function listBlockedQueries() {
-  return server.query(`select from pg_stat_activity
-    where datname = current_database() and wait_event in ('transactionid', 'tuple')`);
-}
-
 /** Queues `requests` in order behind the rows that `lockQuery` locks. Returns their statuses. */
 async function sendBehindLock(lockQuery: string, requests: (() => Promise<ApiResponse>)[]) {
   const client = await server.pool.connect();
@@ -31,7 +27,7 @@ async function sendBehindLock(lockQuery: string, requests: (() => Promise<ApiRes
     await client.query(`begin; ${lockQuery}`);
     for (const sendRequest of requests) {
       responses.push(sendRequest());
-      await expect.poll(listBlockedQueries).toHaveLength(responses.length);
+      await expect.poll(() => listBlockedQueries(server)).toHaveLength(responses.length);
     }
   } finally {
     client.release(true);
