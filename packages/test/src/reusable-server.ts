@@ -27,6 +27,8 @@ export async function startReusableServer(options?: TestServerOptions): Promise<
     ...server,
     async reset() {
       await waitForIdlePool(server);
+      // `restore` would run the queued tasks, whose results nothing reads.
+      await server.query("delete from pgboss.job where state <> 'active'");
       await emptySnapshot.restore();
       await server.query("delete from pgboss.job");
       server.mailbox.clear();

@@ -54,7 +54,9 @@ describe("account", () => {
 
 describe("profile", () => {
   test("accepts fields as people type them", async () => {
-    const crew = await createCrew(server, {
+    const crew = await createCrew(server);
+    await crew.put("/profile", {
+      ...PROFILE_INPUT,
       homePostcode: " sl0  0nh ",
       showreelUrl: "vimeo.com/123",
       vatNumber: "gb 980 7806 84",
@@ -87,7 +89,9 @@ describe("profile", () => {
   });
 
   test("masks contact details in the name and kit", async () => {
-    const crew = await createCrew(server, {
+    const crew = await createCrew(server);
+    await crew.put("/profile", {
+      ...PROFILE_INPUT,
       displayName: "Sam 07700 900123",
       kit: [{ name: "sam@example.com" }],
     });
