@@ -40,7 +40,7 @@ describe("crew filters", () => {
   });
 });
 
-test("groupDaysByMonth separates the same month of different years", () => {
+test("days in the same month of different years are grouped apart", () => {
   const days = [{ date: "2027-03-03" }, { date: "2027-03-31" }, { date: "2028-03-01" }];
   expect(groupDaysByMonth(days)).toEqual([
     { month: "March 2027", days: days.slice(0, 2) },

@@ -16,7 +16,7 @@ const OPTIONS = { callTime: null, ownPencilDates: [], now: NOW };
 const FREE_DAY: DayAvailability = { date: "2027-03-03", state: "free", pencilCount: 0 };
 const PENCILLED_DAY: DayAvailability = { date: "2027-03-04", state: "pencilled", pencilCount: 2 };
 
-describe("toOfferDay", () => {
+describe("the offer form", () => {
   test("allows a day that other productions have pencilled", () => {
     expect(toOfferDay(PENCILLED_DAY, OPTIONS)).toMatchObject({
       label: "2 pencils",
@@ -40,13 +40,13 @@ describe("toOfferDay", () => {
     { callTime: null, isBlocked: true },
     { callTime: "08:00", isBlocked: true },
     { callTime: "18:00", isBlocked: false },
-  ])("sets isBlocked to $isBlocked today with callTime $callTime", ({ callTime, isBlocked }) => {
+  ])("blocks today ($isBlocked) when the call time is $callTime", ({ callTime, isBlocked }) => {
     const today = { ...FREE_DAY, date: "2027-03-01" };
     expect(toOfferDay(today, { ...OPTIONS, callTime }).isBlocked).toBe(isBlocked);
   });
 });
 
-describe("describeOfferRank", () => {
+describe("the note on an offer's rank", () => {
   test("gives first pencil on free days", () => {
     expect(describeOfferRank([FREE_DAY])).toBe("You will have first pencil.");
   });
@@ -56,7 +56,7 @@ describe("describeOfferRank", () => {
   });
 });
 
-describe("describeOfferExpiry", () => {
+describe("the note on an offer's expiry", () => {
   const offer = { dates: ["2027-03-03"], callTime: null };
 
   test("states the time after the chosen hours", () => {

@@ -90,7 +90,7 @@ test.each([
   expect(formatPayeeCaption(buildPencil({ job }))).toBe(expectedCaption);
 });
 
-describe("describePayment", () => {
+describe("a payment's result", () => {
   test("offers a retry after a cancelled card page", () => {
     const result = describePayment(
       { booking: buildBooking(), outcome: "cancelled", problem: null },

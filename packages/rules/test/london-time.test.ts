@@ -22,7 +22,7 @@ describeInTimeZones((timeZone) => {
     expect(new Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(timeZone);
   });
 
-  test("agrees with Intl at any instant", () => {
+  test("London time agrees with Intl at any instant", () => {
     assertProperty(
       fc.property(instantArbitrary, (instant) => {
         expect(formatWallClock(instant)).toBe(referenceFormatter.format(instant));
@@ -30,7 +30,7 @@ describeInTimeZones((timeZone) => {
     );
   });
 
-  test("agrees with Intl around every clock change from 2003 to 2060", () => {
+  test("London time agrees with Intl around every clock change from 2003 to 2060", () => {
     const instants = Array.from({ length: 58 }, (_, index) => 2003 + index)
       .flatMap((year) => [`${year}-03`, `${year}-10`])
       .flatMap((month) => listDates(`${month}-25`, `${month}-31`))

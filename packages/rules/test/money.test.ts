@@ -12,12 +12,12 @@ test.each([
   [" £ 19.99 ", 1999],
   ["450.", 45_000],
   ["0", 0],
-])("parses %j as %i pence", (text, expected) => {
+])("the amount %j is %i pence", (text, expected) => {
   expect(parsePounds(text)).toBe(expected);
 });
 
 test.each(["", "£", "-5", "1,25", "450,50", "1.234", "1e3", "$450", "4 50"])(
-  "rejects %j",
+  "%j is not an amount",
   (text) => {
     expect(parsePounds(text)).toBeNull();
   },

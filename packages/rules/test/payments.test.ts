@@ -16,7 +16,7 @@ test.each([
   ["startRefund", "captured", "refunding"],
   ["finishRefund", "refunding", "refunded"],
   ["abortRefund", "refunding", "captured"],
-] as const)("%s leads only from %s to %s", (transition, from, to) => {
+] as const)("%s moves a payment only from %s to %s", (transition, from, to) => {
   expect(PAYMENT_STATUSES.filter((status) => canTransitionPayment(status, transition))).toEqual([
     from,
   ]);
@@ -33,7 +33,7 @@ test.each([
   ["voided", null, "not_charged"],
   ["refunded", null, "paid"],
 ] as const)(
-  "status %s with failed attempt %s has the outcome %s",
+  "a payment that is %s with failed attempt %s has the outcome %s",
   (status, failedAttempt, expected) => {
     expect(getPaymentOutcome({ status, failedAttempt })).toBe(expected);
   },

@@ -69,7 +69,7 @@ test.each([
   ["release", ["offered", "held"]],
   ["expire", ["offered", "held"]],
   ["book", ["held"]],
-] as const)("allows %s only from %j", (transition, expected) => {
+] as const)("a pencil allows %s only from %j", (transition, expected) => {
   expect(PENCIL_STATUSES.filter((status) => canTransitionPencil(status, transition))).toEqual(
     expected,
   );

@@ -8,6 +8,6 @@ test.each([
   ["after midnight", "2027-02-16T00:05:00Z", "2027-02-16T08:00:00.000Z"],
   ["as they end", "2027-02-16T08:00:00Z", undefined],
   ["on the night that the clocks go forward", "2027-03-27T23:00:00Z", "2027-03-28T07:00:00.000Z"],
-])("the end of quiet hours, %s", (_name, instant, expected) => {
+])("quiet hours %s (%s) last until %s", (_name, instant, expected) => {
   expect(findQuietHoursEnd(new Date(instant))?.toISOString()).toBe(expected);
 });

@@ -22,7 +22,7 @@ test.each([
     to: [10, 11, 12],
     expected: [1, 10],
   },
-])("moveDates: $name", ({ dates, to, expected }) => {
+])("when a shoot moves, $name", ({ dates, to, expected }) => {
   const move = { from: toMarchDates([3, 4, 5]), to: toMarchDates(to) };
   expect(moveDates(toMarchDates(dates), move)).toEqual(toMarchDates(expected));
 });

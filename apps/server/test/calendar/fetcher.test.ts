@@ -18,7 +18,7 @@ test("the default guard sends no request to a loopback address", async () => {
   expect(listener.getRequestCount()).toBe(0);
 });
 
-test("follows a redirect", async () => {
+test("a calendar is fetched through a redirect", async () => {
   const target = await startListener((_, response) => response.end("calendar"));
   const { url } = await startListener((_, response) =>
     response.writeHead(302, { location: target.url }).end(),
@@ -43,7 +43,7 @@ test.each<[string, string, RequestListener]>([
     (_, response) =>
       response.writeHead(200, { "content-encoding": "gzip" }).end(gzipSync(OVERSIZED_BODY)),
   ],
-])("%s fails as %s", async (_, failure, handleRequest) => {
+])("fetching a calendar with %s fails as %s", async (_, failure, handleRequest) => {
   const { url } = await startListener(handleRequest);
 
   await expect(createCalendarFetcher(LOOPBACK_OPTIONS).fetchCalendar(url)).rejects.toMatchObject({

@@ -22,7 +22,7 @@ test.each([
   ],
   ["apple", "2027-03-08 2027-03-17 2028-02-29", "2027-04-12 2027-04-13"],
   ["outlook", "2027-03-03 2027-03-08 2027-03-11 2027-04-02 2027-04-15 2027-04-23", "2027-03-19"],
-])("reads a file in the style of %s", (name, dates, freeDates) => {
+])("the parser reads a file in the style of %s", (name, dates, freeDates) => {
   expect(parseBusyDates(readFixture(name), RANGE)).toEqual({
     dates: dates.split(" "),
     freeDates: freeDates.split(" "),
@@ -86,15 +86,15 @@ test.each([
   ],
   ["an added date", ["RDATE:20270303T090000"]],
   ["an added period", ["RDATE;VALUE=PERIOD:20270302T090000Z/PT1H,20270303T090000Z/PT5H"]],
-])("reads %s", (_, lines) => {
+])("the parser reads %s", (_, lines) => {
   expect(parseEvents([...WORK_DAY, ...lines])?.dates).toEqual(["2027-03-01", "2027-03-03"]);
 });
 
-test("reads an all-day date that has no VALUE parameter", () => {
+test("the parser reads an all-day date that has no VALUE parameter", () => {
   expect(parseEvents(["DTSTART:20270301", "DTEND:20270302"])?.dates).toEqual(["2027-03-01"]);
 });
 
-test("reads every calendar in one file", () => {
+test("the parser reads every calendar in one file", () => {
   const text = buildAllDayCalendar("2027-03-28") + buildAllDayCalendar("2027-10-31");
   expect(parseBusyDates(text, RANGE)?.dates).toEqual(["2027-03-28", "2027-10-31"]);
 });

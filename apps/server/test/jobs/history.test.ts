@@ -25,7 +25,7 @@ async function listHistory(job: {
   return history.map((event: any) => [event.label, event.actorName]);
 }
 
-test("names who drafted, edited, published and cancelled a job", async () => {
+test("a job's history names who drafted, edited, published and cancelled a job", async () => {
   const job = await createJob(production, { status: "draft" });
   const edit = { ...JOB_INPUT, dates: ["2027-03-10"], dayRatePence: 450_00 };
   await requireSuccess(colleague.put(`/jobs/${job.id}`, edit));
@@ -39,13 +39,13 @@ test("names who drafted, edited, published and cancelled a job", async () => {
   ]);
 });
 
-test("omits an edit that changes nothing", async () => {
+test("a job's history omits an edit that changes nothing", async () => {
   const job = await createJob(production);
   await requireSuccess(colleague.put(`/jobs/${job.id}`, JOB_INPUT));
   expect(await listHistory(job)).toEqual([["Job published", "Northlight"]]);
 });
 
-test("records filling and reopening as automatic", async () => {
+test("a job's history records filling and reopening as automatic", async () => {
   const { job } = await createPaidBooking(server, { production });
   await requireSuccess(colleague.post(`/jobs/${job.id}/places`));
   expect((await listHistory(job)).slice(1)).toEqual([
@@ -55,7 +55,7 @@ test("records filling and reopening as automatic", async () => {
   ]);
 });
 
-test("names who moved the job's shoot", async () => {
+test("a job's history names who moved the job's shoot", async () => {
   const shoot = await createShoot(production);
   await requireSuccess(
     colleague.post(`/shoots/${shoot.id}/move`, { dates: ["2027-04-06"], expiresInHours: 24 }),
@@ -66,7 +66,7 @@ test("names who moved the job's shoot", async () => {
   ]);
 });
 
-test("is not shown to crew", async () => {
+test("a job's history is not shown to crew", async () => {
   const job = await createJob(production);
   const crew = await createCrew(server);
   expect(await requireSuccess(crew.get(`/jobs/${job.id}`))).not.toHaveProperty("history");

@@ -100,18 +100,20 @@ describe("feed", async () => {
 });
 
 describe("applications", () => {
-  test.each([
-    ["new dates", { dates: ["2027-03-10"] }, 1],
-    ["a new title", { title: "Promo" }, 0],
-  ])(
-    "an edit with %s sends the applicant the expected notifications",
-    async (_name, edit, expectedCount) => {
-      const job = await createJob(production);
-      const { crew } = await createApplicant(job.id);
-      await requireSuccess(production.put(`/jobs/${job.id}`, { ...JOB_INPUT, ...edit }));
-      expect(await listNotifications(server, crew, "job_moved")).toHaveLength(expectedCount);
-    },
-  );
+  async function listNoticesOfEdit(edit: object) {
+    const job = await createJob(production);
+    const { crew } = await createApplicant(job.id);
+    await requireSuccess(production.put(`/jobs/${job.id}`, { ...JOB_INPUT, ...edit }));
+    return listNotifications(server, crew, "job_moved");
+  }
+
+  test("an applicant is notified of new dates", async () => {
+    expect(await listNoticesOfEdit({ dates: ["2027-03-10"] })).toHaveLength(1);
+  });
+
+  test("an applicant is not notified of a new title", async () => {
+    expect(await listNoticesOfEdit({ title: "Promo" })).toEqual([]);
+  });
 
   test("the production sees the applicant with availability", async () => {
     const job = await createJob(production);

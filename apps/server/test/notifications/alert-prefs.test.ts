@@ -85,12 +85,12 @@ describe("toggles", () => {
   });
 
   test.each([
-    { enabled: "yes" },
-    { mail: { unknown: true } },
-    { pushToken: "" },
-    { pushToken: "a\u0000b" },
-    { pushToken: "a".repeat(1025) },
-  ])("invalid input %# is refused", async (body) => {
+    ["a toggle that is not a boolean", { enabled: "yes" }],
+    ["an unknown kind of alert", { mail: { unknown: true } }],
+    ["an empty push token", { pushToken: "" }],
+    ["a push token with a NUL byte", { pushToken: "a\u0000b" }],
+    ["a push token over 1,024 characters", { pushToken: "a".repeat(1025) }],
+  ])("%s is refused", async (_label, body) => {
     expect((await production.put("/alert-prefs", body)).status).toBe(400);
   });
 });

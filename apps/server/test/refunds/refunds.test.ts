@@ -77,12 +77,19 @@ describe("a confirmed refund", () => {
     await expectRefundedOnce(scenario);
   });
 
-  test("frees the days and reopens the job", async () => {
+  test("frees the days", async () => {
     const scenario = await createPaidBooking(server);
 
     await requestRefund(scenario);
 
     expect(await listDayStates(scenario)).toEqual(["free", "free"]);
+  });
+
+  test("reopens the job", async () => {
+    const scenario = await createPaidBooking(server);
+
+    await requestRefund(scenario);
+
     expect((await getBooking(scenario)).pencil.job.status).toBe("open");
   });
 

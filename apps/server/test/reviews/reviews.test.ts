@@ -132,12 +132,12 @@ describe("writing a review", () => {
   });
 
   test.each([
-    ["stars", 0],
-    ["stars", 6],
-    ["stars", 4.5],
-    ["text", "a".repeat(1001)],
-    ["text", "a\0b"],
-  ])("invalid %s is refused by name (case %#)", async (field, value) => {
+    ["no stars", "stars", 0],
+    ["six stars", "stars", 6],
+    ["half a star", "stars", 4.5],
+    ["over 1,000 characters", "text", "a".repeat(1001)],
+    ["a NUL byte", "text", "a\0b"],
+  ])("it is refused with %s, beside the field %s", async (_label, field, value) => {
     const { crew, booking } = await createEndedBooking(server);
     expect(await postReview(crew, booking, { [field]: value })).toMatchObject({
       status: 400,

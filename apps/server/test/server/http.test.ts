@@ -56,7 +56,7 @@ describe("input", () => {
     ["dates=2027-03-03", ["2027-03-03"]],
     ["dates[]=2027-03-03", ["2027-03-03"]],
     ["dates=2027-03-03&dates=2027-03-04", ["2027-03-03", "2027-03-04"]],
-  ])("the query %s is an array", async (query, expectedDates) => {
+  ])("the query %s is read as an array", async (query, expectedDates) => {
     await createCrew(server, { payoutsEnabled: false });
     const { body } = await production.get(`/crew?${query}`);
     expect(body.items[0].availability.map((day: any) => day.date)).toEqual(expectedDates);

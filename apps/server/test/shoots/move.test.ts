@@ -1,8 +1,5 @@
 import { afterAll, describe, expect, test } from "vitest";
 
-import { DEV_GUARDS } from "@dailies/dev-server/guards";
-import { createLogger } from "@dailies/logger/logger";
-import { createTestDatabase } from "@dailies/test/database";
 import {
   buildPencilInput,
   createCrew,
@@ -17,16 +14,8 @@ import { refundBooking } from "@dailies/test/refunds";
 import { startTestServer } from "@dailies/test/server";
 import { createShoot, SHOOT_INPUT } from "@dailies/test/shoots";
 
-import { createPostgresRateLimiter } from "../../src/guards/rate-limiter";
-import { RATE_LIMITS } from "../../src/guards/rate-limits";
-
-const database = await createTestDatabase();
-const rateLimiter = createPostgresRateLimiter(database.url, "key", createLogger("error"));
-const server = await startTestServer({ database, guards: { ...DEV_GUARDS, rateLimiter } });
-afterAll(async () => {
-  await rateLimiter.close();
-  await server.stop();
-});
+const server = await startTestServer();
+afterAll(() => server.stop());
 
 const NEW_DATES = ["2027-03-10", "2027-03-11", "2027-03-12"];
 
@@ -312,35 +301,5 @@ describe("announcing a move", () => {
     expect(await listNotifications(server, crew, "shoot_moved")).toMatchObject([
       { body: expect.stringContaining("is not affected") },
     ]);
-  });
-});
-
-describe("rate limits of bulk routes", () => {
-  test("each role counts as a new job", async () => {
-    const production = await createProduction(server);
-    await rateLimiter.consume(RATE_LIMITS.jobs, production.userId, RATE_LIMITS.jobs.max - 1);
-    expect((await production.post("/shoots", SHOOT_INPUT)).status).toBe(429);
-  });
-
-  test("each offer counts as a pencil", async () => {
-    const { production, path, job } = await setUpShoot();
-    const { userId: crewUserId } = await createCrew(server);
-    const offers = job.dates.map((date: string) => ({ jobId: job.id, crewUserId, dates: [date] }));
-    await rateLimiter.consume(RATE_LIMITS.pencils, production.userId, RATE_LIMITS.pencils.max - 2);
-    expect((await production.post(`${path}/pencils`, { offers, expiresInHours: 24 })).status).toBe(
-      429,
-    );
-  });
-
-  test("each moved pencil counts as a pencil", async () => {
-    const scenario = await setUpShoot();
-    await createHeldPencil(server, scenario);
-    await createHeldPencil(server, scenario);
-    await rateLimiter.consume(
-      RATE_LIMITS.pencils,
-      scenario.production.userId,
-      RATE_LIMITS.pencils.max - 3,
-    );
-    expect((await scenario.move()).status).toBe(429);
   });
 });

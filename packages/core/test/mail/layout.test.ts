@@ -6,7 +6,7 @@ const SETTINGS = {
   operator: { name: "Dailies Ltd", address: "London", email: "help@example.com", vatNumber: null },
 };
 
-test("escapes markup in every part of the HTML body", () => {
+test("a mail escapes markup in every part of the HTML body", () => {
   const markup = '"><b>';
   const link = { label: markup, url: `https://example.com/${markup}` };
   const { html } = renderMail(SETTINGS, {

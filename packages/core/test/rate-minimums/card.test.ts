@@ -75,18 +75,18 @@ describe("layout", () => {
   });
 
   test.each([
-    [["Gaffer,1200,2027-04-01"], "can’t find the column headings"],
-    [[HEADER], "no rates"],
+    ["can’t find the column headings", ["Gaffer,1200,2027-04-01"]],
+    ["no rates", [HEADER]],
     [
-      ["Role,Min (drama),Min (factual),From", "Gaffer,500,400,2027-04-01"],
       "“Min (drama)” and “Min (factual)”",
+      ["Role,Min (drama),Min (factual),From", "Gaffer,500,400,2027-04-01"],
     ],
     [
-      [HEADER, '"Gaffer,1200,2027-04-01', "Spark,340,2027-04-01"],
       "Line 2 has a stray quotation mark",
+      [HEADER, '"Gaffer,1200,2027-04-01', "Spark,340,2027-04-01"],
     ],
-    [[HEADER, "Gaffer,1200,2027-04-01\n".repeat(1001)], "1,000 rows"],
-  ])("unusable card %# is refused with its cause", (lines, expectedMessage) => {
+    ["1,000 rows", [HEADER, "Gaffer,1200,2027-04-01\n".repeat(1001)]],
+  ])("an unusable card is refused with: %s", (expectedMessage, lines) => {
     expect(() => parseLines(...lines)).toThrow(expectedMessage);
   });
 });

@@ -6,7 +6,7 @@ import { HIDDEN_CONTACT, maskContactDetails } from "../../src/masking/mask";
 import { assertProperty } from "../properties";
 import { contactArbitrary, fragmentsArbitrary, ordinaryPhraseArbitrary } from "./arbitraries";
 
-test("replaces exactly the contact in a message", () => {
+test("masking replaces exactly the contact in a message", () => {
   assertProperty(
     fc.property(
       ordinaryPhraseArbitrary,
@@ -21,7 +21,7 @@ test("replaces exactly the contact in a message", () => {
   );
 });
 
-test("replaces two contacts separately", () => {
+test("masking replaces two contacts separately", () => {
   assertProperty(
     fc.property(
       contactArbitrary,
@@ -36,7 +36,7 @@ test("replaces two contacts separately", () => {
   );
 });
 
-test("leaves adjacent dates, call times, rates and lens sets unchanged", () => {
+test("masking leaves adjacent dates, call times, rates and lens sets unchanged", () => {
   assertProperty(
     fc.property(
       fc.array(ordinaryPhraseArbitrary, { maxLength: 3 }),
@@ -49,7 +49,7 @@ test("leaves adjacent dates, call times, rates and lens sets unchanged", () => {
   );
 });
 
-test("is idempotent", () => {
+test("masking is idempotent", () => {
   assertProperty(
     fc.property(fragmentsArbitrary, (text) => {
       const masked = maskContactDetails(text);
@@ -58,7 +58,7 @@ test("is idempotent", () => {
   );
 });
 
-test("preserves arbitrary Unicode around a contact", () => {
+test("masking preserves arbitrary Unicode around a contact", () => {
   assertProperty(
     fc.property(fc.string({ unit: "binary" }), (text) => {
       expect(maskContactDetails(`${text} try 07700 900123 thanks ${text}`)).toBe(
@@ -69,7 +69,7 @@ test("preserves arbitrary Unicode around a contact", () => {
 });
 
 test.each(["0", "0 ", "a", " ", "a.", "a@", "a at ", "a dot ", "oh ", "+", "0700 ", "\u200b"])(
-  "finds a contact after a description of repeated %j",
+  "masking finds a contact after a description of repeated %j",
   (fragment) => {
     const padding = "".padEnd(LIMITS.descriptionLength, fragment);
     expect(maskContactDetails(`${padding} ring 07700 900123`)).toBe(
