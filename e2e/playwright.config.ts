@@ -3,6 +3,17 @@ import { defineConfig } from "@playwright/test";
 import { findChromiumPath } from "./support/chromium";
 import type { Surface } from "./support/surfaces";
 
+const V8_FLAGS = [
+  // A page closes before optimised code repays the cost of compiling it.
+  "--no-turbofan",
+  "--no-maglev",
+  // The next test loads the same scripts.
+  "--no-flush-bytecode",
+  // In megabytes. A heap that starts small is collected many times during each page load.
+  "--min-semi-space-size=32",
+  "--initial-old-space-size=256",
+];
+
 export default defineConfig<{ surface: Surface }>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -18,8 +29,7 @@ export default defineConfig<{ surface: Surface }>({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromiumPath(),
-      // A page closes before optimised code repays the cost of compiling it.
-      args: ["--js-flags=--no-turbofan --no-maglev"],
+      args: [`--js-flags=${V8_FLAGS.join(" ")}`],
     },
   },
   projects: [

@@ -38,13 +38,13 @@ test("a production creates a shoot, then pencils, releases and pays from its lis
     await expect(page.getByRole("dialog")).toBeHidden();
     await fillFields(page, { [`${gradeName} day rate`]: "400" });
   }
-  await checkScreen(page, "phone-new-shoot");
+  await checkScreen(page, "new-shoot");
   await pressButton(page, "Create shoot");
 
   await pressButton(page, "Find crew for 1st AC");
   await page.getByRole("checkbox", { name: "Choose Tom Okafor" }).click();
   await page.getByRole("checkbox", { name: "Choose Priya Nair" }).click();
-  await checkScreen(page, "phone-shoot-suggestions");
+  await checkScreen(page, "shoot-suggestions");
   await pressButton(page, "Done");
   await pressButton(page, "Choose best matches");
   await pressButton(page, "Send 3 pencils");
@@ -52,7 +52,7 @@ test("a production creates a shoot, then pencils, releases and pays from its lis
 
   await Promise.all([firstChoice, grip].map(acceptOpenPencil));
   await expectText(page, "2 held");
-  await checkScreen(page, "phone-shoot");
+  await checkScreen(page, "shoot");
   await page.getByRole("checkbox", { name: "Select Priya Nair" }).click();
   await pressButton(page, "Release 1 pencil");
   await pressButton(page.getByRole("alertdialog"), "Release");
@@ -65,11 +65,11 @@ test("a production creates a shoot, then pencils, releases and pays from its lis
 
   await followLink(page, "Pay for 2 holds");
   await expectText(page, "2 bookings");
-  await checkScreen(page, "phone-shoot-pay");
+  await checkScreen(page, "shoot-pay");
   await pressButton(page, "Pay £2,640.00");
   await submitCard(page, surface, "Successful card");
   await expectText(page, "You paid £2,640.00.");
-  await checkScreen(page, "phone-shoot-paid");
+  await checkScreen(page, "shoot-paid");
   const { items } = await requireSuccess(production.get("/bookings"));
   expect(items).toMatchObject([{ status: "paid" }, { status: "paid" }]);
 });

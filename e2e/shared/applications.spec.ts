@@ -7,11 +7,7 @@ import { checkScreen } from "../support/screens";
 import { selectTab } from "../support/tabs";
 import { test } from "../support/test";
 
-test("a production reads an applicant's note and declines them", async ({
-  server,
-  openAs,
-  surface,
-}) => {
+test("a production reads an applicant's note and declines them", async ({ server, openAs }) => {
   const production = await createProduction(server);
   const job = await createJob(production);
   const crewPage = await openAs(await createCrew(server), `/jobs/${job.id}`);
@@ -20,13 +16,13 @@ test("a production reads an applicant's note and declines them", async ({
   await pressButton(crewPage, "Apply");
   await expect(crewPage.getByText("Note can be at most 500 characters.")).toBeVisible();
   await crewPage.getByRole("textbox", { name: "Note" }).fill("I know the studio well.");
-  await checkScreen(crewPage, `${surface}-job-detail`);
+  await checkScreen(crewPage, "job-detail");
   await pressButton(crewPage, "Apply");
   await expect(crewPage.getByText("You have applied.")).toBeVisible();
 
   const productionPage = await openAs(production, `/jobs/${job.id}?tab=applicants`);
   await expect(productionPage.getByText("I know the studio well.")).toBeVisible();
-  await checkScreen(productionPage, `${surface}-applicants`);
+  await checkScreen(productionPage, "applicants");
   await pressButton(productionPage, "Decline Tom Okafor");
   await pressButton(productionPage.getByRole("alertdialog"), "Decline");
 

@@ -16,10 +16,11 @@ test("a production saves someone with a note, then filters Search by its crew li
   const crew = await createCrew(server, { payoutsEnabled: false });
   await createCrew(server, { displayName: "Siân Rees", payoutsEnabled: false });
   const page = await openAs(await createProduction(server), `/crew/${crew.userId}`);
+  await expectText(page, "Phone and e-mail appear once a booking is paid.");
   await fillFields(page, { "Private note": "Great on long lenses." });
   await pressButton(page, "Save to crew list");
   await expectText(page, "Saved, not booked yet");
-  await checkScreen(page, "crew-list-note");
+  await checkScreen(page, "crew-profile");
 
   await page.goto("/crew-list");
   await expect(page.getByRole("link", { name: "Tom Okafor" })).toContainText(

@@ -6,6 +6,7 @@ import { expectText, followLink } from "../support/content";
 import { chooseOption, pressButton } from "../support/controls";
 import { fillFields, pickDate } from "../support/forms";
 import { submitCard, submitOnboarding } from "../support/payment-provider";
+import { checkScreen } from "../support/screens";
 import { signInByMail } from "../support/sign-in";
 import { selectTab } from "../support/tabs";
 import { test } from "../support/test";
@@ -18,17 +19,25 @@ test("from an empty database, a production books crew and both see contact detai
   openAs,
   surface,
 }) => {
-  async function signUp(email: string, roleLabel: string): Promise<Page> {
-    const page = await openAs(null, "/");
-    if (surface === "phone") await pressButton(page, "Sign in or join");
-    else await followLink(page, "Get started");
-    await signInByMail(page, server, email);
-    await page.getByRole("radio", { name: roleLabel }).click();
-    await pressButton(page, "Continue");
-    return page;
+  function openSignIn(page: Page): Promise<void> {
+    return surface === "phone"
+      ? pressButton(page, "Sign in or join")
+      : followLink(page, "Get started");
   }
 
-  const crewPage = await signUp(CREW_EMAIL, "I’m crew");
+  const crewPage = await openAs(null, "/");
+  await test.step("crew sign up", async () => {
+    await expectText(crewPage, /Sign in or join|Get started/);
+    await checkScreen(crewPage, "welcome");
+    await openSignIn(crewPage);
+    await expect(crewPage.getByLabel("E-mail address")).toBeVisible();
+    await checkScreen(crewPage, "sign-in");
+    await signInByMail(crewPage, server, CREW_EMAIL);
+    await crewPage.getByRole("radio", { name: "I’m crew" }).click();
+    await checkScreen(crewPage, "role");
+    await pressButton(crewPage, "Continue");
+  });
+
   await test.step("crew complete their profile and payout setup", async () => {
     await chooseOption(crewPage, "Department", "Camera");
     await chooseOption(crewPage, "Grade", "1st AC");
@@ -49,7 +58,14 @@ test("from an empty database, a production books crew and both see contact detai
     else await crewPage.getByRole("link", { name: "Home", exact: true }).click();
   });
 
-  const productionPage = await signUp(PRODUCTION_EMAIL, "I’m hiring crew");
+  const productionPage = await openAs(null, "/");
+  await test.step("the production signs up", async () => {
+    await openSignIn(productionPage);
+    await signInByMail(productionPage, server, PRODUCTION_EMAIL);
+    await productionPage.getByRole("radio", { name: "I’m hiring crew" }).click();
+    await pressButton(productionPage, "Continue");
+  });
+
   await test.step("the production sets up its company and posts a job", async () => {
     await fillFields(productionPage, {
       "Company name": "Northlight",

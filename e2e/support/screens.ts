@@ -1,6 +1,6 @@
 import { join } from "node:path";
 
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 
 import { expectAccessible } from "./accessibility";
 
@@ -21,7 +21,11 @@ export async function waitForTransitions(page: Page): Promise<void> {
 async function saveScreenshot(page: Page, name: string): Promise<void> {
   const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
   if (!outputDirectory) return;
-  const path = join(outputDirectory, `${name}-${page.viewportSize()!.width}.png`);
+  const path = join(
+    outputDirectory,
+    test.info().project.name,
+    `${name}-${page.viewportSize()!.width}.png`,
+  );
   await page.screenshot({ path, fullPage: true, animations: "disabled" });
 }
 
