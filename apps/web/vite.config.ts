@@ -16,6 +16,12 @@ const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
   // The signed-in layout, and what both homes share.
   { name: "shell", test: /(app-layout|job-row|review-prompt|ui.tabs)\.tsx?$/ },
   { name: "crew-home", test: /crew-home\.tsx$/ },
+  // What most other pages share, which would otherwise be about thirty small files.
+  { name: "fields", test: /ui.(form|text-field)\.tsx$/ },
+  { name: "dialogs", test: /ui.(dialog|confirm-popup)\.tsx$/ },
+  { name: "forms", test: /(use-api-form|ui.(checkbox|radio-group|unsaved-changes-guard))\.tsx?$/ },
+  { name: "schemas", test: /packages.api.src/, minShareCount: 8 },
+  { name: "icons", test: /@tabler/, minShareCount: 2 },
 ];
 
 /** PDF.js imports its image decoders by name, so a versioned directory replaces their hash. */
