@@ -1,5 +1,5 @@
 import { useMatches, useRouter } from "@tanstack/react-router";
-import { lazy, Suspense } from "react";
+import { createElement, lazy, Suspense } from "react";
 
 import { PageSkeleton } from "@/components/ui/skeleton";
 
@@ -15,8 +15,7 @@ const AppHeader = lazy(async () => ({ default: (await import("./app-header")).Ap
 export function PendingAppLayout() {
   const { routesById } = useRouter();
   const match = useMatches().at(-1);
-  const RouteSkeleton =
-    (match && routesById[match.routeId].options.pendingComponent) ?? PageSkeleton;
+  const pendingComponent = match && routesById[match.routeId].options.pendingComponent;
   return (
     <PageLayout
       logoPath="/home"
@@ -27,7 +26,7 @@ export function PendingAppLayout() {
       }
     >
       <Suspense fallback={<PageSkeleton />}>
-        <RouteSkeleton />
+        {createElement(pendingComponent ?? PageSkeleton)}
       </Suspense>
     </PageLayout>
   );
