@@ -1,3 +1,4 @@
+import { pressControl } from "./press";
 import type { Screen } from "./screen";
 
 export const JOB_SCREENS: Screen[] = [
@@ -9,12 +10,40 @@ export const JOB_SCREENS: Screen[] = [
   { name: "suggested-crew", user: "production", path: "/jobs/:job" },
   { name: "applicants", user: "production", path: "/jobs/:job?tab=applicants" },
   { name: "job-pencils", user: "production", path: "/jobs/:job?tab=pencils" },
+  {
+    name: "cancel-job",
+    user: "production",
+    path: "/jobs/:job",
+    surface: "website",
+    openDialog: pressControl("Cancel job"),
+  },
+  {
+    name: "manage-job",
+    user: "production",
+    path: "/jobs/:job",
+    surface: "phone",
+    openDialog: pressControl("Manage job"),
+  },
   { name: "find-crew", user: "production", path: "/crew" },
   {
     name: "find-crew-without-results",
     user: "production",
     path: "/crew?query=Nobody",
     surface: "website",
+  },
+  {
+    name: "crew-dates",
+    user: "production",
+    path: "/crew",
+    surface: "website",
+    openDialog: pressControl(/^(Any dates|Next .* days|Dates)/),
+  },
+  {
+    name: "crew-filters",
+    user: "production",
+    path: "/crew",
+    surface: "phone",
+    openDialog: pressControl("Filters"),
   },
   { name: "crew-profile", user: "production", path: "/crew/:crew?jobId=:job" },
   { name: "crew-list", user: "production", path: "/crew-list" },
@@ -24,6 +53,20 @@ export const JOB_SCREENS: Screen[] = [
     user: "production",
     path: "/pencils/new?userId=:crew&jobId=:job",
     surface: "phone",
+  },
+  {
+    name: "job-choice-dialog",
+    user: "production",
+    path: "/crew/:crew",
+    surface: "website",
+    openDialog: pressControl(/^Pencil /),
+  },
+  {
+    name: "pencil-offer-dialog",
+    user: "production",
+    path: "/crew/:crew?jobId=:job",
+    surface: "website",
+    openDialog: pressControl(/^Pencil /),
   },
   { name: "offered-pencil", user: "production", path: "/pencils/:offeredPencil" },
   { name: "held-pencil", user: "production", path: "/pencils/:heldPencil" },

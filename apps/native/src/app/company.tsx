@@ -7,6 +7,7 @@ import { ReceivedInvitations } from "@/components/colleagues/received-invitation
 import { CompanyDetails } from "@/components/companies/company-details";
 import { CompanySections } from "@/components/companies/company-sections";
 import { QueryScreen } from "@/components/ui/query-boundary";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import type { Company } from "@dailies/api/types.gen";
 import { canEditCompany } from "@dailies/client/accounts/permissions";
 import { useAccount } from "@dailies/client/accounts/queries";
@@ -31,7 +32,7 @@ export default function CompanyScreen() {
   const account = useAccount();
   const finishSetup = useFinishSetup(COLLEAGUE_LABELS.joinedMessage);
   return (
-    <QueryScreen title={COMPANY_LABELS.title} query={query}>
+    <QueryScreen title={COMPANY_LABELS.title} query={query} skeleton={<FormSkeleton />}>
       {(company) =>
         company && !canEditCompany(account, company) ? (
           <CompanyDetails company={company} />

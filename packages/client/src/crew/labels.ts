@@ -17,6 +17,7 @@ export const CREW_LABELS = {
   postcodeFilter: "Near postcode",
   queryFilter: "Name or role",
   searchAll: "Search all crew",
+  showMoreKit: "Show more kit",
   showreel: "Showreel",
   viewProfile: "View profile",
 };
@@ -35,6 +36,9 @@ export const NO_CREW = {
   title: "No crew have joined yet",
   description: "Post a job, and crew will find it as they sign up.",
 };
+
+/** The number of kit items listed before "Show more". */
+export const INITIAL_KIT_COUNT = 6;
 
 export const NO_KIT_TEXT = "No kit listed.";
 export const NO_BADGES_TEXT = "No verified badges yet.";

@@ -17,6 +17,7 @@ export function listKitOptions(
   onChange: (kitIndexes: number[]) => void,
 ) {
   return kit.map((item, index) => ({
+    index,
     label: `${item.name} · ${formatKitHire(item)}`,
     isSelected: kitIndexes.includes(index),
     setSelected: (isSelected: boolean) =>

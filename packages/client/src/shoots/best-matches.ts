@@ -1,8 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { LIMITS } from "@dailies/rules/limits";
-import { getGradeName } from "@dailies/rules/roles";
-import { formatCount, formatList } from "@dailies/rules/text";
+import { formatCount } from "@dailies/rules/text";
 
 import type { Client } from "../client";
 import { useClient } from "../context";
@@ -45,14 +44,14 @@ export function useBestMatches(grid: Grid, { drafts, setDrafts }: DraftOffers) {
     onSuccess: (roles) => setDrafts(chooseBestMatches(roles, drafts).slice(0, LIMITS.pageSize)),
   });
   const openCount = grid.placeStates.filter((state) => state === "open").length;
-  const openGrades = formatList(openRoles.map((role) => getGradeName(role.grade)));
+  const openPlaces = formatCount(openCount, "place");
 
   return {
     choose,
     isAvailable: openRoles.length > 0,
     isNextStep: grid.holdCount === 0 && drafts.length === 0,
     prompt: choose.isSuccess
-      ? `Still open: ${openGrades}. Open a role to choose from other grades, or crew free for part of it.`
-      : `${formatCount(openCount, "place")} open. Nothing is sent until you have checked the choices.`,
+      ? `${openPlaces} still open. Open a role to choose from other grades, or crew free for part of it.`
+      : `${openPlaces} open. Nothing is sent until you have checked the choices.`,
   };
 }

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { MoveInput } from "@dailies/api/shoots";
 import type { MovePreview, PencilMove, PencilResult, Shoot } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
+import { areDatesEqual } from "@dailies/rules/dates";
 import { formatCount } from "@dailies/rules/text";
 
 import { useClient } from "../context";
@@ -29,12 +30,18 @@ export function getMoveTag({ pencil, offerDates, availability }: PencilMove) {
   return { label: `${offerDates.length} of ${availability.length} days`, tone: "primary" } as const;
 }
 
+function countLostDays({ availability, offerDates }: PencilMove): number {
+  return availability.length - offerDates.length;
+}
+
+/** Crew who cannot follow the move come first. */
 export function listMoveSections({ pencils, bookings }: MovePreview) {
   const description =
     pencils.length === 0
       ? "No open pencil is affected."
       : "Each is released, then offered at the same rate for the days that the person can do. They need to accept again.";
-  const sections = [{ title: "Open pencils", description, moves: pencils }];
+  const moves = [...pencils].sort((a, b) => countLostDays(b) - countLostDays(a));
+  const sections = [{ title: "Open pencils", description, moves }];
   return bookings.length > 0 ? [...sections, { ...BOOKINGS_TO_CANCEL, moves: bookings }] : sections;
 }
 
@@ -49,9 +56,10 @@ export function useMoveForm(shoot: Shoot) {
     onSuccess: (response) => setResults(response.results),
   });
   const { dates } = form.values;
+  const hasNewDates = dates.length > 0 && !areDatesEqual(dates, shoot.dates);
   const preview = useQuery({
     ...getMovePreviewQuery(client, shoot.id, dates),
-    enabled: dates.length > 0 && !form.isSubmitting && results === null,
+    enabled: hasNewDates && !form.isSubmitting && results === null,
   });
   const offerCount = preview.data?.pencils.filter((move) => move.offerDates.length > 0).length;
   const today = useToday();
@@ -62,9 +70,10 @@ export function useMoveForm(shoot: Shoot) {
     title: results ? "Dates moved" : SHOOT_LABELS.move,
     subtitle: results ? `The shoot is now on ${shootDates}.` : `Currently ${shootDates}.`,
     defaultMonth: shoot.dates.find((date) => date >= today),
-    copyCurrentDates: () => form.setFieldValue("dates", shoot.dates),
-    /** Null until a date is picked. */
-    preview: dates.length > 0 ? preview : null,
+    /** Null once a date is picked. */
+    copyCurrentDates: dates.length > 0 ? null : () => form.setFieldValue("dates", shoot.dates),
+    /** Null until the picked dates differ from the current ones. */
+    preview: hasNewDates ? preview : null,
     /** Null until the shoot has moved. */
     outcome: results && { results, bookingsToCancel: buildGrid(shoot).bookingsToCancel },
     submitLabel: offerCount

@@ -42,6 +42,7 @@ export function useRoleSuggestions({ role, openCounts }: GridRow, { grid, offers
     list: { ...list, items: candidates.map(toSuggestion) },
     filters,
     setFilters,
+    isFiltered,
     notice: role.status === "open" ? null : JOB_STATUS_NOTES[role.status],
     emptyText: isFiltered ? NO_FILTERED_CREW : NO_SUGGESTED_CREW,
   };

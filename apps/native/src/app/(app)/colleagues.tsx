@@ -9,6 +9,7 @@ import { Note } from "@/components/ui/note";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import type { Colleagues } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import {
@@ -27,6 +28,7 @@ function ColleagueSections({ colleagues }: { colleagues: Colleagues }) {
   const isOwner = isCompanyOwner(colleagues, account.id);
   return (
     <>
+      {isOwner ? <InviteForm /> : <Note icon={IconLock}>{COLLEAGUE_LABELS.ownerOnlyNote}</Note>}
       <Section title={COLLEAGUE_LABELS.people}>
         {colleagues.members.map((colleague) => (
           <ColleagueRow key={colleague.userId} colleague={colleague} canManage={isOwner} />
@@ -35,7 +37,6 @@ function ColleagueSections({ colleagues }: { colleagues: Colleagues }) {
           <InvitationRow key={invitation.id} invitation={invitation} canManage={isOwner} />
         ))}
       </Section>
-      {isOwner ? <InviteForm /> : <Note icon={IconLock}>{COLLEAGUE_LABELS.ownerOnlyNote}</Note>}
       <ConfirmButton
         label={COLLEAGUE_LABELS.leave}
         variant="danger"
@@ -56,7 +57,7 @@ export default function ColleaguesScreen() {
       subtitle={COLLEAGUE_LABELS.description}
     >
       <ReceivedInvitations />
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<SkeletonRows hasAvatar />}>
         {(colleagues) => <ColleagueSections colleagues={colleagues} />}
       </QueryBoundary>
     </Screen>

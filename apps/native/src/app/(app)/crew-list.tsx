@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { LinkRow } from "@/components/ui/link-row";
 import { ListScreen } from "@/components/ui/list-screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { CrewListEntry } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
@@ -37,7 +38,9 @@ function CrewListRow({ entry }: { entry: CrewListEntry }) {
     >
       {note ? (
         <View className="border-primary mt-1.5 border-l-2 pl-2.5">
-          <Text className="text-sm">{note}</Text>
+          <Text numberOfLines={3} className="text-sm">
+            {note}
+          </Text>
         </View>
       ) : null}
     </LinkRow>
@@ -52,6 +55,7 @@ export default function CrewListScreen() {
       title={CREW_LIST_TEXT.title}
       subtitle={CREW_LIST_TEXT.description}
       list={list}
+      skeleton={<SkeletonRows hasAvatar />}
       footer={
         list.items.length > 0 && (
           <Button

@@ -1,11 +1,11 @@
 import { View } from "react-native";
 
-import { Text } from "@/components/ui/text";
+import { ExpandableText } from "@/components/ui/expandable-text";
 
 export function ApplicationNote({ note }: { note: string }) {
   return (
     <View className="border-input border-l-2 pl-3">
-      <Text variant="caption">{note}</Text>
+      <ExpandableText text={note} previewLength={160} variant="caption" />
     </View>
   );
 }

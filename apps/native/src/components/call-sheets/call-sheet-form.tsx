@@ -79,6 +79,16 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
         </Text>
       }
     >
+      {editor.canRemind && (
+        <Button
+          label={CALL_SHEET_LABELS.remind}
+          icon={IconBell}
+          variant="secondary"
+          size="small"
+          isPending={reminder.isPending}
+          onPress={() => reminder.mutate()}
+        />
+      )}
       <form.Field name="address">
         {(field) => <TextField field={field} multiline {...CALL_SHEET_FIELDS.address} />}
       </form.Field>
@@ -86,7 +96,7 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
         {(field) => <TextField field={field} multiline isOptional {...CALL_SHEET_FIELDS.notes} />}
       </form.Field>
       <Section title={CALL_SHEET_LABELS.calls}>
-        {sheet.calls.map((call) => (
+        {sheet.calls.map((call, index) => (
           <CallCard key={call.bookingId} call={call}>
             <form.Field name={`callTimes.${call.bookingId}`} defaultValue={call.callTime ?? ""}>
               {(field) => (
@@ -97,27 +107,17 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
                 />
               )}
             </form.Field>
+            {index === 0 && editor.canCopyFirstCallTime && (
+              <Button
+                label={CALL_SHEET_TEXT.copyLabel}
+                icon={IconCopy}
+                variant="secondary"
+                size="small"
+                onPress={editor.copyFirstCallTime}
+              />
+            )}
           </CallCard>
         ))}
-        {editor.canCopyFirstCallTime && (
-          <Button
-            label={CALL_SHEET_TEXT.copyLabel}
-            icon={IconCopy}
-            variant="secondary"
-            size="small"
-            onPress={editor.copyFirstCallTime}
-          />
-        )}
-        {editor.canRemind && (
-          <Button
-            label={CALL_SHEET_LABELS.remind}
-            icon={IconBell}
-            variant="secondary"
-            size="small"
-            isPending={reminder.isPending}
-            onPress={() => reminder.mutate()}
-          />
-        )}
       </Section>
       <Note icon={IconLock}>{CALL_SHEET_TEXT.privacyNote}</Note>
       {sheet.sent && <CallSheetPdfLink id={sheet.sent.id} />}

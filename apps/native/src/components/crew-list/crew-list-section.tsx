@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/card";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Section } from "@/components/ui/section";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { SubmitButton } from "@/components/ui/submit-button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
@@ -55,7 +56,7 @@ function EntryForm({ entry }: { entry: CrewListEntry }) {
 export function CrewListSection({ query }: { query: UseQueryResult<CrewListEntry, unknown> }) {
   return (
     <Section title={CREW_LIST_TEXT.title}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<FormSkeleton fieldCount={1} />}>
         {(entry) => <EntryForm key={entry.userId} entry={entry} />}
       </QueryBoundary>
     </Section>

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { DayCell } from "@/components/ui/day-cell";
+import { DayLegend } from "@/components/ui/day-legend";
 import { DayTile } from "@/components/ui/day-tile";
 import { MonthGrid } from "@/components/ui/month-grid";
 import { Text } from "@/components/ui/text";
@@ -91,12 +92,17 @@ export function AvailabilityDays({ days }: { days: readonly DayAvailability[] })
   }
   if (days.length <= MAX_LABELLED_DAY_COUNT) return <CompactDays days={days} />;
 
-  return groupDaysByMonth(days).map((group) => (
-    <View key={group.month} className="w-full gap-1.5">
-      <Text variant="caption">
-        {group.month}: {summariseAvailability(group.days)}
-      </Text>
-      <AvailabilityGrid days={group.days} />
-    </View>
-  ));
+  return (
+    <>
+      {groupDaysByMonth(days).map((group) => (
+        <View key={group.month} className="w-full gap-1.5">
+          <Text variant="caption">
+            {group.month}: {summariseAvailability(group.days)}
+          </Text>
+          <AvailabilityGrid days={group.days} />
+        </View>
+      ))}
+      <DayLegend />
+    </>
+  );
 }

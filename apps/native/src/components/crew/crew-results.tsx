@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import type { CrewCard, Job, Pencil } from "@dailies/api/types.gen";
 import { countActiveFilters, type CrewFilterProps } from "@dailies/client/crew/filters";
 import { CREW_LABELS, NO_FILTERED_CREW } from "@dailies/client/crew/labels";
@@ -79,6 +80,7 @@ export function CrewResults({
       {...screen}
       getKey={(crew) => crew.userId}
       renderItem={renderCrew}
+      skeleton={<SkeletonRows hasAvatar />}
       empty={countActiveFilters(filters) > 0 ? filteredEmpty : empty}
     />
   );

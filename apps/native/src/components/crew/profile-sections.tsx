@@ -3,8 +3,8 @@ import IconPlayerPlay from "@tabler/icons-react-native/IconPlayerPlay";
 import { Linking } from "react-native";
 
 import { ContactDetails } from "@/components/bookings/contact-details";
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { DayLegend } from "@/components/ui/day-legend";
 import { DetailList } from "@/components/ui/detail-list";
 import { ListRow } from "@/components/ui/list-row";
 import { Note } from "@/components/ui/note";
@@ -16,9 +16,11 @@ import {
   CREW_LABELS,
   formatShowreelUrl,
   HIDDEN_CONTACT_TEXT,
+  INITIAL_KIT_COUNT,
   listKitDetails,
   NO_KIT_TEXT,
 } from "@dailies/client/crew/labels";
+import { useVisibleItems } from "@dailies/client/use-visible-items";
 
 import { AvailabilityDays } from "./availability-days";
 
@@ -31,7 +33,6 @@ export function AvailabilitySection({ crew }: SectionProps) {
     <Section title={CREW_LABELS.availability}>
       <Card>
         <AvailabilityDays days={crew.availability} />
-        <DayLegend />
       </Card>
     </Section>
   );
@@ -56,12 +57,21 @@ export function ShowreelSection({ crew: { showreelUrl } }: SectionProps) {
 }
 
 export function KitSection({ crew }: SectionProps) {
+  const kit = useVisibleItems(listKitDetails(crew), INITIAL_KIT_COUNT);
   return (
     <Section title={CREW_LABELS.kit}>
       {crew.kit.length > 0 ? (
-        <DetailList details={listKitDetails(crew)} />
+        <DetailList details={kit.visibleItems} />
       ) : (
         <Text variant="muted">{NO_KIT_TEXT}</Text>
+      )}
+      {kit.hasMore && (
+        <Button
+          label={CREW_LABELS.showMoreKit}
+          variant="ghost"
+          size="small"
+          onPress={kit.showMore}
+        />
       )}
     </Section>
   );

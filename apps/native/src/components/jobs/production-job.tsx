@@ -10,9 +10,11 @@ import { LinkRow } from "@/components/ui/link-row";
 import { Note } from "@/components/ui/note";
 import type { ScreenProps } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
+import { Text } from "@/components/ui/text";
 import type { Job } from "@dailies/api/types.gen";
 import type { CrewFilters } from "@dailies/client/crew/filters";
 import { JOB_STATUS_NOTES } from "@dailies/client/jobs/details";
+import { useHoldPrompt } from "@dailies/client/jobs/hold-prompt";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { getDefaultJobTab, type JobTab, listJobTabs } from "@dailies/client/jobs/tabs";
 
@@ -23,15 +25,34 @@ import { JobPencils } from "./job-pencils";
 export function ProductionJob({ job, requestedTab }: { job: Job; requestedTab?: JobTab }) {
   const [filters, setFilters] = useState<CrewFilters>({});
   const tab = requestedTab ?? getDefaultJobTab(job);
+  const holdPrompt = useHoldPrompt(job.id);
+
+  function renderFooter() {
+    if (job.status === "draft") {
+      return (
+        <Button
+          label={JOB_LABELS.reviewDraft}
+          onPress={() => router.navigate(`/jobs/${job.id}/edit`)}
+        />
+      );
+    }
+    if (!holdPrompt || tab === "pencils") return null;
+    return (
+      <>
+        <Text variant="caption">{holdPrompt.text}</Text>
+        <Button
+          label={holdPrompt.label}
+          role="link"
+          onPress={() => router.navigate(holdPrompt.path)}
+        />
+      </>
+    );
+  }
+
   const screen: ScreenProps = {
     title: job.title,
     action: <JobActions job={job} />,
-    footer: job.status === "draft" && (
-      <Button
-        label={JOB_LABELS.reviewDraft}
-        onPress={() => router.navigate(`/jobs/${job.id}/edit`)}
-      />
-    ),
+    footer: renderFooter(),
     children: (
       <>
         <JobFacts job={job} />

@@ -39,14 +39,14 @@ function MoveCard({ move }: { move: PencilMove }) {
 
 interface MovePreviewProps extends ScreenProps {
   query: MovePreviewQuery;
-  onCopyDates: () => void;
+  onCopyDates: (() => void) | null;
 }
 
 /** A screen that ends in the preview of a move. `children` scroll above it. */
 export function MovePreview({ query, onCopyDates, children, ...screen }: MovePreviewProps) {
   const sections = query?.data ? listMoveSections(query.data) : [];
   const rows = sections.flatMap((section) => [section, ...section.moves]);
-  const copyButton = (
+  const copyButton = onCopyDates && (
     <Button label={SHOOT_LABELS.copyDates} variant="secondary" size="small" onPress={onCopyDates} />
   );
 

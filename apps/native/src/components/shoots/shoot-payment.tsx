@@ -20,6 +20,7 @@ import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
 import { getErrorMessage } from "@dailies/client/http/api-error";
 import { toLoadedList } from "@dailies/client/paging";
 import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
+import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import {
   describePaymentChoice,
   type HoldOption,
@@ -68,9 +69,18 @@ export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: Book
   const notice = lostNotice ?? (pay.error && getErrorMessage(pay.error));
 
   if (groups.length === 0) {
+    const action = (
+      <Button
+        label={SHOOT_LABELS.back}
+        role="link"
+        variant="secondary"
+        size="small"
+        onPress={() => router.dismissTo(`/shoots/${shoot.id}`)}
+      />
+    );
     return (
       <Screen eyebrow={shoot.name} title={PAYMENT_TITLE}>
-        <EmptyState icon={IconPencilOff} {...NO_HOLDS} />
+        <EmptyState icon={IconPencilOff} action={action} {...NO_HOLDS} />
       </Screen>
     );
   }

@@ -10,6 +10,7 @@ interface ShootQueryScreenProps {
   id: string;
   /** Shown until the shoot has loaded. */
   title: string;
+  skeleton: ReactNode;
   children: (shoot: Shoot) => ReactNode;
 }
 

@@ -1,4 +1,5 @@
 import IconUsers from "@tabler/icons-react-native/IconUsers";
+import { router } from "expo-router";
 import { View } from "react-native";
 
 import { AvailabilitySummary } from "@/components/crew/availability-summary";
@@ -14,7 +15,7 @@ import { Rating } from "@/components/ui/rating";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
-import { describeCrew } from "@dailies/client/crew/labels";
+import { CREW_LABELS, describeCrew } from "@dailies/client/crew/labels";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
 import { type Suggestion, useRoleSuggestions } from "@dailies/client/shoots/suggestions";
@@ -58,7 +59,21 @@ interface SuggestionsSheetProps {
 }
 
 export function SuggestionsSheet({ row, crewing, onClose }: SuggestionsSheetProps) {
-  const { list, filters, setFilters, emptyText } = useRoleSuggestions(row, crewing);
+  const { list, filters, setFilters, isFiltered, emptyText } = useRoleSuggestions(row, crewing);
+
+  function openSearch(): void {
+    onClose();
+    router.dismissTo("/crew");
+  }
+
+  const emptyAction = (
+    <Button
+      label={isFiltered ? CREW_LABELS.clearFilters : CREW_LABELS.searchAll}
+      variant="secondary"
+      size="small"
+      onPress={isFiltered ? () => setFilters({}) : openSearch}
+    />
+  );
 
   return (
     <ListSheet
@@ -70,7 +85,7 @@ export function SuggestionsSheet({ row, crewing, onClose }: SuggestionsSheetProp
       list={list}
       getKey={({ crew }) => crew.userId}
       renderItem={(suggestion) => <SuggestionCard {...suggestion} />}
-      empty={<EmptyState icon={IconUsers} {...emptyText} />}
+      empty={<EmptyState icon={IconUsers} action={emptyAction} {...emptyText} />}
     />
   );
 }

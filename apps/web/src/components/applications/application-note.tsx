@@ -1,7 +1,8 @@
+import { ExpandableText } from "@/components/ui/expandable-text";
 export function ApplicationNote({ note }: { note: string }) {
   return (
-    <blockquote className="border-input text-muted min-w-0 border-l-2 pl-3 whitespace-pre-line">
-      {note}
+    <blockquote className="border-input text-muted min-w-0 border-l-2 pl-3">
+      <ExpandableText text={note} previewLength={160} />
     </blockquote>
   );
 }

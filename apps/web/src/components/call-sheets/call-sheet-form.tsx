@@ -6,7 +6,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Card, CardList } from "@/components/ui/card";
 import { DetailLayout, DetailSection } from "@/components/ui/detail-layout";
-import { Form, FormError, SubmitButton } from "@/components/ui/form";
+import { Form, FormFooter, SubmitButton } from "@/components/ui/form";
 import { TextareaField, TextField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import type { CallSheet, CrewCall } from "@dailies/api/types.gen";
@@ -69,6 +69,14 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
     <Form form={form}>
       <DetailLayout summary={details}>
         <DetailSection title={CALL_SHEET_LABELS.calls}>
+          <div className="flex min-h-9 flex-wrap items-center justify-between gap-2">
+            <p className="text-muted text-[0.8125rem]">{CALL_SHEET_TEXT.privacyNote}</p>
+            {editor.canCopyFirstCallTime && (
+              <Button variant="ghost" size="sm" icon={IconCopy} onClick={editor.copyFirstCallTime}>
+                {CALL_SHEET_TEXT.copyLabel}
+              </Button>
+            )}
+          </div>
           <CardList>
             {sheet.calls.map((call) => (
               <CallRow key={call.bookingId} call={call}>
@@ -87,32 +95,29 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
               </CallRow>
             ))}
           </CardList>
-          <div className="flex min-h-9 flex-wrap items-center justify-between gap-2">
-            <p className="text-muted text-[0.8125rem]">{CALL_SHEET_TEXT.privacyNote}</p>
-            {editor.canCopyFirstCallTime && (
-              <Button variant="ghost" size="sm" icon={IconCopy} onClick={editor.copyFirstCallTime}>
-                {CALL_SHEET_TEXT.copyLabel}
-              </Button>
-            )}
-          </div>
         </DetailSection>
-        <FormError form={form} />
-        <div className="flex flex-wrap items-center gap-x-3 gap-y-2">
-          <SubmitButton form={form} icon={IconSend} disabled={!editor.canSubmit}>
-            {editor.submitLabel}
-          </SubmitButton>
-          {editor.canRemind && (
-            <Button
-              icon={IconBell}
-              isPending={reminder.isPending}
-              onClick={() => reminder.mutate()}
-            >
-              {CALL_SHEET_LABELS.remind}
-            </Button>
-          )}
-          <p className="text-muted">{editor.submitNote}</p>
-        </div>
       </DetailLayout>
+      <FormFooter form={form}>
+        <p className="text-muted grow sm:self-center">{editor.submitNote}</p>
+        {editor.canRemind && (
+          <Button
+            variant={editor.canSubmit ? "secondary" : "primary"}
+            icon={IconBell}
+            isPending={reminder.isPending}
+            onClick={() => reminder.mutate()}
+          >
+            {CALL_SHEET_LABELS.remind}
+          </Button>
+        )}
+        <SubmitButton
+          form={form}
+          variant={editor.canSubmit ? "primary" : "secondary"}
+          icon={IconSend}
+          disabled={!editor.canSubmit}
+        >
+          {editor.submitLabel}
+        </SubmitButton>
+      </FormFooter>
       <UnsavedChangesGuard form={form} />
     </Form>
   );

@@ -20,7 +20,7 @@ function RowAnchor({ heading, description, tag, ...anchorProps }: RowAnchorProps
           <p className="text-muted text-[0.8125rem]">{description}</p>
         </div>
         {tag && <StatusTag tone={tag.tone}>{tag.label}</StatusTag>}
-        <IconChevronRight aria-hidden className="text-muted size-4 shrink-0" />
+        <IconChevronRight aria-hidden className="text-muted size-4 shrink-0 max-sm:hidden" />
       </a>
     </li>
   );

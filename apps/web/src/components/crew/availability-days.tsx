@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { DayCell } from "@/components/ui/day-cell";
+import { DayCell, DayLegend } from "@/components/ui/day-cell";
 import type { DayAvailability } from "@dailies/api/types.gen";
 import {
   describeDay,
@@ -69,6 +69,7 @@ function MonthlyDays({ days }: DaysProps) {
           </ul>
         </div>
       ))}
+      <DayLegend className="pt-1" />
     </div>
   );
 }

@@ -1,5 +1,5 @@
 import { Link } from "@tanstack/react-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 
 import { ConfirmationLabel } from "@/components/diary/confirmation-label";
 import { OfferDialog } from "@/components/pencils/offer-dialog";
@@ -36,6 +36,8 @@ export function CrewRow({
   children,
 }: CrewRowProps) {
   const { userId, displayName } = crew;
+  // An offer unmounts the Pencil button, so the focus needs another target in the row.
+  const profileLinkRef = useRef<HTMLAnchorElement>(null);
   return (
     <li
       aria-label={displayName}
@@ -45,6 +47,7 @@ export function CrewRow({
         <Avatar id={userId} name={displayName} photoUrl={crew.photoUrl} />
         <div className="min-w-0">
           <Link
+            ref={profileLinkRef}
             to="/crew/$userId"
             params={{ userId }}
             search={{ jobId }}
@@ -82,7 +85,14 @@ export function CrewRow({
             {PENCIL_LABELS.view}
           </ButtonLink>
         )}
-        {canPencil && !coveringPencil && <OfferDialog crew={crew} jobId={jobId} size="sm" />}
+        {canPencil && !coveringPencil && (
+          <OfferDialog
+            crew={crew}
+            jobId={jobId}
+            size="sm"
+            onOffered={() => profileLinkRef.current?.focus()}
+          />
+        )}
       </div>
       {children && <div className="order-2 w-full sm:pl-13.5">{children}</div>}
     </li>

@@ -22,7 +22,7 @@ export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: stri
       />
       <PageHeader
         title={crew.displayName}
-        heading={<span className="block max-lg:text-[2rem]/[1.15]">{crew.displayName}</span>}
+
         eyebrow={getDepartmentName(crew.department)}
         actions={
           isProduction && (

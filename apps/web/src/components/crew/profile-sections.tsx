@@ -1,8 +1,8 @@
 import { IconLock, IconPlayerPlay } from "@tabler/icons-react";
 
 import { ContactDetails } from "@/components/bookings/contact-details";
+import { Button } from "@/components/ui/button";
 import { CardSection } from "@/components/ui/card-section";
-import { DayLegend } from "@/components/ui/day-cell";
 import { DetailList } from "@/components/ui/detail-list";
 import { Fact } from "@/components/ui/page-header";
 import type { CrewProfile } from "@dailies/api/types.gen";
@@ -10,10 +10,12 @@ import {
   CREW_LABELS,
   formatShowreelUrl,
   HIDDEN_CONTACT_TEXT,
+  INITIAL_KIT_COUNT,
   listCrewDetails,
   listKitDetails,
   NO_KIT_TEXT,
 } from "@dailies/client/crew/labels";
+import { useVisibleItems } from "@dailies/client/use-visible-items";
 
 import { AvailabilityDays } from "./availability-days";
 
@@ -25,7 +27,6 @@ export function AvailabilitySection({ crew }: SectionProps) {
   return (
     <CardSection title={CREW_LABELS.availability}>
       <AvailabilityDays days={crew.availability} />
-      <DayLegend />
     </CardSection>
   );
 }
@@ -44,12 +45,18 @@ export function ShowreelSection({ crew: { showreelUrl } }: SectionProps) {
 }
 
 export function KitSection({ crew }: SectionProps) {
+  const kit = useVisibleItems(listKitDetails(crew), INITIAL_KIT_COUNT);
   return (
     <CardSection title={CREW_LABELS.kit}>
       {crew.kit.length > 0 ? (
-        <DetailList details={listKitDetails(crew)} />
+        <DetailList details={kit.visibleItems} />
       ) : (
         <p className="text-muted">{NO_KIT_TEXT}</p>
+      )}
+      {kit.hasMore && (
+        <Button variant="ghost" size="sm" onClick={kit.showMore}>
+          {CREW_LABELS.showMoreKit}
+        </Button>
       )}
     </CardSection>
   );

@@ -8,6 +8,7 @@ import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
 import { PagedList } from "@/components/ui/paged-list";
+import { ListSkeleton } from "@/components/ui/skeleton";
 import { Tabs } from "@/components/ui/tabs";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { formatJobCounts, getJobStatusTag, JOB_LABELS } from "@dailies/client/jobs/labels";
@@ -40,6 +41,7 @@ export function ProductionHome() {
       >
         <PagedList
           list={list}
+          skeleton={<ListSkeleton hasAvatar={false} />}
           empty={<EmptyState icon={IconMovie} action={<PostJobLink />} {...emptyText} />}
         >
           {(jobs) => (

@@ -15,6 +15,7 @@ export function JobActions({ job: { id, status } }: { job: Job }) {
         search={{ templateId: id }}
         variant={isCancelled ? "secondary" : "ghost"}
         size="sm"
+        className="max-sm:bg-raised"
       >
         {JOB_LABELS.duplicate}
       </ButtonLink>
@@ -22,7 +23,7 @@ export function JobActions({ job: { id, status } }: { job: Job }) {
         <>
           <ConfirmDialog
             trigger={
-              <Button variant="ghost" size="sm">
+              <Button variant="ghost" size="sm" className="max-sm:bg-raised">
                 {JOB_LABELS.cancel}
               </Button>
             }

@@ -1,3 +1,4 @@
+import { IconPencil } from "@tabler/icons-react";
 import { getRouteApi } from "@tanstack/react-router";
 
 import { ApplicantList } from "@/components/applications/applicant-list";
@@ -12,6 +13,7 @@ import { Tabs } from "@/components/ui/tabs";
 import type { Job } from "@dailies/api/types.gen";
 import type { CrewFilters } from "@dailies/client/crew/filters";
 import { JOB_STATUS_NOTES } from "@dailies/client/jobs/details";
+import { useHoldPrompt } from "@dailies/client/jobs/hold-prompt";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { getDefaultJobTab, type JobTab, listJobTabs } from "@dailies/client/jobs/tabs";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
@@ -36,6 +38,22 @@ function JobStatusNotice({ job: { id, status } }: { job: Job }) {
   return (
     <Notice action={action} className="mb-6">
       {JOB_STATUS_NOTES[status]}
+    </Notice>
+  );
+}
+
+/** Stands in for the column of open pencils, which a narrow page omits. */
+function HoldNotice({ jobId }: { jobId: string }) {
+  const prompt = useHoldPrompt(jobId);
+  if (!prompt) return null;
+  const action = (
+    <ButtonLink to={prompt.path} variant="primary" size="sm">
+      {prompt.label}
+    </ButtonLink>
+  );
+  return (
+    <Notice tone="primary" icon={IconPencil} action={action} className="mb-3.5 xl:hidden">
+      {prompt.text}
     </Notice>
   );
 }
@@ -75,6 +93,7 @@ export function ProductionJob({ job }: { job: Job }) {
             value={tab}
             onValueChange={(nextTab) => updateSearch(nextTab, filters)}
           >
+            {tab !== "pencils" && <HoldNotice jobId={job.id} />}
             {tab === "suggested" && (
               <SuggestedCrew
                 job={job}

@@ -1,14 +1,17 @@
 import { Checkbox } from "@/components/ui/checkbox";
-import { CREW_LABELS } from "@dailies/client/crew/labels";
+import { ExpandableList } from "@/components/ui/expandable-list";
+import { CREW_LABELS, INITIAL_KIT_COUNT } from "@dailies/client/crew/labels";
 import type { KitOption } from "@dailies/client/pencils/kit";
 
 export function KitField({ options }: { options: KitOption[] }) {
   return (
-    <fieldset className="min-w-0">
+    <fieldset className="flex min-w-0 flex-col">
       <legend className="font-medium">{CREW_LABELS.kit}</legend>
-      {options.map(({ label, isSelected, setSelected }, index) => (
-        <Checkbox key={index} label={label} checked={isSelected} onCheckedChange={setSelected} />
-      ))}
+      <ExpandableList items={options} initialCount={INITIAL_KIT_COUNT}>
+        {({ index, label, isSelected, setSelected }) => (
+          <Checkbox key={index} label={label} checked={isSelected} onCheckedChange={setSelected} />
+        )}
+      </ExpandableList>
     </fieldset>
   );
 }

@@ -6,7 +6,7 @@ import { toast } from "sonner";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
 import { ErrorState } from "@/components/ui/error-state";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import type { CrewSummary } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { getOfferTitle, PENCIL_LABELS } from "@dailies/client/pencils/labels";
@@ -25,7 +25,7 @@ function OfferLoader({ jobId, userId, onSuccess }: OfferLoaderProps) {
   const query = useQuery(getOfferContextQuery(useClient(), jobId, userId));
   if (query.data) return <OfferForm context={query.data} onSuccess={onSuccess} />;
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  return <ListSkeleton rowCount={6} />;
+  return <FormSkeleton fieldCount={5} />;
 }
 
 interface OfferDialogProps extends Pick<ButtonProps, "variant" | "size" | "className"> {
@@ -34,10 +34,11 @@ interface OfferDialogProps extends Pick<ButtonProps, "variant" | "size" | "class
   jobId?: string;
   /** Replaces the button's text. */
   label?: string;
+  onOffered?: () => void;
 }
 
 /** The Pencil button and the dialog that it opens. */
-export function OfferDialog({ crew, jobId, label, ...buttonProps }: OfferDialogProps) {
+export function OfferDialog({ crew, jobId, label, onOffered, ...buttonProps }: OfferDialogProps) {
   const [isOpen, setIsOpen] = useState(false);
   const [selectedJobId, setSelectedJobId] = useState(jobId);
   const title = getOfferTitle(crew.displayName);
@@ -50,6 +51,7 @@ export function OfferDialog({ crew, jobId, label, ...buttonProps }: OfferDialogP
   function handleSuccess(message: string): void {
     toast.success(message);
     setIsOpen(false);
+    onOffered?.();
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useDeferredValue } from "react";
 
+import { cn } from "@/lib/cn";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
 
@@ -10,6 +11,9 @@ import { RoleRows } from "./role-rows";
 /** About the number of lines that a screen shows below the shoot's summary. */
 const FIRST_PAINT_LINE_COUNT = 14;
 const LINE_HEIGHT_PX = 48;
+
+/** About the number of days that the widest grid shows without scrolling. */
+const MAX_VISIBLE_DAY_COUNT = 16;
 
 function countLines(rows: readonly GridRow[]): number {
   return rows.reduce((sum, row) => sum + row.lines.length + (row.openCounts.size > 0 ? 1 : 0), 0);
@@ -37,23 +41,33 @@ export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps
   const { grid } = crewing;
   const { mountedRows, spacerHeight } = useMountedRows(grid.rows);
   return (
-    <div
-      className="@container relative isolate overflow-x-auto"
-      style={{ paddingBottom: spacerHeight }}
-    >
-      <GridTable dates={grid.dates}>
-        <GridHead crewing={crewing} />
-        {mountedRows.map((row) => (
-          <RoleRows
-            key={row.role.id}
-            row={row}
-            crewing={crewing}
-            isSelected={row.role.id === selectedJobId}
-            onSelect={() => onSelectRole(row.role.id)}
-          />
-        ))}
-        {spacerHeight === 0 && <GridFoot grid={grid} />}
-      </GridTable>
-    </div>
+    <>
+      <p
+        className={cn(
+          "text-muted px-4 pt-3 text-xs",
+          grid.dates.length <= MAX_VISIBLE_DAY_COUNT && "sm:hidden",
+        )}
+      >
+        Scroll sideways for the rest of the grid.
+      </p>
+      <div
+        className="@container relative isolate overflow-x-auto"
+        style={{ paddingBottom: spacerHeight }}
+      >
+        <GridTable dates={grid.dates}>
+          <GridHead crewing={crewing} />
+          {mountedRows.map((row) => (
+            <RoleRows
+              key={row.role.id}
+              row={row}
+              crewing={crewing}
+              isSelected={row.role.id === selectedJobId}
+              onSelect={() => onSelectRole(row.role.id)}
+            />
+          ))}
+          {spacerHeight === 0 && <GridFoot grid={grid} />}
+        </GridTable>
+      </div>
+    </>
   );
 }

@@ -12,7 +12,7 @@ export function hasNarrowColumns(dates: readonly IsoDate[]): boolean {
 
 // On a wide screen these columns stay in view while the days scroll.
 export const CREW_COLUMN_CLASSES = "bg-inherit pr-2 lg:sticky lg:left-(--role-width) lg:z-2";
-export const TERMS_COLUMN_CLASSES = "bg-inherit pl-3 lg:sticky lg:right-0 lg:z-2";
+export const TERMS_COLUMN_CLASSES = "bg-inherit pl-3 md:sticky md:right-0 md:z-2";
 
 /** Lines up the expiry, the cost and the control, which share the last column. */
 export const TERMS_LAYOUT_CLASSES =

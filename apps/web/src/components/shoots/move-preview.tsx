@@ -10,6 +10,7 @@ import { SectionLabel } from "@/components/ui/section-label";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { PencilMove } from "@dailies/api/types.gen";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import {
   getMoveTag,
@@ -17,7 +18,10 @@ import {
   type MovePreviewQuery,
   NO_MOVE_DATES,
 } from "@dailies/client/shoots/move-form";
+import { useVisibleItems } from "@dailies/client/use-visible-items";
 import { getGradeName } from "@dailies/rules/roles";
+
+const INITIAL_MOVE_COUNT = 8;
 
 function MoveItem({ move }: { move: PencilMove }) {
   const { crew, job } = move.pencil;
@@ -35,26 +39,38 @@ function MoveItem({ move }: { move: PencilMove }) {
   );
 }
 
+function MoveSection({ title, description, moves }: ReturnType<typeof listMoveSections>[number]) {
+  const { visibleItems, hasMore, showMore } = useVisibleItems(moves, INITIAL_MOVE_COUNT);
+  return (
+    <section>
+      <SectionLabel>{title}</SectionLabel>
+      <p className="text-muted mt-1 mb-3">{description}</p>
+      <CardList aria-label={title} className="empty:hidden">
+        {visibleItems.map((move) => (
+          <MoveItem key={move.pencil.id} move={move} />
+        ))}
+      </CardList>
+      {hasMore && (
+        <Button variant="ghost" className="mt-2 w-full" onClick={showMore}>
+          {COMMON_LABELS.showMore}
+        </Button>
+      )}
+    </section>
+  );
+}
+
 interface MovePreviewProps {
   query: MovePreviewQuery;
-  onCopyDates: () => void;
+  onCopyDates: (() => void) | null;
 }
 
 export function MovePreview({ query, onCopyDates }: MovePreviewProps) {
-  const copyButton = <Button onClick={onCopyDates}>{SHOOT_LABELS.copyDates}</Button>;
+  const copyButton = onCopyDates && <Button onClick={onCopyDates}>{SHOOT_LABELS.copyDates}</Button>;
 
   if (!query) return <EmptyState icon={IconCalendarShare} action={copyButton} {...NO_MOVE_DATES} />;
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (!query.data) return <ListSkeleton />;
-  return listMoveSections(query.data).map(({ title, description, moves }) => (
-    <section key={title}>
-      <SectionLabel>{title}</SectionLabel>
-      <p className="text-muted mt-1 mb-3">{description}</p>
-      <CardList aria-label={title} className="empty:hidden">
-        {moves.map((move) => (
-          <MoveItem key={move.pencil.id} move={move} />
-        ))}
-      </CardList>
-    </section>
+  return listMoveSections(query.data).map((section) => (
+    <MoveSection key={section.title} {...section} />
   ));
 }

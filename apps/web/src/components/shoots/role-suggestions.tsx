@@ -5,13 +5,13 @@ import { AvailabilitySummary } from "@/components/crew/availability-summary";
 import { CrewFilterChips } from "@/components/crew/crew-filter-chips";
 import { VerifiedBadges } from "@/components/crew/verified-badges";
 import { Avatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
+import { Button, ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { PagedList } from "@/components/ui/paged-list";
 import { Rating } from "@/components/ui/rating";
 import { StatusTag } from "@/components/ui/status-tag";
-import { describeCrew } from "@dailies/client/crew/labels";
+import { CREW_LABELS, describeCrew } from "@dailies/client/crew/labels";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
 import { formatRoleTerms } from "@dailies/client/shoots/grid-labels";
@@ -76,7 +76,17 @@ interface RoleSuggestionsProps {
 
 export function RoleSuggestions({ row, crewing, onClose }: RoleSuggestionsProps) {
   const { role } = row;
-  const { list, filters, setFilters, notice, emptyText } = useRoleSuggestions(row, crewing);
+  const { list, filters, setFilters, notice, isFiltered, emptyText } = useRoleSuggestions(
+    row,
+    crewing,
+  );
+  const emptyAction = isFiltered ? (
+    <Button onClick={() => setFilters({})}>{CREW_LABELS.clearFilters}</Button>
+  ) : (
+    <ButtonLink to="/crew" search={{ department: role.department }}>
+      {CREW_LABELS.searchAll}
+    </ButtonLink>
+  );
   return (
     <>
       <div className="mb-3 flex items-start justify-between gap-2">
@@ -103,7 +113,14 @@ export function RoleSuggestions({ row, crewing, onClose }: RoleSuggestionsProps)
       <CrewFilterChips department={role.department} filters={filters} onChange={setFilters} />
       <PagedList
         list={list}
-        empty={<EmptyState icon={IconUsers} className="border-0 px-0" {...emptyText} />}
+        empty={
+          <EmptyState
+            icon={IconUsers}
+            action={emptyAction}
+            className="border-0 px-0"
+            {...emptyText}
+          />
+        }
       >
         {(suggestions) => (
           <ul>

@@ -46,6 +46,7 @@ export function ShootActions({ id, grid }: { id: string; grid: Grid }) {
           variant="primary"
           size="sm"
           icon={IconCreditCard}
+          className="max-sm:w-full"
         >
           {formatPayLabel(grid)}
         </ButtonLink>

@@ -27,6 +27,7 @@ import { ShootSummary } from "./shoot-summary";
 export function ShootOverview({ shoot }: { shoot: Shoot }) {
   const crewing = useCrewing(shoot);
   const { grid, bestMatches, results } = crewing;
+  const gridRef = useRef<HTMLDivElement>(null);
   const panelRef = useRef<HTMLElement>(null);
   const [selectedJobId, setSelectedJobId] = useState<string>();
   const selectedRow = grid.rows.find((row) => row.role.id === selectedJobId);
@@ -35,6 +36,12 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
     flushSync(() => setSelectedJobId(jobId));
     // On a narrow screen the panel is below the grid, and focusing scrolls to it.
     panelRef.current?.focus();
+  }
+
+  function closeSuggestions(): void {
+    const roleButton = gridRef.current?.querySelector<HTMLElement>("[aria-pressed=true]");
+    flushSync(() => setSelectedJobId(undefined));
+    roleButton?.focus();
   }
 
   return (
@@ -48,8 +55,8 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
           selectedRow && "xl:grid-cols-[minmax(0,1fr)_21rem]",
         )}
       >
-        <Card className="overflow-hidden p-0">
-          <div className="flex flex-wrap items-center gap-2 border-b px-4 py-3">
+        <Card ref={gridRef} className="overflow-hidden p-0">
+          <div className="flex flex-wrap items-center gap-2 border-b px-4 py-3 max-sm:*:grow">
             <p aria-live="polite" className="text-muted grow basis-56 text-[0.8125rem]">
               {bestMatches.isAvailable
                 ? bestMatches.prompt
@@ -82,11 +89,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
             aria-label="Suggested crew"
             className="rounded-card bg-card relative border p-4.5 outline-none xl:sticky xl:top-19 xl:max-h-[calc(100dvh-11rem)] xl:overflow-y-auto"
           >
-            <RoleSuggestions
-              row={selectedRow}
-              crewing={crewing}
-              onClose={() => setSelectedJobId(undefined)}
-            />
+            <RoleSuggestions row={selectedRow} crewing={crewing} onClose={closeSuggestions} />
           </section>
         )}
       </div>

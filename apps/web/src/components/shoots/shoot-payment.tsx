@@ -69,7 +69,7 @@ export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: Book
     return <EmptyState icon={IconPencilOff} action={action} {...NO_HOLDS} />;
   }
   return (
-    <div className="grid grid-cols-1 items-start gap-6 lg:grid-cols-[minmax(0,1fr)_22rem]">
+    <div className="flex flex-col gap-x-6 gap-y-4 lg:grid lg:grid-cols-[minmax(0,1fr)_22rem] lg:items-start">
       <CardList aria-label="Holds">
         {payment.groups.map(({ jobId, title, options }) => (
           <li key={jobId} className="gap-4 px-4.5 py-1.5 sm:flex">
@@ -84,25 +84,29 @@ export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: Book
           </li>
         ))}
       </CardList>
-      <Card className="flex flex-col gap-4 lg:sticky lg:top-19">
-        <PriceLines {...payment.table} size="lg" />
-        {notice && (
-          <Notice tone="danger" icon={IconAlertTriangle}>
-            {notice}
-          </Notice>
-        )}
-        <Button
-          variant="primary"
-          size="lg"
-          icon={IconCreditCard}
-          disabled={!payment.canPay}
-          isPending={pay.isPending}
-          onClick={() => pay.mutate()}
-        >
-          {payment.payLabel}
-        </Button>
-        <p className="text-muted text-[0.8125rem]">{SHOOT_PAYMENT_NOTE}</p>
-      </Card>
+      <div className="flex flex-col gap-4 max-lg:contents lg:sticky lg:top-19">
+        <Card className="flex flex-col gap-4">
+          <PriceLines {...payment.table} size="lg" />
+          <p className="text-muted text-[0.8125rem]">{SHOOT_PAYMENT_NOTE}</p>
+        </Card>
+        <div className="rounded-control bg-background bottom-20 flex flex-col gap-3 max-lg:sticky md:bottom-4">
+          {notice && (
+            <Notice tone="danger" icon={IconAlertTriangle}>
+              {notice}
+            </Notice>
+          )}
+          <Button
+            variant="primary"
+            size="lg"
+            icon={IconCreditCard}
+            disabled={!payment.canPay}
+            isPending={pay.isPending}
+            onClick={() => pay.mutate()}
+          >
+            {payment.payLabel}
+          </Button>
+        </div>
+      </div>
     </div>
   );
 }

@@ -22,10 +22,12 @@ interface FigureProps {
 
 function Figure({ label, value, className, children }: FigureProps) {
   return (
-    <div className={cn("bg-card min-w-0 px-4.5 py-3.5", className)}>
+    <div className={cn("bg-card grow basis-36 px-4.5 py-3.5", className)}>
       <dt className="eyebrow text-muted">{label}</dt>
-      <dd className="font-display mt-0.5 text-2xl sm:text-[1.75rem]/9">{value}</dd>
-      <dd className="text-muted mt-0.5 text-[0.8125rem]">{children}</dd>
+      <dd className="font-display mt-0.5 text-2xl whitespace-nowrap sm:text-[1.75rem]/9">
+        {value}
+      </dd>
+      <dd className="text-muted mt-0.5 text-[0.8125rem] wrap-anywhere">{children}</dd>
     </div>
   );
 }
@@ -50,7 +52,7 @@ function Progress({ grid }: { grid: Grid }) {
     </span>
   );
   return (
-    <Figure label={CREW_LABELS.crew} value={value} className="max-lg:col-span-2">
+    <Figure label={CREW_LABELS.crew} value={value} className="basis-full lg:basis-88">
       <ul className="flex flex-wrap gap-x-3.5 gap-y-1">
         {segments.map(({ state, label }) => {
           const { icon: StateIcon, className } = CELL_STYLES[state];
@@ -70,7 +72,7 @@ function NextExpiry({ pencil }: { pencil: Pencil }) {
   const { label } = useCountdown(pencil.expiresAt);
   const expiry = formatExpiry(new Date(pencil.expiresAt), useNow());
   return (
-    <Figure label="Next expiry" value={label} className="max-lg:col-span-2">
+    <Figure label="Next expiry" value={label} className="basis-56">
       {pencil.crew.displayName} · {expiry}
     </Figure>
   );
@@ -78,7 +80,7 @@ function NextExpiry({ pencil }: { pencil: Pencil }) {
 
 export function ShootSummary({ grid }: { grid: Grid }) {
   return (
-    <dl className="rounded-card bg-line mb-4 grid grid-cols-2 gap-px overflow-hidden border lg:grid-cols-[2fr_1fr_1fr_1.35fr]">
+    <dl className="rounded-card bg-line mb-4 flex flex-wrap gap-px overflow-hidden border">
       <Progress grid={grid} />
       <Figure
         label={SHOOT_LABELS.committed}
@@ -97,7 +99,7 @@ export function ShootSummary({ grid }: { grid: Grid }) {
       {grid.nextToExpire ? (
         <NextExpiry pencil={grid.nextToExpire} />
       ) : (
-        <Figure label="Next expiry" value={COMMON_LABELS.none} className="max-lg:col-span-2">
+        <Figure label="Next expiry" value={COMMON_LABELS.none} className="basis-56">
           No open pencils
         </Figure>
       )}

@@ -14,7 +14,7 @@ interface CheckboxProps extends Omit<BaseCheckbox.Root.Props, "className"> {
 export function Checkbox({ label, isLabelHidden, className, ...props }: CheckboxProps) {
   return (
     <BaseField.Root className={className}>
-      <BaseField.Label className="relative flex min-h-9 cursor-pointer items-center gap-3 pointer-coarse:min-h-11">
+      <BaseField.Label className="relative flex min-h-9 cursor-pointer items-center gap-3 py-1 pointer-coarse:min-h-11">
         <BaseCheckbox.Root
           className="border-input text-background data-checked:border-primary data-checked:bg-primary flex size-5 shrink-0 items-center justify-center rounded-md border data-disabled:opacity-50"
           {...props}

@@ -1,6 +1,11 @@
 import type { Icon } from "@tabler/icons-react";
 import type { ReactNode } from "react";
 
+import { cn } from "@/lib/cn";
+
+/** A longer title, such as a full name, would fill much of a small window at the usual size. */
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 interface PageHeaderProps {
   /** The heading and the document's title. */
   title: string;
@@ -17,12 +22,20 @@ export function DocumentTitle({ title }: { title: string }) {
 }
 
 export function PageHeader({ title, heading, eyebrow, actions, children }: PageHeaderProps) {
+  const isLong = title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <header className="mb-7 flex flex-wrap items-center justify-between gap-x-6 gap-y-4">
       <DocumentTitle title={title} />
-      <div className="min-w-0 grow basis-72">
+      <div className={cn("min-w-0 grow", isLong ? "basis-120" : "basis-72")}>
         {eyebrow && <p className="eyebrow text-muted mb-1.5">{eyebrow}</p>}
-        <h1 className="font-display text-[2rem]/[1.15] sm:text-[2.5rem]/[1.2]">
+        <h1
+          className={cn(
+            "font-display",
+            isLong
+              ? "text-[1.625rem]/[1.2] sm:text-[2rem]/[1.2]"
+              : "text-[2rem]/[1.15] sm:text-[2.5rem]/[1.2]",
+          )}
+        >
           {heading ?? title}
         </h1>
         {children && (

@@ -39,7 +39,7 @@ export function TextareaField(props: TextFieldProps) {
   return (
     <TextField
       render={<textarea />}
-      inputClassName="field-sizing-content max-h-96 min-h-28 py-2.5"
+      inputClassName="field-sizing-content max-h-72 min-h-28 py-2.5"
       {...props}
     />
   );

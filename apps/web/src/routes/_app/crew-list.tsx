@@ -45,7 +45,9 @@ function CrewListRow({ entry }: { entry: CrewListEntry }) {
           </p>
           <p className="text-muted text-[0.8125rem]">{summariseCrewListEntry(entry)}</p>
           {note && (
-            <p className="border-primary mt-2 border-l-2 pl-3 whitespace-pre-line">{note}</p>
+            <p className="border-primary mt-2 line-clamp-3 border-l-2 pl-3 whitespace-pre-line">
+              {note}
+            </p>
           )}
         </div>
       </Link>

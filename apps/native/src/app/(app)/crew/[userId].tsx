@@ -20,6 +20,7 @@ import { MessageButton } from "@/components/threads/message-button";
 import { DetailList } from "@/components/ui/detail-list";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { SkeletonLines, SkeletonRows } from "@/components/ui/skeleton";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
@@ -49,7 +50,16 @@ export default function CrewProfileScreen() {
   const query = useQuery(getCrewProfileQuery(client, userId, jobId));
   const reviews = usePagedList(getCrewReviewsQuery(client, userId));
   return (
-    <QueryScreen title="Crew profile" query={query}>
+    <QueryScreen
+      title="Crew profile"
+      query={query}
+      skeleton={
+        <>
+          <SkeletonRows rowCount={1} hasAvatar />
+          <SkeletonLines lineCount={5} />
+        </>
+      }
+    >
       {(crew) => (
         <Screen footer={isProduction && <ProfileActions crew={crew} jobId={jobId} />}>
           <PreviewNotice crew={crew} />

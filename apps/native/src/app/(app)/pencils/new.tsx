@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { OfferForm } from "@/components/pencils/offer-form";
 import { OfferJobChooser } from "@/components/pencils/offer-job-chooser";
 import { QueryScreen } from "@/components/ui/query-boundary";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { useClient } from "@dailies/client/context";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { getOfferContextQuery } from "@dailies/client/pencils/offer-context";
@@ -11,7 +12,7 @@ import { getOfferContextQuery } from "@dailies/client/pencils/offer-context";
 function OfferLoader({ jobId, userId }: { jobId: string; userId: string }) {
   const query = useQuery(getOfferContextQuery(useClient(), jobId, userId));
   return (
-    <QueryScreen title={PENCIL_LABELS.pencil} query={query}>
+    <QueryScreen title={PENCIL_LABELS.pencil} query={query} skeleton={<FormSkeleton />}>
       {(context) => <OfferForm context={context} />}
     </QueryScreen>
   );

@@ -5,6 +5,7 @@ import { RolesEditor } from "@/components/shoots/roles-editor";
 import { ShootQueryScreen } from "@/components/shoots/shoot-query-screen";
 import { DatesField } from "@/components/ui/date-picker";
 import { FormScreen } from "@/components/ui/form-screen";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { SwitchField } from "@/components/ui/switch";
 import type { Shoot } from "@dailies/api/types.gen";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
@@ -37,7 +38,7 @@ export default function NewShootScreen() {
   const { templateId } = useLocalSearchParams<{ templateId?: string }>();
   if (!templateId) return <NewShootForm />;
   return (
-    <ShootQueryScreen id={templateId} title={SHOOT_LABELS.newShoot}>
+    <ShootQueryScreen id={templateId} title={SHOOT_LABELS.newShoot} skeleton={<FormSkeleton />}>
       {(template) => <NewShootForm template={template} />}
     </ShootQueryScreen>
   );

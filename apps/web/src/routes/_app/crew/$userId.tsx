@@ -11,6 +11,7 @@ import {
   KitSection,
   ShowreelSection,
 } from "@/components/crew/profile-sections";
+import { ProfileSkeleton } from "@/components/crew/profile-skeleton";
 import { CvSections } from "@/components/cvs/cv-sections";
 import { PreviewNotice } from "@/components/cvs/preview-notice";
 import { SafetyActions } from "@/components/reports/safety-actions";
@@ -34,6 +35,7 @@ export const Route = createFileRoute("/_app/crew/$userId")({
       getCrewProfileQuery(client, params.userId, deps.jobId),
     );
   },
+  pendingComponent: ProfileSkeleton,
   component: CrewProfilePage,
 });
 
@@ -52,12 +54,12 @@ function CrewProfilePage() {
           <DetailsSection crew={crew} />
           <BadgesSection crew={crew} />
           <ShowreelSection crew={crew} />
-          <KitSection crew={crew} />
           <ContactSection crew={crew} />
           <CrewListSection userId={userId} />
         </div>
         <div className="flex flex-col gap-3.5">
           <CvSections crew={crew} />
+          <KitSection crew={crew} />
           <CrewReviews userId={userId} />
           {isProduction && <SafetyActions counterpart={{ id: userId, name: crew.displayName }} />}
         </div>

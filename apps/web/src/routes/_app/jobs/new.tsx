@@ -1,6 +1,7 @@
 import { createFileRoute } from "@tanstack/react-router";
 
 import { JobForm } from "@/components/jobs/job-form";
+import { JobFormSkeleton } from "@/components/jobs/job-form-skeleton";
 import { getJobQuery } from "@dailies/client/jobs/queries";
 import { getRateMinimumsQuery } from "@dailies/client/rate-minimums/queries";
 import { parseTextParam } from "@dailies/client/url-params";
@@ -15,6 +16,7 @@ export const Route = createFileRoute("/_app/jobs/new")({
     void client.queryClient.prefetchQuery(getRateMinimumsQuery(client));
     return templateId ? client.queryClient.fetchQuery(getJobQuery(client, templateId)) : undefined;
   },
+  pendingComponent: JobFormSkeleton,
   component: PostJobPage,
 });
 

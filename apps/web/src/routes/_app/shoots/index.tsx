@@ -7,6 +7,7 @@ import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
 import { PagedList } from "@/components/ui/paged-list";
+import { ListSkeleton } from "@/components/ui/skeleton";
 import type { ShootSummary } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
@@ -64,6 +65,7 @@ function ShootsPage() {
       />
       <PagedList
         list={list}
+        skeleton={<ListSkeleton hasAvatar={false} />}
         empty={<EmptyState icon={IconLayoutGrid} action={newShootLink} {...NO_SHOOTS} />}
       >
         {(shoots) => (

@@ -1,5 +1,6 @@
 import { createFileRoute, useNavigate } from "@tanstack/react-router";
 
+import { JobFormSkeleton } from "@/components/jobs/job-form-skeleton";
 import { DetailsFields } from "@/components/shoots/details-fields";
 import { RolesEditor } from "@/components/shoots/roles-editor";
 import { TemplateSelect } from "@/components/shoots/template-select";
@@ -31,6 +32,7 @@ export const Route = createFileRoute("/_app/shoots/new")({
       ? client.queryClient.fetchQuery(getShootQuery(client, templateId))
       : undefined;
   },
+  pendingComponent: JobFormSkeleton,
   component: NewShootPage,
 });
 

@@ -10,6 +10,7 @@ import { LinkRow } from "@/components/ui/link-row";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
+import { DetailSkeleton } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { CrewCallSheet } from "@dailies/api/types.gen";
@@ -66,6 +67,11 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
           </Text>
         </Card>
       </Section>
+      {sheet.contact && (
+        <Section title={getContactTitle(sheet.contact.name)}>
+          <ContactDetails contact={sheet.contact} />
+        </Section>
+      )}
       {sheet.notes ? (
         <Section title={CALL_SHEET_FIELDS.notes.label}>
           <Card>
@@ -73,11 +79,6 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
           </Card>
         </Section>
       ) : null}
-      {sheet.contact && (
-        <Section title={getContactTitle(sheet.contact.name)}>
-          <ContactDetails contact={sheet.contact} />
-        </Section>
-      )}
       <Section title="More">
         <CallSheetPdfLink id={sheet.id} />
         <LinkRow
@@ -93,7 +94,11 @@ function CallSheetSections({ sheet }: { sheet: CrewCallSheet }) {
 export default function CrewCallSheetScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen title={CALL_SHEET_LABELS.callSheet} query={useOfflineCallSheetQuery(id)}>
+    <QueryScreen
+      title={CALL_SHEET_LABELS.callSheet}
+      query={useOfflineCallSheetQuery(id)}
+      skeleton={<DetailSkeleton />}
+    >
       {(sheet) => <CallSheetSections sheet={sheet} />}
     </QueryScreen>
   );

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { OptionalFields, RequiredFields } from "@/components/shoots/details-fields";
 import { ShootQueryScreen } from "@/components/shoots/shoot-query-screen";
 import { FormScreen } from "@/components/ui/form-screen";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { useDevice } from "@/device/device";
 import type { Shoot } from "@dailies/api/types.gen";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
@@ -31,7 +32,7 @@ function EditShootForm({ shoot }: { shoot: Shoot }) {
 export default function EditShootScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <ShootQueryScreen id={id} title={SHOOT_LABELS.edit}>
+    <ShootQueryScreen id={id} title={SHOOT_LABELS.edit} skeleton={<FormSkeleton />}>
       {(shoot) => <EditShootForm shoot={shoot} />}
     </ShootQueryScreen>
   );

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { DatesField } from "@/components/ui/date-picker";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SegmentedField } from "@/components/ui/segmented";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { SubmitButton } from "@/components/ui/submit-button";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import type { Shoot } from "@dailies/api/types.gen";
@@ -73,7 +74,7 @@ function MoveForm({ shoot }: { shoot: Shoot }) {
 export default function MoveShootScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <ShootQueryScreen id={id} title={SHOOT_LABELS.move}>
+    <ShootQueryScreen id={id} title={SHOOT_LABELS.move} skeleton={<FormSkeleton fieldCount={2} />}>
       {(shoot) => <MoveForm shoot={shoot} />}
     </ShootQueryScreen>
   );

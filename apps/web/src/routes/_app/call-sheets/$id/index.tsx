@@ -87,14 +87,14 @@ function CrewCallSheetPage() {
         <DetailSection title={CALL_SHEET_FIELDS.address.label}>
           <Card className="text-base font-semibold whitespace-pre-line">{sheet.address}</Card>
         </DetailSection>
-        {sheet.notes && (
-          <DetailSection title={CALL_SHEET_FIELDS.notes.label}>
-            <Card className="whitespace-pre-line">{sheet.notes}</Card>
-          </DetailSection>
-        )}
         {sheet.contact && (
           <DetailSection title={getContactTitle(sheet.contact.name)}>
             <ContactDetails contact={sheet.contact} />
+          </DetailSection>
+        )}
+        {sheet.notes && (
+          <DetailSection title={CALL_SHEET_FIELDS.notes.label}>
+            <Card className="whitespace-pre-line">{sheet.notes}</Card>
           </DetailSection>
         )}
       </DetailLayout>

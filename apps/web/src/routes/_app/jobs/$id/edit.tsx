@@ -2,6 +2,7 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { JobForm } from "@/components/jobs/job-form";
+import { JobFormSkeleton } from "@/components/jobs/job-form-skeleton";
 import { useClient } from "@dailies/client/context";
 import { getJobQuery } from "@dailies/client/jobs/queries";
 import { getRateMinimumsQuery } from "@dailies/client/rate-minimums/queries";
@@ -12,6 +13,7 @@ export const Route = createFileRoute("/_app/jobs/$id/edit")({
     void client.queryClient.prefetchQuery(getRateMinimumsQuery(client));
     await client.queryClient.fetchQuery(getJobQuery(client, params.id));
   },
+  pendingComponent: JobFormSkeleton,
   component: EditJobPage,
 });
 

@@ -5,6 +5,7 @@ import { DetailsFields } from "@/components/shoots/details-fields";
 import { ShootLink } from "@/components/shoots/shoot-link";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
+import { FormSkeleton, PageHeaderSkeleton } from "@/components/ui/skeleton";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
@@ -15,6 +16,12 @@ export const Route = createFileRoute("/_app/shoots/$id/edit")({
   staticData: { role: "production" },
   loader: ({ context: { client }, params }) =>
     client.queryClient.fetchQuery(getShootQuery(client, params.id)),
+  pendingComponent: () => (
+    <div className="mx-auto max-w-2xl">
+      <PageHeaderSkeleton />
+      <FormSkeleton />
+    </div>
+  ),
   component: EditShootPage,
 });
 

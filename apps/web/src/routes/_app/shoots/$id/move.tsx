@@ -10,6 +10,7 @@ import { DatesField } from "@/components/ui/dates-field";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { RadioField } from "@/components/ui/radio-group";
+import { CardSkeleton, PageHeaderSkeleton } from "@/components/ui/skeleton";
 import { useClient } from "@dailies/client/context";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
@@ -21,6 +22,15 @@ export const Route = createFileRoute("/_app/shoots/$id/move")({
   staticData: { role: "production" },
   loader: ({ context: { client }, params }) =>
     client.queryClient.ensureQueryData(getShootQuery(client, params.id)),
+  pendingComponent: () => (
+    <>
+      <PageHeaderSkeleton />
+      <div className="grid grid-cols-1 gap-x-10 gap-y-5 lg:grid-cols-[24rem_minmax(0,1fr)]">
+        <CardSkeleton className="h-96" />
+        <CardSkeleton className="h-64" />
+      </div>
+    </>
+  ),
   component: MoveShootPage,
 });
 

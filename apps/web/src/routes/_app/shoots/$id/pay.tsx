@@ -3,6 +3,7 @@ import { createFileRoute } from "@tanstack/react-router";
 
 import { ShootLink } from "@/components/shoots/shoot-link";
 import { ShootPayment } from "@/components/shoots/shoot-payment";
+import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { PageHeader } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
 import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
@@ -17,6 +18,7 @@ export const Route = createFileRoute("/_app/shoots/$id/pay")({
   gcTime: 0,
   loader: ({ context: { client }, params }) =>
     client.queryClient.fetchQuery(getShootBookingsQuery(client, params.id)),
+  pendingComponent: DetailSkeleton,
   component: PayShootPage,
 });
 
@@ -26,7 +28,7 @@ function PayShootPage() {
   return (
     <>
       <PageHeader title={PAYMENT_TITLE} eyebrow={<ShootLink id={id} name={data.shoot.name} />}>
-        {describePaymentChoice(data.shoot)}
+        {data.bookings.length > 0 && describePaymentChoice(data.shoot)}
       </PageHeader>
       <ShootPayment key={id} {...data} />
     </>

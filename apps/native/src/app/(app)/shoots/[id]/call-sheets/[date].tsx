@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import type { CallSheet } from "@dailies/api/types.gen";
 import {
   CALL_SHEET_LABELS,
@@ -35,7 +36,7 @@ export default function CallSheetScreen() {
   const params = useLocalSearchParams<{ id: string; date: string }>();
   const query = useQuery(getCallSheetQuery(useClient(), params));
   return (
-    <QueryScreen title={CALL_SHEET_LABELS.callSheet} query={query}>
+    <QueryScreen title={CALL_SHEET_LABELS.callSheet} query={query} skeleton={<FormSkeleton />}>
       {(sheet) =>
         sheet.calls.length > 0 ? <CallSheetForm sheet={sheet} /> : <UnbookedDay sheet={sheet} />
       }

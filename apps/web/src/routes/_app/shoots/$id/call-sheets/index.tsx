@@ -5,6 +5,7 @@ import { CallSheetRow } from "@/components/call-sheets/call-sheet-row";
 import { ShootLink } from "@/components/shoots/shoot-link";
 import { CardList } from "@/components/ui/card";
 import { PageHeader } from "@/components/ui/page-header";
+import { ListSkeleton, PageHeaderSkeleton } from "@/components/ui/skeleton";
 import {
   CALL_SHEET_LABELS,
   CALL_SHEET_TEXT,
@@ -19,6 +20,12 @@ export const Route = createFileRoute("/_app/shoots/$id/call-sheets/")({
   staticData: { role: "production" },
   loader: ({ context: { client }, params }) =>
     client.queryClient.ensureQueryData(getCallSheetDaysQuery(client, params.id)),
+  pendingComponent: () => (
+    <div className="mx-auto max-w-3xl">
+      <PageHeaderSkeleton />
+      <ListSkeleton hasAvatar={false} />
+    </div>
+  ),
   component: CallSheetDaysPage,
 });
 
