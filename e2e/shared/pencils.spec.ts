@@ -43,6 +43,17 @@ test("a production releases a pencil after confirming", async ({ server, openAs 
   await expect(page.getByRole("heading", { name: "Pencil released" })).toBeVisible();
 });
 
+test("a narrow job screen leads to the holds that await payment", async ({ server, openAs }) => {
+  const { production, job } = await createHeldPencil(server);
+  await createHeldPencil(server, { production, job });
+  const page = await openAs(production, `/jobs/${job.id}`);
+  await page.setViewportSize({ width: 360, height: 740 });
+
+  await followLink(page, "Choose who to book");
+
+  await expect(page.getByRole("link", { name: "Confirm and pay" })).toHaveCount(2);
+});
+
 test("a declined pencil is offered again from its own screen", async ({ server, openAs }) => {
   const { crew, production, pencil } = await createOfferedPencil(server);
   await requireSuccess(crew.post(`/pencils/${pencil.id}/decline`));

@@ -36,7 +36,7 @@ export const JOB_SCREENS: Screen[] = [
     user: "production",
     path: "/crew",
     surface: "website",
-    openDialog: pressControl(/^(Any dates|Next .* days|Dates)/),
+    openDialog: pressControl("Next 7 days"),
   },
   {
     name: "crew-filters",

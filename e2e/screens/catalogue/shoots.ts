@@ -1,3 +1,4 @@
+import { pickDate } from "../../support/forms";
 import { pressControl } from "./press";
 import type { Screen } from "./screen";
 
@@ -44,7 +45,7 @@ export const SHOOT_SCREENS: Screen[] = [
     name: "move-preview",
     user: "production",
     path: "/shoots/:shoot/move",
-    openDialog: pressControl("Start from the current dates"),
+    openDialog: (page) => pickDate(page, "Thursday 18 February"),
   },
   { name: "pay", user: "production", path: "/shoots/:shoot/pay" },
   { name: "call-sheet-days", user: "production", path: "/shoots/:shoot/call-sheets" },

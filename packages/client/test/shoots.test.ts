@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import type { CrewCard, Pencil, ShootRole } from "@dailies/api/types.gen";
 
 import { loadRoleCandidates } from "../src/shoots/best-matches";
-import { chooseBestMatches, listCandidates } from "../src/shoots/candidates";
+import { chooseBestMatches, getCandidateTag, listCandidates } from "../src/shoots/candidates";
 import { buildGrid, buildGridRow } from "../src/shoots/grid";
 import { findPencilAlert } from "../src/shoots/grid-labels";
 import { dropConflicts, selectFirstChoices } from "../src/shoots/payment-selection";
@@ -158,4 +158,10 @@ test("best matches fill roles that together need more than one page of suggestio
   const roles = [buildRole({ id: "day", places: 25 }), buildRole({ id: "night", places: 25 })];
   const candidates = await loadRoleCandidates(client, buildGrid({ dates: JOB.dates, roles }).rows);
   expect(chooseBestMatches(candidates, [])).toHaveLength(50);
+});
+
+test("a candidate who applied for the role is tagged", () => {
+  const role = buildRole({ applicantUserIds: ["tom"] });
+  expect(getCandidateTag("tom", role, [])?.label).toBe("Applied");
+  expect(getCandidateTag("priya", role, [])).toBeNull();
 });

@@ -13,8 +13,7 @@ export const APPLICATION_LABELS = {
 
 export const NO_APPLICANTS = {
   title: "No applicants yet",
-  description:
-    "Crew who apply appear here with their note. You can also pencil anyone in Suggested.",
+  description: "Crew who apply appear here with their note.",
 };
 
 export const WITHDRAW_CONFIRMATION = {

@@ -1,7 +1,7 @@
 import type { Job } from "@dailies/api/types.gen";
 import { formatDates, summariseDates } from "@dailies/rules/date-format";
 import { groupConsecutiveDates, type IsoDate, listDates } from "@dailies/rules/dates";
-import type { JobStatus } from "@dailies/rules/jobs";
+import { hasJobEnded, type JobStatus } from "@dailies/rules/jobs";
 import { formatRate } from "@dailies/rules/money";
 import { getDepartmentName, getGradeName } from "@dailies/rules/roles";
 import { formatCount } from "@dailies/rules/text";
@@ -9,12 +9,21 @@ import { formatCount } from "@dailies/rules/text";
 import { ROLE_LABELS } from "../roles/labels";
 import { formatJobLocation, JOB_LABELS, listJobDates } from "./labels";
 
-/** Tells the production why nobody can be pencilled. */
-export const JOB_STATUS_NOTES: Record<Exclude<JobStatus, "open">, string> = {
+const JOB_STATUS_NOTES: Record<Exclude<JobStatus, "open">, string> = {
   draft: "This is a draft. Crew cannot see it, or be pencilled, until you publish it.",
   filled: "Every place is booked. To book more crew, edit the job and add a place.",
   cancelled: "This job was cancelled. Duplicate it to post it again.",
 };
+
+/** Tells the production why nobody can be pencilled. Returns null while someone can be. */
+export function findJobStatusNote(
+  job: Pick<Job, "status" | "dates">,
+  today: IsoDate,
+): string | null {
+  if (hasJobEnded(job, today) && (job.status === "open" || job.status === "filled"))
+    return "This job’s dates have passed. Duplicate it to post it again.";
+  return job.status === "open" ? null : JOB_STATUS_NOTES[job.status];
+}
 
 export const CANCEL_JOB_CONFIRMATION = {
   title: "Cancel this job?",

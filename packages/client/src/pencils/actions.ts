@@ -1,5 +1,6 @@
 import type { Job, Pencil } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
+import { hasJobEnded } from "@dailies/rules/jobs";
 import { canReofferPencil } from "@dailies/rules/negotiations";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
@@ -54,8 +55,11 @@ export function getActionLabels(pencil: Pencil): Record<PencilAction, string> {
 }
 
 /** Without a `job`, the production chooses one of its open jobs in the offer form. */
-export function canOfferPencil(job?: Job): boolean {
-  return !job || job.status === "open";
+export function canOfferPencil(
+  job: Pick<Job, "status" | "dates"> | undefined,
+  today: IsoDate,
+): boolean {
+  return !job || (job.status === "open" && !hasJobEnded(job, today));
 }
 
 /** Returns the screen that `action` opens, or null if it is not a link. */

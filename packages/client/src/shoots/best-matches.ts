@@ -6,6 +6,8 @@ import { formatCount } from "@dailies/rules/text";
 import type { Client } from "../client";
 import { useClient } from "../context";
 import { readData } from "../http/read-data";
+import { canOfferPencil } from "../pencils/actions";
+import { useToday } from "../time/hooks";
 import { chooseBestMatches, listCandidates } from "./candidates";
 import type { DraftOffers } from "./draft-offers";
 import { countOpenPlaces, type Grid, type GridRow } from "./grid";
@@ -36,7 +38,7 @@ export function loadRoleCandidates({ http, clock }: Client, rows: readonly GridR
 
 export function useBestMatches(grid: Grid, { drafts, setDrafts }: DraftOffers) {
   const client = useClient();
-  const openRoles = grid.rows.filter((row) => countOpenPlaces(row) > 0).map((row) => row.role);
+  const today = useToday();
 
   const choose = useMutation({
     mutationFn: () => loadRoleCandidates(client, grid.rows),
@@ -48,7 +50,9 @@ export function useBestMatches(grid: Grid, { drafts, setDrafts }: DraftOffers) {
 
   return {
     choose,
-    isAvailable: openRoles.length > 0,
+    isAvailable: grid.rows.some(
+      (row) => countOpenPlaces(row) > 0 && canOfferPencil(row.role, today),
+    ),
     isNextStep: grid.holdCount === 0 && drafts.length === 0,
     prompt: choose.isSuccess
       ? `${openPlaces} still open. Open a role to choose from other grades, or crew free for part of it.`

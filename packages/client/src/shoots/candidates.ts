@@ -55,6 +55,7 @@ export function getCandidateTag(userId: string, role: ShootRole, rows: readonly 
     return { label: `Your ${getGradeName(otherRow.role.grade)}`, tone: "neutral" } as const;
   if (role.declinedCrewUserIds.includes(userId))
     return { label: "Declined", tone: "danger" } as const;
+  if (role.applicantUserIds.includes(userId)) return { label: "Applied", tone: "free" } as const;
   if (role.previousCrew.some((crew) => crew.userId === userId))
     return { label: "Last time", tone: "free" } as const;
   return null;

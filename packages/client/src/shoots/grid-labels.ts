@@ -21,6 +21,12 @@ export function formatRoleTerms({ places, dayRatePence }: ShootRole): string {
   return `${places > 1 ? `${places} × ` : ""}${formatRate(dayRatePence)} a day`;
 }
 
+/** Example: "2 applicants". Null if no application awaits an answer. */
+export function formatRoleApplicants({ status, applicantUserIds }: ShootRole): string | null {
+  if (status !== "open" || applicantUserIds.length === 0) return null;
+  return formatCount(applicantUserIds.length, "applicant");
+}
+
 /** Example: "Backup · second pencil". Empty for a role's only line, if that is a first pencil. */
 export function describeLineRank(line: CrewLine, row: GridRow): string {
   if (isOnSupersededDates(line, row.role)) return "Booked for the old dates";

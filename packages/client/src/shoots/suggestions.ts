@@ -4,9 +4,9 @@ import { useClient } from "../context";
 import { countActiveFilters, type CrewFilters } from "../crew/filters";
 import { NO_FILTERED_CREW, NO_SUGGESTED_CREW } from "../crew/labels";
 import { getSuggestedCrewQuery } from "../crew/queries";
-import { JOB_STATUS_NOTES } from "../jobs/details";
+import { findJobStatusNote } from "../jobs/details";
 import { usePagedList } from "../paging";
-import { useNow } from "../time/hooks";
+import { useNow, useToday } from "../time/hooks";
 import { type Candidate, getCandidateTag, listCandidates } from "./candidates";
 import type { Crewing } from "./crewing";
 import type { GridRow } from "./grid";
@@ -43,7 +43,7 @@ export function useRoleSuggestions({ role, openCounts }: GridRow, { grid, offers
     filters,
     setFilters,
     isFiltered,
-    notice: role.status === "open" ? null : JOB_STATUS_NOTES[role.status],
+    notice: findJobStatusNote(role, useToday()),
     emptyText: isFiltered ? NO_FILTERED_CREW : NO_SUGGESTED_CREW,
   };
 }

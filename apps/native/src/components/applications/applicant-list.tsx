@@ -2,6 +2,7 @@ import IconUsers from "@tabler/icons-react-native/IconUsers";
 import { View } from "react-native";
 
 import { CrewRow } from "@/components/crew/crew-row";
+import { SuggestedCrewLink } from "@/components/jobs/suggested-crew-link";
 import { OfferButton } from "@/components/pencils/offer-button";
 import { MessageButton } from "@/components/threads/message-button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
@@ -9,6 +10,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { Applicant, Job } from "@dailies/api/types.gen";
 import { groupApplicants } from "@dailies/client/applications/groups";
@@ -24,6 +26,8 @@ import { getApplicantsQuery } from "@dailies/client/applications/queries";
 import { getApplicationTag } from "@dailies/client/applications/tags";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
+import { canOfferPencil } from "@dailies/client/pencils/actions";
+import { useToday } from "@dailies/client/time/hooks";
 
 import { ApplicationNote } from "./application-note";
 
@@ -38,8 +42,9 @@ function MessageApplicantButton({ applicant: { jobId, crew } }: { applicant: App
   );
 }
 
-function ApplicantActions({ applicant }: { applicant: Applicant }) {
+function ApplicantActions({ applicant, job }: { applicant: Applicant; job: Job }) {
   const { id, jobId, crew } = applicant;
+  const canPencil = canOfferPencil(job, useToday());
   const decline = useDeclineApplication(id);
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -54,7 +59,9 @@ function ApplicantActions({ applicant }: { applicant: Applicant }) {
         isPending={decline.isPending}
         onConfirm={decline.mutate}
       />
-      <OfferButton crew={crew} jobId={jobId} size="small" className="grow" />
+      {canPencil && (
+        <OfferButton crew={crew} jobId={jobId} variant="secondary" size="small" className="grow" />
+      )}
     </View>
   );
 }
@@ -66,9 +73,11 @@ export function ApplicantList({ job, ...screen }: ScreenProps & { job: Job }) {
   function renderApplicant(applicant: Applicant) {
     return (
       <CrewRow crew={applicant.crew} jobId={job.id}>
-        {applicant.note ? <ApplicationNote note={applicant.note} /> : null}
+        {applicant.note ? (
+          <ApplicationNote key={applicant.crew.userId} note={applicant.note} />
+        ) : null}
         {isApplicationPending(job, applicant) ? (
-          <ApplicantActions key={applicant.id} applicant={applicant} />
+          <ApplicantActions key={applicant.id} job={job} applicant={applicant} />
         ) : (
           <View className="flex-row items-center justify-between gap-2">
             <View>
@@ -96,7 +105,10 @@ export function ApplicantList({ job, ...screen }: ScreenProps & { job: Job }) {
       list={{ ...list, items: [...active, ...closed] }}
       getKey={(applicant) => applicant.id}
       renderItem={renderRow}
-      empty={<EmptyState icon={IconUsers} {...NO_APPLICANTS} />}
+      skeleton={<SkeletonRows hasAvatar />}
+      empty={
+        <EmptyState icon={IconUsers} action={<SuggestedCrewLink job={job} />} {...NO_APPLICANTS} />
+      }
     />
   );
 }

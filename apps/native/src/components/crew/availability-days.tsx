@@ -7,6 +7,7 @@ import { MonthGrid } from "@/components/ui/month-grid";
 import { Text } from "@/components/ui/text";
 import type { DayAvailability } from "@dailies/api/types.gen";
 import {
+  buildAvailabilityBar,
   describeDay,
   formatDayState,
   groupDaysByMonth,
@@ -41,6 +42,7 @@ export function LabelledDayTile({
 
 /** Fits `days` on one row by moving the words for their states to a caption. */
 function CompactDays({ days }: { days: readonly DayAvailability[] }) {
+  const { headline, exceptions } = buildAvailabilityBar(days);
   return (
     <View className="w-full gap-1.5">
       <View className="flex-row gap-1">
@@ -61,7 +63,7 @@ function CompactDays({ days }: { days: readonly DayAvailability[] }) {
           </View>
         ))}
       </View>
-      <Text variant="caption">{summariseAvailability(days)}</Text>
+      <Text variant="caption">{[headline, ...exceptions].join(" · ")}</Text>
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { findOwnPencils } from "@dailies/client/crew/own-pencils";
 import type { PagedList } from "@dailies/client/paging";
 import { canOfferPencil } from "@dailies/client/pencils/actions";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { useToday } from "@dailies/client/time/hooks";
 
 import { CrewRow } from "./crew-row";
 
@@ -51,6 +52,7 @@ export function CrewResults({
   onChange,
   ...screen
 }: CrewResultsProps) {
+  const canPencil = canOfferPencil(job, useToday());
   const clearButton = (
     <Button
       label={CREW_LABELS.clearFilters}
@@ -70,7 +72,7 @@ export function CrewResults({
         crew={crew}
         jobId={job?.id}
         isPencilled={isPencilled}
-        action={canOfferPencil(job) && <CrewAction crew={crew} job={job} pencil={coveringPencil} />}
+        action={canPencil && <CrewAction crew={crew} job={job} pencil={coveringPencil} />}
       />
     );
   }

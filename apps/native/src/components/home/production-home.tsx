@@ -1,5 +1,6 @@
 import IconLayoutGrid from "@tabler/icons-react-native/IconLayoutGrid";
 import IconMovie from "@tabler/icons-react-native/IconMovie";
+import { View } from "react-native";
 
 import { PushPrompt } from "@/components/alert-prefs/push-prompt";
 import { usePushPrompt } from "@/components/alert-prefs/use-push-prompt";
@@ -17,11 +18,26 @@ import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/prod
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { useToday } from "@dailies/client/time/hooks";
 
+/** Above the list, the prompts would push every job off a small screen. */
+const JOB_COUNT_BEFORE_PROMPTS = 2;
+
 export function ProductionHome() {
   const pushPrompt = usePushPrompt();
   const { company } = useAccount();
   const { status, setStatus, list, emptyText } = useProductionJobs();
   const today = useToday();
+  const jobBeforePrompts = list.items.slice(0, JOB_COUNT_BEFORE_PROMPTS).at(-1);
+  const prompts = (
+    <>
+      {pushPrompt.isVisible && (
+        <PushPrompt
+          reason="Know the moment crew apply, answer a pencil or send a message."
+          onAnswer={pushPrompt.dismissPrompt}
+        />
+      )}
+      <ReviewPrompt />
+    </>
+  );
   return (
     <ListScreen
       eyebrow={company?.name}
@@ -30,24 +46,26 @@ export function ProductionHome() {
       list={list}
       getKey={(job) => job.id}
       renderItem={(job) => (
-        <JobRow job={job} tag={getJobStatusTag(job, today)} summary={formatJobCounts(job)} />
+        <View className="gap-2.5">
+          <JobRow job={job} tag={getJobStatusTag(job, today)} summary={formatJobCounts(job)} />
+          {job === jobBeforePrompts && prompts}
+        </View>
       )}
-      empty={<EmptyState icon={IconMovie} {...emptyText} />}
+      empty={
+        <View className="gap-2.5">
+          <EmptyState icon={IconMovie} {...emptyText} />
+          {prompts}
+        </View>
+      }
       footer={<PostJobButton />}
     >
-      {pushPrompt.isVisible && (
-        <PushPrompt
-          reason="Know the moment crew apply, answer a pencil or send a message."
-          onAnswer={pushPrompt.dismissPrompt}
-        />
-      )}
       <LinkRow
         href="/shoots"
         icon={IconLayoutGrid}
         title={SCREEN_TITLES.shoots}
         subtitle="Crew many roles at once"
       />
-      <ReviewPrompt />
+
       <Segmented
         label={JOB_LABELS.statusFilter}
         options={JOB_STATUS_FILTERS}

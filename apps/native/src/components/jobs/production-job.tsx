@@ -13,10 +13,11 @@ import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import type { Job } from "@dailies/api/types.gen";
 import type { CrewFilters } from "@dailies/client/crew/filters";
-import { JOB_STATUS_NOTES } from "@dailies/client/jobs/details";
+import { findJobStatusNote } from "@dailies/client/jobs/details";
 import { useHoldPrompt } from "@dailies/client/jobs/hold-prompt";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
-import { getDefaultJobTab, type JobTab, listJobTabs } from "@dailies/client/jobs/tabs";
+import { getJobTabs, type JobTab } from "@dailies/client/jobs/tabs";
+import { useToday } from "@dailies/client/time/hooks";
 
 import { JobActions } from "./job-actions";
 import { JobFacts } from "./job-facts";
@@ -24,7 +25,9 @@ import { JobPencils } from "./job-pencils";
 
 export function ProductionJob({ job, requestedTab }: { job: Job; requestedTab?: JobTab }) {
   const [filters, setFilters] = useState<CrewFilters>({});
-  const tab = requestedTab ?? getDefaultJobTab(job);
+  const today = useToday();
+  const { tabs, tab } = getJobTabs(job, requestedTab, today);
+  const statusNote = findJobStatusNote(job, today);
   const holdPrompt = useHoldPrompt(job.id);
 
   function renderFooter() {
@@ -59,10 +62,10 @@ export function ProductionJob({ job, requestedTab }: { job: Job; requestedTab?: 
         {job.shootName ? (
           <LinkRow href={`/shoots/${job.shootId}`} icon={IconLayoutGrid} title={job.shootName} />
         ) : null}
-        {job.status !== "open" && <Note icon={IconInfoCircle}>{JOB_STATUS_NOTES[job.status]}</Note>}
+        {statusNote !== null && <Note icon={IconInfoCircle}>{statusNote}</Note>}
         <Segmented
           label={JOB_LABELS.tabs}
-          options={listJobTabs(job)}
+          options={tabs}
           value={tab}
           onChange={(nextTab) => router.setParams({ tab: nextTab })}
         />
@@ -71,6 +74,6 @@ export function ProductionJob({ job, requestedTab }: { job: Job; requestedTab?: 
   };
 
   if (tab === "applicants") return <ApplicantList job={job} {...screen} />;
-  if (tab === "pencils") return <JobPencils jobId={job.id} {...screen} />;
+  if (tab === "pencils") return <JobPencils job={job} {...screen} />;
   return <SuggestedCrew job={job} filters={filters} onChange={setFilters} {...screen} />;
 }

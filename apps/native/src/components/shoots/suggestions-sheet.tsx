@@ -33,7 +33,6 @@ function SuggestionCard({ crew, tag, toggleLabel, isChosen, canToggle, toggleCho
               {crew.displayName}
             </Text>
             <Rating average={crew.ratingAvg} count={crew.ratingCount} />
-            {tag && <StatusTag {...tag} />}
           </View>
           <Text variant="caption">{describeCrew(crew)}</Text>
           <Text variant="caption">Usually {formatRate(crew.dayRatePence)} a day</Text>
@@ -47,6 +46,7 @@ function SuggestionCard({ crew, tag, toggleLabel, isChosen, canToggle, toggleCho
           onChange={toggleChosen}
         />
       </View>
+      {tag && <StatusTag {...tag} />}
       <AvailabilitySummary days={crew.availability} />
     </Card>
   );

@@ -57,7 +57,11 @@ export function SheetFrame({ title, isOpen, onClose, children, footer }: SheetPr
 export function Sheet({ children, ...frame }: SheetProps) {
   return (
     <SheetFrame {...frame}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-4">
+      <ScrollView
+        focusable
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-4 px-5 pb-4"
+      >
         {children}
       </ScrollView>
     </SheetFrame>

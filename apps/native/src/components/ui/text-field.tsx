@@ -27,7 +27,7 @@ export function Input({ label, error, prefix, className, ...props }: InputProps)
           // A line height would misalign single-line text on iOS, so only the size is set.
           "px-3.5 py-3 font-sans text-[16px] text-foreground focus:border-primary",
           prefix && "pl-8",
-          props.multiline && "min-h-28",
+          props.multiline && "max-h-72 min-h-28",
           className,
         )}
         keyboardAppearance="dark"

@@ -2,6 +2,7 @@ import { IconUsers } from "@tabler/icons-react";
 
 import { CrewRow } from "@/components/crew/crew-row";
 import { CrewTable, JOB_DATE_COLUMN_LIMIT } from "@/components/crew/crew-table";
+import { SuggestedCrewLink } from "@/components/jobs/suggested-crew-link";
 import { MessageButton } from "@/components/threads/message-button";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
@@ -23,7 +24,9 @@ import { getApplicationTag } from "@dailies/client/applications/tags";
 import { useClient } from "@dailies/client/context";
 import { listJobDates } from "@dailies/client/jobs/labels";
 import { usePagedList } from "@dailies/client/paging";
+import { canOfferPencil } from "@dailies/client/pencils/actions";
 import { useOpenJobPencils } from "@dailies/client/pencils/open-pencils";
+import { useToday } from "@dailies/client/time/hooks";
 
 import { ApplicationNote } from "./application-note";
 
@@ -37,14 +40,18 @@ interface ApplicantRowProps {
 function ApplicantRow({ applicant: { id, crew, note, status }, job, pencil }: ApplicantRowProps) {
   const decline = useDeclineApplication(id);
   const tag = getApplicationTag(status);
+  const canPencil = canOfferPencil(job, useToday());
   const isAnswerable = isApplicationPending(job, { status });
   return (
-    <CrewRow crew={crew} jobId={job.id} coveringPencil={pencil} canPencil={isAnswerable}>
-      <div className="flex flex-wrap items-center gap-y-3 sm:gap-x-3">
+    <CrewRow
+      crew={crew}
+      jobId={job.id}
+      coveringPencil={pencil}
+      canPencil={isAnswerable && canPencil}
+    >
+      {note && <ApplicationNote note={note} />}
+      <div className="flex flex-wrap items-center not-first:mt-2 sm:gap-x-3">
         <StatusTag tone={tag.tone}>{tag.label}</StatusTag>
-        <div className="min-w-0 grow empty:hidden max-sm:order-first max-sm:w-full sm:basis-0">
-          {note && <ApplicationNote note={note} />}
-        </div>
         <MessageButton
           jobId={job.id}
           crewUserId={crew.userId}
@@ -102,7 +109,12 @@ export function ApplicantList({ job }: { job: Job }) {
   const list = usePagedList(getApplicantsQuery(useClient(), job.id));
   const { active, closed } = groupApplicants(list.items);
   return (
-    <PagedList list={list} empty={<EmptyState icon={IconUsers} {...NO_APPLICANTS} />}>
+    <PagedList
+      list={list}
+      empty={
+        <EmptyState icon={IconUsers} action={<SuggestedCrewLink job={job} />} {...NO_APPLICANTS} />
+      }
+    >
       {() => (
         <div className="flex flex-col gap-6">
           <ApplicantTable label="Applicants" caption="Newest first" applicants={active} job={job} />

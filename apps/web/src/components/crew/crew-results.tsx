@@ -10,6 +10,7 @@ import { CREW_LABELS, NO_FILTERED_CREW } from "@dailies/client/crew/labels";
 import { findOwnPencils } from "@dailies/client/crew/own-pencils";
 import type { PagedList as PagedListState } from "@dailies/client/paging";
 import { canOfferPencil } from "@dailies/client/pencils/actions";
+import { useToday } from "@dailies/client/time/hooks";
 
 import { CrewRow } from "./crew-row";
 import { CrewTable, JOB_DATE_COLUMN_LIMIT } from "./crew-table";
@@ -24,6 +25,7 @@ interface CrewResultsProps extends CrewFilterProps {
 }
 
 export function CrewResults({ list, job, pencils, empty, filters, onChange }: CrewResultsProps) {
+  const canPencil = canOfferPencil(job, useToday());
   const filteredEmpty = (
     <EmptyState
       icon={IconFilterOff}
@@ -47,7 +49,7 @@ export function CrewResults({ list, job, pencils, empty, filters, onChange }: Cr
               crew={crew}
               jobId={job?.id}
               {...findOwnPencils(crew, pencils)}
-              canPencil={canOfferPencil(job)}
+              canPencil={canPencil}
             />
           ))}
         </CrewTable>

@@ -1,25 +1,28 @@
 import { IconPencil } from "@tabler/icons-react";
 
 import { ProductionPencilCard } from "@/components/pencils/production-pencil-card";
-import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
+import type { Job } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
-import { NO_JOB_PENCILS, SEE_SUGGESTED_LABEL } from "@dailies/client/jobs/details";
+import { NO_JOB_PENCILS } from "@dailies/client/jobs/details";
 import { usePagedList } from "@dailies/client/paging";
 import { getPencilsQuery } from "@dailies/client/pencils/queries";
 
-export function JobPencils({ jobId }: { jobId: string }) {
-  const list = usePagedList(getPencilsQuery(useClient(), { jobId }));
-  const emptyAction = (
-    <ButtonLink to="/jobs/$id" params={{ id: jobId }} search={{ tab: "suggested" }}>
-      {SEE_SUGGESTED_LABEL}
-    </ButtonLink>
-  );
+import { SuggestedCrewLink } from "./suggested-crew-link";
+
+export function JobPencils({ job }: { job: Job }) {
+  const list = usePagedList(getPencilsQuery(useClient(), { jobId: job.id }));
   return (
     <PagedList
       list={list}
-      empty={<EmptyState icon={IconPencil} action={emptyAction} {...NO_JOB_PENCILS} />}
+      empty={
+        <EmptyState
+          icon={IconPencil}
+          action={<SuggestedCrewLink job={job} />}
+          {...NO_JOB_PENCILS}
+        />
+      }
     >
       {(pencils) => (
         <div className="grid grid-cols-1 items-start gap-3.5 md:grid-cols-2">

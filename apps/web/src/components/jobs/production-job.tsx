@@ -12,12 +12,13 @@ import { PageHeader } from "@/components/ui/page-header";
 import { Tabs } from "@/components/ui/tabs";
 import type { Job } from "@dailies/api/types.gen";
 import type { CrewFilters } from "@dailies/client/crew/filters";
-import { JOB_STATUS_NOTES } from "@dailies/client/jobs/details";
+import { findJobStatusNote } from "@dailies/client/jobs/details";
 import { useHoldPrompt } from "@dailies/client/jobs/hold-prompt";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
-import { getDefaultJobTab, type JobTab, listJobTabs } from "@dailies/client/jobs/tabs";
+import { getJobTabs, type JobTab } from "@dailies/client/jobs/tabs";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { useToday } from "@dailies/client/time/hooks";
 import { getDepartmentName } from "@dailies/rules/roles";
 
 import { JobAbout } from "./job-about";
@@ -28,16 +29,17 @@ import { OpenJobPencils } from "./open-job-pencils";
 
 const route = getRouteApi("/_app/jobs/$id/");
 
-function JobStatusNotice({ job: { id, status } }: { job: Job }) {
-  if (status === "open") return null;
-  const action = status === "draft" && (
-    <ButtonLink to="/jobs/$id/edit" params={{ id }} variant="primary" size="sm">
+function JobStatusNotice({ job }: { job: Job }) {
+  const note = findJobStatusNote(job, useToday());
+  if (note === null) return null;
+  const action = job.status === "draft" && (
+    <ButtonLink to="/jobs/$id/edit" params={{ id: job.id }} variant="primary" size="sm">
       {JOB_LABELS.reviewDraft}
     </ButtonLink>
   );
   return (
     <Notice action={action} className="mb-6">
-      {JOB_STATUS_NOTES[status]}
+      {note}
     </Notice>
   );
 }
@@ -60,7 +62,8 @@ function HoldNotice({ jobId }: { jobId: string }) {
 
 export function ProductionJob({ job }: { job: Job }) {
   const navigate = route.useNavigate();
-  const { tab = getDefaultJobTab(job), filters } = route.useLoaderDeps();
+  const { tab: requestedTab, filters } = route.useLoaderDeps();
+  const { tabs, tab } = getJobTabs(job, requestedTab, useToday());
 
   function updateSearch(nextTab: JobTab, nextFilters: CrewFilters): void {
     void navigate({ search: { tab: nextTab, ...nextFilters }, replace: true, resetScroll: false });
@@ -89,7 +92,7 @@ export function ProductionJob({ job }: { job: Job }) {
         <div className="-mt-3">
           <Tabs
             aria-label={JOB_LABELS.tabs}
-            tabs={listJobTabs(job)}
+            tabs={tabs}
             value={tab}
             onValueChange={(nextTab) => updateSearch(nextTab, filters)}
           >
@@ -102,7 +105,7 @@ export function ProductionJob({ job }: { job: Job }) {
               />
             )}
             {tab === "applicants" && <ApplicantList job={job} />}
-            {tab === "pencils" && <JobPencils jobId={job.id} />}
+            {tab === "pencils" && <JobPencils job={job} />}
           </Tabs>
         </div>
         <div className="flex flex-col gap-3">

@@ -1,7 +1,9 @@
+import { Link } from "@tanstack/react-router";
+
 import { cn } from "@/lib/cn";
 import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
-import { formatRoleTerms } from "@dailies/client/shoots/grid-labels";
+import { formatRoleApplicants, formatRoleTerms } from "@dailies/client/shoots/grid-labels";
 import { getGradeName } from "@dailies/rules/roles";
 
 import { CrewLineCells, OpenLineCells } from "./grid-lines";
@@ -16,6 +18,7 @@ interface RoleRowsProps {
 export function RoleRows({ row, crewing, isSelected, onSelect }: RoleRowsProps) {
   const { role, lines } = row;
   const hasOpenLine = row.openCounts.size > 0;
+  const applicants = formatRoleApplicants(role);
   const heading = (
     <th
       scope="rowgroup"
@@ -34,6 +37,16 @@ export function RoleRows({ row, crewing, isSelected, onSelect }: RoleRowsProps) 
         <span className="block font-semibold">{getGradeName(role.grade)}</span>{" "}
         <span className="text-muted block text-xs font-normal">{formatRoleTerms(role)}</span>
       </button>
+      {applicants && (
+        <Link
+          to="/jobs/$id"
+          params={{ id: role.id }}
+          search={{ tab: "applicants" }}
+          className="text-free block pt-0.5 pb-2 pl-4 text-left text-xs font-medium underline underline-offset-4 -outline-offset-2"
+        >
+          {applicants}
+        </Link>
+      )}
     </th>
   );
   return (

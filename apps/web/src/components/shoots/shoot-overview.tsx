@@ -12,6 +12,8 @@ import type { Shoot } from "@dailies/api/types.gen";
 import { useCrewing } from "@dailies/client/shoots/crewing";
 import { NO_ROLES, SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { summariseResults } from "@dailies/client/shoots/results";
+import { useToday } from "@dailies/client/time/hooks";
+import { hasJobEnded } from "@dailies/rules/jobs";
 
 import { AddRoleDialog } from "./add-role-dialog";
 import { BookingsToCancel } from "./bookings-to-cancel";
@@ -27,6 +29,9 @@ import { ShootSummary } from "./shoot-summary";
 export function ShootOverview({ shoot }: { shoot: Shoot }) {
   const crewing = useCrewing(shoot);
   const { grid, bestMatches, results } = crewing;
+  const idleNote = hasJobEnded(grid, useToday())
+    ? "This shoot’s dates have passed."
+    : "No open places. Select a role to see who else is free.";
   const gridRef = useRef<HTMLDivElement>(null);
   const panelRef = useRef<HTMLElement>(null);
   const [selectedJobId, setSelectedJobId] = useState<string>();
@@ -58,9 +63,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
         <Card ref={gridRef} className="overflow-hidden p-0">
           <div className="flex flex-wrap items-center gap-2 border-b px-4 py-3 max-sm:*:grow">
             <p aria-live="polite" className="text-muted grow basis-56 text-[0.8125rem]">
-              {bestMatches.isAvailable
-                ? bestMatches.prompt
-                : "No open places. Select a role to see who else is free."}
+              {bestMatches.isAvailable ? bestMatches.prompt : idleNote}
             </p>
             <AddRoleDialog shootId={shoot.id} />
             {bestMatches.isAvailable && (

@@ -31,7 +31,9 @@ export function EmptyState({
       </span>
       <p className="font-display text-xl text-balance">{title}</p>
       {description && <p className="text-muted mt-1.5 max-w-sm text-balance">{description}</p>}
-      {action && <div className="mt-5 flex flex-wrap justify-center gap-2">{action}</div>}
+      {action && (
+        <div className="mt-5 flex flex-wrap justify-center gap-2 empty:hidden">{action}</div>
+      )}
     </div>
   );
 }

@@ -1,6 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useId } from "react";
 
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+
 import { ErrorState } from "./error-state";
 import { Skeleton } from "./skeleton";
 
@@ -26,7 +28,14 @@ export function PdfViewer({ title, loadBytes, maxPageCount }: PdfViewerProps) {
   });
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!data) return <Skeleton className="aspect-210/297" />;
+  if (!data) {
+    return (
+      <div aria-busy>
+        <output className="sr-only">{COMMON_LABELS.loading}</output>
+        <Skeleton className="aspect-210/297" />
+      </div>
+    );
+  }
 
   const { canvases, pageCount } = data;
   return (
