@@ -4,7 +4,9 @@ import {
   buildPencilInput,
   createCrew,
   createJob,
+  createOfferedPencil,
   createPaidBooking,
+  createProduction,
   listNotifications,
   requireSuccess,
 } from "@dailies/test/fixtures";
@@ -113,4 +115,16 @@ test("a paid booking and its contact details survive a block", async () => {
 test("an id that is not on the other side answers 404", async () => {
   const crew = await createCrew(server);
   expect((await crew.put(`/blocks/${crew.userId}`)).status).toBe(404);
+});
+
+test("a job's applicant count leaves out a pencilled applicant who is blocked", async () => {
+  const [crew, production] = [await createCrew(server), await createProduction(server)];
+  const job = await createJob(production);
+  await requireSuccess(crew.post(`/jobs/${job.id}/applications`, {}));
+  await createOfferedPencil(server, { crew, production, job });
+  expect((await production.get(`/jobs/${job.id}`)).body.applicantCount).toBe(1);
+
+  await requireSuccess(production.put(`/blocks/${crew.userId}`));
+
+  expect((await production.get(`/jobs/${job.id}`)).body.applicantCount).toBe(0);
 });

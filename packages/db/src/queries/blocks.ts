@@ -3,12 +3,11 @@ import { and, type Column, desc, eq, type SQL, sql } from "drizzle-orm";
 import type { UserRole } from "@dailies/rules/accounts";
 
 import type { Database } from "../client";
-import type { Bindable } from "../prepared";
 import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
 import { companies } from "../schema/accounts";
 import { blocks } from "../schema/blocks";
 import { crewProfiles } from "../schema/profiles";
-import { getPartyRole, hasParty, type Party } from "./parties";
+import { getPartyRole, hasParty, type Party, type PartyOperand } from "./parties";
 
 export interface BlockKey {
   crewUserId: string;
@@ -23,7 +22,7 @@ function hasPair({ crewUserId, companyId }: Pair) {
 }
 
 /** Excludes each `counterpartId` that has a block with `party`, whichever side made it. */
-export function hasNoBlockWith(party: Bindable<Party>, counterpartId: Column): SQL {
+export function hasNoBlockWith(party: PartyOperand, counterpartId: Column): SQL {
   const blockedId = "crewUserId" in party ? blocks.companyId : blocks.crewUserId;
   return sql`${counterpartId} not in (select ${blockedId} from ${blocks} where ${hasParty(blocks, party)})`;
 }

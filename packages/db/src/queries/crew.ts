@@ -1,4 +1,4 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, type Column, eq, inArray } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { crewProfiles } from "../schema/profiles";
@@ -33,6 +33,6 @@ export function listProfilesByIds(db: Database, userIds: string[]) {
 }
 
 /** Matches the profiles that no suspension, deletion or block hides from the company. */
-export function isVisibleTo(companyId: string) {
+export function isVisibleTo(companyId: string | Column) {
   return and(eq(crewProfiles.isListed, true), hasNoBlockWith({ companyId }, crewProfiles.userId));
 }

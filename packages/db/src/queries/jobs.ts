@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gte, inArray, sql } from "drizzle-orm";
+import { and, desc, eq, exists, getTableColumns, gte, inArray, or, sql } from "drizzle-orm";
 
 import { ACTIVE_APPLICATION_STATUSES } from "@dailies/rules/applications";
 import type { JobStatus } from "@dailies/rules/jobs";
@@ -19,8 +19,10 @@ import { applications } from "../schema/applications";
 import { bookings } from "../schema/bookings";
 import { jobs } from "../schema/jobs";
 import { pencils } from "../schema/pencils";
+import { crewProfiles } from "../schema/profiles";
 import { shoots } from "../schema/shoots";
 import { hasNoBlockWith } from "./blocks";
+import { isVisibleTo } from "./crew";
 import { isOpenAt } from "./day-facts";
 import { isWithinRadius, type Position } from "./distance";
 import type { ProfileRow } from "./profiles";
@@ -65,19 +67,29 @@ function matchesJobPage(page: JobPageRequest) {
   );
 }
 
+/** A block or suspension closes each `applied` application, so only the others can be hidden. */
+function countApplicants(db: Database) {
+  const visibleApplicant = db
+    .select({ userId: crewProfiles.userId })
+    .from(crewProfiles)
+    .where(and(eq(crewProfiles.userId, applications.crewUserId), isVisibleTo(jobs.companyId)));
+  return db.$count(
+    applications,
+    and(
+      eq(applications.jobId, jobs.id),
+      inArray(applications.status, ACTIVE_APPLICATION_STATUSES),
+      or(eq(applications.status, "applied"), exists(visibleApplicant)),
+    ),
+  );
+}
+
 function selectCompanyJobs(db: Database, now: Date) {
   return db
     .select({
       ...getTableColumns(jobs),
       company: companySummary,
       shootName: shoots.name,
-      applicantCount: db.$count(
-        applications,
-        and(
-          eq(applications.jobId, jobs.id),
-          inArray(applications.status, ACTIVE_APPLICATION_STATUSES),
-        ),
-      ),
+      applicantCount: countApplicants(db),
       pencilCount: db.$count(pencils, and(eq(pencils.jobId, jobs.id), isOpenAt(pencils, now))),
       holdCount: db.$count(
         pencils,
