@@ -9,6 +9,7 @@ import {
   createPaidBooking,
   createProduction,
   listNotifications,
+  PROFILE_INPUT,
   requireSuccess,
 } from "@dailies/test/fixtures";
 import { startTestServer, TEST_START_TIME } from "@dailies/test/server";
@@ -212,6 +213,21 @@ describe("offering again", () => {
     await server.setClock(pencil.expiresAt, { runDueWork: false });
     await createOfferedPencil(server, { crew });
     expect((await production.post(`/pencils/${pencil.id}/reoffer`)).body.rank).toBe(2);
+  });
+
+  test("kit that was re-priced is offered at its new price", async () => {
+    const kit = [{ name: "Focus kit", dailyHirePence: 75_00 }];
+    const repricedKit = [{ name: "Focus kit", dailyHirePence: 90_00 }];
+    const crew = await createCrew(server, { kit });
+    const { pencil } = await createOfferedPencil(server, {
+      crew,
+      production,
+      pencilInput: { kit },
+    });
+    await requireSuccess(production.post(`/pencils/${pencil.id}/release`));
+    await requireSuccess(crew.put("/profile", { ...PROFILE_INPUT, kit: repricedKit }));
+
+    expect((await production.post(`/pencils/${pencil.id}/reoffer`)).body.kit).toEqual(repricedKit);
   });
 
   test("is refused for a declined pencil", async () => {

@@ -10,6 +10,7 @@ import { requireCompanyId } from "../access";
 import { listCalendarDays } from "../calendar/read";
 import type { ActorContext, Context } from "../context";
 import { requireOwnJob } from "../jobs/require-job";
+import { buildKitRequest } from "../pencils/kit";
 import { lockOwnPencil } from "../pencils/lock";
 import { storeOffer } from "../pencils/offer";
 import { transitionPencil } from "../pencils/transition";
@@ -45,7 +46,7 @@ export async function reofferPencil(
         "This pencil has changed, and cannot be offered again.",
       );
 
-    const { crewUserId, kit, expiresInHours } = previous;
+    const { crewUserId, expiresInHours } = previous;
     const counterOffer = previous.status === "offered" ? previous.counterOffer : null;
     const terms = counterOffer ?? previous;
     const job = await requireOwnJob(tx, previous.jobId);
@@ -62,7 +63,8 @@ export async function reofferPencil(
       crewUserId,
       dates,
       dayRatePence: terms.dayRatePence,
-      kit,
+      // The production accepted the total of `counterOffer`, so its kit must not be re-priced.
+      kit: counterOffer ? previous.kit : await buildKitRequest(tx, previous),
       expiresInHours,
       sequence: counterOffer ? previous.sequence : undefined,
       notificationType: counterOffer ? "counter_offer_accepted" : undefined,

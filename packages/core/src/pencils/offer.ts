@@ -7,7 +7,6 @@ import { canPencilDay } from "@dailies/rules/availability";
 import { formatDates } from "@dailies/rules/date-format";
 import type { NotificationType } from "@dailies/rules/notifications";
 import { calculatePencilExpiry, NO_EXPIRY_MESSAGE } from "@dailies/rules/pencils";
-import type { KitLine } from "@dailies/rules/pricing";
 
 import { listCalendarDays } from "../calendar/read";
 import type { ActorContext, Context } from "../context";
@@ -20,6 +19,7 @@ import { assertRateMeetsMinimum } from "../rate-minimums/read";
 import { ConflictError, InvalidFieldError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { broadcastPencilUpdate } from "./broadcast";
+import { resolveKitLines } from "./kit";
 import { getPencil } from "./read";
 
 async function assertDatesOfferable(
@@ -66,27 +66,6 @@ async function assertDatesOfferable(
       "dates",
     );
   }
-}
-
-/** Prices `requestedKit` from the profile. Each profile item can be hired once. */
-function resolveKitLines(crew: ProfileRow, requestedKit: PencilInput["kit"]): KitLine[] {
-  const remainingKit = new Set(
-    crew.kit.map((item) => ({ name: item.name, dailyHirePence: item.dailyHirePence ?? 0 })),
-  );
-  return requestedKit.map(({ name, dailyHirePence }) => {
-    const line = [...remainingKit].find(
-      (item) =>
-        item.name === name && (dailyHirePence === null || item.dailyHirePence === dailyHirePence),
-    );
-    if (!line)
-      throw new ConflictError(
-        "kit_changed",
-        `${crew.displayName} does not list “${name}” at that price. Check the kit and try again.`,
-        "kit",
-      );
-    remainingKit.delete(line);
-    return line;
-  });
 }
 
 interface Offer extends Omit<PencilInput, "jobId" | "expiresInHours"> {

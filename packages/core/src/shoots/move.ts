@@ -1,9 +1,7 @@
-import type { Pencil, PencilInput } from "@dailies/api/pencils";
 import type { MoveInput, PencilMove, PencilResult, PencilResults } from "@dailies/api/shoots";
 import { countTakenPlaces } from "@dailies/db/queries/calendar";
 import { type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
 import { getPencilRow, type PencilView, updatePencil } from "@dailies/db/queries/pencils";
-import { findProfile } from "@dailies/db/queries/profiles";
 import { listShootJobs, listShootPencilViews, updateShootRow } from "@dailies/db/queries/shoots";
 import { areDatesEqual, sortUniqueDates } from "@dailies/rules/dates";
 import type { ExpiryHours } from "@dailies/rules/pencils";
@@ -17,6 +15,7 @@ import { appendHistory } from "../history/history";
 import { appendJobHistory } from "../jobs/history";
 import { refreshJobStatus } from "../jobs/lifecycle";
 import { notifyPencilParties } from "../notifications/notify";
+import { buildKitRequest } from "../pencils/kit";
 import { lockOwnPencil } from "../pencils/lock";
 import { offerPencil } from "../pencils/offer";
 import { transitionPencil } from "../pencils/transition";
@@ -64,17 +63,6 @@ async function moveJobs(tx: ActorContext, shootId: string, move: DateMove): Prom
       pencils.filter((pencil) => pencil.jobId === job.id),
     );
   }
-}
-
-/** Requests each line at its price if the profile still lists that, and otherwise by name alone. */
-async function buildKitRequest({ db }: ActorContext, pencil: Pencil): Promise<PencilInput["kit"]> {
-  const listedKit = (await findProfile(db, pencil.crewUserId))?.kit ?? [];
-  return pencil.kit.map(({ name, dailyHirePence }) => {
-    const isListed = listedKit.some(
-      (item) => item.name === name && (item.dailyHirePence ?? 0) === dailyHirePence,
-    );
-    return { name, dailyHirePence: isListed ? dailyHirePence : null };
-  });
 }
 
 /** Offers a released pencil again with the same rate and kit. A refusal leaves it released. */
