@@ -13,6 +13,7 @@ import { DAY_MS } from "@dailies/rules/dates";
 import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext, Context } from "../context";
 import { renderMail } from "../mail/layout";
+import { formatMessageId } from "../mail/message-id";
 import type { Task } from "../ports/task-queue";
 import { ConflictError, InvalidFieldError, NotFoundError } from "../refusal";
 import { runTransaction } from "../transaction";
@@ -69,9 +70,11 @@ export async function sendInvitationMail(
 ): Promise<void> {
   const [invitation] = await listPendingInvitations(db, { id: invitationId }, clock.now());
   if (!invitation) return;
-  const { email, companyName, ownerName } = invitation;
+  const { email, companyName, ownerName, expiresAt } = invitation;
   const subject = `Join ${companyName} on Dailies`;
   await mailer.sendMail({
+    // Inviting an address again keeps the invitation's id and renews `expiresAt`.
+    messageId: formatMessageId(settings, ["invitation", invitationId, expiresAt.getTime()]),
     to: email,
     subject,
     ...renderMail(settings, {

@@ -8,6 +8,7 @@ import { ALERT_KIND_TOPICS } from "@dailies/rules/alert-prefs";
 import { createUnsubscribeUrl } from "../alert-prefs/unsubscribe";
 import type { Context, Settings } from "../context";
 import { renderMail } from "../mail/layout";
+import { formatMessageId } from "../mail/message-id";
 import type { Mail } from "../ports/mailer";
 import type { MailDelivery } from "./deliveries";
 import { renderNotification } from "./render";
@@ -20,6 +21,7 @@ function composeMail(
 ): Omit<Mail, "to"> {
   const unsubscribeUrl = createUnsubscribeUrl(settings, { userId, kind });
   return {
+    messageId: formatMessageId(settings, [notificationId, userId]),
     subject: title,
     ...renderMail(settings, {
       heading: title,
@@ -29,8 +31,6 @@ function composeMail(
       footerLink: { label: "Unsubscribe", url: unsubscribeUrl },
     }),
     headers: {
-      // If a crash follows the SMTP server's acceptance, mailboxes can discard the retry by this id.
-      "Message-ID": `<${notificationId}.${userId}@${new URL(settings.publicUrl).hostname}>`,
       "Auto-Submitted": "auto-generated",
       "List-Unsubscribe": `<${unsubscribeUrl}>`,
       "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",

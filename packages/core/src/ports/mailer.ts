@@ -1,4 +1,6 @@
 export interface Mail {
+  /** From `formatMessageId`. A retry must repeat it, so that a mailbox can merge the copies. */
+  messageId: string;
   to: string;
   subject: string;
   text: string;

@@ -5,6 +5,7 @@ import { SIGN_IN_CODE } from "@dailies/rules/sessions";
 
 import type { Context } from "../context";
 import { renderMail } from "../mail/layout";
+import { formatMessageId } from "../mail/message-id";
 import type { Task } from "../ports/task-queue";
 
 export const SEND_SIGN_IN_CODE_TASK: Task<{ requestId: string; encryptedCode: string }> = {
@@ -18,6 +19,7 @@ export async function sendSignInCodeMail(context: Context, requestId: string, co
   if (!request || request.expiresAt <= new Date()) return;
 
   await context.mailer.sendMail({
+    messageId: formatMessageId(context.settings, ["sign-in", request.id]),
     to: request.email,
     subject: `${code} is your Dailies sign-in code`,
     ...renderMail(context.settings, {
