@@ -13,6 +13,7 @@ const SCREENS: [name: string, token: string | null, path: string, expectedText: 
     ["Welcome", null, "/", "Sign in or join"],
     ["Privacy", null, "/privacy", "Who we are"],
     ["Terms of use", null, "/terms", "What Dailies is"],
+    ["Change e-mail address", tokens.crew, "/change-email", /@example\.com$/],
     ["Delete account", tokens.crew, "/delete-account", /You have a paid booking for/],
     ["Blocked accounts", tokens.crew, "/blocked", "You haven’t blocked anyone"],
     ["Report", tokens.crew, `/report?subjectType=job&subjectId=${ids.openJob}`, "Send report"],

@@ -18,6 +18,7 @@ import { dataExportsContract } from "./data-exports";
 import { dayBlocksContract } from "./day-blocks";
 import { deletionsContract } from "./deletions";
 import { diaryContract } from "./diary";
+import { emailChangesContract } from "./email-changes";
 import { invoicesContract } from "./invoices";
 import { jobsContract } from "./jobs";
 import { legalContract } from "./legal";
@@ -59,6 +60,7 @@ export const contract = {
   dayBlocks: dayBlocksContract,
   deletions: deletionsContract,
   diary: diaryContract,
+  emailChanges: emailChangesContract,
   invoices: invoicesContract,
   jobs: jobsContract,
   legal: legalContract,

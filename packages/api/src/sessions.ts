@@ -17,7 +17,7 @@ export const EmailField = z
   .max(MAX_EMAIL_LENGTH, { error: EMAIL_MESSAGE, abort: true })
   .check(z.email(EMAIL_MESSAGE));
 
-const CodeField = z
+export const CodeField = z
   .string(CODE_MESSAGE)
   .overwrite((text) => text.replace(/[\s-]/g, ""))
   .regex(/^\d{6}$/, CODE_MESSAGE);

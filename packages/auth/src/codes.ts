@@ -3,6 +3,8 @@ import { createHash } from "node:crypto";
 import { isAPIError } from "better-auth/api";
 import { symmetricDecrypt, symmetricEncrypt } from "better-auth/crypto";
 
+import type { CodeKey } from "@dailies/rules/sessions";
+
 import { type AuthContext, createBetterAuth } from "./better-auth";
 
 export type CodeFailure = "incorrect" | "expired" | "exhausted";
@@ -34,24 +36,22 @@ function toFailure(error: unknown): { failure: CodeFailure } {
   return { failure };
 }
 
-/** Generates a sign-in code for `email`, invalidating the previous one. */
-export function createCode(context: AuthContext, email: string): Promise<string> {
-  return createBetterAuth(context).api.createVerificationOTP({ body: { email, type: "sign-in" } });
+/** Generates a code for `key`, invalidating the previous one. */
+export function createCode(context: AuthContext, key: CodeKey): Promise<string> {
+  return createBetterAuth(context).api.createVerificationOTP({ body: key });
 }
 
 /** Verifies `code` without consuming it. An incorrect code counts as an attempt. */
 export async function checkCode(
   context: AuthContext,
-  email: string,
+  key: CodeKey,
   code: string,
 ): Promise<CodeResult<null>> {
   try {
-    await createBetterAuth(context).api.checkVerificationOTP({
-      body: { email, otp: code, type: "sign-in" },
-    });
+    await createBetterAuth(context).api.checkVerificationOTP({ body: { ...key, otp: code } });
     return { failure: null, value: null };
   } catch (error) {
-    // Better Auth looks for the user after it has verified the code. A first sign-in has none.
+    // Better Auth looks for the user after it has verified the code. A new address has none.
     return getErrorCode(error) === "USER_NOT_FOUND"
       ? { failure: null, value: null }
       : toFailure(error);

@@ -6,6 +6,7 @@ export const SCREEN_TITLES = {
   blocked: "Blocked accounts",
   bookings: "Bookings",
   calendar: "Calendar",
+  changeEmail: "Change e-mail address",
   colleagues: "Colleagues",
   company: "Company",
   crewList: "Crew list",

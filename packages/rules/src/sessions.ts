@@ -2,6 +2,15 @@ import { APP_SCHEME } from "./links";
 
 export const SIGN_IN_CODE = { length: 6, lifetimeMinutes: 10, maxAttempts: 5 } as const;
 
+/**
+ * Identifies a mailed code, by Better Auth's types. A change of address mails "email-verification"
+ * to the old address and "change-email" to the new one.
+ */
+export interface CodeKey {
+  type: "sign-in" | "email-verification" | "change-email";
+  email: string;
+}
+
 /** The hosted page that the app opens, with `challenge` and `redirect_uri` in the query string. */
 export const APP_SIGN_IN_PATH = "/sign-in/app";
 

@@ -40,7 +40,7 @@ export function createAuth(context: Context): Auth {
       const email = rawEmail.trim().toLowerCase();
       return runTransaction(context, async (tx) => {
         await openSignInRequest(tx, { email, challenge: null });
-        return signInWithCode(tx, { email }, await createCode(tx, email));
+        return signInWithCode(tx, { email }, await createCode(tx, { type: "sign-in", email }));
       });
     },
   };

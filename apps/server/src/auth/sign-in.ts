@@ -1,6 +1,5 @@
 import {
   checkCode,
-  type CodeFailure,
   type CodeResult,
   createCode,
   encryptCode,
@@ -8,7 +7,6 @@ import {
   redeemCode,
 } from "@dailies/auth/codes";
 import type { Context } from "@dailies/core/context";
-import { Refusal } from "@dailies/core/refusal";
 import { SEND_SIGN_IN_CODE_TASK } from "@dailies/core/sessions/code-mail";
 import {
   openSignInRequest,
@@ -22,22 +20,12 @@ import {
   type SignInRequestKey,
 } from "@dailies/db/queries/sessions";
 
-const FAILURE_MESSAGES: Record<CodeFailure, string> = {
-  incorrect: "That code is not right. Check the latest e-mail and try again.",
-  expired: "That code has expired or has been used. Ask for a new one.",
-  exhausted: "That code has had its five tries. Ask for a new one.",
-};
-
-class CodeRefusal extends Refusal {
-  constructor(failure: CodeFailure) {
-    super(400, `code_${failure}`, FAILURE_MESSAGES[failure], "code");
-  }
-}
+import { CodeRefusal } from "./code-refusal";
 
 export function requestSignInCode(context: Context, input: SignInRequestInput): Promise<void> {
   return runTransaction(context, async (tx) => {
     const request = await openSignInRequest(tx, input);
-    const code = await createCode(tx, request.email);
+    const code = await createCode(tx, { type: "sign-in", email: request.email });
     const encryptedCode = await encryptCode(tx.settings.secret, code);
     await tx.queue.enqueue(tx.db, SEND_SIGN_IN_CODE_TASK, [
       { requestId: request.id, encryptedCode },
@@ -62,13 +50,15 @@ async function attemptCode<Value>(
     return result;
   });
   // Thrown after the commit, because a rollback would undo the attempt count.
-  if (outcome.failure) throw new CodeRefusal(outcome.failure);
+  if (outcome.failure) throw new CodeRefusal(outcome.failure, "code");
   return outcome.value;
 }
 
 /** Throws unless `code` belongs to the request that `key` selects. The code stays usable. */
 export async function assertCodeValid(context: Context, key: SignInRequestKey, code: string) {
-  await attemptCode(context, key, (tx, request) => checkCode(tx, request.email, code));
+  await attemptCode(context, key, (tx, { email }) =>
+    checkCode(tx, { type: "sign-in", email }, code),
+  );
 }
 
 export function signInWithCode(

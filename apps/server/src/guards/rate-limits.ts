@@ -19,6 +19,12 @@ export const RATE_LIMITS = {
   codesPerEmail: { label: "sign-in codes for one address", max: 10, window: "hour" },
   codesPerNetwork: { label: "sign-in codes from one network", max: 300, window: "hour" },
   attemptsPerNetwork: { label: "sign-in attempts from one network", max: 1000, window: "hour" },
+  emailChanges: {
+    label: "requests to change your e-mail address",
+    max: 10,
+    window: "hour",
+    procedures: ["emailChanges.request"],
+  },
   jobs: {
     label: "new jobs",
     max: 120,

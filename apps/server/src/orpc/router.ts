@@ -18,6 +18,7 @@ import { dataExportsProcedures } from "../procedures/data-exports";
 import { dayBlocksProcedures } from "../procedures/day-blocks";
 import { deletionsProcedures } from "../procedures/deletions";
 import { diaryProcedures } from "../procedures/diary";
+import { emailChangesProcedures } from "../procedures/email-changes";
 import { invoicesProcedures } from "../procedures/invoices";
 import { jobsProcedures } from "../procedures/jobs";
 import { legalProcedures } from "../procedures/legal";
@@ -60,6 +61,7 @@ export const router = os.router({
   dayBlocks: dayBlocksProcedures,
   deletions: deletionsProcedures,
   diary: diaryProcedures,
+  emailChanges: emailChangesProcedures,
   invoices: invoicesProcedures,
   jobs: jobsProcedures,
   legal: legalProcedures,

@@ -17,6 +17,7 @@ import {
 } from "@dailies/core/threads/notify-unread";
 
 import { defineScheduledTask, defineTaskHandler } from "./definitions";
+import { emailChangeHandlers } from "./email-changes";
 import { notificationHandlers, notificationSchedules } from "./notifications";
 import { credentialCleanupTask, signInCodeHandler } from "./sessions";
 
@@ -25,6 +26,7 @@ const EVERY_MINUTE = "* * * * *";
 export const taskHandlers = [
   defineTaskHandler(ANNOUNCE_RANKS_TASK, announceRanks),
   signInCodeHandler,
+  ...emailChangeHandlers,
   defineTaskHandler(NOTIFY_UNREAD_THREAD_TASK, (context, { threadId }) =>
     notifyUnreadMessages(context, threadId),
   ),

@@ -18,6 +18,7 @@ import { startTestServer, type TestServer, type TestServerOptions } from "@daili
 import { inspectDatabase } from "@dailies/test/snapshot";
 import { openThread, sendMessages } from "@dailies/test/threads";
 
+import { requestEmailChange } from "../email-changes/helpers";
 import { requestAppCode, requestBrowserCode } from "../sessions/helpers";
 import { type Accounts, createAccounts, PRIVATE_TEXT } from "./accounts";
 
@@ -174,11 +175,12 @@ export async function startFixture(options: TestServerOptions = {}) {
     invitation: await createInvitation(accounts.production, accounts.noRole),
     browserSignIn: await requestBrowserCode(server),
     appSignIn: await requestAppCode(server),
+    emailChange: await requestEmailChange(server, accounts.crew),
   };
   // Sends the delayed notifications of unread messages, which would otherwise write during a test.
   await server.setClock("2027-02-18T10:00:00Z");
-  // The sign-in codes expire in real time, and must outlast a slow run.
-  for (const table of ["sign_in_requests", "verifications"]) {
+  // The mailed codes expire in real time, and must outlast a slow run.
+  for (const table of ["sign_in_requests", "email_changes", "verifications"]) {
     await server.query(`update ${table} set expires_at = now() + interval '1 day'`);
   }
   const database = await inspectDatabase(server);

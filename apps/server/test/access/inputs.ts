@@ -94,6 +94,8 @@ export function buildInputs(fixture: Fixture): Record<string, Input> {
     },
     "dayBlocks.remove": { id: fixture.dayBlock.id },
     "diary.getTotals": { date: FREE_DATE },
+    "emailChanges.request": { email: "visitor@example.com" },
+    "emailChanges.confirm": fixture.emailChange.codes,
     "invoices.exportCsv": dateRange,
     "invoices.get": { id: fixture.crewInvoice.id },
     "invoices.getPdf": { id: fixture.crewInvoice.id },

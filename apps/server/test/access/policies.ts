@@ -46,6 +46,7 @@ export const POLICIES = {
   parties:              definePolicy(401,   NO,   OK,   OK,   OK,     NO,   404,  404,  NO,   403,  403,  NO,   401),
   bookedParties:        definePolicy(401,   404,  OK,   OK,   OK,     404,  404,  404,  NO,   OK,   OK,   NO,   401),
   invitee:              definePolicy(401,   OK,   404,  404,  404,    404,  404,  404,  404,  403,  403,  403,  401),
+  emailChangeRequester: definePolicy(401,   400,  OK,   400,  400,    400,  400,  400,  403,  403,  403,  403,  401),
   staffOnly:            definePolicy(401,   403,  403,  403,  403,    403,  403,  403,  OK,   403,  403,  403,  401),
 };
 

@@ -18,6 +18,7 @@ import {
 const { anyone, anyAccount, anyActiveAccount, anyCrew, anyCompany, anySide } = POLICIES;
 const { anySideEvenSuspended, ownCrew, ownCompany, parties, bookedParties, invitee, staffOnly } =
   POLICIES;
+const { emailChangeRequester } = POLICIES;
 
 export const PROCEDURE_POLICIES: Record<string, Policy> = {
   "accounts.get": anyAccount,
@@ -102,6 +103,8 @@ export const PROCEDURE_POLICIES: Record<string, Policy> = {
   "diary.getTotals": anyCrew,
   "diary.createFeed": anyCrew,
   "diary.revokeFeed": anyCrew,
+  "emailChanges.request": { ...anyActiveAccount, staff: 403 },
+  "emailChanges.confirm": emailChangeRequester,
   "invoices.list": anySideEvenSuspended,
   "invoices.getTotals": anySideEvenSuspended,
   "invoices.exportCsv": anySideEvenSuspended,

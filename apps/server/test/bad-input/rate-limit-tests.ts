@@ -8,9 +8,10 @@ import { getAllowedAccount, getRow, listProcedureRows, listSocketEventRows } fro
 import { buildRefusal, createRowSender, listUploadRowNames } from "./helpers";
 
 const ROW_NAMES_BY_LIMIT = {
-  codesPerEmail: ["sessions.requestCode"],
-  codesPerNetwork: ["sessions.requestCode"],
-  attemptsPerNetwork: ["sessions.signInBrowser", "sessions.signInApp"],
+  codesPerEmail: ["sessions.requestCode", "emailChanges.request"],
+  codesPerNetwork: ["sessions.requestCode", "emailChanges.request"],
+  attemptsPerNetwork: ["sessions.signInBrowser", "sessions.signInApp", "emailChanges.confirm"],
+  emailChanges: ["emailChanges.request"],
   jobs: ["jobs.create", "shoots.addRole", "shoots.create (from a template)"],
   pencils: [
     "pencils.offer",

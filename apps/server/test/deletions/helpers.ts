@@ -14,6 +14,8 @@ import { createReport } from "@dailies/test/moderation";
 import type { TestServer, TestUser } from "@dailies/test/server";
 import { openThread, sendMessages } from "@dailies/test/threads";
 
+import { requestEmailChange } from "../email-changes/helpers";
+
 export const BEFORE_JOB = "2027-02-15T09:00:00Z";
 export const AFTER_JOB = "2027-03-05T00:00:00Z";
 
@@ -154,6 +156,7 @@ export async function createFullHistory(server: TestServer) {
     );
     await requireSuccess(user.put("/alert-prefs", { pushToken: user.userId }));
     await requireSuccess(server.anonymous.post("/sign-in/codes", { email: user.email }));
+    await requestEmailChange(server, user, `new-${user.email}`);
     await createInvitation(otherProduction, user);
   }
   const openJob = await createJob(production, { title: productionText, dates: ["2027-04-01"] });

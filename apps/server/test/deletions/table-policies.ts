@@ -13,6 +13,7 @@ export const DELETED_TABLES = [
   "credits",
   "cvs",
   "day_blocks",
+  "email_changes",
   "files",
   "invitations",
   "notifications",

@@ -1,26 +1,42 @@
 import { EventEmitter, once } from "node:events";
 
-import { afterAll, expect, test } from "vitest";
+import { afterAll, describe, expect, test } from "vitest";
 import * as z from "zod";
 
 import { runTransaction } from "@dailies/core/transaction";
 import { createLogger } from "@dailies/logger/logger";
+import { createInvitation } from "@dailies/test/colleagues";
+import { createCrew, createOfferedPencil, createProduction } from "@dailies/test/fixtures";
 import { startTestServer } from "@dailies/test/server";
 import { startSmtpListener } from "@dailies/test/smtp-listener";
 
 import { createSmtpMailer } from "../../src/adapters/smtp-mailer";
 import { defineScheduledTask, defineTaskHandler } from "../../src/tasks/definitions";
 import { startSchedule, startWorker } from "../../src/tasks/workers";
+import { requestEmailChange } from "../email-changes/helpers";
+import { createEmail } from "../sessions/helpers";
 
 const smtp = await startSmtpListener();
+const smtpMailer = createSmtpMailer(smtp.url, "Dailies <bookings@dailies.example>");
+/** The next mail to each of these addresses is delivered, and then its task fails. */
+const failingRecipients = new Set<string>();
 const server = await startTestServer({
   logger: createLogger("silent"),
-  mailer: createSmtpMailer(smtp.url, "Dailies <bookings@dailies.example>"),
+  mailer: {
+    async sendMail(mail) {
+      await smtpMailer.sendMail(mail);
+      if (failingRecipients.delete(mail.to)) throw new Error("Simulated crash after the send");
+    },
+  },
 });
 afterAll(async () => {
   await server.stop();
   await smtp.stop();
 });
+
+function listMessageIds(email: string): string[] {
+  return smtp.listMessages(email).map((message) => /^Message-ID:\s+(\S+)/m.exec(message)![1]!);
+}
 
 /** Starts a worker that records each attempt's `index` and then calls `handle`. */
 async function startRecordingWorker(name: string, handle?: (attempts: number[]) => unknown) {
@@ -113,6 +129,68 @@ test("mail requested while the SMTP server is down is delivered once after it re
   await smtp.restart();
   await expect.poll(() => server.readMail(email)).toHaveLength(1);
   expect(smtp.listMessages(email)).toEqual([expect.stringContaining("sign-in code")]);
+});
+
+describe("a mail task that runs again after SMTP accepted its mail", () => {
+  /** Runs the task that `enqueueMail` queues, fails it after its send to `email`, and retries it. */
+  async function failAfterSend(email: string, enqueueMail: () => Promise<unknown>) {
+    failingRecipients.add(email);
+    await enqueueMail();
+    await server.drainTasks();
+    await server.query("update pgboss.job set start_after = now() where state = 'retry'");
+    await server.drainTasks();
+  }
+
+  function expectRepeatedMessageId(email: string): void {
+    const [first, repeat] = listMessageIds(email).slice(-2);
+    expect(first).toMatch(/^<.+@127\.0\.0\.1>$/);
+    expect(repeat).toBe(first);
+  }
+
+  test("repeats the Message-ID of a sign-in code", async () => {
+    const email = createEmail();
+    await failAfterSend(email, () => server.anonymous.post("/sign-in/codes", { email }));
+    expectRepeatedMessageId(email);
+  });
+
+  test("repeats the Message-ID of an invitation", async () => {
+    const email = createEmail();
+    const production = await createProduction(server);
+    await failAfterSend(email, () => createInvitation(production, { email }));
+    expectRepeatedMessageId(email);
+  });
+
+  test("repeats the Message-ID of a notification", async () => {
+    const crew = await createCrew(server, { homePostcode: "EH1 1YZ" });
+    await failAfterSend(crew.email, () => createOfferedPencil(server, { crew }));
+    expectRepeatedMessageId(crew.email);
+  });
+
+  test("repeats the Message-ID of a code for a new address", async () => {
+    const email = createEmail();
+    const user = await server.signIn();
+    await failAfterSend(email, () => user.post("/me/email-change", { email }));
+    expectRepeatedMessageId(email);
+  });
+
+  test("repeats the Message-ID of the notice to an old address", async () => {
+    const user = await server.signIn();
+    const { confirm } = await requestEmailChange(server, user);
+    await failAfterSend(user.email, confirm);
+    expectRepeatedMessageId(user.email);
+  });
+});
+
+test("a code or an invitation that is requested again has a new Message-ID", async () => {
+  const email = createEmail();
+  const production = await createProduction(server);
+  for (let index = 0; index < 2; index++) {
+    await server.anonymous.post("/sign-in/codes", { email });
+    await production.post("/me/email-change", { email });
+    await createInvitation(production, { email });
+    await server.drainTasks();
+  }
+  expect(new Set(listMessageIds(email)).size).toBe(6);
 });
 
 test("tasks run after the database connections are terminated", async () => {

@@ -12,7 +12,8 @@ export function createIncorrectCode(code: string): string {
 
 export async function readLatestCode(server: TestServer, email: string): Promise<string> {
   const mails = await server.readMail(email);
-  return /\b\d{6}\b/.exec(mails.at(-1)!.text)![0];
+  const codeMail = mails.findLast(({ subject }) => /^\d{6} /.test(subject))!;
+  return /^\d{6}$/m.exec(codeMail.text)![0];
 }
 
 export async function requestBrowserCode(server: TestServer, email = createEmail()) {

@@ -18,9 +18,8 @@ const VIEWS = `
       select row_id from recorded_changes where table_name = 'users' group by row_id
       having max(id) in (select min(id) from recorded_changes where table_name = 'users' and new_value is not null group by new_value)));`;
 
-function listReceivedMail({ cluster, accountsByUserId }: Market): object[] {
-  const addresses = new Set([...accountsByUserId.values()].map(({ email }) => email));
-  return [...addresses]
+function listReceivedMail({ cluster, emailAddresses }: Market): object[] {
+  return [...emailAddresses]
     .flatMap((address) => cluster.smtp.listMessages(address))
     .map((message) => NOTIFICATION_MESSAGE_ID_PATTERN.exec(message)?.groups)
     .filter((ids) => ids !== undefined);

@@ -18,7 +18,15 @@ export async function signIn(market: Market, email: string, isStaff = false) {
   if (!session) return undefined;
   const account: Account = { email, userId: session.userId, token: session.token };
   market.accountsByUserId.set(account.userId, account);
+  market.emailAddresses.add(email);
   return account;
+}
+
+/** Returns the last code mailed to `email` whose subject continues with `subjectText`. */
+export function readLatestCode({ cluster }: Market, email: string, subjectText: string): string {
+  const pattern = new RegExp(`^Subject: (\\d{6}) ${subjectText}`, "m");
+  const codes = cluster.smtp.listMessages(email).flatMap((text) => pattern.exec(text)?.[1] ?? []);
+  return codes.at(-1) ?? "000000";
 }
 
 export function getStaffAccount({ population, accountsByUserId }: Market): Account {

@@ -19,6 +19,8 @@ export interface Market {
   monitor: Monitor;
   random: Random;
   accountsByUserId: Map<string, Account>;
+  /** Every address that an account has had or asked for. */
+  emailAddresses: Set<string>;
   /** The active users, oldest first. It is refreshed at intervals, so it can be stale. */
   population: {
     crewUserIds: string[];
@@ -36,6 +38,7 @@ export function createMarket(
   return {
     ...parts,
     accountsByUserId: new Map(),
+    emailAddresses: new Set(),
     population: { crewUserIds: [], productionUsers: [], staffUserIds: [] },
     acknowledgedMessages: [],
   };

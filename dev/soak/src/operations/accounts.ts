@@ -1,13 +1,5 @@
-import { defineRequest, type OperationInput } from "./operation";
-
-const CODE_SUBJECT_PATTERN = /^Subject: (\d{6}) is your Dailies sign-in code/m;
-
-function readLatestCode({ market, account }: OperationInput): string {
-  const codes = market.cluster.smtp
-    .listMessages(account.email)
-    .flatMap((message) => CODE_SUBJECT_PATTERN.exec(message)?.[1] ?? []);
-  return codes.at(-1) ?? "000000";
-}
+import { readLatestCode } from "../market/accounts";
+import { defineRequest } from "./operation";
 
 export const accountOperations = [
   defineRequest("POST /sign-in/codes", {
@@ -19,7 +11,10 @@ export const accountOperations = [
     weight: 2,
     actor: "user",
     subject: `select users.id as "userId" from sign_in_requests join users using (email)`,
-    body: (input) => ({ email: input.account.email, code: readLatestCode(input) }),
+    body: ({ market, account: { email } }) => ({
+      email,
+      code: readLatestCode(market, email, "is your Dailies sign-in code"),
+    }),
   }),
   defineRequest("PATCH /me", {
     weight: 2,

@@ -3,6 +3,7 @@ import { callSheetOperations } from "./call-sheets";
 import { colleagueOperations } from "./colleagues";
 import { defineDepartures } from "./departures";
 import { diaryOperations } from "./diary";
+import { emailChangeOperations } from "./email-changes";
 import { jobOperations } from "./jobs";
 import { moderationOperations } from "./moderation";
 import { negotiationOperations } from "./negotiations";
@@ -28,6 +29,7 @@ const MARKET_OPERATIONS: Operation[] = [
   ...threadOperations,
   ...colleagueOperations,
   ...accountOperations,
+  ...emailChangeOperations,
   ...profileOperations,
   ...rateMinimumOperations,
   ...moderationOperations,

@@ -5,7 +5,7 @@ type AccountProgress = Pick<Account, "role" | "isSetupComplete"> & { isSuspended
 export const SETUP_PATHS = { crew: "/profile/edit", production: "/company" } as const;
 
 /** Sections that need neither a role nor a finished setup. */
-const UNGATED_PATH_PATTERN = /^\/(?:settings|delete-account|staff)(?:\/|$)/;
+const UNGATED_PATH_PATTERN = /^\/(?:settings|change-email|delete-account|staff)(?:\/|$)/;
 
 /** Sections that a suspended account can open. */
 const SUSPENDED_PATH_PATTERN =

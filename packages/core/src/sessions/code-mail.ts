@@ -13,6 +13,8 @@ export const SEND_SIGN_IN_CODE_TASK: Task<{ requestId: string; encryptedCode: st
   payloadSchema: z.object({ requestId: z.string(), encryptedCode: z.string() }),
 };
 
+export const CODE_WARNING = "Never share this code: nobody from Dailies will ask you for it.";
+
 /** Mails `code`, unless its request has expired or was replaced while the task was queued. */
 export async function sendSignInCodeMail(context: Context, requestId: string, code: string) {
   const request = await findSignInRequest(context.db, requestId);
@@ -28,8 +30,7 @@ export async function sendSignInCodeMail(context: Context, requestId: string, co
         `Type this code on the sign-in page. It works once, for ${SIGN_IN_CODE.lifetimeMinutes} minutes.`,
       ],
       code,
-      footer:
-        "Never share this code: nobody from Dailies will ask you for it. If you did not ask to sign in, you can ignore this message.",
+      footer: `${CODE_WARNING} If you did not ask to sign in, you can ignore this message.`,
     }),
   });
 }

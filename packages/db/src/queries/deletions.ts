@@ -6,8 +6,10 @@ import { bookings } from "../schema/bookings";
 import { jobs } from "../schema/jobs";
 import { payments } from "../schema/payments";
 import { pencils } from "../schema/pencils";
-import { sessions, signInRequests, verifications } from "../schema/sessions";
+import { sessions } from "../schema/sessions";
+import { deletePendingEmailChange } from "./email-changes";
 import { hasParty, type Party } from "./parties";
+import { deleteSignInCode } from "./sessions";
 
 /** Finds the party's earliest booking that is paid and not over, or whose money is moving. */
 export async function findUnfinishedBooking(db: Database, party: Party, today: string) {
@@ -36,11 +38,10 @@ export async function findUnfinishedBooking(db: Database, party: Party, today: s
   return booking;
 }
 
-/** Deletes the user's sessions, their push tokens by cascade, and any pending sign-in code. */
+/** Deletes the user's sessions, their push tokens by cascade, and any pending codes. */
 export async function deleteCredentials(db: Database, user: { id: string; email: string }) {
-  await db.delete(signInRequests).where(eq(signInRequests.email, user.email));
-  // Better Auth's identifier for a sign-in code.
-  await db.delete(verifications).where(eq(verifications.identifier, `sign-in-otp-${user.email}`));
+  await deletePendingEmailChange(db, user.id);
+  await deleteSignInCode(db, user.email);
   await db.delete(sessions).where(eq(sessions.userId, user.id));
 }
 

@@ -14,6 +14,7 @@ import { cancellations } from "../schema/cancellations";
 import { savedCrew } from "../schema/crew-list";
 import { credits, cvs } from "../schema/cvs";
 import { calendarFeeds, calendarSources, dayBlocks, outsidePencils } from "../schema/diary";
+import { emailChanges } from "../schema/email-changes";
 import { files } from "../schema/files";
 import { jobs } from "../schema/jobs";
 import { notifications } from "../schema/notifications";
@@ -28,7 +29,7 @@ import { messages, threadReadStates } from "../schema/threads";
 // Every function here is idempotent.
 
 /** Read states precede notifications, which is the order in which reading a thread locks them. */
-const USER_TABLES = [alertPrefs, threadReadStates, notifications];
+const USER_TABLES = [alertPrefs, emailChanges, threadReadStates, notifications];
 
 const CREW_TABLES = [
   applications,

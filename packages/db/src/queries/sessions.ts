@@ -1,9 +1,12 @@
-import { and, desc, eq, isNull, lte, sql } from "drizzle-orm";
+import { and, desc, eq, isNull, lte, ne, sql } from "drizzle-orm";
+
+import type { CodeKey } from "@dailies/rules/sessions";
 
 import type { Database } from "../client";
 import { type Bindings, definePreparedQuery } from "../prepared";
 import { requireRow } from "../rows";
 import { users } from "../schema/accounts";
+import { emailChanges } from "../schema/email-changes";
 import { sessions, signInRequests, verifications } from "../schema/sessions";
 
 /** Selects the website's request by `email`, or the app's by its PKCE `challenge`. */
@@ -37,6 +40,18 @@ export async function updateSessionExpiry(db: Database, id: string, expiresAt: D
 
 export async function deleteSession(db: Database, id: string) {
   await db.delete(sessions).where(eq(sessions.id, id));
+}
+
+/** Deletes the sessions of `userId` except `sessionId`, and returns their ids. */
+export async function deleteOtherSessions(
+  db: Database,
+  { userId, sessionId }: { userId: string; sessionId: string },
+): Promise<string[]> {
+  const rows = await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.id, sessionId)))
+    .returning({ id: sessions.id });
+  return rows.map((row) => row.id);
 }
 
 /** Replaces any request for `values.email` with one that has a new id, and locks it. */
@@ -77,9 +92,20 @@ export async function deleteSignInRequest(db: Database, id: string) {
   await db.delete(signInRequests).where(eq(signInRequests.id, id));
 }
 
+export async function deleteCode(db: Database, { type, email }: CodeKey) {
+  // The identifier has Better Auth's format.
+  await db.delete(verifications).where(eq(verifications.identifier, `${type}-otp-${email}`));
+}
+
+/** Waits for a sign-in that is using the code of `email`, so that its session is visible afterwards. */
+export async function deleteSignInCode(db: Database, email: string) {
+  await db.delete(signInRequests).where(eq(signInRequests.email, email));
+  await deleteCode(db, { type: "sign-in", email });
+}
+
 /** Returns the ids of the deleted sessions. */
 export async function deleteExpiredCredentials(db: Database, now: Date): Promise<string[]> {
-  for (const table of [signInRequests, verifications]) {
+  for (const table of [signInRequests, emailChanges, verifications]) {
     await db.delete(table).where(lte(table.expiresAt, now));
   }
   const rows = await db

@@ -1,3 +1,6 @@
+import { router } from "expo-router";
+
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Field } from "@/components/ui/field";
 import { Section } from "@/components/ui/section";
@@ -8,6 +11,7 @@ import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import { useContactForm } from "@dailies/client/accounts/contact-form";
 import { ACCOUNT_LABELS } from "@dailies/client/accounts/labels";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 import { NameField } from "./name-field";
 import { PhoneField } from "./phone-field";
@@ -24,6 +28,12 @@ export function ContactSection() {
         <Field label={ACCOUNT_LABELS.email}>
           <Text variant="muted">{email}</Text>
         </Field>
+        <Button
+          role="link"
+          label={SCREEN_TITLES.changeEmail}
+          variant="secondary"
+          onPress={() => router.push("/change-email")}
+        />
         {hasNameField && (
           <form.Field name="name">{(field) => <NameField field={field} isOptional />}</form.Field>
         )}

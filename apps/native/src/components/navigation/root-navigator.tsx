@@ -32,6 +32,7 @@ function GuardedStack({ account }: { account: Account | null }) {
       </Stack.Protected>
       <Stack.Protected guard={account !== null}>
         <Stack.Screen name="settings" />
+        <Stack.Screen name="change-email" />
         <Stack.Screen name="delete-account" />
       </Stack.Protected>
     </Stack>

@@ -1,12 +1,14 @@
 import { toast } from "sonner";
 
+import { ButtonLink } from "@/components/ui/button";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
-import { SettingsSection } from "@/components/ui/settings-section";
+import { SettingsRow, SettingsSection } from "@/components/ui/settings-section";
 import { TextField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { useContactForm } from "@dailies/client/accounts/contact-form";
 import { ACCOUNT_LABELS } from "@dailies/client/accounts/labels";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 import { NameField } from "./name-field";
 
@@ -16,10 +18,14 @@ export function ContactSection() {
   return (
     <SettingsSection title={ACCOUNT_LABELS.contactTitle} description={ACCOUNT_LABELS.contactNote}>
       <Form form={form}>
-        <dl>
-          <dt className="font-medium">{ACCOUNT_LABELS.email}</dt>
-          <dd className="text-muted mt-1">{email}</dd>
-        </dl>
+        <SettingsRow
+          action={<ButtonLink to="/change-email">{SCREEN_TITLES.changeEmail}</ButtonLink>}
+        >
+          <dl>
+            <dt className="font-medium">{ACCOUNT_LABELS.email}</dt>
+            <dd className="text-muted mt-1">{email}</dd>
+          </dl>
+        </SettingsRow>
         <div className="grid gap-5 sm:grid-cols-2">
           {hasNameField && (
             <form.Field name="name">{(field) => <NameField field={field} isOptional />}</form.Field>
