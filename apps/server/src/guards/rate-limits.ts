@@ -52,7 +52,12 @@ export const RATE_LIMITS = {
   },
   callSheets: { label: "call sheets", max: 200, window: "hour", procedures: ["callSheets.send"] },
   reports: { label: "reports", max: 30, window: "hour", procedures: ["reports.create"] },
-  dataExports: { label: "downloads of your data", max: 10, window: "hour" },
+  dataExports: {
+    label: "downloads of your data",
+    max: 10,
+    window: "hour",
+    procedures: ["dataExports.get", "dataExports.getArchive"],
+  },
   cancellations: {
     label: "requests to cancel",
     max: 100,

@@ -1,18 +1,26 @@
-import { DataExport } from "@dailies/api/data-exports";
-import { buildArchive } from "@dailies/core/data-exports/archive";
+import { streamArchive } from "@dailies/core/data-exports/archive";
 import { exportData } from "@dailies/core/data-exports/export-data";
+import { streamJson } from "@dailies/core/data-exports/json";
+import { DATA_ARCHIVE_TYPE, getDataArchiveName } from "@dailies/rules/data-exports";
 
-import { RATE_LIMITS } from "../guards/rate-limits";
+import { createResponseStream } from "../http/response-stream";
 import { signedInOrSuspended } from "../orpc/context";
 
+const { dataExports } = signedInOrSuspended;
+
 export const dataExportsProcedures = {
-  get: signedInOrSuspended.dataExports.get.handler(async ({ context }) => {
-    await context.rateLimiter.consume(RATE_LIMITS.dataExports, context.actor.userId);
-    return exportData(context);
-  }),
-  getArchive: signedInOrSuspended.dataExports.getArchive.handler(async ({ context }) => {
-    await context.rateLimiter.consume(RATE_LIMITS.dataExports, context.actor.userId);
-    // Use cases return whole rows. Parsing strips the columns that no screen shows.
-    return buildArchive(context, DataExport.parse(await exportData(context)));
+  get: dataExports.get.handler(async ({ context }) => ({
+    headers: { "content-type": "application/json" },
+    body: createResponseStream(streamJson(await exportData(context)), context.logger),
+  })),
+  getArchive: dataExports.getArchive.handler(async ({ context }) => {
+    const data = await exportData(context);
+    return {
+      headers: {
+        "content-type": DATA_ARCHIVE_TYPE,
+        "content-disposition": `attachment; filename="${getDataArchiveName(data.exportedAt)}"`,
+      },
+      body: createResponseStream(streamArchive(context, data), context.logger),
+    };
   }),
 };

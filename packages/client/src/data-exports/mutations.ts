@@ -1,11 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { DATA_ARCHIVE_TYPE, getDataArchiveName } from "@dailies/rules/data-exports";
+import { MINUTE_MS } from "@dailies/rules/dates";
 
 import { useClient } from "../context";
 import { type DownloadedFile, readBytes } from "../http/read-file";
 
-const EXPORT_TIMEOUT_MS = 120_000;
+const EXPORT_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export function useDownloadData(saveFile: (file: DownloadedFile) => unknown) {
   const { http, clock } = useClient();

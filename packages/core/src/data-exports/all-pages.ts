@@ -5,13 +5,12 @@ import type { ActorContext } from "../context";
 
 type ListPage<Item> = (context: ActorContext, query: PageQuery) => Promise<Page<Item>>;
 
-export async function listAllPages<Item>(context: ActorContext, listPage: ListPage<Item>) {
-  const items: Item[] = [];
+/** Reads each page only once the items of the previous one have been consumed. */
+export async function* iterateAllPages<Item>(context: ActorContext, listPage: ListPage<Item>) {
   let cursor: string | undefined;
   do {
     const page = await listPage(context, { limit: LIMITS.pageSize, cursor });
-    items.push(...page.items);
+    yield* page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
-  return items;
 }

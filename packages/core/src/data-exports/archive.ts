@@ -1,22 +1,75 @@
-import { strToU8, type Zippable, zipSync } from "fflate";
+import { setTimeout as sleep } from "node:timers/promises";
 
-import type { DataExport } from "@dailies/api/data-exports";
+import { Zip, ZipDeflate } from "fflate";
+
 import { listUploadedFiles } from "@dailies/db/queries/data-exports";
-import { DATA_ARCHIVE_TYPE, getDataArchiveName } from "@dailies/rules/data-exports";
+import { MAX_ARCHIVED_INVOICE_COUNT } from "@dailies/rules/data-exports";
 
 import type { ActorContext } from "../context";
+import { renderInvoicePdf } from "../invoices/pdf";
+import { listInvoices } from "../invoices/read";
+import type { LazyDataExport } from "./export-data";
+import { streamJson } from "./json";
 
 const FILE_EXTENSIONS = { "image/jpeg": "jpg", "application/pdf": "pdf" };
 
-/** Builds a ZIP file of `data`, which is written as it is, and the actor's uploaded files. */
-export async function buildArchive(context: ActorContext, data: DataExport): Promise<File> {
-  const entries: Zippable = { "data.json": strToU8(JSON.stringify(data, null, 2)) };
-  for (const file of await listUploadedFiles(context.db, context.actor.userId)) {
-    const name = file.badgeType ? `badge-${file.badgeType}` : "photo";
-    entries[`${name}.${FILE_EXTENSIONS[file.contentType]}`] = file.content;
+/** Rendering a PDF blocks the event loop. This delay lets waiting requests finish before the next. */
+const RENDER_DELAY_MS = 20;
+
+interface ArchiveEntry {
+  path: string;
+  chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
+  /** JPEG and PDF files gain nothing from compression. */
+  isCompressible?: boolean;
+}
+
+async function* iterateUploads({ db, actor }: ActorContext): AsyncGenerator<ArchiveEntry> {
+  for (const { badgeType, contentType, content } of await listUploadedFiles(db, actor.userId)) {
+    const name = badgeType ? `badge-${badgeType}` : "photo";
+    yield { path: `${name}.${FILE_EXTENSIONS[contentType]}`, chunks: [content] };
   }
-  // Compression would block the event loop, and JPEG and PDF gain nothing from it.
-  return new File([zipSync(entries, { level: 0 })], getDataArchiveName(data.exportedAt), {
-    type: DATA_ARCHIVE_TYPE,
+}
+
+async function* iterateInvoicePdfs(context: ActorContext): AsyncGenerator<ArchiveEntry> {
+  const { items } = await listInvoices(context, { limit: MAX_ARCHIVED_INVOICE_COUNT });
+  for (const [index, { id }] of items.entries()) {
+    const pdf = await renderInvoicePdf(context, id);
+    // Two suppliers can issue the same number, so the position keeps each path unique.
+    const path = `invoices/${String(index + 1).padStart(3, "0")}-${pdf.name}`;
+    yield { path, chunks: [new Uint8Array(await pdf.arrayBuffer())] };
+    await sleep(RENDER_DELAY_MS);
+  }
+}
+
+async function* iterateEntries(
+  context: ActorContext,
+  data: LazyDataExport,
+): AsyncGenerator<ArchiveEntry> {
+  yield { path: "data.json", chunks: streamJson(data), isCompressible: true };
+  yield* iterateUploads(context);
+  if (data.invoices) yield* iterateInvoicePdfs(context);
+}
+
+/** Yields a ZIP file of `data`, the actor's uploaded files and their latest invoices as PDFs. */
+export async function* streamArchive(
+  context: ActorContext,
+  data: LazyDataExport,
+): AsyncGenerator<Uint8Array> {
+  // fflate calls back synchronously, so `output` is complete after each call.
+  const output: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    output.push(chunk);
   });
+  for await (const { path, chunks, isCompressible } of iterateEntries(context, data)) {
+    const file = new ZipDeflate(path, { level: isCompressible ? 1 : 0 });
+    zip.add(file);
+    for await (const chunk of chunks) {
+      file.push(chunk);
+      yield* output.splice(0);
+    }
+    file.push(new Uint8Array(), true);
+  }
+  zip.end();
+  yield* output;
 }

@@ -12,7 +12,7 @@ import { getOwnCv } from "../cvs/cv";
 import { getDiary } from "../diary/diary";
 import { getPayoutStatus } from "../payouts/onboarding";
 import { getProfile } from "../profiles/profile";
-import { listAllPages } from "./all-pages";
+import { iterateAllPages } from "./all-pages";
 
 /** Precedes every stored date, so that a list of what is upcoming also includes the past. */
 const EARLIEST_DATE = "0001-01-01";
@@ -28,22 +28,20 @@ async function exportDiary(context: ActorContext) {
   };
 }
 
-async function exportCallSheets(context: ActorContext) {
-  const callSheets = [];
+async function* exportCallSheets(context: ActorContext) {
   for (const id of await listReceivedCallSheetIds(context.db, context.actor.userId)) {
-    callSheets.push(await getCrewCallSheet(context, id));
+    yield await getCrewCallSheet(context, id);
   }
-  return callSheets;
 }
 
 export async function exportCrewData(context: ActorContext) {
   return {
     profile: await getProfile(context),
     cv: await getOwnCv(context),
-    badges: await listAllPages(context, listOwnBadges),
+    badges: iterateAllPages(context, listOwnBadges),
     payouts: await getPayoutStatus(context),
     diary: await exportDiary(context),
-    callSheets: await exportCallSheets(context),
+    callSheets: exportCallSheets(context),
     unavailableDates: await listAllUnavailableDates(context.db, context.actor.userId),
   };
 }

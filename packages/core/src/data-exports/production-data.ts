@@ -1,7 +1,9 @@
 import {
+  listCompanyPayments,
   listJobIdsWithApplications,
   listSentCallSheetDays,
 } from "@dailies/db/queries/data-exports";
+import { getPaymentOutcome } from "@dailies/rules/payments";
 
 import { listApplicants } from "../applications/read";
 import { getCallSheet } from "../call-sheets/read";
@@ -10,24 +12,25 @@ import { getCompany } from "../companies/company";
 import type { ActorContext } from "../context";
 import { listCrewList } from "../crew-list/crew-list";
 import { listShoots } from "../shoots/read";
-import { listAllPages } from "./all-pages";
+import { iterateAllPages } from "./all-pages";
 
-async function exportApplicants(context: ActorContext, companyId: string) {
-  const applicants = [];
+async function* exportApplicants(context: ActorContext, companyId: string) {
   for (const id of await listJobIdsWithApplications(context.db, companyId)) {
-    applicants.push(
-      ...(await listAllPages(context, (_, page) => listApplicants(context, { ...page, id }))),
-    );
+    yield* iterateAllPages(context, (_, page) => listApplicants(context, { ...page, id }));
   }
-  return applicants;
 }
 
-async function exportCallSheets(context: ActorContext, companyId: string) {
-  const callSheets = [];
+async function* exportCallSheets(context: ActorContext, companyId: string) {
   for (const { shootId, date } of await listSentCallSheetDays(context.db, companyId)) {
-    callSheets.push(await getCallSheet(context, { id: shootId, date }));
+    yield await getCallSheet(context, { id: shootId, date });
   }
-  return callSheets;
+}
+
+async function* exportPayments(context: ActorContext, companyId: string) {
+  const payments = iterateAllPages(context, ({ db }, page) =>
+    listCompanyPayments(db, companyId, page),
+  );
+  for await (const payment of payments) yield { ...payment, outcome: getPaymentOutcome(payment) };
 }
 
 export async function exportProductionData(context: ActorContext) {
@@ -35,9 +38,10 @@ export async function exportProductionData(context: ActorContext) {
   return {
     company,
     colleagues: await listColleagues(context),
-    shoots: await listAllPages(context, listShoots),
-    sentCallSheets: await exportCallSheets(context, company.id),
-    applicants: await exportApplicants(context, company.id),
-    crewList: await listAllPages(context, listCrewList),
+    shoots: iterateAllPages(context, listShoots),
+    sentCallSheets: exportCallSheets(context, company.id),
+    applicants: exportApplicants(context, company.id),
+    payments: exportPayments(context, company.id),
+    crewList: iterateAllPages(context, listCrewList),
   };
 }

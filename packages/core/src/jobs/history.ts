@@ -44,8 +44,9 @@ export async function appendJobEdit(
 export async function listJobHistory(
   { db }: Context,
   job: { id: string; company: { name: string } },
+  limit: number = LIMITS.pageSize,
 ): Promise<HistoryEvent[]> {
-  const events = await listJobEvents(db, job.id, LIMITS.pageSize);
+  const events = await listJobEvents(db, job.id, limit);
   return events.map((event) => ({
     ...event,
     label: describeJobEvent(event),

@@ -1,6 +1,7 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
+import { isBeforeCursor, type PageRequest, toPage } from "../rows";
 import { applications } from "../schema/applications";
 import { badges } from "../schema/badges";
 import { bookings } from "../schema/bookings";
@@ -8,8 +9,11 @@ import { unavailableDays } from "../schema/calendar";
 import { callSheets, crewCalls } from "../schema/call-sheets";
 import { files } from "../schema/files";
 import { jobs } from "../schema/jobs";
+import { checkouts, payments } from "../schema/payments";
 import { reports } from "../schema/reports";
+import { sessions } from "../schema/sessions";
 import { shoots } from "../schema/shoots";
+import { hasParty, type Party } from "./parties";
 
 export async function listAllUnavailableDates(db: Database, crewUserId: string): Promise<string[]> {
   const rows = await db
@@ -71,4 +75,46 @@ export async function listJobIdsWithApplications(
     .where(eq(jobs.companyId, companyId))
     .orderBy(desc(jobs.id));
   return rows.map((row) => row.id);
+}
+
+export function listRefundedCalls(db: Database, party: Party) {
+  return db
+    .select({
+      ...getTableColumns(crewCalls),
+      date: callSheets.date,
+      address: callSheets.address,
+      notes: callSheets.notes,
+      sheetSentAt: callSheets.sentAt,
+      refundedAt: payments.statusChangedAt,
+    })
+    .from(bookings)
+    .innerJoin(payments, eq(payments.id, bookings.paymentId))
+    .innerJoin(crewCalls, eq(crewCalls.bookingId, bookings.id))
+    .innerJoin(callSheets, eq(callSheets.id, crewCalls.callSheetId))
+    .where(and(hasParty(bookings, party), eq(bookings.status, "refunded")))
+    .orderBy(callSheets.date, bookings.id);
+}
+
+export async function listCompanyPayments(db: Database, companyId: string, page: PageRequest) {
+  const rows = await db
+    .select({
+      ...getTableColumns(payments),
+      payerUserId: checkouts.payerUserId,
+      createdAt: checkouts.createdAt,
+    })
+    .from(bookings)
+    .innerJoin(payments, eq(payments.bookingId, bookings.id))
+    .innerJoin(checkouts, eq(checkouts.id, payments.checkoutId))
+    .where(and(eq(bookings.companyId, companyId), isBeforeCursor(payments.id, page)))
+    .orderBy(desc(payments.id))
+    .limit(page.limit + 1);
+  return toPage(rows, page);
+}
+
+export function listSessionLifetimes(db: Database, userId: string) {
+  return db
+    .select({ createdAt: sessions.createdAt, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(sessions.id);
 }

@@ -69,10 +69,18 @@ export function listReviewsOf(db: Database, subject: Party, page: PageRequest) {
   return listReviewPage(db, isPublicReviewOf(subject), page);
 }
 
+function isWrittenBy(author: Party) {
+  return and(hasParty(reviews, author), eq(reviews.authorRole, getPartyRole(author)));
+}
+
 /** Includes hidden reviews. */
 export function listReviewsBy(db: Database, author: Party, page: PageRequest) {
-  const isByAuthor = and(hasParty(reviews, author), eq(reviews.authorRole, getPartyRole(author)));
-  return listReviewPage(db, and(isByAuthor, isCurrent), page);
+  return listReviewPage(db, and(isWrittenBy(author), isCurrent), page);
+}
+
+/** Also includes reviews of refunded bookings and of deleted accounts. */
+export function listAllReviewsBy(db: Database, author: Party, page: PageRequest) {
+  return listReviewPage(db, isWrittenBy(author), page);
 }
 
 /** Includes hidden reviews. */

@@ -19,7 +19,7 @@ export function PrivacySection() {
         </SettingsRow>
       )}
       <SettingsRow action={<DownloadDataButton />}>
-        Get your records and uploads as one ZIP file.
+        Get your records, uploads and invoices as one ZIP file.
       </SettingsRow>
       <SettingsRow
         action={
