@@ -13,6 +13,11 @@ import { test } from "../support/test";
 const QUERY_CACHE_KEY = "dailies.store.query-cache";
 const NEXT_MONTH_TIME = "2027-03-01T09:00:00Z";
 
+async function expectStored(page: Page, text: string): Promise<void> {
+  const readCache = () => page.evaluate((key) => localStorage.getItem(key) ?? "", QUERY_CACHE_KEY);
+  await expect.poll(readCache).toContain(text);
+}
+
 /** Opens only Home while online, then cold-starts at `path` in the next month with no server. */
 async function restartOffline(
   page: Page,
@@ -22,9 +27,8 @@ async function restartOffline(
 ): Promise<void> {
   await page.clock.setSystemTime(TEST_START_TIME);
   await page.goto("/home");
-  const readCache = () => page.evaluate((key) => localStorage.getItem(key) ?? "", QUERY_CACHE_KEY);
   for (const route of ["/calendar", "/profile", ...cachedRoutes]) {
-    await expect.poll(readCache).toContain(`"${route}"`);
+    await expectStored(page, `"${route}"`);
   }
 
   await page.route(`${server.url}/**`, (route) => route.abort("internetdisconnected"));
@@ -82,6 +86,25 @@ test("a booking, its call sheet and its thread are readable offline without havi
   await page.goBack();
   await pressButton(page, "Message");
   await expectText(page, "Gate code 41");
+});
+
+test("a booking, call sheet and message that arrive while the app is open are stored", async ({
+  server,
+  openAs,
+}) => {
+  const crew = await createCrew(server);
+  const page = await openAs(crew, "/account");
+  for (const route of ["/bookings", "/call-sheets", "/threads"]) {
+    await expectStored(page, `"${route}"`);
+  }
+
+  const scenario = await createBookedShoot(server, { crew });
+  await expectStored(page, PRODUCTION_PHONE);
+  await sendCallSheet(scenario);
+  await expectStored(page, CALL_SHEET_INPUT.notes);
+  const thread = await openThread(scenario.production, scenario);
+  await sendMessages(server, scenario.production, thread, "Gate code 41");
+  await expectStored(page, '"/threads/{id}/messages"');
 });
 
 test("an offline sign-out revokes the session on reconnection", async ({ server, openAs }) => {

@@ -4,6 +4,7 @@ import { describe, expect, jest, test } from "@jest/globals";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Device } from "@/device/device";
+import { API_BASE_PATH } from "@dailies/api/http";
 import type { Fetch } from "@dailies/client/http/timeout";
 import { OFFLINE_BANNER_TEXT } from "@dailies/client/http/use-is-online";
 
@@ -73,6 +74,22 @@ describe("sign-in", () => {
 
     await expectText("I’m crew");
     expect(device.tokenStore.get()).toBe(tokens.withoutRole);
+  });
+
+  test("loads Home without waiting for the account request", async () => {
+    const { serverUrl } = readTestData();
+    const headers = { authorization: `Bearer ${tokens.crew}` };
+    const account = await (await fetch(`${serverUrl}${API_BASE_PATH}/me`, { headers })).json();
+    const { device, exchangeCode, startSignIn } = createSignInDevice(`dailies:/${SIGN_IN_LINK}`);
+    exchangeCode.mockResolvedValue(Response.json({ token: tokens.crew, account }));
+    const sendRequest = device.fetch;
+    device.fetch = async (request, init) =>
+      request.url.endsWith("/me")
+        ? new Response(null, { status: 429 })
+        : sendRequest(request, init);
+    await startSignIn();
+
+    expect(await screen.findAllByRole("button", { name: /Accept hold/ })).not.toEqual([]);
   });
 
   test("completes when the link arrives after the browser was dismissed", async () => {
@@ -162,6 +179,30 @@ describe("stored data", () => {
     await expectText("Try again");
     expect(screen.queryByText("Tom Okafor")).toBeNull();
   });
+});
+
+test("a mutation does not refetch the lists that are only kept for offline use", async () => {
+  const requestedPaths: string[] = [];
+  const device = createTestDevice(tokens.crew, {
+    async fetch(request, init) {
+      requestedPaths.push(new URL(request.url).pathname.replace(API_BASE_PATH, ""));
+      // A real write would change data that other tests read.
+      return request.method === "GET" ? fetch(request, init) : Response.json({});
+    },
+  });
+  const showSuccess = jest.spyOn(device.toasts, "showSuccess");
+  renderApp(device, "/settings");
+  await waitFor(() =>
+    expect(requestedPaths).toEqual(expect.arrayContaining(["/bookings", "/threads"])),
+  );
+  requestedPaths.length = 0;
+
+  await pressButton("Save contact details");
+  await waitFor(() => expect(showSuccess).toHaveBeenCalled());
+
+  expect(requestedPaths).toContain("/me");
+  expect(requestedPaths).not.toContain("/bookings");
+  expect(requestedPaths).not.toContain("/threads");
 });
 
 describe("navigation", () => {

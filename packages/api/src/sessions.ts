@@ -66,7 +66,7 @@ export const sessionsContract = {
       spec: removeSecurity,
     })
     .input(AppSignInInput)
-    .output(z.object({ token: z.string() })),
+    .output(z.object({ token: z.string(), account: Account })),
   signOut: oc
     .route({ method: "POST", path: "/sign-out", summary: "End this session" })
     .output(z.object({})),

@@ -1,4 +1,5 @@
 import type { Device } from "@/device/device";
+import type { Account } from "@dailies/api/types.gen";
 import type { Client } from "@dailies/client/client";
 import { ApiError } from "@dailies/client/http/api-error";
 import { readData } from "@dailies/client/http/read-data";
@@ -13,7 +14,7 @@ export type HostedSignIn = ReturnType<typeof createHostedSignIn>;
 export function createHostedSignIn(
   device: Device,
   client: Client,
-  onToken: (token: string) => void,
+  onSignedIn: (token: string, account: Account) => void,
 ) {
   const { authBrowser, keyValueStore, serverUrl } = device;
   let currentExchange: Promise<void> | null = null;
@@ -26,10 +27,10 @@ export function createHostedSignIn(
         message: "This sign-in was not started on this phone. Please start again.",
       });
     }
-    const { token } = await readData(
+    const { token, account } = await readData(
       client.http.POST("/sign-in/app", { body: { code, verifier } }),
     );
-    onToken(token);
+    onSignedIn(token, account);
   }
 
   return {

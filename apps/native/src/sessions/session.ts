@@ -2,6 +2,7 @@ import { createContext, use } from "react";
 
 import { type CalendarSync, createCalendarSync } from "@/calendar/calendar-sync";
 import type { Device } from "@/device/device";
+import type { Account } from "@dailies/api/types.gen";
 import { type Client, createClient } from "@dailies/client/client";
 
 import { createHostedSignIn, type HostedSignIn } from "./hosted-sign-in";
@@ -20,19 +21,25 @@ export interface Session {
   signOut: () => Promise<void>;
 }
 
+export interface Identity {
+  token: string | null;
+  /** Set when `token` comes from a sign-in, whose response includes the account. */
+  account?: Account;
+}
+
 export function createSession(
   device: Device,
   token: string | null,
-  onTokenChange: (token: string | null) => void,
+  onIdentityChange: (identity: Identity) => void,
 ): Session {
   const calendarSync = createCalendarSync(device);
 
-  function startSession(newToken: string): void {
+  function startSession(newToken: string, account: Account): void {
     const pendingLink = device.keyValueStore.get(PENDING_LINK_KEY);
     device.tokenStore.set(newToken);
     device.keyValueStore.clear();
     if (pendingLink !== null) device.keyValueStore.set(PENDING_LINK_KEY, pendingLink);
-    onTokenChange(newToken);
+    onIdentityChange({ token: newToken, account });
   }
 
   async function endSession(): Promise<void> {
@@ -43,7 +50,7 @@ export function createSession(
     // Not awaited: on Android it waits for the network.
     void device.pushNotifications.unregister();
     device.keyValueStore.clear();
-    onTokenChange(null);
+    onIdentityChange({ token: null });
   }
 
   async function signOut(): Promise<void> {

@@ -24,8 +24,8 @@ export const sessionsProcedures = {
   signInApp: os.sessions.signInApp.handler(async ({ context, input: { verifier, code } }) => {
     await limitCodeAttempts(context);
     const challenge = computeChallenge(verifier);
-    const { token } = await signInWithCode(context, { challenge }, code);
-    return { token };
+    const { token, userId } = await signInWithCode(context, { challenge }, code);
+    return { token, account: await loadAccount(context, userId) };
   }),
 
   signOut: signedInOrSuspended.sessions.signOut.handler(async ({ context }) => {
