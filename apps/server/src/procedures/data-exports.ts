@@ -1,8 +1,8 @@
 import { streamArchive } from "@dailies/core/data-exports/archive";
 import { exportData } from "@dailies/core/data-exports/export-data";
-import { streamJson } from "@dailies/core/data-exports/json";
 import { DATA_ARCHIVE_TYPE, getDataArchiveName } from "@dailies/rules/data-exports";
 
+import { streamJson } from "../http/data-export-json";
 import { createResponseStream } from "../http/response-stream";
 import { signedInOrSuspended } from "../orpc/context";
 
@@ -20,7 +20,7 @@ export const dataExportsProcedures = {
         "content-type": DATA_ARCHIVE_TYPE,
         "content-disposition": `attachment; filename="${getDataArchiveName(data.exportedAt)}"`,
       },
-      body: createResponseStream(streamArchive(context, data), context.logger),
+      body: createResponseStream(streamArchive(context, streamJson(data)), context.logger),
     };
   }),
 };

@@ -5,11 +5,10 @@ import { Zip, ZipDeflate } from "fflate";
 import { listUploadedFiles } from "@dailies/db/queries/data-exports";
 import { MAX_ARCHIVED_INVOICE_COUNT } from "@dailies/rules/data-exports";
 
+import { getAccount } from "../accounts/account";
 import type { ActorContext } from "../context";
 import { renderInvoicePdf } from "../invoices/pdf";
 import { listInvoices } from "../invoices/read";
-import type { LazyDataExport } from "./export-data";
-import { streamJson } from "./json";
 
 const FILE_EXTENSIONS = { "image/jpeg": "jpg", "application/pdf": "pdf" };
 
@@ -43,17 +42,17 @@ async function* iterateInvoicePdfs(context: ActorContext): AsyncGenerator<Archiv
 
 async function* iterateEntries(
   context: ActorContext,
-  data: LazyDataExport,
+  json: AsyncIterable<Uint8Array>,
 ): AsyncGenerator<ArchiveEntry> {
-  yield { path: "data.json", chunks: streamJson(data), isCompressible: true };
+  yield { path: "data.json", chunks: json, isCompressible: true };
   yield* iterateUploads(context);
-  if (data.invoices) yield* iterateInvoicePdfs(context);
+  if ((await getAccount(context)).isSetupComplete) yield* iterateInvoicePdfs(context);
 }
 
-/** Yields a ZIP file of `data`, the actor's uploaded files and their latest invoices as PDFs. */
+/** Yields a ZIP file of `json`, the actor's uploaded files and their latest invoices as PDFs. */
 export async function* streamArchive(
   context: ActorContext,
-  data: LazyDataExport,
+  json: AsyncIterable<Uint8Array>,
 ): AsyncGenerator<Uint8Array> {
   // fflate calls back synchronously, so `output` is complete after each call.
   const output: Uint8Array[] = [];
@@ -61,7 +60,7 @@ export async function* streamArchive(
     if (error) throw error;
     output.push(chunk);
   });
-  for await (const { path, chunks, isCompressible } of iterateEntries(context, data)) {
+  for await (const { path, chunks, isCompressible } of iterateEntries(context, json)) {
     const file = new ZipDeflate(path, { level: isCompressible ? 1 : 0 });
     zip.add(file);
     for await (const chunk of chunks) {

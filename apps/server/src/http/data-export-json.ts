@@ -1,8 +1,7 @@
 import * as z from "zod";
 
 import { DataExport } from "@dailies/api/data-exports";
-
-import type { LazyDataExport } from "./export-data";
+import type { LazyDataExport } from "@dailies/core/data-exports/export-data";
 
 const INDENT = "  ";
 
