@@ -38,7 +38,7 @@ function composeOldAddressMail(settings: Settings, { newEmail }: EmailChangeRow,
       heading: "Code for your current address",
       paragraphs: [
         `You asked to change your Dailies e-mail address to ${newEmail}.`,
-        `To agree, type this code as the code for your current address. ${SIGN_IN_LABELS.codeLifetime}`,
+        `To agree, type this code in the first box. ${SIGN_IN_LABELS.codeLifetime}`,
       ],
       code,
       footer: `${CODE_WARNING} If you did not ask for this, someone else is signed in as you. They cannot change the address without this code. Write to ${settings.operator.email} for help.`,
@@ -53,7 +53,7 @@ function composeNewAddressMail(settings: Settings, code: string) {
     ...renderMail(settings, {
       heading: "Code for your new address",
       paragraphs: [
-        `To sign in with this address from now on, type this code as the code for your new address. ${SIGN_IN_LABELS.codeLifetime}`,
+        `To sign in with this address from now on, type this code in the second box. ${SIGN_IN_LABELS.codeLifetime}`,
       ],
       code,
       footer: `${CODE_WARNING} If you did not ask for this, you can ignore this message.`,
