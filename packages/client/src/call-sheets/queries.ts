@@ -42,7 +42,7 @@ export function getCallSheetPdfQuery({ http }: Client, id: string) {
 }
 
 /** Queries a crew member's upcoming call sheets, each in full. It is disabled for a production. */
-export function useCrewCallSheetsQuery() {
+function useCrewCallSheetsQuery() {
   return useQuery({ ...getCrewCallSheetsQuery(useClient()), enabled: useIsCrew() });
 }
 
