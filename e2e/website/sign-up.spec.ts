@@ -37,6 +37,16 @@ test("the correct code still works after an incorrect one", async ({ server, ope
   await expect(page).toHaveURL("/role");
 });
 
+test("the code can be entered after a reload", async ({ server, openAs }) => {
+  const page = await openAs(null, "/sign-in");
+  await requestSignInCode(page, "sam@example.com");
+
+  await page.reload();
+  await submitSignInCode(page, await readSignInCode(server, "sam@example.com"));
+
+  await expect(page).toHaveURL("/role");
+});
+
 test("sign-in returns to the requested path", async ({ server, openAs }) => {
   const crew = await createCrew(server);
   const page = await openAs(null, "/notifications");
