@@ -4,6 +4,8 @@ import type { ErrorBody, Message } from "./types.gen";
 
 /** Socket.IO payloads from server to client, by event name. Each is emitted after its commit. */
 export interface LiveEventPayloads {
+  /** Sent on connection. The user has had no event for at least `idleMs`. */
+  "connection:ready": { idleMs: number };
   "pencil:update": { pencilId: string; jobId: string; status: PencilStatus };
   "message:new": Message;
   /** The user read a thread, possibly on another device. */

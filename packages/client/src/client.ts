@@ -6,7 +6,6 @@ import type { paths } from "@dailies/api/types.gen";
 
 import { createApiFetch, type GetToken } from "./http/api-fetch";
 import { createConnection } from "./http/connection";
-import { serialiseQuery } from "./http/query-string";
 import { type Fetch, fetchWithTimeout } from "./http/timeout";
 import { createLiveConnection } from "./live/live-connection";
 import type { OpenLiveTransport } from "./live/transport";
@@ -39,7 +38,7 @@ export function createClient({
   fetch = globalThis.fetch,
 }: ClientOptions) {
   const clock = createServerClock();
-  const queryClient = createQueryClient(onMutationError);
+  const queryClient = createQueryClient(refreshQueries, onMutationError);
   const live = createLiveConnection({ baseUrl, getToken, openTransport: openLiveTransport });
   const connection = createConnection(async () => {
     const request = new Request(`${baseUrl}/api/health`);
@@ -49,18 +48,23 @@ export function createClient({
     createApiFetch({ fetch: transport, clock, connection, getToken, onUnauthorized });
   const http = createFetchClient<paths>({
     baseUrl: `${baseUrl}${API_BASE_PATH}`,
-    querySerializer: serialiseQuery,
     fetch: wrapFetch(fetch),
   });
 
+  const createdAtMs = Date.now();
+  let hasConnected = false;
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Replaces a scheduled refresh, as when a mutation's live event arrives before its response. */
+  function refreshQueries(): Promise<void> {
+    clearTimeout(refreshTimer);
+    refreshTimer = undefined;
+    return queryClient.invalidateQueries();
+  }
 
   /** Refetches active queries once for all calls within `REFRESH_DELAY_MS`. */
   function scheduleRefresh(): void {
-    refreshTimer ??= setTimeout(() => {
-      refreshTimer = undefined;
-      void queryClient.invalidateQueries();
-    }, REFRESH_DELAY_MS);
+    refreshTimer ??= setTimeout(refreshQueries, REFRESH_DELAY_MS);
   }
 
   live.subscribe("pencil:update", scheduleRefresh);
@@ -70,7 +74,12 @@ export function createClient({
   live.subscribe("disconnect", connection.checkServer);
   live.subscribe("connect", () => {
     connection.setOnline(true);
-    scheduleRefresh();
+    if (hasConnected) scheduleRefresh();
+    hasConnected = true;
+  });
+  // The first screen's queries start before the socket connects, so they can miss an event.
+  live.subscribe("connection:ready", ({ idleMs }) => {
+    if (idleMs <= Date.now() - createdAtMs) scheduleRefresh();
   });
   connection.subscribe(() => {
     if (!connection.isOnline()) return;

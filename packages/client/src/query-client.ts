@@ -21,8 +21,11 @@ function isServerError(error: unknown): boolean {
   return error instanceof ApiError && error.status !== null && error.status >= 500;
 }
 
-export function createQueryClient(onMutationError?: (message: string) => void): QueryClient {
-  const queryClient: QueryClient = new QueryClient({
+export function createQueryClient(
+  refreshQueries: () => Promise<void>,
+  onMutationError?: (message: string) => void,
+): QueryClient {
+  return new QueryClient({
     defaultOptions: {
       // The default network mode pauses work while offline, which would queue writes silently.
       mutations: { networkMode: "always" },
@@ -36,14 +39,13 @@ export function createQueryClient(onMutationError?: (message: string) => void): 
     mutationCache: new MutationCache({
       // Awaited, so that a mutation stays pending until the screen shows its result.
       async onSuccess(_data, _variables, _result, mutation) {
-        if (!mutation.meta?.skipsRefresh) await queryClient.invalidateQueries();
+        if (!mutation.meta?.skipsRefresh) await refreshQueries();
       },
       onError(error, _variables, _result, mutation) {
-        if (hasStatus(error, 409)) void queryClient.invalidateQueries();
+        if (hasStatus(error, 409)) void refreshQueries();
         if (mutation.meta?.hasInlineError || hasStatus(error, 401)) return;
         onMutationError?.(getErrorMessage(error));
       },
     }),
   });
-  return queryClient;
 }

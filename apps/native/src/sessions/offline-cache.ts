@@ -73,5 +73,6 @@ export function startOfflineCache(device: Device, queryClient: QueryClient, toke
     buster: `${Constants.expoConfig?.version}:${bytesToHex(sha256(utf8ToBytes(token)))}`,
     dehydrateOptions: { shouldDehydrateQuery },
   });
-  return { stop, restoration };
+  // Events were missed while the app was closed, however recently it stored a query.
+  return { stop, restoration: restoration.then(() => queryClient.invalidateQueries()) };
 }

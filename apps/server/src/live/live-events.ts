@@ -1,5 +1,6 @@
 import type { LiveEvents } from "@dailies/core/ports/live-events";
 
+import { createIdleTimes } from "./idle-times";
 import type { SocketServer } from "./socket-server";
 
 const RELAY_EVENT = "live-event";
@@ -13,7 +14,13 @@ export function getSessionRoom(sessionId: string): string {
 }
 
 export function createLiveEvents(io: SocketServer): LiveEvents {
+  const idleTimes = createIdleTimes();
+  io.on("connection", (socket) => {
+    socket.emit("connection:ready", { idleMs: idleTimes.getIdleMs(socket.data.actor.userId) });
+  });
+
   function emitLocally(userIds: string[], name: string, payload: unknown): void {
+    idleTimes.recordEvent(userIds);
     io.local.to(userIds.map(getUserRoom)).emit(name, payload);
   }
   io.on(RELAY_EVENT, emitLocally);

@@ -1,6 +1,7 @@
 import { queryOptions } from "@tanstack/react-query";
 
 import type { BookingDetail } from "@dailies/api/types.gen";
+import type { IsoDate } from "@dailies/rules/dates";
 import { toLondonDate } from "@dailies/rules/london-time";
 
 import type { Client } from "../client";
@@ -12,10 +13,16 @@ export type BookingPeriod = "upcoming" | "past";
 
 /** The key holds no date, so that a stored list is still found offline on a later day. */
 export function getBookingsQuery({ http, clock }: Client, period: BookingPeriod) {
-  return definePagedQuery(["/bookings", period], (cursor, signal) => {
+  return definePagedQuery(["/bookings", period], async (cursor, signal) => {
+    function fetchPage(today: IsoDate) {
+      const filter = period === "upcoming" ? { endsFrom: today } : { endsBefore: today };
+      return http.GET("/bookings", { params: { query: { ...filter, cursor } }, signal });
+    }
+    const assumedToday = toLondonDate(clock.now());
+    const response = await fetchPage(assumedToday);
+    // Until the first response, `clock` has the device's date, which may be wrong.
     const today = toLondonDate(clock.now());
-    const filter = period === "upcoming" ? { endsFrom: today } : { endsBefore: today };
-    return http.GET("/bookings", { params: { query: { ...filter, cursor } }, signal });
+    return today === assumedToday ? response : fetchPage(today);
   });
 }
 
