@@ -9,9 +9,9 @@ const V8_FLAGS = [
   "--no-maglev",
   // The next test loads the same scripts.
   "--no-flush-bytecode",
-  // In megabytes. A heap that starts small is collected many times during each page load.
-  "--min-semi-space-size=32",
-  "--initial-old-space-size=256",
+  // Collecting garbage in one pause takes less CPU, and no test needs smooth frames.
+  "--no-incremental-marking",
+  "--single-threaded-gc",
 ];
 
 export default defineConfig<{ surface: Surface }>({
@@ -33,7 +33,8 @@ export default defineConfig<{ surface: Surface }>({
     },
   },
   projects: [
+    // A worker restarts to change project, so each of the two starts on a different one.
+    { name: "phone", testMatch: "{shared,phone}/*.spec.ts", use: { surface: "phone" }, workers: 1 },
     { name: "website", testMatch: "{shared,website}/*.spec.ts", use: { surface: "website" } },
-    { name: "phone", testMatch: "{shared,phone}/*.spec.ts", use: { surface: "phone" } },
   ],
 });
