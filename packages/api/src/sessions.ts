@@ -70,4 +70,11 @@ export const sessionsContract = {
   signOut: oc
     .route({ method: "POST", path: "/sign-out", summary: "End this session" })
     .output(z.object({})),
+  signOutOthers: oc
+    .route({
+      method: "POST",
+      path: "/sign-out/others",
+      summary: "End the account's other sessions",
+    })
+    .output(z.object({})),
 };

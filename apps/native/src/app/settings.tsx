@@ -4,7 +4,7 @@ import IconShieldLock from "@tabler/icons-react-native/IconShieldLock";
 
 import { ContactSection } from "@/components/accounts/contact-section";
 import { PrivacySection } from "@/components/accounts/privacy-section";
-import { SignOutButton } from "@/components/accounts/sign-out-button";
+import { SessionSection } from "@/components/accounts/session-section";
 import { AlertsSection } from "@/components/alert-prefs/alerts-section";
 import { CalendarSyncSection } from "@/components/calendar/calendar-sync-section";
 import { LinkRow } from "@/components/ui/link-row";
@@ -27,9 +27,7 @@ export default function SettingsScreen() {
         <LinkRow href="/terms" icon={IconFileText} title={SCREEN_TITLES.terms} />
         <LinkRow href="/data-credits" icon={IconDatabase} title={SCREEN_TITLES.dataCredits} />
       </Section>
-      <Section title={SCREEN_TITLES.account}>
-        <SignOutButton variant="secondary" />
-      </Section>
+      <SessionSection />
     </Screen>
   );
 }

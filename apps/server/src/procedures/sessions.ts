@@ -1,6 +1,6 @@
 import { computeChallenge } from "@dailies/auth/codes";
 import { loadAccount } from "@dailies/core/accounts/account";
-import { signOut } from "@dailies/core/sessions/sign-out";
+import { signOut, signOutOtherSessions } from "@dailies/core/sessions/sign-out";
 
 import { limitCodeAttempts, limitCodeRequests } from "../auth/limits";
 import { clearSessionCookie } from "../auth/session-cookie";
@@ -31,6 +31,11 @@ export const sessionsProcedures = {
   signOut: signedInOrSuspended.sessions.signOut.handler(async ({ context }) => {
     await signOut(context);
     clearSessionCookie(context);
+    return {};
+  }),
+
+  signOutOthers: signedInOrSuspended.sessions.signOutOthers.handler(async ({ context }) => {
+    await signOutOtherSessions(context);
     return {};
   }),
 };

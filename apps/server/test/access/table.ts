@@ -174,6 +174,7 @@ export const PROCEDURE_POLICIES: Record<string, Policy> = {
   "sessions.signInBrowser": anyone,
   "sessions.signInApp": anyone,
   "sessions.signOut": anyAccount,
+  "sessions.signOutOthers": anyAccount,
   "shoots.create": anyCompany,
   "shoots.list": anyCompany,
   "shoots.create (from a template)": ownCompany,

@@ -98,6 +98,27 @@ describe("sign-out", () => {
   });
 });
 
+describe("signing out other devices", () => {
+  test("ends every session of the account but the current one", async () => {
+    const phone = await server.signIn();
+    const laptop = await server.signIn(phone.email);
+    const otherUser = await server.signIn();
+    await laptop.post("/sign-out/others");
+
+    expect((await phone.get("/me")).status).toBe(401);
+    expect((await laptop.get("/me")).status).toBe(200);
+    expect((await otherUser.get("/me")).status).toBe(200);
+  });
+
+  test("closes their sockets", async () => {
+    const phone = await server.signIn();
+    const phoneSocket = await server.connectSocket(phone);
+    await (await server.signIn(phone.email)).post("/sign-out/others");
+
+    await expect.poll(() => phoneSocket.connected).toBe(false);
+  });
+});
+
 describe("the development server", () => {
   const PREVIEW_ORIGIN = "http://localhost:8081";
 

@@ -19,6 +19,11 @@ const DEPARTURES: Omit<Operation, "actor">[] = [
     run: ({ market, account }) => callApi(market, account, "POST /sign-out"),
   },
   {
+    name: "POST /sign-out/others",
+    weight: 1,
+    run: ({ market, account }) => callApi(market, account, "POST /sign-out/others"),
+  },
+  {
     name: "POST /staff/people/{id}/suspend",
     weight: 4,
     run: ({ market, account }) =>

@@ -1,9 +1,12 @@
 import type { Account } from "@dailies/api/types.gen";
 import type { UserRole } from "@dailies/rules/accounts";
 
+import type { Confirmation } from "../confirmation";
+
 export const ACCOUNT_LABELS = {
   contactTitle: "Contact details",
   contactNote: "Shown only to the other side of a paid booking.",
+  devicesTitle: "Your devices",
   email: "E-mail address",
   name: "Your name",
   phone: "Phone number",
@@ -12,6 +15,14 @@ export const ACCOUNT_LABELS = {
   roleChoiceTitle: "How will you use Dailies?",
   roleChoiceNote: "You choose once. To do both, use a second e-mail address.",
   signOut: "Sign out",
+  signOutOthers: "Sign out other devices",
+  signOutOthersNote: "For a lost phone, or a shared computer that you left signed in.",
+};
+
+export const SIGN_OUT_OTHERS_CONFIRMATION: Confirmation = {
+  title: "Sign out your other devices?",
+  description: "You stay signed in here. Every other phone and browser will need a new code.",
+  confirmLabel: "Sign them out",
 };
 
 export const ROLE_OPTIONS: readonly { value: UserRole; label: string; description: string }[] = [

@@ -11,3 +11,12 @@ export function useSignOut(onSignedOut: () => unknown) {
     onSuccess: () => onSignedOut(),
   });
 }
+
+export function useSignOutOthers(showSuccess: (message: string) => unknown) {
+  const { http } = useClient();
+  return useMutation({
+    mutationFn: () => http.POST("/sign-out/others"),
+    meta: { skipsRefresh: true },
+    onSuccess: () => showSuccess("Your other devices are signed out"),
+  });
+}

@@ -8,7 +8,7 @@ import {
   replaceEmailChange,
   setEmailChangeConfirmed,
 } from "@dailies/db/queries/email-changes";
-import { deleteOtherSessions, deleteSignInCode } from "@dailies/db/queries/sessions";
+import { deleteSignInCode } from "@dailies/db/queries/sessions";
 import { DAY_MS } from "@dailies/rules/dates";
 
 import { INACTIVE_ACTOR_MESSAGE } from "../accounts/lock-actor";
@@ -16,6 +16,7 @@ import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext } from "../context";
 import { ConflictError, ForbiddenError, InvalidFieldError } from "../refusal";
 import { computeCodeExpiry } from "../sessions/sign-in-requests";
+import { signOutOtherSessions } from "../sessions/sign-out";
 import { assertEmailNotBarred } from "../suspensions/barred-addresses";
 import { SEND_EMAIL_CHANGE_NOTICE_TASK } from "./mail";
 
@@ -88,9 +89,7 @@ export async function applyEmailChange(tx: ActorContext, change: EmailChangeRow)
 
   await deleteSignInCode(db, change.oldEmail);
   await deleteSignInCode(db, change.newEmail);
-  for (const sessionId of await deleteOtherSessions(db, actor)) {
-    tx.liveEvents.disconnect({ sessionId });
-  }
+  await signOutOtherSessions(tx);
 
   if (actor.companyId) {
     await deleteCompanyInvitation(tx, actor.companyId, change.newEmail);

@@ -41,7 +41,7 @@ function composeOldAddressMail(settings: Settings, { newEmail }: EmailChangeRow,
         `To agree, type this code in the first box. ${SIGN_IN_LABELS.codeLifetime}`,
       ],
       code,
-      footer: `${CODE_WARNING} If you did not ask for this, someone else is signed in as you. They cannot change the address without this code. Write to ${settings.operator.email} for help.`,
+      footer: `${CODE_WARNING} If you did not ask for this, someone else is signed in as you. They cannot change the address without this code. Open Settings and choose “Sign out other devices”.`,
     }),
   };
 }

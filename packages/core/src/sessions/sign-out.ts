@@ -1,4 +1,4 @@
-import { deleteSession } from "@dailies/db/queries/sessions";
+import { deleteOtherSessions, deleteSession } from "@dailies/db/queries/sessions";
 
 import type { ActorContext } from "../context";
 
@@ -6,4 +6,10 @@ import type { ActorContext } from "../context";
 export async function signOut({ db, liveEvents, actor }: ActorContext): Promise<void> {
   await deleteSession(db, actor.sessionId);
   liveEvents.disconnect({ sessionId: actor.sessionId });
+}
+
+export async function signOutOtherSessions({ db, liveEvents, actor }: ActorContext): Promise<void> {
+  for (const sessionId of await deleteOtherSessions(db, actor)) {
+    liveEvents.disconnect({ sessionId });
+  }
 }
