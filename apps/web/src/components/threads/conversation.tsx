@@ -6,38 +6,19 @@ import { ButtonAnchor, ButtonLink } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { DocumentTitle } from "@/components/ui/page-header";
-import { Skeleton } from "@/components/ui/skeleton";
 import type { ThreadDetail } from "@dailies/api/types.gen";
 import { useCounterpart } from "@dailies/client/pencils/parties";
 
 import { Composer } from "./composer";
-import { MessageList, MessagesSkeleton } from "./message-list";
+import { CONVERSATION_CLASSES } from "./conversation-skeleton";
+import { MessageList } from "./message-list";
 import { SECTIONS_ID } from "./thread-sections";
-
-const CARD_CLASSES =
-  "flex h-[calc(100dvh-11.5rem)] min-h-96 flex-col p-0 md:h-[calc(100dvh-8.5rem)] lg:sticky lg:top-22";
-
-export function ConversationSkeleton() {
-  return (
-    <Card className={CARD_CLASSES}>
-      <div className="border-b p-6">
-        <Skeleton className="h-7 w-44" />
-      </div>
-      <div className="mt-auto p-4">
-        <MessagesSkeleton />
-      </div>
-      <div className="border-t p-3">
-        <Skeleton className="rounded-control h-11" />
-      </div>
-    </Card>
-  );
-}
 
 export function Conversation({ thread }: { thread: ThreadDetail }) {
   const counterpart = useCounterpart(thread);
   const listRef = useRef<HTMLDivElement>(null);
   return (
-    <Card className={CARD_CLASSES}>
+    <Card className={CONVERSATION_CLASSES}>
       <DocumentTitle title={`${counterpart.name} · ${thread.job.title}`} />
       <div className="flex items-center gap-3 border-b py-3 pr-4 pl-2">
         <ButtonLink

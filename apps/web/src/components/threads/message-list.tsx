@@ -4,24 +4,14 @@ import type { Ref } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
-import { Skeleton } from "@/components/ui/skeleton";
 import type { Thread } from "@dailies/api/types.gen";
 import { isListEmpty } from "@dailies/client/paging";
 import { useCounterpart } from "@dailies/client/pencils/parties";
 import { useConversation } from "@dailies/client/threads/conversation";
 import { getEmptyThreadText, THREAD_LABELS } from "@dailies/client/threads/labels";
 
+import { MessagesSkeleton } from "./conversation-skeleton";
 import { MessageBubble } from "./message-bubble";
-
-export function MessagesSkeleton() {
-  return (
-    <div aria-busy className="flex flex-col gap-3">
-      <Skeleton className="h-10 w-64 rounded-2xl" />
-      <Skeleton className="h-10 w-48 self-end rounded-2xl" />
-      <Skeleton className="h-16 w-80 rounded-2xl" />
-    </div>
-  );
-}
 
 export function MessageList({ thread, ref }: { thread: Thread; ref: Ref<HTMLDivElement> }) {
   const list = useConversation(thread);

@@ -1,7 +1,8 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
-import { Conversation, ConversationSkeleton } from "@/components/threads/conversation";
+import { Conversation } from "@/components/threads/conversation";
+import { ConversationSkeleton } from "@/components/threads/conversation-skeleton";
 import { ThreadSections } from "@/components/threads/thread-sections";
 import { CardSkeleton } from "@/components/ui/skeleton";
 import { useClient } from "@dailies/client/context";
