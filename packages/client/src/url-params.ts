@@ -1,3 +1,7 @@
+import { getMonthEnd, type IsoDate } from "@dailies/rules/dates";
+
+const DATE_PATTERN = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
 // Each parser returns undefined for a missing, empty or malformed value.
 
 export function parseTextParam(value: unknown): string | undefined {
@@ -10,4 +14,9 @@ export function parseListParam<Item>(
 ): Item[] | undefined {
   const items = Array.isArray(value) ? [...new Set(value.filter(isItem))] : [];
   return items.length > 0 ? items : undefined;
+}
+
+export function parseDateSearch({ date }: Record<string, unknown>): { date?: IsoDate } {
+  const isValid = typeof date === "string" && DATE_PATTERN.test(date) && date <= getMonthEnd(date);
+  return { date: isValid ? date : undefined };
 }

@@ -2,7 +2,11 @@ import { BUSY_DAY_HOURS } from "@dailies/rules/calendar-sources";
 
 export const SOURCES_TITLE = "Your busy days";
 
-export const IMPORT_TEXT = { title: "Import a file", fileLabel: "Calendar file (.ics)" };
+export const IMPORT_TEXT = {
+  title: "Import a file",
+  fileLabel: "Calendar file (.ics)",
+  fileHint: "Export one from Google, Apple or Outlook. You check the days before they’re saved.",
+};
 
 export const SOURCES_DESCRIPTION = `A day is busy for an all-day event, or ${BUSY_DAY_HOURS} hours or more of timed ones. Only dates are kept, never titles.`;
 

@@ -6,6 +6,8 @@ import { formatCount, formatList } from "@dailies/rules/text";
 
 import type { Confirmation } from "../confirmation";
 
+const MAX_NAMED_HOLDER_COUNT = 5;
+
 export function listOpenPencilsOn({ pencils }: Calendar, dates: IsoDate[]): Pencil[] {
   return pencils.filter(
     (pencil) => isPencilOpen(pencil.status) && pencil.dates.some((date) => dates.includes(date)),
@@ -13,9 +15,11 @@ export function listOpenPencilsOn({ pencils }: Calendar, dates: IsoDate[]): Penc
 }
 
 export function formatPencilHolders(pencils: Pencil[]): string {
-  return formatList(
-    pencils.map(({ company, dates }) => `${company.name} (${summariseDates(dates)})`),
-  );
+  const holders = pencils
+    .slice(0, MAX_NAMED_HOLDER_COUNT)
+    .map(({ company, dates }) => `${company.name} (${summariseDates(dates)})`);
+  const unnamedCount = pencils.length - holders.length;
+  return formatList(unnamedCount > 0 ? [...holders, `${unnamedCount} more`] : holders);
 }
 
 export function buildDeclineConfirmation(

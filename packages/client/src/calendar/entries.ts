@@ -6,6 +6,9 @@ import { formatOrdinal } from "@dailies/rules/text";
 
 import { CAPTURING_LABEL } from "../pencils/labels";
 
+/** The rows that a section of the calendar shows before "Show more". */
+export const INITIAL_ENTRY_COUNT = 3;
+
 /** A pencil or a booking as one row of a day. */
 export interface CalendarEntry {
   /** The booking's id when `state` is "booked", otherwise the pencil's. */

@@ -21,6 +21,8 @@ export function useMonthView(date: IsoDate | undefined, selectDate: (date: IsoDa
     isCurrentMonth: month === currentMonth,
     maxDate: useDateLimits([]).bounds.to,
     selectedDate,
+    /** The selected date if it is after today. A diary form starts with it picked. */
+    futureDate: selectedDate > today ? selectedDate : undefined,
     selectedDay: findCalendarDay(query.data, selectedDate),
     selectDate,
     /** Takes the first date of the month to show. */

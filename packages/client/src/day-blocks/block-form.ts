@@ -57,13 +57,16 @@ function toDateOption(date: IsoDate) {
   return { value: date, label: formatFullDate(date) };
 }
 
-export function useBlockForm(onSuccess: (block: { dates: IsoDate[] }) => unknown) {
+export function useBlockForm(
+  defaultDate: IsoDate | undefined,
+  onSuccess: (block: { dates: IsoDate[] }) => unknown,
+) {
   const client = useClient();
   const today = useToday();
   const { data: calendar } = useQuery(getRollingCalendarQuery(client));
   const defaultValues: BlockValues = {
     kind: "dates",
-    dates: [],
+    dates: defaultDate ? [defaultDate] : [],
     weekdays: [],
     from: today,
     to: getMonthEnd(getMonthStart(today, DEFAULT_MONTH_COUNT)),

@@ -1,5 +1,6 @@
 import { OutsidePencilInput } from "@dailies/api/outside-pencils";
 import type { OutsidePencil } from "@dailies/api/types.gen";
+import type { IsoDate } from "@dailies/rules/dates";
 
 import { useClient } from "../context";
 import { useApiForm } from "../forms/use-api-form";
@@ -14,12 +15,13 @@ export const OUTSIDE_PENCIL_LABELS = {
   saved: "Outside pencil saved",
 };
 
-const DEFAULT_VALUES: OutsidePencilInput = { note: "", dates: [] };
-
-export function useOutsidePencilForm(onSuccess: (outsidePencil: OutsidePencil) => unknown) {
+export function useOutsidePencilForm(
+  defaultDate: IsoDate | undefined,
+  onSuccess: (outsidePencil: OutsidePencil) => unknown,
+) {
   const { http } = useClient();
   return useApiForm({
-    defaultValues: DEFAULT_VALUES,
+    defaultValues: { note: "", dates: defaultDate ? [defaultDate] : [] },
     schema: OutsidePencilInput,
     send: (body) => readData(http.POST("/outside-pencils", { body })),
     onSuccess,

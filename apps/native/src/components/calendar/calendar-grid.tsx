@@ -13,12 +13,17 @@ export function CalendarGrid({ view }: { view: MonthView }) {
     const day = findCalendarDay(view.query.data, date);
     if (!day) return <Skeleton className="h-12 rounded-lg" />;
     return (
-      <DayCell
-        date={date}
-        state={day.state}
-        isSelected={date === view.selectedDate}
-        onPress={() => view.selectDate(date)}
-      />
+      <>
+        <DayCell
+          date={date}
+          state={day.state}
+          isSelected={date === view.selectedDate}
+          onPress={() => view.selectDate(date)}
+        />
+        {date === view.today && (
+          <View className="bg-foreground pointer-events-none absolute bottom-1.5 size-1 self-center rounded-full" />
+        )}
+      </>
     );
   }
 

@@ -9,8 +9,10 @@ export function EntryRow({ entry }: { entry: CalendarEntry }) {
       href={entry.state === "booked" ? `/bookings/${entry.id}` : `/pencils/${entry.id}`}
       leading={<DayTile state={entry.state} text={entry.tileText} className="size-12" />}
       title={entry.companyName}
-      subtitle={entry.jobTitle}
     >
+      <Text variant="caption" numberOfLines={1}>
+        {entry.jobTitle}
+      </Text>
       <Text variant="caption">{entry.details.join("\n")}</Text>
     </LinkRow>
   );

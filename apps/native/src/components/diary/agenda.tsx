@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/card";
 import { ListScreen } from "@/components/ui/list-screen";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import type { ScreenProps } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { MonthView } from "@dailies/client/calendar/month-view";
 import { EMPTY_AGENDA_TEXT, useAgenda } from "@dailies/client/diary/agenda";
@@ -33,11 +34,11 @@ export function Agenda({ view, children, ...screen }: ScreenProps & { view: Mont
       }
     >
       {children}
-      <QueryBoundary query={agenda}>
+      <QueryBoundary query={agenda} skeleton={<SkeletonRows hasAvatar />}>
         {({ totals }) => (
-          <Card className="-mb-2.5 flex-row">
+          <Card className="-mb-2.5 flex-row flex-wrap">
             {totals.map(({ label, amount, days }) => (
-              <View key={label} accessible className="flex-1">
+              <View key={label} accessible className="min-w-2/5 grow">
                 <Text variant="caption">{label}</Text>
                 <Text variant="heading" className="tabular-nums">
                   {amount}

@@ -1,8 +1,10 @@
 import { NoteRow } from "@/components/diary/note-row";
 import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
+import { ExpandableList } from "@/components/ui/expandable-list";
 import type { Calendar, CalendarDay } from "@dailies/api/types.gen";
 import { useDayDetails } from "@dailies/client/calendar/day-details";
+import { INITIAL_ENTRY_COUNT } from "@dailies/client/calendar/entries";
 import { formatLongDay } from "@dailies/rules/date-format";
 
 import { ActionButton } from "./action-button";
@@ -12,9 +14,9 @@ export function DayDetails({ calendar, day }: { calendar: Calendar; day: Calenda
   const { entries, notes, emptyText, action } = useDayDetails(calendar, day);
   return (
     <DetailSection title={formatLongDay(day.date)}>
-      {entries.map((entry) => (
-        <EntryRow key={entry.id} entry={entry} />
-      ))}
+      <ExpandableList items={entries} initialCount={INITIAL_ENTRY_COUNT}>
+        {(entry) => <EntryRow key={entry.id} entry={entry} />}
+      </ExpandableList>
       {entries.length === 0 && (
         <Card aria-live="polite" className="text-muted">
           {emptyText}

@@ -15,8 +15,8 @@ export function EntryRow({ entry }: { entry: CalendarEntry }) {
         {entry.tileText}
       </DayCell>
       <div className="min-w-0 flex-1">
-        <p className="font-semibold">{entry.companyName}</p>
-        <p className="text-muted text-[0.8125rem]">{entry.jobTitle}</p>
+        <p className="line-clamp-2 font-semibold">{entry.companyName}</p>
+        <p className="text-muted truncate text-[0.8125rem]">{entry.jobTitle}</p>
         <p className="text-muted text-[0.8125rem] whitespace-pre-line">
           {entry.details.join("\n")}
         </p>

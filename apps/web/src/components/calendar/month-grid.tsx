@@ -29,7 +29,7 @@ function StateDayButton(props: DayButtonProps) {
       className={cn(
         "flex h-12 w-full flex-col items-center justify-center rounded-lg text-base tabular-nums hover:brightness-125 sm:h-20 sm:items-start sm:justify-between sm:px-2.5 sm:py-2",
         "after:text-xs after:font-medium sm:after:content-[attr(data-caption)]",
-        state ? DAY_STATE_CLASSES[state] : "bg-card text-muted",
+        state ? DAY_STATE_CLASSES[state] : "text-muted border",
         modifiers.selected && "ring-foreground ring-offset-background ring-2 ring-offset-1",
       )}
     >

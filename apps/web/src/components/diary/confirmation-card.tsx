@@ -27,7 +27,11 @@ export function ConfirmationCard({ isHiddenUnlessStale }: { isHiddenUnlessStale?
     </Button>
   );
   return (
-    <Notice tone={isStale ? "primary" : "neutral"} icon={IconCalendarCheck}>
+    <Notice
+      tone={isStale ? "primary" : "neutral"}
+      icon={IconCalendarCheck}
+      className={isStale ? undefined : "bg-card border"}
+    >
       <p aria-live="polite" className="font-semibold">
         {label}
       </p>

@@ -1,10 +1,13 @@
-import { PageSkeleton } from "@/components/ui/skeleton";
+import type { ReactNode } from "react";
 
-/** The shape of a page with one centred column. */
-export function NarrowPageSkeleton() {
+import { ListSkeleton, PageHeaderSkeleton } from "@/components/ui/skeleton";
+
+/** The shape of a page with one centred column. `children` defaults to a list. */
+export function NarrowPageSkeleton({ children }: { children?: ReactNode }) {
   return (
     <div className="mx-auto max-w-2xl">
-      <PageSkeleton />
+      <PageHeaderSkeleton />
+      {children ?? <ListSkeleton />}
     </div>
   );
 }

@@ -9,26 +9,20 @@ import { Clashes } from "@/components/diary/clashes";
 import { ConfirmationCard } from "@/components/diary/confirmation-card";
 import { DiaryLinks } from "@/components/diary/diary-links";
 import { DayLegend } from "@/components/ui/day-cell";
+import { ErrorState } from "@/components/ui/error-state";
 import { PageHeader } from "@/components/ui/page-header";
-import { useMonthView } from "@dailies/client/calendar/month-view";
+import { CardSkeleton } from "@/components/ui/skeleton";
+import { type MonthView, useMonthView } from "@dailies/client/calendar/month-view";
 import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
 import { getDiaryQuery, getDiaryTotalsQuery } from "@dailies/client/diary/queries";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { parseDateSearch } from "@dailies/client/url-params";
 import { formatMonth } from "@dailies/rules/date-format";
-import { getMonthEnd, type IsoDate } from "@dailies/rules/dates";
 import { toLondonDate } from "@dailies/rules/london-time";
-
-const DATE_PATTERN = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-
-function parseDateParameter(value: unknown): IsoDate | undefined {
-  const isValid =
-    typeof value === "string" && DATE_PATTERN.test(value) && value <= getMonthEnd(value);
-  return isValid ? value : undefined;
-}
 
 export const Route = createFileRoute("/_app/calendar")({
   staticData: { role: "crew" },
-  validateSearch: (search): { date?: IsoDate } => ({ date: parseDateParameter(search.date) }),
+  validateSearch: parseDateSearch,
   loader: ({ context: { client } }) => {
     const today = toLondonDate(client.clock.now());
     void client.queryClient.prefetchQuery(getRollingCalendarQuery(client));
@@ -38,6 +32,26 @@ export const Route = createFileRoute("/_app/calendar")({
   component: CalendarPage,
 });
 
+function MonthSections({ view }: { view: MonthView }) {
+  const { query, selectedDay } = view;
+  return (
+    <>
+      <div className="mb-7 lg:col-start-1">
+        <MonthGrid view={view} />
+        <DayLegend className="mt-4" />
+      </div>
+      <div className="mb-7 flex flex-col gap-7 lg:row-span-2">
+        {query.isPending && <CardSkeleton className="h-33" />}
+        {query.data && selectedDay && <DayDetails calendar={query.data} day={selectedDay} />}
+        <Clashes view={view} />
+        <ConfirmationCard />
+        <DiaryLinks date={view.futureDate} />
+      </div>
+      <Agenda view={view} />
+    </>
+  );
+}
+
 function CalendarPage() {
   const navigate = Route.useNavigate();
   // Navigation is asynchronous, and the grid must change month in the same render as its focus.
@@ -46,7 +60,7 @@ function CalendarPage() {
     setSelectedDate(date);
     void navigate({ search: { date }, replace: true, resetScroll: false });
   });
-  const { query, selectedDay } = view;
+  const { query } = view;
 
   return (
     <div className="grid grid-cols-1 items-start gap-x-7 lg:grid-cols-[minmax(0,1fr)_24rem] lg:grid-rows-[auto_auto_1fr]">
@@ -56,19 +70,13 @@ function CalendarPage() {
         heading={formatMonth(view.month)}
         actions={<MonthStepper view={view} />}
       />
-      <div className="mb-7 lg:col-start-1">
-        <MonthGrid view={view} />
-        <DayLegend className="mt-4" />
-      </div>
-      <div className="mb-7 flex flex-col gap-7 lg:row-span-2">
-        {query.data && selectedDay && <DayDetails calendar={query.data} day={selectedDay} />}
-        <Clashes view={view} />
-        <Agenda view={view} />
-      </div>
-      <div className="flex flex-col gap-7">
-        <DiaryLinks />
-        <ConfirmationCard />
-      </div>
+      {query.isLoadingError ? (
+        <div className="lg:col-start-1">
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        </div>
+      ) : (
+        <MonthSections view={view} />
+      )}
     </div>
   );
 }

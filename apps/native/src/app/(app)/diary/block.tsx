@@ -1,13 +1,20 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+
 import { WeekdaysField } from "@/components/day-blocks/weekdays-field";
 import { Checkbox } from "@/components/ui/checkbox";
 import { DatesField } from "@/components/ui/date-picker";
 import { FormScreen } from "@/components/ui/form-screen";
+import { QueryScreen } from "@/components/ui/query-boundary";
 import { SegmentedField } from "@/components/ui/segmented";
 import { SelectField } from "@/components/ui/select";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useGoBack } from "@/hooks/use-go-back";
+import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { useClient } from "@dailies/client/context";
 import {
   BLOCK_KIND_OPTIONS,
   BLOCK_LABELS,
@@ -15,11 +22,13 @@ import {
 } from "@dailies/client/day-blocks/block-form";
 import { DIARY_LABELS } from "@dailies/client/diary/labels";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { parseDateSearch } from "@dailies/client/url-params";
 
-export default function BlockScreen() {
+function BlockForm() {
   const { toasts } = useDevice();
   const goBack = useGoBack();
-  const { form, fromOptions, toOptions, declineConsent } = useBlockForm(() => {
+  const { date } = parseDateSearch(useLocalSearchParams());
+  const { form, fromOptions, toOptions, declineConsent } = useBlockForm(date, () => {
     toasts.showSuccess(BLOCK_LABELS.saved);
     goBack();
   });
@@ -59,5 +68,20 @@ export default function BlockScreen() {
         {(field) => <TextField field={field} label={DIARY_LABELS.privateNote} isOptional />}
       </form.Field>
     </FormScreen>
+  );
+}
+
+/** The form needs the calendar to name the pencils that a block would decline. */
+export default function BlockScreen() {
+  const query = useQuery(getRollingCalendarQuery(useClient()));
+  return (
+    <QueryScreen
+      eyebrow={SCREEN_TITLES.calendar}
+      title={DIARY_LABELS.blockDays}
+      query={query}
+      skeleton={<FormSkeleton fieldCount={3} />}
+    >
+      {() => <BlockForm />}
+    </QueryScreen>
   );
 }

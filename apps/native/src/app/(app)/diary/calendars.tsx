@@ -2,6 +2,7 @@ import IconDeviceMobile from "@tabler/icons-react-native/IconDeviceMobile";
 import IconLink from "@tabler/icons-react-native/IconLink";
 import IconUpload from "@tabler/icons-react-native/IconUpload";
 import { useQuery } from "@tanstack/react-query";
+import { View } from "react-native";
 
 import { SourceRow } from "@/components/calendar-sources/source-row";
 import { FeedSection } from "@/components/diary/feed-section";
@@ -33,11 +34,7 @@ export default function LinkedCalendarsScreen() {
       <QueryBoundary query={query}>
         {({ sources, feedUrl }) => (
           <>
-            <Section title={SOURCES_TITLE}>
-              {sources.map((source) => (
-                <SourceRow key={source.id} source={source} />
-              ))}
-              {sources.length === 0 && <EmptyState icon={IconLink} {...NO_SOURCES} />}
+            <View className="gap-2.5">
               <LinkRow
                 icon={IconDeviceMobile}
                 href="/diary/phone-calendars"
@@ -45,6 +42,12 @@ export default function LinkedCalendarsScreen() {
               />
               <LinkRow icon={IconLink} href="/diary/subscribe" title={SUBSCRIPTION_TEXT.title} />
               <LinkRow icon={IconUpload} href="/diary/import" title={IMPORT_TEXT.title} />
+            </View>
+            <Section title={SOURCES_TITLE}>
+              {sources.map((source) => (
+                <SourceRow key={source.id} source={source} />
+              ))}
+              {sources.length === 0 && <EmptyState icon={IconLink} {...NO_SOURCES} />}
             </Section>
             <FeedSection feedUrl={feedUrl} />
           </>

@@ -35,7 +35,7 @@ export default function ImportScreen() {
       <EmptyState
         icon={IconUpload}
         title={IMPORT_TEXT.fileLabel}
-        description="Export one from Google, Apple or Outlook. You check the days before they’re saved."
+        description={IMPORT_TEXT.fileHint}
         action={
           <Button
             label={COMMON_LABELS.chooseFile}

@@ -1,3 +1,5 @@
+import { useLocalSearchParams } from "expo-router";
+
 import { DatesField } from "@/components/ui/date-picker";
 import { FormScreen } from "@/components/ui/form-screen";
 import { TextField } from "@/components/ui/text-field";
@@ -10,11 +12,13 @@ import {
   useOutsidePencilForm,
 } from "@dailies/client/outside-pencils/outside-pencil-form";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
+import { parseDateSearch } from "@dailies/client/url-params";
 
 export default function OutsidePencilScreen() {
   const { toasts } = useDevice();
   const goBack = useGoBack();
-  const form = useOutsidePencilForm(() => {
+  const { date } = parseDateSearch(useLocalSearchParams());
+  const form = useOutsidePencilForm(date, () => {
     toasts.showSuccess(OUTSIDE_PENCIL_LABELS.saved);
     goBack();
   });

@@ -3,10 +3,12 @@ import { toast } from "sonner";
 
 import { WeekdaysField } from "@/components/day-blocks/weekdays-field";
 import { DiaryForm, DiaryPage } from "@/components/diary/diary-page";
+import { NarrowPageSkeleton } from "@/components/shell/narrow-page-skeleton";
 import { Checkbox } from "@/components/ui/checkbox";
 import { DatesField } from "@/components/ui/dates-field";
 import { RadioField } from "@/components/ui/radio-group";
 import { SelectField } from "@/components/ui/select";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { TextField } from "@/components/ui/text-field";
 import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
@@ -16,18 +18,26 @@ import {
   useBlockForm,
 } from "@dailies/client/day-blocks/block-form";
 import { DIARY_LABELS } from "@dailies/client/diary/labels";
+import { parseDateSearch } from "@dailies/client/url-params";
 
 export const Route = createFileRoute("/_app/diary/block")({
   staticData: { role: "crew" },
-  loader: ({ context: { client } }) => {
-    void client.queryClient.prefetchQuery(getRollingCalendarQuery(client));
-  },
+  validateSearch: parseDateSearch,
+  // The form needs the calendar to name the pencils that a block would decline.
+  loader: ({ context: { client } }) =>
+    client.queryClient.ensureQueryData(getRollingCalendarQuery(client)),
+  pendingComponent: () => (
+    <NarrowPageSkeleton>
+      <FormSkeleton fieldCount={3} />
+    </NarrowPageSkeleton>
+  ),
   component: BlockPage,
 });
 
 function BlockPage() {
   const navigate = Route.useNavigate();
-  const { form, fromOptions, toOptions, declineConsent } = useBlockForm(({ dates }) => {
+  const { date } = Route.useSearch();
+  const { form, fromOptions, toOptions, declineConsent } = useBlockForm(date, ({ dates }) => {
     toast.success(BLOCK_LABELS.saved);
     return navigate({ to: "/calendar", search: { date: dates[0] } });
   });

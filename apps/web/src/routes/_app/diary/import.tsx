@@ -16,7 +16,12 @@ function ImportPage() {
   const { fileField, preview, uploadPercent } = useImportPreview();
   return (
     <DiaryPage title={IMPORT_TEXT.title} description={SOURCES_DESCRIPTION}>
-      <FileField field={fileField} label={IMPORT_TEXT.fileLabel} accept=".ics,text/calendar" />
+      <FileField
+        field={fileField}
+        label={IMPORT_TEXT.fileLabel}
+        hint={IMPORT_TEXT.fileHint}
+        accept=".ics,text/calendar"
+      />
       {uploadPercent !== null && <UploadProgress percent={uploadPercent} />}
       {preview && <ImportForm preview={preview} />}
     </DiaryPage>

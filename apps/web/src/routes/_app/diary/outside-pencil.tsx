@@ -10,15 +10,18 @@ import {
   OUTSIDE_PENCIL_LABELS,
   useOutsidePencilForm,
 } from "@dailies/client/outside-pencils/outside-pencil-form";
+import { parseDateSearch } from "@dailies/client/url-params";
 
 export const Route = createFileRoute("/_app/diary/outside-pencil")({
   staticData: { role: "crew" },
+  validateSearch: parseDateSearch,
   component: OutsidePencilPage,
 });
 
 function OutsidePencilPage() {
   const navigate = Route.useNavigate();
-  const form = useOutsidePencilForm(({ dates }) => {
+  const { date } = Route.useSearch();
+  const form = useOutsidePencilForm(date, ({ dates }) => {
     toast.success(OUTSIDE_PENCIL_LABELS.saved);
     return navigate({ to: "/calendar", search: { date: dates[0] } });
   });

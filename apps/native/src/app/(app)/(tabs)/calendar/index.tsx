@@ -12,6 +12,7 @@ import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
 import { useMonthView } from "@dailies/client/calendar/month-view";
 import { DIARY_LABELS } from "@dailies/client/diary/labels";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
@@ -30,7 +31,12 @@ export default function CalendarScreen() {
 
   const header = {
     eyebrow: SCREEN_TITLES.calendar,
-    title: formatMonth(view.month),
+    // At the usual size, the longer month names wrap beside the stepper.
+    title: (
+      <Text variant="title" className="text-[30px]">
+        {formatMonth(view.month)}
+      </Text>
+    ),
     action: <MonthStepper month={view.month} maxDate={view.maxDate} onChange={view.selectMonth} />,
   };
   const layoutControl = (
@@ -47,7 +53,7 @@ export default function CalendarScreen() {
   return (
     <Screen {...header}>
       {layoutControl}
-      <CalendarGrid view={view} />
+      {!view.query.isLoadingError && <CalendarGrid view={view} />}
       <QueryBoundary query={view.query} skeleton={<SkeletonRows rowCount={1} />}>
         {(calendar) =>
           view.selectedDay && <DayDetails calendar={calendar} day={view.selectedDay} />
@@ -62,8 +68,8 @@ export default function CalendarScreen() {
         />
       )}
       <Clashes view={view} />
-      <ConfirmationCard />
-      <DiaryLinks />
+      {view.query.data && <ConfirmationCard />}
+      <DiaryLinks date={view.futureDate} />
     </Screen>
   );
 }
