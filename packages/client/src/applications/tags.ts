@@ -1,7 +1,8 @@
-import type { Job } from "@dailies/api/types.gen";
+import type { Job, Pencil } from "@dailies/api/types.gen";
 import { APPLICATION_STATUS_LABELS, type ApplicationStatus } from "@dailies/rules/applications";
 import type { IsoDate } from "@dailies/rules/dates";
 import { hasJobEnded, isJobUrgent, JOB_STATUS_LABELS } from "@dailies/rules/jobs";
+import { isPencilOpen, PENCIL_STATUS_LABELS } from "@dailies/rules/pencils";
 
 import { ENDED_JOB_TAG } from "../jobs/labels";
 
@@ -16,10 +17,20 @@ export function getApplicationTag(status: ApplicationStatus) {
   return { label: APPLICATION_STATUS_LABELS[status], tone: APPLICATION_STATUS_TONES[status] };
 }
 
-/** Returns the tag that crew see on a job. A closed job's status outranks their application's. */
-export function getCrewJobTag({ status, application, dates }: Job, today: IsoDate) {
+/** Returns the tag that crew see on a job. `ownPencils` are their open and booked pencils. */
+export function getCrewJobTag(
+  { id, status, application, dates }: Pick<Job, "id" | "status" | "application" | "dates">,
+  today: IsoDate,
+  ownPencils: Pencil[] = [],
+) {
+  const pencilStatuses = ownPencils
+    .filter(({ jobId }) => jobId === id)
+    .map((pencil) => pencil.status);
+  if (pencilStatuses.includes("booked"))
+    return { label: PENCIL_STATUS_LABELS.booked, tone: "booked" as const };
   if (status !== "open") return { label: JOB_STATUS_LABELS[status], tone: "neutral" as const };
   if (hasJobEnded({ dates }, today)) return ENDED_JOB_TAG;
+  if (pencilStatuses.some(isPencilOpen)) return getApplicationTag("pencilled");
   if (application) return getApplicationTag(application.status);
   return isJobUrgent({ dates }, today) ? { label: "Urgent", tone: "danger" as const } : null;
 }

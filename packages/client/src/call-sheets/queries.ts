@@ -8,6 +8,8 @@ import { useClient } from "../context";
 import { readBytes } from "../http/read-file";
 import { useToday } from "../time/hooks";
 
+const HOME_SHEET_COUNT = 3;
+
 export function getCallSheetDaysQuery({ api }: Client, shootId: string) {
   return api.queryOptions("get", "/shoots/{id}/call-sheets", { params: { path: { id: shootId } } });
 }
@@ -46,14 +48,15 @@ function useCrewCallSheetsQuery() {
   return useQuery({ ...getCrewCallSheetsQuery(useClient()), enabled: useIsCrew() });
 }
 
-/** Lists the upcoming sheets of `bookingId` or, without it, the next sheet and all unconfirmed ones. */
+/** Lists the upcoming sheets of `bookingId` or, without it, the next one and the next unconfirmed. */
 export function useUpcomingCallSheets(bookingId?: string): CrewCallSheet[] {
   const today = useToday();
   const sheets = useCrewCallSheetsQuery().data?.items ?? [];
   if (bookingId) return sheets.filter((sheet) => sheet.bookingId === bookingId);
   return sheets
     .filter((sheet) => sheet.date >= today)
-    .filter((sheet, index) => index === 0 || sheet.status !== "confirmed");
+    .filter((sheet, index) => index === 0 || sheet.status !== "confirmed")
+    .slice(0, HOME_SHEET_COUNT);
 }
 
 /** Reads an upcoming sheet from the list, so that it is available offline without having been opened. */

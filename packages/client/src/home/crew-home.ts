@@ -5,6 +5,7 @@ import type { IsoDate } from "@dailies/rules/dates";
 
 import { listDayEntries } from "../calendar/entries";
 import { findCalendarDay, useCalendarQuery } from "../calendar/queries";
+import { useUpcomingCallSheets } from "../call-sheets/queries";
 import { useNow, useToday } from "../time/hooks";
 
 /** The heading in three parts, so that the screen can colour `word` by `state`. */
@@ -25,9 +26,14 @@ export function useCrewHome() {
   const now = useNow();
   const { data: calendar } = useCalendarQuery(today);
   const day = findCalendarDay(calendar, today);
+  const nextBooking = calendar && findNextBooking(calendar, today, now);
+  const hasCallSheet = useUpcomingCallSheets().some(
+    (sheet) => sheet.bookingId === nextBooking?.entry.id,
+  );
   return {
     dateLabel: formatLongDay(today),
     status: day && describeStatus(day.state),
-    nextBooking: calendar && findNextBooking(calendar, today, now),
+    // Home already lists a booking that has a call sheet.
+    nextBooking: hasCallSheet ? undefined : nextBooking,
   };
 }

@@ -1,7 +1,12 @@
 import { useState } from "react";
 
+import type { Job } from "@dailies/api/types.gen";
+
+import { getCrewJobTag } from "../applications/tags";
+import { useCalendarQuery } from "../calendar/queries";
 import { useClient } from "../context";
 import { usePagedList } from "../paging";
+import { useToday } from "../time/hooks";
 import { getFeedQuery, getJobsQuery } from "./queries";
 
 export const CREW_JOB_LABELS = {
@@ -32,7 +37,10 @@ export function useCrewJobs(travelRadiusMiles: number) {
   const client = useClient();
   const [view, setView] = useState<CrewJobView>("matching");
   const list = usePagedList(view === "matching" ? getFeedQuery(client) : getJobsQuery(client));
+  const today = useToday();
+  const { data: calendar } = useCalendarQuery(today);
+  const getTag = (job: Job) => getCrewJobTag(job, today, calendar?.pencils);
   const heading =
     view === "matching" ? `Jobs within ${travelRadiusMiles} miles` : "Jobs you applied to";
-  return { view, setView, list, heading, emptyText: NO_CREW_JOBS[view] };
+  return { view, setView, list, heading, getTag, emptyText: NO_CREW_JOBS[view] };
 }

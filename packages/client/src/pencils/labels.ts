@@ -20,8 +20,10 @@ export function getOfferTitle(displayName: string): string {
 }
 
 export const CAPTURING_LABEL = "Payment is going through";
-export const NO_OPEN_PENCILS =
-  "No open pencils. When a production pencils you, you answer it here.";
+export const NO_OPEN_PENCILS = {
+  title: "No open pencils",
+  description: "When a production pencils you, you answer it here.",
+};
 
 export const PENCIL_STATUS_TONES = {
   offered: "neutral",

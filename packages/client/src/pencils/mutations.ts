@@ -5,15 +5,23 @@ import type { Pencil } from "@dailies/api/types.gen";
 import { useIsCrew } from "../accounts/queries";
 import { useClient } from "../context";
 
-function usePencilTransition(id: string, transition: "accept" | "decline" | "release") {
+function usePencilTransition(
+  id: string,
+  transition: "accept" | "decline" | "release",
+  onSuccess?: () => void,
+) {
   const { http } = useClient();
   return useMutation({
     mutationFn: () => http.POST(`/pencils/{id}/${transition}`, { params: { path: { id } } }),
+    onSuccess,
   });
 }
 
-export function useAcceptPencil(pencil: Pencil) {
-  return usePencilTransition(pencil.id, "accept");
+/** A held pencil can leave the visible part of a list, so `onSuccess` receives a confirmation. */
+export function useAcceptPencil(pencil: Pencil, onSuccess: (message: string) => void) {
+  return usePencilTransition(pencil.id, "accept", () =>
+    onSuccess(`You’re holding these days for ${pencil.company.name}`),
+  );
 }
 
 /** Returns the user's way to end `pencil`: crew decline it, and a production releases it. */

@@ -6,6 +6,9 @@ import { useClient } from "../context";
 import { readData } from "../http/read-data";
 import { definePagedQuery, type PagedList, usePagedList } from "../paging";
 
+/** More cards would push the job feed off a phone's first screen. */
+const HOME_PENCIL_COUNT = 2;
+
 /** Reads every page, because callers sort and search the result. Expiry keeps the list short. */
 export async function fetchOpenPencils(
   { http }: Client,
@@ -30,11 +33,41 @@ export function getOpenPencilsQuery(client: Client, jobId?: string) {
   }));
 }
 
-/** Returns the user's open pencils, ordered by soonest expiry. */
+/** True while the crew member has an offer or a request for more time to answer. */
+function needsAnswer(pencil: Pencil): boolean {
+  if (pencil.isCapturing) return false;
+  return pencil.renewalHours !== null || (pencil.status === "offered" && !pencil.counterOffer);
+}
+
+/** Puts the pencils that need an answer first, then orders by soonest expiry. */
+export function sortByUrgency(pencils: Pencil[]): Pencil[] {
+  return [...pencils].sort(
+    (first, second) =>
+      Number(needsAnswer(second)) - Number(needsAnswer(first)) ||
+      Date.parse(first.expiresAt) - Date.parse(second.expiresAt),
+  );
+}
+
+/** Returns the crew member's open pencils, most urgent first. */
 export function useOpenPencils(): PagedList<Pencil> {
   const list = usePagedList(getOpenPencilsQuery(useClient()));
-  const items = [...list.items].sort((a, b) => Date.parse(a.expiresAt) - Date.parse(b.expiresAt));
-  return { ...list, items };
+  return { ...list, items: sortByUrgency(list.items) };
+}
+
+/** Returns the text of Home's link to all `pencils`, or null if Home shows them all. */
+export function getAllPencilsLabel(pencils: Pencil[]): string | null {
+  if (pencils.length <= HOME_PENCIL_COUNT) return null;
+  const label = `See all ${pencils.length} pencils`;
+  const unansweredCount = pencils.filter(needsAnswer).length;
+  return unansweredCount > HOME_PENCIL_COUNT ? `${label} · ${unansweredCount} to answer` : label;
+}
+
+export function useHomePencils() {
+  const list = useOpenPencils();
+  return {
+    list: { ...list, items: list.items.slice(0, HOME_PENCIL_COUNT) },
+    allPencilsLabel: getAllPencilsLabel(list.items),
+  };
 }
 
 /** Returns a job's open pencils. Held ones come first, because they are ready to be paid. */

@@ -62,7 +62,10 @@ export function summarisePencil(pencil: Pencil, isCrew: boolean, now: Date): Pen
           : `Pay before then to book ${crewName}. The first production to pay gets the days.`,
       };
     case "booked":
-      return { title: "Booked", description: "Contact details and payment are on the booking." };
+      return {
+        title: "Booked and paid",
+        description: "Contact details and payment are on the booking.",
+      };
     case "declined":
       return {
         title: "Pencil declined",

@@ -3,14 +3,12 @@ import type { IsoDate } from "@dailies/rules/dates";
 import { formatRate } from "@dailies/rules/money";
 import { getGradeName } from "@dailies/rules/roles";
 
-import { COMMON_LABELS } from "../common-labels";
-import { CREW_LABELS } from "../crew/labels";
 import { toDatesDetail } from "../jobs/details";
 import { ROLE_LABELS } from "../roles/labels";
 
-/** Returns labelled values. A value has one line for each run of dates or item of kit. */
+/** Returns labelled values. The dates have one line for each run. */
 export function listPencilTerms(
-  { dates, job, dayRatePence, kit }: Pencil,
+  { dates, job, dayRatePence }: Pencil,
   today: IsoDate,
   { hasCallSheet = false } = {},
 ) {
@@ -23,9 +21,10 @@ export function listPencilTerms(
     { label: "Location", value: `${job.town}, ${job.postcode}` },
     { label: ROLE_LABELS.grade, value: getGradeName(job.grade) },
     { label: ROLE_LABELS.dayRate, value: formatRate(dayRatePence) },
-    {
-      label: CREW_LABELS.kit,
-      value: kit.map((item) => item.name).join("\n") || COMMON_LABELS.none,
-    },
   ];
+}
+
+/** Returns one line for each item of kit, or an empty string. */
+export function formatPencilKit({ kit }: Pencil): string {
+  return kit.map((item) => item.name).join("\n");
 }

@@ -11,9 +11,7 @@ import type { ScreenProps } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
-import { getCrewJobTag } from "@dailies/client/applications/tags";
 import { CREW_JOB_LABELS, CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/crew-jobs";
-import { useToday } from "@dailies/client/time/hooks";
 
 import { JobRow } from "./job-row";
 
@@ -27,8 +25,7 @@ interface JobFeedProps extends ScreenProps {
 
 /** A screen that ends in the crew member's jobs. `children` scroll above them. */
 export function JobFeed({ travelRadiusMiles, prompt, children, ...screen }: JobFeedProps) {
-  const { view, setView, list, heading, emptyText } = useCrewJobs(travelRadiusMiles);
-  const today = useToday();
+  const { view, setView, list, heading, getTag, emptyText } = useCrewJobs(travelRadiusMiles);
   const jobBeforePrompt = list.items.slice(0, JOB_COUNT_BEFORE_PROMPT).at(-1);
   const emptyAction =
     view === "matching" ? (
@@ -36,7 +33,7 @@ export function JobFeed({ travelRadiusMiles, prompt, children, ...screen }: JobF
         label={CREW_JOB_LABELS.changeRadius}
         variant="secondary"
         size="small"
-        onPress={() => router.navigate("/profile/edit")}
+        onPress={() => router.navigate("/profile/edit?focus=radius")}
       />
     ) : (
       <Button
@@ -53,12 +50,14 @@ export function JobFeed({ travelRadiusMiles, prompt, children, ...screen }: JobF
       getKey={(job) => job.id}
       renderItem={(job) => (
         <View className="gap-2.5">
-          <JobRow job={job} tag={getCrewJobTag(job, today)}>
+          <JobRow job={job} tag={getTag(job)}>
             <View className="flex-row items-center gap-2">
               <Text numberOfLines={1} className="shrink text-sm">
                 {job.company.name}
               </Text>
-              <Rating average={job.company.ratingAvg} count={job.company.ratingCount} />
+              {job.company.ratingCount > 0 && (
+                <Rating average={job.company.ratingAvg} count={job.company.ratingCount} />
+              )}
             </View>
           </JobRow>
           {job === jobBeforePrompt && prompt}

@@ -6,6 +6,7 @@ import { StepButton } from "@/components/negotiations/step-button";
 import { OutsidePencilWarning } from "@/components/outside-pencils/outside-pencil-warning";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
+import { useDevice } from "@/device/device";
 import type { Pencil } from "@dailies/api/types.gen";
 import { useIsOnline } from "@dailies/client/http/use-is-online";
 import {
@@ -30,7 +31,8 @@ export function PencilActions({ pencil, size, children }: PencilActionsProps) {
   const labels = getActionLabels(pencil);
   const path = action && getActionPath(pencil, action);
   const isOnline = useIsOnline();
-  const accept = useAcceptPencil(pencil);
+  const { toasts } = useDevice();
+  const accept = useAcceptPencil(pencil, toasts.showSuccess);
   const end = useEndPencil(pencil);
   const canEnd = isPencilActive(pencil);
   if (action === null && !canEnd && !children) return null;

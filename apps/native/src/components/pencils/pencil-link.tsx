@@ -23,7 +23,9 @@ export function PencilLink({ pencil, leading, title, lines }: PencilLinkProps) {
     >
       {leading}
       <View className="flex-1">
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
         {lines.map((line) => (
           <Text key={line} variant="caption">
             {line}

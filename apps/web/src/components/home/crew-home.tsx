@@ -39,7 +39,6 @@ export function CrewHome() {
       <div className="mb-7 flex flex-col gap-2.5 empty:hidden">
         {profile && <RatePrompt profile={profile} />}
         <PayoutPrompt />
-        <ReviewPrompt />
       </div>
       <DetailLayout
         summary={
@@ -52,6 +51,7 @@ export function CrewHome() {
                 <EntryRow entry={nextBooking.entry} />
               </DetailSection>
             )}
+            <ReviewPrompt />
             <CvPrompt />
           </>
         }

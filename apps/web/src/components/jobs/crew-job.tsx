@@ -14,7 +14,7 @@ export function CrewJob({ job }: { job: Job }) {
   const { pencils } = useCrewJob(job);
 
   return (
-    <div className="mx-auto max-w-5xl">
+    <>
       <PageHeader
         title={job.title}
         eyebrow={job.company.name}
@@ -29,10 +29,10 @@ export function CrewJob({ job }: { job: Job }) {
             <CrewPencilCard key={pencil.id} pencil={pencil} />
           ))}
           <ApplicationPanel job={job} />
-          <SafetyActions counterpart={job.company} jobId={job.id} />
           <CompanyRating company={job.company} />
+          <SafetyActions counterpart={job.company} jobId={job.id} />
         </div>
       </div>
-    </div>
+    </>
   );
 }

@@ -7,19 +7,18 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Rating } from "@/components/ui/rating";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Tabs } from "@/components/ui/tabs";
-import { getCrewJobTag } from "@dailies/client/applications/tags";
 import { CREW_JOB_LABELS, CREW_JOB_VIEWS, useCrewJobs } from "@dailies/client/jobs/crew-jobs";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
-import { useToday } from "@dailies/client/time/hooks";
 
 import { JobRow } from "./job-row";
 
 export function JobFeed({ travelRadiusMiles }: { travelRadiusMiles: number }) {
-  const { view, setView, list, heading, emptyText } = useCrewJobs(travelRadiusMiles);
-  const today = useToday();
+  const { view, setView, list, heading, getTag, emptyText } = useCrewJobs(travelRadiusMiles);
   const emptyAction =
     view === "matching" ? (
-      <ButtonLink to="/profile/edit">{CREW_JOB_LABELS.changeRadius}</ButtonLink>
+      <ButtonLink to="/profile/edit" hash="travel">
+        {CREW_JOB_LABELS.changeRadius}
+      </ButtonLink>
     ) : (
       <Button onClick={() => setView("matching")}>{CREW_JOB_LABELS.seeMatching}</Button>
     );
@@ -39,11 +38,13 @@ export function JobFeed({ travelRadiusMiles }: { travelRadiusMiles: number }) {
           {(jobs) => (
             <CardList>
               {jobs.map((job) => (
-                <JobRow key={job.id} job={job} tag={getCrewJobTag(job, today)}>
-                  <span className="mr-2 inline-block max-w-36 truncate align-bottom">
+                <JobRow key={job.id} job={job} tag={getTag(job)}>
+                  <span className="inline-block max-w-36 truncate align-bottom not-last:mr-2">
                     {job.company.name}
                   </span>
-                  <Rating average={job.company.ratingAvg} count={job.company.ratingCount} />
+                  {job.company.ratingCount > 0 && (
+                    <Rating average={job.company.ratingAvg} count={job.company.ratingCount} />
+                  )}
                 </JobRow>
               ))}
             </CardList>

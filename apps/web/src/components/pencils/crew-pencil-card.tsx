@@ -19,7 +19,7 @@ export function CrewPencilCard({ pencil }: { pencil: Pencil }) {
   );
 
   return (
-    <Card className="flex flex-col gap-3.5">
+    <Card className="flex flex-col justify-between gap-3.5">
       <PencilLink pencil={pencil} leading={leading} title={pencil.job.title} lines={lines} />
       <NegotiationNotices pencil={pencil} />
       {pencil.status === "offered" && <PencilActions pencil={pencil} />}

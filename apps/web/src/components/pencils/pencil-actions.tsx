@@ -1,4 +1,5 @@
 import { lazy, type ReactNode, Suspense } from "react";
+import { toast } from "sonner";
 
 import { StepButton } from "@/components/negotiations/step-button";
 import { OutsidePencilWarning } from "@/components/outside-pencils/outside-pencil-warning";
@@ -33,7 +34,7 @@ export function PencilActions({ pencil, children }: { pencil: Pencil; children?:
   const labels = getActionLabels(pencil);
   const path = action && getActionPath(pencil, action);
   const isOnline = useIsOnline();
-  const accept = useAcceptPencil(pencil);
+  const accept = useAcceptPencil(pencil, toast.success);
   return (
     <div className="flex flex-wrap gap-2 empty:hidden">
       <OutsidePencilWarning pencil={pencil} />

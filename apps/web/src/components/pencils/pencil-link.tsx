@@ -20,9 +20,11 @@ export function PencilLink({ pencil, leading, title, lines }: PencilLinkProps) {
     >
       {leading}
       <span className="flex min-w-0 flex-col">
-        <span className="text-[0.9375rem] font-semibold group-hover:underline">{title}</span>
+        <span className="line-clamp-2 text-[0.9375rem] font-semibold group-hover:underline">
+          {title}
+        </span>
         {lines.map((line) => (
-          <span key={line} className="text-muted text-[0.8125rem]">
+          <span key={line} className="text-muted line-clamp-2 text-[0.8125rem]">
             {line}
           </span>
         ))}

@@ -1,5 +1,6 @@
 import { createFileRoute, lazyRouteComponent } from "@tanstack/react-router";
 
+import { HomeSkeleton } from "@/components/home/home-skeleton";
 import { loadRole } from "@/lib/session-hint";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { prefetchCrewHome } from "@dailies/client/home/queries";
@@ -26,6 +27,7 @@ export const Route = createFileRoute("/_app/home")({
       await ProductionHome.preload?.();
     }
   },
+  pendingComponent: HomeSkeleton,
   component: HomePage,
 });
 

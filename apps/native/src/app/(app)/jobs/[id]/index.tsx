@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { CrewJob } from "@/components/jobs/crew-job";
 import { ProductionJob } from "@/components/jobs/production-job";
 import { QueryScreen } from "@/components/ui/query-boundary";
+import { SkeletonLines, SkeletonRows } from "@/components/ui/skeleton";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
@@ -25,7 +26,12 @@ export default function JobScreen() {
   }, [client, isCrew, jobId, tab]);
 
   return (
-    <QueryScreen key={jobId} title={JOB_LABELS.job} query={query}>
+    <QueryScreen
+      key={jobId}
+      title={JOB_LABELS.job}
+      query={query}
+      skeleton={isCrew ? <SkeletonLines lineCount={5} /> : <SkeletonRows hasAvatar />}
+    >
       {(job) => (isCrew ? <CrewJob job={job} /> : <ProductionJob job={job} requestedTab={tab} />)}
     </QueryScreen>
   );

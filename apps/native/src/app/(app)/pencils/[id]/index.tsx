@@ -10,6 +10,7 @@ import { PencilSummary } from "@/components/pencils/pencil-summary";
 import { TermsSection } from "@/components/pencils/terms-section";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { DetailSkeleton } from "@/components/ui/skeleton";
 import type { PencilDetail } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { usePriceTable } from "@dailies/client/payments/price-lines";
@@ -45,7 +46,7 @@ export default function PencilScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getPencilQuery(useClient(), id));
   return (
-    <QueryScreen title={PENCIL_LABELS.pencil} query={query}>
+    <QueryScreen title={PENCIL_LABELS.pencil} query={query} skeleton={<DetailSkeleton />}>
       {(pencil) => <PencilSections pencil={pencil} />}
     </QueryScreen>
   );
