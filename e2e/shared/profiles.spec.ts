@@ -85,6 +85,7 @@ test("kit, showreel, phone and invoicing details are saved as people type them",
 test("removing a refused kit row lets the profile be saved", async ({ server, openAs }) => {
   const page = await openAs(await createCrew(server), "/profile/edit");
   await pressButton(page, "Add kit");
+  await page.getByLabel("Daily hire 1").fill("25");
   await pressButton(page, "Save profile");
   await expectText(page, "Kit name is required.");
 

@@ -1,5 +1,6 @@
 import { pressButton } from "../../support/controls";
 import { requestSignInCode } from "../../support/sign-in";
+import { pressControl } from "./press";
 import type { Screen } from "./screen";
 
 export const ACCOUNT_SCREENS: Screen[] = [
@@ -55,14 +56,14 @@ export const ACCOUNT_SCREENS: Screen[] = [
     user: "crew",
     path: "/badges",
     surface: "website",
-    openDialog: (page) => pressButton(page, /^Notifications/),
+    openDialog: pressControl(/^Notifications/),
   },
   {
     name: "account-menu",
     user: "production",
     path: "/company",
     surface: "website",
-    openDialog: (page) => pressButton(page, "Account menu"),
+    openDialog: pressControl("Account menu"),
   },
   {
     name: "command-palette",

@@ -1,4 +1,5 @@
 import { pressButton } from "../../support/controls";
+import { pressControl } from "./press";
 import type { Screen } from "./screen";
 
 export const CREW_SCREENS: Screen[] = [
@@ -14,7 +15,7 @@ export const CREW_SCREENS: Screen[] = [
     name: "pencilled-day",
     user: "crew",
     path: "/calendar",
-    openDialog: (page) => pressButton(page, /^Wednesday 17 February/),
+    openDialog: pressControl(/^Wednesday 17 February/),
   },
   {
     name: "agenda",
@@ -30,10 +31,10 @@ export const CREW_SCREENS: Screen[] = [
     path: "/diary/block",
     async openDialog(page) {
       await page.getByText("Every week").click();
-      await page.getByText(/^Wed/).click();
+      await page.getByText("Wednesday", { exact: true }).click();
     },
   },
-  { name: "outside-pencil", user: "crew", path: "/diary/outside-pencil" },
+  { name: "outside-pencil", user: "crew", path: "/diary/outside-pencil", isStatic: true },
   { name: "linked-calendars", user: "crew", path: "/diary/calendars" },
   { name: "import-calendar", user: "crew", path: "/diary/import", isStatic: true },
   { name: "subscribe-to-calendar", user: "crew", path: "/diary/subscribe", isStatic: true },
@@ -45,14 +46,21 @@ export const CREW_SCREENS: Screen[] = [
     isStatic: true,
   },
   { name: "profile-edit", user: "crew", path: "/profile/edit" },
+  {
+    name: "role-search",
+    user: "crew",
+    path: "/profile/edit",
+    surface: "phone",
+    openDialog: pressControl("Find a role by name"),
+  },
   { name: "cv", user: "crew", path: "/profile/cv" },
-  { name: "credit", user: "crew", path: "/profile/credit", surface: "phone", isStatic: true },
+  { name: "credit", user: "crew", path: "/profile/credit", surface: "phone" },
   {
     name: "credit-dialog",
     user: "crew",
     path: "/profile/cv",
     surface: "website",
-    openDialog: (page) => pressButton(page, "Add credit"),
+    openDialog: pressControl("Add credit"),
   },
   { name: "own-profile", user: "crew", path: "/crew/:crew" },
   { name: "badges", user: "crew", path: "/badges" },
@@ -62,11 +70,11 @@ export const CREW_SCREENS: Screen[] = [
     user: "crew",
     path: "/badges",
     surface: "website",
-    openDialog: (page) => pressButton(page, /^Replace Union/),
+    openDialog: pressControl(/^Replace Union/),
   },
   { name: "payouts", user: "crew", path: "/payouts" },
   { name: "job", user: "crew", path: "/jobs/:job" },
-  { name: "open-pencils", user: "crew", path: "/pencils", surface: "phone" },
+  { name: "open-pencils", user: "crew", path: "/pencils" },
   { name: "offered-pencil", user: "crew", path: "/pencils/:offeredPencil" },
   { name: "held-pencil", user: "crew", path: "/pencils/:heldPencil" },
   { name: "booked-pencil", user: "crew", path: "/pencils/:bookedPencil" },
@@ -74,13 +82,13 @@ export const CREW_SCREENS: Screen[] = [
     name: "suggest-changes",
     user: "crew",
     path: "/pencils/:offeredPencil",
-    openDialog: (page) => pressButton(page, "Suggest changes"),
+    openDialog: pressControl("Suggest changes"),
   },
   {
     name: "ask-for-more-time",
     user: "production",
     path: "/pencils/:heldPencil",
-    openDialog: (page) => pressButton(page, "Ask for more time"),
+    openDialog: pressControl("Ask for more time"),
   },
   {
     name: "decline-pencil",

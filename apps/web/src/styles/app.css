@@ -14,8 +14,8 @@
 
 @layer base {
   html {
-    /* Keeps a focused control clear of the sticky header and the tab bar. */
-    scroll-padding-block: 6rem;
+    /* Keeps a focused control clear of the sticky header, a form's footer and the tab bar. */
+    scroll-padding-block: 6rem 10rem;
   }
 
   body {

@@ -34,12 +34,12 @@ const PRIVACY_NOTES: Partial<Record<BadgeType, string>> = {
 };
 
 /** Lists what the user must know before uploading a document for `badge`. */
-export function listUploadNotes({ type, status }: Badge): string[] {
-  const replacementNote =
-    status === "verified"
-      ? "Your badge goes back to pending until we have checked the new document."
-      : undefined;
-  return [PRIVACY_NOTES[type], replacementNote].filter((note) => note !== undefined);
+export function listUploadNotes({ type, status, reason }: Badge): string[] {
+  const statusNotes: Partial<Record<Badge["status"], string>> = {
+    verified: "Your badge goes back to pending until we have checked the new document.",
+    rejected: `Your last document was rejected: ${reason}`,
+  };
+  return [PRIVACY_NOTES[type], statusNotes[status]].filter((note) => note !== undefined);
 }
 
 function describeBadge({ type, status, expiresOn, reason }: Badge): string {

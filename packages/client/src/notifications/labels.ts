@@ -2,7 +2,10 @@ import { SCREEN_TITLES } from "../screen-titles";
 
 const MAX_DISPLAYED_COUNT = 99;
 
-export const NOTIFICATION_LABELS = { markAllRead: "Mark all as read" };
+export const NOTIFICATION_LABELS = {
+  chooseAlerts: "Choose your alerts",
+  markAllRead: "Mark all as read",
+};
 
 export const NO_NOTIFICATIONS = {
   title: "Nothing yet",

@@ -34,6 +34,16 @@ function toProfileValues(profile: Profile | null, account: Account) {
   };
 }
 
+/** Drops only the blank rows at the end, so that an issue's index still matches its row. */
+export function toKitInput(rows: { name: string; dailyHirePence: string }[]) {
+  const lastIndex = rows
+    .map((row) => `${row.name}${row.dailyHirePence}`.trim() !== "")
+    .lastIndexOf(true);
+  return rows
+    .slice(0, lastIndex + 1)
+    .map((row) => ({ name: row.name, dailyHirePence: parseMoneyText(row.dailyHirePence) }));
+}
+
 export function useProfileForm(profile: Profile | null, onSuccess: () => unknown) {
   const { http } = useClient();
   return useApiForm({
@@ -43,10 +53,7 @@ export function useProfileForm(profile: Profile | null, onSuccess: () => unknown
       ...values,
       dayRatePence: parseMoneyText(values.dayRatePence),
       travelRadiusMiles: parseIntegerText(values.travelRadiusMiles),
-      kit: values.kit.map((item) => ({
-        name: item.name,
-        dailyHirePence: parseMoneyText(item.dailyHirePence),
-      })),
+      kit: toKitInput(values.kit),
       tradingName: values.tradingName.trim() || null,
     }),
     async send({ phone, ...body }) {

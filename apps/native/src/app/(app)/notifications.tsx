@@ -35,7 +35,21 @@ export default function NotificationsScreen() {
           onPress={() => openNotification(notification)}
         />
       )}
-      empty={<EmptyState icon={IconBell} {...NO_NOTIFICATIONS} />}
+      empty={
+        <EmptyState
+          icon={IconBell}
+          action={
+            <Button
+              label={NOTIFICATION_LABELS.chooseAlerts}
+              role="link"
+              variant="secondary"
+              size="small"
+              onPress={() => openPath("/settings")}
+            />
+          }
+          {...NO_NOTIFICATIONS}
+        />
+      }
       footer={
         unreadCount > 0 && (
           <Button

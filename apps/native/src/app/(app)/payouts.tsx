@@ -10,6 +10,7 @@ import { Card } from "@/components/ui/card";
 import { Note } from "@/components/ui/note";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { SkeletonLines, SkeletonRows } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import { useDevice } from "@/device/device";
@@ -54,7 +55,16 @@ export default function PayoutsScreen() {
   const query = useQuery(getPayoutStatusQuery(client));
   usePrefetchQuery(getInvoiceTotalsQuery(client));
   return (
-    <QueryScreen title={SCREEN_TITLES.payouts} query={query}>
+    <QueryScreen
+      title={SCREEN_TITLES.payouts}
+      query={query}
+      skeleton={
+        <>
+          <SkeletonRows rowCount={1} />
+          <SkeletonLines lineCount={1} />
+        </>
+      }
+    >
       {(payouts) => <PayoutSections payouts={payouts} />}
     </QueryScreen>
   );

@@ -8,6 +8,7 @@ import { KitSection } from "@/components/profiles/kit-section";
 import { TravelSection } from "@/components/profiles/travel-section";
 import { WorkSection } from "@/components/profiles/work-section";
 import { QueryScreen } from "@/components/ui/query-boundary";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import type { Profile } from "@dailies/api/types.gen";
 import { useClient } from "@dailies/client/context";
 import { PROFILE_LABELS } from "@dailies/client/profiles/labels";
@@ -30,7 +31,11 @@ function ProfileEditor({ profile }: { profile: Profile | null }) {
 export default function ProfileEditScreen() {
   const query = useQuery(getProfileQuery(useClient()));
   return (
-    <QueryScreen title={PROFILE_LABELS.title} query={query}>
+    <QueryScreen
+      title={PROFILE_LABELS.title}
+      query={query}
+      skeleton={<FormSkeleton fieldCount={5} />}
+    >
       {(profile) => <ProfileEditor profile={profile} />}
     </QueryScreen>
   );

@@ -19,7 +19,7 @@ export function NotificationsButton() {
       <CountBadge
         aria-hidden
         count={unreadCount}
-        className="pointer-events-none absolute top-1 right-0.5"
+        className="pointer-events-none absolute top-0 left-1/2"
       />
     </View>
   );

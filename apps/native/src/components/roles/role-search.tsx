@@ -44,6 +44,8 @@ export function RoleSearch({ button = DEFAULT_BUTTON, onChoose }: RoleSearchProp
         <Input
           label={ROLE_LABELS.role}
           placeholder="Focus puller, spark, runner…"
+          // oxlint-disable-next-line jsx-a11y/no-autofocus -- The sheet exists for this field.
+          autoFocus
           autoCorrect={false}
           value={query}
           onChangeText={setQuery}

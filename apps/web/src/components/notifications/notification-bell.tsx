@@ -18,7 +18,7 @@ export function NotificationBell() {
       triggerContent={
         <>
           <IconBell aria-hidden stroke={1.75} />
-          <CountBadge count={unreadCount} className="absolute top-0 left-1/2" />
+          <CountBadge count={unreadCount} className="absolute -top-1 -right-1" />
         </>
       }
       className="w-100 flex-col open:flex"

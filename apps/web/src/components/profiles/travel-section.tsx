@@ -6,7 +6,7 @@ import type { ProfileForm } from "@dailies/client/profiles/profile-form";
 export function TravelSection({ form }: { form: ProfileForm }) {
   return (
     <SettingsSection {...PROFILE_SECTIONS.travel}>
-      <div className="grid gap-5 sm:grid-cols-2">
+      <div id="travel" className="grid scroll-mt-28 gap-5 sm:grid-cols-2">
         <form.Field name="homePostcode">
           {(field) => (
             <TextField

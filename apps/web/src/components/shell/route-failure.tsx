@@ -36,7 +36,7 @@ export function RouteFailure({ error }: ErrorComponentProps) {
   if (hasStatus(error, 400, 404)) return <NotFound />;
   const title = isOnline ? "Page not loaded" : "Offline";
   return (
-    <>
+    <div className="mx-auto max-w-xl sm:pt-16">
       <DocumentTitle title={title} />
       <h1 className="sr-only">{title}</h1>
       {isOnline ? (
@@ -49,6 +49,6 @@ export function RouteFailure({ error }: ErrorComponentProps) {
           action={<Button onClick={() => router.history.back()}>Go back</Button>}
         />
       )}
-    </>
+    </div>
   );
 }

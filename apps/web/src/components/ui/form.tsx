@@ -62,7 +62,7 @@ export function SubmitButton({ form, ...props }: Omit<ButtonProps, "form"> & For
 }
 
 interface FormFooterProps extends FormProps {
-  /** Pins the footer to the bottom edge of a wide window. */
+  /** Pins the footer to the bottom of a wide window, and of a narrow one once it has changes. */
   isSticky?: boolean;
   children: ReactNode;
 }
@@ -74,6 +74,7 @@ export function FormFooter({ form, isSticky = true, children }: FormFooterProps)
       className={cn(
         "bg-background flex flex-col gap-4 border-t py-4",
         isSticky && "md:sticky md:bottom-0 md:z-10",
+        isSticky && form.hasUnsavedChanges && "sticky bottom-15 z-10",
       )}
     >
       <FormError form={form} />

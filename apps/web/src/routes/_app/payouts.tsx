@@ -6,7 +6,7 @@ import { EarningsSection } from "@/components/invoices/earnings-section";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Fact, PageHeader } from "@/components/ui/page-header";
-import { PageHeaderSkeleton, Skeleton } from "@/components/ui/skeleton";
+import { CardSkeleton, PageHeaderSkeleton } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
 import { useClient } from "@dailies/client/context";
 import { getInvoiceTotalsQuery } from "@dailies/client/invoices/queries";
@@ -33,8 +33,8 @@ function PayoutsSkeleton() {
     <div className="mx-auto max-w-4xl">
       <PageHeaderSkeleton />
       <div className={COLUMN_CLASSES}>
-        <Skeleton className="rounded-card h-46" />
-        <Skeleton className="rounded-card h-46" />
+        <CardSkeleton className="h-46" />
+        <CardSkeleton className="h-46" />
       </div>
     </div>
   );

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { BadgeCard } from "@/components/badges/badge-card";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { BADGE_LABELS } from "@dailies/client/badges/labels";
 import { getBadgesQuery } from "@dailies/client/badges/queries";
 import { useClient } from "@dailies/client/context";
@@ -13,7 +14,7 @@ export default function BadgesScreen() {
   const query = useQuery(getBadgesQuery(useClient()));
   return (
     <Screen title={SCREEN_TITLES.badges} subtitle={BADGE_LABELS.introduction}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={4} />}>
         {({ items }) => (
           <View className="gap-2.5">
             {items.map((badge) => (

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 
 import { FormScreen } from "@/components/ui/form-screen";
 import { QueryScreen } from "@/components/ui/query-boundary";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useGoBack } from "@/hooks/use-go-back";
@@ -55,7 +56,7 @@ export default function CreditScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const query = useQuery(getCvQuery(useClient()));
   return (
-    <QueryScreen title="Credit" query={query}>
+    <QueryScreen title="Credit" query={query} skeleton={<FormSkeleton />}>
       {({ credits }) => <CreditForm credit={credits.find((credit) => credit.id === id)} />}
     </QueryScreen>
   );

@@ -7,6 +7,7 @@ import { PhotoEditor } from "@/components/cvs/photo-editor";
 import { LinkRow } from "@/components/ui/link-row";
 import { QueryBoundary } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
+import { FormSkeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import { CV_LABELS } from "@dailies/client/cvs/labels";
@@ -18,7 +19,15 @@ export default function CvScreen() {
   return (
     <Screen title={CV_LABELS.title} subtitle={CV_LABELS.description}>
       <LinkRow href={`/crew/${userId}`} icon={IconEye} title={CV_LABELS.preview} />
-      <QueryBoundary query={query}>
+      <QueryBoundary
+        query={query}
+        skeleton={
+          <>
+            <SkeletonRows rowCount={1} hasAvatar />
+            <FormSkeleton fieldCount={2} />
+          </>
+        }
+      >
         {(cv) => (
           <>
             <PhotoEditor photoUrl={cv.photoUrl} />

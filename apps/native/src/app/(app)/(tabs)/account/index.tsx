@@ -38,7 +38,7 @@ function CrewLinks() {
         href="/badges"
         icon={IconRosetteDiscountCheck}
         title={SCREEN_TITLES.badges}
-        subtitle="Insurance, DBS, union card and licence"
+        subtitle="Insurance, DBS, union, licence"
       />
       <LinkRow
         href="/payouts"
