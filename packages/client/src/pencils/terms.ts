@@ -15,7 +15,8 @@ export function listPencilTerms(
   return [
     toDatesDetail(dates, today),
     {
-      label: "Call time",
+      // A shoot's time is the whole unit's, and its call sheets can give each person another.
+      label: job.shootId && !hasCallSheet ? "Unit call time" : "Call time",
       value: hasCallSheet ? "See your call sheet" : (job.callTime ?? "To be confirmed"),
     },
     { label: "Location", value: `${job.town}, ${job.postcode}` },
