@@ -41,8 +41,9 @@ export class ConflictOfInterestError extends Refusal {
 
 /** Also thrown for another user's record, so that the response does not reveal its existence. */
 export class NotFoundError extends Refusal {
-  constructor(resourceName: string) {
-    super(404, "not_found", `We could not find that ${resourceName}.`);
+  /** `hint` must not depend on whether the resource exists. */
+  constructor(resourceName: string, hint = "") {
+    super(404, "not_found", `We could not find that ${resourceName}. ${hint}`.trimEnd());
   }
 }
 

@@ -182,6 +182,12 @@ describe("access", () => {
     expect((await crew.get("/call-sheets")).body.items).toEqual([]);
   });
 
+  test("a link that a refund ended says what may have happened", async () => {
+    const { crew, booking, path } = await createSentSheet();
+    await refundBooking(server, booking);
+    expect((await crew.get(path)).body.message).toContain("may have been cancelled");
+  });
+
   test("a refund removes the person from the production's sheet", async () => {
     const { production, booking, other, dayPath } = await createSentSheet();
     await refundBooking(server, booking);

@@ -23,7 +23,12 @@ async function requireOwnCall(
   callSheetId: string,
 ): Promise<CrewCallView> {
   const view = await findCrewCallView(db, actor.userId, callSheetId);
-  if (!view) throw new NotFoundError("call sheet");
+  if (!view) {
+    throw new NotFoundError(
+      "call sheet",
+      "Its booking may have been cancelled, or its shoot moved.",
+    );
+  }
   return view;
 }
 

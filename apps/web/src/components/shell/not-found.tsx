@@ -1,7 +1,7 @@
 import { ButtonLink } from "@/components/ui/button";
 import { DocumentTitle } from "@/components/ui/page-header";
 
-export function NotFound() {
+export function NotFoundNotice({ reason }: { reason: string }) {
   return (
     <div className="mx-auto flex max-w-md flex-col items-center py-16 text-center sm:py-24">
       <DocumentTitle title="Page not found" />
@@ -13,11 +13,15 @@ export function NotFound() {
       </span>
       <h1 className="font-display mt-7 text-4xl">Page not found</h1>
       <p className="text-muted mt-3 text-base">
-        The link may be out of date, or the page may belong to another account.
+        {reason} If you have another account, it may belong to that one.
       </p>
       <ButtonLink to="/" variant="primary" className="mt-7">
         Go to home
       </ButtonLink>
     </div>
   );
+}
+
+export function NotFound() {
+  return <NotFoundNotice reason="The link may be out of date." />;
 }

@@ -8,10 +8,10 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { DocumentTitle } from "@/components/ui/page-header";
 import { useClient } from "@dailies/client/context";
-import { hasStatus } from "@dailies/client/http/api-error";
+import { getErrorMessage, hasStatus } from "@dailies/client/http/api-error";
 import { useIsOnline } from "@dailies/client/http/use-is-online";
 
-import { NotFound } from "./not-found";
+import { NotFound, NotFoundNotice } from "./not-found";
 
 export function RouteFailure({ error }: ErrorComponentProps) {
   const router = useRouter();
@@ -33,7 +33,8 @@ export function RouteFailure({ error }: ErrorComponentProps) {
   // The client is already redirecting to the sign-in page.
   if (hasStatus(error, 401)) return null;
   // A loader receives a 400 when the address holds a malformed id.
-  if (hasStatus(error, 400, 404)) return <NotFound />;
+  if (hasStatus(error, 400)) return <NotFound />;
+  if (hasStatus(error, 404)) return <NotFoundNotice reason={getErrorMessage(error)} />;
   const title = isOnline ? "Page not loaded" : "Offline";
   return (
     <div className="mx-auto max-w-xl sm:pt-16">
