@@ -1,11 +1,9 @@
 import IconBan from "@tabler/icons-react-native/IconBan";
 
-import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { ListScreen } from "@/components/ui/list-screen";
-import { SkeletonRows } from "@/components/ui/skeleton";
 import type { Block } from "@dailies/api/types.gen";
 import {
   BLOCK_LABELS,
@@ -25,7 +23,6 @@ function BlockRow({ block }: { block: Block }) {
     <ListRow
       title={block.name}
       subtitle={describeBlock(block)}
-      leading={<Avatar id={block.id} name={block.name} size={40} />}
       trailing={
         <Button
           label={BLOCK_LABELS.unblock}
@@ -49,7 +46,6 @@ export default function BlockedScreen() {
       list={list}
       getKey={(block) => block.id}
       renderItem={(block) => <BlockRow key={block.id} block={block} />}
-      skeleton={<SkeletonRows hasAvatar />}
       empty={<EmptyState icon={IconBan} {...NO_BLOCKS} />}
     />
   );

@@ -37,6 +37,7 @@ function PendingRow({ pending }: { pending: PendingReview }) {
       leading={<Avatar {...counterpart} />}
       title={counterpart.name}
       subtitle={describePendingReview(pending, today)}
+      trailing={false}
     >
       <Text variant="strong" className="text-primary text-sm">
         {REVIEW_LABELS.write}

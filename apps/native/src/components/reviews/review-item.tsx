@@ -28,20 +28,18 @@ export function ReviewItem({ review, shownParty = "author" }: ReviewItemProps) {
   const party = getReviewParty(review, shownParty);
   return (
     <Card>
-      <View className="flex-row gap-3">
+      <View className="flex-row items-center gap-3">
         <Avatar {...party} />
-        <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2.5">
-            <Text variant="strong" className="shrink">
-              {party.name}
-            </Text>
-            <Stars stars={review.stars} />
-          </View>
-          <Text variant="caption">{describeReview(review)}</Text>
+        <View className="flex-1 items-start gap-1">
+          <Text variant="strong" numberOfLines={2}>
+            {party.name}
+          </Text>
+          <Stars stars={review.stars} />
         </View>
         {canReport && <ReportLink subjectType="review" subjectId={review.id} />}
       </View>
       {review.text ? <ExpandableText key={review.id} text={review.text} /> : null}
+      <Text variant="caption">{describeReview(review)}</Text>
       {review.isHidden && <Note icon={IconEyeOff}>{HIDDEN_REVIEW_TEXT}</Note>}
     </Card>
   );

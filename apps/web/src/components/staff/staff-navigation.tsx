@@ -14,7 +14,7 @@ function SectionLink({ to, label, icon: SectionIcon, queues }: StaffSection) {
     <Link
       to={to}
       activeOptions={{ includeSearch: false }}
-      className="rounded-control text-muted hover:text-foreground [&[aria-current]]:bg-raised [&[aria-current]]:text-foreground flex min-h-11 items-center gap-1.5 px-2 transition-colors max-sm:justify-center max-sm:text-[0.8125rem] sm:gap-2.5 sm:px-3 [&[aria-current]]:font-semibold"
+      className="rounded-control text-muted hover:text-foreground [&[aria-current]]:bg-raised [&[aria-current]]:text-foreground flex min-h-11 items-center gap-1 px-1 transition-colors max-sm:justify-center max-sm:text-[0.8125rem] sm:gap-2.5 sm:px-3 [&[aria-current]]:font-semibold"
     >
       <SectionIcon aria-hidden stroke={1.6} className="size-4.5 shrink-0 max-lg:hidden" />
       {label}
