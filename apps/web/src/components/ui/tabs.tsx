@@ -1,4 +1,4 @@
-import { type KeyboardEvent, type ReactNode, useId } from "react";
+import { type KeyboardEvent, type ReactNode, useEffect, useId, useRef } from "react";
 
 interface TabsProps<Value> {
   "aria-label": string;
@@ -43,6 +43,9 @@ export function Tabs<Value extends string>({
   ...listProps
 }: TabsProps<Value>) {
   const panelId = useId();
+  const selectedTabRef = useRef<HTMLButtonElement>(null);
+  // Runs after every render, because counts load after the labels and widen the tabs.
+  useEffect(() => revealTab(selectedTabRef.current));
   return (
     <div className="min-w-0">
       <div
@@ -53,7 +56,7 @@ export function Tabs<Value extends string>({
         {tabs.map((tab) => (
           <button
             key={tab.value}
-            ref={tab.value === value ? revealTab : undefined}
+            ref={tab.value === value ? selectedTabRef : undefined}
             type="button"
             role="tab"
             id={`${panelId}-${tab.value}`}

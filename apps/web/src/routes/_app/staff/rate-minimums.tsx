@@ -12,8 +12,9 @@ import { useClient } from "@dailies/client/context";
 import { getRateScheduleQuery } from "@dailies/client/rate-minimums/queries";
 
 export const Route = createFileRoute("/_app/staff/rate-minimums")({
-  loader: ({ context: { client } }) =>
-    client.queryClient.ensureQueryData(getRateScheduleQuery(client)),
+  loader: ({ context: { client } }) => {
+    void client.queryClient.prefetchQuery(getRateScheduleQuery(client));
+  },
   pendingComponent: () => (
     <>
       <PageHeaderSkeleton />
