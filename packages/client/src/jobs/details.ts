@@ -33,7 +33,7 @@ export const CANCEL_JOB_CONFIRMATION = {
 
 export const NO_JOB_PENCILS = {
   title: "No pencils yet",
-  description: "Pencil someone from Suggested or Applicants to hold their dates.",
+  description: "A pencil holds someone’s dates until you pay.",
 };
 
 export const SEE_SUGGESTED_LABEL = "See suggested crew";

@@ -6,6 +6,7 @@ import { formatMoney, formatRate } from "@dailies/rules/money";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatList } from "@dailies/rules/text";
 
+import { useIsOnline } from "../http/use-is-online";
 import { buildCombinedTable } from "../payments/price-lines";
 import { CAPTURING_LABEL } from "../pencils/labels";
 import { useToday } from "../time/hooks";
@@ -40,6 +41,7 @@ function describePrice({ pencil, vatPence, commissionPence }: BookingDetail): st
 /** The holds to pay for. Only the payer adds to the selection, so a refetch never adds a charge. */
 export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
   const today = useToday();
+  const isOnline = useIsOnline();
   const [chosen, setChosen] = useState(() => selectFirstChoices(bookings, roles));
   const chosenIds = new Set(chosen.map((booking) => booking.id));
   const selected = bookings.filter((booking) => chosenIds.has(booking.id) && isPayable(booking));
@@ -97,7 +99,7 @@ export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
       expectedTotalPence: table.totalPence,
     },
     payLabel: `Pay ${formatMoney(table.totalPence)}`,
-    canPay: selected.length > 0,
+    canPay: isOnline && selected.length > 0,
   };
 }
 

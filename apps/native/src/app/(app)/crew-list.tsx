@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { LinkRow } from "@/components/ui/link-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -25,25 +25,29 @@ import { formatRate } from "@dailies/rules/money";
 function CrewListRow({ entry }: { entry: CrewListEntry }) {
   const { userId, displayName, photoUrl, note } = entry;
   return (
-    <LinkRow
-      href={`/crew/${userId}`}
-      title={displayName}
-      subtitle={summariseCrewListEntry(entry)}
-      leading={<Avatar id={userId} name={displayName} photoUrl={photoUrl} />}
-      trailing={
-        <Text variant="strong" className="tabular-nums">
-          {formatRate(entry.dayRatePence)}
-        </Text>
-      }
-    >
+    <Card onPress={() => router.navigate(`/crew/${userId}`)}>
+      <View className="flex-row gap-3">
+        <Avatar id={userId} name={displayName} photoUrl={photoUrl} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Text variant="strong" className="shrink">
+              {displayName}
+            </Text>
+            <Text variant="strong" className="tabular-nums">
+              {formatRate(entry.dayRatePence)}
+            </Text>
+          </View>
+          <Text variant="caption">{summariseCrewListEntry(entry)}</Text>
+        </View>
+      </View>
       {note ? (
-        <View className="border-primary mt-1.5 border-l-2 pl-2.5">
+        <View className="border-primary border-l-2 pl-2.5">
           <Text numberOfLines={3} className="text-sm">
             {note}
           </Text>
         </View>
       ) : null}
-    </LinkRow>
+    </Card>
   );
 }
 

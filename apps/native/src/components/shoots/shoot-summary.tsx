@@ -20,7 +20,7 @@ const SEGMENT_CLASSES: Record<CellState, string> = {
 
 function Cost({ label, pence }: { label: string; pence: number }) {
   return (
-    <View accessible className="grow basis-32">
+    <View accessible className="min-w-32 grow">
       <Text variant="eyebrow">{label}</Text>
       <Text variant="heading">{formatMoney(pence)}</Text>
     </View>

@@ -5,7 +5,7 @@ import type { Crewing } from "@dailies/client/shoots/crewing";
 import type { GridRow } from "@dailies/client/shoots/grid";
 
 import { GridFoot, GridHead } from "./grid-frame";
-import { GridTable } from "./grid-table";
+import { GridTable, hasNarrowColumns } from "./grid-table";
 import { RoleRows } from "./role-rows";
 
 /** About the number of lines that a screen shows below the shoot's summary. */
@@ -45,7 +45,8 @@ export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps
       <p
         className={cn(
           "text-muted px-4 pt-3 text-xs",
-          grid.dates.length <= MAX_VISIBLE_DAY_COUNT && "sm:hidden",
+          grid.dates.length <= MAX_VISIBLE_DAY_COUNT && "xl:hidden",
+          !hasNarrowColumns(grid.dates) && "md:hidden",
         )}
       >
         Scroll sideways for the rest of the grid.

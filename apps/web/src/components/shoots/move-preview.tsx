@@ -29,7 +29,7 @@ function MoveItem({ move }: { move: PencilMove }) {
   return (
     <li aria-label={crew.displayName} className="flex flex-wrap items-center gap-3 px-4 py-2.5">
       <Avatar id={crew.userId} name={crew.displayName} photoUrl={crew.photoUrl} />
-      <div className="min-w-0 grow basis-24">
+      <div className="min-w-0 grow basis-48">
         <p className="font-semibold">{crew.displayName}</p>
         <p className="text-muted text-[0.8125rem]">{getGradeName(job.grade)}</p>
       </div>

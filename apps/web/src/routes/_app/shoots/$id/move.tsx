@@ -11,6 +11,7 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { RadioField } from "@/components/ui/radio-group";
 import { CardSkeleton, PageHeaderSkeleton } from "@/components/ui/skeleton";
+import { cn } from "@/lib/cn";
 import { useClient } from "@dailies/client/context";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
@@ -72,14 +73,18 @@ function MoveShootPage() {
         <div className="space-y-6 lg:row-span-2">
           <MovePreview query={preview} onCopyDates={copyCurrentDates} />
         </div>
-        <div className="flex flex-col gap-4">
+        <div className="flex flex-col gap-4 max-lg:contents">
           <form.Field name="expiresInHours">
             {(field) => (
               <RadioField field={field} label={PENCIL_LABELS.expiry} options={EXPIRY_OPTIONS} />
             )}
           </form.Field>
           <FormError form={form} />
-          <SubmitButton form={form} size="lg">
+          <SubmitButton
+            form={form}
+            size="lg"
+            className={cn(preview && "bottom-20 max-lg:sticky md:bottom-4")}
+          >
             {submitLabel}
           </SubmitButton>
         </div>

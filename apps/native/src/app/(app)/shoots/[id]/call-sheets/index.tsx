@@ -1,11 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
+import { View } from "react-native";
 
 import { LinkRow } from "@/components/ui/link-row";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { StatusTag } from "@/components/ui/status-tag";
+import { Text } from "@/components/ui/text";
 import type { CallSheetDay } from "@dailies/api/types.gen";
 import {
   CALL_SHEET_LABELS,
@@ -20,12 +22,12 @@ import { formatLongDay } from "@dailies/rules/date-format";
 function DayRow({ shootId, day }: { shootId: string; day: CallSheetDay }) {
   const tag = getCallSheetDayTag(day);
   return (
-    <LinkRow
-      href={`/shoots/${shootId}/call-sheets/${day.date}`}
-      title={formatLongDay(day.date)}
-      subtitle={describeCallSheetDay(day)}
-      trailing={tag && <StatusTag {...tag} />}
-    />
+    <LinkRow href={`/shoots/${shootId}/call-sheets/${day.date}`} title={formatLongDay(day.date)}>
+      <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        {tag && <StatusTag {...tag} />}
+        <Text variant="caption">{describeCallSheetDay(day)}</Text>
+      </View>
+    </LinkRow>
   );
 }
 
