@@ -11,6 +11,7 @@ export const SHOOT_LABELS = {
   copyDates: "Start from the current dates",
   create: "Create shoot",
   edit: "Edit shoot",
+  ended: "This shoot’s dates have passed.",
   manage: "Manage shoot",
   move: "Move dates",
   newDates: "New dates",

@@ -1,3 +1,4 @@
+import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import IconWand from "@tabler/icons-react-native/IconWand";
@@ -11,6 +12,7 @@ import { Checkbox } from "@/components/ui/checkbox";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import { ListSheet } from "@/components/ui/list-sheet";
+import { Note } from "@/components/ui/note";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
@@ -20,6 +22,7 @@ import { useCrewing } from "@dailies/client/shoots/crewing";
 import { listShootFacts, NO_ROLES, SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { listResultRows, summariseResults } from "@dailies/client/shoots/results";
 import { useToday } from "@dailies/client/time/hooks";
+import { hasJobEnded } from "@dailies/rules/jobs";
 
 import { BookingsToCancel } from "./bookings-to-cancel";
 import { KitSheet } from "./kit-sheet";
@@ -76,6 +79,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
         hasRowGap={false}
         empty={<EmptyState icon={IconUsers} {...NO_ROLES} />}
       >
+        {hasJobEnded(grid, today) && <Note icon={IconInfoCircle}>{SHOOT_LABELS.ended}</Note>}
         <ShootSummary grid={grid} />
         <BookingsToCancel pencils={grid.bookingsToCancel} />
         {bestMatches.isAvailable && (

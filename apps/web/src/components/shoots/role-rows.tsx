@@ -42,7 +42,7 @@ export function RoleRows({ row, crewing, isSelected, onSelect }: RoleRowsProps) 
           to="/jobs/$id"
           params={{ id: role.id }}
           search={{ tab: "applicants" }}
-          className="text-free block pt-0.5 pb-2 pl-4 text-left text-xs font-medium underline underline-offset-4 -outline-offset-2"
+          className="text-free block pt-0.5 pb-2 pl-4 text-left text-xs font-medium underline underline-offset-4 -outline-offset-2 pointer-coarse:py-3.5"
         >
           {applicants}
         </Link>

@@ -30,7 +30,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
   const crewing = useCrewing(shoot);
   const { grid, bestMatches, results } = crewing;
   const idleNote = hasJobEnded(grid, useToday())
-    ? "This shoot’s dates have passed."
+    ? SHOOT_LABELS.ended
     : "No open places. Select a role to see who else is free.";
   const gridRef = useRef<HTMLDivElement>(null);
   const panelRef = useRef<HTMLElement>(null);
