@@ -1,5 +1,5 @@
 import { afterEach, expect, test } from "@jest/globals";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { readDeviceSelection } from "@/calendar-sources/device-import";
@@ -48,7 +48,11 @@ async function chooseWorkCalendar() {
   return { device, occurrences };
 }
 
-afterEach(deleteSources);
+afterEach(async () => {
+  // This hook runs before the automatic cleanup, and a mounted app would update outside `act`.
+  await cleanupAsync();
+  await deleteSources();
+});
 
 test("only the chosen calendar's dates are stored", async () => {
   await chooseWorkCalendar();
