@@ -6,6 +6,7 @@ import { calculatePayeePence } from "@dailies/rules/pricing";
 import { getGradeName } from "@dailies/rules/roles";
 
 import { ApiError, getErrorMessage } from "../http/api-error";
+import { useIsOnline } from "../http/use-is-online";
 import { useCountdown, useNow } from "../time/hooks";
 
 export interface PaymentNotice {
@@ -46,6 +47,7 @@ export function getPaymentNotice(
 
 /** Returns the text and state of Confirm and pay for a `booking` that awaits payment. */
 export function usePaymentConfirmation(booking: BookingDetail) {
+  const isOnline = useIsOnline();
   const { pencil, paymentProblem } = booking;
   const { isExpired } = useCountdown(pencil.expiresAt);
   const expiry = formatExpiry(new Date(pencil.expiresAt), useNow());
@@ -56,6 +58,6 @@ export function usePaymentConfirmation(booking: BookingDetail) {
     contactNote: "Phone and e-mail appear once you have paid.",
     expiryNote: `Held until ${expiry}.`,
     payLabel: `Pay ${formatMoney(booking.totalPence)}`,
-    canPay: !isBlocked && !isExpired,
+    canPay: isOnline && !isBlocked && !isExpired,
   };
 }
