@@ -24,6 +24,7 @@ export const BOOKING_SCREENS: Screen[] = [
   { name: "production-booking", user: "production", path: "/bookings/:paidBooking" },
   { name: "cancellation-request", user: "crew", path: "/bookings/:disputedBooking" },
   { name: "ended-booking", user: "production", path: "/bookings/:endedBooking" },
+  { name: "refunded-booking", user: "crew", path: "/bookings/:refundedBooking" },
   { name: "early-review", user: "crew", path: "/bookings/:paidBooking/review" },
   { name: "review", user: "production", path: "/bookings/:endedBooking/review" },
   { name: "company-reviews", user: "crew", path: "/companies/:company/reviews" },

@@ -51,5 +51,6 @@ export const SHOOT_SCREENS: Screen[] = [
   { name: "call-sheet-days", user: "production", path: "/shoots/:shoot/call-sheets" },
   { name: "call-sheet-form", user: "production", path: "/shoots/:shoot/call-sheets/:shootDate" },
   { name: "call-sheet", user: "crew", path: "/call-sheets/:callSheet" },
+  { name: "missing-call-sheet", user: "crew", path: "/call-sheets/:job", isStatic: true },
   { name: "call-sheet-pdf", user: "crew", path: "/call-sheets/:callSheet/pdf" },
 ];

@@ -8,6 +8,7 @@ import {
   createPaidBooking,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { refundBooking } from "@dailies/test/refunds";
 import { TEST_START_TIME, type TestUser } from "@dailies/test/server";
 import { createShoot } from "@dailies/test/shoots";
 import { openThread } from "@dailies/test/threads";
@@ -58,7 +59,14 @@ export async function createRecords(seed: Seed) {
     }),
   );
 
+  const refunded = await createPaidBooking(server, buildOptions(7));
+  await refundBooking(server, refunded.booking);
+  const cancelled = await createOfferedPencil(server, buildOptions(8));
+  await requireSuccess(production.post(`/jobs/${cancelled.job.id}/cancel`));
+
   return {
+    refunded,
+    cancelled,
     endedBooking,
     shoot,
     held,
@@ -90,15 +98,18 @@ export function collectRecordIds(records: Records): Record<string, string> {
     job: job.id,
     draftJob: records.draftJob.id,
     filledJob: paid.job.id,
+    cancelledJob: records.cancelled.job.id,
     shoot: shoot.id,
     shootDate: shoot.dates[0],
     offeredPencil: records.offered.pencil.id,
     heldPencil: records.held.pencil.id,
     bookedPencil: paid.pencil.id,
+    releasedPencil: records.cancelled.pencil.id,
     checkout: paid.checkout.id,
     paidBooking: paid.booking.id,
     disputedBooking: records.disputed.booking.id,
     endedBooking: records.endedBooking.id,
+    refundedBooking: records.refunded.booking.id,
     invoice: paid.booking.invoices[0].id,
     thread: records.thread.id,
   };
