@@ -12,13 +12,13 @@ interface FormProps {
   form: FormStatus;
 }
 
-/** Waits for the next frame, by which a submit's errors have been rendered. */
+const INVALID_CONTROL_SELECTOR = "[data-invalid] :is(input, textarea, button, [tabindex='0'])";
+
+/** Waits for the timer by which TanStack Query reports an error, then for the frame that shows it. */
 export function focusFirstInvalidControl(formElement: HTMLFormElement | null): void {
-  requestAnimationFrame(() =>
-    formElement
-      ?.querySelector<HTMLElement>("[data-invalid] :is(input, textarea, button, [tabindex='0'])")
-      ?.focus(),
-  );
+  const focusControl = () =>
+    formElement?.querySelector<HTMLElement>(INVALID_CONTROL_SELECTOR)?.focus();
+  setTimeout(() => requestAnimationFrame(focusControl));
 }
 
 /** Submits `form`, then moves the focus to the first invalid control. */
