@@ -48,7 +48,7 @@ export const ACCOUNT_SCREENS: Screen[] = [
   },
   { name: "crew-settings", user: "crew", path: "/settings" },
   { name: "production-settings", user: "production", path: "/settings" },
-  { name: "change-email", user: "crew", path: "/change-email" },
+  { name: "change-email", user: "crew", path: "/change-email", isStatic: true },
   { name: "delete-account", user: "crew", path: "/delete-account" },
   { name: "notifications", user: "crew", path: "/notifications" },
   {

@@ -43,7 +43,6 @@ function CreditActions({ credit }: { credit: Credit }) {
 export function CreditsEditor({ credits }: { credits: Credit[] }) {
   return (
     <Section title={CV_SECTIONS.credits.title}>
-      <CreditList credits={credits} renderActions={(credit) => <CreditActions credit={credit} />} />
       <Button
         label={CV_LABELS.addCredit}
         icon={IconPlus}
@@ -51,6 +50,7 @@ export function CreditsEditor({ credits }: { credits: Credit[] }) {
         size="small"
         onPress={() => router.navigate("/profile/credit")}
       />
+      <CreditList credits={credits} renderActions={(credit) => <CreditActions credit={credit} />} />
     </Section>
   );
 }

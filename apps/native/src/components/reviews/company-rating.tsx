@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import { Avatar } from "@/components/ui/avatar";
 import { LinkRow } from "@/components/ui/link-row";
 import { Rating } from "@/components/ui/rating";
@@ -14,11 +16,11 @@ export function CompanyRating({ company }: { company: CompanySummary }) {
         href={`/companies/${company.id}/reviews`}
         leading={<Avatar id={company.id} name={company.name} />}
         title={company.name}
-        trailing={
-          company.ratingCount > 0 ? <Text variant="caption">{REVIEW_LABELS.read}</Text> : undefined
-        }
       >
-        <Rating average={company.ratingAvg} count={company.ratingCount} />
+        <View className="flex-row flex-wrap gap-x-2">
+          <Rating average={company.ratingAvg} count={company.ratingCount} />
+          {company.ratingCount > 0 && <Text variant="caption">{REVIEW_LABELS.read}</Text>}
+        </View>
       </LinkRow>
     </Section>
   );

@@ -8,7 +8,7 @@ export function Note({ icon, children }: { icon: IconComponent; children: ReactN
   return (
     <View className="flex-row gap-2.5">
       <Icon icon={icon} />
-      <Text variant="caption" className="flex-1">
+      <Text variant="caption" className="min-w-0 flex-1">
         {children}
       </Text>
     </View>

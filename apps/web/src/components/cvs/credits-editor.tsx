@@ -45,7 +45,6 @@ function CreditActions({ credit }: { credit: Credit }) {
 export function CreditsEditor({ credits }: { credits: Credit[] }) {
   return (
     <SettingsSection {...CV_SECTIONS.credits}>
-      <CreditList credits={credits} renderActions={(credit) => <CreditActions credit={credit} />} />
       <CreditDialog
         trigger={
           <Button icon={IconPlus} className="sm:self-start">
@@ -53,6 +52,7 @@ export function CreditsEditor({ credits }: { credits: Credit[] }) {
           </Button>
         }
       />
+      <CreditList credits={credits} renderActions={(credit) => <CreditActions credit={credit} />} />
     </SettingsSection>
   );
 }

@@ -14,10 +14,17 @@ export function KitSection({ form }: { form: ProfileForm }) {
       {rows.map((row) => (
         <div
           key={row.nameField}
-          className="grid grid-cols-[1fr_6rem_auto] items-start gap-2 sm:grid-cols-[1fr_9rem_auto] sm:gap-3"
+          className="grid grid-cols-[1fr_auto] items-start gap-2 max-sm:border-b max-sm:pb-4 sm:grid-cols-[1fr_9rem_auto] sm:gap-3"
         >
           <form.Field name={row.nameField}>
-            {(field) => <TextField field={field} label={row.nameLabel} autoComplete="off" />}
+            {(field) => (
+              <TextField
+                field={field}
+                label={row.nameLabel}
+                autoComplete="off"
+                className="max-sm:col-span-2"
+              />
+            )}
           </form.Field>
           <form.Field name={row.hireField}>
             {(field) => (

@@ -1,12 +1,13 @@
 import { DetailLayout } from "./detail-layout";
-import { ListSkeleton, PageHeaderSkeleton, Skeleton } from "./skeleton";
+import { CardSkeleton, ListSkeleton, PageHeaderSkeleton } from "./skeleton";
 
 export function DetailSkeleton() {
   return (
     <>
       <PageHeaderSkeleton />
-      <DetailLayout summary={<Skeleton className="rounded-card h-64" />}>
-        <ListSkeleton />
+      <DetailLayout summary={<CardSkeleton className="h-64" />}>
+        <ListSkeleton rowCount={1} />
+        <CardSkeleton className="h-56" />
       </DetailLayout>
     </>
   );
