@@ -3,7 +3,9 @@ import { expect, type Page, type Route } from "@playwright/test";
 import type { Screen } from "./catalogue/screen";
 import type { DatasetName } from "./datasets/datasets";
 
-const LOADING_SELECTOR = "[aria-busy=true], [role=progressbar][aria-label=Loading]";
+/** The app keeps a covered screen mounted, under `aria-hidden`. */
+const LOADING_SELECTOR =
+  ":is([aria-busy=true], [role=progressbar][aria-label=Loading]):not([aria-hidden=true] *)";
 
 /** Matches every API call but the account's, without which no screen opens. */
 const SCREEN_DATA_PATTERN = /\/api\/v1\/(?!me$)/;
