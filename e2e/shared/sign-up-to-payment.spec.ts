@@ -18,7 +18,11 @@ test("from an empty database, a production books crew and both see contact detai
   server,
   openAs,
   surface,
+  expectedConsoleErrors,
 }) => {
+  // No request on this path is refused, so not even Chromium's network log is expected.
+  expectedConsoleErrors.length = 0;
+
   function openSignIn(page: Page): Promise<void> {
     return surface === "phone"
       ? pressButton(page, "Sign in or join")

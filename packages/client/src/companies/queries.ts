@@ -1,12 +1,12 @@
 import { queryOptions } from "@tanstack/react-query";
 
+import { readSetupRecord } from "../accounts/setup-record";
 import type { Client } from "../client";
-import { readOptionalData } from "../http/read-data";
 
 /** The signed-in production's company, or null before its first save. */
-export function getCompanyQuery({ http }: Client) {
+export function getCompanyQuery(client: Client) {
   return queryOptions({
     queryKey: ["get", "/company", "optional"],
-    queryFn: ({ signal }) => readOptionalData(http.GET("/company", { signal })),
+    queryFn: ({ signal }) => readSetupRecord(client, () => client.http.GET("/company", { signal })),
   });
 }

@@ -1,12 +1,12 @@
 import { queryOptions } from "@tanstack/react-query";
 
+import { readSetupRecord } from "../accounts/setup-record";
 import type { Client } from "../client";
-import { readOptionalData } from "../http/read-data";
 
 /** The signed-in crew member's profile, or null before its first save. */
-export function getProfileQuery({ http }: Client) {
+export function getProfileQuery(client: Client) {
   return queryOptions({
     queryKey: ["get", "/profile", "optional"],
-    queryFn: ({ signal }) => readOptionalData(http.GET("/profile", { signal })),
+    queryFn: ({ signal }) => readSetupRecord(client, () => client.http.GET("/profile", { signal })),
   });
 }
