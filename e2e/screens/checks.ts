@@ -15,8 +15,9 @@ function listOverflowingText(): string[] {
     const { overflowX, textOverflow, borderRightWidth, position } = getComputedStyle(element);
     const { left, right, width } = element.getBoundingClientRect();
     const isScreenReaderOnly = width <= 1;
-    if (isScreenReaderOnly || textOverflow === "ellipsis" || /auto|scroll/.test(overflowX))
+    if (isScreenReaderOnly || textOverflow === "ellipsis" || /auto|scroll/.test(overflowX)) {
       return false;
+    }
     const hasEdge = overflowX !== "visible" || borderRightWidth !== "0px" || !element.parentElement;
     if (hasEdge) return textBox.left < left - 1 || textBox.right > right + 1;
     return position !== "absolute" && isOverflowing(element.parentElement!, textBox);
@@ -29,8 +30,9 @@ function listOverflowingText(): string[] {
     const { parentElement, textContent } = walker.currentNode;
     range.selectNode(walker.currentNode);
     const textBox = range.getBoundingClientRect();
-    if (textBox.width > 0 && isOverflowing(parentElement!, textBox))
+    if (textBox.width > 0 && isOverflowing(parentElement!, textBox)) {
       texts.add(textContent!.slice(0, 80));
+    }
   }
   return [...texts];
 }

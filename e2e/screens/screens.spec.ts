@@ -25,8 +25,9 @@ const REQUEST_LOG_PATTERN = /Failed to load resource|net::ERR_INTERNET_DISCONNEC
 async function checkEachSize(page: Page, surface: Surface, title: string): Promise<void> {
   for (const size of WINDOW_SIZES) {
     await resizeWindow(page, size);
-    if (AXE_WIDTHS[surface].includes(size.width))
+    if (AXE_WIDTHS[surface].includes(size.width)) {
       await expectAccessible(page, `width ${size.width}`);
+    }
     await expectNoOverflow(page);
     await saveScreenshot(page, getOutputPath(surface, `${title}-${size.width}.png`));
   }

@@ -45,8 +45,9 @@ export async function createDevice(
   const consoleErrors: string[] = [];
   context.on("weberror", (webError) => consoleErrors.push(String(webError.error())));
   context.on("console", (message) => {
-    if (message.type() === "error")
+    if (message.type() === "error") {
       consoleErrors.push(`${message.text()} ${message.location().url}`);
+    }
   });
 
   const page = await context.newPage();

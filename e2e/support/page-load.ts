@@ -27,8 +27,9 @@ export async function measurePageLoad(page: Page, path: string) {
 
   /** A repeated URL is a background refetch, for which no screen waits. */
   function recordRequest(request: Request): void {
-    if (request.resourceType() === "fetch" && !roundsByUrl.has(request.url()))
+    if (request.resourceType() === "fetch" && !roundsByUrl.has(request.url())) {
       roundsByUrl.set(request.url(), answeredRound + 1);
+    }
   }
 
   function recordResponse(response: Response): void {

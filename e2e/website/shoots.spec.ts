@@ -124,8 +124,9 @@ test("a production previews new dates, then moves the shoot", async ({ server, o
   const page = await openAs(production, `/shoots/${shoot.id}`);
 
   await followLink(page, "Move dates");
-  for (const day of ["Wednesday 10", "Thursday 11", "Friday 12"])
+  for (const day of ["Wednesday 10", "Thursday 11", "Friday 12"]) {
     await pickDate(page, `${day} March`);
+  }
   await expect(page.getByRole("listitem", { name: "Niamh O'Neill" })).toContainText("Can move");
   await expect(page.getByRole("listitem", { name: "Kofi Mensah" })).toContainText("2 of 3 days");
   await expect(page.getByRole("listitem", { name: "Tom Okafor" })).toContainText("Stays booked");

@@ -17,8 +17,9 @@ function readOptions(): SoakOptions {
 }
 
 function printProgress(operationCount: number): void {
-  if (operationCount % PROGRESS_INTERVAL === 0)
+  if (operationCount % PROGRESS_INTERVAL === 0) {
     console.error(formatCount(operationCount, "operation"));
+  }
 }
 
 const cleanups: Cleanup[] = [];

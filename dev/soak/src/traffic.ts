@@ -61,8 +61,9 @@ export function startTraffic(market: Market, onProgress?: (operationCount: numbe
     /** Resolves once `count` more operations have finished. */
     async waitForOperations(count: number): Promise<void> {
       const targetCount = results.length + count;
-      while (results.length < targetCount)
+      while (results.length < targetCount) {
         await once(events, "operation", { signal: stopController.signal });
+      }
     },
     async stop(): Promise<void> {
       stopController.abort();

@@ -33,17 +33,19 @@ export function findChallengeProblem(pencil: {
   rank: number | null;
   hasChallenged: boolean;
 }): { code: string; message: string } | null {
-  if (pencil.hasChallenged)
+  if (pencil.hasChallenged) {
     return {
       code: "already_challenged",
       message: "The pencils ahead of yours have already been told.",
     };
+  }
   if (pencil.rank === 1) return { code: "first_pencil", message: "You already have first pencil." };
   // A challenge announces a payment, and only a held pencil can be paid.
-  if (pencil.status !== "held")
+  if (pencil.status !== "held") {
     return {
       code: "pencil_not_held",
       message: "You can challenge once your hold has been accepted.",
     };
+  }
   return null;
 }

@@ -41,8 +41,9 @@ export async function requireSuccess<Body = any>(
   request: Promise<ApiResponse<Body>>,
 ): Promise<Body> {
   const { status, body } = await request;
-  if (status >= 300)
+  if (status >= 300) {
     throw new Error(`Expected status 2xx, received ${status}: ${JSON.stringify(body)}`);
+  }
   return body;
 }
 

@@ -28,14 +28,14 @@ export async function startGorushListener() {
     const logs = [];
     for (const notification of notifications) {
       const error = relay.errorsByToken.get(notification.tokens[0]);
-      if (error)
+      if (error) {
         logs.push({
           type: "failed-push",
           notif_id: notification.notif_id,
           token: "**********",
           error,
         });
-      else delivered.push(notification);
+      } else delivered.push(notification);
     }
     return c.json({ success: "ok", counts: notifications.length, logs });
   });

@@ -24,8 +24,9 @@ export function usePayBooking(booking: BookingDetail) {
       if (sheetResult === "paid") replaceIfFocused(`/bookings/${booking.id}`);
     },
     onError(failure) {
-      if (failure instanceof UnresolvedCheckoutError)
+      if (failure instanceof UnresolvedCheckoutError) {
         replaceIfFocused(`/checkouts/${failure.checkoutId}`);
+      }
     },
   });
 

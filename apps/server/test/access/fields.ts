@@ -11,8 +11,9 @@ export interface Field {
 
 /** Follows references, and picks the branch of a union whose constants `value` has. */
 function resolveSchema(schema: any, value: any): Field["schema"] {
-  if (schema.$ref)
+  if (schema.$ref) {
     return resolveSchema(openApiDocument.components.schemas[schema.$ref.split("/").at(-1)], value);
+  }
   if (!schema.anyOf) return schema;
   const branch = schema.anyOf.find(({ properties = {} }) =>
     Object.entries<any>(properties).every(

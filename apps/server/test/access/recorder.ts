@@ -30,8 +30,9 @@ const ZIP_SIGNATURE = "PK";
 
 function readBodyText(body: unknown): string {
   if (!Buffer.isBuffer(body)) return typeof body === "string" ? body : JSON.stringify(body);
-  if (body.toString("latin1", 0, 2) === ZIP_SIGNATURE)
+  if (body.toString("latin1", 0, 2) === ZIP_SIGNATURE) {
     return strFromU8(unzipSync(body)["data.json"]!);
+  }
   return execFileSync("pdftotext", ["-", "-"], { input: body, encoding: "utf8" });
 }
 

@@ -75,8 +75,9 @@ function listInvalidValues(schema: Field["schema"], validValue: any): unknown[] 
   if (schema.maxLength !== undefined) values.push("a".repeat(schema.maxLength + 1));
   if (schema.minimum !== undefined) values.push(schema.minimum - 1);
   if (schema.maximum !== undefined) values.push(schema.maximum + 1);
-  if (schema.maxItems !== undefined)
+  if (schema.maxItems !== undefined) {
     values.push(Array(schema.maxItems + 1).fill(validValue?.[0] ?? randomUUID()));
+  }
   return values;
 }
 

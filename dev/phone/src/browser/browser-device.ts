@@ -20,8 +20,9 @@ import { createTokenStore } from "./token-store";
 /** The stored value lets one exported preview serve journeys that each run their own server. */
 function readServerUrl(): string {
   const serverUrl = localStorage.getItem(SERVER_URL_KEY) ?? process.env.EXPO_PUBLIC_SERVER_URL;
-  if (!serverUrl)
+  if (!serverUrl) {
     throw new Error(`Set EXPO_PUBLIC_SERVER_URL or localStorage["${SERVER_URL_KEY}"].`);
+  }
   return serverUrl;
 }
 

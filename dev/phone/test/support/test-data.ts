@@ -42,7 +42,8 @@ export interface TestData {
 
 export function readTestData(): TestData {
   const json = process.env.PHONE_TEST_DATA;
-  if (!json)
+  if (!json) {
     throw new Error("PHONE_TEST_DATA is not set. Run the tests with `npm run test:phone`.");
+  }
   return JSON.parse(json);
 }

@@ -45,13 +45,15 @@ export function findApplicationNotice(
   today: IsoDate,
 ): string | null {
   if (pencils.some(({ status }) => status === "booked")) return "You’re booked for this job.";
-  if (pencils.length > 0 && !job.application)
+  if (pencils.length > 0 && !job.application) {
     return `${job.company.name} has pencilled you, so there is no need to apply.`;
+  }
   if (job.status === "cancelled") return "This job has been cancelled.";
   if (job.status === "filled") return "This job has been filled.";
   if (job.dates.every((date) => date < today)) return "This job’s dates have passed.";
-  if (job.isUnlisted)
+  if (job.isUnlisted) {
     return `${job.company.name} is pencilling crew for this job directly, so there is no need to apply.`;
+  }
   if (!job.application) return null;
   const notices: Record<ApplicationStatus, string> = {
     applied: `You have applied. We’ll tell you when ${job.company.name} answers.`,

@@ -26,8 +26,9 @@ export function getCrewJobTag(
   const pencilStatuses = ownPencils
     .filter(({ jobId }) => jobId === id)
     .map((pencil) => pencil.status);
-  if (pencilStatuses.includes("booked"))
+  if (pencilStatuses.includes("booked")) {
     return { label: PENCIL_STATUS_LABELS.booked, tone: "booked" as const };
+  }
   if (status !== "open") return { label: JOB_STATUS_LABELS[status], tone: "neutral" as const };
   if (hasJobEnded({ dates }, today)) return ENDED_JOB_TAG;
   if (pencilStatuses.some(isPencilOpen)) return getApplicationTag("pencilled");

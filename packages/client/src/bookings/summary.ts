@@ -26,7 +26,8 @@ export function useBookingSummary({ status, paidAt, pencil }: Booking) {
   }
   const paid = `Paid ${formatInstant(new Date(paidAt), now)}`;
   const description = `${paid}, ${isCrew ? "straight to your payout account" : "by card"}.`;
-  if (pencil.dates.every((date) => date < toLondonDate(now)))
+  if (pencil.dates.every((date) => date < toLondonDate(now))) {
     return { title: "Wrapped", description };
+  }
   return { title: isCrew ? "You’re booked" : `${pencil.crew.displayName} is booked`, description };
 }

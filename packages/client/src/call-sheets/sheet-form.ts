@@ -71,8 +71,9 @@ export function useCallSheetForm(sheet: CallSheet, onSuccess: (message: string) 
     canCopyFirstCallTime:
       firstCallTime !== "" && Object.values(callTimes).some((time) => time !== firstCallTime),
     copyFirstCallTime(): void {
-      for (const { bookingId } of sheet.calls)
+      for (const { bookingId } of sheet.calls) {
         form.setFieldValue(`callTimes.${bookingId}`, firstCallTime);
+      }
     },
   };
 }

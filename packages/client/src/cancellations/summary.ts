@@ -41,8 +41,9 @@ function listStatements(
     const name = getName(getOtherRole(requestedBy));
     statements.push({ label: `${name} ${isAgreed ? "agreed" : "did not agree"}`, text: answer });
   }
-  if (declineReason !== null)
+  if (declineReason !== null) {
     statements.push({ label: "Dailies staff declined", text: declineReason });
+  }
   return statements;
 }
 

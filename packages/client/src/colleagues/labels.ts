@@ -63,8 +63,9 @@ export function getDeclineInvitationConfirmation({ companyName }: Invitation) {
 
 function describeSuccession(colleagues: Colleagues, userId: string): string {
   const successor = colleagues.members.find((member) => member.userId !== userId);
-  if (!successor)
+  if (!successor) {
     return "You are its only member, so nobody can invite you back. Export your invoices first.";
+  }
   return isCompanyOwner(colleagues, userId)
     ? `${getColleagueName(successor)} becomes the owner.`
     : "Your work stays with the company.";

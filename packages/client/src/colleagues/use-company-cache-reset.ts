@@ -10,7 +10,8 @@ export function useCompanyCacheReset(companyId: string | undefined): void {
     const hasLeft =
       previousCompanyId.current !== undefined && previousCompanyId.current !== companyId;
     previousCompanyId.current = companyId;
-    if (hasLeft)
+    if (hasLeft) {
       void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[1] !== "/me" });
+    }
   }, [companyId, queryClient]);
 }

@@ -31,9 +31,9 @@ export function useCreditForm(credit: Credit | undefined, onSuccess: (message: s
     schema: CreditInput,
     toInput: (values) => ({ ...values, year: parseIntegerText(values.year) }),
     async send(body) {
-      if (credit)
+      if (credit) {
         await http.PUT("/profile/credits/{id}", { params: { path: { id: credit.id } }, body });
-      else await http.POST("/profile/credits", { body });
+      } else await http.POST("/profile/credits", { body });
     },
     onSuccess: () => onSuccess("Credit saved"),
   });

@@ -42,8 +42,9 @@ function listRetentions({ isSuspended }: Account, { hasColleagues }: DeletionPre
       "Your company and its work stay with your colleagues. If you own it, one of them takes over.",
     );
   }
-  if (isSuspended)
+  if (isSuspended) {
     retentions.push("Your suspension stays: this e-mail address cannot sign up again.");
+  }
   return retentions;
 }
 

@@ -20,8 +20,9 @@ export function findJobStatusNote(
   job: Pick<Job, "status" | "dates">,
   today: IsoDate,
 ): string | null {
-  if (hasJobEnded(job, today) && (job.status === "open" || job.status === "filled"))
+  if (hasJobEnded(job, today) && (job.status === "open" || job.status === "filled")) {
     return "This job’s dates have passed. Duplicate it to post it again.";
+  }
   return job.status === "open" ? null : JOB_STATUS_NOTES[job.status];
 }
 

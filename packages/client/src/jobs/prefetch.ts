@@ -19,8 +19,9 @@ export function prefetchJobLists(
   { isCrew, tab, filters = {} }: JobListOptions,
 ): Promise<void> {
   const { queryClient } = client;
-  if (isCrew || tab === "pencils")
+  if (isCrew || tab === "pencils") {
     return queryClient.prefetchInfiniteQuery(getPencilsQuery(client, { jobId }));
+  }
 
   void queryClient.prefetchInfiniteQuery(getOpenPencilsQuery(client, jobId));
   return tab === "applicants"

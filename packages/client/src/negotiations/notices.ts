@@ -39,11 +39,12 @@ function findCounterNotice(
 ): NegotiationNotice | null {
   if (!counterOffer || status !== "offered") return null;
   const terms = `${formatDates(counterOffer.dates)} at ${formatRate(counterOffer.dayRatePence)} a day`;
-  if (isCrew)
+  if (isCrew) {
     return {
       text: `You’ve suggested ${terms}. Accepting now takes the offer as it stands.`,
       actions: [],
     };
+  }
   return {
     text: `${crew.displayName} can do ${terms}.`,
     actions: [{ label: "Offer these terms", step: "reoffer", variant: "primary" }],
@@ -51,11 +52,12 @@ function findCounterNotice(
 }
 
 function findChallengeNotice(pencil: Pencil): NegotiationNotice | null {
-  if (pencil.hasChallenged && pencil.rank !== 1)
+  if (pencil.hasChallenged && pencil.rank !== 1) {
     return {
       text: "The pencils ahead of yours have been told to confirm or release.",
       actions: [],
     };
+  }
   if (findChallengeProblem(pencil)) return null;
   return {
     text: "About to book? Ask the pencils ahead of yours to confirm or release. You won’t be named.",

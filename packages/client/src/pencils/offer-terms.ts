@@ -36,10 +36,12 @@ export function toOfferDay(
   { callTime, ownPencilDates, now }: OfferDayOptions,
 ): OfferDay {
   if (!canPencilDay(day.state)) return { ...day, label: formatDayState(day), isBlocked: true };
-  if (ownPencilDates.includes(day.date))
+  if (ownPencilDates.includes(day.date)) {
     return { ...day, label: PENCIL_LABELS.ownPencil, isBlocked: true };
-  if (isTooLateToPencil(day.date, callTime, now))
+  }
+  if (isTooLateToPencil(day.date, callTime, now)) {
     return { ...day, state: "unavailable", label: "Too late", isBlocked: true };
+  }
   return { ...day, label: formatDayState(day), isBlocked: false };
 }
 

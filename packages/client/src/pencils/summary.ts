@@ -46,8 +46,9 @@ export function summarisePencil(pencil: Pencil, isCrew: boolean, now: Date): Pen
 
   switch (pencil.status) {
     case "offered":
-      if (pencil.counterOffer)
+      if (pencil.counterOffer) {
         return { title: "Changes suggested", description: `The offer stands until ${expiry}.` };
+      }
       return {
         title: isCrew ? `Answer by ${expiry}` : "Waiting for an answer",
         description: isCrew

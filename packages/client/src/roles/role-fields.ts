@@ -25,8 +25,9 @@ const GRADE_OPTIONS_WITH_DEPARTMENT = GRADE_OPTIONS.map((option) => ({
 
 /** Lists the grades of `departmentId`, or of every department when it is empty. */
 export function listGradeOptions(departmentId: string) {
-  if (departmentId !== "")
+  if (departmentId !== "") {
     return GRADE_OPTIONS.filter((option) => option.department.id === departmentId);
+  }
   return GRADE_OPTIONS_WITH_DEPARTMENT;
 }
 

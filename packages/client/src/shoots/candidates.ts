@@ -44,20 +44,25 @@ function listCurrentCrewIds(role: ShootRole): string[] {
 
 /** Returns what the production already knows about `userId` as a candidate for `role`. */
 export function getCandidateTag(userId: string, role: ShootRole, rows: readonly GridRow[]) {
-  if (listCurrentCrewIds(role).includes(userId))
+  if (listCurrentCrewIds(role).includes(userId)) {
     return { label: "In this role", tone: "primary" } as const;
-  if (role.pencils.some((pencil) => pencil.crewUserId === userId))
+  }
+  if (role.pencils.some((pencil) => pencil.crewUserId === userId)) {
     return { label: "On the old dates", tone: "booked" } as const;
+  }
   const otherRow = rows.find(
     (row) => row.role.id !== role.id && row.lines.some((line) => line.crew.userId === userId),
   );
-  if (otherRow)
+  if (otherRow) {
     return { label: `Your ${getGradeName(otherRow.role.grade)}`, tone: "neutral" } as const;
-  if (role.declinedCrewUserIds.includes(userId))
+  }
+  if (role.declinedCrewUserIds.includes(userId)) {
     return { label: "Declined", tone: "danger" } as const;
+  }
   if (role.applicantUserIds.includes(userId)) return { label: "Applied", tone: "free" } as const;
-  if (role.previousCrew.some((crew) => crew.userId === userId))
+  if (role.previousCrew.some((crew) => crew.userId === userId)) {
     return { label: "Last time", tone: "free" } as const;
+  }
   return null;
 }
 

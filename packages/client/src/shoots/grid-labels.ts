@@ -32,8 +32,9 @@ export function describeLineRank(line: CrewLine, row: GridRow): string {
   if (isOnSupersededDates(line, row.role)) return "Booked for the old dates";
   const { isBackup, pencil, state } = line;
   const parts: string[] = [];
-  if (state !== "booked" && row.lines.some((other) => other.isBackup))
+  if (state !== "booked" && row.lines.some((other) => other.isBackup)) {
     parts.push(isBackup ? "Backup" : "First choice");
+  }
   if (pencil?.rank && pencil.rank > 1) parts.push(formatPencilRank(pencil.rank));
   return capitalise(parts.join(" · "));
 }

@@ -25,8 +25,9 @@ const DEFAULT_VALUES: MoveInput = { dates: [], expiresInHours: 48 };
 export function getMoveTag({ pencil, offerDates, availability }: PencilMove) {
   if (pencil.status === "booked") return { label: "Stays booked", tone: "booked" } as const;
   if (offerDates.length === 0) return { label: "Not free", tone: "danger" } as const;
-  if (offerDates.length === availability.length)
+  if (offerDates.length === availability.length) {
     return { label: "Can move", tone: "free" } as const;
+  }
   return { label: `${offerDates.length} of ${availability.length} days`, tone: "primary" } as const;
 }
 

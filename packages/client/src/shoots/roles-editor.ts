@@ -36,8 +36,9 @@ export function getRolesEditor(form: ShootForm) {
     budget: describeBudget(form.values),
     addRow(grade: string): void {
       const department = DEPARTMENTS.find(({ grades }) => grades.some(({ id }) => id === grade));
-      if (department)
+      if (department) {
         form.pushFieldValue("roles", { ...EMPTY_ROLE_VALUES, department: department.id, grade });
+      }
     },
   };
 }

@@ -26,11 +26,13 @@ export async function applyToJob(
     await lockActiveActor(tx);
     await lockDiaries(tx.db, { jobIds: [jobId], crewUserIds: [crewUserId] });
     const job = await requireVisibleJob(tx, await findJob(tx.db, jobId));
-    if (job.isUnlisted || (await isPairBlocked(tx.db, { crewUserId, companyId: job.companyId })))
+    if (job.isUnlisted || (await isPairBlocked(tx.db, { crewUserId, companyId: job.companyId }))) {
       throw new ConflictError("job_unlisted", "This job is not taking applications.");
+    }
     assertJobStatus(job, ["open"]);
-    if (getDateBounds(listCurrentDates(job)).to < getToday(tx.clock))
+    if (getDateBounds(listCurrentDates(job)).to < getToday(tx.clock)) {
       throw new ConflictError("job_ended", "This job’s dates have passed.");
+    }
 
     const application = await insertApplication(tx.db, {
       jobId,
@@ -39,8 +41,9 @@ export async function applyToJob(
       status: "applied",
       createdAt: tx.clock.now(),
     });
-    if (!application)
+    if (!application) {
       throw new ConflictError("already_applied", "You have already applied to this job.");
+    }
     await notifyCompany(tx, job.companyId, { type: "application_received", jobId, crewUserId });
     tx.liveEvents.emit([crewUserId], "data:update", {});
     return application;

@@ -20,11 +20,12 @@ async function closeApplication(
   if (!isParty(tx.actor, { ...application, companyId })) throw new NotFoundError("application");
 
   const closed = await updatePendingApplication(tx.db, applicationId, status);
-  if (!closed)
+  if (!closed) {
     throw new ConflictError(
       "application_closed",
       "This application has already been answered or withdrawn.",
     );
+  }
   await broadcastCompanyUpdate(tx, companyId);
   tx.liveEvents.emit([closed.crewUserId], "data:update", {});
   return closed;

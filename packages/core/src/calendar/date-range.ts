@@ -11,8 +11,9 @@ export function assertDatesInRange({ clock }: Context, dates: string[], field: s
   const today = getToday(clock);
   const maxDate = addYears(today, LIMITS.yearsAhead);
   for (const date of dates) {
-    if (date < today)
+    if (date < today) {
       throw new InvalidFieldError(field, `The date ${formatFullDate(date)} has already passed.`);
+    }
     if (date > maxDate) {
       throw new InvalidFieldError(
         field,

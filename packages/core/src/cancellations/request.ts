@@ -53,8 +53,9 @@ export function answerCancellation(
     const booking = await lockPaidBooking(tx, input.id);
     const role = requirePartyRole(tx.actor, booking);
     const cancellation = await requireOpenCancellation(tx, booking);
-    if (cancellation.requestedBy === role)
+    if (cancellation.requestedBy === role) {
       throw new ForbiddenError("Only the other side can answer your request.");
+    }
     if (cancellation.isAgreed !== null) {
       throw new ConflictError("cancellation_answered", "This request has already been answered.");
     }
@@ -75,8 +76,9 @@ export function withdrawCancellation(
     const booking = await lockPaidBooking(tx, bookingId);
     const role = requirePartyRole(tx.actor, booking);
     const cancellation = await requireOpenCancellation(tx, booking);
-    if (cancellation.requestedBy !== role)
+    if (cancellation.requestedBy !== role) {
       throw new ForbiddenError("Only the side that asked can withdraw the request.");
+    }
     await announceChange(tx, booking, cancellation, "withdraw", [getOtherRole(role)]);
     return updateCancellation(tx.db, cancellation.id, { status: "withdrawn" });
   });

@@ -10,8 +10,9 @@ import { ForbiddenError } from "../refusal";
 export async function lockOwnedCompany(tx: ActorContext, companyId = requireCompanyId(tx.actor)) {
   const company = await lockCompany(tx.db, companyId);
   // A suspension takes the company's lock, so this result holds until `tx` ends.
-  if (!(await isUserActive(tx.db, tx.actor.userId)))
+  if (!(await isUserActive(tx.db, tx.actor.userId))) {
     throw new ForbiddenError(INACTIVE_ACTOR_MESSAGE);
+  }
   if (company.ownerUserId !== tx.actor.userId) {
     throw new ForbiddenError("Only the company’s owner can do that.");
   }

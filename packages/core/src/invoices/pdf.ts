@@ -127,8 +127,9 @@ function drawAmount(
 
 function drawTotals(document: PDFKit.PDFDocument, invoice: InvoiceRow): void {
   drawAmount(document, "Subtotal", invoice.netPence);
-  if (invoice.snapshot.supplier.vatNumber)
+  if (invoice.snapshot.supplier.vatNumber) {
     drawAmount(document, `VAT at ${VAT_PERCENT}%`, invoice.vatPence);
+  }
   document.y += ROW_GAP;
   drawRule(document, { color: COLORS.text, startRatio: TOTALS_START_RATIO });
   drawAmount(document, "Total (GBP)", invoice.totalPence, "heading");

@@ -32,6 +32,7 @@ const STATUS_MESSAGES: Record<JobStatus, string> = {
 };
 
 export function assertJobStatus(job: JobRow, allowedStatuses: JobStatus[]): void {
-  if (!allowedStatuses.includes(job.status))
+  if (!allowedStatuses.includes(job.status)) {
     throw new ConflictError(`job_${job.status}`, STATUS_MESSAGES[job.status]);
+  }
 }

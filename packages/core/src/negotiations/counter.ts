@@ -18,13 +18,15 @@ export async function counterPencil(
   requireCrewUserId(context.actor);
   return amendOpenPencil(context, id, "pencil.counter", async (tx, pencil) => {
     assertTransitionAllowed(pencil, "accept");
-    if (pencil.counterOffer)
+    if (pencil.counterOffer) {
       throw new ConflictError(
         "already_countered",
         "You have already suggested changes to this pencil.",
       );
-    if (dates.some((date) => !pencil.dates.includes(date)))
+    }
+    if (dates.some((date) => !pencil.dates.includes(date))) {
       throw new InvalidFieldError("dates", "Choose from the days that were offered.");
+    }
     if (dates.length === pencil.dates.length && dayRatePence === pencil.dayRatePence) {
       throw new Refusal(
         400,

@@ -31,8 +31,9 @@ export async function requestRenewal(
 ): Promise<PencilDetail> {
   requireCompanyId(context.actor);
   return amendOpenPencil(context, id, "renewal.request", async (tx, pencil) => {
-    if (pencil.renewalHours !== null)
+    if (pencil.renewalHours !== null) {
       throw new ConflictError("renewal_pending", "You have already asked for more time.");
+    }
     await requireRenewedExpiry(tx, pencil, hours);
     await notifyPencilParties(tx, pencil, ["crew"], { type: "renewal_requested" });
     return { renewalHours: hours };

@@ -40,25 +40,28 @@ export async function reofferPencil(
   requireCompanyId(context.actor);
   return runTransaction(context, async (tx) => {
     const previous = await lockOwnPencil(tx, pencilId, { includeJob: true });
-    if (!canReofferPencil(previous))
+    if (!canReofferPencil(previous)) {
       throw new ConflictError(
         "not_reofferable",
         "This pencil has changed, and cannot be offered again.",
       );
+    }
 
     const { crewUserId, expiresInHours } = previous;
     const counterOffer = previous.status === "offered" ? previous.counterOffer : null;
     const terms = counterOffer ?? previous;
     const job = await requireOwnJob(tx, previous.jobId);
     const dates = await filterOfferableDates(tx, job, crewUserId, terms.dates);
-    if (dates.length === 0)
+    if (dates.length === 0) {
       throw new ConflictError(
         "no_dates_available",
         "None of this pencil’s dates is still available.",
       );
+    }
 
-    if (counterOffer)
+    if (counterOffer) {
       await transitionPencil(tx, previous, "replace", { actorUserId: tx.actor.userId });
+    }
     const pencil = await storeOffer(tx, job, {
       crewUserId,
       dates,

@@ -34,7 +34,8 @@ export async function checkAuthorisation(context: Context, payment: PaymentView)
       transitionPayment(tx, payment, "startVoid"),
     );
   } else if (providerStatus === "declined" || providerStatus === "cancelled") {
-    if (providerStatus !== payment.failedAttempt)
+    if (providerStatus !== payment.failedAttempt) {
       await updatePayment(context.db, payment.id, { failedAttempt: providerStatus });
+    }
   }
 }

@@ -27,8 +27,9 @@ export async function loadQuote(
   const { crewUserId, companyId } = booking;
   const crew = await findProfile(db, crewUserId);
   const payoutAccount = await findPayoutAccount(db, { crewUserId });
-  if (!crew || !payoutAccount)
+  if (!crew || !payoutAccount) {
     throw new Error(`crewUserId ${crewUserId} has no profile or no payout account`);
+  }
   const company = await getCompanyRow(db, companyId);
   return {
     booking,

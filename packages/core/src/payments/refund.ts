@@ -87,6 +87,7 @@ export async function refundPayment(context: Context, payment: PaymentView): Pro
     startRefund(tx, abortedPayment, payment.refundReason),
   );
 
-  if (result === "refunded")
+  if (result === "refunded") {
     await runIfPaymentUnchanged(context, payment, (tx) => finishRefund(tx, payment));
+  }
 }

@@ -8,8 +8,9 @@ export const NO_PROVIDER_PROBLEM = {
 };
 
 export function requireProvider({ paymentProvider }: Context): PaymentProvider {
-  if (!paymentProvider)
+  if (!paymentProvider) {
     throw new ConflictError(NO_PROVIDER_PROBLEM.code, NO_PROVIDER_PROBLEM.message);
+  }
   return paymentProvider;
 }
 

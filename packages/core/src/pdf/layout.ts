@@ -72,8 +72,9 @@ export function drawRow(document: PDFKit.PDFDocument, cells: Cell[]): void {
 /** Draws full-width paragraphs that may continue over several pages. */
 export function drawParagraphs(document: PDFKit.PDFDocument, paragraphs: PdfText[]): void {
   ensureSpace(document, MIN_PARAGRAPHS_HEIGHT);
-  for (const paragraph of paragraphs)
+  for (const paragraph of paragraphs) {
     drawText(document, paragraph, { x: PAGE_MARGIN, width: CONTENT_WIDTH });
+  }
 }
 
 export function createLabel(text: string): PdfText {

@@ -15,12 +15,13 @@ export function resolveKitLines(crew: ProfileRow, requestedKit: PencilInput["kit
       (item) =>
         item.name === name && (dailyHirePence === null || item.dailyHirePence === dailyHirePence),
     );
-    if (!line)
+    if (!line) {
       throw new ConflictError(
         "kit_changed",
         `${crew.displayName} does not list “${name}” at that price. Check the kit and try again.`,
         "kit",
       );
+    }
     remainingKit.delete(line);
     return line;
   });

@@ -115,8 +115,9 @@ export async function storeOffer(
   });
   await broadcastPencilUpdate(tx, pencil);
   const detail = await getPencil(tx, pencil.id);
-  if (detail.rank !== null && detail.rank > 1)
+  if (detail.rank !== null && detail.rank > 1) {
     await updatePencil(tx.db, pencil.id, { announcedRank: detail.rank });
+  }
   return detail;
 }
 

@@ -39,11 +39,12 @@ const NOTIFICATIONS: Record<PencilTransition, { type: NotificationType; sides: U
 };
 
 export function assertNotCapturing(pencil: PencilRow): void {
-  if (pencil.isCapturing)
+  if (pencil.isCapturing) {
     throw new ConflictError(
       "payment_in_progress",
       "Payment for this pencil is going through. Try again in a moment.",
     );
+  }
 }
 
 export function assertPencilOpen({ status }: PencilRow): void {
@@ -51,8 +52,9 @@ export function assertPencilOpen({ status }: PencilRow): void {
 }
 
 export function assertTransitionAllowed(pencil: PencilRow, transition: PencilTransition): void {
-  if (!canTransitionPencil(pencil.status, transition))
+  if (!canTransitionPencil(pencil.status, transition)) {
     throw new ConflictError(`pencil_${pencil.status}`, STATUS_MESSAGES[pencil.status]);
+  }
 }
 
 /**

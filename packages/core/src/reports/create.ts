@@ -75,8 +75,9 @@ export async function createReport(context: ActorContext, input: ReportInput): P
     context,
     input.subjectId,
   );
-  if (reportedUserId === reporterUserId)
+  if (reportedUserId === reporterUserId) {
     throw new ConflictError("own_content", "You cannot report yourself.");
+  }
   return upsertReport(context.db, {
     ...input,
     reporterUserId,

@@ -102,8 +102,9 @@ export function moveShoot(
 ): Promise<PencilResults> {
   return runTransaction(context, async (tx) => {
     const shoot = await lockOwnShoot(tx, id);
-    if (areDatesEqual(dates, shoot.dates))
+    if (areDatesEqual(dates, shoot.dates)) {
       throw new InvalidFieldError("dates", "The shoot is already on these dates.");
+    }
     const preview = await previewShootMove(tx, { id, dates });
 
     for (const { pencil } of preview.pencils) {

@@ -20,8 +20,9 @@ async function offerRolePencil(
 ): Promise<PencilResult> {
   const { jobId, dates, crewUserId } = input;
   const result = await catchRefusal(offerPencil(context, input));
-  if (!(result instanceof Refusal))
+  if (!(result instanceof Refusal)) {
     return { jobId, grade, dates, crew: result.crew, outcome: "offered", problem: null };
+  }
   // A 404 hides the crew member, so the result must not name them.
   const crew = result.status === 404 ? undefined : await findProfile(context.db, crewUserId);
   return {

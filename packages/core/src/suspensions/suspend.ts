@@ -14,8 +14,9 @@ import { runTransaction } from "../transaction";
 import { requirePerson } from "./people";
 
 function assertNotColleague({ companyId }: Actor, user: { companyId: string | null }): void {
-  if (companyId !== null && companyId === user.companyId)
+  if (companyId !== null && companyId === user.companyId) {
     throw new ConflictOfInterestError("account");
+  }
 }
 
 /** Suspending a suspended person changes nothing. */
@@ -34,8 +35,9 @@ export async function suspendPerson(
     const user = await lockAccount(tx, userId);
     assertNotColleague(tx.actor, user);
     if (user.suspendedAt) return;
-    if (user.deletedAt)
+    if (user.deletedAt) {
       throw new ConflictError("account_deleted", "This account has been deleted.");
+    }
 
     await updateUser(tx.db, userId, { suspendedAt: tx.clock.now(), suspensionReason: reason });
     await endOpenWork(tx, user);

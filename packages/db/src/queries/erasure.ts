@@ -140,8 +140,9 @@ export async function eraseCompanyRows(db: Database, companyId: string) {
       ratingCount: 0,
     })
     .where(eq(companies.id, companyId));
-  for (const table of [blocks, savedCrew])
+  for (const table of [blocks, savedCrew]) {
     await db.delete(table).where(eq(table.companyId, companyId));
+  }
   await db.delete(callSheets).where(inArray(callSheets.shootId, shootIds));
   await db
     .update(reports)

@@ -142,8 +142,9 @@ export function isDisguisedUkNumber(candidate: PhoneCandidate): boolean {
 /** Detects formats that part of a longer list of numbers could match by chance. */
 export function isAmbiguousPhoneNumber(candidate: PhoneCandidate): boolean {
   const { digits, groups, hasPlus, isSpelled, textBefore } = candidate;
-  if (isNumberList(groups.slice(0, LIST_SAMPLE_LENGTH)) || hasReferenceLabel(textBefore))
+  if (isNumberList(groups.slice(0, LIST_SAMPLE_LENGTH)) || hasReferenceLabel(textBefore)) {
     return false;
+  }
   if (isCallTime(groups[0] ?? "")) return false;
   const isCallTimeLabel = groups.length > 1 && BARE_CALL_LABEL.test(textBefore);
   if (PHONE_LABEL.test(textBefore) && !isCallTimeLabel) return true;

@@ -31,8 +31,9 @@ export function ShootSummary({ grid }: { grid: Grid }) {
   const now = useNow();
   const { headline, segments } = summariseProgress(grid);
   const notes = segments.map((segment) => segment.label);
-  if (grid.nextToExpire)
+  if (grid.nextToExpire) {
     notes.push(`next expiry ${formatExpiry(new Date(grid.nextToExpire.expiresAt), now)}`);
+  }
   return (
     <Card className="gap-2">
       <Text variant="heading">{headline}</Text>

@@ -16,8 +16,9 @@ export function StepButton({
   const matchRoute = useMatchRoute();
   const isOnline = useIsOnline();
   const mutation = useNegotiationStep(pencil, step, (id) => {
-    if (matchRoute({ to: "/pencils/$id" }))
+    if (matchRoute({ to: "/pencils/$id" })) {
       void navigate({ to: "/pencils/$id", params: { id }, replace: true });
+    }
   });
   return (
     <Button

@@ -104,10 +104,12 @@ export function listNavigationItems({
 export function listAccountItems(account: Account): NavigationItem[] {
   if (account.isSuspended) return [SETTINGS_ITEM];
   const items: NavigationItem[] = [];
-  if (account.role === "crew" && account.isSetupComplete)
+  if (account.role === "crew" && account.isSetupComplete) {
     items.push({ to: "/badges", label: SCREEN_TITLES.badges, icon: IconRosetteDiscountCheck });
-  if (account.role === "production")
+  }
+  if (account.role === "production") {
     items.push({ to: "/company", label: SCREEN_TITLES.company, icon: IconBuilding });
+  }
   if (account.company) {
     items.push(
       { to: "/colleagues", label: SCREEN_TITLES.colleagues, icon: IconUsersGroup },
@@ -115,8 +117,9 @@ export function listAccountItems(account: Account): NavigationItem[] {
     );
   }
   if (account.isStaff) items.push({ to: "/staff", label: "Staff console", icon: IconShieldCheck });
-  if (account.isStaff && account.role === null)
+  if (account.isStaff && account.role === null) {
     items.push({ to: "/role", label: "Choose a role", icon: IconUser });
+  }
   items.push(SETTINGS_ITEM);
   return items;
 }

@@ -22,8 +22,9 @@ export function PageLayout({ logoPath = "/", header, footer, children }: PageLay
   useEffect(
     () =>
       router.subscribe("onRendered", ({ fromLocation, pathChanged }) => {
-        if (!fromLocation || !pathChanged || mainRef.current?.contains(document.activeElement))
+        if (!fromLocation || !pathChanged || mainRef.current?.contains(document.activeElement)) {
           return;
+        }
         mainRef.current?.focus({ preventScroll: true });
       }),
     [router],

@@ -13,8 +13,9 @@ function describeShootMove({
   bookingStatus,
   now,
 }: TemplateValues): string {
-  if (!job || !pencil || bookingStatus !== "paid")
+  if (!job || !pencil || bookingStatus !== "paid") {
     return `${jobTitle}. Your booking has since been cancelled.`;
+  }
   const move = `${jobTitle} is now on ${summariseDates(listCurrentDates(job), toLondonDate(now))}.`;
   return isOnSupersededDates(pencil, job)
     ? `${move} Your booking for ${dates} stands unless it is cancelled. Check with the production before you travel.`

@@ -83,8 +83,9 @@ export function createDateParser(cells: string[]): (text: string) => IsoDate {
         `${quoteCell(text)} could be ${formatFullDate(dayFirst)} or ${formatFullDate(monthFirst)}. Spell out the month.`,
       );
     }
-    if (!dayFirst)
+    if (!dayFirst) {
       throw new RowError(`We can’t read the date ${quoteCell(text)}. Write it like 1 April 2027.`);
+    }
     return dayFirst;
   };
 }

@@ -28,8 +28,9 @@ function parseRecord(
   const { department, grade } = parseRole(record.role, record.department, record.section);
   const minDayRatePence = parseRate(record.rate, grade.name);
   const effectiveFrom = record.date === "" ? defaultDate : parseDate(record.date);
-  if (!effectiveFrom)
+  if (!effectiveFrom) {
     throw new RowError(`${grade.name} has no date. Choose a start date for such rows.`);
+  }
   return { department: department.id, grade: grade.id, minDayRatePence, effectiveFrom };
 }
 
@@ -59,8 +60,9 @@ function resolveDuplicates(parsedRecords: ParsedRecord[]) {
 /** Reads a CSV rate card. `defaultDate` applies to rows without a date of their own. */
 export function parseRateCard(content: Buffer, defaultDate?: IsoDate): RateCardPreview {
   const records = listRecords(readTable(content));
-  if (records.length === 0)
+  if (records.length === 0) {
     throw new InvalidFieldError("file", "That card has headings but no rates.");
+  }
   const dateCells = records.map((record) => record.date).filter(Boolean);
   if (dateCells.length === 0 && !defaultDate) {
     throw new InvalidFieldError(

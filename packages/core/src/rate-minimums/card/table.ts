@@ -48,8 +48,9 @@ export function readTable(content: Buffer): TableRow[] {
   let line = 1;
   for (const cells of data) {
     const rowText = cells.join("");
-    if (rowText !== "")
+    if (rowText !== "") {
       rows.push({ line, cells: cells.map((cell) => cell.replace(/\s+/g, " ").trim()) });
+    }
     line += rowText.split("\n").length;
   }
 

@@ -22,8 +22,9 @@ import { useClient } from "@dailies/client/context";
 
 export const Route = createFileRoute("/_app/bookings/$id")({
   loader: async ({ context: { client }, params }) => {
-    if ((await loadRole(client)) === "crew")
+    if ((await loadRole(client)) === "crew") {
       void client.queryClient.prefetchQuery(getCrewCallSheetsQuery(client));
+    }
     await client.queryClient.ensureQueryData(getBookingQuery(client, params.id));
   },
   pendingComponent: DetailSkeleton,

@@ -29,8 +29,9 @@ export const Route = createFileRoute("/_app/crew/$userId")({
   loaderDeps: ({ search }) => search,
   loader: async ({ context: { client }, params, deps }) => {
     void client.queryClient.prefetchInfiniteQuery(getCrewReviewsQuery(client, params.userId));
-    if ((await loadRole(client)) === "production")
+    if ((await loadRole(client)) === "production") {
       void client.queryClient.prefetchQuery(getCrewListEntryQuery(client, params.userId));
+    }
     await client.queryClient.ensureQueryData(
       getCrewProfileQuery(client, params.userId, deps.jobId),
     );

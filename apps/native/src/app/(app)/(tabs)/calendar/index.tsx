@@ -43,12 +43,13 @@ export default function CalendarScreen() {
     <Segmented label="View" options={LAYOUT_OPTIONS} value={layout} onChange={setLayout} />
   );
 
-  if (layout === "agenda")
+  if (layout === "agenda") {
     return (
       <Agenda view={view} {...header}>
         {layoutControl}
       </Agenda>
     );
+  }
 
   return (
     <Screen {...header}>

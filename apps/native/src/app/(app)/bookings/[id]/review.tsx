@@ -31,12 +31,13 @@ function BookingReview({ booking }: { booking: BookingDetail }) {
     subtitle: describeReviewedWork(booking, today),
   };
   const reviewList = <ReviewList reviews={listBookingReviews(booking)} />;
-  if (reviews.state === "open")
+  if (reviews.state === "open") {
     return (
       <ReviewForm key={id} {...header} bookingId={id}>
         {reviewList}
       </ReviewForm>
     );
+  }
 
   const notice = findReviewNotice(booking, today);
   return (
