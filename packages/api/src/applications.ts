@@ -46,6 +46,7 @@ export const applicationsContract = {
       method: "GET",
       path: "/jobs/{id}/applications",
       summary: "List a job's applicants, newest first, with the declined ones last",
+      description: "An applicant who is declined between two page requests is listed again.",
     })
     .input(ApplicantQuery)
     .output(definePage(Applicant)),

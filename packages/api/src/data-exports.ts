@@ -49,11 +49,7 @@ const RefundedCallSheet = CrewCallSheet.pick({
   date: true,
   callTime: true,
   sentAt: true,
-}).extend({
-  confirmedAt: z.date().nullable(),
-  address: z.string().nullable().describe("Null if the sheet was sent again after the refund."),
-  notes: z.string().nullable().describe("Null if the sheet was sent again after the refund."),
-});
+}).extend({ confirmedAt: z.date().nullable() });
 
 const Payment = z.object({
   id: z.string(),

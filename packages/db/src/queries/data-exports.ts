@@ -82,13 +82,8 @@ export function listRefundedCalls(db: Database, party: Party) {
     .select({
       ...getTableColumns(crewCalls),
       date: callSheets.date,
-      address: callSheets.address,
-      notes: callSheets.notes,
-      sheetSentAt: callSheets.sentAt,
-      refundedAt: payments.statusChangedAt,
     })
     .from(bookings)
-    .innerJoin(payments, eq(payments.id, bookings.paymentId))
     .innerJoin(crewCalls, eq(crewCalls.bookingId, bookings.id))
     .innerJoin(callSheets, eq(callSheets.id, crewCalls.callSheetId))
     .where(and(hasParty(bookings, party), eq(bookings.status, "refunded")))
