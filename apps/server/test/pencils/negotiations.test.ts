@@ -230,6 +230,20 @@ describe("offering again", () => {
     expect((await production.post(`/pencils/${pencil.id}/reoffer`)).body.kit).toEqual(repricedKit);
   });
 
+  test("is refused when a re-priced kit item shares its name with another", async () => {
+    const buildKit = (hirePence: number) => [
+      { name: "Lens set", dailyHirePence: 50_00 },
+      { name: "Lens set", dailyHirePence: hirePence },
+    ];
+    const crew = await createCrew(server, { kit: buildKit(200_00) });
+    const pencilInput = { kit: buildKit(200_00).slice(1) };
+    const { pencil } = await createOfferedPencil(server, { crew, production, pencilInput });
+    await requireSuccess(production.post(`/pencils/${pencil.id}/release`));
+    await requireSuccess(crew.put("/profile", { ...PROFILE_INPUT, kit: buildKit(220_00) }));
+
+    expect((await production.post(`/pencils/${pencil.id}/reoffer`)).body.code).toBe("kit_changed");
+  });
+
   test("is refused for a declined pencil", async () => {
     const { crew, pencil } = await createOfferedPencil(server, { production });
     await requireSuccess(crew.post(`/pencils/${pencil.id}/decline`));

@@ -18,7 +18,7 @@ export function resolveKitLines(crew: ProfileRow, requestedKit: PencilInput["kit
     if (!line) {
       throw new ConflictError(
         "kit_changed",
-        `${crew.displayName} does not list “${name}” at that price. Check the kit and try again.`,
+        `${crew.displayName} does not list “${name}” at that price. Choose the kit again in a new pencil.`,
         "kit",
       );
     }
@@ -27,16 +27,14 @@ export function resolveKitLines(crew: ProfileRow, requestedKit: PencilInput["kit
   });
 }
 
-/** Requests each line at its price if the profile still lists that, and otherwise by name alone. */
+/** Requests each line at its current price, unless several listed items share its name. */
 export async function buildKitRequest(
   { db }: Context,
   pencil: { crewUserId: string; kit: KitLine[] },
 ): Promise<PencilInput["kit"]> {
   const listedKit = (await findProfile(db, pencil.crewUserId))?.kit ?? [];
   return pencil.kit.map(({ name, dailyHirePence }) => {
-    const isListed = listedKit.some(
-      (item) => item.name === name && (item.dailyHirePence ?? 0) === dailyHirePence,
-    );
-    return { name, dailyHirePence: isListed ? dailyHirePence : null };
+    const isAmbiguous = listedKit.filter((item) => item.name === name).length > 1;
+    return { name, dailyHirePence: isAmbiguous ? dailyHirePence : null };
   });
 }
