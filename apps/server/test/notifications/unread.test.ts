@@ -61,3 +61,18 @@ test("releasing a hold leaves the acceptance of other crew unread", async () => 
     { pencilId: pencil.id, isRead: true },
   ]);
 });
+
+test("answering a pencil leaves another offer on the same job unread", async () => {
+  const first = await createOfferedPencil(server, { pencilInput: { dates: ["2027-03-03"] } });
+  const second = await createOfferedPencil(server, {
+    ...first,
+    pencilInput: { dates: ["2027-03-04"] },
+  });
+
+  await requireSuccess(first.crew.post(`/pencils/${first.pencil.id}/accept`));
+
+  expect(await listNotifications(server, first.crew, "pencil_offered")).toMatchObject([
+    { pencilId: second.pencil.id, isRead: false },
+    { pencilId: first.pencil.id, isRead: true },
+  ]);
+});

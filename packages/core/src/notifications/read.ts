@@ -40,12 +40,17 @@ export async function markNotificationsRead(
   return countUnreadNotifications(context);
 }
 
-/** Marks read what led `userId` to act on `pencil`: its job's alert, application and pencil news. */
+/** Marks as read the notifications of `userId` about a pencil, its application and its job. */
 export function markPencilNotificationsRead(
   tx: Context,
   userId: string,
-  { jobId, crewUserId }: PencilRow,
+  { id: pencilId, jobId, crewUserId }: PencilRow,
 ): Promise<void> {
   const types = listNotificationTypes(["jobs", "applications", "pencils"]);
-  return setJobNotificationsRead(tx.db, userId, { jobId, crewUserId, types }, tx.clock.now());
+  return setJobNotificationsRead(
+    tx.db,
+    userId,
+    { jobId, crewUserId, pencilId, types },
+    tx.clock.now(),
+  );
 }

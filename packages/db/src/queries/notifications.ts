@@ -218,11 +218,11 @@ export async function setMessageNotificationsRead(
   return rows.length;
 }
 
-/** Sets `readAt` on the user's notifications of `types` about a job, except those about other crew. */
+/** Sets `readAt` on notifications of `types` about a job, unless about other crew or another pencil. */
 export async function setJobNotificationsRead(
   db: Database,
   userId: string,
-  subject: { jobId: string; crewUserId: string; types: NotificationType[] },
+  subject: { jobId: string; crewUserId: string; pencilId: string; types: NotificationType[] },
   readAt: Date,
 ) {
   const isOwn = eq(notifications.userId, userId);
@@ -236,6 +236,7 @@ export async function setJobNotificationsRead(
         inArray(notifications.type, subject.types),
         eq(notifications.jobId, subject.jobId),
         or(isNull(notifications.crewUserId), eq(notifications.crewUserId, subject.crewUserId)),
+        or(isNull(notifications.pencilId), eq(notifications.pencilId, subject.pencilId)),
       ),
     )
     // Notifications have no place in the lock order, so waiting for one could deadlock.
