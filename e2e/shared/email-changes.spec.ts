@@ -12,6 +12,7 @@ import { test } from "../support/test";
 test("a mistyped address is corrected, then confirmed with both codes", async ({
   server,
   openAs,
+  surface,
 }) => {
   const crew = await createCrew(server);
   const page = await openAs(crew, "/settings");
@@ -26,6 +27,7 @@ test("a mistyped address is corrected, then confirmed with both codes", async ({
   await fillFields(page, { "New e-mail address": "Sam@Example.com " });
   await pressButton(page, "Send codes");
   await expectText(page, "Sent to sam@example.com");
+  if (surface === "website") await page.reload();
   await fillFields(page, {
     "Code for your current address": await readSignInCode(server, crew.email),
     "Code for your new address": await readSignInCode(server, "sam@example.com"),

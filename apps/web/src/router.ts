@@ -3,6 +3,7 @@ import { createRouter } from "@tanstack/react-router";
 import { NotFound } from "@/components/shell/not-found";
 import { RouteFailure } from "@/components/shell/route-failure";
 import { PageSkeleton } from "@/components/ui/skeleton";
+import type { EmailChange } from "@dailies/api/types.gen";
 import type { Client } from "@dailies/client/client";
 import type { UserRole } from "@dailies/rules/accounts";
 
@@ -12,9 +13,10 @@ declare module "@tanstack/react-router" {
   interface Register {
     router: ReturnType<typeof createAppRouter>;
   }
+  /** What awaits a mailed code. A mobile browser can reload the page while the mail is read. */
   interface HistoryState {
-    /** The address that awaits a sign-in code. A mobile browser can reload while the mail is read. */
     codeRecipient?: string;
+    emailChange?: EmailChange;
   }
   interface StaticDataRouteOption {
     /** The only role that may open the route. Other users are sent home. */

@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { EmailChangeCodes, EmailChangeInput } from "@dailies/api/email-changes";
 import type { EmailChange } from "@dailies/api/types.gen";
 
@@ -7,17 +5,14 @@ import { useClient } from "../context";
 import { useApiForm } from "../forms/use-api-form";
 import { readData } from "../http/read-data";
 
-/** `change` is set once the codes are sent. `restart` clears it and keeps the typed address. */
-export function useEmailChangeForm() {
+export function useEmailChangeForm(onCodesSent: (change: EmailChange) => unknown) {
   const { http } = useClient();
-  const [change, setChange] = useState<EmailChange | null>(null);
-  const form = useApiForm({
+  return useApiForm({
     defaultValues: { email: "" },
     schema: EmailChangeInput,
     send: (body) => readData(http.POST("/me/email-change", { body })),
-    onSuccess: setChange,
+    onSuccess: onCodesSent,
   });
-  return { form, change, restart: () => setChange(null) };
 }
 
 export function useEmailChangeCodesForm(onSuccess: (message: string) => unknown) {

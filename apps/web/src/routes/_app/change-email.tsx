@@ -1,4 +1,4 @@
-import { createFileRoute } from "@tanstack/react-router";
+import { createFileRoute, useLocation } from "@tanstack/react-router";
 
 import { CodesForm } from "@/components/email-changes/codes-form";
 import { BackLink } from "@/components/ui/back-link";
@@ -7,6 +7,7 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { PageHeader } from "@/components/ui/page-header";
 import { TextField } from "@/components/ui/text-field";
 import { focusElement } from "@/lib/focus-element";
+import type { EmailChange } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useEmailChangeForm } from "@dailies/client/email-changes/forms";
 import { EMAIL_CHANGE_LABELS } from "@dailies/client/email-changes/labels";
@@ -16,7 +17,11 @@ export const Route = createFileRoute("/_app/change-email")({ component: ChangeEm
 
 function ChangeEmailPage() {
   const { email } = useAccount();
-  const { form, change, restart } = useEmailChangeForm();
+  const navigate = Route.useNavigate();
+  const change = useLocation().state.emailChange;
+  const setChange = (emailChange?: EmailChange) =>
+    navigate({ state: { emailChange }, replace: true });
+  const form = useEmailChangeForm(setChange);
   return (
     <div className="mx-auto max-w-xl">
       <PageHeader
@@ -26,7 +31,7 @@ function ChangeEmailPage() {
         {change ? EMAIL_CHANGE_LABELS.codesSent : EMAIL_CHANGE_LABELS.introduction}
       </PageHeader>
       {change ? (
-        <CodesForm change={change} onRestart={restart} />
+        <CodesForm change={change} onRestart={() => setChange(undefined)} />
       ) : (
         <Card>
           <Form form={form}>
