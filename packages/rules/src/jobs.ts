@@ -1,4 +1,5 @@
 import { addDays, type IsoDate } from "./dates";
+import { listCurrentDates } from "./shoots";
 
 export const JOB_STATUSES = ["draft", "open", "filled", "cancelled"] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];
@@ -14,6 +15,13 @@ export function isJobUrgent({ dates }: { dates: readonly IsoDate[] }, today: Iso
   return dates.includes(today) || dates.includes(addDays(today, 1));
 }
 
-export function hasJobEnded({ dates }: { dates: readonly IsoDate[] }, today: IsoDate): boolean {
-  return dates.every((date) => date < today);
+/** `supersededDates` is omitted where `dates` already excludes them. */
+export function hasJobEnded(
+  {
+    dates,
+    supersededDates = [],
+  }: { dates: readonly IsoDate[]; supersededDates?: readonly IsoDate[] },
+  today: IsoDate,
+): boolean {
+  return listCurrentDates({ dates, supersededDates }).every((date) => date < today);
 }

@@ -199,7 +199,7 @@ describe("pages of applicants", () => {
     const [second, first] = await createApplications(job.id, 2);
     const page = await requireSuccess(production.get(`/jobs/${job.id}/applications?limit=1`));
     await requireSuccess(production.post(`/applications/${second}/decline`));
-    expect(await listRemainingIds(job.id, page.nextCursor)).toContain(first);
+    expect(await listRemainingIds(job.id, page.nextCursor)).toEqual([first, second]);
   });
 });
 
@@ -337,6 +337,13 @@ describe("a job whose shoot has moved earlier than a paid booking", () => {
     const job = await createMovedJob();
     await passNewDates();
     expect(await findFeedJob(await createCrew(server), job.id)).toBeUndefined();
+  });
+
+  test("is no longer upcoming once its new dates have passed", async () => {
+    const job = await createMovedJob();
+    await passNewDates();
+    const { items } = await requireSuccess(production.get("/jobs?upcomingOnly=true"));
+    expect(items).not.toContainEqual(expect.objectContaining({ id: job.id }));
   });
 
   test("refuses an application once its new dates have passed", async () => {

@@ -1,8 +1,11 @@
 import type { Job, Pencil } from "@dailies/api/types.gen";
 import type { ApplicationStatus } from "@dailies/rules/applications";
 import type { IsoDate } from "@dailies/rules/dates";
+import { hasJobEnded } from "@dailies/rules/jobs";
 import { formatMoney } from "@dailies/rules/money";
 import { formatCount } from "@dailies/rules/text";
+
+export const NOTE_PREVIEW_LENGTH = 160;
 
 export const APPLICATION_LABELS = {
   apply: "Apply",
@@ -50,7 +53,7 @@ export function findApplicationNotice(
   }
   if (job.status === "cancelled") return "This job has been cancelled.";
   if (job.status === "filled") return "This job has been filled.";
-  if (job.dates.every((date) => date < today)) return "This job’s dates have passed.";
+  if (hasJobEnded(job, today)) return "This job’s dates have passed.";
   if (job.isUnlisted) {
     return `${job.company.name} is pencilling crew for this job directly, so there is no need to apply.`;
   }

@@ -29,8 +29,8 @@ export function getCrewJobTag(
   if (pencilStatuses.includes("booked")) {
     return { label: PENCIL_STATUS_LABELS.booked, tone: "booked" as const };
   }
+  if (status !== "cancelled" && hasJobEnded({ dates }, today)) return ENDED_JOB_TAG;
   if (status !== "open") return { label: JOB_STATUS_LABELS[status], tone: "neutral" as const };
-  if (hasJobEnded({ dates }, today)) return ENDED_JOB_TAG;
   if (pencilStatuses.some(isPencilOpen)) return getApplicationTag("pencilled");
   if (application) return getApplicationTag(application.status);
   return isJobUrgent({ dates }, today) ? { label: "Urgent", tone: "danger" as const } : null;

@@ -58,10 +58,11 @@ export function formatJobCounts({
 export const ENDED_JOB_TAG = { label: "Ended", tone: "neutral" } as const;
 
 /** Returns the tag that a production sees on its job. */
-export function getJobStatusTag({ status, dates, holdCount = 0 }: Job, today: IsoDate) {
+export function getJobStatusTag(job: Job, today: IsoDate) {
+  const { status, holdCount = 0 } = job;
   if (holdCount > 0) {
     return { label: `${formatCount(holdCount, "hold")} to pay`, tone: "primary" as const };
   }
-  if (status === "open" && hasJobEnded({ dates }, today)) return ENDED_JOB_TAG;
+  if (status === "open" && hasJobEnded(job, today)) return ENDED_JOB_TAG;
   return { label: JOB_STATUS_LABELS[status], tone: JOB_STATUS_TONES[status] };
 }

@@ -3,9 +3,8 @@ import { insertApplication } from "@dailies/db/queries/applications";
 import { isPairBlocked } from "@dailies/db/queries/blocks";
 import { findJob } from "@dailies/db/queries/jobs";
 import { lockDiaries } from "@dailies/db/queries/locks";
-import { getDateBounds } from "@dailies/rules/dates";
+import { hasJobEnded } from "@dailies/rules/jobs";
 import { maskContactDetails } from "@dailies/rules/masking/mask";
-import { listCurrentDates } from "@dailies/rules/shoots";
 
 import { lockActiveActor } from "../accounts/lock-actor";
 import type { ActorContext } from "../context";
@@ -30,7 +29,7 @@ export async function applyToJob(
       throw new ConflictError("job_unlisted", "This job is not taking applications.");
     }
     assertJobStatus(job, ["open"]);
-    if (getDateBounds(listCurrentDates(job)).to < getToday(tx.clock)) {
+    if (hasJobEnded(job, getToday(tx.clock))) {
       throw new ConflictError("job_ended", "This job’s dates have passed.");
     }
 

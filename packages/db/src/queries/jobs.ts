@@ -58,10 +58,15 @@ function hasTitleContaining(text: Bindable<string> | undefined) {
   return text ? sql`strpos(lower(${jobs.title}), lower(${text})) > 0` : undefined;
 }
 
+/** The condition on `lastDate` can use an index, but counts superseded dates. */
+function hasDateFrom(date: Bindable<string>) {
+  return and(gte(jobs.lastDate, date), sql`${date}::date <= any(${currentJobDates})`);
+}
+
 function matchesJobPage(page: JobPageRequest) {
   return and(
     page.status && eq(jobs.status, page.status),
-    page.minLastDate ? gte(jobs.lastDate, page.minLastDate) : undefined,
+    page.minLastDate ? hasDateFrom(page.minLastDate) : undefined,
     hasTitleContaining(page.query),
     isBeforeCursor(jobs.id, page),
   );
@@ -166,9 +171,7 @@ const queryFeedJobs = definePreparedQuery((db, query: Bindings<FeedQuery>) =>
       and(
         sql`${jobs.status} = 'open' and not ${jobs.isUnlisted}`,
         eq(jobs.department, query.department),
-        // `lastDate` is in the index, but can be a superseded date.
-        gte(jobs.lastDate, query.today),
-        sql`${query.today}::date <= any(${currentJobDates})`,
+        hasDateFrom(query.today),
         isWithinRadius(jobs, query.home),
         hasNoBlockWith({ crewUserId: query.crewUserId }, jobs.companyId),
         hasTitleContaining(query.titleText),
