@@ -17,7 +17,8 @@ function findNextBooking(calendar: Calendar, today: IsoDate, now: Date) {
   const day = calendar.items.find(({ date, state }) => date >= today && state === "booked");
   if (!day) return undefined;
   const [entry] = listDayEntries(calendar, day, now);
-  return entry && { heading: day.date === today ? "Today’s booking" : "Next booking", entry };
+  const heading = day.date === today ? "Today’s booking" : "Next booking";
+  return entry && { date: day.date, heading, entry };
 }
 
 /** `status` and `nextBooking` are undefined until the calendar has loaded. */
@@ -28,12 +29,12 @@ export function useCrewHome() {
   const day = findCalendarDay(calendar, today);
   const nextBooking = calendar && findNextBooking(calendar, today, now);
   const hasCallSheet = useUpcomingCallSheets().some(
-    (sheet) => sheet.bookingId === nextBooking?.entry.id,
+    (sheet) => sheet.bookingId === nextBooking?.entry.id && sheet.date === nextBooking.date,
   );
   return {
     dateLabel: formatLongDay(today),
     status: day && describeStatus(day.state),
-    // Home already lists a booking that has a call sheet.
+    // Home already lists a booked day that has a call sheet.
     nextBooking: hasCallSheet ? undefined : nextBooking,
   };
 }
