@@ -2,6 +2,8 @@ import type { Credit } from "@dailies/api/types.gen";
 
 import { COMMON_LABELS } from "../common-labels";
 
+export const INITIAL_CREDIT_COUNT = 8;
+
 export const CV_LABELS = {
   title: "Your CV",
   description: "What productions read before they pencil you.",

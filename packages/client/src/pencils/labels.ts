@@ -25,6 +25,8 @@ export const NO_OPEN_PENCILS = {
   description: "When a production pencils you, you answer it here.",
 };
 
+export const NO_OPEN_PENCILS_NOTE = `${NO_OPEN_PENCILS.title}. ${NO_OPEN_PENCILS.description}`;
+
 export const PENCIL_STATUS_TONES = {
   offered: "neutral",
   held: "primary",

@@ -5,10 +5,8 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { Credit } from "@dailies/api/types.gen";
-import { CV_LABELS, describeCredit } from "@dailies/client/cvs/labels";
+import { CV_LABELS, describeCredit, INITIAL_CREDIT_COUNT } from "@dailies/client/cvs/labels";
 import { useVisibleItems } from "@dailies/client/use-visible-items";
-
-const INITIAL_CREDIT_COUNT = 8;
 
 interface CreditListProps {
   credits: Credit[];

@@ -6,7 +6,7 @@ import { ListStatus } from "@/components/ui/list-status";
 import { Section } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { NO_OPEN_PENCILS_NOTE, PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { useHomePencils } from "@dailies/client/pencils/open-pencils";
 
 import { CrewPencilCard } from "./crew-pencil-card";
@@ -34,9 +34,7 @@ export function OpenPencils() {
           list={list}
           empty={
             <Card>
-              <Text variant="caption">
-                {NO_OPEN_PENCILS.title}. {NO_OPEN_PENCILS.description}
-              </Text>
+              <Text variant="caption">{NO_OPEN_PENCILS_NOTE}</Text>
             </Card>
           }
         />

@@ -2,10 +2,8 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
 import type { Credit } from "@dailies/api/types.gen";
-import { CV_LABELS, describeCredit } from "@dailies/client/cvs/labels";
+import { CV_LABELS, describeCredit, INITIAL_CREDIT_COUNT } from "@dailies/client/cvs/labels";
 import { useVisibleItems } from "@dailies/client/use-visible-items";
-
-const INITIAL_CREDIT_COUNT = 8;
 
 interface CreditListProps {
   credits: Credit[];

@@ -3,7 +3,7 @@ import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import { PagedList } from "@/components/ui/paged-list";
 import { ListSkeleton } from "@/components/ui/skeleton";
-import { NO_OPEN_PENCILS, PENCIL_LABELS } from "@dailies/client/pencils/labels";
+import { NO_OPEN_PENCILS_NOTE, PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { useHomePencils } from "@dailies/client/pencils/open-pencils";
 
 import { CrewPencilCard } from "./crew-pencil-card";
@@ -15,11 +15,7 @@ export function OpenPencils() {
       <PagedList
         list={list}
         skeleton={<ListSkeleton rowCount={1} />}
-        empty={
-          <Card className="text-muted">
-            {NO_OPEN_PENCILS.title}. {NO_OPEN_PENCILS.description}
-          </Card>
-        }
+        empty={<Card className="text-muted">{NO_OPEN_PENCILS_NOTE}</Card>}
       >
         {(pencils) => (
           <div className="grid grid-cols-1 gap-2.5 md:max-lg:grid-cols-2">

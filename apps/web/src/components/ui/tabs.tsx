@@ -44,8 +44,10 @@ export function Tabs<Value extends string>({
 }: TabsProps<Value>) {
   const panelId = useId();
   const selectedTabRef = useRef<HTMLButtonElement>(null);
-  // Runs after every render, because counts load after the labels and widen the tabs.
-  useEffect(() => revealTab(selectedTabRef.current));
+  // Counts load after the labels, and widen the tabs.
+  const countsKey = tabs.map((tab) => tab.count).join();
+  // oxlint-disable-next-line react/exhaustive-effect-dependencies -- Both change the measured layout.
+  useEffect(() => revealTab(selectedTabRef.current), [value, countsKey]);
   return (
     <div className="min-w-0">
       <div
