@@ -36,8 +36,8 @@ export function handleThreadEvents(
   socket: LiveSocket,
   { context, auth, rateLimiter }: LiveDependencies,
 ): void {
-  const enqueue = pLimit(1);
-  void enqueue(disconnectIfSignedOut);
+  const enqueueEvent = pLimit(1);
+  void enqueueEvent(disconnectIfSignedOut);
 
   /** Reads the session again, because it can end or be suspended after the handshake. */
   async function authenticateSocket(): Promise<ActorContext> {
@@ -70,11 +70,11 @@ export function handleThreadEvents(
     }
 
     socket.on(name, (payload: unknown, acknowledge: unknown) => {
-      if (enqueue.pendingCount >= MAX_PENDING_EVENT_COUNT) {
+      if (enqueueEvent.pendingCount >= MAX_PENDING_EVENT_COUNT) {
         socket.disconnect(true);
         return;
       }
-      void enqueue(async () => {
+      void enqueueEvent(async () => {
         const result = await runHandler(payload);
         if (typeof acknowledge === "function") acknowledge(result);
         if (!result.ok && result.status === 401) socket.disconnect();

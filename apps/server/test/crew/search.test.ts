@@ -147,13 +147,15 @@ describe("paging", () => {
     expect(await listNames(path)).toEqual(["Second"]);
   });
 
-  test.each(["malformed", job.id, `99999999999_${job.id}_0`, `1_${job.id}_tomorrow`])(
-    "refuses the malformed cursor %j",
-    async (cursor) => {
-      const response = await production.get(`${suggestedPath}?cursor=${cursor}`);
-      expect(response).toMatchObject({ status: 400, body: { code: "invalid_input" } });
-    },
-  );
+  test.each([
+    { fault: "no structure", cursor: "malformed" },
+    { fault: "only an id", cursor: job.id },
+    { fault: "an oversized score", cursor: `99999999999_${job.id}_0` },
+    { fault: "a non-numeric time", cursor: `1_${job.id}_tomorrow` },
+  ])("refuses a cursor with $fault", async ({ cursor }) => {
+    const response = await production.get(`${suggestedPath}?cursor=${cursor}`);
+    expect(response).toMatchObject({ status: 400, body: { code: "invalid_input" } });
+  });
 });
 
 describe("search", () => {
