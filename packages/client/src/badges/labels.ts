@@ -33,13 +33,16 @@ const PRIVACY_NOTES: Partial<Record<BadgeType, string>> = {
     "Uploading this makes your union membership public: anyone who opens your profile will see it.",
 };
 
+const REPLACEMENT_NOTE = "Your badge goes back to pending until we have checked the new document.";
+
 /** Lists what the user must know before uploading a document for `badge`. */
-export function listUploadNotes({ type, status, reason }: Badge): string[] {
-  const statusNotes: Partial<Record<Badge["status"], string>> = {
-    verified: "Your badge goes back to pending until we have checked the new document.",
-    rejected: `Your last document was rejected: ${reason}`,
-  };
-  return [PRIVACY_NOTES[type], statusNotes[status]].filter((note) => note !== undefined);
+export function listUploadNotes({ type, status }: Badge): string[] {
+  const statusNote = status === "verified" ? REPLACEMENT_NOTE : undefined;
+  return [PRIVACY_NOTES[type], statusNote].filter((note) => note !== undefined);
+}
+
+export function describeRejection({ status, reason }: Badge): string | undefined {
+  return status === "rejected" ? `Your last document was rejected: ${reason}` : undefined;
 }
 
 function describeBadge({ type, status, expiresOn, reason }: Badge): string {

@@ -1,6 +1,7 @@
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 
 import { UploadProgress } from "@/components/files/upload-progress";
+import { AlertText } from "@/components/ui/alert-text";
 import { DateField } from "@/components/ui/date-field";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Note } from "@/components/ui/note";
@@ -10,6 +11,7 @@ import type { Badge } from "@dailies/api/types.gen";
 import { useBadgeForm } from "@dailies/client/badges/forms";
 import {
   BADGE_LABELS,
+  describeRejection,
   DOCUMENT_DESCRIPTIONS,
   listUploadNotes,
 } from "@dailies/client/badges/labels";
@@ -34,6 +36,10 @@ export function BadgeForm({ badge }: { badge: Badge }) {
       submitLabel={BADGE_LABELS.submit}
       footer={form.isSubmitting && <UploadProgress percent={uploadPercent} />}
     >
+      <AlertText
+        message={describeRejection(badge)}
+        className="rounded-control bg-danger-tint p-3.5"
+      />
       <form.Field name="document">
         {(field) => (
           <DocumentField

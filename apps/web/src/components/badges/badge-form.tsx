@@ -6,7 +6,7 @@ import { Notice } from "@/components/ui/notice";
 import { TextField } from "@/components/ui/text-field";
 import type { Badge } from "@dailies/api/types.gen";
 import { useBadgeForm } from "@dailies/client/badges/forms";
-import { BADGE_LABELS, listUploadNotes } from "@dailies/client/badges/labels";
+import { BADGE_LABELS, describeRejection, listUploadNotes } from "@dailies/client/badges/labels";
 import { useToday } from "@dailies/client/time/hooks";
 import { isExpiryOptional } from "@dailies/rules/badges";
 
@@ -19,8 +19,10 @@ export function BadgeForm({
 }) {
   const { form, uploadPercent } = useBadgeForm(badge.type, onSuccess);
   const today = useToday();
+  const rejection = describeRejection(badge);
   return (
     <Form form={form}>
+      {rejection && <Notice tone="danger">{rejection}</Notice>}
       <form.Field name="document">
         {(field) => (
           <FileField
