@@ -1,6 +1,6 @@
 import { CardSection } from "@/components/ui/card-section";
-import { DetailList } from "@/components/ui/detail-list";
 import { ExpandableText } from "@/components/ui/expandable-text";
+import { TermList } from "@/components/ui/term-list";
 import type { Job } from "@dailies/api/types.gen";
 import { listJobDetails } from "@dailies/client/jobs/details";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
@@ -13,7 +13,7 @@ export function JobAbout({ job }: { job: Job }) {
       {job.description && (
         <ExpandableText text={job.description} className="border-b pb-3.5 leading-relaxed" />
       )}
-      <DetailList details={listJobDetails(job, today)} />
+      <TermList terms={listJobDetails(job, today)} />
     </CardSection>
   );
 }

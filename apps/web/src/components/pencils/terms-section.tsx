@@ -1,6 +1,7 @@
 import { Card } from "@/components/ui/card";
 import { DetailSection } from "@/components/ui/detail-layout";
 import { ExpandableText } from "@/components/ui/expandable-text";
+import { TermList } from "@/components/ui/term-list";
 import type { Pencil } from "@dailies/api/types.gen";
 import { CREW_LABELS } from "@dailies/client/crew/labels";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
@@ -14,14 +15,7 @@ export function TermsSection({ pencil, hasCallSheet }: { pencil: Pencil; hasCall
     <>
       <DetailSection title={PENCIL_LABELS.terms}>
         <Card>
-          <dl className="space-y-3">
-            {terms.map(({ label, value }) => (
-              <div key={label} className="flex gap-4">
-                <dt className="text-muted w-20 shrink-0 sm:w-28">{label}</dt>
-                <dd className="min-w-0 whitespace-pre-line">{value}</dd>
-              </div>
-            ))}
-          </dl>
+          <TermList terms={terms} />
         </Card>
       </DetailSection>
       {kit && (

@@ -19,10 +19,12 @@ export function CompanyRating({ company }: { company: CompanySummary }) {
   return (
     <CardSection title={REVIEW_LABELS.company}>
       <div className="flex flex-wrap items-center gap-3">
-        <Avatar id={company.id} name={company.name} />
-        <div className="min-w-0 grow basis-36">
-          <p className="text-[0.9375rem] font-semibold">{company.name}</p>
-          <Rating average={company.ratingAvg} count={company.ratingCount} />
+        <div className="flex min-w-0 grow items-center gap-3">
+          <Avatar id={company.id} name={company.name} />
+          <div className="min-w-0">
+            <p className="text-[0.9375rem] font-semibold">{company.name}</p>
+            <Rating average={company.ratingAvg} count={company.ratingCount} />
+          </div>
         </div>
         <CompanyReviewsLink company={company} />
       </div>

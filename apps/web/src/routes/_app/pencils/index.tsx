@@ -2,6 +2,7 @@ import { IconPencil } from "@tabler/icons-react";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { CrewPencilCard } from "@/components/pencils/crew-pencil-card";
+import { PencilCardsSkeleton } from "@/components/pencils/pencil-cards-skeleton";
 import { BackLink } from "@/components/ui/back-link";
 import { ButtonLink } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -34,6 +35,7 @@ function OpenPencilsPage() {
       />
       <PagedList
         list={list}
+        skeleton={<PencilCardsSkeleton />}
         empty={<EmptyState icon={IconPencil} action={emptyAction} {...NO_OPEN_PENCILS} />}
       >
         {(pencils) => (
