@@ -74,3 +74,11 @@ export function groupConsecutiveDates(dates: readonly IsoDate[]): DateRange[] {
 export function areDatesEqual(first: readonly IsoDate[], second: readonly IsoDate[]): boolean {
   return first.join() === second.join();
 }
+
+/** Orders two records by the earliest of their `dates`. */
+export function compareFirstDates(
+  first: { dates: IsoDate[] },
+  second: { dates: IsoDate[] },
+): number {
+  return getDateBounds(first.dates).from.localeCompare(getDateBounds(second.dates).from);
+}

@@ -8,7 +8,7 @@ export const IMPORT_TEXT = {
   fileHint: "Export one from Google, Apple or Outlook. You check the days before they’re saved.",
 };
 
-export const SOURCES_DESCRIPTION = `A day is busy for an all-day event, or ${BUSY_DAY_HOURS} hours or more of timed ones. Only dates are kept, never titles.`;
+export const SOURCES_DESCRIPTION = `A day is busy for an all-day event, or ${BUSY_DAY_HOURS} hours or more of timed ones. Events marked “free”, as most all-day events are, count only if you choose. Only dates are kept, never titles.`;
 
 export const NO_SOURCES = {
   title: "No calendars linked",
@@ -16,8 +16,8 @@ export const NO_SOURCES = {
 };
 
 export const FREE_EVENTS_OPTION = {
-  label: "Count events marked “free”",
-  hint: "Most calendars mark a new all-day event as free unless you change it.",
+  label: "Count events marked “free” as busy",
+  hint: "Turn this on if you note jobs or holidays as all-day events.",
 };
 
 export const SUBSCRIPTION_TEXT = {

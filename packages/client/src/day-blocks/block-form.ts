@@ -7,7 +7,7 @@ import { listBlockDates } from "@dailies/rules/day-blocks";
 import { LIMITS } from "@dailies/rules/limits";
 import { formatCount } from "@dailies/rules/text";
 
-import { formatPencilHolders, listOpenPencilsOn } from "../calendar/decline-pencils";
+import { listOpenPencilsOn, listPencilHolders } from "../calendar/decline-pencils";
 import { getRollingCalendarQuery } from "../calendar/queries";
 import { useClient } from "../context";
 import type { FormField } from "../forms/field";
@@ -21,6 +21,8 @@ export const BLOCK_LABELS = {
   weekdays: "Weekdays",
   from: "From",
   to: "Until",
+  declineReason:
+    "You’re pencilled on these days. To save the block, you must decline each pencil in full. The productions will be told.",
   submit: "Save block",
   saved: "Block saved",
 };
@@ -87,13 +89,15 @@ export function useBlockForm(
   const pencilIds = pencils.map(({ id }) => id);
   // The consent is stored as ids, so it does not extend to a pencil that clashes later.
   const declineConsent = {
-    label: `Decline ${formatCount(pencils.length, "pencil")}: ${formatPencilHolders(pencils)}`,
+    label: `Decline ${formatCount(pencils.length, "pencil")}`,
     value: pencilIds.every((id) => form.values.declinePencilIds.includes(id)),
     onChange: (isChecked: boolean) =>
       form.setFieldValue("declinePencilIds", isChecked ? pencilIds : []),
   };
   return {
     form,
+    calendar,
+    pencilHolders: listPencilHolders(pencils),
     fromOptions: [{ value: today, label: "Today" }, ...months.slice(1).map(toDateOption)],
     toOptions: months.map(getMonthEnd).map(toDateOption),
     declineConsent: pencils.length > 0 ? declineConsent : null,

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import type { Calendar, CalendarDay, DiaryTotals, Pencil } from "@dailies/api/types.gen";
 import { formatMonth, getDayOfMonth, summariseDates } from "@dailies/rules/date-format";
-import { getDateBounds, getMonthEnd, type IsoDate } from "@dailies/rules/dates";
+import { compareFirstDates, getMonthEnd, type IsoDate } from "@dailies/rules/dates";
 import { formatTaxYear, getTaxYear } from "@dailies/rules/invoices";
 import { formatMoney } from "@dailies/rules/money";
 import { PENCIL_STATUS_LABELS } from "@dailies/rules/pencils";
@@ -15,6 +15,8 @@ import { type DiaryNote, listDiaryNotes } from "./notes";
 import { getDiaryQuery, getDiaryTotalsQuery } from "./queries";
 
 export const EMPTY_AGENDA_TEXT = "No bookings, pencils or blocks this month.";
+export const TOTALS_NOTE =
+  "Counted by the day you work, before VAT. Payouts counts by the day you were paid, so its totals can differ.";
 export const CLASH_HINT =
   "Another of your calendars says you’re busy. These still stand, so check that you can do them.";
 
@@ -60,10 +62,6 @@ function formatTotal(label: string, total: DiaryTotals["month"] | undefined, isP
   return { label, amount: formatMoney(total.earnedPence), days };
 }
 
-function compareRows(first: AgendaRow, second: AgendaRow): number {
-  return getDateBounds(first.dates).from.localeCompare(getDateBounds(second.dates).from);
-}
-
 /** Returns the rows and totals of the visible month as one query state. */
 export function useAgenda({ query: calendarQuery, month, today, isCurrentMonth }: MonthView) {
   const client = useClient();
@@ -90,7 +88,7 @@ export function useAgenda({ query: calendarQuery, month, today, isCurrentMonth }
     ...notes.map((note) => ({ id: note.id, dates: note.dates, note })),
   ];
   const data = {
-    rows: rows.sort(compareRows),
+    rows: rows.sort(compareFirstDates),
     totals: [
       formatTotal(formatMonth(month), totals?.month, totalsQuery.isPending),
       formatTotal(

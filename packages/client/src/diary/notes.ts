@@ -20,18 +20,19 @@ export interface DiaryNote {
 
 function toBlockNote({ http }: Client, block: DayBlock, today: IsoDate): DiaryNote {
   const { id, note, weekdays, dates } = block;
-  const detail = weekdays
+  const datesText = weekdays
     ? `${formatWeekdays(weekdays)} until ${formatDay(getDateBounds(dates).to, today)}`
     : summariseDates(dates, today);
   const removeAction = {
     label: "Remove block",
     confirmation: {
       title: "Remove this block?",
-      description: `${detail}. Productions will be able to pencil these days again.`,
+      description: `${datesText}. Productions will be able to pencil these days again.`,
       confirmLabel: "Remove",
     },
     send: () => http.DELETE("/day-blocks/{id}", { params: { path: { id } } }),
   };
+  const detail = note ? `Blocked · ${datesText}` : datesText;
   return { id, kind: "block", title: note ?? "Blocked", detail, dates, actions: [removeAction] };
 }
 

@@ -19,7 +19,7 @@ export const INVOICE_LABELS = {
 export const EARNINGS_TEXT = {
   title: "Paid to you",
   empty: "Nothing yet. Each paid booking is added up here by tax year.",
-  note: "A tax year starts on 6 April. Refunded bookings are taken off.",
+  note: "Counted by the day you were paid, less refunds. Calendar counts by the day you work, so its totals can differ. A tax year starts on 6 April.",
 };
 
 export function useEmptyInvoicesText() {

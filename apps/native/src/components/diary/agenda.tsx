@@ -8,7 +8,7 @@ import type { ScreenProps } from "@/components/ui/screen";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { MonthView } from "@dailies/client/calendar/month-view";
-import { EMPTY_AGENDA_TEXT, useAgenda } from "@dailies/client/diary/agenda";
+import { EMPTY_AGENDA_TEXT, TOTALS_NOTE, useAgenda } from "@dailies/client/diary/agenda";
 import { toLoadedList } from "@dailies/client/paging";
 
 import { NoteRow } from "./note-row";
@@ -46,6 +46,9 @@ export function Agenda({ view, children, ...screen }: ScreenProps & { view: Mont
                 <Text variant="caption">{days}</Text>
               </View>
             ))}
+            <Text variant="caption" className="w-full">
+              {TOTALS_NOTE}
+            </Text>
           </Card>
         )}
       </QueryBoundary>

@@ -2,6 +2,9 @@ import { useState } from "react";
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
+import type { Calendar } from "@dailies/api/types.gen";
+import { formatDayLabel } from "@dailies/client/calendar/day-label";
+import { findCalendarDay } from "@dailies/client/calendar/queries";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { useDateLimits } from "@dailies/client/forms/date-limits";
 import {
@@ -10,10 +13,13 @@ import {
   useDateSelection,
 } from "@dailies/client/forms/date-selection";
 import { getFieldError } from "@dailies/client/forms/field";
-import { formatLongDay, formatMonth, getDayOfMonth } from "@dailies/rules/date-format";
+import { formatMonth, getDayOfMonth } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 
 import { Button } from "./button";
+import { SelectionRing } from "./day-cell";
+import { DayLegend } from "./day-legend";
+import { DayTile } from "./day-tile";
 import { type BoundFieldProps, Field } from "./field";
 import { MonthGrid } from "./month-grid";
 import { MonthStepper } from "./month-stepper";
@@ -28,9 +34,17 @@ interface DatePickerProps {
   allowedDates?: readonly IsoDate[];
   /** The month shown first while no date is selected. */
   defaultMonth?: IsoDate;
+  /** Adds the state of each day, and a legend. */
+  calendar?: Calendar;
 }
 
-export function DatePicker({ value, onChange, allowedDates, defaultMonth }: DatePickerProps) {
+export function DatePicker({
+  value,
+  onChange,
+  allowedDates,
+  defaultMonth,
+  calendar,
+}: DatePickerProps) {
   const { bounds, isDateAllowed } = useDateLimits(value, allowedDates);
   const selection = useDateSelection({ dates: value, onChange, isDateAllowed });
   const [chosenMonth, setMonth] = useState(value[0] ?? defaultMonth);
@@ -40,26 +54,33 @@ export function DatePicker({ value, onChange, allowedDates, defaultMonth }: Date
   function renderDay(date: IsoDate) {
     const isSelected = value.includes(date);
     const isDisabled = !isSelected && !isDateAllowed(date);
+    const state = isDisabled ? undefined : findCalendarDay(calendar, date)?.state;
     return (
       <Touchable
         role="checkbox"
-        aria-label={formatLongDay(date)}
+        aria-label={formatDayLabel(date, state)}
         aria-checked={isSelected}
         haptic="selection"
         disabled={isDisabled}
         className={twJoin(
           "h-11 items-center justify-center rounded-lg",
-          isSelected ? "bg-primary" : !isDisabled && "bg-raised",
+          isSelected ? "bg-primary" : !isDisabled && !state && "bg-raised",
         )}
         onPress={() => selection.selectDate(date)}
       >
-        <Text
-          variant={isDisabled ? "muted" : "body"}
-          className={twJoin(isSelected && "font-strong text-background")}
-          maxFontSizeMultiplier={1.3}
-        >
-          {getDayOfMonth(date)}
-        </Text>
+        {state && !isSelected ? (
+          <DayTile state={state} text={String(getDayOfMonth(date))} className="h-11 w-full" />
+        ) : (
+          <Text
+            variant={isDisabled ? "muted" : "body"}
+            className={twJoin(isSelected && "font-strong text-background")}
+            maxFontSizeMultiplier={1.3}
+          >
+            {getDayOfMonth(date)}
+          </Text>
+        )}
+        {/* The ring distinguishes a selected day from a booked one, which is also solid. */}
+        {state && isSelected && <SelectionRing />}
       </Touchable>
     );
   }
@@ -79,6 +100,7 @@ export function DatePicker({ value, onChange, allowedDates, defaultMonth }: Date
         <MonthStepper month={month} onChange={setMonth} minDate={bounds.from} maxDate={bounds.to} />
       </View>
       <MonthGrid month={month} renderDay={renderDay} />
+      {calendar && <DayLegend />}
       <View className="min-h-11 flex-row items-center">
         <Text variant="caption" aria-live="polite" className="flex-1">
           {selection.summary}
@@ -100,17 +122,12 @@ export function DatesField({
   field,
   label,
   hint,
-  allowedDates,
-  defaultMonth,
-}: BoundFieldProps<IsoDate[]> & Pick<DatePickerProps, "allowedDates" | "defaultMonth">) {
+  ...pickerProps
+}: BoundFieldProps<IsoDate[]> &
+  Pick<DatePickerProps, "allowedDates" | "defaultMonth" | "calendar">) {
   return (
     <Field label={label} hint={hint} error={getFieldError(field)}>
-      <DatePicker
-        value={field.state.value}
-        onChange={field.handleChange}
-        allowedDates={allowedDates}
-        defaultMonth={defaultMonth}
-      />
+      <DatePicker value={field.state.value} onChange={field.handleChange} {...pickerProps} />
     </Field>
   );
 }

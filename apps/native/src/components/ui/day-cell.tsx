@@ -1,7 +1,8 @@
 import { View } from "react-native";
 
-import { DAY_STATE_LABELS, type DayState } from "@dailies/rules/availability";
-import { formatLongDay, getDayOfMonth } from "@dailies/rules/date-format";
+import { formatDayLabel } from "@dailies/client/calendar/day-label";
+import type { DayState } from "@dailies/rules/availability";
+import { getDayOfMonth } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 
 import { DayTile } from "./day-tile";
@@ -15,8 +16,12 @@ interface DayCellProps {
   onPress?: () => void;
 }
 
+export function SelectionRing() {
+  return <View className="rounded-control border-foreground absolute -inset-[3px] border-2" />;
+}
+
 export function DayCell({ date, state, isSelected = false, onPress }: DayCellProps) {
-  const label = `${formatLongDay(date)}, ${DAY_STATE_LABELS[state]}`;
+  const label = formatDayLabel(date, state);
   const text = String(getDayOfMonth(date));
 
   if (!onPress) {
@@ -34,9 +39,7 @@ export function DayCell({ date, state, isSelected = false, onPress }: DayCellPro
       onPress={onPress}
     >
       <DayTile state={state} text={text} className="h-12 w-full" />
-      {isSelected && (
-        <View className="rounded-control border-foreground absolute -inset-[3px] border-2" />
-      )}
+      {isSelected && <SelectionRing />}
     </Touchable>
   );
 }

@@ -1,23 +1,11 @@
-import { DayButton, type DayButtonProps, DayPicker, type Modifiers } from "react-day-picker";
+import { DayButton, type DayButtonProps, DayPicker } from "react-day-picker";
 
-import { DAY_STATE_CLASSES } from "@/components/ui/day-cell";
+import { DAY_STATE_CLASSES, SELECTED_DAY_CLASSES } from "@/components/ui/day-cell";
 import { cn } from "@/lib/cn";
 import { parsePickerDate, toPickerDate } from "@/lib/picker-dates";
+import { buildStateModifiers, findDayState, labelDayButton } from "@/lib/picker-day-states";
 import type { MonthView } from "@dailies/client/calendar/month-view";
-import { findCalendarDay } from "@dailies/client/calendar/queries";
-import { DAY_STATE_LABELS, DAY_STATES, type DayState } from "@dailies/rules/availability";
-import { formatLongDay } from "@dailies/rules/date-format";
-
-/** Returns undefined while the month is loading. */
-function findDayState(modifiers: Modifiers): DayState | undefined {
-  return DAY_STATES.find((state) => modifiers[state]);
-}
-
-function labelDayButton(date: Date, modifiers: Modifiers): string {
-  const state = findDayState(modifiers);
-  const dayName = formatLongDay(parsePickerDate(date));
-  return state ? `${dayName}, ${DAY_STATE_LABELS[state]}` : dayName;
-}
+import { DAY_STATE_LABELS } from "@dailies/rules/availability";
 
 function StateDayButton(props: DayButtonProps) {
   const { modifiers, children } = props;
@@ -27,10 +15,11 @@ function StateDayButton(props: DayButtonProps) {
       {...props}
       data-caption={state && state !== "free" ? DAY_STATE_LABELS[state] : undefined}
       className={cn(
-        "flex h-12 w-full flex-col items-center justify-center rounded-lg text-base tabular-nums hover:brightness-125 sm:h-20 sm:items-start sm:justify-between sm:px-2.5 sm:py-2",
-        "after:text-xs after:font-medium sm:after:content-[attr(data-caption)]",
+        "relative flex h-12 w-full flex-col items-center justify-center rounded-lg text-base tabular-nums hover:brightness-125 sm:h-20 sm:items-start sm:justify-start sm:px-2.5 sm:py-2",
+        // An absolutely positioned caption does not take the line-through of an unavailable day.
+        "after:absolute after:bottom-2 after:text-xs after:font-medium sm:after:content-[attr(data-caption)]",
         state ? DAY_STATE_CLASSES[state] : "text-muted border",
-        modifiers.selected && "ring-foreground ring-offset-background ring-2 ring-offset-1",
+        modifiers.selected && SELECTED_DAY_CLASSES,
       )}
     >
       <span className={cn(modifiers.today && "font-semibold underline underline-offset-4")}>
@@ -42,10 +31,6 @@ function StateDayButton(props: DayButtonProps) {
 
 /** Arrow keys, Home, End, Page Up and Page Down move the focus. Enter or Space selects a day. */
 export function MonthGrid({ view }: { view: MonthView }) {
-  const stateMatchers = DAY_STATES.map((state) => [
-    state,
-    (date: Date) => findCalendarDay(view.query.data, parsePickerDate(date))?.state === state,
-  ]);
   return (
     <DayPicker
       mode="single"
@@ -59,7 +44,7 @@ export function MonthGrid({ view }: { view: MonthView }) {
       selected={toPickerDate(view.selectedDate)}
       onMonthChange={(month) => view.selectMonth(parsePickerDate(month))}
       onSelect={(date) => view.selectDate(parsePickerDate(date))}
-      modifiers={Object.fromEntries(stateMatchers)}
+      modifiers={buildStateModifiers(view.query.data)}
       labels={{ labelDayButton }}
       components={{ DayButton: StateDayButton }}
       classNames={{

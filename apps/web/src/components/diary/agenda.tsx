@@ -5,7 +5,7 @@ import { ErrorState } from "@/components/ui/error-state";
 import { ExpandableList } from "@/components/ui/expandable-list";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import type { MonthView } from "@dailies/client/calendar/month-view";
-import { EMPTY_AGENDA_TEXT, useAgenda } from "@dailies/client/diary/agenda";
+import { EMPTY_AGENDA_TEXT, TOTALS_NOTE, useAgenda } from "@dailies/client/diary/agenda";
 import { DIARY_LABELS } from "@dailies/client/diary/labels";
 
 import { NoteRow } from "./note-row";
@@ -25,6 +25,7 @@ export function Agenda({ view }: { view: MonthView }) {
             <dd>{days}</dd>
           </dl>
         ))}
+        <p className="text-muted w-full text-[0.8125rem]">{TOTALS_NOTE}</p>
       </Card>
       <ExpandableList key={view.month} items={data.rows} initialCount={INITIAL_ROW_COUNT}>
         {(row) =>

@@ -1,7 +1,10 @@
 import { IconChevronLeft, IconChevronRight } from "@tabler/icons-react";
-import { type ChevronProps, DayPicker } from "react-day-picker";
+import { type ChevronProps, DayButton, type DayButtonProps, DayPicker } from "react-day-picker";
 
+import { cn } from "@/lib/cn";
 import { parsePickerDate, toPickerDate } from "@/lib/picker-dates";
+import { buildStateModifiers, findDayState, labelDayButton } from "@/lib/picker-day-states";
+import type { Calendar } from "@dailies/api/types.gen";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { useDateLimits } from "@dailies/client/forms/date-limits";
 import {
@@ -10,10 +13,10 @@ import {
   useDateSelection,
 } from "@dailies/client/forms/date-selection";
 import { useToday } from "@dailies/client/time/hooks";
-import { formatLongDay } from "@dailies/rules/date-format";
 import type { IsoDate } from "@dailies/rules/dates";
 
 import { Button } from "./button";
+import { DAY_STATE_CLASSES, DayLegend, SELECTED_DAY_CLASSES } from "./day-cell";
 import { RadioGroup } from "./radio-group";
 
 const NAVIGATION_BUTTON_CLASSES =
@@ -29,11 +32,11 @@ const CALENDAR_CLASSES = {
   weekday: "eyebrow h-8 text-muted",
   day: "group p-0.5",
   day_button:
-    "h-10 w-full rounded-lg bg-raised -outline-offset-1 pointer-coarse:h-11 enabled:hover:brightness-125 group-data-disabled:bg-transparent group-data-disabled:text-muted/45 group-data-today:underline underline-offset-4 group-data-selected:bg-primary group-data-selected:font-semibold group-data-selected:text-background",
+    "h-10 w-full rounded-lg bg-raised -outline-offset-1 pointer-coarse:h-11 enabled:hover:brightness-125 group-data-disabled:bg-transparent group-data-disabled:text-muted/45 group-data-selected:bg-primary group-data-selected:font-semibold group-data-selected:text-background",
 };
 
 const CALENDAR_LABELS = {
-  labelDayButton: (date: Date) => formatLongDay(parsePickerDate(date)),
+  labelDayButton,
   labelNav: () => "Months",
   labelPrevious: () => "Previous month",
   labelNext: () => "Next month",
@@ -44,6 +47,19 @@ function Chevron({ orientation }: ChevronProps) {
   return <ChevronIcon aria-hidden className="size-5" />;
 }
 
+function PickerDayButton(props: DayButtonProps) {
+  const { modifiers, className, children } = props;
+  const state = modifiers.disabled ? undefined : findDayState(modifiers);
+  // The ring distinguishes a selected day from a booked one, which is also solid.
+  const stateClasses =
+    state && (modifiers.selected ? SELECTED_DAY_CLASSES : DAY_STATE_CLASSES[state]);
+  return (
+    <DayButton {...props} className={cn(className, stateClasses)}>
+      <span className="underline-offset-4 group-data-today:underline">{children}</span>
+    </DayButton>
+  );
+}
+
 export interface DatePickerProps {
   dates: readonly IsoDate[];
   onChange: (dates: IsoDate[]) => void;
@@ -51,9 +67,17 @@ export interface DatePickerProps {
   allowedDates?: readonly IsoDate[];
   /** The month shown first while no date is selected. */
   defaultMonth?: IsoDate;
+  /** Adds the state of each day, and a legend. */
+  calendar?: Calendar;
 }
 
-export function DatePicker({ dates, onChange, allowedDates, defaultMonth }: DatePickerProps) {
+export function DatePicker({
+  dates,
+  onChange,
+  allowedDates,
+  defaultMonth,
+  calendar,
+}: DatePickerProps) {
   const today = useToday();
   const { bounds, isDateAllowed } = useDateLimits(dates, allowedDates);
   const selection = useDateSelection({ dates, onChange, isDateAllowed });
@@ -80,10 +104,12 @@ export function DatePicker({ dates, onChange, allowedDates, defaultMonth }: Date
         disabled={(date) =>
           !isDateAllowed(parsePickerDate(date)) && !dates.includes(parsePickerDate(date))
         }
+        modifiers={buildStateModifiers(calendar)}
         classNames={CALENDAR_CLASSES}
         labels={CALENDAR_LABELS}
-        components={{ Chevron }}
+        components={{ Chevron, DayButton: PickerDayButton }}
       />
+      {calendar && <DayLegend className="pl-1" />}
       <div className="flex min-h-9 items-center justify-between gap-3 pl-1">
         <p aria-live="polite" className="text-muted text-[0.8125rem]">
           {selection.summary}

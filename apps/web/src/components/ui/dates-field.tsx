@@ -6,7 +6,10 @@ import type { IsoDate } from "@dailies/rules/dates";
 import { DatePicker, type DatePickerProps } from "./date-picker";
 import { FieldError } from "./field-error";
 
-interface DatesFieldProps extends Pick<DatePickerProps, "allowedDates" | "defaultMonth"> {
+interface DatesFieldProps extends Pick<
+  DatePickerProps,
+  "allowedDates" | "defaultMonth" | "calendar"
+> {
   field: FormField<IsoDate[]>;
   label: string;
 }

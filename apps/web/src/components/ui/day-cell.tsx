@@ -10,6 +10,8 @@ export const DAY_STATE_CLASSES: Record<DayState, string> = {
   unavailable: "bg-raised text-muted line-through",
 };
 
+export const SELECTED_DAY_CLASSES = "ring-2 ring-foreground ring-offset-1 ring-offset-background";
+
 /** One day's state. It shows the state's name unless `children` replaces it. */
 export function DayCell({
   state,

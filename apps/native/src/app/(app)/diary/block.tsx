@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
 import { WeekdaysField } from "@/components/day-blocks/weekdays-field";
+import { Card } from "@/components/ui/card";
 import { Checkbox } from "@/components/ui/checkbox";
 import { DatesField } from "@/components/ui/date-picker";
 import { FormScreen } from "@/components/ui/form-screen";
@@ -9,6 +10,7 @@ import { QueryScreen } from "@/components/ui/query-boundary";
 import { SegmentedField } from "@/components/ui/segmented";
 import { SelectField } from "@/components/ui/select";
 import { FormSkeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useGoBack } from "@/hooks/use-go-back";
@@ -28,10 +30,13 @@ function BlockForm() {
   const { toasts } = useDevice();
   const goBack = useGoBack();
   const { date } = parseDateSearch(useLocalSearchParams());
-  const { form, fromOptions, toOptions, declineConsent } = useBlockForm(date, () => {
-    toasts.showSuccess(BLOCK_LABELS.saved);
-    goBack();
-  });
+  const { form, calendar, fromOptions, toOptions, pencilHolders, declineConsent } = useBlockForm(
+    date,
+    () => {
+      toasts.showSuccess(BLOCK_LABELS.saved);
+      goBack();
+    },
+  );
   return (
     <FormScreen
       eyebrow={SCREEN_TITLES.calendar}
@@ -47,7 +52,7 @@ function BlockForm() {
       </form.Field>
       {form.values.kind === "dates" && (
         <form.Field name="dates">
-          {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
+          {(field) => <DatesField field={field} label={COMMON_LABELS.dates} calendar={calendar} />}
         </form.Field>
       )}
       {form.values.kind === "weekly" && (
@@ -63,7 +68,17 @@ function BlockForm() {
           </form.Field>
         </>
       )}
-      {declineConsent && <Checkbox {...declineConsent} />}
+      {declineConsent && (
+        <Card className="bg-primary-tint gap-2">
+          <Text>{BLOCK_LABELS.declineReason}</Text>
+          {pencilHolders.map((holder, index) => (
+            <Text key={index} variant="caption">
+              {holder}
+            </Text>
+          ))}
+          <Checkbox {...declineConsent} />
+        </Card>
+      )}
       <form.Field name="note">
         {(field) => <TextField field={field} label={DIARY_LABELS.privateNote} isOptional />}
       </form.Field>

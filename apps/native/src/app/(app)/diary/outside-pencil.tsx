@@ -1,3 +1,4 @@
+import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 
 import { DatesField } from "@/components/ui/date-picker";
@@ -5,7 +6,9 @@ import { FormScreen } from "@/components/ui/form-screen";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { useGoBack } from "@/hooks/use-go-back";
+import { getRollingCalendarQuery } from "@dailies/client/calendar/queries";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { useClient } from "@dailies/client/context";
 import { DIARY_LABELS } from "@dailies/client/diary/labels";
 import {
   OUTSIDE_PENCIL_LABELS,
@@ -18,6 +21,7 @@ export default function OutsidePencilScreen() {
   const { toasts } = useDevice();
   const goBack = useGoBack();
   const { date } = parseDateSearch(useLocalSearchParams());
+  const { data: calendar } = useQuery(getRollingCalendarQuery(useClient()));
   const form = useOutsidePencilForm(date, () => {
     toasts.showSuccess(OUTSIDE_PENCIL_LABELS.saved);
     goBack();
@@ -40,7 +44,7 @@ export default function OutsidePencilScreen() {
         )}
       </form.Field>
       <form.Field name="dates">
-        {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
+        {(field) => <DatesField field={field} label={COMMON_LABELS.dates} calendar={calendar} />}
       </form.Field>
     </FormScreen>
   );

@@ -6,6 +6,7 @@ import { DiaryForm, DiaryPage } from "@/components/diary/diary-page";
 import { NarrowPageSkeleton } from "@/components/shell/narrow-page-skeleton";
 import { Checkbox } from "@/components/ui/checkbox";
 import { DatesField } from "@/components/ui/dates-field";
+import { Notice } from "@/components/ui/notice";
 import { RadioField } from "@/components/ui/radio-group";
 import { SelectField } from "@/components/ui/select";
 import { FormSkeleton } from "@/components/ui/skeleton";
@@ -37,10 +38,13 @@ export const Route = createFileRoute("/_app/diary/block")({
 function BlockPage() {
   const navigate = Route.useNavigate();
   const { date } = Route.useSearch();
-  const { form, fromOptions, toOptions, declineConsent } = useBlockForm(date, ({ dates }) => {
-    toast.success(BLOCK_LABELS.saved);
-    return navigate({ to: "/calendar", search: { date: dates[0] } });
-  });
+  const { form, calendar, fromOptions, toOptions, pencilHolders, declineConsent } = useBlockForm(
+    date,
+    ({ dates }) => {
+      toast.success(BLOCK_LABELS.saved);
+      return navigate({ to: "/calendar", search: { date: dates[0] } });
+    },
+  );
   return (
     <DiaryPage title={DIARY_LABELS.blockDays} description={BLOCK_LABELS.description}>
       <DiaryForm form={form} submitLabel={BLOCK_LABELS.submit}>
@@ -51,7 +55,9 @@ function BlockPage() {
         </form.Field>
         {form.values.kind === "dates" && (
           <form.Field name="dates">
-            {(field) => <DatesField field={field} label={COMMON_LABELS.dates} />}
+            {(field) => (
+              <DatesField field={field} label={COMMON_LABELS.dates} calendar={calendar} />
+            )}
           </form.Field>
         )}
         {form.values.kind === "weekly" && (
@@ -75,11 +81,21 @@ function BlockPage() {
           {(field) => <TextField field={field} label={DIARY_LABELS.privateNote} isOptional />}
         </form.Field>
         {declineConsent && (
-          <Checkbox
-            label={declineConsent.label}
-            checked={declineConsent.value}
-            onCheckedChange={declineConsent.onChange}
-          />
+          <div className="space-y-3">
+            <Notice tone="primary">
+              <p>{BLOCK_LABELS.declineReason}</p>
+              <ul className="mt-2 list-disc space-y-1 pl-4">
+                {pencilHolders.map((holder, index) => (
+                  <li key={index}>{holder}</li>
+                ))}
+              </ul>
+            </Notice>
+            <Checkbox
+              label={declineConsent.label}
+              checked={declineConsent.value}
+              onCheckedChange={declineConsent.onChange}
+            />
+          </div>
         )}
       </DiaryForm>
     </DiaryPage>
