@@ -208,6 +208,15 @@ describe("DELETE /me", () => {
     },
   );
 
+  test("names the last of several paid bookings", async () => {
+    const { crew } = await createPaidBooking(server);
+    await createPaidBooking(server, {
+      crew,
+      jobInput: { title: "Pick-ups", dates: ["2027-03-10"] },
+    });
+    expect((await crew.delete("/me")).body.message).toContain("Pick-ups");
+  });
+
   test("is refused while a payment is being captured", async () => {
     const { crew, checkout } = await createOpenCheckout(server);
     isCaptureFailing = true;

@@ -17,7 +17,7 @@ async function findBlocker({ db, clock }: Context, party: Party): Promise<Deleti
     return {
       bookingId: booking.id,
       code: "booking_upcoming",
-      message: `You have a paid booking for ${bookingName}. You can delete your account once its last day has passed, or once it is cancelled and refunded.`,
+      message: `You have a paid booking for ${bookingName}. You can delete your account once its last day has passed, or once every upcoming booking is cancelled and refunded.`,
     };
   }
   const transferName = booking.paymentStatus === "refunding" ? "refund" : "payment";

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNull, lte, notExists, or } from "drizzle-orm";
+import { and, desc, eq, gte, inArray, isNull, lte, notExists, or } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { companies, users } from "../schema/accounts";
@@ -11,7 +11,7 @@ import { deletePendingEmailChange } from "./email-changes";
 import { hasParty, type Party } from "./parties";
 import { deleteSignInCode } from "./sessions";
 
-/** Finds the party's earliest booking that is paid and not over, or whose money is moving. */
+/** Finds the party's last booking that is paid and not over, or whose money is moving. */
 export async function findUnfinishedBooking(db: Database, party: Party, today: string) {
   const [booking] = await db
     .select({
@@ -33,7 +33,7 @@ export async function findUnfinishedBooking(db: Database, party: Party, today: s
         ),
       ),
     )
-    .orderBy(bookings.lastDate)
+    .orderBy(desc(bookings.lastDate))
     .limit(1);
   return booking;
 }
