@@ -2,9 +2,11 @@ import { addDays, type IsoDate } from "@dailies/rules/dates";
 import { LIMITS } from "@dailies/rules/limits";
 import { sendCallSheet } from "@dailies/test/call-sheets";
 import {
+  completeProviderPage,
   createHeldPencil,
   createJob,
   createOfferedPencil,
+  createOpenCheckout,
   createPaidBooking,
   requireSuccess,
 } from "@dailies/test/fixtures";
@@ -64,7 +66,17 @@ export async function createRecords(seed: Seed) {
   const cancelled = await createOfferedPencil(server, buildOptions(8));
   await requireSuccess(production.post(`/jobs/${cancelled.job.id}/cancel`));
 
+  const declined = await createOpenCheckout(server, buildOptions(9));
+  await requireSuccess(
+    completeProviderPage(server, declined.checkout.url, { outcome: "declined" }),
+  );
+  const appliedJob = await createJob(production, buildOptions(10).jobInput);
+  await requireSuccess(
+    crew.post(`/jobs/${appliedJob.id}/applications`, { note: size.buildText(LIMITS.noteLength) }),
+  );
+
   return {
+    declined,
     refunded,
     cancelled,
     endedBooking,
@@ -105,7 +117,7 @@ export function collectRecordIds(records: Records): Record<string, string> {
     heldPencil: records.held.pencil.id,
     bookedPencil: paid.pencil.id,
     releasedPencil: records.cancelled.pencil.id,
-    checkout: paid.checkout.id,
+    checkout: records.declined.checkout.id,
     paidBooking: paid.booking.id,
     disputedBooking: records.disputed.booking.id,
     endedBooking: records.endedBooking.id,
