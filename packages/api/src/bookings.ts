@@ -22,6 +22,11 @@ export const Booking = Price.extend({
 }).meta({ id: "Booking" });
 export type Booking = z.infer<typeof Booking>;
 
+export const ListedBooking = Booking.extend({
+  hasOpenCancellation: z.boolean().describe("Whether a request to cancel is undecided."),
+}).meta({ id: "ListedBooking" });
+export type ListedBooking = z.infer<typeof ListedBooking>;
+
 export const PaymentProblem = z
   .object({ code: z.string(), message: z.string() })
   .meta({ id: "PaymentProblem" });
@@ -67,7 +72,7 @@ export const bookingsContract = {
       summary: "List own paid and refunded bookings, latest first",
     })
     .input(BookingQuery)
-    .output(definePage(Booking)),
+    .output(definePage(ListedBooking)),
   get: oc
     .route({ method: "GET", path: "/bookings/{id}", summary: "Get a booking" })
     .input(IdParam)

@@ -53,6 +53,16 @@ describe("a request to cancel", () => {
     expect((await getBooking(scenario)).status).toBe("paid");
   });
 
+  test("flags the booking in the list only while it is open", async () => {
+    const { crew, production, path } = await createRequest();
+    const listBookings = async () => (await requireSuccess(crew.get("/bookings"))).items;
+    expect(await listBookings()).toMatchObject([{ hasOpenCancellation: true }]);
+
+    await requireSuccess(production.post(`${path}/withdraw`));
+
+    expect(await listBookings()).toMatchObject([{ hasOpenCancellation: false }]);
+  });
+
   test("has the contact details in its reason masked", async () => {
     const { cancellation } = await createRequest("crew", "Ring 07700 900456");
 

@@ -4,6 +4,7 @@ import { toLondonDate } from "@dailies/rules/london-time";
 
 import { useIsCrew } from "../accounts/queries";
 import { CAPTURING_LABEL } from "../pencils/labels";
+import { haveDatesPassed } from "../pencils/terms";
 import { useNow } from "../time/hooks";
 
 export function useBookingSummary({ status, paidAt, pencil }: Booking) {
@@ -26,8 +27,8 @@ export function useBookingSummary({ status, paidAt, pencil }: Booking) {
   }
   const paid = `Paid ${formatInstant(new Date(paidAt), now)}`;
   const description = `${paid}, ${isCrew ? "straight to your payout account" : "by card"}.`;
-  if (pencil.dates.every((date) => date < toLondonDate(now))) {
-    return { title: "Wrapped", description };
+  if (haveDatesPassed(pencil.dates, toLondonDate(now))) {
+    return { title: "This booking has ended", description };
   }
   return { title: isCrew ? "You’re booked" : `${pencil.crew.displayName} is booked`, description };
 }

@@ -3,6 +3,7 @@ import { getOtherRole, type UserRole } from "@dailies/rules/accounts";
 
 import { useAccount } from "../accounts/queries";
 import { useIsParty } from "../pencils/parties";
+import { CANCELLATION_LABELS } from "./labels";
 
 interface Statement {
   label: string;
@@ -98,7 +99,7 @@ function summariseCancellation(
   }
   return {
     tone: "primary",
-    status: "Cancellation requested",
+    status: CANCELLATION_LABELS.requested,
     description: describeOpenRequest(request, readerRole),
     statements,
     action: getOpenAction(request, readerRole),

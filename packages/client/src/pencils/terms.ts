@@ -6,19 +6,25 @@ import { getGradeName } from "@dailies/rules/roles";
 import { toDatesDetail } from "../jobs/details";
 import { ROLE_LABELS } from "../roles/labels";
 
+export function haveDatesPassed(dates: IsoDate[], today: IsoDate): boolean {
+  return dates.every((date) => date < today);
+}
+
 /** Returns labelled values. The dates have one line for each run. */
 export function listPencilTerms(
   { dates, job, dayRatePence }: Pencil,
   today: IsoDate,
   { hasCallSheet = false } = {},
 ) {
+  const callTime = {
+    // A shoot's time is the whole unit's, and its call sheets can give each person another.
+    label: job.shootId && !hasCallSheet ? "Unit call time" : "Call time",
+    value: hasCallSheet ? "See your call sheet" : (job.callTime ?? "To be confirmed"),
+  };
+  const showsCallTime = job.callTime !== null || !haveDatesPassed(dates, today);
   return [
     toDatesDetail(dates, today),
-    {
-      // A shoot's time is the whole unit's, and its call sheets can give each person another.
-      label: job.shootId && !hasCallSheet ? "Unit call time" : "Call time",
-      value: hasCallSheet ? "See your call sheet" : (job.callTime ?? "To be confirmed"),
-    },
+    ...(showsCallTime ? [callTime] : []),
     { label: "Location", value: `${job.town}, ${job.postcode}` },
     { label: ROLE_LABELS.grade, value: getGradeName(job.grade) },
     { label: ROLE_LABELS.dayRate, value: formatRate(dayRatePence) },

@@ -1,8 +1,17 @@
 import type { Contact } from "@dailies/api/accounts";
-import type { Booking, BookingDetail, BookingQuery, PaymentProblem } from "@dailies/api/bookings";
+import type {
+  Booking,
+  BookingDetail,
+  BookingQuery,
+  ListedBooking,
+  PaymentProblem,
+} from "@dailies/api/bookings";
 import type { Page } from "@dailies/api/paging";
 import { type BookingRow, listBookingViews } from "@dailies/db/queries/bookings";
-import { listCancellations } from "@dailies/db/queries/cancellations";
+import {
+  listBookingIdsWithOpenCancellation,
+  listCancellations,
+} from "@dailies/db/queries/cancellations";
 import { findPayment } from "@dailies/db/queries/payments";
 import { findPencilView, type PencilView } from "@dailies/db/queries/pencils";
 
@@ -88,9 +97,13 @@ export async function getBooking(context: ActorContext, bookingId: string): Prom
 export async function listBookings(
   { db, actor, clock }: ActorContext,
   query: BookingQuery,
-): Promise<Page<Booking>> {
+): Promise<Page<ListedBooking>> {
   const now = clock.now();
-  return mapPage(await listBookingViews(db, requireParty(actor), query, now), (view) =>
-    toBooking(view, now),
-  );
+  const page = await listBookingViews(db, requireParty(actor), query, now);
+  const bookingIds = page.items.map((view) => view.id);
+  const requestedIds = await listBookingIdsWithOpenCancellation(db, bookingIds);
+  return mapPage(page, (view) => ({
+    ...toBooking(view, now),
+    hasOpenCancellation: requestedIds.includes(view.id),
+  }));
 }

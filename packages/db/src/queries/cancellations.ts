@@ -1,4 +1,4 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, inArray } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { requireRow } from "../rows";
@@ -34,6 +34,18 @@ export async function findOpenCancellation(
     .from(cancellations)
     .where(and(eq(cancellations.bookingId, bookingId), eq(cancellations.status, "open")));
   return cancellation;
+}
+
+/** Returns those of `bookingIds` that have an open request. */
+export async function listBookingIdsWithOpenCancellation(
+  db: Database,
+  bookingIds: string[],
+): Promise<string[]> {
+  const rows = await db
+    .select({ bookingId: cancellations.bookingId })
+    .from(cancellations)
+    .where(and(inArray(cancellations.bookingId, bookingIds), eq(cancellations.status, "open")));
+  return rows.map((row) => row.bookingId);
 }
 
 /** Lists the booking's requests, newest first. */

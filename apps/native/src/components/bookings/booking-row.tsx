@@ -1,12 +1,10 @@
 import { AmountRow } from "@/components/payments/amount-row";
 import { StatusTag } from "@/components/ui/status-tag";
-import type { Booking } from "@dailies/api/types.gen";
-import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
+import type { ListedBooking } from "@dailies/api/types.gen";
 import { useBookingRow } from "@dailies/client/bookings/list";
-import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 
-export function BookingRow({ booking }: { booking: Booking }) {
-  const { counterpart, dates, amount } = useBookingRow(booking);
+export function BookingRow({ booking }: { booking: ListedBooking }) {
+  const { counterpart, dates, amount, tag } = useBookingRow(booking);
   return (
     <AmountRow
       href={`/bookings/${booking.id}`}
@@ -15,10 +13,7 @@ export function BookingRow({ booking }: { booking: Booking }) {
       subtitle={booking.pencil.job.title}
       facts={[dates]}
     >
-      <StatusTag
-        tone={BOOKING_STATUS_TONES[booking.status]}
-        label={BOOKING_STATUS_LABELS[booking.status]}
-      />
+      <StatusTag tone={tag.tone} label={tag.label} />
     </AmountRow>
   );
 }

@@ -7,21 +7,19 @@ import { PriceLines } from "@/components/ui/price-lines";
 import { StatusTag } from "@/components/ui/status-tag";
 import { Text } from "@/components/ui/text";
 import type { Booking } from "@dailies/api/types.gen";
-import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
 import { useBookingPriceTable } from "@dailies/client/bookings/price";
 import { useBookingSummary } from "@dailies/client/bookings/summary";
+import { getBookingTag } from "@dailies/client/bookings/tag";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
-import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
+import { useToday } from "@dailies/client/time/hooks";
 
 export function BookingSummary({ booking }: { booking: Booking }) {
   const { title, description } = useBookingSummary(booking);
+  const tag = getBookingTag(booking, useToday());
   const priceTable = useBookingPriceTable(booking);
   return (
     <Card className="gap-2">
-      <StatusTag
-        tone={BOOKING_STATUS_TONES[booking.status]}
-        label={BOOKING_STATUS_LABELS[booking.status]}
-      />
+      <StatusTag tone={tag.tone} label={tag.label} />
       <Text variant="heading" role="heading" className="text-xl">
         {title}
       </Text>

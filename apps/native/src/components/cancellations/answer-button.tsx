@@ -7,14 +7,16 @@ import { SubmitButton } from "@/components/ui/submit-button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
+import type { BookingDetail } from "@dailies/api/types.gen";
+import { useIsCrew } from "@dailies/client/accounts/queries";
 import { useAnswerForm } from "@dailies/client/cancellations/forms";
-import { ANSWER_TEXT, CANCELLATION_LABELS } from "@dailies/client/cancellations/labels";
+import { CANCELLATION_LABELS, getAnswerText } from "@dailies/client/cancellations/labels";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 
-export function AnswerButton({ bookingId }: { bookingId: string }) {
-  const { title, description, decisionField } = ANSWER_TEXT;
+export function AnswerButton({ booking }: { booking: BookingDetail }) {
+  const { title, description, decisionField } = getAnswerText(booking, useIsCrew());
   const { toasts } = useDevice();
-  const form = useAnswerForm(bookingId, toasts.showSuccess);
+  const form = useAnswerForm(booking.id, toasts.showSuccess);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -29,7 +29,7 @@ export function CancellationCard({ booking }: { booking: BookingDetail }) {
         </View>
       ))}
       {summary.description ? <Text variant="caption">{summary.description}</Text> : null}
-      {summary.action === "answer" && <AnswerButton bookingId={booking.id} />}
+      {summary.action === "answer" && <AnswerButton booking={booking} />}
       {summary.action === "withdraw" && (
         <Button
           label={CANCELLATION_LABELS.withdraw}

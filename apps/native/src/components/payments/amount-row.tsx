@@ -31,8 +31,8 @@ export function AmountRow({ href, title, amount, subtitle, facts, children }: Am
       <Text variant="caption" numberOfLines={2}>
         {subtitle}
       </Text>
-      <View className="flex-row items-center gap-3">
-        <Text variant="caption" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <Text variant="caption" className="grow basis-36">
           {facts.join("\n")}
         </Text>
         <View>{children}</View>

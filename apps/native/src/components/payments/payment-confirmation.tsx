@@ -19,14 +19,14 @@ export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
   return (
     <>
       <Payee pencil={booking.pencil} />
-      <View>
+      <View className="gap-2.5">
         <Card>
           <PriceLines {...price.table} size="lg" />
         </Card>
         {price.isFoldable && (
           <Button
             label={price.toggleLabel}
-            variant="ghost"
+            variant="secondary"
             size="small"
             onPress={price.toggleLines}
           />

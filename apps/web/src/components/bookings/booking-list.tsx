@@ -6,17 +6,16 @@ import { ButtonLink } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
+import { ListSkeleton } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
-import type { Booking } from "@dailies/api/types.gen";
-import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
+import type { ListedBooking } from "@dailies/api/types.gen";
 import { useBookingRow, useEmptyBookingsText } from "@dailies/client/bookings/list";
 import { type BookingPeriod, getBookingsQuery } from "@dailies/client/bookings/queries";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
-import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 
-function BookingRow({ booking }: { booking: Booking }) {
-  const { counterpart, dates, amount } = useBookingRow(booking);
+function BookingRow({ booking }: { booking: ListedBooking }) {
+  const { counterpart, dates, amount, tag } = useBookingRow(booking);
   return (
     <AmountRow
       link={{ to: "/bookings/$id", params: { id: booking.id } }}
@@ -26,9 +25,7 @@ function BookingRow({ booking }: { booking: Booking }) {
       subtitle={booking.pencil.job.title}
       facts={[dates]}
     >
-      <StatusTag tone={BOOKING_STATUS_TONES[booking.status]}>
-        {BOOKING_STATUS_LABELS[booking.status]}
-      </StatusTag>
+      <StatusTag tone={tag.tone}>{tag.label}</StatusTag>
     </AmountRow>
   );
 }
@@ -44,6 +41,7 @@ export function BookingList({ period }: { period: BookingPeriod }) {
   return (
     <PagedList
       list={list}
+      skeleton={<ListSkeleton avatarClassName="max-sm:hidden" />}
       empty={<EmptyState icon={IconCalendarCheck} action={action} {...emptyText} />}
     >
       {(bookings) => (

@@ -5,14 +5,16 @@ import { Dialog, DialogActions } from "@/components/ui/dialog";
 import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { RadioField } from "@/components/ui/radio-group";
 import { TextareaField } from "@/components/ui/text-field";
+import type { BookingDetail } from "@dailies/api/types.gen";
+import { useIsCrew } from "@dailies/client/accounts/queries";
 import { useAnswerForm } from "@dailies/client/cancellations/forms";
-import { ANSWER_TEXT, CANCELLATION_LABELS } from "@dailies/client/cancellations/labels";
+import { CANCELLATION_LABELS, getAnswerText } from "@dailies/client/cancellations/labels";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { DEFAULT_CANCEL_LABEL } from "@dailies/client/confirmation";
 
-export function AnswerDialog({ bookingId }: { bookingId: string }) {
-  const { title, description, decisionField } = ANSWER_TEXT;
-  const form = useAnswerForm(bookingId, toast.success);
+export function AnswerDialog({ booking }: { booking: BookingDetail }) {
+  const { title, description, decisionField } = getAnswerText(booking, useIsCrew());
+  const form = useAnswerForm(booking.id, toast.success);
   return (
     <Dialog
       trigger={<Button variant="primary">{title}</Button>}

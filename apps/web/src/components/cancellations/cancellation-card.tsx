@@ -29,7 +29,7 @@ export function CancellationCard({ booking }: { booking: BookingDetail }) {
           </div>
         ))}
         {summary.description && <p className="text-muted">{summary.description}</p>}
-        {summary.action === "answer" && <AnswerDialog bookingId={booking.id} />}
+        {summary.action === "answer" && <AnswerDialog booking={booking} />}
         {summary.action === "withdraw" && (
           <Button isPending={withdrawal.isPending} onClick={() => withdrawal.mutate()}>
             {CANCELLATION_LABELS.withdraw}

@@ -34,7 +34,7 @@ export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
         <PriceLines {...price.table} size="lg" />
       </Card>
       {price.isFoldable && (
-        <Button variant="ghost" className="-my-3" onClick={price.toggleLines}>
+        <Button size="sm" className="-mt-2" onClick={price.toggleLines}>
           {price.toggleLabel}
         </Button>
       )}
@@ -43,32 +43,34 @@ export function PaymentConfirmation({ booking }: { booking: BookingDetail }) {
         <Fact icon={IconLockOpen}>{confirmation.contactNote}</Fact>
         <Fact icon={IconClock}>{confirmation.expiryNote}</Fact>
       </div>
-      {notice && (
-        <Notice
-          tone="danger"
-          icon={IconAlertTriangle}
-          action={
-            notice.canAddPlace && (
-              <Button size="sm" isPending={addPlace.isPending} onClick={() => addPlace.mutate()}>
-                {PAYMENT_LABELS.addPlace}
-              </Button>
-            )
-          }
+      <div className="rounded-control bg-background sticky bottom-20 flex flex-col gap-3 md:bottom-4">
+        {notice && (
+          <Notice
+            tone="danger"
+            icon={IconAlertTriangle}
+            action={
+              notice.canAddPlace && (
+                <Button size="sm" isPending={addPlace.isPending} onClick={() => addPlace.mutate()}>
+                  {PAYMENT_LABELS.addPlace}
+                </Button>
+              )
+            }
+          >
+            <p className="font-semibold">{notice.title}</p>
+            {notice.description && <p>{notice.description}</p>}
+          </Notice>
+        )}
+        <Button
+          variant="primary"
+          size="lg"
+          icon={IconCreditCard}
+          disabled={!confirmation.canPay}
+          isPending={pay.isPending}
+          onClick={() => pay.mutate()}
         >
-          <p className="font-semibold">{notice.title}</p>
-          {notice.description && <p>{notice.description}</p>}
-        </Notice>
-      )}
-      <Button
-        variant="primary"
-        size="lg"
-        icon={IconCreditCard}
-        disabled={!confirmation.canPay}
-        isPending={pay.isPending}
-        onClick={() => pay.mutate()}
-      >
-        {confirmation.payLabel}
-      </Button>
+          {confirmation.payLabel}
+        </Button>
+      </div>
     </div>
   );
 }

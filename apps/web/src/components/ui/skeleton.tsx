@@ -13,15 +13,22 @@ export function Skeleton({ className }: { className?: string }) {
 interface ListSkeletonProps {
   rowCount?: number;
   hasAvatar?: boolean;
+  avatarClassName?: string;
 }
 
-export function ListSkeleton({ rowCount = 4, hasAvatar = true }: ListSkeletonProps) {
+export function ListSkeleton({
+  rowCount = 4,
+  hasAvatar = true,
+  avatarClassName,
+}: ListSkeletonProps) {
   return (
     <div aria-busy className="rounded-card bg-card relative divide-y border">
       <output className="sr-only">{COMMON_LABELS.loading}</output>
       {Array.from({ length: rowCount }, (_, index) => (
         <div key={index} className="flex items-center gap-3 px-4 py-3.5">
-          {hasAvatar && <Skeleton className="size-10.5 shrink-0 rounded-full" />}
+          {hasAvatar && (
+            <Skeleton className={cn("size-10.5 shrink-0 rounded-full", avatarClassName)} />
+          )}
           <div className="min-w-0 flex-1 space-y-2">
             <Skeleton className="h-3.5 w-44" />
             <Skeleton className="h-3 w-72" />
