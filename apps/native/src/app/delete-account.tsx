@@ -11,6 +11,7 @@ import { Note } from "@/components/ui/note";
 import { QueryScreen } from "@/components/ui/query-boundary";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useDevice } from "@/device/device";
 import { useSession } from "@/sessions/session";
@@ -82,7 +83,11 @@ function DeletionDetails({ preview }: { preview: DeletionPreview }) {
 export default function DeleteAccountScreen() {
   const query = useQuery(getDeletionPreviewQuery(useClient()));
   return (
-    <QueryScreen title={SCREEN_TITLES.deleteAccount} query={query}>
+    <QueryScreen
+      title={SCREEN_TITLES.deleteAccount}
+      query={query}
+      skeleton={<SkeletonRows rowCount={2} />}
+    >
       {(preview) => <DeletionDetails preview={preview} />}
     </QueryScreen>
   );

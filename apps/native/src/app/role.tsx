@@ -12,19 +12,22 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { ACCOUNT_LABELS, ROLE_OPTIONS } from "@dailies/client/accounts/labels";
 import { useRoleChoice } from "@dailies/client/accounts/role-choice";
+import { useOwnInvitations } from "@dailies/client/colleagues/queries";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 export default function RoleScreen() {
   const { role, selectRole, isSaving, saveRole } = useRoleChoice();
+  const isInvited = useOwnInvitations().length > 0;
 
   return (
     <Screen
-      title={ACCOUNT_LABELS.roleChoiceTitle}
-      subtitle={ACCOUNT_LABELS.roleChoiceNote}
+      title={isInvited ? ACCOUNT_LABELS.welcome : ACCOUNT_LABELS.roleChoiceTitle}
+      subtitle={isInvited ? undefined : ACCOUNT_LABELS.roleChoiceNote}
       topBar={<SetupTopBar />}
       footer={
         <Button
           label={COMMON_LABELS.continue}
+          variant={isInvited ? "secondary" : "primary"}
           disabled={role === null}
           isPending={isSaving}
           onPress={saveRole}
@@ -32,6 +35,14 @@ export default function RoleScreen() {
       }
     >
       <ReceivedInvitations />
+      {isInvited && (
+        <View className="gap-1">
+          <Text variant="heading" role="heading">
+            {ACCOUNT_LABELS.roleAlternativeTitle}
+          </Text>
+          <Text variant="caption">{ACCOUNT_LABELS.roleChoiceNote}</Text>
+        </View>
+      )}
       <View role="radiogroup" aria-label={ACCOUNT_LABELS.roleChoiceTitle} className="gap-2.5">
         {ROLE_OPTIONS.map(({ value, label, description }) => {
           const isSelected = value === role;

@@ -6,6 +6,8 @@ import type { Confirmation } from "../confirmation";
 export const ACCOUNT_LABELS = {
   contactTitle: "Contact details",
   contactNote: "Shown only to the other side of a paid booking.",
+  contactWithNameNote:
+    "Your name appears on the messages you send. Your phone and e-mail are shown to crew only after a paid booking.",
   devicesTitle: "Your devices",
   email: "E-mail address",
   name: "Your name",
@@ -13,10 +15,12 @@ export const ACCOUNT_LABELS = {
   saveContact: "Save contact details",
   privacyTitle: "Privacy and data",
   roleChoiceTitle: "How will you use Dailies?",
+  roleAlternativeTitle: "Or set up your own account",
   roleChoiceNote: "You choose once. To do both, use a second e-mail address.",
   signOut: "Sign out",
   signOutOthers: "Sign out other devices",
   signOutOthersNote: "For a lost phone, or a shared computer that you left signed in.",
+  welcome: "Welcome",
 };
 
 export const SIGN_OUT_OTHERS_CONFIRMATION: Confirmation = {

@@ -16,7 +16,10 @@ export function ContactSection() {
   const { email } = useAccount();
   const { form, hasNameField } = useContactForm(toast.success);
   return (
-    <SettingsSection title={ACCOUNT_LABELS.contactTitle} description={ACCOUNT_LABELS.contactNote}>
+    <SettingsSection
+      title={ACCOUNT_LABELS.contactTitle}
+      description={hasNameField ? ACCOUNT_LABELS.contactWithNameNote : ACCOUNT_LABELS.contactNote}
+    >
       <Form form={form}>
         <SettingsRow
           action={<ButtonLink to="/change-email">{SCREEN_TITLES.changeEmail}</ButtonLink>}

@@ -10,7 +10,7 @@ export function SettingsSkeleton() {
       <output className="sr-only">{COMMON_LABELS.loading}</output>
       <PageHeaderSkeleton />
       {Array.from({ length: SECTION_COUNT }, (_, index) => (
-        <div key={index} className="grid gap-x-10 gap-y-4 border-t py-7 md:grid-cols-[16rem_1fr]">
+        <div key={index} className="grid gap-x-10 gap-y-4 border-t py-7 lg:grid-cols-[16rem_1fr]">
           <div className="space-y-3">
             <Skeleton className="h-6 w-32" />
             <Skeleton className="h-3 w-56" />

@@ -13,7 +13,7 @@ export function PayoutPrompt() {
       tone="primary"
       icon={IconBuildingBank}
       action={
-        <ButtonLink to="/payouts" size="sm">
+        <ButtonLink to="/payouts" variant="primary" size="sm">
           {PAYOUT_LABELS.setUp}
         </ButtonLink>
       }

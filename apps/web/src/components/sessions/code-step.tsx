@@ -41,17 +41,11 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
         </SubmitButton>
       </Form>
       <p className="text-muted mt-5 text-center">{SIGN_IN_LABELS.junkHint}</p>
-      <div className="mb-3 flex flex-wrap justify-center">
-        <Button
-          variant="ghost"
-          isPending={resendCode.isPending}
-          onClick={() => resendCode.mutate()}
-        >
+      <div className="my-3 flex flex-wrap gap-2 *:grow">
+        <Button isPending={resendCode.isPending} onClick={() => resendCode.mutate()}>
           {SIGN_IN_LABELS.resend}
         </Button>
-        <Button variant="ghost" onClick={onChangeEmail}>
-          {SIGN_IN_LABELS.changeEmail}
-        </Button>
+        <Button onClick={onChangeEmail}>{SIGN_IN_LABELS.changeEmail}</Button>
       </div>
       <div aria-live="polite">
         {resendCode.isSuccess && <Notice tone="free">{SIGN_IN_LABELS.resent}</Notice>}

@@ -4,7 +4,7 @@ export const INPUT_CLASSES =
   "min-h-11 w-full min-w-0 rounded-control border border-input bg-background px-3 text-base text-foreground placeholder:text-muted/80 focus-visible:-outline-offset-1 focus-visible:outline-primary disabled:opacity-50 data-invalid:border-danger data-invalid:outline-danger sm:text-sm";
 
 export const POPUP_CLASSES =
-  "rounded-card border bg-card text-foreground shadow-2xl shadow-black/60 outline-none";
+  "rounded-card border border-foreground/25 bg-card text-foreground shadow-2xl shadow-black/60 outline-none";
 
 export const OPTION_LIST_CLASSES =
   "max-h-[min(22rem,var(--available-height))] max-w-(--available-width) min-w-(--anchor-width) overflow-y-auto overscroll-contain p-1.5";

@@ -27,7 +27,7 @@ export function Notice({
       ref={ref}
       role={tone === "danger" ? "alert" : undefined}
       className={cn(
-        "rounded-control flex flex-wrap items-center gap-3 px-3.5 py-3",
+        "rounded-control flex flex-wrap items-center gap-y-3 px-3.5 py-3",
         TONE_CLASSES[tone],
         className,
       )}
@@ -36,7 +36,10 @@ export function Notice({
         <NoticeIcon aria-hidden className="mt-px size-4.5 shrink-0" />
         <div className="text-foreground min-w-0">{children}</div>
       </div>
-      {action}
+      {/* The margin aligns a wrapped action with the text. */}
+      <div className="*:border-foreground/25 ml-7 flex flex-wrap gap-2 *:border empty:hidden">
+        {action}
+      </div>
     </div>
   );
 }

@@ -13,7 +13,7 @@ export function SettingsSection({ title, description, children }: SettingsSectio
   return (
     <section
       aria-labelledby={titleId}
-      className="grid gap-x-10 gap-y-4 border-t py-7 md:grid-cols-[16rem_1fr]"
+      className="grid gap-x-10 gap-y-4 border-t py-7 lg:grid-cols-[16rem_1fr]"
     >
       <div>
         <h2 id={titleId} className="font-display text-xl">

@@ -10,6 +10,7 @@ import { CardSection } from "@/components/ui/card-section";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Notice } from "@/components/ui/notice";
 import { Fact, PageHeader } from "@/components/ui/page-header";
+import { CardSkeleton } from "@/components/ui/skeleton";
 import { endBrowserSession } from "@/lib/use-browser-sign-out";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
@@ -26,9 +27,18 @@ import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 export const Route = createFileRoute("/_app/delete-account")({
   loader: ({ context: { client } }) =>
     client.queryClient.ensureQueryData(getDeletionPreviewQuery(client)),
-  pendingComponent: NarrowPageSkeleton,
+  pendingComponent: DeleteAccountSkeleton,
   component: DeleteAccountPage,
 });
+
+function DeleteAccountSkeleton() {
+  return (
+    <NarrowPageSkeleton>
+      <CardSkeleton className="h-44" />
+      <CardSkeleton className="mt-3.5 h-44" />
+    </NarrowPageSkeleton>
+  );
+}
 
 function DeleteAccountPage() {
   const { data: preview } = useSuspenseQuery(getDeletionPreviewQuery(useClient()));

@@ -7,7 +7,7 @@ import { PageHeader } from "@/components/ui/page-header";
 import { RadioGroup } from "@/components/ui/radio-group";
 import { ACCOUNT_LABELS, ROLE_OPTIONS } from "@dailies/client/accounts/labels";
 import { useRoleChoice } from "@dailies/client/accounts/role-choice";
-import { getOwnInvitationsQuery } from "@dailies/client/colleagues/queries";
+import { getOwnInvitationsQuery, useOwnInvitations } from "@dailies/client/colleagues/queries";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 export const Route = createFileRoute("/_app/role")({
@@ -19,12 +19,21 @@ export const Route = createFileRoute("/_app/role")({
 
 function RolePage() {
   const { role, selectRole, isSaving, saveRole } = useRoleChoice();
+  const isInvited = useOwnInvitations().length > 0;
   return (
     <div className="mx-auto max-w-lg sm:pt-16">
-      <ReceivedInvitations />
-      <PageHeader eyebrow="Welcome" title={ACCOUNT_LABELS.roleChoiceTitle}>
-        {ACCOUNT_LABELS.roleChoiceNote}
-      </PageHeader>
+      {isInvited ? (
+        <>
+          <PageHeader title={ACCOUNT_LABELS.welcome} />
+          <ReceivedInvitations />
+          <h2 className="font-display text-2xl">{ACCOUNT_LABELS.roleAlternativeTitle}</h2>
+          <p className="text-muted mt-1 mb-5">{ACCOUNT_LABELS.roleChoiceNote}</p>
+        </>
+      ) : (
+        <PageHeader eyebrow={ACCOUNT_LABELS.welcome} title={ACCOUNT_LABELS.roleChoiceTitle}>
+          {ACCOUNT_LABELS.roleChoiceNote}
+        </PageHeader>
+      )}
       <RadioGroup
         aria-label={ACCOUNT_LABELS.roleChoiceTitle}
         variant="cards"
@@ -33,7 +42,7 @@ function RolePage() {
         onValueChange={selectRole}
       />
       <Button
-        variant="primary"
+        variant={isInvited ? "secondary" : "primary"}
         size="lg"
         className="mt-6 w-full"
         disabled={role === null}
