@@ -29,7 +29,7 @@ test("crew download their data, then delete their account", async ({
 
   const productionPage = await openAs(production, `/pencils/${pencil.id}`);
   await expectText(productionPage, "Deleted account");
-  await expect(productionPage.getByText(/Pencil again|View profile/)).toHaveCount(0);
+  await expect(productionPage.getByText(/Pencil again|View (crew )?profile/)).toHaveCount(0);
 });
 
 test("an upcoming paid booking prevents deletion", async ({ server, openAs }) => {

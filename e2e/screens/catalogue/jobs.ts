@@ -25,6 +25,20 @@ export const JOB_SCREENS: Screen[] = [
     surface: "phone",
     openDialog: pressControl("Manage job"),
   },
+  {
+    name: "cancel-booked-job",
+    user: "production",
+    path: "/jobs/:filledJob",
+    surface: "website",
+    openDialog: pressControl("Cancel job"),
+  },
+  {
+    name: "manage-booked-job",
+    user: "production",
+    path: "/jobs/:filledJob",
+    surface: "phone",
+    openDialog: pressControl("Manage job"),
+  },
   { name: "find-crew", user: "production", path: "/crew" },
   {
     name: "find-crew-without-results",

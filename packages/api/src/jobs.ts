@@ -62,6 +62,10 @@ export const Job = JobSummary.extend({
   pencilCount: z.number().optional().describe("Production only: open pencils."),
   holdCount: z.number().optional().describe("Production only: the open pencils that are held."),
   bookingCount: z.number().optional().describe("Production only: paid bookings."),
+  hasUpcomingBooking: z
+    .boolean()
+    .optional()
+    .describe("Production only, and not in lists: a paid day today or later prevents cancelling."),
   supersededDates: z
     .array(z.string())
     .optional()

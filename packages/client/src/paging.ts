@@ -22,6 +22,20 @@ export function definePagedQuery<Item>(key: QueryKey, fetchPage: FetchPage<Item>
   });
 }
 
+/** Reads a cursor-paged route to its end, for a short list that the caller sorts or searches. */
+export async function fetchAllPages<Item>(
+  fetchPage: (cursor: string | undefined) => Promise<{ data?: Page<Item> }>,
+) {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page: Page<Item> = await readData(fetchPage(cursor));
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
 export interface PagedList<Item> {
   items: Item[];
   /** True until the first page has loaded or failed. */

@@ -3,9 +3,10 @@ import { describe, expect, test } from "vitest";
 import type { DayState } from "@dailies/rules/availability";
 import { addDays } from "@dailies/rules/dates";
 
-import { buildAvailabilityBar, groupDaysByMonth } from "../src/crew/availability";
+import { buildAvailabilityBar, formatDayRange, groupDaysByMonth } from "../src/crew/availability";
 import { listMaxRateOptions } from "../src/crew/filter-options";
 import { countActiveFilters, parseCrewSearchFilters, toggleBadgeFilter } from "../src/crew/filters";
+import { getNoMatchesText } from "../src/crew/labels";
 import { findOwnPencils } from "../src/crew/own-pencils";
 import { buildPencil } from "./support/records";
 
@@ -33,6 +34,11 @@ describe("crew filters", () => {
     expect(countActiveFilters({ grade: "dit", badges: ["dbs", "union"], query: undefined })).toBe(
       3,
     );
+  });
+
+  test("suggests removing a filter only when one is set besides the search text", () => {
+    expect(getNoMatchesText({ query: "Tom" }).clearLabel).toBe("Clear search");
+    expect(getNoMatchesText({ query: "Tom", grade: "dit" }).clearLabel).toBe("Clear filters");
   });
 
   test("offers a selected maximum rate that is not one of the steps", () => {
@@ -86,5 +92,11 @@ describe("a production's own pencil", () => {
       };
       expect(findOwnPencils(crew, [pencil]).coveringPencil).toBe(expected);
     },
+  );
+});
+
+test("part of a month is named by its first and last day", () => {
+  expect(formatDayRange(buildDays("free", "booked", "free"), "2027-03-01")).toBe(
+    "Wed 3 – Fri 5 March",
   );
 });

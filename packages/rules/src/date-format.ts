@@ -62,7 +62,8 @@ export function formatFullDate(date: IsoDate): string {
   return `${getDayOfMonth(date)} ${formatMonth(date)}`;
 }
 
-function formatDateRange({ from, to }: DateRange, today?: IsoDate): string {
+/** Example: "Wed 3 – Fri 5 March". */
+export function formatDateRange({ from, to }: DateRange, today?: IsoDate): string {
   if (from === to) return formatDay(to, today);
   const isSameMonth = from.slice(0, 7) === to.slice(0, 7);
   return `${isSameMonth ? formatShortDay(from) : formatDay(from)} – ${formatDay(to, today)}`;

@@ -299,6 +299,11 @@ describe("cancelling", () => {
     const { job } = await createPaidBooking(server, { production });
     expect((await production.post(`/jobs/${job.id}/cancel`)).body.code).toBe("job_committed");
   });
+
+  test("a job reports the upcoming paid booking that prevents it", async () => {
+    const { job } = await createPaidBooking(server, { production });
+    expect((await production.get(`/jobs/${job.id}`)).body.hasUpcomingBooking).toBe(true);
+  });
 });
 
 describe("a job whose shoot has moved earlier than a paid booking", () => {

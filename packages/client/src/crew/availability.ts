@@ -1,6 +1,12 @@
 import type { DayAvailability } from "@dailies/api/types.gen";
 import { DAY_STATE_LABELS, DAY_STATES, type DayState } from "@dailies/rules/availability";
-import { formatDates, formatLongDay, formatMonth } from "@dailies/rules/date-format";
+import {
+  formatDateRange,
+  formatDates,
+  formatLongDay,
+  formatMonth,
+} from "@dailies/rules/date-format";
+import { getDateBounds, type IsoDate } from "@dailies/rules/dates";
 import { formatCount } from "@dailies/rules/text";
 
 import { groupAdjacent } from "../group-adjacent";
@@ -24,6 +30,11 @@ export function summariseAvailability(days: readonly DayAvailability[]): string 
     const dayCount = days.filter((day) => day.state === state).length;
     return dayCount > 0 ? `${dayCount} ${state}` : [];
   }).join(" · ");
+}
+
+/** Names the first and last of `days`. Example: "Mon 1 – Sun 14 March". */
+export function formatDayRange(days: readonly DayAvailability[], today: IsoDate): string {
+  return formatDateRange(getDateBounds(days.map((day) => day.date)), today);
 }
 
 /** Groups `days`, which must be in date order. */

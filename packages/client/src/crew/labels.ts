@@ -4,6 +4,7 @@ import { formatRate } from "@dailies/rules/money";
 import { getDepartmentName, getGradeName } from "@dailies/rules/roles";
 
 import { ROLE_LABELS } from "../roles/labels";
+import { countActiveFilters, type CrewSearchFilters } from "./filters";
 
 export const CREW_LABELS = {
   crew: "Crew",
@@ -19,6 +20,7 @@ export const CREW_LABELS = {
   searchAll: "Search all crew",
   showMoreKit: "Show more kit",
   showreel: "Showreel",
+  viewCrewProfile: "View crew profile",
   viewProfile: "View profile",
 };
 
@@ -26,6 +28,18 @@ export const NO_FILTERED_CREW = {
   title: "Nobody matches these filters",
   description: "Remove a filter to see more crew.",
 };
+
+/** Returns the text for a list that `filters` leave empty, and for the button that clears them. */
+export function getNoMatchesText(filters: CrewSearchFilters) {
+  if (filters.query !== undefined && countActiveFilters(filters) === 1) {
+    return {
+      title: "Nobody has that name or role",
+      description: "Check the spelling, or try fewer words.",
+      clearLabel: "Clear search",
+    };
+  }
+  return { ...NO_FILTERED_CREW, clearLabel: CREW_LABELS.clearFilters };
+}
 
 export const NO_SUGGESTED_CREW = {
   title: "No crew in range yet",

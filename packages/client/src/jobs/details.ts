@@ -32,6 +32,11 @@ export const CANCEL_JOB_CONFIRMATION = {
   confirmLabel: JOB_LABELS.cancel,
 };
 
+export const CANCEL_JOB_BLOCKED = {
+  title: "This job has an upcoming booking",
+  description: "To cancel this job, first ask to cancel each of its upcoming bookings.",
+};
+
 export const NO_JOB_PENCILS = {
   title: "No pencils yet",
   description: "A pencil holds someone’s dates until you pay.",

@@ -1,10 +1,8 @@
-import { useOpenJobPencils } from "../pencils/open-pencils";
+import { listPayableHolds, useOpenJobPencils } from "../pencils/open-pencils";
 
 /** Returns the step that pays for a job's holds, or null if it has none. */
 export function useHoldPrompt(jobId: string) {
-  const holds = useOpenJobPencils(jobId).items.filter(
-    (pencil) => pencil.status === "held" && !pencil.isCapturing,
-  );
+  const holds = listPayableHolds(useOpenJobPencils(jobId).items);
   const [hold] = holds;
   if (!hold) return null;
   if (holds.length === 1) {

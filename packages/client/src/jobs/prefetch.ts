@@ -19,11 +19,10 @@ export function prefetchJobLists(
   { isCrew, tab, filters = {} }: JobListOptions,
 ): Promise<void> {
   const { queryClient } = client;
+  if (!isCrew) void queryClient.prefetchInfiniteQuery(getOpenPencilsQuery(client, jobId));
   if (isCrew || tab === "pencils") {
     return queryClient.prefetchInfiniteQuery(getPencilsQuery(client, { jobId }));
   }
-
-  void queryClient.prefetchInfiniteQuery(getOpenPencilsQuery(client, jobId));
   return tab === "applicants"
     ? queryClient.prefetchInfiniteQuery(getApplicantsQuery(client, jobId))
     : queryClient.prefetchInfiniteQuery(getSuggestedCrewQuery(client, jobId, filters));

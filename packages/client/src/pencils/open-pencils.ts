@@ -3,27 +3,18 @@ import { LIMITS } from "@dailies/rules/limits";
 
 import type { Client } from "../client";
 import { useClient } from "../context";
-import { readData } from "../http/read-data";
-import { definePagedQuery, type PagedList, usePagedList } from "../paging";
+import { definePagedQuery, fetchAllPages, type PagedList, usePagedList } from "../paging";
+import { getPencilsQuery } from "./queries";
 
 /** More cards would push the job feed off a phone's first screen. */
 const HOME_PENCIL_COUNT = 2;
 
 /** Reads every page, because callers sort and search the result. Expiry keeps the list short. */
-export async function fetchOpenPencils(
-  { http }: Client,
-  jobId: string | undefined,
-  signal: AbortSignal,
-) {
-  const pencils: Pencil[] = [];
-  let cursor: string | undefined;
-  do {
-    const query = { jobId, openOnly: true, limit: LIMITS.pageSize, cursor };
-    const page = await readData(http.GET("/pencils", { params: { query }, signal }));
-    pencils.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return pencils;
+export function fetchOpenPencils({ http }: Client, jobId: string | undefined, signal: AbortSignal) {
+  const query = { jobId, openOnly: true, limit: LIMITS.pageSize };
+  return fetchAllPages((cursor) =>
+    http.GET("/pencils", { params: { query: { ...query, cursor } }, signal }),
+  );
 }
 
 /** Holds all the open pencils of the user, or of one job, as a single page. */
@@ -39,12 +30,22 @@ function needsAnswer(pencil: Pencil): boolean {
   return pencil.renewalHours !== null || (pencil.status === "offered" && !pencil.counterOffer);
 }
 
+function compareExpiry(first: Pencil, second: Pencil): number {
+  return Date.parse(first.expiresAt) - Date.parse(second.expiresAt);
+}
+
+/** Lists the holds that a production can pay for, ordered by soonest expiry. */
+export function listPayableHolds(pencils: Pencil[]): Pencil[] {
+  return pencils
+    .filter((pencil) => pencil.status === "held" && !pencil.isCapturing)
+    .sort(compareExpiry);
+}
+
 /** Puts the pencils that need an answer first, then orders by soonest expiry. */
 export function sortByUrgency(pencils: Pencil[]): Pencil[] {
   return [...pencils].sort(
     (first, second) =>
-      Number(needsAnswer(second)) - Number(needsAnswer(first)) ||
-      Date.parse(first.expiresAt) - Date.parse(second.expiresAt),
+      Number(needsAnswer(second)) - Number(needsAnswer(first)) || compareExpiry(first, second),
   );
 }
 
@@ -76,4 +77,16 @@ export function useOpenJobPencils(jobId: string): PagedList<Pencil> {
   const heldPencils = list.items.filter((pencil) => pencil.status === "held");
   const otherPencils = list.items.filter((pencil) => pencil.status !== "held");
   return { ...list, items: [...heldPencils, ...otherPencils] };
+}
+
+/** Returns all of a job's pencils: the open ones as `useOpenJobPencils` orders them, then the rest. */
+export function useJobPencils(jobId: string): PagedList<Pencil> {
+  const list = usePagedList(getPencilsQuery(useClient(), { jobId }));
+  // `list` is paged by age, so a hold may be on a page that has not loaded.
+  const openList = useOpenJobPencils(jobId);
+  if (list.isPending || openList.isPending) return { ...list, items: [], isPending: true };
+
+  const openIds = new Set(openList.items.map((pencil) => pencil.id));
+  const otherPencils = list.items.filter((pencil) => !openIds.has(pencil.id));
+  return { ...list, items: [...openList.items, ...otherPencils] };
 }

@@ -2,7 +2,6 @@ import type { Pencil } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
 import { areDatesEqual, type IsoDate } from "@dailies/rules/dates";
 import { getGradeName } from "@dailies/rules/roles";
-import { formatOrdinal } from "@dailies/rules/text";
 
 import { CAPTURING_LABEL } from "./labels";
 
@@ -13,9 +12,8 @@ function formatCoverage({ dates, job }: Pencil, today: IsoDate): string {
 
 /** Returns the lines below the crew member's name on a production's card. */
 export function listProductionCardLines(pencil: Pencil, today: IsoDate): string[] {
-  const { crew, rank, lostDates } = pencil;
+  const { crew, lostDates } = pencil;
   const lines = [`${getGradeName(crew.grade)} · ${formatCoverage(pencil, today)}`];
-  if (rank !== null) lines.push(`Your pencil is ${formatOrdinal(rank)} in their diary`);
   if (pencil.status === "offered" && !pencil.counterOffer) lines.push("Waiting for an answer");
   if (pencil.isCapturing) lines.push(CAPTURING_LABEL);
   if (lostDates.length > 0) lines.push(`Booked elsewhere on ${summariseDates(lostDates, today)}`);

@@ -10,11 +10,10 @@ import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext, Context } from "../context";
 import { notifyUsers } from "../notifications/notify";
 import { transitionPencil } from "../pencils/transition";
-import { getToday } from "../ports/clock";
 import { ConflictError } from "../refusal";
 import { runTransaction } from "../transaction";
 import { appendJobHistory } from "./history";
-import { getJob } from "./read";
+import { getJob, hasUpcomingBooking } from "./read";
 import { assertJobStatus, lockOwnJob } from "./require-job";
 
 interface CloseJobOptions {
@@ -75,8 +74,7 @@ export function cancelJob(context: ActorContext, jobId: string): Promise<Job> {
   return runTransaction(context, async (tx) => {
     const job = await lockOwnJob(tx, jobId);
     assertJobStatus(job, ["draft", "open", "filled"]);
-    const paidCounts = await countTakenPlaces(tx.db, jobId, { paidOnly: true });
-    if ([...paidCounts.keys()].some((date) => date >= getToday(tx.clock))) {
+    if (await hasUpcomingBooking(tx, jobId)) {
       throw new ConflictError(
         "job_committed",
         "This job has an upcoming paid booking. Ask to cancel that booking first.",

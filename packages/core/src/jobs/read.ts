@@ -1,5 +1,6 @@
 import type { FeedQuery, Job, JobQuery } from "@dailies/api/jobs";
 import type { Page } from "@dailies/api/paging";
+import { countTakenPlaces } from "@dailies/db/queries/calendar";
 import {
   type CrewJobView,
   findCompanyJob,
@@ -24,6 +25,15 @@ function toCrewJob(job: CrewJobView, home: Coordinates): Job {
   return { distanceMiles: Math.round(calculateDistanceMiles(home, job)), ...job };
 }
 
+export async function hasUpcomingBooking(
+  { db, clock }: ActorContext,
+  jobId: string,
+): Promise<boolean> {
+  const paidCounts = await countTakenPlaces(db, jobId, { paidOnly: true });
+  const today = getToday(clock);
+  return [...paidCounts.keys()].some((date) => date >= today);
+}
+
 export async function getJob(context: ActorContext, jobId: string): Promise<Job> {
   const { db, actor, clock } = context;
   if (actor.role === "crew") {
@@ -33,7 +43,11 @@ export async function getJob(context: ActorContext, jobId: string): Promise<Job>
   }
   const job = await findCompanyJob(db, jobId, clock.now());
   if (!job || (job.companyId !== actor.companyId && !actor.isStaff)) throw new NotFoundError("job");
-  return { ...job, history: await listJobHistory(context, job) };
+  return {
+    ...job,
+    hasUpcomingBooking: job.bookingCount > 0 && (await hasUpcomingBooking(context, jobId)),
+    history: await listJobHistory(context, job),
+  };
 }
 
 export async function listJobs(context: ActorContext, query: JobQuery): Promise<Page<Job>> {

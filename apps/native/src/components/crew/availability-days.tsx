@@ -9,13 +9,15 @@ import type { DayAvailability } from "@dailies/api/types.gen";
 import {
   buildAvailabilityBar,
   describeDay,
+  formatDayRange,
   formatDayState,
   groupDaysByMonth,
   MAX_LABELLED_DAY_COUNT,
   summariseAvailability,
 } from "@dailies/client/crew/availability";
+import { useToday } from "@dailies/client/time/hooks";
 import type { DayState } from "@dailies/rules/availability";
-import { formatShortDay } from "@dailies/rules/date-format";
+import { formatShortDay, summariseDates } from "@dailies/rules/date-format";
 import { getDateBounds, type IsoDate } from "@dailies/rules/dates";
 
 /** The number of `LabelledDayTile`s that fit across a card on a 360-point screen. */
@@ -30,12 +32,23 @@ export function LabelledDayTile({
   state: DayState;
   label: string;
 }) {
+  const dateText =
+    state === "unavailable" ? (
+      <Text className="text-muted text-xs line-through">{formatShortDay(date)}</Text>
+    ) : (
+      formatShortDay(date)
+    );
   return (
     <DayTile
       state={state}
-      text={`${formatShortDay(date)}\n${label}`}
+      text={
+        <>
+          {dateText}
+          {`\n${label}`}
+        </>
+      }
       className="size-auto min-h-11 min-w-16"
-      textClassName="px-1.5 py-1 text-center text-xs"
+      textClassName="px-1.5 py-1 text-center text-xs no-underline"
     />
   );
 }
@@ -80,26 +93,38 @@ function AvailabilityGrid({ days }: { days: readonly DayAvailability[] }) {
   return <MonthGrid month={range.from} range={range} renderDay={renderDay} />;
 }
 
+/** Shows up to `MAX_LABELLED_DAY_COUNT` days on one row. */
+export function LabelledDays({ days }: { days: readonly DayAvailability[] }) {
+  if (days.length > MAX_TILES_PER_ROW) return <CompactDays days={days} />;
+  return (
+    <View className="shrink flex-row flex-wrap gap-1">
+      {days.map((day) => (
+        <View key={day.date} accessible role="img" aria-label={describeDay(day)}>
+          <LabelledDayTile date={day.date} state={day.state} label={formatDayState(day)} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function AvailabilityDays({ days }: { days: readonly DayAvailability[] }) {
-  if (days.length <= MAX_TILES_PER_ROW) {
+  const today = useToday();
+  if (days.length <= MAX_LABELLED_DAY_COUNT) {
+    const dates = days.map((day) => day.date);
     return (
-      <View className="shrink flex-row flex-wrap gap-1">
-        {days.map((day) => (
-          <View key={day.date} accessible role="img" aria-label={describeDay(day)}>
-            <LabelledDayTile date={day.date} state={day.state} label={formatDayState(day)} />
-          </View>
-        ))}
+      <View className="gap-1.5">
+        <Text variant="caption">{summariseDates(dates, today)}</Text>
+        <LabelledDays days={days} />
       </View>
     );
   }
-  if (days.length <= MAX_LABELLED_DAY_COUNT) return <CompactDays days={days} />;
 
   return (
     <>
       {groupDaysByMonth(days).map((group) => (
         <View key={group.month} className="w-full gap-1.5">
           <Text variant="caption">
-            {group.month}: {summariseAvailability(group.days)}
+            {formatDayRange(group.days, today)}: {summariseAvailability(group.days)}
           </Text>
           <AvailabilityGrid days={group.days} />
         </View>

@@ -6,11 +6,11 @@ import { Text } from "@/components/ui/text";
 import type { DayAvailability } from "@dailies/api/types.gen";
 import { buildAvailabilityBar, MAX_LABELLED_DAY_COUNT } from "@dailies/client/crew/availability";
 
-import { AvailabilityDays } from "./availability-days";
+import { LabelledDays } from "./availability-days";
 
 /** Availability in a list row, whose height must not grow with the number of `days`. */
 export function AvailabilitySummary({ days }: { days: readonly DayAvailability[] }) {
-  if (days.length <= MAX_LABELLED_DAY_COUNT) return <AvailabilityDays days={days} />;
+  if (days.length <= MAX_LABELLED_DAY_COUNT) return <LabelledDays days={days} />;
 
   const { segments, headline, exceptions } = buildAvailabilityBar(days);
   return (

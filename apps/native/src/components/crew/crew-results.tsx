@@ -10,7 +10,7 @@ import type { ScreenProps } from "@/components/ui/screen";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import type { CrewCard, Job, Pencil } from "@dailies/api/types.gen";
 import { countActiveFilters, type CrewFilterProps } from "@dailies/client/crew/filters";
-import { CREW_LABELS, NO_FILTERED_CREW } from "@dailies/client/crew/labels";
+import { getNoMatchesText } from "@dailies/client/crew/labels";
 import { findOwnPencils } from "@dailies/client/crew/own-pencils";
 import type { PagedList } from "@dailies/client/paging";
 import { canOfferPencil } from "@dailies/client/pencils/actions";
@@ -53,17 +53,11 @@ export function CrewResults({
   ...screen
 }: CrewResultsProps) {
   const canPencil = canOfferPencil(job, useToday());
+  const { clearLabel, ...noMatchesText } = getNoMatchesText(filters);
   const clearButton = (
-    <Button
-      label={CREW_LABELS.clearFilters}
-      variant="secondary"
-      size="small"
-      onPress={() => onChange({})}
-    />
+    <Button label={clearLabel} variant="secondary" size="small" onPress={() => onChange({})} />
   );
-  const filteredEmpty = (
-    <EmptyState icon={IconFilterOff} action={clearButton} {...NO_FILTERED_CREW} />
-  );
+  const filteredEmpty = <EmptyState icon={IconFilterOff} action={clearButton} {...noMatchesText} />;
 
   function renderCrew(crew: CrewCard) {
     const { isPencilled, coveringPencil } = findOwnPencils(crew, pencils);

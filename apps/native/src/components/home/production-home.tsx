@@ -18,6 +18,8 @@ import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/prod
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { useToday } from "@dailies/client/time/hooks";
 
+import { UrgentHoldPrompt } from "./urgent-hold-prompt";
+
 /** Above the list, the prompts would push every job off a small screen. */
 const JOB_COUNT_BEFORE_PROMPTS = 2;
 
@@ -59,6 +61,7 @@ export function ProductionHome() {
       }
       footer={<PostJobButton />}
     >
+      <UrgentHoldPrompt />
       <LinkRow
         href="/shoots"
         icon={IconLayoutGrid}

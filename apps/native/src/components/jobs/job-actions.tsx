@@ -1,4 +1,5 @@
 import IconDots from "@tabler/icons-react-native/IconDots";
+import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 import { type Href, router } from "expo-router";
 import { useState } from "react";
 
@@ -6,9 +7,10 @@ import { HistorySection } from "@/components/history/history-section";
 import { Button } from "@/components/ui/button";
 import { ConfirmButton } from "@/components/ui/confirm-button";
 import { IconButton } from "@/components/ui/icon-button";
+import { Note } from "@/components/ui/note";
 import { Sheet } from "@/components/ui/sheet";
 import type { Job } from "@dailies/api/types.gen";
-import { CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/details";
+import { CANCEL_JOB_BLOCKED, CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/details";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { useCancelJob } from "@dailies/client/jobs/mutations";
 
@@ -40,7 +42,10 @@ export function JobActions({ job }: { job: Job }) {
         variant="secondary"
         onPress={() => openScreen(`/jobs/new?templateId=${job.id}`)}
       />
-      {isEditable && (
+      {isEditable && job.hasUpcomingBooking && (
+        <Note icon={IconInfoCircle}>{CANCEL_JOB_BLOCKED.description}</Note>
+      )}
+      {isEditable && !job.hasUpcomingBooking && (
         <ConfirmButton
           label={JOB_LABELS.cancel}
           variant="danger"

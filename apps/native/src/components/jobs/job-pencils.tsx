@@ -5,15 +5,13 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import type { ScreenProps } from "@/components/ui/screen";
 import type { Job } from "@dailies/api/types.gen";
-import { useClient } from "@dailies/client/context";
 import { NO_JOB_PENCILS } from "@dailies/client/jobs/details";
-import { usePagedList } from "@dailies/client/paging";
-import { getPencilsQuery } from "@dailies/client/pencils/queries";
+import { useJobPencils } from "@dailies/client/pencils/open-pencils";
 
 import { SuggestedCrewLink } from "./suggested-crew-link";
 
 export function JobPencils({ job, ...screen }: ScreenProps & { job: Job }) {
-  const list = usePagedList(getPencilsQuery(useClient(), { jobId: job.id }));
+  const list = useJobPencils(job.id);
 
   return (
     <ListScreen

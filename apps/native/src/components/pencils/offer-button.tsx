@@ -14,7 +14,7 @@ interface OfferButtonProps extends Pick<ButtonProps, "variant" | "size" | "class
 }
 
 export function OfferButton({
-  crew: { userId, displayName },
+  crew: { userId, displayName, grade },
   jobId,
   label,
   ...button
@@ -24,7 +24,9 @@ export function OfferButton({
       label={label ?? PENCIL_LABELS.pencil}
       aria-label={label ?? getOfferTitle(displayName)}
       icon={IconPencil}
-      onPress={() => router.navigate({ pathname: "/pencils/new", params: { userId, jobId } })}
+      onPress={() =>
+        router.navigate({ pathname: "/pencils/new", params: { userId, jobId, grade } })
+      }
       {...button}
     />
   );

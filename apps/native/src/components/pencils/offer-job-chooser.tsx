@@ -4,10 +4,7 @@ import { PostJobButton } from "@/components/jobs/post-job-button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { ListScreen } from "@/components/ui/list-screen";
-import { useClient } from "@dailies/client/context";
-import { describeJob } from "@dailies/client/jobs/labels";
-import { getJobsQuery } from "@dailies/client/jobs/queries";
-import { usePagedList } from "@dailies/client/paging";
+import { describeJobChoice, useJobChoices } from "@dailies/client/pencils/job-choices";
 import {
   CHOOSE_JOB_TEXT,
   CHOOSE_JOB_TITLE,
@@ -15,8 +12,13 @@ import {
 } from "@dailies/client/pencils/offer-context";
 import { useToday } from "@dailies/client/time/hooks";
 
-export function OfferJobChooser({ onChoose }: { onChoose: (jobId: string) => void }) {
-  const list = usePagedList(getJobsQuery(useClient(), "open"));
+interface OfferJobChooserProps {
+  crewGrade?: string;
+  onChoose: (jobId: string) => void;
+}
+
+export function OfferJobChooser({ crewGrade, onChoose }: OfferJobChooserProps) {
+  const list = useJobChoices(crewGrade);
   const today = useToday();
   return (
     <ListScreen
@@ -27,7 +29,7 @@ export function OfferJobChooser({ onChoose }: { onChoose: (jobId: string) => voi
       renderItem={(job) => (
         <ListRow
           title={job.title}
-          subtitle={describeJob(job, today)}
+          subtitle={describeJobChoice(job, today)}
           onPress={() => onChoose(job.id)}
         />
       )}

@@ -63,7 +63,10 @@ function JobSection({ thread }: { thread: ThreadDetail }) {
     <Section title={JOB_LABELS.job}>
       <LinkRow href={`/jobs/${job.id}`} title={job.title} subtitle={caption} />
       {canViewProfile && (
-        <LinkRow href={`/crew/${crew.userId}?jobId=${job.id}`} title={CREW_LABELS.viewProfile} />
+        <LinkRow
+          href={`/crew/${crew.userId}?jobId=${job.id}`}
+          title={CREW_LABELS.viewCrewProfile}
+        />
       )}
       {canOfferPencil && <OfferButton crew={crew} jobId={job.id} />}
     </Section>

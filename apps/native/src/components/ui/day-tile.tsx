@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
@@ -15,7 +16,7 @@ const STATE_CLASSES: Record<DayState, { tile: string; text: string }> = {
 
 interface DayTileProps {
   state: DayState;
-  text?: string;
+  text?: ReactNode;
   className?: string;
   textClassName?: string;
 }

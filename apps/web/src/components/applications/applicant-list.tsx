@@ -67,7 +67,7 @@ function ApplicantRow({ applicant: { id, crew, note, status }, job, pencil }: Ap
                 variant="ghost"
                 size="sm"
                 aria-label={getApplicantLabels(crew.displayName).decline}
-                className="sm:w-23"
+                className="sm:w-26"
               >
                 {APPLICATION_LABELS.decline}
               </Button>
@@ -90,9 +90,15 @@ interface ApplicantTableProps {
 
 function ApplicantTable({ applicants, job, ...text }: ApplicantTableProps) {
   const pencils = useOpenJobPencils(job.id).items;
+  const hasActions = canOfferPencil(job, useToday()) || pencils.length > 0;
   if (applicants.length === 0) return null;
   return (
-    <CrewTable {...text} dates={listJobDates(job)} dateColumnLimit={JOB_DATE_COLUMN_LIMIT}>
+    <CrewTable
+      {...text}
+      dates={listJobDates(job)}
+      dateColumnLimit={JOB_DATE_COLUMN_LIMIT}
+      hasActions={hasActions}
+    >
       {applicants.map((applicant) => (
         <ApplicantRow
           key={applicant.id}

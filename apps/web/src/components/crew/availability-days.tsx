@@ -1,15 +1,24 @@
 import type { ReactNode } from "react";
 
 import { DayCell, DayLegend } from "@/components/ui/day-cell";
+import { cn } from "@/lib/cn";
 import type { DayAvailability } from "@dailies/api/types.gen";
 import {
   describeDay,
+  formatDayRange,
   formatDayState,
   groupDaysByMonth,
   MAX_LABELLED_DAY_COUNT,
   summariseAvailability,
 } from "@dailies/client/crew/availability";
-import { formatShortDay, getDayOfMonth } from "@dailies/rules/date-format";
+import { useToday } from "@dailies/client/time/hooks";
+import {
+  formatShortDay,
+  getDayOfMonth,
+  summariseDates,
+  WEEKDAY_NAMES,
+} from "@dailies/rules/date-format";
+import { getWeekdayIndex } from "@dailies/rules/dates";
 
 interface DaysProps {
   days: readonly DayAvailability[];
@@ -17,13 +26,15 @@ interface DaysProps {
 
 interface DayItemProps {
   day: DayAvailability;
+  /** The 1-based column, when the list is a grid. */
+  gridColumn?: number;
   className: string;
   children: ReactNode;
 }
 
-function DayItem({ day, ...cellProps }: DayItemProps) {
+function DayItem({ day, gridColumn, ...cellProps }: DayItemProps) {
   return (
-    <li title={describeDay(day)} className="relative flex">
+    <li title={describeDay(day)} style={{ gridColumn }} className="relative flex">
       <span className="sr-only">{describeDay(day)}</span>
       <DayCell aria-hidden state={day.state} {...cellProps} />
     </li>
@@ -31,16 +42,21 @@ function DayItem({ day, ...cellProps }: DayItemProps) {
 }
 
 /** Inside a `CrewTable` with date columns, the column heading replaces each day's own date. */
-function LabelledDays({ days }: DaysProps) {
+export function LabelledDays({ days }: DaysProps) {
   return (
     <ul className="flex flex-wrap gap-1">
       {days.map((day) => (
         <DayItem
           key={day.date}
           day={day}
-          className="h-11 w-17.5 flex-col px-0 lg:group-data-columns:h-9"
+          className="h-11 w-17.5 flex-col px-0 no-underline lg:group-data-columns:h-9"
         >
-          <span className="font-normal lg:group-data-columns:hidden">
+          <span
+            className={cn(
+              "font-normal lg:group-data-columns:hidden",
+              day.state === "unavailable" && "line-through",
+            )}
+          >
             {formatShortDay(day.date)}
           </span>
           <span className={day.state === "unavailable" ? "text-[0.6875rem]" : undefined}>
@@ -52,32 +68,50 @@ function LabelledDays({ days }: DaysProps) {
   );
 }
 
-function MonthlyDays({ days }: DaysProps) {
+/** Lays out `days`, which share a month, in weekday columns. */
+function AvailabilityGrid({ days }: DaysProps) {
   return (
-    <div className="space-y-2.5">
-      {groupDaysByMonth(days).map((group) => (
-        <div key={group.month}>
-          <p className="text-muted mb-1 text-xs">
-            {group.month}: {summariseAvailability(group.days)}
-          </p>
-          <ul className="flex flex-wrap gap-1">
-            {group.days.map((day) => (
-              <DayItem key={day.date} day={day} className="size-7 min-w-0 rounded-md">
-                {getDayOfMonth(day.date)}
-              </DayItem>
-            ))}
-          </ul>
-        </div>
-      ))}
-      <DayLegend className="pt-1" />
+    <div className="text-muted w-full space-y-1.5 text-xs sm:w-62">
+      <p className="text-foreground">{formatDayRange(days, useToday())}</p>
+      <div aria-hidden className="grid grid-cols-7 gap-1 text-center">
+        {WEEKDAY_NAMES.map((name) => (
+          <span key={name}>{name.charAt(0)}</span>
+        ))}
+      </div>
+      <ul className="grid grid-cols-7 gap-1">
+        {days.map((day) => (
+          <DayItem
+            key={day.date}
+            day={day}
+            gridColumn={getWeekdayIndex(day.date) + 1}
+            className="h-7 w-full min-w-0 rounded-md"
+          >
+            {getDayOfMonth(day.date)}
+          </DayItem>
+        ))}
+      </ul>
+      <p>{summariseAvailability(days)}</p>
     </div>
   );
 }
 
 export function AvailabilityDays({ days }: DaysProps) {
-  return days.length > MAX_LABELLED_DAY_COUNT ? (
-    <MonthlyDays days={days} />
-  ) : (
-    <LabelledDays days={days} />
+  const today = useToday();
+  if (days.length <= MAX_LABELLED_DAY_COUNT) {
+    const dates = days.map((day) => day.date);
+    return (
+      <div className="space-y-1.5">
+        <p className="text-xs">{summariseDates(dates, today)}</p>
+        <LabelledDays days={days} />
+      </div>
+    );
+  }
+  return (
+    <div className="flex flex-wrap gap-x-8 gap-y-4">
+      {groupDaysByMonth(days).map((group) => (
+        <AvailabilityGrid key={group.month} days={group.days} />
+      ))}
+      <DayLegend className="w-full" />
+    </div>
   );
 }

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import type { CrewCard, Job, Pencil } from "@dailies/api/types.gen";
 import { countActiveFilters, type CrewFilterProps } from "@dailies/client/crew/filters";
-import { CREW_LABELS, NO_FILTERED_CREW } from "@dailies/client/crew/labels";
+import { CREW_LABELS, getNoMatchesText } from "@dailies/client/crew/labels";
 import { findOwnPencils } from "@dailies/client/crew/own-pencils";
 import type { PagedList as PagedListState } from "@dailies/client/paging";
 import { canOfferPencil } from "@dailies/client/pencils/actions";
@@ -26,11 +26,12 @@ interface CrewResultsProps extends CrewFilterProps {
 
 export function CrewResults({ list, job, pencils, empty, filters, onChange }: CrewResultsProps) {
   const canPencil = canOfferPencil(job, useToday());
+  const { clearLabel, ...noMatchesText } = getNoMatchesText(filters);
   const filteredEmpty = (
     <EmptyState
       icon={IconFilterOff}
-      action={<Button onClick={() => onChange({})}>{CREW_LABELS.clearFilters}</Button>}
-      {...NO_FILTERED_CREW}
+      action={<Button onClick={() => onChange({})}>{clearLabel}</Button>}
+      {...noMatchesText}
     />
   );
   const dates = list.items[0]?.availability.map((day) => day.date) ?? [];
@@ -42,6 +43,7 @@ export function CrewResults({ list, job, pencils, empty, filters, onChange }: Cr
           caption={CREW_LABELS.order}
           dates={dates}
           dateColumnLimit={job && JOB_DATE_COLUMN_LIMIT}
+          hasActions={canPencil || Boolean(pencils?.length)}
         >
           {items.map((crew) => (
             <CrewRow

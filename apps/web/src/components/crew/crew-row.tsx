@@ -55,9 +55,11 @@ export function CrewRow({
           >
             {displayName}
           </Link>
-          <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+          <span className="mr-2">
+            <Rating average={crew.ratingAvg} count={crew.ratingCount} />
+          </span>
           {isPencilled && (
-            <StatusTag tone="primary" className="ml-2 py-0.5">
+            <StatusTag tone="primary" className="py-0.5">
               {PENCIL_LABELS.ownPencil}
             </StatusTag>
           )}
@@ -74,7 +76,7 @@ export function CrewRow({
       <span className="text-right font-semibold tabular-nums sm:min-w-16">
         {formatRate(crew.dayRatePence)}
       </span>
-      <div className="grid w-full max-sm:order-2 max-sm:empty:hidden sm:w-23">
+      <div className="grid w-full empty:hidden max-sm:order-2 sm:w-26 sm:group-data-actions:empty:grid">
         {coveringPencil && (
           <ButtonLink
             to="/pencils/$id"

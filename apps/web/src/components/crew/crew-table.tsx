@@ -12,6 +12,8 @@ interface CrewTableProps {
   caption: string;
   dates: readonly IsoDate[];
   dateColumnLimit?: number;
+  /** Reserves a button column in every row, so that the rows stay aligned. */
+  hasActions: boolean;
   /** `CrewRow`s. */
   children: ReactNode;
 }
@@ -22,16 +24,21 @@ export function CrewTable({
   caption,
   dates,
   dateColumnLimit = MAX_LABELLED_DAY_COUNT,
+  hasActions,
   children,
 }: CrewTableProps) {
   const hasDateColumns = dates.length <= dateColumnLimit;
   return (
-    <div data-columns={hasDateColumns || undefined} className="group rounded-card bg-card border">
+    <div
+      data-columns={hasDateColumns || undefined}
+      data-actions={hasActions || undefined}
+      className="group rounded-card bg-card border"
+    >
       <div className="text-muted flex min-h-8.5 flex-wrap items-center justify-between gap-x-4 gap-y-2 border-b px-4 py-2">
         <span className="eyebrow">{caption}</span>
 
         {hasDateColumns && (
-          <div aria-hidden className="eyebrow mr-27 flex gap-1 max-lg:hidden">
+          <div aria-hidden className="eyebrow flex gap-1 group-data-actions:mr-30 max-lg:hidden">
             {dates.map((date) => (
               <span key={date} className="w-17.5 text-center">
                 {formatShortDay(date)}

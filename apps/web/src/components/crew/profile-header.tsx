@@ -27,7 +27,12 @@ export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: stri
         actions={
           isProduction && (
             <>
-              <MessageCrewButton crewUserId={crew.userId} jobId={jobId} size="lg" />
+              <MessageCrewButton
+                crewUserId={crew.userId}
+                crewGrade={crew.grade}
+                jobId={jobId}
+                size="lg"
+              />
               <OfferDialog crew={crew} jobId={jobId} variant="primary" size="lg" />
             </>
           )

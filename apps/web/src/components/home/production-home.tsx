@@ -16,6 +16,8 @@ import { JOB_STATUS_FILTERS, useProductionJobs } from "@dailies/client/jobs/prod
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { useToday } from "@dailies/client/time/hooks";
 
+import { UrgentHoldPrompt } from "./urgent-hold-prompt";
+
 export function ProductionHome() {
   const { company } = useAccount();
   const { status, setStatus, list, emptyText } = useProductionJobs();
@@ -32,6 +34,7 @@ export function ProductionHome() {
           </>
         }
       />
+      <UrgentHoldPrompt />
       <ReviewPrompt className="mb-4" />
       <Tabs
         aria-label={JOB_LABELS.statusFilter}

@@ -1,36 +1,45 @@
 import { Button, ButtonLink } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { Dialog, DialogActions } from "@/components/ui/dialog";
 import type { Job } from "@dailies/api/types.gen";
-import { CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/details";
+import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { CANCEL_JOB_BLOCKED, CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/details";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { useCancelJob } from "@dailies/client/jobs/mutations";
 
-export function JobActions({ job: { id, status } }: { job: Job }) {
-  const cancelJob = useCancelJob(id);
-  const isCancelled = status === "cancelled";
+function CancelJobButton({ job }: { job: Job }) {
+  const cancelJob = useCancelJob(job.id);
+  const trigger = <Button size="sm">{JOB_LABELS.cancel}</Button>;
+  if (job.hasUpcomingBooking) {
+    return (
+      <Dialog trigger={trigger} className="sm:max-w-md" {...CANCEL_JOB_BLOCKED}>
+        <DialogActions cancelLabel={COMMON_LABELS.close}>
+          <ButtonLink to="/bookings" variant="primary">
+            View bookings
+          </ButtonLink>
+        </DialogActions>
+      </Dialog>
+    );
+  }
+  return (
+    <ConfirmDialog
+      trigger={trigger}
+      onConfirm={cancelJob.mutateAsync}
+      {...CANCEL_JOB_CONFIRMATION}
+    />
+  );
+}
+
+export function JobActions({ job }: { job: Job }) {
   return (
     <>
-      <ButtonLink
-        to="/jobs/new"
-        search={{ templateId: id }}
-        variant={isCancelled ? "secondary" : "ghost"}
-        size="sm"
-        className="max-sm:bg-raised"
-      >
+      <ButtonLink to="/jobs/new" search={{ templateId: job.id }} size="sm">
         {JOB_LABELS.duplicate}
       </ButtonLink>
-      {!isCancelled && (
+      {job.status !== "cancelled" && (
         <>
-          <ConfirmDialog
-            trigger={
-              <Button variant="ghost" size="sm" className="max-sm:bg-raised">
-                {JOB_LABELS.cancel}
-              </Button>
-            }
-            onConfirm={cancelJob.mutateAsync}
-            {...CANCEL_JOB_CONFIRMATION}
-          />
-          <ButtonLink to="/jobs/$id/edit" params={{ id }} size="sm">
+          <CancelJobButton job={job} />
+          <ButtonLink to="/jobs/$id/edit" params={{ id: job.id }} size="sm">
             {JOB_LABELS.edit}
           </ButtonLink>
         </>

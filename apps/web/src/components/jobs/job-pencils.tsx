@@ -4,15 +4,13 @@ import { ProductionPencilCard } from "@/components/pencils/production-pencil-car
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import type { Job } from "@dailies/api/types.gen";
-import { useClient } from "@dailies/client/context";
 import { NO_JOB_PENCILS } from "@dailies/client/jobs/details";
-import { usePagedList } from "@dailies/client/paging";
-import { getPencilsQuery } from "@dailies/client/pencils/queries";
+import { useJobPencils } from "@dailies/client/pencils/open-pencils";
 
 import { SuggestedCrewLink } from "./suggested-crew-link";
 
 export function JobPencils({ job }: { job: Job }) {
-  const list = usePagedList(getPencilsQuery(useClient(), { jobId: job.id }));
+  const list = useJobPencils(job.id);
   return (
     <PagedList
       list={list}

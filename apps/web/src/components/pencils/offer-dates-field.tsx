@@ -23,9 +23,15 @@ function DayCheckbox({ day, field }: { day: OfferDay; field: FormField<IsoDate[]
       className={cn(
         "data-checked:inset-ring-foreground flex h-12 cursor-pointer flex-col items-center justify-center rounded-lg text-xs select-none data-checked:inset-ring-2 data-disabled:cursor-not-allowed",
         DAY_STATE_CLASSES[day.state],
+        "no-underline",
       )}
     >
-      <span className="flex items-center gap-1 font-semibold">
+      <span
+        className={cn(
+          "flex items-center gap-1 font-semibold",
+          day.state === "unavailable" && "line-through",
+        )}
+      >
         {isSelected && <IconCheck aria-hidden stroke={3} className="size-3" />}
         {formatShortDay(day.date)}
       </span>

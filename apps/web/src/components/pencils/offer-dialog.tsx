@@ -66,7 +66,7 @@ export function OfferDialog({ crew, jobId, label, onOffered, ...buttonProps }: O
       }
     >
       {selectedJobId === undefined ? (
-        <OfferJobChooser onChoose={setSelectedJobId} />
+        <OfferJobChooser crewGrade={crew.grade} onChoose={setSelectedJobId} />
       ) : (
         <OfferLoader jobId={selectedJobId} userId={crew.userId} onSuccess={handleSuccess} />
       )}

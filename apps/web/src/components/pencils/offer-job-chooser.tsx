@@ -5,15 +5,18 @@ import { ButtonLink } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
-import { useClient } from "@dailies/client/context";
-import { describeJob, JOB_LABELS } from "@dailies/client/jobs/labels";
-import { getJobsQuery } from "@dailies/client/jobs/queries";
-import { usePagedList } from "@dailies/client/paging";
+import { JOB_LABELS } from "@dailies/client/jobs/labels";
+import { describeJobChoice, useJobChoices } from "@dailies/client/pencils/job-choices";
 import { CHOOSE_JOB_TEXT, NO_OPEN_JOBS } from "@dailies/client/pencils/offer-context";
 import { useToday } from "@dailies/client/time/hooks";
 
-export function OfferJobChooser({ onChoose }: { onChoose: (jobId: string) => void }) {
-  const list = usePagedList(getJobsQuery(useClient(), "open"));
+interface OfferJobChooserProps {
+  crewGrade: string;
+  onChoose: (jobId: string) => void;
+}
+
+export function OfferJobChooser({ crewGrade, onChoose }: OfferJobChooserProps) {
+  const list = useJobChoices(crewGrade);
   const today = useToday();
   return (
     <PagedList
@@ -33,7 +36,9 @@ export function OfferJobChooser({ onChoose }: { onChoose: (jobId: string) => voi
                 >
                   <span className="min-w-0 flex-1">
                     <span className="block font-semibold">{job.title}</span>
-                    <span className="text-muted text-[0.8125rem]">{describeJob(job, today)}</span>
+                    <span className="text-muted text-[0.8125rem]">
+                      {describeJobChoice(job, today)}
+                    </span>
                   </span>
                   <IconChevronRight aria-hidden className="text-muted size-4" />
                 </button>

@@ -8,12 +8,18 @@ import { THREAD_LABELS } from "@dailies/client/threads/labels";
 import { MessageButton, type MessageButtonProps, useOpenThreadPage } from "./message-button";
 
 interface MessageCrewButtonProps extends Omit<MessageButtonProps, "jobId"> {
+  crewGrade: string;
   /** Without it, the user first chooses one of their open jobs. */
   jobId?: string;
 }
 
 /** Separate from `MessageButton`, which keeps the dialog out of the home page's bundle. */
-export function MessageCrewButton({ crewUserId, jobId, ...buttonProps }: MessageCrewButtonProps) {
+export function MessageCrewButton({
+  crewUserId,
+  crewGrade,
+  jobId,
+  ...buttonProps
+}: MessageCrewButtonProps) {
   const openThread = useOpenThreadPage();
   if (jobId) return <MessageButton crewUserId={crewUserId} jobId={jobId} {...buttonProps} />;
   return (
@@ -26,6 +32,7 @@ export function MessageCrewButton({ crewUserId, jobId, ...buttonProps }: Message
       }
     >
       <OfferJobChooser
+        crewGrade={crewGrade}
         onChoose={(chosenJobId) => openThread.mutate({ jobId: chosenJobId, crewUserId })}
       />
     </Dialog>

@@ -60,7 +60,7 @@ function JobSection({ thread }: { thread: ThreadDetail }) {
               params={{ userId: crew.userId }}
               search={{ jobId: job.id }}
             >
-              {CREW_LABELS.viewProfile}
+              {CREW_LABELS.viewCrewProfile}
             </ButtonLink>
             {canOfferPencil && <OfferDialog crew={crew} jobId={job.id} variant="primary" />}
           </div>

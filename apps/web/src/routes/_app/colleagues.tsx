@@ -2,13 +2,13 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { ColleagueRow, InvitationRow } from "@/components/colleagues/colleague-rows";
+import { ColleaguesSkeleton } from "@/components/colleagues/colleagues-skeleton";
 import { InviteForm } from "@/components/colleagues/invite-form";
 import { ReceivedInvitations } from "@/components/colleagues/received-invitations";
 import { Button } from "@/components/ui/button";
 import { Card, CardList } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { DetailLayout, DetailSection } from "@/components/ui/detail-layout";
-import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { PageHeader } from "@/components/ui/page-header";
 import { useAccount } from "@dailies/client/accounts/queries";
 import {
@@ -27,7 +27,7 @@ export const Route = createFileRoute("/_app/colleagues")({
     void client.queryClient.prefetchQuery(getOwnInvitationsQuery(client));
     return client.queryClient.ensureQueryData(getColleaguesQuery(client));
   },
-  pendingComponent: DetailSkeleton,
+  pendingComponent: ColleaguesSkeleton,
   component: ColleaguesPage,
 });
 

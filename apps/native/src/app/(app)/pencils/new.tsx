@@ -19,7 +19,16 @@ function OfferLoader({ jobId, userId }: { jobId: string; userId: string }) {
 }
 
 export default function OfferPencilScreen() {
-  const { userId, jobId } = useLocalSearchParams<{ userId: string; jobId?: string }>();
+  const { userId, jobId, grade } = useLocalSearchParams<{
+    userId: string;
+    jobId?: string;
+    grade?: string;
+  }>();
   if (jobId) return <OfferLoader jobId={jobId} userId={userId} />;
-  return <OfferJobChooser onChoose={(chosenJobId) => router.setParams({ jobId: chosenJobId })} />;
+  return (
+    <OfferJobChooser
+      crewGrade={grade}
+      onChoose={(chosenJobId) => router.setParams({ jobId: chosenJobId })}
+    />
+  );
 }

@@ -2,8 +2,8 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute } from "@tanstack/react-router";
 
 import { CrewJob } from "@/components/jobs/crew-job";
+import { JobSkeleton } from "@/components/jobs/job-skeleton";
 import { ProductionJob } from "@/components/jobs/production-job";
-import { DetailSkeleton } from "@/components/ui/detail-skeleton";
 import { loadRole } from "@/lib/session-hint";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
@@ -25,7 +25,7 @@ export const Route = createFileRoute("/_app/jobs/$id/")({
     // A crew member's pencils decide whether the application form is shown.
     if (isCrew) await listRequest;
   },
-  pendingComponent: DetailSkeleton,
+  pendingComponent: JobSkeleton,
   component: JobPage,
 });
 
