@@ -58,7 +58,7 @@ test("a confirmed diary lists a weekly block beside a booking", async ({
   await pressButton(page, "Confirm diary");
   await expectText(page, "Diary confirmed today");
   if (surface === "phone") await page.getByRole("radio", { name: "Agenda" }).click();
-  await expectText(page, "Every Friday until Fri 28 May");
+  await expectText(page, "Blocked · Every Friday until Fri 28 May");
   await expectText(page, "£400.00");
   if (surface === "phone") await checkScreen(page, "agenda");
 });

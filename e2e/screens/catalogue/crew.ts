@@ -1,4 +1,5 @@
 import { pressButton } from "../../support/controls";
+import { pickDate } from "../../support/forms";
 import { pressControl } from "./press";
 import type { Screen } from "./screen";
 
@@ -25,6 +26,12 @@ export const CREW_SCREENS: Screen[] = [
     openDialog: (page) => page.getByText("Agenda").click(),
   },
   { name: "block-days", user: "crew", path: "/diary/block" },
+  {
+    name: "block-pencilled-day",
+    user: "crew",
+    path: "/diary/block",
+    openDialog: (page) => pickDate(page, "Wednesday 17 February"),
+  },
   {
     name: "weekly-block",
     user: "crew",
