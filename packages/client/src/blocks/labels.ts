@@ -4,7 +4,7 @@ import { toLondonDate } from "@dailies/rules/london-time";
 
 export const BLOCK_LABELS = {
   summary:
-    "Blocking stops messages, pencils and applications both ways. They aren’t told, and paid bookings stand.",
+    "Blocking stops messages, pencils and applications both ways. The other side isn’t told, and paid bookings stand.",
   unblock: "Unblock",
 };
 

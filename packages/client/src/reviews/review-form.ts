@@ -2,6 +2,7 @@ import { ReviewInput } from "@dailies/api/reviews";
 import { LIMITS } from "@dailies/rules/limits";
 import { formatInteger } from "@dailies/rules/text";
 
+import { useIsCrew } from "../accounts/queries";
 import { useClient } from "../context";
 import { useApiForm } from "../forms/use-api-form";
 
@@ -15,11 +16,9 @@ const STAR_HINTS = [
   "Excellent",
 ];
 
-export const REVIEW_TERMS =
-  "Your review is public at once, under your name, and can’t be changed. Contact details are hidden.";
-
 export function useReviewForm(bookingId: string, onSuccess: (message: string) => unknown) {
   const { http } = useClient();
+  const authorText = useIsCrew() ? "your name" : "your company’s name";
   const form = useApiForm({
     defaultValues: { stars: 0, text: "" },
     schema: ReviewInput,
@@ -32,5 +31,6 @@ export function useReviewForm(bookingId: string, onSuccess: (message: string) =>
     form,
     starsHint: STAR_HINTS[form.values.stars],
     textHint: `${formatInteger(form.values.text.length)} of ${formatInteger(LIMITS.reviewLength)} characters.`,
+    terms: `Your review is public at once, under ${authorText}, and can’t be changed. Contact details are hidden.`,
   };
 }

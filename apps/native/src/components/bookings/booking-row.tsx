@@ -11,7 +11,7 @@ export function BookingRow({ booking }: { booking: ListedBooking }) {
       title={counterpart.name}
       amount={amount}
       subtitle={booking.pencil.job.title}
-      facts={[dates]}
+      date={dates}
     >
       <StatusTag tone={tag.tone} label={tag.label} />
     </AmountRow>

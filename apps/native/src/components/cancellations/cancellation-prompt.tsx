@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Section } from "@/components/ui/section";
 import { Sheet } from "@/components/ui/sheet";
 import { SubmitButton } from "@/components/ui/submit-button";
 import { Text } from "@/components/ui/text";
@@ -46,9 +47,11 @@ function RequestButton({ booking }: { booking: BookingDetail }) {
 export function CancellationPrompt({ booking }: { booking: BookingDetail }) {
   if (!canRequestCancellation(booking)) return null;
   return (
-    <Card>
-      <Text variant="caption">{CANCELLATION_PROMPT}</Text>
-      <RequestButton booking={booking} />
-    </Card>
+    <Section title="Cancellation">
+      <Card>
+        <Text variant="caption">{CANCELLATION_PROMPT}</Text>
+        <RequestButton booking={booking} />
+      </Card>
+    </Section>
   );
 }

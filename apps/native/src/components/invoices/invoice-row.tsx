@@ -12,7 +12,8 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }) {
       title={name}
       amount={amount}
       subtitle={subject}
-      facts={[reference, date]}
+      reference={reference}
+      date={date}
     >
       <StatusTag tone={tone} label={status} />
     </AmountRow>

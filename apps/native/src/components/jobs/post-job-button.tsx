@@ -1,11 +1,16 @@
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { router } from "expo-router";
 
-import { Button } from "@/components/ui/button";
+import { Button, type ButtonProps } from "@/components/ui/button";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
 
-export function PostJobButton() {
+export function PostJobButton({ variant }: Pick<ButtonProps, "variant">) {
   return (
-    <Button label={JOB_LABELS.post} icon={IconPlus} onPress={() => router.navigate("/jobs/new")} />
+    <Button
+      label={JOB_LABELS.post}
+      variant={variant}
+      icon={IconPlus}
+      onPress={() => router.navigate("/jobs/new")}
+    />
   );
 }

@@ -10,14 +10,22 @@ interface AmountRowProps {
   title: string;
   amount: string;
   subtitle: string;
-  /** Each has a line of its own. */
-  facts: string[];
+  reference?: string;
+  date: string;
   /** The status tag. */
   children: ReactNode;
 }
 
 /** A list row for a booking or an invoice. */
-export function AmountRow({ href, title, amount, subtitle, facts, children }: AmountRowProps) {
+export function AmountRow({
+  href,
+  title,
+  amount,
+  subtitle,
+  reference,
+  date,
+  children,
+}: AmountRowProps) {
   return (
     <Card className="gap-0.5 py-3.5" onPress={() => openPath(href)}>
       <View className="flex-row gap-3">
@@ -31,9 +39,10 @@ export function AmountRow({ href, title, amount, subtitle, facts, children }: Am
       <Text variant="caption" numberOfLines={2}>
         {subtitle}
       </Text>
+      {reference ? <Text variant="caption">{reference}</Text> : null}
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         <Text variant="caption" className="grow basis-36">
-          {facts.join("\n")}
+          {date}
         </Text>
         <View>{children}</View>
       </View>

@@ -33,8 +33,8 @@ export function OfferJobChooser({ crewGrade, onChoose }: OfferJobChooserProps) {
           onPress={() => onChoose(job.id)}
         />
       )}
-      empty={<EmptyState icon={IconMovie} {...NO_OPEN_JOBS} />}
-      footer={<PostJobButton />}
+      empty={<EmptyState icon={IconMovie} action={<PostJobButton />} {...NO_OPEN_JOBS} />}
+      footer={list.items.length > 0 && <PostJobButton variant="secondary" />}
     />
   );
 }

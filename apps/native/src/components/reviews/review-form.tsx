@@ -6,7 +6,7 @@ import type { ScreenProps } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
 import { REVIEW_LABELS } from "@dailies/client/reviews/labels";
-import { REVIEW_TERMS, useReviewForm } from "@dailies/client/reviews/review-form";
+import { useReviewForm } from "@dailies/client/reviews/review-form";
 
 import { StarsField } from "./stars";
 
@@ -17,7 +17,7 @@ export function ReviewForm({
   ...screen
 }: ScreenProps & { bookingId: string }) {
   const { toasts } = useDevice();
-  const { form, starsHint, textHint } = useReviewForm(bookingId, toasts.showSuccess);
+  const { form, starsHint, textHint, terms } = useReviewForm(bookingId, toasts.showSuccess);
   return (
     <FormScreen {...screen} form={form} submitLabel={REVIEW_LABELS.post}>
       <form.Field name="stars">
@@ -34,7 +34,7 @@ export function ReviewForm({
           />
         )}
       </form.Field>
-      <Note icon={IconEye}>{REVIEW_TERMS}</Note>
+      <Note icon={IconEye}>{terms}</Note>
       {children}
     </FormScreen>
   );

@@ -10,7 +10,7 @@ import { TextareaField } from "@/components/ui/text-field";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { getFieldError } from "@dailies/client/forms/field";
 import { REVIEW_LABELS, STAR_OPTIONS } from "@dailies/client/reviews/labels";
-import { REVIEW_TERMS, useReviewForm } from "@dailies/client/reviews/review-form";
+import { useReviewForm } from "@dailies/client/reviews/review-form";
 
 import { Star } from "./stars";
 
@@ -42,7 +42,7 @@ function StarsField({ field, ...labelProps }: BoundFieldProps<number>) {
 }
 
 export function ReviewForm({ bookingId }: { bookingId: string }) {
-  const { form, starsHint, textHint } = useReviewForm(bookingId, toast.success);
+  const { form, starsHint, textHint, terms } = useReviewForm(bookingId, toast.success);
   return (
     <Card>
       <Form form={form}>
@@ -54,7 +54,7 @@ export function ReviewForm({ bookingId }: { bookingId: string }) {
             <TextareaField field={field} label={REVIEW_LABELS.text} hint={textHint} isOptional />
           )}
         </form.Field>
-        <p className="text-muted text-[0.8125rem]">{REVIEW_TERMS}</p>
+        <p className="text-muted text-[0.8125rem]">{terms}</p>
         <FormError form={form} />
         <SubmitButton form={form} size="lg">
           {REVIEW_LABELS.post}

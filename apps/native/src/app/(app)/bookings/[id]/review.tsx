@@ -42,7 +42,9 @@ function BookingReview({ booking }: { booking: BookingDetail }) {
   const notice = findReviewNotice(booking, today);
   return (
     <Screen {...header}>
-      {notice ? <EmptyState icon={IconStar} title={notice} /> : null}
+      {notice ? (
+        <EmptyState icon={IconStar} title="Not open for review" description={notice} />
+      ) : null}
       {reviewList}
       <LinkRow href={`/bookings/${id}`} title={BOOKING_LABELS.view} />
     </Screen>
