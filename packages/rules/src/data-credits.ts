@@ -19,7 +19,7 @@ export const DATA_CREDITS: readonly DataCredit[] = [
     ],
     links: [
       {
-        label: "Open Government Licence v3.0",
+        label: "Open Government Licence",
         url: "https://www.nationalarchives.gov.uk/doc/open-government-licence/version/3/",
       },
     ],

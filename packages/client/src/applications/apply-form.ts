@@ -14,6 +14,6 @@ export function useApplyForm(jobId: string, onSuccess: (message: string) => unkn
       http.POST("/jobs/{id}/applications", { params: { path: { id } }, body }),
     onSuccess: () => onSuccess("Application sent"),
   });
-  const noteHint = `Optional. ${form.values.note.length} of ${LIMITS.noteLength} characters. Contact details are hidden.`;
+  const noteHint = `${form.values.note.length} of ${LIMITS.noteLength} characters. Contact details are hidden.`;
   return { form, noteHint };
 }

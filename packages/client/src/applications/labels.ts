@@ -11,6 +11,7 @@ export const APPLICATION_LABELS = {
   apply: "Apply",
   closed: "Declined applicants",
   decline: "Decline",
+  note: "Note with your application",
   withdraw: "Withdraw application",
 };
 

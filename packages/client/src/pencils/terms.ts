@@ -31,7 +31,7 @@ export function listPencilTerms(
   ];
 }
 
-/** Returns one line for each item of kit, or an empty string. */
+/** Returns one bulleted line for each item of kit, or an empty string. */
 export function formatPencilKit({ kit }: Pencil): string {
-  return kit.map((item) => item.name).join("\n");
+  return kit.map((item) => `• ${item.name}`).join("\n");
 }

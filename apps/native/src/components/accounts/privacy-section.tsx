@@ -13,11 +13,11 @@ export function PrivacySection() {
   const account = useAccount();
   return (
     <Section title={ACCOUNT_LABELS.privacyTitle}>
+      <DownloadDataButton />
       {canManageBlocks(account) && (
         <LinkRow href="/blocked" icon={IconBan} title={SCREEN_TITLES.blocked} />
       )}
       <LinkRow href="/delete-account" icon={IconTrash} title={SCREEN_TITLES.deleteAccount} />
-      <DownloadDataButton />
     </Section>
   );
 }

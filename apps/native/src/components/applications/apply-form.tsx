@@ -9,7 +9,6 @@ import { useDevice } from "@/device/device";
 import type { Job } from "@dailies/api/types.gen";
 import { useApplyForm } from "@dailies/client/applications/apply-form";
 import { APPLICATION_LABELS, describeJobPay } from "@dailies/client/applications/labels";
-import { COMMON_LABELS } from "@dailies/client/common-labels";
 
 /** The screen of a job that is open to an application. `children` describe the job. */
 export function ApplyForm({ job, children }: { job: Job; children: ReactNode }) {
@@ -26,7 +25,13 @@ export function ApplyForm({ job, children }: { job: Job; children: ReactNode }) 
       <Note icon={IconBuildingBank}>{describeJobPay(job)}</Note>
       <form.Field name="note">
         {(field) => (
-          <TextField field={field} label={COMMON_LABELS.note} hint={noteHint} multiline />
+          <TextField
+            field={field}
+            label={APPLICATION_LABELS.note}
+            hint={noteHint}
+            isOptional
+            multiline
+          />
         )}
       </form.Field>
       <SafetyActions counterpart={job.company} jobId={job.id} />

@@ -1,5 +1,6 @@
 import IconBell from "@tabler/icons-react-native/IconBell";
 import IconSettings from "@tabler/icons-react-native/IconSettings";
+import { View } from "react-native";
 
 import { InvoiceList } from "@/components/invoices/invoice-list";
 import { Card } from "@/components/ui/card";
@@ -29,8 +30,10 @@ function SuspensionNotice() {
           </Text>
         ) : null}
       </Card>
-      <LinkRow href="/notifications" icon={IconBell} title={SCREEN_TITLES.notifications} />
-      <LinkRow href="/settings" icon={IconSettings} title={SCREEN_TITLES.settings} />
+      <View className="gap-2.5">
+        <LinkRow href="/notifications" icon={IconBell} title={SCREEN_TITLES.notifications} />
+        <LinkRow href="/settings" icon={IconSettings} title={SCREEN_TITLES.settings} />
+      </View>
     </>
   );
 }

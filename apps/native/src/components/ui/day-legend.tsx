@@ -7,7 +7,7 @@ import { Text } from "./text";
 
 export function DayLegend() {
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-between gap-2">
+    <View aria-hidden className="flex-row flex-wrap justify-between gap-x-1 gap-y-2">
       {DAY_STATES.map((state) => (
         <View key={state} className="flex-row items-center gap-1.5">
           <DayTile state={state} className="size-3.5 rounded-sm" />

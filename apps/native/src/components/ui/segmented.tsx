@@ -34,6 +34,8 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             haptic="selection"
             className={twJoin(
               "min-h-11 shrink grow justify-center rounded-control border px-2",
+              // A pair has equal widths. More segments only fit when sized by their labels.
+              options.length === 2 && "basis-0",
               isSelected || !hasSelection ? "border-input" : "border-transparent",
               isSelected && "bg-raised",
             )}
