@@ -107,7 +107,6 @@ test("a cancelled job can be posted again as a duplicate", async ({ server, open
   await pressButton(page.getByRole("alertdialog"), "Cancel job");
   await expect(page.getByText("This job was cancelled.")).toBeVisible();
 
-  if (surface === "phone") await pressButton(page, "Manage job");
   await page.getByText("Duplicate", { exact: true }).click();
   await fillFields(page, { Title: "Reshoot" });
   await pressButton(page, "Publish");

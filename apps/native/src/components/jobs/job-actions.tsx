@@ -19,7 +19,6 @@ import { JobAbout } from "./job-about";
 export function JobActions({ job }: { job: Job }) {
   const [isOpen, setIsOpen] = useState(false);
   const cancelJob = useCancelJob(job.id);
-  const isEditable = job.status !== "cancelled";
 
   function openScreen(href: Href): void {
     setIsOpen(false);
@@ -32,20 +31,18 @@ export function JobActions({ job }: { job: Job }) {
     cancelJob.mutate();
   }
 
-  const buttons = (
+  const buttons = job.status !== "cancelled" && (
     <>
-      {isEditable && (
-        <Button label={JOB_LABELS.edit} onPress={() => openScreen(`/jobs/${job.id}/edit`)} />
-      )}
+      <Button label={JOB_LABELS.edit} onPress={() => openScreen(`/jobs/${job.id}/edit`)} />
       <Button
         label={JOB_LABELS.duplicate}
         variant="secondary"
         onPress={() => openScreen(`/jobs/new?templateId=${job.id}`)}
       />
-      {isEditable && job.hasUpcomingBooking && (
+      {job.hasUpcomingBooking && (
         <Note icon={IconInfoCircle}>{CANCEL_JOB_BLOCKED.description}</Note>
       )}
-      {isEditable && !job.hasUpcomingBooking && (
+      {!job.hasUpcomingBooking && (
         <ConfirmButton
           label={JOB_LABELS.cancel}
           variant="danger"

@@ -39,6 +39,14 @@ export function ProductionJob({ job, requestedTab }: { job: Job; requestedTab?: 
         />
       );
     }
+    if (job.status === "cancelled") {
+      return (
+        <Button
+          label={JOB_LABELS.duplicate}
+          onPress={() => router.navigate(`/jobs/new?templateId=${job.id}`)}
+        />
+      );
+    }
     if (!holdPrompt || tab === "pencils") return null;
     return (
       <>
