@@ -4,7 +4,8 @@ import { useState } from "react";
 import { MoveInput } from "@dailies/api/shoots";
 import type { MovePreview, PencilMove, PencilResult, Shoot } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
-import { areDatesEqual } from "@dailies/rules/dates";
+import { areDatesEqual, type IsoDate } from "@dailies/rules/dates";
+import { getGradeName } from "@dailies/rules/roles";
 import { formatCount } from "@dailies/rules/text";
 
 import { useClient } from "../context";
@@ -29,6 +30,13 @@ export function getMoveTag({ pencil, offerDates, availability }: PencilMove) {
     return { label: "Can move", tone: "free" } as const;
   }
   return { label: `${offerDates.length} of ${availability.length} days`, tone: "primary" } as const;
+}
+
+/** Includes a booking's dates, because `availability` covers only the new dates. */
+export function describeMove({ pencil }: PencilMove, today: IsoDate): string {
+  const gradeName = getGradeName(pencil.job.grade);
+  if (pencil.status !== "booked") return gradeName;
+  return `${gradeName}, booked for ${summariseDates(pencil.dates, today)}`;
 }
 
 function countLostDays({ availability, offerDates }: PencilMove): number {

@@ -15,22 +15,26 @@ import type { PencilMove } from "@dailies/api/types.gen";
 import { toLoadedList } from "@dailies/client/paging";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import {
+  describeMove,
   getMoveTag,
   listMoveSections,
   type MovePreviewQuery,
   NO_MOVE_DATES,
 } from "@dailies/client/shoots/move-form";
-import { getGradeName } from "@dailies/rules/roles";
+import { useToday } from "@dailies/client/time/hooks";
 
 function MoveCard({ move }: { move: PencilMove }) {
+  const today = useToday();
   return (
     <Card>
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
-          <Text variant="strong">{move.pencil.crew.displayName}</Text>
-          <Text variant="caption">{getGradeName(move.pencil.job.grade)}</Text>
+      <View className="gap-0.5">
+        <View className="flex-row items-start gap-3">
+          <Text variant="strong" className="flex-1">
+            {move.pencil.crew.displayName}
+          </Text>
+          <StatusTag {...getMoveTag(move)} />
         </View>
-        <StatusTag {...getMoveTag(move)} />
+        <Text variant="caption">{describeMove(move, today)}</Text>
       </View>
       <AvailabilitySummary days={move.availability} />
     </Card>

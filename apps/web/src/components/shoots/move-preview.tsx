@@ -13,25 +13,27 @@ import type { PencilMove } from "@dailies/api/types.gen";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import {
+  describeMove,
   getMoveTag,
   listMoveSections,
   type MovePreviewQuery,
   NO_MOVE_DATES,
 } from "@dailies/client/shoots/move-form";
+import { useToday } from "@dailies/client/time/hooks";
 import { useVisibleItems } from "@dailies/client/use-visible-items";
-import { getGradeName } from "@dailies/rules/roles";
 
 const INITIAL_MOVE_COUNT = 8;
 
 function MoveItem({ move }: { move: PencilMove }) {
-  const { crew, job } = move.pencil;
+  const today = useToday();
+  const { crew } = move.pencil;
   const tag = getMoveTag(move);
   return (
     <li aria-label={crew.displayName} className="flex flex-wrap items-center gap-3 px-4 py-2.5">
       <Avatar id={crew.userId} name={crew.displayName} photoUrl={crew.photoUrl} />
       <div className="min-w-0 grow basis-48">
         <p className="font-semibold">{crew.displayName}</p>
-        <p className="text-muted text-[0.8125rem]">{getGradeName(job.grade)}</p>
+        <p className="text-muted text-[0.8125rem]">{describeMove(move, today)}</p>
       </div>
       <StatusTag tone={tag.tone}>{tag.label}</StatusTag>
       <AvailabilitySummary days={move.availability} />
