@@ -12,6 +12,7 @@ import { Text } from "./text";
 
 export function RetryRow({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const canRetry = !hasStatus(error, 403, 404);
+  const title = hasStatus(error, 404) ? "Not found" : COMMON_LABELS.loadFailed;
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -19,7 +20,7 @@ export function RetryRow({ error, onRetry }: { error: unknown; onRetry: () => un
           <Icon icon={IconAlertTriangle} size={22} />
         </View>
         <View className="flex-1 gap-0.5">
-          <Text variant="strong">{COMMON_LABELS.loadFailed}</Text>
+          <Text variant="strong">{title}</Text>
           <Text role="alert" variant="caption">
             {getErrorMessage(error)}
           </Text>
