@@ -27,9 +27,9 @@ export function describeCrewListEntry({ isSaved, bookingCount }: CrewListEntry):
   return isSaved ? "Saved, not booked yet" : "Not on your crew list";
 }
 
-/** Example: "1st AC · Watford · 2 bookings with you". */
-export function summariseCrewListEntry(entry: CrewListEntry): string {
-  return [getGradeName(entry.grade), entry.town, describeCrewListEntry(entry)].join(" · ");
+/** Example: "1st AC · Watford". */
+export function formatGradeAndTown({ grade, town }: CrewListEntry): string {
+  return `${getGradeName(grade)} · ${town}`;
 }
 
 export function getRemoveEntryConfirmation({ displayName }: CrewListEntry) {

@@ -39,10 +39,10 @@ export function describeLineRank(line: CrewLine, row: GridRow): string {
   return capitalise(parts.join(" · "));
 }
 
-/** Example: "Wed 3 – Fri 5 March · £1,584.00 · Backup". */
+/** Returns two lines. Example: "Wed 3 – Fri 5 March\n£1,584.00 · Backup". */
 export function describeLine(line: CrewLine, row: GridRow, today: IsoDate): string {
-  const parts = [summariseDates(line.dates, today), formatMoney(line.totalPence)];
-  return [...parts, describeLineRank(line, row)].filter(Boolean).join(" · ");
+  const terms = [formatMoney(line.totalPence), describeLineRank(line, row)].filter(Boolean);
+  return `${summariseDates(line.dates, today)}\n${terms.join(" · ")}`;
 }
 
 /** Returns what the production has to answer on an open pencil, if anything. */

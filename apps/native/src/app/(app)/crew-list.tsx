@@ -14,8 +14,9 @@ import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import {
   CREW_LIST_TEXT,
+  describeCrewListEntry,
   EMPTY_CREW_LIST,
-  summariseCrewListEntry,
+  formatGradeAndTown,
 } from "@dailies/client/crew-list/labels";
 import { getCrewListQuery } from "@dailies/client/crew-list/queries";
 import { usePagedList } from "@dailies/client/paging";
@@ -29,7 +30,7 @@ function CrewListRow({ entry }: { entry: CrewListEntry }) {
       <View className="flex-row gap-3">
         <Avatar id={userId} name={displayName} photoUrl={photoUrl} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap justify-between gap-x-3">
+          <View className="flex-row justify-between gap-3">
             <Text variant="strong" className="shrink">
               {displayName}
             </Text>
@@ -37,7 +38,8 @@ function CrewListRow({ entry }: { entry: CrewListEntry }) {
               {formatRate(entry.dayRatePence)}
             </Text>
           </View>
-          <Text variant="caption">{summariseCrewListEntry(entry)}</Text>
+          <Text variant="caption">{formatGradeAndTown(entry)}</Text>
+          <Text variant="caption">{describeCrewListEntry(entry)}</Text>
         </View>
       </View>
       {note ? (

@@ -30,9 +30,9 @@ function Cost({ label, pence }: { label: string; pence: number }) {
 export function ShootSummary({ grid }: { grid: Grid }) {
   const now = useNow();
   const { headline, segments } = summariseProgress(grid);
-  const notes = segments.map((segment) => segment.label);
+  const lines = [segments.map((segment) => segment.label).join(" · ")];
   if (grid.nextToExpire) {
-    notes.push(`next expiry ${formatExpiry(new Date(grid.nextToExpire.expiresAt), now)}`);
+    lines.push(`Next expiry ${formatExpiry(new Date(grid.nextToExpire.expiresAt), now)}`);
   }
   return (
     <Card className="gap-2">
@@ -46,7 +46,7 @@ export function ShootSummary({ grid }: { grid: Grid }) {
           />
         ))}
       </View>
-      <Text variant="caption">{notes.join(" · ")}</Text>
+      <Text variant="caption">{lines.join("\n")}</Text>
       <View className="border-line mt-1 flex-row flex-wrap gap-3 border-t pt-3">
         <Cost label={SHOOT_LABELS.committed} pence={grid.committedPence} />
         <Cost label={SHOOT_LABELS.pencilled} pence={grid.pencilledPence} />

@@ -20,7 +20,7 @@ export function Chip({ label, value, onChange, disabled, role = "checkbox" }: Ch
       haptic="selection"
       disabled={disabled}
       className={twJoin(
-        "min-h-11 flex-row items-center gap-1.5 rounded-full border px-4",
+        "min-h-11 flex-row items-center gap-1.5 rounded-full border px-3.5",
         value ? "border-primary bg-primary-tint" : "border-input",
       )}
       onPress={() => onChange(!value)}

@@ -12,8 +12,9 @@ import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import {
   CREW_LIST_TEXT,
+  describeCrewListEntry,
   EMPTY_CREW_LIST,
-  summariseCrewListEntry,
+  formatGradeAndTown,
 } from "@dailies/client/crew-list/labels";
 import { getCrewListQuery } from "@dailies/client/crew-list/queries";
 import { usePagedList } from "@dailies/client/paging";
@@ -43,7 +44,8 @@ function CrewListRow({ entry }: { entry: CrewListEntry }) {
             <span className="min-w-0">{displayName}</span>
             <span className="shrink-0 tabular-nums">{formatRate(entry.dayRatePence)}</span>
           </p>
-          <p className="text-muted text-[0.8125rem]">{summariseCrewListEntry(entry)}</p>
+          <p className="text-muted text-[0.8125rem]">{formatGradeAndTown(entry)}</p>
+          <p className="text-muted text-[0.8125rem]">{describeCrewListEntry(entry)}</p>
           {note && (
             <p className="border-primary mt-2 line-clamp-3 border-l-2 pl-3 whitespace-pre-line">
               {note}
