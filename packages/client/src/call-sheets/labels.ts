@@ -18,7 +18,8 @@ export const CALL_SHEET_LABELS = {
 export const CALL_SHEET_TEXT = {
   daysDescription:
     "Send each day’s address, notes and call times to the booked crew, and see who has confirmed.",
-  privacyNote: "Crew see only their own call time and your contact details.",
+  privacyNote:
+    "Crew see the address, the notes and your contact details, but not each other’s details.",
   copyLabel: "Give everyone the first call time",
 };
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
-import { summariseDates } from "@dailies/rules/date-format";
+import { formatExpiry, summariseDates } from "@dailies/rules/date-format";
 import { formatMoney, formatRate } from "@dailies/rules/money";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatList } from "@dailies/rules/text";
@@ -9,7 +9,7 @@ import { formatList } from "@dailies/rules/text";
 import { useIsOnline } from "../http/use-is-online";
 import { buildCombinedTable } from "../payments/price-lines";
 import { CAPTURING_LABEL } from "../pencils/labels";
-import { useToday } from "../time/hooks";
+import { useNow, useToday } from "../time/hooks";
 import { buildGridRow, type CrewLine, type GridRow } from "./grid";
 import { describeLineRank } from "./grid-labels";
 import { dropConflicts, isPayable, selectFirstChoices } from "./payment-selection";
@@ -41,6 +41,7 @@ function describePrice({ pencil, vatPence, commissionPence }: BookingDetail): st
 /** The holds to pay for. Only the payer adds to the selection, so a refetch never adds a charge. */
 export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
   const today = useToday();
+  const now = useNow();
   const isOnline = useIsOnline();
   const [chosen, setChosen] = useState(() => selectFirstChoices(bookings, roles));
   const chosenIds = new Set(chosen.map((booking) => booking.id));
@@ -67,7 +68,11 @@ export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
     return {
       pencil,
       label: `Pay for ${pencil.crew.displayName}`,
-      caption: [describeLineRank(line, row), summariseDates(pencil.dates, today)]
+      caption: [
+        describeLineRank(line, row),
+        summariseDates(pencil.dates, today),
+        `held until ${formatExpiry(new Date(pencil.expiresAt), now)}`,
+      ]
         .filter(Boolean)
         .join(" · "),
       priceDetail: describePrice(booking),

@@ -1,3 +1,4 @@
+import type { Shoot } from "@dailies/api/types.gen";
 import { summariseDates } from "@dailies/rules/date-format";
 
 import { useClient } from "../context";
@@ -7,11 +8,12 @@ import { getShootsQuery } from "./queries";
 
 export const TEMPLATE_LABEL = "Start from an earlier shoot";
 
-/** Lists the company's latest shoots as the options of a select. */
-export function useTemplateOptions() {
+/** Lists the company's latest shoots, and `template` if it is older, as the options of a select. */
+export function useTemplateOptions(template?: Shoot) {
   const today = useToday();
   const { items } = usePagedList(getShootsQuery(useClient()));
-  return items.map(({ id, name, dates }) => ({
+  const isOlder = template && !items.some(({ id }) => id === template.id);
+  return (isOlder ? [...items, template] : items).map(({ id, name, dates }) => ({
     value: id,
     label: `${name} · ${summariseDates(dates, today)}`,
   }));

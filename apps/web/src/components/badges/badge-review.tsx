@@ -10,6 +10,7 @@ import { TextField } from "@/components/ui/text-field";
 import type { PendingBadge } from "@dailies/api/types.gen";
 import { useRejectBadgeForm } from "@dailies/client/badges/forms";
 import { useApproveBadge } from "@dailies/client/badges/mutations";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 import { BADGE_NAMES } from "@dailies/rules/badges";
 
 import { BadgeDetails } from "./badge-details";
@@ -41,6 +42,7 @@ interface BadgeReviewProps {
 /** Takes the focus when it mounts. Its shortcuts apply only while the focus is inside it. */
 export function BadgeReview({ badge, onMove }: BadgeReviewProps) {
   const label = `${BADGE_NAMES[badge.type]} for ${badge.crew.displayName}`;
+  const isOnline = useIsOnline();
   const approval = useApproveBadge(badge.id, () => toast.success(`${label} approved`));
   const form = useRejectBadgeForm(badge.id, () => toast.success(`${label} rejected`));
   const sectionRef = useRef<HTMLElement>(null);
@@ -82,6 +84,7 @@ export function BadgeReview({ badge, onMove }: BadgeReviewProps) {
         <Button
           variant="primary"
           icon={IconCheck}
+          disabled={!isOnline}
           isPending={approval.isPending}
           // The second click of a double click could activate the next upload's button.
           onClick={({ detail: clickCount }) => clickCount < 2 && approveBadge()}

@@ -19,6 +19,7 @@ import {
 } from "@dailies/client/call-sheets/labels";
 import { useRemindCrew } from "@dailies/client/call-sheets/mutations";
 import { useCallSheetForm } from "@dailies/client/call-sheets/sheet-form";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 import { getGradeName } from "@dailies/rules/roles";
 
 import { CallStatusTag } from "./call-status-tag";
@@ -52,6 +53,7 @@ function CallRow({ call, children }: { call: CrewCall; children: ReactNode }) {
 
 export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
   const { form, ...editor } = useCallSheetForm(sheet, toast.success);
+  const isOnline = useIsOnline();
   const reminder = useRemindCrew(sheet, toast.success);
   const details = (
     <DetailSection title="The day">
@@ -103,6 +105,7 @@ export function CallSheetForm({ sheet }: { sheet: CallSheet }) {
           <Button
             variant={editor.canSubmit ? "secondary" : "primary"}
             icon={IconBell}
+            disabled={!isOnline}
             isPending={reminder.isPending}
             onClick={() => reminder.mutate()}
           >

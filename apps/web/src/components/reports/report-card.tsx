@@ -9,19 +9,26 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { ExpandableText } from "@/components/ui/expandable-text";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { StaffReport } from "@dailies/api/types.gen";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 import { getHideConfirmation } from "@dailies/client/reports/labels";
 import { useDecideReport } from "@dailies/client/reports/mutations";
 import { formatInstant } from "@dailies/rules/date-format";
 import { isContentType, REPORT_REASON_LABELS, REPORT_SUBJECT_LABELS } from "@dailies/rules/reports";
 
 function ReportActions({ report }: { report: StaffReport }) {
+  const isOnline = useIsOnline();
   const dismiss = useDecideReport(report.id, "dismiss", toast.success);
   const hide = useDecideReport(report.id, "hide", toast.success);
   const { subjectType, reportedPerson } = report;
   return (
     <div className="flex flex-wrap gap-2">
       {report.status === "open" && (
-        <Button size="sm" isPending={dismiss.isPending} onClick={() => dismiss.mutate()}>
+        <Button
+          size="sm"
+          disabled={!isOnline}
+          isPending={dismiss.isPending}
+          onClick={() => dismiss.mutate()}
+        >
           Dismiss
         </Button>
       )}
@@ -70,6 +77,7 @@ export function ReportCard({ report, now }: { report: StaffReport; now: Date }) 
         </div>
       </div>
       <div className="flex flex-wrap items-center gap-3 border-t pt-4">
+        <p className="eyebrow text-muted -mb-2 w-full">Reported account</p>
         <PersonSummary person={report.reportedPerson} />
         <ReportActions report={report} />
       </div>

@@ -52,8 +52,11 @@ export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps
         Scroll sideways for the rest of the grid.
       </p>
       <div
-        className="@container relative isolate overflow-x-auto"
-        style={{ paddingBottom: spacerHeight }}
+        className={cn(
+          "@container relative isolate scroll-pt-20 overflow-auto",
+          // A long grid scrolls in its own box, so that its dates stay in view.
+          countLines(grid.rows) > FIRST_PAINT_LINE_COUNT && "md:max-h-[calc(100dvh-11rem)]",
+        )}
       >
         <GridTable dates={grid.dates}>
           <GridHead crewing={crewing} />
@@ -68,6 +71,7 @@ export function CrewGrid({ crewing, selectedJobId, onSelectRole }: CrewGridProps
           ))}
           {spacerHeight === 0 && <GridFoot grid={grid} />}
         </GridTable>
+        <div style={{ height: spacerHeight }} />
       </div>
     </>
   );

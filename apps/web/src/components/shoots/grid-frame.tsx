@@ -36,7 +36,7 @@ function MonthRow({ grid }: { grid: Grid }) {
 
 export function GridHead({ crewing: { grid, releases } }: { crewing: Crewing }) {
   return (
-    <thead>
+    <thead className="sticky top-0 z-3">
       <MonthRow grid={grid} />
       <tr className="bg-card text-muted h-11">
         <th scope="col" className="eyebrow sticky left-0 z-2 bg-inherit pl-4 text-left">
@@ -90,11 +90,12 @@ export function GridFoot({ grid }: { grid: Grid }) {
             <td
               key={date}
               className={cn(
-                "text-center text-xs",
+                "px-1 text-center text-xs leading-tight",
                 coveredCount === placeCount ? "text-free" : "text-muted",
               )}
             >
-              {`${coveredCount}/${placeCount}`}
+              {coveredCount}
+              <wbr />/{placeCount}
             </td>
           );
         })}

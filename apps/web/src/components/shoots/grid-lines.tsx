@@ -63,6 +63,9 @@ export function CrewLineCells({ line, row, crewing }: LineProps & { line: CrewLi
           >
             <span className="block truncate font-medium">{crew.displayName}</span>
             {rank && <span className="text-muted block text-xs">{rank}</span>}
+            {selection?.value && (
+              <span className="text-primary block text-xs md:hidden">Selected</span>
+            )}
             {alert && <span className="text-primary block text-xs font-medium">{alert}</span>}
           </Link>
         </div>

@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { RadioGroup } from "@/components/ui/radio-group";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
 import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
 import type { Crewing } from "@dailies/client/shoots/crewing";
@@ -13,6 +14,7 @@ const BAR_CLASSES =
 
 /** The actions for the chosen crew and the selected pencils. It stays in view over a long grid. */
 export function SelectionBar({ crewing: { offers, releases } }: { crewing: Crewing }) {
+  const isOnline = useIsOnline();
   return (
     <div className="sticky bottom-20 z-3 mt-4 space-y-2 empty:hidden md:bottom-4">
       {offers.drafts.length > 0 && (
@@ -30,30 +32,35 @@ export function SelectionBar({ crewing: { offers, releases } }: { crewing: Crewi
             onValueChange={offers.setExpiresInHours}
             className="max-sm:w-full"
           />
-          <Button variant="ghost" onClick={() => offers.setDrafts([])}>
-            {COMMON_LABELS.clear}
-          </Button>
-          <Button
-            variant="primary"
-            icon={IconSend}
-            isPending={offers.send.isPending}
-            onClick={() => offers.send.mutate()}
-          >
-            {offers.sendLabel}
-          </Button>
+          <div className="flex gap-2">
+            <Button variant="ghost" onClick={() => offers.setDrafts([])}>
+              {COMMON_LABELS.clear}
+            </Button>
+            <Button
+              variant="primary"
+              icon={IconSend}
+              disabled={!isOnline}
+              isPending={offers.send.isPending}
+              onClick={() => offers.send.mutate()}
+            >
+              {offers.sendLabel}
+            </Button>
+          </div>
         </div>
       )}
       {releases.pencilIds.length > 0 && (
         <div className={BAR_CLASSES}>
           <p className="grow font-semibold">{releases.pencilIds.length} selected</p>
-          <Button variant="ghost" onClick={() => releases.setAllSelected(false)}>
-            Deselect
-          </Button>
-          <ConfirmDialog
-            trigger={<Button variant="danger">{releases.label}</Button>}
-            onConfirm={releases.send.mutateAsync}
-            {...releases.confirmation}
-          />
+          <div className="flex gap-2">
+            <Button variant="ghost" onClick={() => releases.setAllSelected(false)}>
+              Deselect
+            </Button>
+            <ConfirmDialog
+              trigger={<Button variant="danger">{releases.label}</Button>}
+              onConfirm={releases.send.mutateAsync}
+              {...releases.confirmation}
+            />
+          </div>
         </div>
       )}
     </div>

@@ -23,7 +23,7 @@ import {
 function HoldRow({ option }: { option: HoldOption }) {
   const { id, crew } = option.pencil;
   return (
-    <div className="flex flex-wrap items-center gap-x-3 py-1.5">
+    <div className="flex flex-wrap items-center gap-x-3 gap-y-2 py-1.5">
       <Checkbox
         isLabelHidden
         label={option.label}

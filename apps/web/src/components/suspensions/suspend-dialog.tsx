@@ -6,10 +6,12 @@ import { Form, FormError, SubmitButton } from "@/components/ui/form";
 import { TextareaField } from "@/components/ui/text-field";
 import type { Person } from "@dailies/api/types.gen";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { useIsOnline } from "@dailies/client/http/use-is-online";
 import { useSuspensionForm } from "@dailies/client/suspensions/suspension-form";
 
 /** Render it only for an active person: it closes by unmounting once the person is suspended. */
 export function SuspendDialog({ person, reportId }: { person: Person; reportId?: string }) {
+  const isOnline = useIsOnline();
   const form = useSuspensionForm({ userId: person.id, reportId }, toast.success);
   const endedWork = person.companyName
     ? "Their company’s open jobs and pencils end, unless a colleague is still active."
@@ -19,7 +21,7 @@ export function SuspendDialog({ person, reportId }: { person: Person; reportId?:
       title={`Suspend ${person.name}?`}
       description={`They are hidden at once and can no longer act. ${endedWork} Paid bookings stand.`}
       trigger={
-        <Button variant="danger" size="sm">
+        <Button disabled={!isOnline} variant="danger" size="sm">
           Suspend
         </Button>
       }

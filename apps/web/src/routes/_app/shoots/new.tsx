@@ -47,7 +47,7 @@ function NewShootPage() {
       <PageHeader
         title={SHOOT_LABELS.newShoot}
         eyebrow={<BackLink to="/shoots">{SCREEN_TITLES.shoots}</BackLink>}
-        actions={<TemplateSelect templateId={template?.id} />}
+        actions={<TemplateSelect template={template} />}
       >
         {subtitle}
       </PageHeader>

@@ -30,7 +30,11 @@ export const Route = createFileRoute("/_app/call-sheets/$id/")({
   staticData: { role: "crew" },
   loader: ({ context: { client }, params }) =>
     client.queryClient.ensureQueryData(getCrewCallSheetQuery(client, params.id)),
-  pendingComponent: DetailSkeleton,
+  pendingComponent: () => (
+    <div className="mx-auto max-w-5xl">
+      <DetailSkeleton />
+    </div>
+  ),
   component: CrewCallSheetPage,
 });
 

@@ -18,8 +18,9 @@ import { getStaffBookingQuery } from "@dailies/client/refunds/queries";
 import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 
 export const Route = createFileRoute("/_app/staff/bookings/$id")({
-  loader: ({ context: { client }, params }) =>
-    client.queryClient.ensureQueryData(getStaffBookingQuery(client, params.id)),
+  loader: ({ context: { client }, params }) => {
+    void client.queryClient.prefetchQuery(getStaffBookingQuery(client, params.id));
+  },
   pendingComponent: DetailSkeleton,
   component: StaffBookingPage,
 });
