@@ -31,5 +31,7 @@ export function useJobChoices(grade: string | undefined): PagedList<Job> {
 
 /** Example: "1st AC · Wed 3 – Fri 5 March · Iver, SL0". */
 export function describeJobChoice(job: Job, today: IsoDate): string {
-  return `${getGradeName(job.grade)} · ${describeJob(job, today)}`;
+  const description = describeJob(job, today);
+  // The title of a shoot's job already names its grade.
+  return job.shootId ? description : `${getGradeName(job.grade)} · ${description}`;
 }
