@@ -11,14 +11,16 @@ interface MessageButtonProps extends Omit<ButtonProps, "label" | "onPress"> {
   crewUserId: string;
   /** Without it, the user first chooses one of their open jobs. */
   jobId?: string;
+  /** Orders the choice of jobs. */
+  crewGrade?: string;
 }
 
-export function MessageButton({ crewUserId, jobId, ...button }: MessageButtonProps) {
+export function MessageButton({ crewUserId, jobId, crewGrade, ...button }: MessageButtonProps) {
   const openThread = useOpenThread((id) => router.navigate(`/threads/${id}`));
 
   function handlePress(): void {
     if (jobId) openThread.mutate({ jobId, crewUserId });
-    else router.navigate({ pathname: "/threads/new", params: { crewUserId } });
+    else router.navigate({ pathname: "/threads/new", params: { crewUserId, grade: crewGrade } });
   }
 
   return (

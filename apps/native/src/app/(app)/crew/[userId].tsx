@@ -33,7 +33,12 @@ import { getCrewReviewsQuery } from "@dailies/client/reviews/queries";
 function ProfileActions({ crew, jobId }: { crew: CrewProfile; jobId?: string }) {
   return (
     <View className="flex-row flex-wrap gap-2">
-      <MessageButton crewUserId={crew.userId} jobId={jobId} className="grow" />
+      <MessageButton
+        crewGrade={crew.grade}
+        crewUserId={crew.userId}
+        jobId={jobId}
+        className="grow"
+      />
       <OfferButton crew={crew} jobId={jobId} className="grow-2" />
     </View>
   );

@@ -4,7 +4,12 @@ import { OfferJobChooser } from "@/components/pencils/offer-job-chooser";
 import { useOpenThread } from "@dailies/client/threads/mutations";
 
 export default function NewThreadScreen() {
-  const { crewUserId } = useLocalSearchParams<{ crewUserId: string }>();
+  const { crewUserId, grade } = useLocalSearchParams<{ crewUserId: string; grade?: string }>();
   const openThread = useOpenThread((id) => router.replace(`/threads/${id}`));
-  return <OfferJobChooser onChoose={(jobId) => openThread.mutate({ jobId, crewUserId })} />;
+  return (
+    <OfferJobChooser
+      crewGrade={grade}
+      onChoose={(jobId) => openThread.mutate({ jobId, crewUserId })}
+    />
+  );
 }
