@@ -30,7 +30,7 @@ function CrewListRow({ entry }: { entry: CrewListEntry }) {
       <View className="flex-row gap-3">
         <Avatar id={userId} name={displayName} photoUrl={photoUrl} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row justify-between gap-3">
+          <View className="flex-row flex-wrap justify-between gap-x-3">
             <Text variant="strong" className="shrink">
               {displayName}
             </Text>

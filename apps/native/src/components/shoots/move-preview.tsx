@@ -29,7 +29,7 @@ function MoveCard({ move }: { move: PencilMove }) {
     <Card>
       <View className="gap-0.5">
         <View className="flex-row items-start gap-3">
-          <Text variant="strong" className="flex-1">
+          <Text variant="strong" className="min-w-0 flex-1">
             {move.pencil.crew.displayName}
           </Text>
           <StatusTag {...getMoveTag(move)} />
