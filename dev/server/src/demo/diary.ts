@@ -24,5 +24,7 @@ export async function seedDiaries(demo: Demo): Promise<void> {
     url: SAMPLE_CALENDAR_URL,
     includesFreeEvents: false,
   });
-  for (const login of ["ellie", "priya", "hana"]) await confirmDiary(await demo.signIn(login));
+  for (const login of ["callum", "dana", "ellie", "hana", "priya", "sian", "tom", "yusuf"]) {
+    await confirmDiary(await demo.signIn(login));
+  }
 }
