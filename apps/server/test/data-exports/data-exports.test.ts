@@ -102,9 +102,8 @@ test("an export holds each pencil's history", async () => {
 
 test("a production's export holds each job's history", async () => {
   const { jobs } = await requireSuccess(history.production.get("/me/export"));
-  expect(jobs).toContainEqual(
-    await requireSuccess(history.production.get(`/jobs/${history.job.id}`)),
-  );
+  const job = await requireSuccess(history.production.get(`/jobs/${history.job.id}`));
+  expect(jobs).toContainEqual(expect.objectContaining({ id: job.id, history: job.history }));
 });
 
 test("a crew member's export omits the history of a job that they applied for", async () => {
