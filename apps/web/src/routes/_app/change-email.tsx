@@ -18,7 +18,9 @@ export const Route = createFileRoute("/_app/change-email")({ component: ChangeEm
 function ChangeEmailPage() {
   const { email } = useAccount();
   const navigate = Route.useNavigate();
-  const change = useLocation().state.emailChange;
+  const storedChange = useLocation().state.emailChange;
+  // History outlives a session, so `storedChange` can belong to another account.
+  const change = storedChange?.oldEmail === email ? storedChange : undefined;
   const setChange = (emailChange?: EmailChange) =>
     navigate({ state: { emailChange }, replace: true });
   const form = useEmailChangeForm(setChange);
