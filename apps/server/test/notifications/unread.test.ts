@@ -4,6 +4,7 @@ import { LIMITS } from "@dailies/rules/limits";
 import {
   createHeldPencil,
   createOfferedPencil,
+  createPaidBooking,
   listNotifications,
   requireSuccess,
 } from "@dailies/test/fixtures";
@@ -75,4 +76,14 @@ test("answering a pencil leaves another offer on the same job unread", async () 
     { pencilId: second.pencil.id, isRead: false },
     { pencilId: first.pencil.id, isRead: true },
   ]);
+});
+
+test("offering a pencil again marks the loss of its dates read", async () => {
+  const { crew, production, pencil } = await createOfferedPencil(server);
+  await createPaidBooking(server, { crew, jobInput: { dates: ["2027-03-04"] } });
+  expect(await getUnreadCount(production)).toBe(1);
+
+  await requireSuccess(production.post(`/pencils/${pencil.id}/reoffer`));
+
+  expect(await getUnreadCount(production)).toBe(0);
 });

@@ -10,6 +10,7 @@ import { requireCompanyId } from "../access";
 import { listCalendarDays } from "../calendar/read";
 import type { ActorContext, Context } from "../context";
 import { requireOwnJob } from "../jobs/require-job";
+import { markPencilNotificationsRead } from "../notifications/read";
 import { buildKitRequest } from "../pencils/kit";
 import { lockOwnPencil } from "../pencils/lock";
 import { storeOffer } from "../pencils/offer";
@@ -73,6 +74,7 @@ export async function reofferPencil(
       notificationType: counterOffer ? "counter_offer_accepted" : undefined,
     });
     await updatePencil(tx.db, previous.id, { replacedById: pencil.id });
+    await markPencilNotificationsRead(tx, tx.actor.userId, previous);
     return pencil;
   });
 }
