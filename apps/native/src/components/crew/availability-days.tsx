@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { DayCell } from "@/components/ui/day-cell";
 import { DayLegend } from "@/components/ui/day-legend";
-import { DayTile } from "@/components/ui/day-tile";
+import { DayTile, TILE_MAX_FONT_SCALE } from "@/components/ui/day-tile";
 import { MonthGrid } from "@/components/ui/month-grid";
 import { Text } from "@/components/ui/text";
 import type { DayAvailability } from "@dailies/api/types.gen";
@@ -34,7 +34,9 @@ export function LabelledDayTile({
 }) {
   const dateText =
     state === "unavailable" ? (
-      <Text className="text-muted text-xs line-through">{formatShortDay(date)}</Text>
+      <Text className="text-muted text-xs line-through" maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
+        {formatShortDay(date)}
+      </Text>
     ) : (
       formatShortDay(date)
     );

@@ -14,6 +14,8 @@ const STATE_CLASSES: Record<DayState, { tile: string; text: string }> = {
   unavailable: { tile: "bg-raised", text: "text-muted line-through" },
 };
 
+export const TILE_MAX_FONT_SCALE = 1.3;
+
 interface DayTileProps {
   state: DayState;
   text?: ReactNode;
@@ -33,7 +35,10 @@ export function DayTile({ state, text, className, textClassName }: DayTileProps)
       )}
     >
       {state === "pencilled" && <Hatching />}
-      <Text className={twMerge(classes.text, textClassName)} maxFontSizeMultiplier={1.3}>
+      <Text
+        className={twMerge(classes.text, textClassName)}
+        maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}
+      >
         {text}
       </Text>
     </View>

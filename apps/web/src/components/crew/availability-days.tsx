@@ -18,7 +18,7 @@ import {
   summariseDates,
   WEEKDAY_NAMES,
 } from "@dailies/rules/date-format";
-import { getWeekdayIndex } from "@dailies/rules/dates";
+import { addDays, getWeekdayIndex, type IsoDate, sortUniqueDates } from "@dailies/rules/dates";
 
 interface DaysProps {
   days: readonly DayAvailability[];
@@ -26,15 +26,15 @@ interface DaysProps {
 
 interface DayItemProps {
   day: DayAvailability;
-  /** The 1-based column, when the list is a grid. */
-  gridColumn?: number;
+  /** The row and column, when the list is a grid. */
+  gridArea?: string;
   className: string;
   children: ReactNode;
 }
 
-function DayItem({ day, gridColumn, ...cellProps }: DayItemProps) {
+function DayItem({ day, gridArea, ...cellProps }: DayItemProps) {
   return (
-    <li title={describeDay(day)} style={{ gridColumn }} className="relative flex">
+    <li title={describeDay(day)} style={{ gridArea }} className="relative flex">
       <span className="sr-only">{describeDay(day)}</span>
       <DayCell aria-hidden state={day.state} {...cellProps} />
     </li>
@@ -68,8 +68,13 @@ export function LabelledDays({ days }: DaysProps) {
   );
 }
 
-/** Lays out `days`, which share a month, in weekday columns. */
+function getWeekStart(date: IsoDate): IsoDate {
+  return addDays(date, -getWeekdayIndex(date));
+}
+
+/** Lays out `days`, which share a month, with a row for each week and a column for each weekday. */
 function AvailabilityGrid({ days }: DaysProps) {
+  const weekStarts = sortUniqueDates(days.map((day) => getWeekStart(day.date)));
   return (
     <div className="text-muted w-full space-y-1.5 text-xs sm:w-62">
       <p className="text-foreground">{formatDayRange(days, useToday())}</p>
@@ -83,7 +88,7 @@ function AvailabilityGrid({ days }: DaysProps) {
           <DayItem
             key={day.date}
             day={day}
-            gridColumn={getWeekdayIndex(day.date) + 1}
+            gridArea={`${weekStarts.indexOf(getWeekStart(day.date)) + 1} / ${getWeekdayIndex(day.date) + 1}`}
             className="h-7 w-full min-w-0 rounded-md"
           >
             {getDayOfMonth(day.date)}
