@@ -47,6 +47,10 @@ export function sortUniqueDates(dates: readonly IsoDate[]): IsoDate[] {
   return [...new Set(dates)].sort();
 }
 
+export function haveDatesPassed(dates: readonly IsoDate[], today: IsoDate): boolean {
+  return dates.every((date) => date < today);
+}
+
 export interface DateRange {
   from: IsoDate;
   to: IsoDate;

@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from "./dates";
+import { addDays, haveDatesPassed, type IsoDate } from "./dates";
 import { listCurrentDates } from "./shoots";
 
 export const JOB_STATUSES = ["draft", "open", "filled", "cancelled"] as const;
@@ -23,5 +23,5 @@ export function hasJobEnded(
   }: { dates: readonly IsoDate[]; supersededDates?: readonly IsoDate[] },
   today: IsoDate,
 ): boolean {
-  return listCurrentDates({ dates, supersededDates }).every((date) => date < today);
+  return haveDatesPassed(listCurrentDates({ dates, supersededDates }), today);
 }

@@ -1,10 +1,10 @@
 import type { Booking } from "@dailies/api/types.gen";
 import { formatInstant } from "@dailies/rules/date-format";
+import { haveDatesPassed } from "@dailies/rules/dates";
 import { toLondonDate } from "@dailies/rules/london-time";
 
 import { useIsCrew } from "../accounts/queries";
 import { CAPTURING_LABEL } from "../pencils/labels";
-import { haveDatesPassed } from "../pencils/terms";
 import { useNow } from "../time/hooks";
 
 export function useBookingSummary({ status, paidAt, pencil }: Booking) {

@@ -1,8 +1,7 @@
 import type { Booking } from "@dailies/api/types.gen";
 import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
-import type { IsoDate } from "@dailies/rules/dates";
+import { haveDatesPassed, type IsoDate } from "@dailies/rules/dates";
 
-import { haveDatesPassed } from "../pencils/terms";
 import { BOOKING_STATUS_TONES } from "./labels";
 
 export function getBookingTag({ status, pencil }: Booking, today: IsoDate) {

@@ -28,7 +28,7 @@ export function describeCrewListEntry({ isSaved, bookingCount }: CrewListEntry):
 }
 
 /** Example: "1st AC · Watford". */
-export function formatGradeAndTown({ grade, town }: CrewListEntry): string {
+export function formatGradeAndTown({ grade, town }: { grade: string; town: string }): string {
   return `${getGradeName(grade)} · ${town}`;
 }
 

@@ -21,7 +21,6 @@ export const CREW_LABELS = {
   showMoreKit: "Show more kit",
   showreel: "Showreel",
   viewCrewProfile: "View crew profile",
-  viewProfile: "View profile",
 };
 
 export const NO_FILTERED_CREW = {

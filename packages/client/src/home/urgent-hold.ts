@@ -16,7 +16,7 @@ export function findUrgentHoldPrompt(pencils: Pencil[], now: Date) {
   return {
     pencilId: hold.id,
     title: `${formatCount(holds.length, "hold")} waiting for payment`,
-    description: `Pay by ${expiry} to book ${hold.crew.displayName}.`,
+    description: `${hold.crew.displayName} is held until ${expiry}.`,
   };
 }
 

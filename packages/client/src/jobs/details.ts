@@ -17,7 +17,7 @@ const JOB_STATUS_NOTES: Record<Exclude<JobStatus, "open">, string> = {
 
 /** Tells the production why nobody can be pencilled. Returns null while someone can be. */
 export function findJobStatusNote(
-  job: Pick<Job, "status" | "dates">,
+  job: Pick<Job, "status" | "dates" | "supersededDates">,
   today: IsoDate,
 ): string | null {
   if (hasJobEnded(job, today) && (job.status === "open" || job.status === "filled")) {

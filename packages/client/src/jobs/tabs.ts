@@ -15,7 +15,7 @@ function formatTabLabel(name: string, count = 0): string {
 
 /** A job that has ended has no suggestions. One that needs no more crew opens on its pencils. */
 export function getJobTabs(
-  job: Pick<Job, "status" | "dates" | "applicantCount" | "pencilCount">,
+  job: Pick<Job, "status" | "dates" | "supersededDates" | "applicantCount" | "pencilCount">,
   requestedTab: JobTab | undefined,
   today: IsoDate,
 ) {

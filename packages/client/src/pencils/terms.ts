@@ -1,14 +1,10 @@
 import type { Pencil } from "@dailies/api/types.gen";
-import type { IsoDate } from "@dailies/rules/dates";
+import { haveDatesPassed, type IsoDate } from "@dailies/rules/dates";
 import { formatRate } from "@dailies/rules/money";
 import { getGradeName } from "@dailies/rules/roles";
 
 import { toDatesDetail } from "../jobs/details";
 import { ROLE_LABELS } from "../roles/labels";
-
-export function haveDatesPassed(dates: IsoDate[], today: IsoDate): boolean {
-  return dates.every((date) => date < today);
-}
 
 /** Returns labelled values. The dates have one line for each run. */
 export function listPencilTerms(

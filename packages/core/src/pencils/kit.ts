@@ -18,7 +18,7 @@ export function resolveKitLines(crew: ProfileRow, requestedKit: PencilInput["kit
     if (!line) {
       throw new ConflictError(
         "kit_changed",
-        `${crew.displayName} does not list “${name}” at that price. Choose the kit again in a new pencil.`,
+        `${crew.displayName} does not list “${name}” at that price. Pencil them with the kit that they list now.`,
         "kit",
       );
     }

@@ -3,7 +3,7 @@ import { countTakenPlaces } from "@dailies/db/queries/calendar";
 import { type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
 import { getPencilRow, type PencilView, updatePencil } from "@dailies/db/queries/pencils";
 import { listShootJobs, listShootPencilViews, updateShootRow } from "@dailies/db/queries/shoots";
-import { areDatesEqual, sortUniqueDates } from "@dailies/rules/dates";
+import { areDatesEqual, haveDatesPassed, sortUniqueDates } from "@dailies/rules/dates";
 import type { ExpiryHours } from "@dailies/rules/pencils";
 import { type DateMove, listCurrentDates, moveDates } from "@dailies/rules/shoots";
 
@@ -43,7 +43,7 @@ async function moveJob(tx: ActorContext, job: JobRow, newDates: string[]): Promi
 async function notifyPaidCrew(tx: ActorContext, pencils: PencilView[]): Promise<void> {
   const today = getToday(tx.clock);
   for (const pencil of pencils) {
-    if (pencil.booking?.status !== "paid" || pencil.dates.every((date) => date < today)) continue;
+    if (pencil.booking?.status !== "paid" || haveDatesPassed(pencil.dates, today)) continue;
     await notifyPencilParties(tx, pencil, ["crew"], {
       type: "shoot_moved",
       bookingId: pencil.booking.id,

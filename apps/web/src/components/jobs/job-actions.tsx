@@ -2,6 +2,7 @@ import { Button, ButtonLink } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Dialog, DialogActions } from "@/components/ui/dialog";
 import type { Job } from "@dailies/api/types.gen";
+import { BOOKING_LABELS } from "@dailies/client/bookings/labels";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
 import { CANCEL_JOB_BLOCKED, CANCEL_JOB_CONFIRMATION } from "@dailies/client/jobs/details";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
@@ -15,7 +16,7 @@ function CancelJobButton({ job }: { job: Job }) {
       <Dialog trigger={trigger} className="sm:max-w-md" {...CANCEL_JOB_BLOCKED}>
         <DialogActions cancelLabel={COMMON_LABELS.close}>
           <ButtonLink to="/bookings" variant="primary">
-            View bookings
+            {BOOKING_LABELS.viewAll}
           </ButtonLink>
         </DialogActions>
       </Dialog>

@@ -44,7 +44,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
               <CompanyReviewsLink company={pencil.company} />
             ) : (
               <ButtonLink to="/crew/$userId" params={{ userId: pencil.crewUserId }} size="sm">
-                {CREW_LABELS.viewProfile}
+                {CREW_LABELS.viewCrewProfile}
               </ButtonLink>
             )}
             <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="sm" />

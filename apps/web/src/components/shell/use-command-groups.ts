@@ -11,6 +11,7 @@ import type { NavigateOptions } from "@tanstack/react-router";
 
 import type { Account, CrewCard, Job } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
+import { formatGradeAndTown } from "@dailies/client/crew-list/labels";
 import { CV_LABELS } from "@dailies/client/cvs/labels";
 import { DIARY_LABELS } from "@dailies/client/diary/labels";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
@@ -19,7 +20,6 @@ import { SCREEN_TITLES } from "@dailies/client/screen-titles";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import type { UserRole } from "@dailies/rules/accounts";
 import { summariseDates } from "@dailies/rules/date-format";
-import { getGradeName } from "@dailies/rules/roles";
 
 import { listAccountItems, listNavigationItems, type NavigationItem } from "./navigation";
 
@@ -69,7 +69,7 @@ function toCrewCommand({ userId, displayName, grade, town }: CrewCard): PaletteC
   return {
     id: userId,
     label: displayName,
-    detail: `${getGradeName(grade)} · ${town}`,
+    detail: formatGradeAndTown({ grade, town }),
     icon: IconUser,
     link: { to: "/crew/$userId", params: { userId } },
   };
