@@ -47,6 +47,11 @@ export function sortUniqueDates(dates: readonly IsoDate[]): IsoDate[] {
   return [...new Set(dates)].sort();
 }
 
+/** Returns the Monday on or before `date`. */
+export function getWeekStart(date: IsoDate): IsoDate {
+  return addDays(date, -getWeekdayIndex(date));
+}
+
 export function haveDatesPassed(dates: readonly IsoDate[], today: IsoDate): boolean {
   return dates.every((date) => date < today);
 }

@@ -8,6 +8,7 @@ import {
   getMonthEnd,
   getMonthStart,
   getWeekdayIndex,
+  getWeekStart,
   type IsoDate,
   listDates,
 } from "@dailies/rules/dates";
@@ -25,7 +26,7 @@ interface MonthGridProps {
 export function MonthGrid({ month, range, renderDay }: MonthGridProps) {
   const firstDate = range?.from ?? getMonthStart(month);
   const lastDate = range?.to ?? getMonthEnd(month);
-  const firstMonday = addDays(firstDate, -getWeekdayIndex(firstDate));
+  const firstMonday = getWeekStart(firstDate);
   const mondays = listDates(firstMonday, lastDate).filter((date) => getWeekdayIndex(date) === 0);
 
   return (

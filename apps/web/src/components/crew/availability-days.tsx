@@ -18,7 +18,7 @@ import {
   summariseDates,
   WEEKDAY_NAMES,
 } from "@dailies/rules/date-format";
-import { addDays, getWeekdayIndex, type IsoDate, sortUniqueDates } from "@dailies/rules/dates";
+import { getWeekdayIndex, getWeekStart, sortUniqueDates } from "@dailies/rules/dates";
 
 interface DaysProps {
   days: readonly DayAvailability[];
@@ -66,10 +66,6 @@ export function LabelledDays({ days }: DaysProps) {
       ))}
     </ul>
   );
-}
-
-function getWeekStart(date: IsoDate): IsoDate {
-  return addDays(date, -getWeekdayIndex(date));
 }
 
 /** Lays out `days`, which share a month, with a row for each week and a column for each weekday. */
