@@ -1,7 +1,8 @@
 import { and, asc, type Column, desc, eq, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
-import { type PageRequest, requireRow, toPage } from "../rows";
+import { type Bindable, type Bindings, definePreparedQuery } from "../prepared";
+import { type PageBounds, type PageRequest, requireRow, toPage, toPageBounds } from "../rows";
 import { bookings } from "../schema/bookings";
 import { hasParty, type Party } from "./parties";
 import { type PencilView, selectPencilViews } from "./pencils";
@@ -57,29 +58,45 @@ export function toBookingViews(pencils: PencilView[]) {
   return pencils.flatMap((pencil) => (pencil.booking ? { ...pencil.booking, pencil } : []));
 }
 
-/** Lists paid and refunded bookings by last date: ascending if `endsFrom` is set, else descending. */
-export async function listBookingViews(
-  db: Database,
-  party: Party,
-  query: PageRequest & { endsFrom?: string; endsBefore?: string; condition?: SQL },
-  now: Date,
-) {
-  const { endsFrom, endsBefore, cursor } = query;
-  const [direction, comparison] = endsFrom ? [asc, sql`>`] : [desc, sql`<`];
-  const isAfterCursor = sql`(${bookings.lastDate}, ${bookings.id}) ${comparison}
-    (select previous.last_date, previous.id from ${bookings} as previous where previous.id = ${cursor})`;
-  const pencils = await selectPencilViews(db, now)
-    .where(
-      and(
-        hasParty(bookings, party),
-        inArray(bookings.status, ["paid", "refunded"]),
-        endsFrom ? gte(bookings.lastDate, endsFrom) : undefined,
-        endsBefore ? lt(bookings.lastDate, endsBefore) : undefined,
-        cursor ? isAfterCursor : undefined,
-        query.condition,
-      ),
-    )
-    .orderBy(direction(bookings.lastDate), direction(bookings.id))
-    .limit(query.limit + 1);
-  return toPage(toBookingViews(pencils), query);
+type BookingPageRequest = PageRequest & { endsFrom?: string; endsBefore?: string };
+
+interface BookingListQuery extends PageBounds {
+  party: Party;
+  endsFrom: string | undefined;
+  endsBefore: string | undefined;
+  now: Date;
 }
+
+/** Defines a query like `listBookingViews`, for the bookings that also match `buildCondition`. */
+export function defineBookingList(
+  buildCondition?: (db: Database, party: Bindable<Party>) => SQL | undefined,
+) {
+  const queryPencils = definePreparedQuery((db, query: Bindings<BookingListQuery>) => {
+    const { party, endsFrom, endsBefore, cursor } = query;
+    const [direction, comparison] = endsFrom ? [asc, sql`>`] : [desc, sql`<`];
+    const isAfterCursor = sql`(${bookings.lastDate}, ${bookings.id}) ${comparison}
+      (select previous.last_date, previous.id from ${bookings} as previous where previous.id = ${cursor})`;
+    return selectPencilViews(db, query.now)
+      .where(
+        and(
+          hasParty(bookings, party),
+          inArray(bookings.status, ["paid", "refunded"]),
+          endsFrom ? gte(bookings.lastDate, endsFrom) : undefined,
+          endsBefore ? lt(bookings.lastDate, endsBefore) : undefined,
+          cursor ? isAfterCursor : undefined,
+          buildCondition?.(db, party),
+        ),
+      )
+      .orderBy(direction(bookings.lastDate), direction(bookings.id))
+      .limit(query.rowLimit);
+  });
+
+  return async (db: Database, party: Party, page: BookingPageRequest, now: Date) => {
+    const { endsFrom, endsBefore } = page;
+    const query = { party, endsFrom, endsBefore, now, ...toPageBounds(page) };
+    return toPage(toBookingViews(await queryPencils(db, query)), page);
+  };
+}
+
+/** Lists paid and refunded bookings by last date: ascending if `endsFrom` is set, else descending. */
+export const listBookingViews = defineBookingList();

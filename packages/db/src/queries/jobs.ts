@@ -88,7 +88,7 @@ function countApplicants(db: Database) {
   );
 }
 
-function selectCompanyJobs(db: Database, now: Date) {
+function selectCompanyJobs(db: Database, now: Bindable<Date>) {
   return db
     .select({
       ...getTableColumns(jobs),
@@ -110,8 +110,13 @@ function selectCompanyJobs(db: Database, now: Date) {
     .leftJoin(shoots, eq(shoots.id, jobs.shootId));
 }
 
+const queryCompanyJob = definePreparedQuery(
+  (db, { jobId, now }: Bindings<{ jobId: string; now: Date }>) =>
+    selectCompanyJobs(db, now).where(eq(jobs.id, jobId)),
+);
+
 export async function findCompanyJob(db: Database, jobId: string, now: Date) {
-  const [job] = await selectCompanyJobs(db, now).where(eq(jobs.id, jobId));
+  const [job] = await queryCompanyJob(db, { jobId, now });
   return job;
 }
 

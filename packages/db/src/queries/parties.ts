@@ -19,6 +19,6 @@ export function hasParty(
     : eq(table.companyId, party.companyId);
 }
 
-export function getPartyRole(party: Party): UserRole {
+export function getPartyRole(party: Bindable<Party>): UserRole {
   return "crewUserId" in party ? "crew" : "production";
 }

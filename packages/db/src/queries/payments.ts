@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
+import { type Bindings, definePreparedQuery } from "../prepared";
 import { requireRow } from "../rows";
 import { bookings } from "../schema/bookings";
 import { checkouts, payments } from "../schema/payments";
@@ -37,11 +38,15 @@ function selectPaymentViews(db: Database) {
 
 export type PaymentView = Awaited<ReturnType<typeof selectPaymentViews>>[number];
 
+const queryPaymentView = definePreparedQuery((db, { paymentId }: Bindings<{ paymentId: string }>) =>
+  selectPaymentViews(db).where(eq(payments.id, paymentId)),
+);
+
 export async function findPayment(
   db: Database,
   paymentId: string,
 ): Promise<PaymentView | undefined> {
-  const [payment] = await selectPaymentViews(db).where(eq(payments.id, paymentId));
+  const [payment] = await queryPaymentView(db, { paymentId });
   return payment;
 }
 

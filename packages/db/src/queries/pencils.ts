@@ -1,7 +1,7 @@
-import { and, desc, eq, getTableColumns, inArray, lte, not, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, lte, not, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
-import { type Bindable, type Bindings, definePreparedQuery } from "../prepared";
+import { type Bindable, bindArray, type Bindings, definePreparedQuery } from "../prepared";
 import {
   isBeforeCursor,
   type PageBounds,
@@ -26,13 +26,17 @@ export async function insertPencil(db: Database, pencil: NewPencil) {
   return requireRow(await db.insert(pencils).values(pencil).returning());
 }
 
+const queryPencil = definePreparedQuery((db, { pencilId }: Bindings<{ pencilId: string }>) =>
+  db.select().from(pencils).where(eq(pencils.id, pencilId)),
+);
+
 export async function findPencil(db: Database, pencilId: string): Promise<PencilRow | undefined> {
-  const [pencil] = await db.select().from(pencils).where(eq(pencils.id, pencilId));
+  const [pencil] = await queryPencil(db, { pencilId });
   return pencil;
 }
 
 export async function getPencilRow(db: Database, pencilId: string): Promise<PencilRow> {
-  return requireRow(await db.select().from(pencils).where(eq(pencils.id, pencilId)));
+  return requireRow(await queryPencil(db, { pencilId }));
 }
 
 export async function updatePencil(db: Database, pencilId: string, changes: Partial<NewPencil>) {
@@ -134,19 +138,26 @@ export async function listPencilViews(
   return toPage(rows, query);
 }
 
+interface PencilKeys {
+  pencilIds: string[];
+  bookingIds: string[];
+}
+
+const queryPencilViewsByIds = definePreparedQuery(
+  (db, { keys, now }: Bindings<{ keys: PencilKeys; now: Date }>) => {
+    const bookedPencilIds = db
+      .select({ id: bookings.pencilId })
+      .from(bookings)
+      .where(sql`${bookings.id} = any(${bindArray(keys.bookingIds, "uuid")})`);
+    return selectPencilViews(db, now)
+      .where(
+        sql`${pencils.id} = any(${bindArray(keys.pencilIds, "uuid")} || array${bookedPencilIds})`,
+      )
+      .orderBy(pencils.sequence);
+  },
+);
+
 /** Lists the pencils that have one of `pencilIds` or belong to one of `bookingIds`, oldest first. */
-export function listPencilViewsByIds(
-  db: Database,
-  keys: { pencilIds: string[]; bookingIds: string[] },
-  now: Date,
-) {
-  const bookedPencilIds = db
-    .select({ id: bookings.pencilId })
-    .from(bookings)
-    .where(inArray(bookings.id, keys.bookingIds));
-  return selectPencilViews(db, now)
-    .where(
-      sql`${pencils.id} = any(${sql.param(keys.pencilIds)}::uuid[] || array${bookedPencilIds})`,
-    )
-    .orderBy(pencils.sequence);
+export function listPencilViewsByIds(db: Database, keys: PencilKeys, now: Date) {
+  return queryPencilViewsByIds(db, { keys, now });
 }

@@ -7,7 +7,7 @@ import type { Database } from "../client";
 import type { PageRequest } from "../rows";
 import { bookings } from "../schema/bookings";
 import { reviews } from "../schema/reviews";
-import { listBookingViews } from "./bookings";
+import { defineBookingList } from "./bookings";
 import { getPartyRole, type Party } from "./parties";
 import { isCompanyActive, isCrewActive } from "./reviews";
 
@@ -22,14 +22,17 @@ export async function isBookingReviewable(db: Database, bookingId: string): Prom
   return (await db.$count(bookings, and(eq(bookings.id, bookingId), isReviewable))) > 0;
 }
 
-/** Lists the ended bookings that `author` has not reviewed, latest first. */
-export function listUnreviewedBookings(db: Database, author: Party, page: PageRequest, now: Date) {
+const listBookingsWithoutReview = defineBookingList((db, author) => {
   const ownReview = db
     .select({ id: reviews.id })
     .from(reviews)
     .where(and(eq(reviews.bookingId, bookings.id), eq(reviews.authorRole, getPartyRole(author))));
-  const condition = and(isReviewable, notExists(ownReview));
-  return listBookingViews(db, author, { ...page, endsBefore: toLondonDate(now), condition }, now);
+  return and(isReviewable, notExists(ownReview));
+});
+
+/** Lists the ended bookings that `author` has not reviewed, latest first. */
+export function listUnreviewedBookings(db: Database, author: Party, page: PageRequest, now: Date) {
+  return listBookingsWithoutReview(db, author, { ...page, endsBefore: toLondonDate(now) }, now);
 }
 
 export function listUnpromptedBookings(db: Database, today: IsoDate) {
