@@ -36,6 +36,16 @@ export async function fetchAllPages<Item>(
   return items;
 }
 
+/** Builds the options of a list that `fetchItems` reads whole, for `usePagedList`. */
+export function defineSinglePageQuery<Item>(
+  key: QueryKey,
+  fetchItems: (signal: AbortSignal) => Promise<Item[]>,
+) {
+  return definePagedQuery(key, async (_cursor, signal) => ({
+    data: { items: await fetchItems(signal), nextCursor: null },
+  }));
+}
+
 export interface PagedList<Item> {
   items: Item[];
   /** True until the first page has loaded or failed. */

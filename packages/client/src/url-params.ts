@@ -2,6 +2,10 @@ import { getMonthEnd, type IsoDate } from "@dailies/rules/dates";
 
 const DATE_PATTERN = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
+export function isDateParam(value: unknown): value is IsoDate {
+  return typeof value === "string" && DATE_PATTERN.test(value) && value <= getMonthEnd(value);
+}
+
 // Each parser returns undefined for a missing, empty or malformed value.
 
 export function parseTextParam(value: unknown): string | undefined {
@@ -17,6 +21,5 @@ export function parseListParam<Item>(
 }
 
 export function parseDateSearch({ date }: Record<string, unknown>): { date?: IsoDate } {
-  const isValid = typeof date === "string" && DATE_PATTERN.test(date) && date <= getMonthEnd(date);
-  return { date: isValid ? date : undefined };
+  return { date: isDateParam(date) ? date : undefined };
 }

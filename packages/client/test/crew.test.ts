@@ -26,6 +26,10 @@ describe("crew filters", () => {
     expect(parseCrewSearchFilters(params)).toEqual({});
   });
 
+  test("drops a day that its month does not have", () => {
+    expect(parseCrewSearchFilters({ dates: ["2027-02-30"] })).toEqual({});
+  });
+
   test("unsets the badge filter when its last badge is removed", () => {
     expect(toggleBadgeFilter({ badges: ["dbs"] }, "dbs").badges).toBeUndefined();
   });

@@ -1,7 +1,7 @@
 import { BADGE_TYPES, type BadgeType } from "@dailies/rules/badges";
 import type { IsoDate } from "@dailies/rules/dates";
 
-import { parseListParam, parseTextParam } from "../url-params";
+import { isDateParam, parseListParam, parseTextParam } from "../url-params";
 
 // An unset filter is undefined, so that it is left out of URLs and query keys.
 
@@ -21,12 +21,6 @@ export interface CrewSearchFilters extends CrewFilters {
 
 function isBadgeType(value: unknown): value is BadgeType {
   return BADGE_TYPES.some((type) => type === value);
-}
-
-function isIsoDate(value: unknown): value is IsoDate {
-  return (
-    typeof value === "string" && /^\d{4}-\d\d-\d\d$/.test(value) && !Number.isNaN(Date.parse(value))
-  );
 }
 
 function isPositiveInteger(value: unknown): value is number {
@@ -51,7 +45,7 @@ export function parseCrewSearchFilters(
     query: parseTextParam(params.query),
     department: parseTextParam(params.department),
     postcode: parseTextParam(params.postcode),
-    dates: parseListParam(params.dates, isIsoDate),
+    dates: parseListParam(params.dates, isDateParam),
   };
 }
 

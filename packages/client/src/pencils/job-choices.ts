@@ -6,17 +6,16 @@ import { getGradeName, isGradeInDepartment } from "@dailies/rules/roles";
 import type { Client } from "../client";
 import { useClient } from "../context";
 import { describeJob } from "../jobs/labels";
-import { definePagedQuery, fetchAllPages, type PagedList, usePagedList } from "../paging";
+import { defineSinglePageQuery, fetchAllPages, type PagedList, usePagedList } from "../paging";
 
 /** Holds all the company's open jobs as a single page, so that they can be reordered. */
 function getJobChoicesQuery({ http }: Client) {
   const query = { status: "open", upcomingOnly: true, limit: LIMITS.pageSize } as const;
-  return definePagedQuery(["/jobs", query], async (_cursor, signal) => {
-    const items = await fetchAllPages((cursor) =>
+  return defineSinglePageQuery(["/jobs", query], (signal) =>
+    fetchAllPages((cursor) =>
       http.GET("/jobs", { params: { query: { ...query, cursor } }, signal }),
-    );
-    return { data: { items, nextCursor: null } };
-  });
+    ),
+  );
 }
 
 /** Returns the jobs that a pencil can be for. Those in the department of `grade` come first. */

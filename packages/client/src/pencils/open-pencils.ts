@@ -3,7 +3,7 @@ import { LIMITS } from "@dailies/rules/limits";
 
 import type { Client } from "../client";
 import { useClient } from "../context";
-import { definePagedQuery, fetchAllPages, type PagedList, usePagedList } from "../paging";
+import { defineSinglePageQuery, fetchAllPages, type PagedList, usePagedList } from "../paging";
 import { getPencilsQuery } from "./queries";
 
 /** More cards would push the job feed off a phone's first screen. */
@@ -19,9 +19,9 @@ export function fetchOpenPencils({ http }: Client, jobId: string | undefined, si
 
 /** Holds all the open pencils of the user, or of one job, as a single page. */
 export function getOpenPencilsQuery(client: Client, jobId?: string) {
-  return definePagedQuery(["/pencils", { jobId, openOnly: true }], async (_cursor, signal) => ({
-    data: { items: await fetchOpenPencils(client, jobId, signal), nextCursor: null },
-  }));
+  return defineSinglePageQuery(["/pencils", { jobId, openOnly: true }], (signal) =>
+    fetchOpenPencils(client, jobId, signal),
+  );
 }
 
 /** True while the crew member has an offer or a request for more time to answer. */
