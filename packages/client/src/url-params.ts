@@ -3,7 +3,9 @@ import { getMonthEnd, type IsoDate } from "@dailies/rules/dates";
 const DATE_PATTERN = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 export function isDateParam(value: unknown): value is IsoDate {
-  return typeof value === "string" && DATE_PATTERN.test(value) && value <= getMonthEnd(value);
+  if (typeof value !== "string" || !DATE_PATTERN.test(value)) return false;
+  // `value` is not parsed, because engines differ on a day that its month does not have.
+  return value <= getMonthEnd(`${value.slice(0, 7)}-01`);
 }
 
 // Each parser returns undefined for a missing, empty or malformed value.
