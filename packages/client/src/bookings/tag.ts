@@ -1,10 +1,18 @@
 import type { Booking } from "@dailies/api/types.gen";
-import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
+import { BOOKING_STATUS_LABELS, type BookingStatus } from "@dailies/rules/bookings";
 import { haveDatesPassed, type IsoDate } from "@dailies/rules/dates";
 
-import { BOOKING_STATUS_TONES } from "./labels";
+const BOOKING_STATUS_TONES = {
+  awaiting_payment: "primary",
+  paid: "booked",
+  cancelled: "neutral",
+  refunded: "neutral",
+} as const satisfies Record<BookingStatus, string>;
 
-export function getBookingTag({ status, pencil }: Booking, today: IsoDate) {
+export function getBookingTag(
+  { status, pencil }: Pick<Booking, "status" | "pencil">,
+  today: IsoDate,
+) {
   if (status === "paid" && haveDatesPassed(pencil.dates, today)) {
     return { tone: "neutral", label: "Wrapped" } as const;
   }

@@ -4,16 +4,17 @@ import { Notice } from "@/components/ui/notice";
 import { PriceLines } from "@/components/ui/price-lines";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { StaffBookingDetail } from "@dailies/api/types.gen";
-import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
+import { getBookingTag } from "@dailies/client/bookings/tag";
 import { hasOpenCancellation } from "@dailies/client/cancellations/summary";
 import { buildCostTable } from "@dailies/client/payments/price-lines";
 import { useIsParty } from "@dailies/client/pencils/parties";
 import { useDeclineAction, useRefundAction } from "@dailies/client/refunds/actions";
-import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
+import { useToday } from "@dailies/client/time/hooks";
 import { describeConflictOfInterest } from "@dailies/rules/staff";
 
 export function RefundPanel({ booking }: { booking: StaffBookingDetail }) {
   const { id, status, pencil, refund } = booking;
+  const tag = getBookingTag(booking, useToday());
   const refundAction = useRefundAction(booking);
   const declineAction = useDeclineAction(id);
   const isRequested = hasOpenCancellation(booking);
@@ -21,8 +22,8 @@ export function RefundPanel({ booking }: { booking: StaffBookingDetail }) {
   const isRefundable = status === "paid" && refund === null;
   return (
     <Card className="flex flex-col gap-4">
-      <StatusTag tone={BOOKING_STATUS_TONES[status]} className="self-start">
-        {BOOKING_STATUS_LABELS[status]}
+      <StatusTag tone={tag.tone} className="self-start">
+        {tag.label}
       </StatusTag>
       <PriceLines {...buildCostTable({ ...pencil, price: booking })} />
       {isRefundable && isParty && <Notice>{describeConflictOfInterest("booking")}</Notice>}

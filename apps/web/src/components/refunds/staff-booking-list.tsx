@@ -7,19 +7,20 @@ import { PagedList } from "@/components/ui/paged-list";
 import { ListSkeleton } from "@/components/ui/skeleton";
 import { StatusTag } from "@/components/ui/status-tag";
 import type { StaffBooking } from "@dailies/api/types.gen";
-import { BOOKING_STATUS_TONES } from "@dailies/client/bookings/labels";
+import { getBookingTag } from "@dailies/client/bookings/tag";
 import { useClient } from "@dailies/client/context";
 import { usePagedList } from "@dailies/client/paging";
 import { BOOKING_FLAG_LABELS, getEmptyBookingsText } from "@dailies/client/refunds/labels";
 import { getStaffBookingsQuery, type StaffBookingSearch } from "@dailies/client/refunds/queries";
 import { useToday } from "@dailies/client/time/hooks";
-import { BOOKING_STATUS_LABELS } from "@dailies/rules/bookings";
 import { summariseDates } from "@dailies/rules/date-format";
 import { formatMoney } from "@dailies/rules/money";
 
 function StaffBookingRow({ booking }: { booking: StaffBooking }) {
-  const { id, pencil, status, flags, totalPence } = booking;
-  const dates = summariseDates(pencil.dates, useToday());
+  const { id, pencil, flags, totalPence } = booking;
+  const today = useToday();
+  const dates = summariseDates(pencil.dates, today);
+  const tag = getBookingTag(booking, today);
   return (
     <AmountRow
       link={{ to: "/staff/bookings/$id", params: { id } }}
@@ -33,7 +34,7 @@ function StaffBookingRow({ booking }: { booking: StaffBooking }) {
           {BOOKING_FLAG_LABELS[flag]}
         </StatusTag>
       ))}
-      <StatusTag tone={BOOKING_STATUS_TONES[status]}>{BOOKING_STATUS_LABELS[status]}</StatusTag>
+      <StatusTag tone={tag.tone}>{tag.label}</StatusTag>
     </AmountRow>
   );
 }
