@@ -30,7 +30,7 @@
   *,
   ::before,
   ::after {
-    @apply border-line;
+    @apply border-line motion-reduce:transition-none!;
   }
 
   :focus-visible {

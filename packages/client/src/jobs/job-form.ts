@@ -23,7 +23,7 @@ export const JOB_FIELD_TEXT = {
   callTime: {
     label: "Call time",
     placeholder: "07:30",
-    hint: "Add one if the job starts today.",
+    hint: "Add one if work starts today.",
   },
   isUnlisted: {
     label: "Unlisted",

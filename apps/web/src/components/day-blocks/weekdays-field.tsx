@@ -8,7 +8,11 @@ export function WeekdaysField({ field }: { field: FormField<number[]> }) {
   return (
     <fieldset className="min-w-0 space-y-1.5">
       <legend className="font-medium">{BLOCK_LABELS.weekdays}</legend>
-      <div data-invalid={error && ""} className="flex flex-wrap gap-2">
+      {/* In a grid, one day's tick does not move the next day. */}
+      <div
+        data-invalid={error && ""}
+        className="grid grid-cols-2 gap-2 *:justify-center sm:grid-cols-4"
+      >
         {listWeekdayToggles(field).map(({ label, value, onChange }) => (
           <ToggleChip key={label} pressed={value} onPressedChange={onChange}>
             {label}
