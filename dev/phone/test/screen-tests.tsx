@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "./support/render-app";
+import { renderScreen } from "./support/render-app";
 import { readTestData } from "./support/test-data";
 import { createTestDevice } from "./support/test-device";
 
@@ -119,7 +119,7 @@ const SCREENS: [name: string, token: string | null, path: string, expectedText: 
   ];
 
 test.each(SCREENS)("renders %s", async (_name, token, path, expectedText) => {
-  renderApp(createTestDevice(token), path);
+  renderScreen(createTestDevice(token), path);
 
   expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
 });

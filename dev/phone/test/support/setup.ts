@@ -24,6 +24,9 @@ Uniwind.updateCSSVariables(Uniwind.currentTheme, Object.fromEntries(colorEntries
 // React captures a stack trace for every element, and Jest raises this limit to 100.
 Error.stackTraceLimit = 10;
 
+// React reads the clock for every component, and the preset's mock would record each call.
+performance.now = Date.now;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // The library's own cleanup first yields to the event loop, where a response from the server would
