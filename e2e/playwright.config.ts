@@ -4,7 +4,7 @@ import { findChromiumPath } from "./support/chromium";
 import type { Surface } from "./support/surfaces";
 
 const V8_FLAGS = [
-  // A page closes before optimised code repays the cost of compiling it.
+  // Optimised code saves less CPU than compiling it takes.
   "--no-turbofan",
   "--no-maglev",
   // The next test loads the same scripts.

@@ -40,7 +40,7 @@ async function restartOffline(
 
 test("the calendar is read-only after an offline cold start", async ({ server, openAs }) => {
   const { crew } = await createPaidBooking(server);
-  const page = await openAs(crew, "about:blank");
+  const page = await openAs(crew);
   await restartOffline(page, server, "/calendar");
 
   await expect(page.getByRole("button", { name: "Mark unavailable" })).toBeDisabled();
@@ -52,7 +52,7 @@ test("the profile is readable and cannot be saved after an offline cold start", 
   server,
   openAs,
 }) => {
-  const page = await openAs(await createCrew(server), "about:blank");
+  const page = await openAs(await createCrew(server));
   await restartOffline(page, server, "/profile/edit");
   await expect(getField(page, "Your name")).toHaveValue("Tom Okafor");
 
@@ -71,7 +71,7 @@ test("a booking, its call sheet and its thread are readable offline without havi
   const { crew, production } = scenario;
   await sendCallSheet(scenario);
   await sendMessages(server, production, await openThread(production, scenario), "Gate code 41");
-  const page = await openAs(crew, "about:blank");
+  const page = await openAs(crew);
   await restartOffline(page, server, "/bookings", [
     "/bookings/{id}",
     "/call-sheets",

@@ -11,7 +11,7 @@ export interface Device {
   consoleErrors: string[];
   /** False once a test has changed something that `reset` cannot undo. */
   isReusable(): boolean;
-  /** Clears all state but the caches of static files and of compiled scripts. */
+  /** Stops the app, and clears all state but cached files and the phone's loaded modules. */
   reset(): Promise<void>;
 }
 
@@ -29,13 +29,13 @@ function spyOnIrreversibleMethods(page: Page): () => boolean {
   return () => spies.some((spy) => spy.mock.callCount() > 0);
 }
 
-/** Opens a device at `site.idlePath`. */
+/** Opens a device whose app is stopped. */
 export async function createDevice(
   browser: Browser,
   site: Site,
   options?: BrowserContextOptions,
 ): Promise<Device> {
-  const { url: baseURL, viewport, idlePath } = site;
+  const { url: baseURL, viewport } = site;
   const context = await browser.newContext({
     baseURL,
     viewport,
@@ -51,7 +51,7 @@ export async function createDevice(
   });
 
   const page = await context.newPage();
-  await page.goto(idlePath);
+  await site.stopApp(page);
   const cdpSession = await context.newCDPSession(page);
   const hasIrreversibleChange = spyOnIrreversibleMethods(page);
 
@@ -61,8 +61,8 @@ export async function createDevice(
     await page.unrouteAll({ behavior: "ignoreErrors" });
     await context.unrouteAll({ behavior: "ignoreErrors" });
     await context.setOffline(false);
-    // Stops the app, which could otherwise write to the storage after it is cleared.
-    await page.goto(idlePath);
+    // A running app could write to the storage after it is cleared.
+    await site.stopApp(page);
 
     await page.evaluate(() => {
       localStorage.clear();

@@ -18,21 +18,28 @@ const PHONE_BUILD_DIRECTORY = fileURLToPath(new URL("../../dev/phone/dist", impo
 const SERVER_URL_KEY = "dailies.serverUrl";
 const TOKEN_KEY = "dailies.token";
 
-/** Where a surface is served, and how a browser signs in to it. */
+/** The functions that dev/phone defines once it has loaded. */
+interface PreviewWindow extends Window {
+  startApp?: (path: string) => void;
+  stopApp?: () => Promise<boolean>;
+}
+
+/** Where a surface is served, and how a browser runs its app. */
 export interface Site {
   url: string;
   viewport: ViewportSize;
-  /** A document without scripts at the same origin. Opening it keeps the renderer process alive. */
-  idlePath: string;
-  /** Stores what the app reads when it starts. `page` must be at `idlePath`. */
+  /** Leaves `page` at this origin without a running app, which keeps its renderer process alive. */
+  stopApp(page: Page): Promise<void>;
+  /** Stores what the app reads when it starts. The app must be stopped. */
   prepareStorage(page: Page, user: TestAccount | null): Promise<void>;
+  startApp(page: Page, path: string): Promise<void>;
 }
 
 export function defineWebsiteSite(serverUrl: string): Site {
   return {
     url: serverUrl,
-    viewport: { width: 1320, height: 840 },
-    idlePath: "/icon.svg",
+    viewport: { width: 1280, height: 720 },
+    stopApp: async (page) => void (await page.goto("/apple-touch-icon.png")),
     async prepareStorage(page, user) {
       if (!user) return;
       const [, name = "", value = ""] = /^([^=]+)=(.*)$/.exec(user.cookie) ?? [];
@@ -40,6 +47,7 @@ export function defineWebsiteSite(serverUrl: string): Site {
         .context()
         .addCookies([{ name, value, url: serverUrl, httpOnly: true, sameSite: "Lax" }]);
     },
+    startApp: async (page, path) => void (await page.goto(path)),
   };
 }
 
@@ -47,10 +55,24 @@ export function definePhoneSite(serverUrl: string, phoneUrl: string): Site {
   return {
     url: phoneUrl,
     viewport: { width: 390, height: 844 },
-    idlePath: "/metadata.json",
+    async stopApp(page) {
+      const isStopped = await page
+        .evaluate(() => (window as PreviewWindow).stopApp?.())
+        // A navigation in progress interrupts the call.
+        .catch(() => false);
+      if (!isStopped) await page.goto("/metadata.json");
+    },
     async prepareStorage(page, user) {
       const items = { [SERVER_URL_KEY]: serverUrl, ...(user && { [TOKEN_KEY]: user.token }) };
       await page.evaluate((values) => void Object.assign(localStorage, values), items);
+    },
+    async startApp(page, path) {
+      const isLoaded = await page.evaluate((launchPath) => {
+        const { startApp }: PreviewWindow = window;
+        startApp?.(launchPath);
+        return startApp !== undefined;
+      }, path);
+      if (!isLoaded) await page.goto(path);
     },
   };
 }

@@ -33,8 +33,11 @@ interface TestFixtures {
   server: TestServer;
   /** A console error fails the test unless it matches a pattern that was pushed here. */
   expectedConsoleErrors: RegExp[];
-  /** Opens `path` on a separate device, signed in as `user`, or signed out when `user` is null. */
-  openAs: (user: TestUser | null, path: string, options?: OpenOptions) => Promise<Page>;
+  /**
+   * Opens `path` on a separate device, signed in as `user`, or signed out when `user` is null.
+   * Without `path`, the app starts on the test's first navigation.
+   */
+  openAs: (user: TestUser | null, path?: string, options?: OpenOptions) => Promise<Page>;
 }
 
 /** A worker resets its server and devices, because starting them costs more than most journeys. */
@@ -103,7 +106,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
         const device = pool?.pop() ?? (await createDevice(browser, sites[surface], options));
         leases.unshift({ device, pool });
         await sites[surface].prepareStorage(device.page, user);
-        await device.page.goto(path);
+        if (path) await sites[surface].startApp(device.page, path);
         return device.page;
       },
     );

@@ -8,7 +8,7 @@ import { measurePageLoad, SCRIPT_BUDGETS_KB, waitForContent } from "../support/p
 import { test } from "../support/test";
 
 test("sign-in stays within its JavaScript budget", async ({ openAs }) => {
-  const page = await openAs(null, "about:blank");
+  const page = await openAs(null);
 
   const { scriptKb } = await measurePageLoad(page, "/sign-in");
 

@@ -6,7 +6,7 @@ import { createInMemoryPushNotifications } from "../in-memory/push-notifications
 import { authBrowser } from "./auth-browser";
 import { dialogs } from "./dialogs";
 import { keyValueStore } from "./key-value-store";
-import { links } from "./links";
+import { createLinks } from "./links";
 import { network } from "./network";
 import { createPaymentSheet, payoutOnboarding } from "./payment-provider";
 import { PdfView } from "./pdf-view";
@@ -26,7 +26,7 @@ function readServerUrl(): string {
   return serverUrl;
 }
 
-export function createBrowserDevice(): Device {
+export function createBrowserDevice(launchPath: string): Device {
   return {
     serverUrl: readServerUrl(),
     fetch,
@@ -37,7 +37,7 @@ export function createBrowserDevice(): Device {
     shareSheet,
     haptics: { play: () => {} },
     keyValueStore,
-    links,
+    links: createLinks(launchPath),
     network,
     createPaymentSheet,
     payoutOnboarding,

@@ -1,7 +1,7 @@
 import type { Dialogs } from "@/device/dialogs";
 import { DEFAULT_CANCEL_LABEL } from "@dailies/client/confirmation";
 
-import { createElement } from "./elements";
+import { appendOverlay, createElement } from "./elements";
 
 /** Shows a modal alert. Resolves with the pressed entry of `labels`, or "" if dismissed. */
 export function showAlert(title: string, message: string, labels: string[]): Promise<string> {
@@ -24,7 +24,7 @@ export function showAlert(title: string, message: string, labels: string[]): Pro
     button.addEventListener("click", () => dialog.close(label));
     dialog.append(button);
   }
-  document.body.append(dialog);
+  appendOverlay(dialog);
   dialog.showModal();
 
   return new Promise((resolve) => {

@@ -1,12 +1,11 @@
 import type { Links } from "@/device/links";
 
-// Read at load, before a route guard can replace the address.
-const launchPath = location.pathname + location.search;
-
 /** In a browser, every link is a cold start. */
-export const links: Links = {
-  subscribe(listener) {
-    listener(launchPath);
-    return () => {};
-  },
-};
+export function createLinks(launchPath: string): Links {
+  return {
+    subscribe(listener) {
+      listener(launchPath);
+      return () => {};
+    },
+  };
+}

@@ -1,6 +1,6 @@
 import type { Toasts } from "@/device/toasts";
 
-import { createElement } from "./elements";
+import { appendOverlay, createElement } from "./elements";
 
 const TOAST_DURATION_MS = 4000;
 
@@ -11,7 +11,7 @@ function showToast(role: "status" | "alert", message: string): void {
     message,
   );
   toast.role = role;
-  document.body.append(toast);
+  appendOverlay(toast);
   setTimeout(() => toast.remove(), TOAST_DURATION_MS);
 }
 
