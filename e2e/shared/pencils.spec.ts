@@ -43,6 +43,16 @@ test("a production releases a pencil after confirming", async ({ server, openAs 
   await expect(page.getByRole("heading", { name: "Pencil released" })).toBeVisible();
 });
 
+test("Home leads a production to its hold", async ({ server, openAs }) => {
+  const { production, pencil } = await createHeldPencil(server);
+  const page = await openAs(production, "/home");
+  await expectText(page, "Tom Okafor is held until tomorrow");
+
+  await page.getByRole("link", { name: /View hold|1 hold waiting for payment/ }).click();
+
+  await expect(page).toHaveURL(`/pencils/${pencil.id}`);
+});
+
 test("a narrow job screen leads to the holds that await payment", async ({ server, openAs }) => {
   const { production, job } = await createHeldPencil(server);
   await createHeldPencil(server, { production, job });

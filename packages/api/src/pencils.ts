@@ -80,6 +80,16 @@ const PencilQuery = PageQuery.extend({
 });
 export type PencilQuery = z.infer<typeof PencilQuery>;
 
+const HoldSummary = z
+  .object({
+    holdCount: z.number(),
+    firstToExpire: z
+      .object({ pencilId: z.string(), crewName: z.string(), expiresAt: z.date() })
+      .nullable(),
+  })
+  .meta({ id: "HoldSummary" });
+export type HoldSummary = z.infer<typeof HoldSummary>;
+
 const pencilById = oc.input(IdParam).output(PencilDetail);
 
 export const pencilsContract = {
@@ -91,6 +101,13 @@ export const pencilsContract = {
     .route({ method: "GET", path: "/pencils", summary: "List own pencils, newest first" })
     .input(PencilQuery)
     .output(definePage(Pencil)),
+  getHoldSummary: oc
+    .route({
+      method: "GET",
+      path: "/pencils/hold-summary",
+      summary: "Summarise the company's holds that await payment",
+    })
+    .output(HoldSummary),
   get: pencilById.route({ method: "GET", path: "/pencils/{id}", summary: "Get a pencil" }),
   accept: pencilById.route({
     method: "POST",

@@ -23,6 +23,7 @@ const OFFLINE_PATHS: (keyof paths)[] = [
   "/feed",
   "/jobs",
   "/pencils",
+  "/pencils/hold-summary",
   "/pencils/{id}",
   "/bookings",
   "/bookings/{id}",

@@ -139,6 +139,7 @@ export const PROCEDURE_POLICIES: Record<string, Policy> = {
   "payouts.get": anyCrew,
   "payouts.startOnboarding": anyCrew,
   "pencils.list": anySide,
+  "pencils.getHoldSummary": anyCompany,
   "pencils.get": allowStaff(parties),
   "pencils.get (unpaid pair)": allowStaff(swapProductions(parties)),
   "pencils.offer": ownCompany,

@@ -161,6 +161,38 @@ describe("answering", () => {
   });
 });
 
+describe("the hold summary", () => {
+  const PATH = "/pencils/hold-summary";
+  const EMPTY_SUMMARY = { holdCount: 0, firstToExpire: null };
+
+  test("counts the company's own holds and names the first to expire", async () => {
+    await createHeldPencil(server);
+    const later = await createHeldPencil(server, { pencilInput: { expiresInHours: 48 } });
+    const { pencil } = await createHeldPencil(server, { production: later.production });
+    expect((await later.production.get(PATH)).body).toEqual({
+      holdCount: 2,
+      firstToExpire: { pencilId: pencil.id, crewName: "Tom Okafor", expiresAt: pencil.expiresAt },
+    });
+  });
+
+  test("excludes an unanswered offer", async () => {
+    const offer = await createOfferedPencil(server);
+    expect((await offer.production.get(PATH)).body).toEqual(EMPTY_SUMMARY);
+  });
+
+  test("excludes an expired hold before the sweep has run", async () => {
+    const hold = await createHeldPencil(server);
+    await server.setClock(hold.pencil.expiresAt, { runDueWork: false });
+    expect((await hold.production.get(PATH)).body).toEqual(EMPTY_SUMMARY);
+  });
+
+  test("excludes a hold whose payment is being captured", async () => {
+    const hold = await createHeldPencil(server);
+    await server.query("update pencils set is_capturing = true where id = $1", [hold.pencil.id]);
+    expect((await hold.production.get(PATH)).body).toEqual(EMPTY_SUMMARY);
+  });
+});
+
 describe("overlapping pencils", () => {
   test("rank is the worst position over the pencil's dates", async () => {
     const { crew } = await createOfferedPencil(server, { jobInput: { dates: ["2027-03-03"] } });

@@ -1,26 +1,26 @@
-import type { Pencil } from "@dailies/api/types.gen";
+import { useQuery } from "@tanstack/react-query";
+
 import { formatExpiry } from "@dailies/rules/date-format";
 import { formatCount } from "@dailies/rules/text";
 
+import type { Client } from "../client";
 import { useClient } from "../context";
-import { usePagedList } from "../paging";
-import { getOpenPencilsQuery, listPayableHolds } from "../pencils/open-pencils";
 import { useNow } from "../time/hooks";
 
-/** Points a production to the hold among `pencils` that expires first. Null if none is payable. */
-export function findUrgentHoldPrompt(pencils: Pencil[], now: Date) {
-  const holds = listPayableHolds(pencils);
-  const [hold] = holds;
-  if (!hold) return null;
-  const expiry = formatExpiry(new Date(hold.expiresAt), now);
-  return {
-    pencilId: hold.id,
-    title: `${formatCount(holds.length, "hold")} waiting for payment`,
-    description: `${hold.crew.displayName} is held until ${expiry}.`,
-  };
+export function getHoldSummaryQuery({ api }: Client) {
+  return api.queryOptions("get", "/pencils/hold-summary");
 }
 
+/** Points a production to the hold that expires first. Null if none is payable. */
 export function useUrgentHoldPrompt() {
-  const { items } = usePagedList(getOpenPencilsQuery(useClient()));
-  return findUrgentHoldPrompt(items, useNow());
+  const summary = useQuery(getHoldSummaryQuery(useClient())).data;
+  const now = useNow();
+  if (!summary?.firstToExpire) return null;
+
+  const { pencilId, crewName, expiresAt } = summary.firstToExpire;
+  return {
+    pencilId,
+    title: `${formatCount(summary.holdCount, "hold")} waiting for payment`,
+    description: `${crewName} is held until ${formatExpiry(new Date(expiresAt), now)}.`,
+  };
 }

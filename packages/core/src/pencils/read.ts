@@ -1,10 +1,15 @@
 import type { Page } from "@dailies/api/paging";
-import type { Pencil, PencilDetail, PencilQuery } from "@dailies/api/pencils";
-import { findPencilView, listPencilViews, type PencilView } from "@dailies/db/queries/pencils";
+import type { HoldSummary, Pencil, PencilDetail, PencilQuery } from "@dailies/api/pencils";
+import {
+  findFirstExpiringHold,
+  findPencilView,
+  listPencilViews,
+  type PencilView,
+} from "@dailies/db/queries/pencils";
 import { getPencilStatus } from "@dailies/rules/pencils";
 import { calculateKitPence, calculatePrice, pickPrice } from "@dailies/rules/pricing";
 
-import { requireParty, requireReadable } from "../access";
+import { requireCompanyId, requireParty, requireReadable } from "../access";
 import type { ActorContext } from "../context";
 import { listHistory } from "../history/history";
 import { mapPage } from "../paging";
@@ -42,4 +47,11 @@ export async function listPencils(
   return mapPage(await listPencilViews(db, requireParty(actor), query, now), (view) =>
     toPencil(view, now),
   );
+}
+
+export async function getHoldSummary({ db, actor, clock }: ActorContext): Promise<HoldSummary> {
+  const hold = await findFirstExpiringHold(db, requireCompanyId(actor), clock.now());
+  if (!hold) return { holdCount: 0, firstToExpire: null };
+  const { holdCount, ...firstToExpire } = hold;
+  return { holdCount, firstToExpire };
 }

@@ -59,6 +59,45 @@ export function listOpenPencils(db: Database, owner: { jobId: string } | Party, 
     .orderBy(pencils.sequence);
 }
 
+const queryFirstExpiringHold = definePreparedQuery(
+  (db, { companyId, now }: Bindings<{ companyId: string; now: Date }>) => {
+    const hold = db
+      .select({
+        id: pencils.id,
+        crewUserId: pencils.crewUserId,
+        expiresAt: pencils.expiresAt,
+        holdCount: sql<number>`count(*) over ()::integer`.as("hold_count"),
+      })
+      .from(pencils)
+      .where(
+        and(
+          eq(pencils.companyId, companyId),
+          isOpenAt(pencils, now),
+          eq(pencils.status, "held"),
+          not(pencils.isCapturing),
+        ),
+      )
+      .orderBy(pencils.expiresAt, pencils.id)
+      .limit(1)
+      .as("hold");
+    return db
+      .select({
+        pencilId: hold.id,
+        crewName: crewProfiles.displayName,
+        expiresAt: hold.expiresAt,
+        holdCount: hold.holdCount,
+      })
+      .from(hold)
+      .innerJoin(crewProfiles, eq(crewProfiles.userId, hold.crewUserId));
+  },
+);
+
+/** Of the holds that the company can pay for, returns the first to expire and their count. */
+export async function findFirstExpiringHold(db: Database, companyId: string, now: Date) {
+  const [hold] = await queryFirstExpiringHold(db, { companyId, now });
+  return hold;
+}
+
 /** Lists the pencils that have expired at `now` and still have an open stored status. */
 export function listOverduePencils(db: Database, now: Date) {
   return db

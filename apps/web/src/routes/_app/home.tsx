@@ -4,8 +4,8 @@ import { HomeSkeleton } from "@/components/home/home-skeleton";
 import { loadRole } from "@/lib/session-hint";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { prefetchCrewHome } from "@dailies/client/home/queries";
+import { getHoldSummaryQuery } from "@dailies/client/home/urgent-hold";
 import { getJobsQuery } from "@dailies/client/jobs/queries";
-import { getOpenPencilsQuery } from "@dailies/client/pencils/open-pencils";
 import { getPendingReviewsQuery } from "@dailies/client/reviews/queries";
 
 // Each role downloads only its own home.
@@ -24,7 +24,7 @@ export const Route = createFileRoute("/_app/home")({
     }
     if (role === "production") {
       void client.queryClient.prefetchInfiniteQuery(getJobsQuery(client));
-      void client.queryClient.prefetchInfiniteQuery(getOpenPencilsQuery(client));
+      void client.queryClient.prefetchQuery(getHoldSummaryQuery(client));
       void client.queryClient.prefetchInfiniteQuery(getPendingReviewsQuery(client));
       await ProductionHome.preload?.();
     }
