@@ -9,6 +9,7 @@ import { type Device, DeviceContext } from "@/device/device";
 const APP_DIRECTORY = "../../apps/native/src/app";
 
 const appRoutes = getMockContext(APP_DIRECTORY);
+// An override keeps a layout's component and drops its `unstable_settings`.
 const routesWithoutAnchor = getMockContext({
   appDir: APP_DIRECTORY,
   overrides: { _layout: RootLayout, "(app)/_layout": AppLayout },
