@@ -19,6 +19,8 @@ export function Toaster() {
       }}
       toastOptions={{
         unstyled: true,
+        // A hovered toast stays open, so one that covered the next button would block it.
+        classNames: { success: "pointer-events-none" },
         className:
           "flex w-full items-center gap-2.5 rounded-card border bg-raised px-4 py-3 font-sans font-medium shadow-2xl shadow-black/60",
       }}
