@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import { expect } from "@playwright/test";
 
 import { createCrew, createOfferedPencil, createProduction } from "@dailies/test/fixtures";
@@ -115,4 +117,18 @@ test("signing out also signs out the browser's other tabs", async ({ server, ope
 
   await expect(page.getByRole("link", { name: "Get started" })).toBeVisible();
   await expect(otherTab).toHaveTitle("Sign in · Dailies");
+});
+
+test("a slow redirect to sign-in logs no error", async ({ openAs }) => {
+  const page = await openAs(null);
+  // Only `/me` answers, and its 401 reaches the pending route before the redirect ends.
+  await page.route(/\/api\/v1\/(?!me$)/, () => {});
+  await page.route(/\/api\/v1\/me$|\/assets\/sign-in-/, async (route) => {
+    await setTimeout(1000);
+    await route.continue();
+  });
+
+  await page.goto("/settings");
+
+  await expect(page).toHaveTitle("Sign in · Dailies");
 });

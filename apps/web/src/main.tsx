@@ -5,6 +5,7 @@ import { createRoot } from "react-dom/client";
 import { clearSessionHint, subscribeToUserChange } from "@/lib/session-hint";
 import { createClient } from "@dailies/client/client";
 import { ClientProvider } from "@dailies/client/context";
+import { hasStatus } from "@dailies/client/http/api-error";
 
 import { createAppRouter } from "./router";
 
@@ -50,7 +51,12 @@ subscribeToUserChange(() => window.location.reload());
 const rootElement = document.getElementById("root");
 if (rootElement === null) throw new Error('index.html has no element with id "root".');
 
-createRoot(rootElement).render(
+createRoot(rootElement, {
+  onCaughtError(error) {
+    // `redirectToSignIn` handles a 401, which can reach an error boundary before the redirect ends.
+    if (!hasStatus(error, 401)) console.error(error);
+  },
+}).render(
   <StrictMode>
     <ClientProvider client={client}>
       <RouterProvider router={router} />
