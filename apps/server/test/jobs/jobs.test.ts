@@ -221,6 +221,7 @@ describe("search by title", async () => {
 
 describe("editing under a pencil", () => {
   test.each([
+    ["grade", "2nd-ac"],
     ["postcode", "M50 2EQ"],
     ["dates", ["2027-03-03"]],
   ])("refuses to change %s", async (field, value) => {
@@ -264,6 +265,22 @@ describe("filling", () => {
     expect(await listNotifications(server, crew, "job_filled")).toHaveLength(1);
   });
 
+  test("notifies an applicant whose pencil has ended", async () => {
+    const job = await createJob(production);
+    const { crew } = await createApplicant(job.id);
+    const { pencil } = await createOfferedPencil(server, { production, job, crew });
+    await requireSuccess(production.post(`/pencils/${pencil.id}/release`));
+    await createPaidBooking(server, { production, job });
+    expect(await listNotifications(server, crew, "job_filled")).toHaveLength(1);
+  });
+
+  test("does not notify the applicant who was booked", async () => {
+    const job = await createJob(production);
+    const { crew } = await createApplicant(job.id);
+    await createPaidBooking(server, { production, job, crew });
+    expect(await listNotifications(server, crew, "job_filled")).toEqual([]);
+  });
+
   test("a job stays open while one date has a vacant place", async () => {
     const { job } = await createPaidBooking(server, {
       production,
@@ -293,6 +310,22 @@ describe("cancelling", () => {
     const { crew } = await createApplicant(job.id);
     await requireSuccess(production.post(`/jobs/${job.id}/cancel`));
     expect(await listNotifications(server, crew, "job_cancelled")).toHaveLength(1);
+  });
+
+  test("does not notify an applicant whose pencil it releases", async () => {
+    const job = await createJob(production);
+    const { crew } = await createApplicant(job.id);
+    await createOfferedPencil(server, { production, job, crew });
+    await requireSuccess(production.post(`/jobs/${job.id}/cancel`));
+    expect(await listNotifications(server, crew, "job_cancelled")).toEqual([]);
+  });
+
+  test("does not notify the applicants once the job's dates have passed", async () => {
+    const job = await createJob(production);
+    const { crew } = await createApplicant(job.id);
+    await server.setClock("2027-03-05T09:00:00Z", { runDueWork: false });
+    await requireSuccess(production.post(`/jobs/${job.id}/cancel`));
+    expect(await listNotifications(server, crew, "job_cancelled")).toEqual([]);
   });
 
   test("is refused with an upcoming paid booking", async () => {

@@ -27,6 +27,8 @@ export const jobOperations = [
     subject: ACTIVE_JOBS,
     body: (input) => ({
       ...drawJob(input),
+      // A new grade is refused while the job has a pencil.
+      ...input.random.pickItem([input.role, input.role, {}]),
       dates: input.random.pickItem([
         input.dates,
         drawDates(input.random, input.market.cluster.clock),

@@ -8,6 +8,8 @@ export interface Subject {
   crewUserId: string;
   userId: string;
   dates: string[];
+  /** Set only for a job. */
+  role?: { department: string; grade: string };
 }
 
 /** Few enough that concurrent operations often pick the same record. */
@@ -28,7 +30,9 @@ export const HAS_ENDED =
 const PARTY_COLUMNS = `id, job_id as "jobId", company_id as "companyId", crew_user_id as "crewUserId"`;
 
 export function selectJobs(condition?: string): string {
-  return selectRecent("jobs", `id, company_id as "companyId", dates::text[]`, condition);
+  const columns = `id, company_id as "companyId", dates::text[],
+    json_build_object('department', department, 'grade', grade) as role`;
+  return selectRecent("jobs", columns, condition);
 }
 
 export function selectApplications(condition: string): string {

@@ -18,7 +18,7 @@ async function countCommitments(tx: Context, jobId: string): Promise<Map<string,
   return countsByDate;
 }
 
-/** Refuses an `edit` that takes the location, a date or a place from a pencil or a paid booking. */
+/** Refuses an `edit` that takes the grade, location, a date or a place from a pencil or booking. */
 export async function assertCommitmentsKept(
   tx: Context,
   job: JobRow,
@@ -27,6 +27,13 @@ export async function assertCommitmentsKept(
   const countsByDate = await countCommitments(tx, job.id);
   if (countsByDate.size === 0) return;
 
+  if (edit.grade !== job.grade) {
+    throw new ConflictError(
+      "job_committed",
+      "The grade cannot change while crew are pencilled or booked.",
+      "grade",
+    );
+  }
   if (edit.postcode !== job.postcode) {
     throw new ConflictError(
       "job_committed",

@@ -1,14 +1,13 @@
 import type { Job } from "@dailies/api/jobs";
-import { listPendingApplicantIds } from "@dailies/db/queries/applications";
 import { countTakenPlaces } from "@dailies/db/queries/calendar";
 import { getJobRow, type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
 import { listOpenPencils } from "@dailies/db/queries/pencils";
 import { hasActiveMember } from "@dailies/db/queries/suspensions";
 import { listCurrentDates } from "@dailies/rules/shoots";
 
+import { notifyApplicantsOfClosure } from "../applications/notify";
 import { broadcastCompanyUpdate } from "../companies/broadcast";
 import type { ActorContext, Context } from "../context";
-import { notifyUsers } from "../notifications/notify";
 import { transitionPencil } from "../pencils/transition";
 import { ConflictError } from "../refusal";
 import { runTransaction } from "../transaction";
@@ -31,14 +30,11 @@ export async function closeJob(
 ): Promise<void> {
   await updateJobRow(tx.db, jobId, { status });
   await appendJobHistory(tx, jobId, status === "filled" ? "job.fill" : "job.cancel", actorUserId);
+  await notifyApplicantsOfClosure(tx, jobId, status);
   for (const pencil of await listOpenPencils(tx.db, { jobId }, tx.clock.now())) {
     if (pencil.isCapturing && skipsCapturing) continue;
     await transitionPencil(tx, pencil, "release", { actorUserId });
   }
-  await notifyUsers(tx, await listPendingApplicantIds(tx.db, jobId), {
-    type: `job_${status}`,
-    jobId,
-  });
 }
 
 /** Removes each superseded date of `job` that is absent from `paidCounts`. */

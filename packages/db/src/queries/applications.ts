@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, ne } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, ne, notExists, or } from "drizzle-orm";
 
 import {
   ACTIVE_APPLICATION_STATUSES,
@@ -9,8 +9,10 @@ import {
 import type { Database } from "../client";
 import { isBeforeCursor, type PageBounds, type PageRequest, toPage, toPageBounds } from "../rows";
 import { applications } from "../schema/applications";
+import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
 import { isVisibleTo } from "./crew";
+import { isOpenAt } from "./day-facts";
 
 /** Returns undefined when the crew member already has an application for the job. */
 export async function insertApplication(
@@ -121,4 +123,33 @@ export function listPendingApplications(db: Database, jobIds: string[]) {
 
 export async function listPendingApplicantIds(db: Database, jobId: string): Promise<string[]> {
   return (await listPendingApplications(db, [jobId])).map((row) => row.crewUserId);
+}
+
+/** Lists the job's active applicants who have no open or booked pencil on it. */
+export async function listUnpencilledApplicantIds(
+  db: Database,
+  jobId: string,
+  now: Date,
+): Promise<string[]> {
+  const currentPencil = db
+    .select({ id: pencils.id })
+    .from(pencils)
+    .where(
+      and(
+        eq(pencils.jobId, jobId),
+        eq(pencils.crewUserId, applications.crewUserId),
+        or(isOpenAt(pencils, now), eq(pencils.status, "booked")),
+      ),
+    );
+  const rows = await db
+    .select({ crewUserId: applications.crewUserId })
+    .from(applications)
+    .where(
+      and(
+        eq(applications.jobId, jobId),
+        inArray(applications.status, ACTIVE_APPLICATION_STATUSES),
+        notExists(currentPencil),
+      ),
+    );
+  return rows.map((row) => row.crewUserId);
 }
