@@ -16,6 +16,12 @@ export function createReport(
   );
 }
 
+/** Reports a job and has `staff` hide it, which cancels it and leaves its paid bookings. */
+export async function hideJob(staff: TestUser, reporter: TestUser, jobId: string) {
+  const report = await createReport(reporter, "job", jobId);
+  await requireSuccess(staff.post(`/staff/reports/${report.id}/hide`));
+}
+
 export function suspendPerson(staff: TestUser, { userId }: TestUser) {
   return requireSuccess(
     staff.post(`/staff/people/${userId}/suspend`, { reason: SUSPENSION_REASON }),

@@ -13,6 +13,7 @@ import {
   listNotifications,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { suspendPerson } from "@dailies/test/moderation";
 import { startTestServer } from "@dailies/test/server";
 import { listMessageTexts } from "@dailies/test/threads";
 
@@ -287,6 +288,12 @@ describe("DELETE /me", () => {
       company: { isDeleted: false },
     });
     expect((await colleague.get(`/bookings/${booking.id}`)).body.status).toBe("paid");
+  });
+
+  test("refuses to leave a paid booking to a suspended colleague", async () => {
+    const { production: owner } = await createPaidBooking(server);
+    await suspendPerson(await createStaff(server), await createColleague(server, owner));
+    expect((await owner.delete("/me")).body.code).toBe("booking_upcoming");
   });
 
   test("by two colleagues at once leaves one of them with the paid booking", async () => {

@@ -10,7 +10,7 @@ import {
   listNotifications,
   requireSuccess,
 } from "@dailies/test/fixtures";
-import { createReport, suspendPerson, SUSPENSION_REASON } from "@dailies/test/moderation";
+import { createReport, hideJob, suspendPerson, SUSPENSION_REASON } from "@dailies/test/moderation";
 import { startTestServer } from "@dailies/test/server";
 import { createThread, listMessageTexts, sendMessages } from "@dailies/test/threads";
 
@@ -95,12 +95,17 @@ describe("hiding", () => {
 
   test("a job removes its text and releases its pencils", async () => {
     const { crew, job, pencil } = await createHeldPencil(server);
-    const report = await createReport(crew, "job", job.id);
-    await requireSuccess(staff.post(`/staff/reports/${report.id}/hide`));
+    await hideJob(staff, crew, job.id);
     expect((await crew.get(`/pencils/${pencil.id}`)).body).toMatchObject({
       status: "released",
       job: { title: "Job removed by Dailies", status: "cancelled" },
     });
+  });
+
+  test("a job does not let its company's last member leave a paid booking", async () => {
+    const { crew, production, job } = await createPaidBooking(server);
+    await hideJob(staff, crew, job.id);
+    expect((await production.post("/company/leave")).body.code).toBe("company_has_work");
   });
 
   test("a review removes it from the rating", async () => {

@@ -6,10 +6,12 @@ import {
   createHeldPencil,
   createPaidBooking,
   createProduction,
+  createStaff,
   listNotifications,
   PROFILE_INPUT,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { hideJob } from "@dailies/test/moderation";
 import { refundBooking } from "@dailies/test/refunds";
 import { startTestServer } from "@dailies/test/server";
 import { createShoot, SHOOT_INPUT } from "@dailies/test/shoots";
@@ -300,6 +302,28 @@ describe("announcing a move", () => {
     await requireSuccess(scenario.move([...SHOOT_INPUT.dates, "2027-03-06"]));
     expect(await listNotifications(server, crew, "shoot_moved")).toMatchObject([
       { body: expect.stringContaining("is not affected") },
+    ]);
+  });
+});
+
+describe("a paid booking on a job that staff have hidden", () => {
+  async function setUpHiddenJob() {
+    const scenario = await setUpShoot();
+    const { crew, pencil } = await createPaidBooking(server, scenario);
+    await hideJob(await createStaff(server), crew, scenario.job.id);
+    return { ...scenario, crew, pencil };
+  }
+
+  test("is listed in the preview", async () => {
+    const { preview, pencil } = await setUpHiddenJob();
+    expect((await preview()).bookings).toMatchObject([{ pencil: { id: pencil.id } }]);
+  });
+
+  test("has its crew member told of the move", async () => {
+    const { move, crew } = await setUpHiddenJob();
+    await requireSuccess(move());
+    expect(await listNotifications(server, crew, "shoot_moved")).toMatchObject([
+      { body: expect.stringContaining("is now on Wed 10 – Fri 12 March") },
     ]);
   });
 });

@@ -1,7 +1,6 @@
 import type { Pencil } from "@dailies/api/pencils";
-import { listCostedPencilViews } from "@dailies/db/queries/call-sheets";
 import type { JobRow } from "@dailies/db/queries/jobs";
-import { listShootJobs } from "@dailies/db/queries/shoots";
+import { listCommittedPencilViews, listShootJobs } from "@dailies/db/queries/shoots";
 import { COST_REPORT_FILE_NAME } from "@dailies/rules/call-sheets";
 import { getDateBounds } from "@dailies/rules/dates";
 import { PENCIL_STATUS_LABELS } from "@dailies/rules/pencils";
@@ -64,8 +63,10 @@ const COST_COLUMNS: CsvColumns<CostLine> = {
 export async function exportCostReport(context: ActorContext, shootId: string): Promise<File> {
   const shoot = await requireOwnShoot(context, shootId);
   const now = context.clock.now();
-  const views = await listCostedPencilViews(context.db, shootId, now);
-  const pencils = views.map((view) => toPencil(view, now));
+  const views = await listCommittedPencilViews(context.db, shootId, now);
+  const pencils = views
+    .map((view) => toPencil(view, now))
+    .sort((first, second) => first.jobId.localeCompare(second.jobId));
   const backupIds = listBackupIds(await listShootJobs(context.db, shootId), pencils);
   return createCsvFile(
     COST_REPORT_FILE_NAME,

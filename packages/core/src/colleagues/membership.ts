@@ -10,6 +10,7 @@ import {
   lockCompany,
 } from "@dailies/db/queries/colleagues";
 import { getCompanyRow, listMemberIds, updateCompany } from "@dailies/db/queries/companies";
+import { findUnfinishedBooking } from "@dailies/db/queries/deletions";
 import { hasActiveMember } from "@dailies/db/queries/suspensions";
 
 import { requireCompanyId } from "../access";
@@ -75,15 +76,22 @@ export async function removeColleague(context: ActorContext, userId: string): Pr
   });
 }
 
+async function hasUnfinishedWork({ db, clock }: Context, companyId: string): Promise<boolean> {
+  const today = getToday(clock);
+  if (await hasUpcomingJobs(db, companyId, today)) return true;
+  // A paid booking stands when moderation cancels its job.
+  return (await findUnfinishedBooking(db, { companyId }, today)) !== undefined;
+}
+
 export async function leaveCompany(context: ActorContext): Promise<Account> {
   const companyId = requireCompanyId(context.actor);
   return runTransaction(context, async (tx) => {
     await removeFromCompany(tx, tx.actor.userId);
     const wasLastActiveMember = !(await hasActiveMember(tx.db, companyId));
-    if (wasLastActiveMember && (await hasUpcomingJobs(tx.db, companyId, getToday(tx.clock)))) {
+    if (wasLastActiveMember && (await hasUnfinishedWork(tx, companyId))) {
       throw new ConflictError(
         "company_has_work",
-        "You are the only person in this company, and it has jobs still to come. Cancel them, or invite a colleague to take over.",
+        "You are the only person in this company, and it has unfinished jobs or bookings. Cancel them, or invite a colleague to take over.",
       );
     }
     return getAccount(tx);

@@ -2,6 +2,7 @@ import type { DeletionBlocker, DeletionPreview } from "@dailies/api/deletions";
 import { listMemberIds } from "@dailies/db/queries/companies";
 import { findUnfinishedBooking } from "@dailies/db/queries/deletions";
 import type { Party } from "@dailies/db/queries/parties";
+import { listActiveMemberIds } from "@dailies/db/queries/suspensions";
 import { summariseDates } from "@dailies/rules/date-format";
 
 import type { Actor, Context } from "../context";
@@ -33,9 +34,14 @@ export async function previewDeletion(
   context: Context,
   { userId, companyId }: Pick<Actor, "userId" | "companyId">,
 ): Promise<DeletionPreview> {
-  const hasColleagues =
-    companyId !== null && (await listMemberIds(context.db, companyId)).length > 1;
-  if (hasColleagues) return { hasColleagues, blocker: null };
-  const party = companyId === null ? { crewUserId: userId } : { companyId };
-  return { hasColleagues, blocker: await findBlocker(context, party) };
+  if (companyId === null) {
+    return { hasColleagues: false, blocker: await findBlocker(context, { crewUserId: userId }) };
+  }
+  const memberIds = await listMemberIds(context.db, companyId);
+  const activeMemberIds = await listActiveMemberIds(context.db, companyId);
+  const hasActiveColleague = activeMemberIds.some((memberId) => memberId !== userId);
+  return {
+    hasColleagues: memberIds.length > 1,
+    blocker: hasActiveColleague ? null : await findBlocker(context, { companyId }),
+  };
 }

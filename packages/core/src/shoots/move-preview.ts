@@ -2,7 +2,7 @@ import type { MovePreview, PencilMove } from "@dailies/api/shoots";
 import { loadDayFacts } from "@dailies/db/queries/day-facts";
 import type { JobRow } from "@dailies/db/queries/jobs";
 import type { PencilView } from "@dailies/db/queries/pencils";
-import { listShootJobs, listShootPencilViews } from "@dailies/db/queries/shoots";
+import { listCommittedPencilViews, listMovableJobs } from "@dailies/db/queries/shoots";
 import { canPencilDay, type DayFacts, toDayAvailability } from "@dailies/rules/availability";
 import { areDatesEqual, sortUniqueDates } from "@dailies/rules/dates";
 import { isPencilOpen, isTooLateToPencil } from "@dailies/rules/pencils";
@@ -41,8 +41,8 @@ export async function previewShootMove(
 
   const now = clock.now();
   const move = { from: shoot.dates, to: dates };
-  const jobs = await listShootJobs(db, id);
-  const pencils = await listShootPencilViews(db, id, now);
+  const jobs = await listMovableJobs(db, id);
+  const pencils = await listCommittedPencilViews(db, id, now);
   const replacedPencils = pencils.filter((pencil) => isReplacedByMove(pencil, move));
   const releasedIds = new Set(replacedPencils.map((pencil) => pencil.id));
   const getFacts = await loadDayFacts(db, {

@@ -2,7 +2,11 @@ import type { MoveInput, PencilMove, PencilResult, PencilResults } from "@dailie
 import { countTakenPlaces } from "@dailies/db/queries/calendar";
 import { type JobRow, updateJobRow } from "@dailies/db/queries/jobs";
 import { getPencilRow, type PencilView, updatePencil } from "@dailies/db/queries/pencils";
-import { listShootJobs, listShootPencilViews, updateShootRow } from "@dailies/db/queries/shoots";
+import {
+  listCommittedPencilViews,
+  listMovableJobs,
+  updateShootRow,
+} from "@dailies/db/queries/shoots";
 import { areDatesEqual, haveDatesPassed, sortUniqueDates } from "@dailies/rules/dates";
 import type { ExpiryHours } from "@dailies/rules/pencils";
 import { type DateMove, listCurrentDates, moveDates } from "@dailies/rules/shoots";
@@ -52,8 +56,8 @@ async function notifyPaidCrew(tx: ActorContext, pencils: PencilView[]): Promise<
 }
 
 async function moveJobs(tx: ActorContext, shootId: string, move: DateMove): Promise<void> {
-  const pencils = await listShootPencilViews(tx.db, shootId, tx.clock.now());
-  for (const job of await listShootJobs(tx.db, shootId)) {
+  const pencils = await listCommittedPencilViews(tx.db, shootId, tx.clock.now());
+  for (const job of await listMovableJobs(tx.db, shootId)) {
     const currentDates = listCurrentDates(job);
     const newDates = moveDates(currentDates, move);
     if (areDatesEqual(newDates, currentDates)) continue;

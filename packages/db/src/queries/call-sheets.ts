@@ -1,16 +1,12 @@
-import { and, count, desc, eq, getTableColumns, inArray, lte, or } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, inArray, lte } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { requireRow } from "../rows";
 import { users } from "../schema/accounts";
-import { bookings } from "../schema/bookings";
 import { securedDays } from "../schema/calendar";
 import { callSheets, crewCalls } from "../schema/call-sheets";
 import { jobs } from "../schema/jobs";
-import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
-import { isOpenAt } from "./day-facts";
-import { selectPencilViews } from "./pencils";
 import { crewSummary } from "./summaries";
 
 export async function findCallSheet(db: Database, callSheetId: string) {
@@ -99,11 +95,4 @@ export function countCallsByDate(db: Database, shootId: string) {
     .leftJoin(crewCalls, isCallOfDay)
     .where(and(eq(jobs.shootId, shootId), eq(securedDays.isPaid, true)))
     .groupBy(securedDays.date);
-}
-
-/** Lists the open and paid pencils of a shoot, including paid ones on a job that was later cancelled. */
-export function listCostedPencilViews(db: Database, shootId: string, now: Date) {
-  return selectPencilViews(db, now)
-    .where(and(eq(jobs.shootId, shootId), or(isOpenAt(pencils, now), eq(bookings.status, "paid"))))
-    .orderBy(jobs.id, pencils.sequence);
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, ne, or, sql } from "drizzle-orm";
+import { and, desc, eq, exists, getTableColumns, inArray, ne, or, sql } from "drizzle-orm";
 
 import type { Database } from "../client";
 import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
@@ -63,6 +63,26 @@ export async function listCompanyShoots(
 /** Lists a shoot's roles in creation order. */
 export function listShootJobs(db: Database, shootId: string) {
   return db.select().from(jobs).where(isRoleOf(shootId)).orderBy(jobs.id);
+}
+
+/** Lists a shoot's roles, and its cancelled jobs on which a paid booking stands. */
+export function listMovableJobs(db: Database, shootId: string) {
+  const paidBooking = db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(eq(bookings.jobId, jobs.id), eq(bookings.status, "paid")));
+  return db
+    .select()
+    .from(jobs)
+    .where(and(eq(jobs.shootId, shootId), or(ne(jobs.status, "cancelled"), exists(paidBooking))))
+    .orderBy(jobs.id);
+}
+
+/** Lists a shoot's open and paid pencils, including those of cancelled jobs, oldest first. */
+export function listCommittedPencilViews(db: Database, shootId: string, now: Date) {
+  return selectPencilViews(db, now)
+    .where(and(eq(jobs.shootId, shootId), or(isOpenAt(pencils, now), eq(bookings.status, "paid"))))
+    .orderBy(pencils.sequence);
 }
 
 /** Lists the open, paid and declined pencils of a shoot's roles, oldest first. */
