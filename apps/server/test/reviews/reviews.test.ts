@@ -74,6 +74,16 @@ describe("when a review opens", () => {
     await server.setClock(REVIEW_OPENING_TIME);
     expect(await listNotifications(server, crew, "review_open")).toEqual([]);
   });
+
+  test("the morning's mail goes only to the side that has not reviewed overnight", async () => {
+    const { crew, production, booking } = await createPaidBooking(server);
+    await server.setClock(REVIEW_OPENING_TIME);
+    await createReview(crew, booking);
+    await server.setClock("2027-03-05T08:30:00Z");
+    const prompt = expect.objectContaining({ subject: expect.stringMatching(/^How was working/) });
+    expect(await server.readMail(production.email)).toContainEqual(prompt);
+    expect(await server.readMail(crew.email)).not.toContainEqual(prompt);
+  });
 });
 
 describe("writing a review", () => {
@@ -216,6 +226,13 @@ describe("visibility", () => {
     expect(await listItems(crew, "/reviews/written")).toMatchObject([{ id, isHidden: true }]);
     expect(await listItems(production, "/reviews/received")).toEqual([]);
     expect((await production.get(`/bookings/${booking.id}`)).body.reviews.received).toBeNull();
+  });
+
+  test("a review of a company stays when its only member leaves", async () => {
+    const { crew, production, booking } = await createEndedBooking(server);
+    const { id } = await createReview(crew, booking);
+    await requireSuccess(production.post("/company/leave"));
+    expect(await listItems(crew, "/reviews/written")).toMatchObject([{ id }]);
   });
 
   test("a deleted account's review loses its author, and the review of that account goes", async () => {

@@ -17,6 +17,7 @@ import { jobs } from "../schema/jobs";
 import { NOTIFICATION_KEY_CONSTRAINT, notifications } from "../schema/notifications";
 import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
+import { reviews } from "../schema/reviews";
 import { messages } from "../schema/threads";
 import { hasNoBlockWith } from "./blocks";
 import { isWithinRadius } from "./distance";
@@ -75,6 +76,13 @@ const firstCallTime = sql<string | null>`case when ${notifications.type} = 'book
   where first_call.booking_id = ${notifications.bookingId} and first_sheet.date = ${pencils.dates}[1]
 ) end`;
 
+/** True for a review prompt once the recipient's side has written its review. */
+const isReviewWritten = sql<boolean>`${notifications.type} = 'review_open' and exists (
+  select from ${reviews} as own_review
+  where own_review.booking_id = ${notifications.bookingId}
+    and (own_review.author_role = 'crew') = (own_review.crew_user_id = ${notifications.userId})
+)`;
+
 function selectNotificationViews(db: Database) {
   return db
     .select({
@@ -113,6 +121,7 @@ function selectNotificationViews(db: Database) {
         isCurrent: badges.isCurrent,
       },
       firstCallTime,
+      isReviewWritten,
       callSheetDate: callSheets.date,
       call: { callTime: crewCalls.callTime, confirmedAt: crewCalls.confirmedAt },
       companyName: companies.name,

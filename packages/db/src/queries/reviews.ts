@@ -15,10 +15,11 @@ export function isCrewActive(crewUserId: Column): SQL {
     where crew_user.id = ${crewUserId} and crew_user.deleted_at is null)`;
 }
 
-/** A company is active until its last member's account is deleted. */
+/** A company is active until its last owner's account is deleted, even if that owner has left. */
 export function isCompanyActive(companyId: Column): SQL {
-  return sql`exists (select from ${users} as member
-    where member.company_id = ${companyId} and member.deleted_at is null)`;
+  return sql`exists (select from ${companies} as company
+    join ${users} as company_owner on company_owner.id = company.owner_user_id
+    where company.id = ${companyId} and company_owner.deleted_at is null)`;
 }
 
 /** Excludes reviews of refunded bookings and of deleted accounts. Needs a join with `bookings`. */

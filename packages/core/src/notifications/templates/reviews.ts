@@ -7,7 +7,7 @@ export const reviewTemplates = {
     body: `${values.jobTitle} · ${values.dates}. Your review helps ${values.isForCrew ? "other crew" : "other productions"} choose.`,
     path: `/bookings/${values.bookingId}/review`,
     action: "Write a review",
-    isStale: values.bookingStatus !== "paid",
+    isStale: values.bookingStatus !== "paid" || values.isReviewWritten,
   }),
   review_received: (values) => ({
     title: `${getCounterpartName(values)} has reviewed you`,
