@@ -60,7 +60,7 @@ export const Job = JobSummary.extend({
     .optional()
     .describe("Production only: applicants not withdrawn or declined."),
   pencilCount: z.number().optional().describe("Production only: open pencils."),
-  holdCount: z.number().optional().describe("Production only: the open pencils that are held."),
+  holdCount: z.number().optional().describe("Production only: the holds that await payment."),
   bookingCount: z.number().optional().describe("Production only: paid bookings."),
   hasUpcomingBooking: z
     .boolean()

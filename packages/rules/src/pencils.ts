@@ -43,6 +43,11 @@ export function isPencilOpen(status: PencilStatus): boolean {
   return status === "offered" || status === "held";
 }
 
+/** True for a hold whose payment has not begun. `pencil.status` must have expiry applied. */
+export function isAwaitingPayment(pencil: { status: PencilStatus; isCapturing: boolean }): boolean {
+  return pencil.status === "held" && !pencil.isCapturing;
+}
+
 /** Applies expiry to a stored status. A pencil does not expire while its payment is capturing. */
 export function getPencilStatus(
   pencil: { status: PencilStatus; expiresAt: Date; isCapturing: boolean },

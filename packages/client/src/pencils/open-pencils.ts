@@ -1,5 +1,6 @@
 import type { Pencil } from "@dailies/api/types.gen";
 import { LIMITS } from "@dailies/rules/limits";
+import { isAwaitingPayment } from "@dailies/rules/pencils";
 
 import type { Client } from "../client";
 import { useClient } from "../context";
@@ -36,9 +37,7 @@ function compareExpiry(first: Pencil, second: Pencil): number {
 
 /** Lists the holds that a production can pay for, ordered by soonest expiry. */
 export function listPayableHolds(pencils: Pencil[]): Pencil[] {
-  return pencils
-    .filter((pencil) => pencil.status === "held" && !pencil.isCapturing)
-    .sort(compareExpiry);
+  return pencils.filter(isAwaitingPayment).sort(compareExpiry);
 }
 
 /** Puts the pencils that need an answer first, then orders by soonest expiry. */

@@ -1,6 +1,6 @@
 import type { CrewCard, CrewSummary, Pencil, Shoot, ShootRole } from "@dailies/api/types.gen";
 import { type IsoDate, sortUniqueDates } from "@dailies/rules/dates";
-import { isPencilOpen } from "@dailies/rules/pencils";
+import { isAwaitingPayment, isPencilOpen } from "@dailies/rules/pencils";
 import { calculatePrice } from "@dailies/rules/pricing";
 import {
   countOnDate,
@@ -120,7 +120,7 @@ export function buildGrid(
     dates: sortUniqueDates([...shoot.dates, ...shoot.roles.flatMap(listCurrentDates)]),
     placeStates: sortStates(rows.flatMap(listPlaceStates)),
     openPencils,
-    holdCount: openPencils.filter((pencil) => pencil.status === "held").length,
+    holdCount: openPencils.filter(isAwaitingPayment).length,
     nextToExpire: openPencils.find((pencil) => Date.parse(pencil.expiresAt) === nearestExpiryMs),
     committedPence: sumTotals(listByState("booked")),
     pencilledPence: sumTotals([...listByState("held"), ...listByState("offered")]),

@@ -1,4 +1,5 @@
 import type { BookingDetail, Pencil, ShootRole } from "@dailies/api/types.gen";
+import { isAwaitingPayment } from "@dailies/rules/pencils";
 import { countOnDate } from "@dailies/rules/shoots";
 
 import { buildGridRow } from "./grid";
@@ -6,7 +7,7 @@ import { buildGridRow } from "./grid";
 type Hold = Pick<BookingDetail, "id" | "pencil" | "paymentProblem">;
 
 export function isPayable({ pencil, paymentProblem }: Hold): boolean {
-  return pencil.status === "held" && !pencil.isCapturing && paymentProblem === null;
+  return isAwaitingPayment(pencil) && paymentProblem === null;
 }
 
 /** True when `pencil` has a place, and its crew member has the days, once `others` are paid. */

@@ -20,6 +20,11 @@ export function isOpenAt(pencil: PencilStateColumns, now: Bindable<Date>): SQL {
   return sql`(${hasOpenStatus(pencil)} and (${pencil.expiresAt} > ${now} or ${pencil.isCapturing}))`;
 }
 
+/** The SQL counterpart of `isAwaitingPayment`. */
+export function isAwaitingPaymentAt(pencil: PencilStateColumns, now: Bindable<Date>): SQL {
+  return sql`(${isOpenAt(pencil, now)} and ${pencil.status} = 'held' and not ${pencil.isCapturing})`;
+}
+
 const dayPencil = alias(pencils, "day_pencil");
 
 /**

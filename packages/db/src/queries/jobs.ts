@@ -23,7 +23,7 @@ import { crewProfiles } from "../schema/profiles";
 import { shoots } from "../schema/shoots";
 import { hasNoBlockWith } from "./blocks";
 import { isVisibleTo } from "./crew";
-import { isOpenAt } from "./day-facts";
+import { isAwaitingPaymentAt, isOpenAt } from "./day-facts";
 import { isWithinRadius, type Position } from "./distance";
 import type { ProfileRow } from "./profiles";
 import { companySummary, currentJobDates, jobSummary } from "./summaries";
@@ -98,7 +98,7 @@ function selectCompanyJobs(db: Database, now: Bindable<Date>) {
       pencilCount: db.$count(pencils, and(eq(pencils.jobId, jobs.id), isOpenAt(pencils, now))),
       holdCount: db.$count(
         pencils,
-        and(eq(pencils.jobId, jobs.id), isOpenAt(pencils, now), eq(pencils.status, "held")),
+        and(eq(pencils.jobId, jobs.id), isAwaitingPaymentAt(pencils, now)),
       ),
       bookingCount: db.$count(
         bookings,

@@ -15,7 +15,7 @@ import { bookings } from "../schema/bookings";
 import { jobs } from "../schema/jobs";
 import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
-import { hasOpenStatus, isOpenAt, selectDayFacts } from "./day-facts";
+import { hasOpenStatus, isAwaitingPaymentAt, isOpenAt, selectDayFacts } from "./day-facts";
 import { hasParty, type Party } from "./parties";
 import { companySummary, crewParty, jobSummary } from "./summaries";
 
@@ -69,14 +69,7 @@ const queryFirstExpiringHold = definePreparedQuery(
         holdCount: sql<number>`count(*) over ()::integer`.as("hold_count"),
       })
       .from(pencils)
-      .where(
-        and(
-          eq(pencils.companyId, companyId),
-          isOpenAt(pencils, now),
-          eq(pencils.status, "held"),
-          not(pencils.isCapturing),
-        ),
-      )
+      .where(and(eq(pencils.companyId, companyId), isAwaitingPaymentAt(pencils, now)))
       .orderBy(pencils.expiresAt, pencils.id)
       .limit(1)
       .as("hold");
