@@ -9,7 +9,7 @@ import { createConnection } from "./http/connection";
 import { type Fetch, fetchWithTimeout } from "./http/timeout";
 import { createLiveConnection } from "./live/live-connection";
 import type { OpenLiveTransport } from "./live/transport";
-import { createQueryClient } from "./query-client";
+import { createQueryClient, invalidateAllQueries } from "./query-client";
 import { createServerClock } from "./time/server-clock";
 
 const PROBE_TIMEOUT_MS = 5000;
@@ -59,7 +59,7 @@ export function createClient({
   function refreshQueries(): Promise<void> {
     clearTimeout(refreshTimer);
     refreshTimer = undefined;
-    return queryClient.invalidateQueries();
+    return invalidateAllQueries(queryClient);
   }
 
   /** Refetches active queries once for all calls within `REFRESH_DELAY_MS`. */

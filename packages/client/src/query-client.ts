@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { MutationCache, noop, type Query, QueryClient } from "@tanstack/react-query";
 
 import { ApiError, getErrorMessage, hasStatus } from "./http/api-error";
 
@@ -48,4 +48,20 @@ export function createQueryClient(
       },
     }),
   });
+}
+
+/** TanStack Query restarts a running fetch only for an active query that already has data. */
+function isFetchUninterruptible(query: Query): boolean {
+  return query.state.data === undefined || !query.isActive();
+}
+
+/** Also invalidates the result of each running fetch, which may predate the change. */
+export function invalidateAllQueries(queryClient: QueryClient): Promise<void> {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: "fetching", predicate: isFetchUninterruptible });
+  for (const { promise, queryKey } of queries) {
+    promise?.then(() => queryClient.invalidateQueries({ queryKey, exact: true }), noop);
+  }
+  return queryClient.invalidateQueries();
 }

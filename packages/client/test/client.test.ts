@@ -5,6 +5,7 @@ import { SERVER_TIME_HEADER } from "@dailies/api/http";
 
 import { getAccountQuery } from "../src/accounts/queries";
 import { getBookingsQuery } from "../src/bookings/queries";
+import { getRollingCalendarQuery } from "../src/calendar/queries";
 import { createClient } from "../src/client";
 import { PROBE_INTERVAL_MS } from "../src/http/connection";
 import type { Fetch } from "../src/http/timeout";
@@ -117,6 +118,15 @@ describe("requests", () => {
     await client.queryClient.fetchInfiniteQuery(getBookingsQuery(client, "upcoming"));
     expect(fetch.mock.lastCall![0].url).toContain("endsFrom=2020-03-01");
   });
+
+  test("the calendar starts from the server's date when the device's is wrong", async () => {
+    const { client, fetch } = createFixture();
+    fetch.mockImplementation(async () =>
+      Response.json({ items: [] }, { headers: { [SERVER_TIME_HEADER]: "2020-03-01T09:00:00Z" } }),
+    );
+    await client.queryClient.fetchQuery(getRollingCalendarQuery(client));
+    expect(fetch.mock.lastCall![0].url).toContain("from=2020-02-01");
+  });
 });
 
 describe("sessions", () => {
@@ -145,6 +155,16 @@ describe("offline", () => {
 
     await vi.advanceTimersByTimeAsync(PROBE_INTERVAL_MS);
     expect(client.connection.isOnline()).toBe(true);
+  });
+
+  test("a response that arrives after the network is lost keeps the offline state", async () => {
+    const { client, fetch } = createFixture();
+    fetch.mockRejectedValue(new TypeError("Failed to fetch")).mockImplementationOnce(async () => {
+      client.connection.setNetworkAvailable(false);
+      return Response.json({}, { headers: { [SERVER_TIME_HEADER]: "2030-03-01T09:00:00Z" } });
+    });
+    await client.http.GET("/me");
+    expect(client.connection.isOnline()).toBe(false);
   });
 
   test("a proxy's 502 page sets the offline state", async () => {
@@ -211,6 +231,18 @@ describe("active queries are refetched", () => {
     transport.onEvent("data:update", {});
     await vi.advanceTimersByTimeAsync(1000);
     expect(listMethods()).toEqual(["GET"]);
+  });
+
+  test("when a live event arrives during their first fetch", async () => {
+    const { client, fetch } = createFixture();
+    fetch.mockImplementationOnce(async () => {
+      client.scheduleRefresh();
+      await new Promise((resolve) => setTimeout(resolve, 500));
+      return Response.json({});
+    });
+    new QueryObserver(client.queryClient, getAccountQuery(client)).subscribe(() => {});
+    await vi.advanceTimersByTimeAsync(1000);
+    expect(fetch).toHaveBeenCalledTimes(2);
   });
 
   test("when the socket reconnects", async () => {

@@ -14,15 +14,22 @@ import { readData } from "../http/read-data";
  * stored copy is still found offline on a later day.
  */
 export function getRollingCalendarQuery({ http, clock }: Client) {
+  function fetchCalendar(signal: AbortSignal) {
+    const today = toLondonDate(clock.now());
+    const query = {
+      from: getMonthStart(today, -1),
+      to: getMonthEnd(addYears(today, LIMITS.yearsAhead)),
+    };
+    return readData(http.GET("/calendar", { params: { query }, signal }));
+  }
+
   return queryOptions({
     queryKey: ["get", "/calendar", "rolling"],
-    queryFn({ signal }) {
-      const today = toLondonDate(clock.now());
-      const query = {
-        from: getMonthStart(today, -1),
-        to: getMonthEnd(addYears(today, LIMITS.yearsAhead)),
-      };
-      return readData(http.GET("/calendar", { params: { query }, signal }));
+    async queryFn({ signal }) {
+      const calendar = await fetchCalendar(signal);
+      // The response has corrected `clock`, if the device's date was wrong.
+      const hasToday = findCalendarDay(calendar, toLondonDate(clock.now())) !== undefined;
+      return hasToday ? calendar : fetchCalendar(signal);
     },
   });
 }

@@ -63,7 +63,8 @@ export function createApiFetch(options: ApiFetchOptions) {
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime !== null) {
       clock.setTime(new Date(serverTime));
-      connection.setOnline(true);
+      // The response may have left the server before the connection was lost.
+      if (!connection.isOnline()) void connection.checkServer();
     }
     if (response.ok) return response;
 
