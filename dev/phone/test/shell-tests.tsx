@@ -157,6 +157,15 @@ describe("stored data", () => {
     expect([device.tokenStore.get(), entries.size]).toEqual([null, 0]);
   });
 
+  test("sign-out deletes the copies of picked and shared files", async () => {
+    const { device } = await startWithStoredAccount();
+    device.deleteTemporaryFiles = jest.fn();
+    await pressButton("Sign out");
+
+    await expectText("Sign in or join");
+    expect(device.deleteTemporaryFiles).toHaveBeenCalled();
+  });
+
   test("a cold start offline shows the stored account and the banner", async () => {
     const { device } = await startWithStoredAccount();
     const network: Device["network"] = {

@@ -31,6 +31,8 @@ export interface Device {
   shareSheet: ShareSheet;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
+  /** Deletes the copies that the pickers and the share sheet have made. */
+  deleteTemporaryFiles(): void;
   links: Links;
   network: Network;
   createPaymentSheet: CreatePaymentSheet;

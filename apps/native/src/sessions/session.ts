@@ -51,6 +51,7 @@ export function createSession(
     void device.pushNotifications.unregister();
     device.keyValueStore.clear();
     onIdentityChange({ token: null });
+    device.deleteTemporaryFiles();
   }
 
   async function signOut(): Promise<void> {

@@ -37,6 +37,7 @@ export function createBrowserDevice(launchPath: string): Device {
     shareSheet,
     haptics: { play: () => {} },
     keyValueStore,
+    deleteTemporaryFiles: () => {},
     links: createLinks(launchPath),
     network,
     createPaymentSheet,

@@ -23,6 +23,7 @@ export function createTestDevice(token: string | null, overrides: Partial<Device
     shareSheet: { shareFile: async () => {} },
     haptics: { play: () => {} },
     keyValueStore: createInMemoryKeyValueStore(),
+    deleteTemporaryFiles: () => {},
     links: { subscribe: () => () => {} },
     network: { subscribe: () => () => {} },
     payoutOnboarding: { open: async () => {} },

@@ -4,6 +4,7 @@ import { openSocketTransport } from "@dailies/client/live/socket-transport";
 
 import type { Device } from "../device";
 import { authBrowser } from "./auth-browser";
+import { deleteTemporaryFiles } from "./cache-file";
 import { deviceCalendar } from "./device-calendar";
 import { dialogs } from "./dialogs";
 import { haptics } from "./haptics";
@@ -30,6 +31,7 @@ export function createNativeDevice(): Device {
     shareSheet,
     haptics,
     keyValueStore: createKeyValueStore(),
+    deleteTemporaryFiles,
     links,
     network,
     createPaymentSheet,
