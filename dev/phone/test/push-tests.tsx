@@ -81,6 +81,16 @@ describe("taps", () => {
     await waitFor(() => expect(queryTargetHeading()).not.toBeNull());
   });
 
+  test("a tap hides a sheet that would cover its screen", async () => {
+    const { device, pushNotifications } = createPushDevice();
+    renderApp(device, `/bookings/${ids.paidBooking}`);
+    await pressButton("Answer the request");
+    await screen.findByRole("button", { name: "Close" });
+    act(() => pushNotifications.tapPush(buildPushData(ids.crewUser)));
+    await waitFor(() => expect(queryTargetHeading()).not.toBeNull());
+    expect(screen.queryByLabelText("Close", { includeHiddenElements: true })).toBeNull();
+  });
+
   test("a tap that launches the app opens its screen on that launch only", async () => {
     const { device, pushNotifications } = createPushDevice();
     pushNotifications.tapPush(buildPushData(ids.crewUser));

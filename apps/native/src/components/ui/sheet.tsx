@@ -1,4 +1,5 @@
 import IconX from "@tabler/icons-react-native/IconX";
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Modal, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -21,10 +22,12 @@ export interface SheetProps {
 /** A sheet whose `children` do their own scrolling. */
 export function SheetFrame({ title, isOpen, onClose, children, footer }: SheetProps) {
   const insets = useSafeAreaInsets();
+  // A modal would stay above a screen that a push or a link opens.
+  const isFocused = useIsFocused();
   return (
     <Modal
       aria-label={title}
-      visible={isOpen}
+      visible={isOpen && isFocused}
       onRequestClose={onClose}
       animationType="fade"
       transparent
