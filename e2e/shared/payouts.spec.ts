@@ -37,5 +37,6 @@ test("crew whose payouts are ready can reopen the provider's page", async ({
   await pressButton(page, "Change bank details");
   await submitOnboarding(page, surface);
 
+  await expect(page.getByRole("button", { name: "Change bank details" })).toBeEnabled();
   await expectText(page, "You’re ready to be paid");
 });

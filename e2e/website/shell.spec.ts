@@ -5,6 +5,7 @@ import { expect } from "@playwright/test";
 import { createCrew, createOfferedPencil, createProduction } from "@dailies/test/fixtures";
 
 import { pressButton } from "../support/controls";
+import { waitForContent } from "../support/page-load";
 import { checkScreen } from "../support/screens";
 import { signInByMail } from "../support/sign-in";
 import { test } from "../support/test";
@@ -28,6 +29,7 @@ test("a new pencil reaches the bell without a reload, and opens from it", async 
 }) => {
   const crew = await createCrew(server);
   const page = await openAs(crew, "/settings");
+  await waitForContent(page, "Settings");
   await expect(page.getByRole("button", { name: "Notifications", exact: true })).toBeVisible();
 
   const { pencil } = await createOfferedPencil(server, { crew });
@@ -56,7 +58,7 @@ test("marking all notifications read clears the bell", async ({ server, openAs }
 test("the command palette finds a crew member by keyboard", async ({ server, openAs }) => {
   const { crew, production } = await createOfferedPencil(server);
   const page = await openAs(production, "/notifications");
-  await expect(page.getByRole("button", { name: "Search Dailies" })).toBeVisible();
+  await waitForContent(page, "Notifications");
 
   await page.keyboard.press("Control+k");
   await expect(page.getByRole("option", { name: /Brand film/ })).toBeVisible();

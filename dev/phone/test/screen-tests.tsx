@@ -89,7 +89,6 @@ const SCREENS: [name: string, token: string | null, path: string, expectedText: 
       "Answer the request",
     ],
     ["Invoices", tokens.production, "/inbox?tab=invoices", /Commission · Studio shoot/],
-    ["Invoice", tokens.crew, `/invoices/${ids.invoice}`, "Share PDF"],
     ["Invoice export", tokens.crew, "/invoices/export", "Export CSV"],
     ["Payouts by tax year", tokens.crew, "/payouts", "Tax year 2026–27"],
     ["Colleagues", tokens.production, "/colleagues", /Invited · expires/],
@@ -110,7 +109,6 @@ const SCREENS: [name: string, token: string | null, path: string, expectedText: 
       "Send update",
     ],
     ["Call sheet", tokens.callSheetCrew, `/call-sheets/${ids.callSheet}`, "Park by gate B."],
-    ["Call sheet PDF", tokens.callSheetCrew, `/call-sheets/${ids.callSheet}/pdf`, "Share PDF"],
     ["Payouts", tokens.crew, "/payouts", /ready/i],
     ["Notifications", tokens.crew, "/notifications", /Studio shoot/],
     ["Settings", tokens.crew, "/settings", "Save contact details"],
@@ -122,4 +120,13 @@ test.each(SCREENS)("renders %s", async (_name, token, path, expectedText) => {
   renderScreen(createTestDevice(token), path);
 
   expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+});
+
+test.each([
+  ["Invoice", tokens.crew, `/invoices/${ids.invoice}`],
+  ["Call sheet PDF", tokens.callSheetCrew, `/call-sheets/${ids.callSheet}/pdf`],
+])("loads the file of %s", async (_name, token, path) => {
+  renderScreen(createTestDevice(token), path);
+
+  expect(await screen.findByRole("button", { name: "Share PDF", disabled: false })).toBeTruthy();
 });

@@ -36,16 +36,18 @@ export interface SoakResult {
 async function runTraffic(market: Market, { operationCount, faults, onProgress }: SoakOptions) {
   const traffic = startTraffic(market, onProgress);
   const interval = operationCount / (faults.length + 1);
+  const faultNames: string[] = [];
   try {
     for (const [index, fault] of faults.entries()) {
       await traffic.waitForOperations((index + 1) * interval - traffic.results.length);
       await fault.inject({ ...market, traffic });
+      faultNames.push(fault.name);
     }
     await traffic.waitForOperations(operationCount - traffic.results.length);
   } finally {
     await traffic.stop();
   }
-  return traffic.results;
+  return { operations: traffic.results, faultNames };
 }
 
 /** Runs the soak. The caller must pass `cleanups` to `runCleanups`, also after a rejection. */
@@ -60,7 +62,7 @@ export async function runSoak(options: SoakOptions, cleanups: Cleanup[]): Promis
   await createPopulation(market);
 
   const startTick = performance.now();
-  const operations = await runTraffic(market, options);
+  const { operations, faultNames } = await runTraffic(market, options);
   const trafficDurationMs = performance.now() - startTick;
 
   await settleCluster(cluster, monitor);
@@ -69,7 +71,7 @@ export async function runSoak(options: SoakOptions, cleanups: Cleanup[]): Promis
     pool,
     operations,
     trafficDurationMs,
-    faultNames: options.faults.map(({ name }) => name),
+    faultNames,
     transitionCounts: await countTransitions(pool),
     violations: [...monitor.violations, ...(await checkInvariants(pool))],
   };

@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { afterAll, beforeEach, describe, expect, onTestFinished, test } from "vitest";
 
 import { listDates } from "@dailies/rules/dates";
 import {
@@ -45,15 +45,17 @@ describe("issuing", () => {
 
   test("fifty bookings paid at once on two servers have no repeated or missing number", async () => {
     const production = await createProduction(server);
-    const clients = [production, (await server.startSecondServer()).createClient(production)];
+    const secondServer = await server.startSecondServer();
+    onTestFinished(secondServer.stop);
+    const clients = [production, secondServer.createClient(production)];
     const crewMembers = await Promise.all(Array.from({ length: 10 }, () => createCrew(server)));
-    const scenarios = await Promise.all(
-      crewMembers.flatMap((crew) =>
-        listDates("2027-03-01", "2027-03-05").map((date) =>
-          createOpenCheckout(server, { crew, production, jobInput: { dates: [date] } }),
-        ),
-      ),
-    );
+    const scenarios = [];
+    for (const crew of crewMembers) {
+      for (const date of listDates("2027-03-01", "2027-03-05")) {
+        const jobInput = { dates: [date] };
+        scenarios.push(await createOpenCheckout(server, { crew, production, jobInput }));
+      }
+    }
     await Promise.all(
       scenarios.map(({ checkout }) =>
         completeProviderPage(server, checkout.url, { callback: "never" }),

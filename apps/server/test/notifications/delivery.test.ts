@@ -40,10 +40,11 @@ afterAll(async () => {
   await Promise.all([smtp.stop(), relay.stop()]);
 });
 
-/** Unlike `drainTasks`, also waits for tasks whose retry is delayed. */
+/** Unlike `drainTasks`, also runs tasks whose retry is delayed. */
 async function waitForRetries(): Promise<void> {
   await expect
     .poll(async () => {
+      await server.query("update pgboss.job set start_after = now() where state = 'retry'");
       await server.drainTasks();
       return server.query("select name from pgboss.job where state < 'completed'");
     })

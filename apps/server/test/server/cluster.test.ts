@@ -117,6 +117,8 @@ describe("terminated database connections", () => {
   test("events cross servers again", async () => {
     const user = await server.signIn();
     const socket = await secondServer.connectSocket(user);
+    // An event waits for the socket's session check, whose failure would close the socket.
+    await socket.emitWithAck("thread:join", {});
     await server.database.terminateConnections();
     await waitForDelivery(user, socket);
     expect(socket.connected).toBe(true);

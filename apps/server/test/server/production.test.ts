@@ -7,9 +7,10 @@ import { join } from "node:path";
 import { Client } from "pg";
 import { afterAll, describe, expect, test } from "vitest";
 
+import { addDays, toIsoDate } from "@dailies/rules/dates";
 import { createApiClient } from "@dailies/test/api-client";
 import { createUnmigratedDatabase } from "@dailies/test/database";
-import { COMPANY_INPUT, JOB_INPUT, PROFILE_INPUT } from "@dailies/test/fixtures";
+import { COMPANY_INPUT, JOB_INPUT, PROFILE_INPUT, requireSuccess } from "@dailies/test/fixtures";
 import { startSmtpListener } from "@dailies/test/smtp-listener";
 import { connectSocket } from "@dailies/test/socket";
 import { buildMessageInput } from "@dailies/test/threads";
@@ -176,7 +177,9 @@ test("two users on two server processes chat with each other", async () => {
   const production = await signUp("production@example.com", "production");
   await crew.put("/profile", PROFILE_INPUT);
   await production.put("/company", COMPANY_INPUT);
-  const { body: job } = await production.post("/jobs", JOB_INPUT);
+  // The built server uses the system clock.
+  const dates = [addDays(toIsoDate(Date.now()), 7)];
+  const job = await requireSuccess(production.post("/jobs", { ...JOB_INPUT, dates }));
   const { body: thread } = await production.post("/threads", {
     jobId: job.id,
     crewUserId: crew.userId,

@@ -35,7 +35,7 @@ afterAll(async () => {
 async function exhaustLimit(limit: RateLimit, subject: string) {
   const otherLimiter = createLimiter();
   onTestFinished(() => otherLimiter.close());
-  await runConcurrently(limit.max, () => otherLimiter.consume(limit, subject));
+  await otherLimiter.consume(limit, subject, limit.max);
 }
 
 function createProxiedClient(forwardedFor: string) {

@@ -4,8 +4,16 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import type { DateDialogProps, Pickers } from "@/device/pickers";
 
+import { appendOverlay } from "./elements";
+
 function pickFile(accept: string): Promise<File | null> {
-  const input = Object.assign(document.createElement("input"), { type: "file", accept });
+  const input = Object.assign(document.createElement("input"), {
+    type: "file",
+    accept,
+    hidden: true,
+  });
+  // A detached input could be garbage-collected while its dialog is open.
+  appendOverlay(input);
   return new Promise((resolve) => {
     input.addEventListener("change", () => resolve(input.files?.[0] ?? null));
     input.addEventListener("cancel", () => resolve(null));
