@@ -9,7 +9,7 @@ const PREPOSITION = /^(?: +(?:at +|@ *)|[_-]at[_-])$/i;
 
 const ATOM = "[a-z\\d]+(?:[._%+'-]{1,2}[a-z\\d]+)*_?";
 const LAST_ATOM = new RegExp(`(?<![a-z\\d])(?:(?<!')${SPACED_LETTERS}|${ATOM})$`, "i");
-const LAST_PUNCTUATION = new RegExp(`(?:${DISGUISED_PUNCTUATION})$`, "i");
+const LAST_PUNCTUATION = new RegExp(`(?:${DISGUISED_PUNCTUATION}|[ _-]{1,2}plus[ _-]{1,2})$`, "i");
 
 /** Words that precede the preposition "at" and are not anybody's local part. */
 const NON_NAME_WORD = buildWordPattern(`i me us you him her them it we they this that these those
@@ -21,7 +21,7 @@ const NON_NAME_WORD = buildWordPattern(`i me us you him her them it we they this
   (?:web)?site page profile cv credits stills photos pics footage clips? trailer samples examples
   details specs? lists? rates prices? tickets? forms? links? files? maps? directions manual menu
   terms stock kit gear schedule sheets? forecast weather guidance updates? account lunch today
-  tomorrow`);
+  tomorrow follow ig insta(?:gram)? tiktok`);
 /** An inflected word, as in "Permits at example.org" or "Looked at example.org". */
 const INFLECTION_SUFFIX = /[a-z]{3}(?:[^aius]s|[^elmr]ed|ing|tion|ment)$/i;
 /** Mailbox names that are ordinary nouns elsewhere, as in "email kit at example dot com". */

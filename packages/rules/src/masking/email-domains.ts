@@ -18,7 +18,7 @@ const MAX_LABEL_COUNT = 6;
 
 /** Punctuation inside an address, written as a word, in brackets or between spaces. */
 export const DISGUISED_PUNCTUATION =
-  ' {0,2}[([{<*"] ?(?:dot|\\.|underscore|dash|hyphen) ?[)\\]}>*"] {0,2}|[ _-]{1,2}(?:d[o0]t|full stop|plus|underscore|dash|hyphen)[ _-]{1,2}| {1,2}\\. {0,2}';
+  ' {0,2}[([{<*"] ?(?:dot|\\.|underscore|dash|hyphen) ?[)\\]}>*"] {0,2}|[ _-]{1,2}(?:d[o0]t|full stop|underscore|dash|hyphen)[ _-]{1,2}| {1,2}\\. {0,2}';
 export const SPACED_LETTERS = "(?:[a-z\\d] ){1,30}[a-z\\d](?![a-z\\d'])";
 
 const LABEL = `(${SPACED_LETTERS}|[a-z\\d]+(?:-(?!dot-)[a-z\\d]+)*)`;
@@ -81,7 +81,9 @@ function findLastLabel(labels: DomainLabel[], isExplicit: boolean): DomainLabel 
   // Any suffix can follow an explicit sign. A leading digit indicates a file, as in "logo@2x.png".
   if (!isExplicit || /^\d/.test(host.name)) return undefined;
   return labelsFromEnd.find(
-    ({ name }) => /^(?:[a-z]{2,}|[A-Z]{2,})$/.test(name) && !FILE_SUFFIX.test(name),
+    ({ name }) =>
+      OTHER_SUFFIX.test(name) ||
+      (/^(?:[a-z]{2,}|[A-Z]{2,})$/.test(name) && !FILE_SUFFIX.test(name)),
   );
 }
 

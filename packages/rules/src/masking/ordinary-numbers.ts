@@ -37,7 +37,8 @@ const ORDINARY_PATTERNS = Object.values({
   spelledCallTimes: `\\b${SPELLED_CALL_TIME}(?:,? ${SPELLED_CALL_TIME})+`,
   numberWordAsNoun: "\\b(?:the|a|this|that) (?:zero|one)(?=[,:.] ?\\d{3})",
   decimalFraction: "(?<![\\d.])0\\.\\d{5,15}",
-  decimalList: "(?<![\\d.+])\\d{1,3}\\.\\d{1,3}(?:[ ,/]{1,3}\\d{1,3}\\.\\d{1,3}(?!\\.?\\d)){2,}",
+  decimalList:
+    "(?<![\\d.+])\\d{1,3}\\.\\d{1,3}(?:[\\s,/|-]{1,3}\\d{1,3}\\.\\d{1,3}(?!\\.?\\d)){2,}",
   coordinates: "(?<![\\d.])[1-9]\\d?\\.\\d{3,15}[ ,NS°]{1,5}[+-]?\\d{1,3}\\.\\d{3,15}(?!\\.?\\d)",
   quantity: `(?<!\\d)[1-9]\\d?\\s?${UNIT}\\b|(?<!\\d)\\d{3,4}${UNIT}\\b`,
 }).map((source) => new RegExp(source, "gi"));

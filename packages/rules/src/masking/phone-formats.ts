@@ -23,6 +23,8 @@ const UK_NATIONAL = new RegExp(`^0${UK_SUBSCRIBER}$`);
 const UK_INTERNATIONAL = new RegExp(`^(?:00|011)?440?${UK_SUBSCRIBER}$`);
 const UK_LANDLINE_GROUPS =
   /^0(?:2\d-\d{4}-\d{4}|(?:1\d1|11\d|20\d)-\d{3}-\d{4}|1\d{3}-\d{3}-?\d{3})$/;
+/** The first two groups of this format can also be clock times. */
+const UK_TIME_LIKE_GROUPS = /^0(?:7\d\d|20\d|11\d) \d{4} \d{3}$/;
 const SPELLED_LEADING_ZERO = /^(?:oh|zero|nought)/i;
 const UK_GROUPING = buildWordPattern("11 5-6 5-3-3 5-2-2-2 4-3-4 4-7 3-4-4 3-8");
 
@@ -79,6 +81,10 @@ const CODE_PREFIX = /[A-Z][_/-]?$/;
 const BARE_CALL_LABEL = /\bcall\W*$/i;
 const JOINED_TO_NUMBER = /\d[._/:-]?$/;
 
+function isDayList(groups: string[]): boolean {
+  return groups.length <= MAX_DAY_LIST_LENGTH && groups.every((group) => DAY_OF_MONTH.test(group));
+}
+
 function isInternationalNumber({ digits, groups, hasPlus, textBefore }: PhoneCandidate): boolean {
   const number = digits.replace(/^00/, "");
   if (hasPlus) {
@@ -99,6 +105,9 @@ function isUkNumber({ digits, groups, text, textBefore }: PhoneCandidate): boole
   // Nobody groups a reference like a mobile number, so a label does not exempt this grouping.
   if (/^07\d{3}-/.test(groups.join("-"))) return true;
   if (UK_LANDLINE_GROUPS.test(groups.join("-"))) return !hasExplicitReferenceLabel(textBefore);
+  if (UK_TIME_LIKE_GROUPS.test(text)) {
+    return !groups.slice(0, 2).every(isCallTime) && !hasReferenceLabel(textBefore);
+  }
   const grouping = groups.map((group) => group.length).join("-");
   return UK_GROUPING.test(grouping) && !isNumberList(groups) && !hasReferenceLabel(textBefore);
 }
@@ -106,10 +115,8 @@ function isUkNumber({ digits, groups, text, textBefore }: PhoneCandidate): boole
 function isRegroupedUkNumber({ digits, groups, isSpelled, textBefore }: PhoneCandidate): boolean {
   if (!UK_NATIONAL.test(digits) || isCallTime(groups[0] ?? "")) return false;
   if (isSpelled) return true;
-  const isDayList =
-    groups.length <= MAX_DAY_LIST_LENGTH && groups.every((group) => DAY_OF_MONTH.test(group));
   return (
-    !isDayList &&
+    !isDayList(groups) &&
     !isNumberList(groups.slice(0, LIST_SAMPLE_LENGTH)) &&
     !TWO_CLOCK_TIMES.test(groups.join("-")) &&
     !JOINED_TO_NUMBER.test(textBefore) &&
@@ -146,6 +153,7 @@ export function isAmbiguousPhoneNumber(candidate: PhoneCandidate): boolean {
     return false;
   }
   if (isCallTime(groups[0] ?? "")) return false;
+  if (isDayList(groups) && !hasPlus && !digits.startsWith("0")) return false;
   const isCallTimeLabel = groups.length > 1 && BARE_CALL_LABEL.test(textBefore);
   if (PHONE_LABEL.test(textBefore) && !isCallTimeLabel) return true;
   if (digits.length >= 10 && (hasPlus || (isSpelled && /^[07]/.test(digits)))) return true;
