@@ -38,6 +38,8 @@ describe("layout", () => {
     "grade,min_day_rate,effective_from",
     "grade,minDayRate,effectiveFrom",
     "Position,Fee,Rate valid from",
+    "Role,Day rate (excl. kit),W.E.F.",
+    "Role,10 hr day,From",
   ])("the header %s is understood", (header) => {
     expect(parseLines(header, "Gaffer,1200,2027-04-01").rows).toEqual([GAFFER]);
   });
@@ -45,6 +47,19 @@ describe("layout", () => {
   test("hourly, weekly and maximum rates are ignored", () => {
     const header = "Role,Min hourly,Weekly rate,Max day rate,Day rate,From";
     expect(parseLines(header, "Gaffer,120,6000,1500,1200,2027-04-01").rows).toEqual([GAFFER]);
+  });
+
+  test.each([
+    "Basic rate (10+1),6th day",
+    "Shoot rate,Travel day rate",
+    "Rate,5 day rate",
+    "Day rate,Min £/hr",
+    "Day rate,Min OT",
+    "Day rate (excluding overtime),Holiday pay",
+  ])("the day rate is the first of %s", (headings) => {
+    expect(parseLines(`Role,${headings},From`, "Gaffer,1200,825,2027-04-01").rows).toEqual([
+      GAFFER,
+    ]);
   });
 
   test("a later table of weekly rates gives no minimums", () => {

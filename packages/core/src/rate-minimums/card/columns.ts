@@ -16,44 +16,53 @@ interface HeadingRule {
   label: string;
   /** In order of preference. The first pattern that matches any heading decides. */
   patterns: RegExp[];
-  exclusion?: RegExp;
+  exclusions?: RegExp[];
 }
 
 const ROLE_RULE: HeadingRule = {
   label: "role",
   patterns: [/\b(role|grade|position)s?\b/, /\b(job|title|occupation)s?\b/],
-  exclusion: /\b(rate|code|id|notes?)\b/,
+  exclusions: [/\b(rate|code|id|notes?)\b/],
 };
 const RATE_RULE: HeadingRule = {
   label: "minimum day rate",
   patterns: [/\b(min|minimum|floor)\b/, /\b(day|daily)\b/, /\b(rate|fee|pay|price|amount|gbp)s?\b/],
-  exclusion:
-    /\b(max|maximum|hourly|per hour|min(imum)? hours|week|weekly|overtime|half|kit|pence|date|effective|valid|role|grade)\b/,
+  exclusions: [
+    /\b(hourly|per hour|min(imum)? hours|(?<!\d )hrs?|p h|half|week|weekly|wk|[5-7] ?days?)\b/,
+    /\b(overtime|ot|kit|prep|recce|travel|rest|[67]th|sixth|seventh)\b|^(bank )?holiday\b/,
+    /\b(max|maximum|pence|date|effective|valid|role|grade)\b/,
+  ],
 };
 const DEPARTMENT_RULE: HeadingRule = { label: "department", patterns: [/\b(department|dept)s?\b/] };
 const DATE_RULE: HeadingRule = {
   label: "start date",
   patterns: [
-    /\b(effective|valid|starts?|starting|applies|since|as of)\b|^(date )?from\b/,
+    /\b(effective|valid|starts?|starting|applies|since|as of|w ?e ?f)\b|^(date )?from\b/,
     /\bdate\b/,
   ],
-  exclusion: /\b(to|until|ends?|expiry|expires|review|updated)\b/,
+  exclusions: [/\b(to|until|ends?|expiry|expires|review|updated)\b/],
 };
 
-/** Example: "minDayRate_(£)" gives "min day rate". */
+/** Example: "minDayRate_(£, excl. kit)" gives "min day rate". */
 function normaliseHeading(heading: string): string {
   return heading
     .replace(/([a-z])([A-Z])/g, "$1 $2")
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, " ")
+    .replace(/ (ex|(ex|in)c(l|luding|ludes)?) .*/, "")
     .trim();
 }
 
-function listMatchingIndexes(cells: string[], { patterns, exclusion }: HeadingRule): number[] {
+function listMatchingIndexes(
+  cells: string[],
+  { patterns, exclusions = [] }: HeadingRule,
+): number[] {
   const headings = cells.map(normaliseHeading);
   for (const pattern of patterns) {
     const indexes = headings.flatMap((heading, index) =>
-      pattern.test(heading) && !exclusion?.test(heading) ? [index] : [],
+      pattern.test(heading) && !exclusions.some((exclusion) => exclusion.test(heading))
+        ? [index]
+        : [],
     );
     if (indexes.length > 0) return indexes;
   }
