@@ -94,6 +94,24 @@ test("the parser reads an all-day date that has no VALUE parameter", () => {
   expect(parseEvents(["DTSTART:20270301", "DTEND:20270302"])?.dates).toEqual(["2027-03-01"]);
 });
 
+test("the parser reads an iCloud event whose address has unfolded lines", () => {
+  const location = [
+    "X-APPLE-STRUCTURED-LOCATION;VALUE=URI;X-TITLE=Pinewood Road",
+    "Iver",
+    "SL0 0NH",
+    "United Kingdom:geo:51.5,-0.5",
+  ];
+  expect(parseEvents([...location, ...WORK_DAY])?.dates).toEqual(["2027-03-01"]);
+});
+
+test.each(["20270603T235959Z", "20270603T225959Z", "20270602T230000Z"])(
+  "an all-day series until %s ends on 3 June",
+  (until) => {
+    const result = parseEvents(["DTSTART;VALUE=DATE:20270601", `RRULE:FREQ=DAILY;UNTIL=${until}`]);
+    expect(result?.dates.at(-1)).toBe("2027-06-03");
+  },
+);
+
 test("the parser reads every calendar in one file", () => {
   const text = buildAllDayCalendar("2027-03-28") + buildAllDayCalendar("2027-10-31");
   expect(parseBusyDates(text, RANGE)?.dates).toEqual(["2027-03-28", "2027-10-31"]);

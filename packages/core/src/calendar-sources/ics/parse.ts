@@ -10,10 +10,13 @@ import { createTimeReader } from "./times";
 // Many generators write an all-day date without VALUE=DATE, which only lenient mode accepts.
 ICAL.design.strict = false;
 
+/** iCloud writes the line breaks of an address into this property without folding them. */
+const APPLE_LOCATION_PROPERTY = /^X-APPLE-STRUCTURED-LOCATION.*(?:\r?\n(?![A-Z-]+[;:]).*)*\r?\n/gm;
+
 /** Returns no components if `text` is not well-formed iCalendar. */
 function parseCalendars(text: string): ICAL.Component[] {
   try {
-    const jcal = ICAL.parse(text);
+    const jcal = ICAL.parse(text.replace(APPLE_LOCATION_PROPERTY, ""));
     // The result is a list of components only if the text has several.
     const roots: unknown[][] = typeof jcal[0] === "string" ? [jcal] : jcal;
     return roots.map((root) => new ICAL.Component(root)).filter(({ name }) => name === "vcalendar");

@@ -19,6 +19,12 @@ export function isSameStart(first: EventTime, second: EventTime): boolean {
   return Math.abs(first.wallMs - second.wallMs) < 2 * DAY_MS && subtractTimes(first, second) === 0;
 }
 
+/** Some clients end an all-day series at 23:59:59 UTC, which in summer is the next day in London. */
+function normaliseUntil(until: EventTime, start: EventTime): EventTime {
+  const isLastSecondOfDay = (until.wallMs + 1000) % DAY_MS === 0;
+  return start.isDate && isLastSecondOfDay ? { ...until, isUtc: false } : until;
+}
+
 /**
  * Lists the starts of an RRULE `property` within a wall-clock `window`. The iterator of ical.js is
  * not used, because it never returns for a rule that matches no date.
@@ -31,7 +37,8 @@ export function expandRule(
 ): EventTime[] {
   const value = property.getFirstValue();
   if (!(value instanceof ICAL.Recur)) throw new TypeError("Property rrule is not a RECUR value");
-  const until = value.until && readTime(property, value.until, start.toEpochMs);
+  const until =
+    value.until && normaliseUntil(readTime(property, value.until, start.toEpochMs), start);
   if (until && until.wallMs < window.fromMs) return [];
 
   // The rule runs in wall-clock time, so UNTIL, which can be an instant, is applied afterwards.
