@@ -6,6 +6,11 @@ export function formatRoleTitle(grade: string, shootName: string): string {
   return `${getGradeName(grade)}, ${shootName}`;
 }
 
+/** A shoot's time is the whole unit's, and its call sheets can give each person another. */
+export function getCallTimeLabel(job: { shootId: string | null }): string {
+  return job.shootId ? "Unit call time" : "Call time";
+}
+
 /** Lists the dates on which `job` needs crew, which excludes those that its shoot has moved from. */
 export function listCurrentDates(job: {
   dates: readonly IsoDate[];
@@ -25,12 +30,23 @@ export function isOnSupersededDates(
 export interface DateMove {
   from: readonly IsoDate[];
   to: readonly IsoDate[];
+  today: IsoDate;
 }
 
-function moveDate(date: IsoDate, { from, to }: DateMove): IsoDate {
+/** When a started shoot moves to fewer dates, the days that it drops are those that have begun. */
+function countCompletedDays({ from, to, today }: DateMove): number {
+  const startedDates = from.filter(
+    (date) => date <= today && to.every((newDate) => newDate > date),
+  );
+  return Math.max(0, Math.min(startedDates.length, from.length - to.length));
+}
+
+function moveDate(date: IsoDate, move: DateMove): IsoDate {
+  const { from, to } = move;
   const isKeptByResize = from.length !== to.length && to.includes(date);
   if (!from.includes(date) || isKeptByResize) return date;
-  return to[Math.min(from.indexOf(date), to.length - 1)] ?? date;
+  const dayIndex = Math.max(0, from.indexOf(date) - countCompletedDays(move));
+  return to[Math.min(dayIndex, to.length - 1)] ?? date;
 }
 
 /**

@@ -23,6 +23,14 @@ test.each([
     expected: [1, 10],
   },
 ])("when a shoot moves, $name", ({ dates, to, expected }) => {
-  const move = { from: toMarchDates([3, 4, 5]), to: toMarchDates(to) };
+  const move = { from: toMarchDates([3, 4, 5]), to: toMarchDates(to), today: "2027-03-01" };
   expect(moveDates(toMarchDates(dates), move)).toEqual(toMarchDates(expected));
 });
+
+test.each(["2027-03-03", "2027-03-04"])(
+  "on %s, a shoot's remaining days move in order",
+  (today) => {
+    const move = { from: toMarchDates([3, 4, 5]), to: toMarchDates([10, 11]), today };
+    expect(moveDates(toMarchDates([4, 5]), move)).toEqual(toMarchDates([10, 11]));
+  },
+);

@@ -3,6 +3,7 @@ import type { Calendar } from "@dailies/api/types.gen";
 import { findBookedPencil } from "@dailies/client/calendar/entries";
 import { OWN_EVENT_MARKER } from "@dailies/rules/calendar-sources";
 import { getDateBounds } from "@dailies/rules/dates";
+import { getCallTimeLabel } from "@dailies/rules/shoots";
 
 function listBookedEvents(calendar: Calendar): AllDayEvent[] {
   return calendar.items.flatMap((day) => {
@@ -14,7 +15,7 @@ function listBookedEvents(calendar: Calendar): AllDayEvent[] {
       date: day.date,
       title: `${company.name}: ${job.title}`,
       location: `${job.town}, ${job.postcode}`,
-      notes: `Call time ${callTime}. ${OWN_EVENT_MARKER}`,
+      notes: `${getCallTimeLabel(job)} ${callTime}. ${OWN_EVENT_MARKER}`,
     };
   });
 }

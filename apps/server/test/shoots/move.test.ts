@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, beforeEach, describe, expect, test } from "vitest";
 
 import {
   buildPencilInput,
@@ -13,11 +13,12 @@ import {
 } from "@dailies/test/fixtures";
 import { hideJob } from "@dailies/test/moderation";
 import { refundBooking } from "@dailies/test/refunds";
-import { startTestServer } from "@dailies/test/server";
+import { startTestServer, TEST_START_TIME } from "@dailies/test/server";
 import { createShoot, SHOOT_INPUT } from "@dailies/test/shoots";
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+beforeEach(() => server.setClock(TEST_START_TIME, { runDueWork: false }));
 
 const NEW_DATES = ["2027-03-10", "2027-03-11", "2027-03-12"];
 
@@ -292,6 +293,19 @@ describe("announcing a move", () => {
           "is now on Wed 10 – Fri 12 March. Your booking for Wed 3 – Fri 5 March stands",
         ),
         path: `/bookings/${booking.id}`,
+      },
+    ]);
+  });
+
+  test("the reminder of a booking on the old dates repeats the move", async () => {
+    const scenario = await setUpShoot();
+    const { crew } = await createPaidBooking(server, scenario);
+    await requireSuccess(scenario.move());
+    await server.setClock("2027-03-02T09:00:00Z");
+    expect(await listNotifications(server, crew, "booking_reminder")).toMatchObject([
+      {
+        title: expect.not.stringContaining("starts tomorrow"),
+        body: expect.stringContaining("is now on Wed 10 – Fri 12 March"),
       },
     ]);
   });

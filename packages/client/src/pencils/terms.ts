@@ -2,6 +2,7 @@ import type { Pencil } from "@dailies/api/types.gen";
 import { haveDatesPassed, type IsoDate } from "@dailies/rules/dates";
 import { formatRate } from "@dailies/rules/money";
 import { getGradeName } from "@dailies/rules/roles";
+import { getCallTimeLabel } from "@dailies/rules/shoots";
 
 import { toDatesDetail } from "../jobs/details";
 import { ROLE_LABELS } from "../roles/labels";
@@ -12,11 +13,9 @@ export function listPencilTerms(
   today: IsoDate,
   { hasCallSheet = false } = {},
 ) {
-  const callTime = {
-    // A shoot's time is the whole unit's, and its call sheets can give each person another.
-    label: job.shootId && !hasCallSheet ? "Unit call time" : "Call time",
-    value: hasCallSheet ? "See your call sheet" : (job.callTime ?? "To be confirmed"),
-  };
+  const callTime = hasCallSheet
+    ? { label: "Call time", value: "See your call sheet" }
+    : { label: getCallTimeLabel(job), value: job.callTime ?? "To be confirmed" };
   const showsCallTime = job.callTime !== null || !haveDatesPassed(dates, today);
   return [
     toDatesDetail(dates, today),

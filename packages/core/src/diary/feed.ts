@@ -4,6 +4,7 @@ import { findFeed, listFeedRecordIds } from "@dailies/db/queries/diary";
 import { listPencilViewsByIds, type PencilView } from "@dailies/db/queries/pencils";
 import { OWN_EVENT_MARKER } from "@dailies/rules/calendar-sources";
 import { addDays, addYears, groupConsecutiveDates } from "@dailies/rules/dates";
+import { getCallTimeLabel } from "@dailies/rules/shoots";
 
 import type { Context, Settings } from "../context";
 import { getToday } from "../ports/clock";
@@ -24,7 +25,7 @@ function listPencilEvents(pencil: PencilView, { publicUrl }: Settings): ICalEven
   const { job, company } = pencil;
   const booking = pencil.status === "booked" ? pencil.booking : null;
   const url = publicUrl + (booking ? `/bookings/${booking.id}` : `/pencils/${pencil.id}`);
-  const callTime = job.callTime && `Call time ${job.callTime}, UK time.`;
+  const callTime = job.callTime && `${getCallTimeLabel(job)} ${job.callTime}, UK time.`;
 
   return groupConsecutiveDates(pencil.dates).map(({ from, to }) => ({
     id: `${pencil.id}-${from}@dailies`,

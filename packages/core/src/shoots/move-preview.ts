@@ -11,6 +11,7 @@ import { type DateMove, listCurrentDates, moveDates } from "@dailies/rules/shoot
 import { assertDatesInRange } from "../calendar/date-range";
 import type { ActorContext } from "../context";
 import { toPencil } from "../pencils/read";
+import { getToday } from "../ports/clock";
 import { requireOwnShoot } from "./require-shoot";
 
 function isReplacedByMove(pencil: PencilView, move: DateMove): boolean {
@@ -40,7 +41,7 @@ export async function previewShootMove(
   assertDatesInRange(context, addedDates, "dates");
 
   const now = clock.now();
-  const move = { from: shoot.dates, to: dates };
+  const move = { from: shoot.dates, to: dates, today: getToday(clock) };
   const jobs = await listMovableJobs(db, id);
   const pencils = await listCommittedPencilViews(db, id, now);
   const replacedPencils = pencils.filter((pencil) => isReplacedByMove(pencil, move));

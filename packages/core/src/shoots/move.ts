@@ -118,7 +118,7 @@ export function moveShoot(
     }
     await withdrawCallSheets(tx, shoot, dates);
     await updateShootRow(tx.db, id, { dates });
-    await moveJobs(tx, id, { from: shoot.dates, to: dates });
+    await moveJobs(tx, id, { from: shoot.dates, to: dates, today: getToday(tx.clock) });
     const results: PencilResult[] = [];
     for (const pencilMove of preview.pencils) {
       const result = await offerMovedPencil(tx, pencilMove, expiresInHours);

@@ -5,20 +5,25 @@ import { isOnSupersededDates, listCurrentDates } from "@dailies/rules/shoots";
 
 import type { Template, TemplateValues } from "../template";
 
-function describeShootMove({
+export function describeShootMove({
   job,
   pencil,
   jobTitle,
   dates,
   bookingStatus,
+  isForCrew,
+  crewName,
   now,
 }: TemplateValues): string {
   if (!job || !pencil || bookingStatus !== "paid") {
     return `${jobTitle}. Your booking has since been cancelled.`;
   }
   const move = `${jobTitle} is now on ${summariseDates(listCurrentDates(job), toLondonDate(now))}.`;
+  const advice = isForCrew
+    ? "Check with the production before you travel."
+    : `Tell ${crewName} whether to travel.`;
   return isOnSupersededDates(pencil, job)
-    ? `${move} Your booking for ${dates} stands unless it is cancelled. Check with the production before you travel.`
+    ? `${move} Your booking for ${dates} stands unless it is cancelled. ${advice}`
     : `${move} Your booking for ${dates} is not affected.`;
 }
 
