@@ -169,6 +169,14 @@ describe("counter-offer", () => {
     );
   });
 
+  test("its re-offer keeps a challenge", async () => {
+    const { crew, first, second } = await createOverlappingPencils();
+    await requireSuccess(crew.post(`/pencils/${first.pencil.id}/counter`, terms));
+    await requireSuccess(second.production.post(`/pencils/${second.pencil.id}/challenge`));
+    const { body } = await first.production.post(`/pencils/${first.pencil.id}/reoffer`);
+    expect(body.isChallenged).toBe(true);
+  });
+
   test("its re-offer is announced as the crew member's own terms", async () => {
     const { crew, pencil } = await createOfferedPencil(server, { production });
     await requireSuccess(crew.post(`/pencils/${pencil.id}/counter`, terms));

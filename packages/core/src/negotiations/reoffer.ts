@@ -70,7 +70,7 @@ export async function reofferPencil(
       // The production accepted the total of `counterOffer`, so its kit must not be re-priced.
       kit: counterOffer ? previous.kit : await buildKitRequest(tx, previous),
       expiresInHours,
-      sequence: counterOffer ? previous.sequence : undefined,
+      replacedPencil: counterOffer ? previous : undefined,
       notificationType: counterOffer ? "counter_offer_accepted" : undefined,
     });
     await updatePencil(tx.db, previous.id, { replacedById: pencil.id });

@@ -70,8 +70,8 @@ async function assertDatesOfferable(
 
 interface Offer extends Omit<PencilInput, "jobId" | "expiresInHours"> {
   expiresInHours: number;
-  /** The sequence of a replaced pencil, whose rank the new one inherits. */
-  sequence?: number;
+  /** The new pencil inherits this one's rank and any challenge to it. */
+  replacedPencil?: { sequence: number; isChallenged: boolean };
   /** Tells the crew member why the pencil was offered. Defaults to "pencil_offered". */
   notificationType?: NotificationType;
 }
@@ -101,7 +101,8 @@ export async function storeOffer(
     dates,
     dayRatePence,
     kit: resolveKitLines(crew, offer.kit),
-    sequence: offer.sequence,
+    sequence: offer.replacedPencil?.sequence,
+    isChallenged: offer.replacedPencil?.isChallenged,
     status: "offered",
     expiresInHours,
     expiresAt,
