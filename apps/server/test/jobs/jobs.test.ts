@@ -320,6 +320,15 @@ describe("cancelling", () => {
     expect(await listNotifications(server, crew, "job_cancelled")).toEqual([]);
   });
 
+  test("does not notify a pencilled applicant who has blocked the company", async () => {
+    const job = await createJob(production);
+    const { crew } = await createApplicant(job.id);
+    await createOfferedPencil(server, { production, job, crew });
+    await requireSuccess(crew.put(`/blocks/${job.companyId}`));
+    await requireSuccess(production.post(`/jobs/${job.id}/cancel`));
+    expect(await listNotifications(server, crew, "job_cancelled")).toEqual([]);
+  });
+
   test("does not notify the applicants once the job's dates have passed", async () => {
     const job = await createJob(production);
     const { crew } = await createApplicant(job.id);

@@ -22,7 +22,8 @@ export async function notifyApplicantsOfClosure(
   jobId: string,
   status: "filled" | "cancelled",
 ): Promise<void> {
-  if (hasJobEnded(await getJobRow(tx.db, jobId), getToday(tx.clock))) return;
-  const applicantIds = await listUnpencilledApplicantIds(tx.db, jobId, tx.clock.now());
+  const job = await getJobRow(tx.db, jobId);
+  if (hasJobEnded(job, getToday(tx.clock))) return;
+  const applicantIds = await listUnpencilledApplicantIds(tx.db, job, tx.clock.now());
   await notifyUsers(tx, applicantIds, { type: `job_${status}`, jobId });
 }

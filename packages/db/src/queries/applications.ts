@@ -125,10 +125,10 @@ export async function listPendingApplicantIds(db: Database, jobId: string): Prom
   return (await listPendingApplications(db, [jobId])).map((row) => row.crewUserId);
 }
 
-/** Lists the job's active applicants who have no open or booked pencil on it. */
+/** Lists the job's active, visible applicants who have no open or booked pencil on it. */
 export async function listUnpencilledApplicantIds(
   db: Database,
-  jobId: string,
+  job: { id: string; companyId: string },
   now: Date,
 ): Promise<string[]> {
   const currentPencil = db
@@ -136,7 +136,7 @@ export async function listUnpencilledApplicantIds(
     .from(pencils)
     .where(
       and(
-        eq(pencils.jobId, jobId),
+        eq(pencils.jobId, job.id),
         eq(pencils.crewUserId, applications.crewUserId),
         or(isOpenAt(pencils, now), eq(pencils.status, "booked")),
       ),
@@ -144,9 +144,11 @@ export async function listUnpencilledApplicantIds(
   const rows = await db
     .select({ crewUserId: applications.crewUserId })
     .from(applications)
+    .innerJoin(crewProfiles, eq(crewProfiles.userId, applications.crewUserId))
     .where(
       and(
-        eq(applications.jobId, jobId),
+        eq(applications.jobId, job.id),
+        isVisibleTo(job.companyId),
         inArray(applications.status, ACTIVE_APPLICATION_STATUSES),
         notExists(currentPencil),
       ),
