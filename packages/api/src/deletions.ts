@@ -7,7 +7,8 @@ export type DeletionBlocker = z.infer<typeof DeletionBlocker>;
 export const DeletionPreview = z
   .object({
     blocker: DeletionBlocker.nullable().describe("Why deletion would be refused now."),
-    hasColleagues: z.boolean().describe("If true, the company and its work would continue."),
+    hasColleagues: z.boolean().describe("If true, the company would continue."),
+    hasActiveColleague: z.boolean().describe("If true, the company's open jobs would continue."),
   })
   .meta({ id: "DeletionPreview" });
 export type DeletionPreview = z.infer<typeof DeletionPreview>;

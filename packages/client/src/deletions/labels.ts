@@ -31,15 +31,19 @@ function listErasures({ role, company }: Account, { hasColleagues }: DeletionPre
   ];
 }
 
-function listRetentions({ isSuspended }: Account, { hasColleagues }: DeletionPreview): string[] {
+function listRetentions({ isSuspended }: Account, preview: DeletionPreview): string[] {
   const retentions = [
     "Issued invoices stay with the other party, as tax law requires. Save the PDFs that you need first.",
     "Reviews you wrote stay, without your name.",
     "Past pencils and bookings stay with the other party, without your name.",
   ];
-  if (hasColleagues) {
+  if (preview.hasActiveColleague) {
     retentions.push(
       "Your company and its work stay with your colleagues. If you own it, one of them takes over.",
+    );
+  } else if (preview.hasColleagues) {
+    retentions.push(
+      "Your company stays with your colleagues. None of them can run it at present, so its open jobs are cancelled and their pencils released.",
     );
   }
   if (isSuspended) {

@@ -35,13 +35,15 @@ export async function previewDeletion(
   { userId, companyId }: Pick<Actor, "userId" | "companyId">,
 ): Promise<DeletionPreview> {
   if (companyId === null) {
-    return { hasColleagues: false, blocker: await findBlocker(context, { crewUserId: userId }) };
+    const blocker = await findBlocker(context, { crewUserId: userId });
+    return { hasColleagues: false, hasActiveColleague: false, blocker };
   }
   const memberIds = await listMemberIds(context.db, companyId);
   const activeMemberIds = await listActiveMemberIds(context.db, companyId);
   const hasActiveColleague = activeMemberIds.some((memberId) => memberId !== userId);
   return {
     hasColleagues: memberIds.length > 1,
+    hasActiveColleague,
     blocker: hasActiveColleague ? null : await findBlocker(context, { companyId }),
   };
 }
