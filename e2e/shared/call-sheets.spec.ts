@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { CALL_SHEET_INPUT, createBookedShoot } from "@dailies/test/call-sheets";
+import { CALL_SHEET_INPUT, createBookedShoot, sendCallSheet } from "@dailies/test/call-sheets";
 import { createCrew, createPaidBooking } from "@dailies/test/fixtures";
 
 import { expectText, followLink } from "../support/content";
@@ -51,4 +51,18 @@ test("crew confirm a call sheet, and are asked again when it changes", async ({
   await pressButton(crewPage, "Back");
   await followLink(crewPage, "View booking");
   await expectText(crewPage, "See your call sheet");
+});
+
+test("a form in use takes a colleague's change and keeps what was typed", async ({
+  server,
+  openAs,
+}) => {
+  const scenario = await createBookedShoot(server);
+  const page = await openAs(scenario.production, scenario.dayPath);
+  await fillFields(page, { Notes: "Bring boots." });
+
+  await sendCallSheet(scenario);
+
+  await expect(page.getByLabel("Address")).toHaveValue(CALL_SHEET_INPUT.address);
+  await expect(page.getByLabel("Notes")).toHaveValue("Bring boots.");
 });

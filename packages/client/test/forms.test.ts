@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { addDateRange, toggleDate } from "../src/forms/date-selection";
 import { assignIssues, listErrorIssues } from "../src/forms/errors";
 import { formatMoneyText, parseIntegerText, parseMoneyText } from "../src/forms/text-values";
+import { listDefaultUpdates } from "../src/forms/use-default-updates";
 import { ApiError } from "../src/http/api-error";
 
 function assignRefusal(fields?: Record<string, string>) {
@@ -44,6 +45,15 @@ test.each([
   ["1e2", Number.NaN],
 ])("integer text %j parses to %s", (text, expected) => {
   expect(parseIntegerText(text)).toBe(expected);
+});
+
+test("a new default updates only a field that the user has not changed", () => {
+  const previous = { notes: "", callTimes: { tom: "07:00", sian: "07:00" } };
+  const next = { notes: "Gate B", callTimes: { tom: "06:00", sian: "06:00" } };
+  const values = { notes: "Bring boots", callTimes: { tom: "07:00", sian: "08:00" } };
+  expect(listDefaultUpdates(values, previous, next)).toEqual([
+    { name: "callTimes.tom", value: "06:00" },
+  ]);
 });
 
 test("formatted money text parses to the same amount", () => {

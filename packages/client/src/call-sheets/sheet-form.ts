@@ -46,7 +46,7 @@ export function useCallSheetForm(sheet: CallSheet, onSuccess: (message: string) 
         body,
       }),
     onSuccess(): void {
-      // Only an untouched form follows a colleague's later edits.
+      // A typed time such as "7.30" differs from its default, so it would not follow later edits.
       form.reset();
       onSuccess("Call sheet sent");
     },

@@ -11,6 +11,7 @@ import type { ZodType } from "zod";
 
 import { assignIssues, listErrorIssues } from "./errors";
 import { findErrorMessage } from "./field";
+import { useDefaultUpdates } from "./use-default-updates";
 
 interface ApiFormOptions<Values, Input, Result> {
   /** Values as the user types them. Each has the name of the input field that it becomes. */
@@ -62,6 +63,7 @@ export function useApiForm<Values, Input, Result>({
       }
     },
   });
+  useDefaultUpdates(form, defaultValues);
 
   const values = useSelector(form.store, (state) => state.values);
   const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);

@@ -1,3 +1,4 @@
+import { useSuspenseQuery } from "@tanstack/react-query";
 import { createFileRoute, useNavigate } from "@tanstack/react-router";
 import { toast } from "sonner";
 
@@ -8,6 +9,7 @@ import { PageHeader } from "@/components/ui/page-header";
 import { FormSkeleton, PageHeaderSkeleton } from "@/components/ui/skeleton";
 import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard";
 import { COMMON_LABELS } from "@dailies/client/common-labels";
+import { useClient } from "@dailies/client/context";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import { getShootQuery } from "@dailies/client/shoots/queries";
 import { useEditShootForm } from "@dailies/client/shoots/shoot-form";
@@ -26,7 +28,7 @@ export const Route = createFileRoute("/_app/shoots/$id/edit")({
 });
 
 function EditShootPage() {
-  const shoot = Route.useLoaderData();
+  const { data: shoot } = useSuspenseQuery(getShootQuery(useClient(), Route.useParams().id));
   const navigate = useNavigate();
   const { form, subtitle } = useEditShootForm(shoot, () => {
     toast.success(SHOOT_LABELS.saved);
