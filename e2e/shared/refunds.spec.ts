@@ -39,4 +39,7 @@ test("a production asks to cancel, crew agree and staff refund", async ({ server
   await expectText(productionPage, "Cancelled and refunded");
   await expect(productionPage.getByRole("link", { name: "Credit note" })).toHaveCount(2);
   await expect(productionPage.getByText(crew.email)).toBeHidden();
+
+  await staffPage.getByRole("link", { name: "Credit note" }).first().click();
+  await expect(staffPage.getByRole("link", { name: "Download PDF" })).toBeVisible();
 });

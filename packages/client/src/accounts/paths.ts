@@ -1,6 +1,7 @@
 import type { Account } from "@dailies/api/types.gen";
 
-type AccountProgress = Pick<Account, "role" | "isSetupComplete"> & { isSuspended?: boolean };
+type AccountProgress = Pick<Account, "role" | "isSetupComplete"> &
+  Partial<Pick<Account, "isSuspended" | "isStaff">>;
 
 export const SETUP_PATHS = { crew: "/profile/edit", production: "/company" } as const;
 
@@ -20,6 +21,7 @@ export function getStartPath({ role, isSetupComplete }: AccountProgress) {
 /** Returns the path to open instead of `path`, or null when the account may stay there. */
 export function getRedirectPath(account: AccountProgress, path: string) {
   if (account.isSuspended) return SUSPENDED_PATH_PATTERN.test(path) ? null : "/suspended";
+  if (account.isStaff && path.startsWith("/invoices/")) return null;
   const startPath = getStartPath(account);
   if (path === startPath || UNGATED_PATH_PATTERN.test(path)) return null;
   return startPath !== "/home" || path === "/role" || path === "/suspended" ? startPath : null;
