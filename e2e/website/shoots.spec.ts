@@ -217,3 +217,15 @@ test("a shoot started from an earlier one suggests the same people first", async
   await pressButton(page, "Choose best matches");
   await expect(page.getByRole("row", { name: /^1st AC/ })).toContainText("Callum Reid");
 });
+
+test("choosing a template asks before it discards a started form", async ({ server, openAs }) => {
+  const production = await createProduction(server);
+  await createShoot(production);
+  const page = await openAs(production, "/shoots/new");
+  await pickDate(page, "Friday 26 February");
+
+  await page.getByRole("combobox", { name: "Start from an earlier shoot" }).click();
+  await page.getByRole("option", { name: SHOOT_INPUT.name }).click();
+
+  await expect(page.getByRole("alertdialog")).toBeVisible();
+});

@@ -32,6 +32,8 @@ export function createAppRouter(client: Client) {
     defaultPreload: "intent",
     // TanStack Query decides what is stale.
     defaultPreloadStaleTime: 0,
+    // One record's page must not inherit the state of another's.
+    defaultRemountDeps: ({ params }) => params,
     defaultPendingMs: 150,
     defaultPendingMinMs: 0,
     defaultPendingComponent: PageSkeleton,

@@ -53,7 +53,7 @@ function ReviewPage() {
       </PageHeader>
       <div className="flex flex-col gap-3.5">
         {notice && <Notice icon={IconStar}>{notice}</Notice>}
-        {booking.reviews.state === "open" && <ReviewForm key={id} bookingId={id} />}
+        {booking.reviews.state === "open" && <ReviewForm bookingId={id} />}
         <ReviewList reviews={listBookingReviews(booking)} />
       </div>
     </div>

@@ -34,7 +34,7 @@ function ThreadPage() {
   const { data: thread } = useSuspenseQuery(getThreadQuery(useClient(), id));
   return (
     <div className={LAYOUT_CLASSES}>
-      <Conversation key={thread.id} thread={thread} />
+      <Conversation thread={thread} />
       <ThreadSections thread={thread} />
     </div>
   );

@@ -36,7 +36,6 @@ function CallSheetPdfPage() {
     <div className="mx-auto max-w-3xl">
       <PageHeader title={CALL_SHEET_LABELS.callSheet} eyebrow="PDF" actions={actions} />
       <PdfViewer
-        key={id}
         title="Call sheet PDF"
         loadBytes={() => client.queryClient.fetchQuery(getCallSheetPdfQuery(client, id))}
       />

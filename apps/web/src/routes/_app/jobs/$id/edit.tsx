@@ -20,5 +20,5 @@ export const Route = createFileRoute("/_app/jobs/$id/edit")({
 function EditJobPage() {
   const { id } = Route.useParams();
   const { data: job } = useSuspenseQuery(getJobQuery(useClient(), id));
-  return <JobForm key={id} job={job} />;
+  return <JobForm job={job} />;
 }

@@ -33,5 +33,5 @@ function JobPage() {
   const { id } = Route.useParams();
   const { role } = useAccount();
   const { data: job } = useSuspenseQuery(getJobQuery(useClient(), id));
-  return role === "crew" ? <CrewJob key={id} job={job} /> : <ProductionJob key={id} job={job} />;
+  return role === "crew" ? <CrewJob job={job} /> : <ProductionJob job={job} />;
 }

@@ -65,7 +65,7 @@ function PayPage() {
         }
         title={PAYMENT_TITLE}
       />
-      <BookingPayment key={id} pencilId={id} />
+      <BookingPayment pencilId={id} />
     </div>
   );
 }

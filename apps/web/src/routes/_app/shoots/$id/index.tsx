@@ -23,5 +23,5 @@ export const Route = createFileRoute("/_app/shoots/$id/")({
 function ShootPage() {
   const { id } = Route.useParams();
   const { data: shoot } = useSuspenseQuery(getShootQuery(useClient(), id));
-  return <ShootOverview key={id} shoot={shoot} />;
+  return <ShootOverview shoot={shoot} />;
 }

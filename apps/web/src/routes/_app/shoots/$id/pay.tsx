@@ -30,7 +30,7 @@ function PayShootPage() {
       <PageHeader title={PAYMENT_TITLE} eyebrow={<ShootLink id={id} name={data.shoot.name} />}>
         {data.bookings.length > 0 && describePaymentChoice(data.shoot)}
       </PageHeader>
-      <ShootPayment key={id} {...data} />
+      <ShootPayment {...data} />
     </>
   );
 }

@@ -51,7 +51,7 @@ function CallSheetPage() {
         {describeSending(sheet, useNow())}
       </PageHeader>
       {sheet.calls.length > 0 ? (
-        <CallSheetForm key={`${id}/${date}`} sheet={sheet} />
+        <CallSheetForm sheet={sheet} />
       ) : (
         <EmptyState
           icon={IconUsers}
