@@ -6,6 +6,7 @@ import { formatMoney, formatRate } from "@dailies/rules/money";
 import { getGradeName } from "@dailies/rules/roles";
 import { formatList } from "@dailies/rules/text";
 
+import { getErrorMessage } from "../http/api-error";
 import { useIsOnline } from "../http/use-is-online";
 import { buildCombinedTable } from "../payments/price-lines";
 import { CAPTURING_LABEL } from "../pencils/labels";
@@ -39,6 +40,16 @@ function describePrice({ pencil, vatPence, commissionPence }: BookingDetail): st
 }
 
 /** The holds to pay for. Only the payer adds to the selection, so a refetch never adds a charge. */
+function describeProblems(lostNames: string[], paymentError: Error | null): string | null {
+  const problems = paymentError ? [getErrorMessage(paymentError)] : [];
+  if (lostNames.length > 0) {
+    problems.push(
+      `${formatList(lostNames)} can no longer be booked, and will not be charged. You can still pay for the rest.`,
+    );
+  }
+  return problems.join(" ") || null;
+}
+
 export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
   const today = useToday();
   const now = useNow();
@@ -94,10 +105,7 @@ export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
         options: row.lines.flatMap((line) => toOption(line, row)),
       }))
       .filter((group) => group.options.length > 0),
-    lostNotice:
-      lostNames.length > 0
-        ? `${formatList(lostNames)} can no longer be booked, and will not be charged. You can still pay for the rest.`
-        : null,
+    getNotice: (paymentError: Error | null) => describeProblems(lostNames, paymentError),
     table,
     checkoutInput: {
       bookingIds: selected.map((booking) => booking.id),

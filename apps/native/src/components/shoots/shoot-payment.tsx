@@ -17,7 +17,6 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { usePayBookings } from "@/payments/use-pay-bookings";
 import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
-import { getErrorMessage } from "@dailies/client/http/api-error";
 import { toLoadedList } from "@dailies/client/paging";
 import { PAYMENT_TITLE } from "@dailies/client/payments/labels";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
@@ -61,12 +60,12 @@ function HoldRow({ option }: { option: HoldOption }) {
 }
 
 export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: BookingDetail[] }) {
-  const { groups, table, checkoutInput, lostNotice, payLabel, canPay } = useShootPayment(
+  const { groups, table, checkoutInput, getNotice, payLabel, canPay } = useShootPayment(
     shoot,
     bookings,
   );
   const pay = usePayBookings(checkoutInput);
-  const notice = lostNotice ?? (pay.error && getErrorMessage(pay.error));
+  const notice = getNotice(pay.error);
 
   if (groups.length === 0) {
     const action = (

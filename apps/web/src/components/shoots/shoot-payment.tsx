@@ -11,7 +11,6 @@ import { Notice } from "@/components/ui/notice";
 import { PriceLines } from "@/components/ui/price-lines";
 import { cn } from "@/lib/cn";
 import type { BookingDetail, Shoot } from "@dailies/api/types.gen";
-import { getErrorMessage } from "@dailies/client/http/api-error";
 import { SHOOT_LABELS } from "@dailies/client/shoots/labels";
 import {
   type HoldOption,
@@ -58,7 +57,7 @@ function HoldRow({ option }: { option: HoldOption }) {
 export function ShootPayment({ shoot, bookings }: { shoot: Shoot; bookings: BookingDetail[] }) {
   const payment = useShootPayment(shoot, bookings);
   const pay = usePayBookings(payment.checkoutInput);
-  const notice = payment.lostNotice ?? (pay.error && getErrorMessage(pay.error));
+  const notice = payment.getNotice(pay.error);
 
   if (payment.groups.length === 0) {
     const action = (
