@@ -85,3 +85,20 @@ test("staff add, edit and remove a minimum", async ({ server, openAs }) => {
   await pressButton(page, "Remove minimum");
   await expect(page.getByText("No minimums yet")).toBeVisible();
 });
+
+test("a minimum that starts before the one in force is refused", async ({ server, openAs }) => {
+  const staff = await createStaff(server);
+  const minimum = { department: "lighting", grade: "gaffer", minDayRatePence: 300_00 };
+  await staff.put("/staff/rate-minimums", { ...minimum, effectiveFrom: "2027-02-15" });
+  const page = await openAs(staff, "/staff/rate-minimums");
+  await page.getByRole("textbox", { name: "Gaffer from 15 February 2027" }).waitFor();
+
+  await pressButton(page, "Add minimum");
+  await chooseOption(page, "Department", "Lighting");
+  await chooseOption(page, "Grade", "Gaffer");
+  await page.getByRole("textbox", { name: "Minimum day rate" }).fill("320");
+  await page.getByLabel("Start date").fill("2027-01-01");
+  await pressButton(page, "Save");
+
+  await expect(page.getByText("A later minimum is already in force")).toBeVisible();
+});

@@ -10,7 +10,7 @@ test("a pencil whose payment is being captured offers no action", () => {
   const pencil = buildPencil({ isCapturing: true });
 
   expect(isPencilActive(pencil)).toBe(false);
-  expect(getPrimaryAction(pencil, false, "2027-03-01")).toBeNull();
+  expect(getPrimaryAction(pencil, false, NOW)).toBeNull();
 });
 
 test("a pencil whose payment is being captured says so in place of its expiry", () => {
@@ -19,20 +19,20 @@ test("a pencil whose payment is being captured says so in place of its expiry", 
   );
 });
 
-test("the remaining dates exclude lost and past dates", () => {
+test("the remaining dates exclude lost dates and those that have begun", () => {
   const pencil = buildPencil({
     status: "released",
     dates: ["2027-03-03", "2027-03-04", "2027-03-05"],
     lostDates: ["2027-03-05"],
   });
 
-  expect(listRemainingDates(pencil, "2027-03-04")).toEqual(["2027-03-04"]);
+  expect(listRemainingDates(pencil, new Date("2027-03-03T23:00:00Z"))).toEqual(["2027-03-04"]);
 });
 
 test("a clash on every date offers nothing again", () => {
   const pencil = buildPencil({ status: "released", lostDates: ["2027-03-03", "2027-03-04"] });
 
-  expect(getPrimaryAction(pencil, false, "2027-03-01")).toBeNull();
+  expect(getPrimaryAction(pencil, false, NOW)).toBeNull();
 });
 
 test("a production's card leaves the rank to its status line", () => {

@@ -10,6 +10,7 @@ import {
   listNotifications,
   requireSuccess,
 } from "@dailies/test/fixtures";
+import { suspendPerson } from "@dailies/test/moderation";
 import { refundBooking } from "@dailies/test/refunds";
 import {
   createEndedBooking,
@@ -60,6 +61,12 @@ describe("when a review opens", () => {
         { bookingId: booking.id, path: `/bookings/${booking.id}/review` },
       ]);
     }
+  });
+
+  test("it stays closed to a suspended person", async () => {
+    const { crew, booking } = await createEndedBooking(server);
+    await suspendPerson(await createStaff(server), crew);
+    expect((await crew.get(`/bookings/${booking.id}`)).body.reviews.state).toBe("unavailable");
   });
 
   test("nobody is notified on the last booked day", async () => {

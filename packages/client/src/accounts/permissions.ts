@@ -11,3 +11,7 @@ export function canManageBlocks({ isSetupComplete, isSuspended }: Account): bool
 export function canEditDetails({ isSuspended }: Account): boolean {
   return !isSuspended;
 }
+
+export function canViewJobs({ isSuspended }: Account): boolean {
+  return !isSuspended;
+}

@@ -2,11 +2,11 @@ import type { Job, Pencil } from "@dailies/api/types.gen";
 import type { IsoDate } from "@dailies/rules/dates";
 import { hasJobEnded } from "@dailies/rules/jobs";
 import { canReofferPencil } from "@dailies/rules/negotiations";
-import { isPencilOpen } from "@dailies/rules/pencils";
+import { isPencilOpen, isTooLateToPencil } from "@dailies/rules/pencils";
 
 import { useIsCrew } from "../accounts/queries";
 import { PAYMENT_TITLE } from "../payments/labels";
-import { useToday } from "../time/hooks";
+import { useNow } from "../time/hooks";
 
 type PencilAction = "accept" | "pay" | "viewBooking" | "viewReplacement" | "reoffer" | "offerAgain";
 
@@ -16,30 +16,26 @@ export function isPencilActive(pencil: Pencil): boolean {
 }
 
 /** Returns the dates of an ended `pencil` that a new offer could still cover. */
-export function listRemainingDates(pencil: Pencil, today: IsoDate): IsoDate[] {
+export function listRemainingDates(pencil: Pencil, now: Date): IsoDate[] {
   if (pencil.job.status !== "open") return [];
-  return pencil.dates.filter(
-    (date) => date >= today && pencil.job.dates.includes(date) && !pencil.lostDates.includes(date),
-  );
+  return pencil.dates
+    .filter((date) => pencil.job.dates.includes(date) && !pencil.lostDates.includes(date))
+    .filter((date) => !isTooLateToPencil(date, pencil.job.callTime, now));
 }
 
-export function getPrimaryAction(
-  pencil: Pencil,
-  isCrew: boolean,
-  today: IsoDate,
-): PencilAction | null {
+export function getPrimaryAction(pencil: Pencil, isCrew: boolean, now: Date): PencilAction | null {
   if (pencil.isCapturing) return null;
   if (pencil.status === "booked") return "viewBooking";
   if (pencil.replacedById !== null) return "viewReplacement";
   if (pencil.status === "offered") return isCrew ? "accept" : null;
   if (isCrew || pencil.crew.isDeleted) return null;
   if (pencil.status === "held") return "pay";
-  if (listRemainingDates(pencil, today).length === 0) return null;
+  if (listRemainingDates(pencil, now).length === 0) return null;
   return canReofferPencil(pencil) ? "reoffer" : "offerAgain";
 }
 
 export function usePrimaryAction(pencil: Pencil): PencilAction | null {
-  return getPrimaryAction(pencil, useIsCrew(), useToday());
+  return getPrimaryAction(pencil, useIsCrew(), useNow());
 }
 
 export function getActionLabels(pencil: Pencil): Record<PencilAction, string> {

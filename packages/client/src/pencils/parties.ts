@@ -21,6 +21,11 @@ export function useCounterpart({ company, crew }: Pick<Pencil, "company" | "crew
       };
 }
 
+/** True when the user may open the profile of `counterpart`, and message them. */
+export function useCanContact(counterpart: Counterpart): boolean {
+  return !useAccount().isSuspended && !counterpart.isDeleted;
+}
+
 /** Returns the heading of the section that shows the other party. */
 export function useCounterpartTitle(): string {
   return useIsCrew() ? "Production" : "Crew";

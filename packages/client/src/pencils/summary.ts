@@ -1,6 +1,5 @@
 import type { Pencil } from "@dailies/api/types.gen";
 import { formatDates, formatExpiry } from "@dailies/rules/date-format";
-import type { IsoDate } from "@dailies/rules/dates";
 import { toLondonDate } from "@dailies/rules/london-time";
 
 import { useIsCrew } from "../accounts/queries";
@@ -13,18 +12,19 @@ interface PencilSummary {
   description: string;
 }
 
-function describeRelease(pencil: Pencil, isCrew: boolean, today: IsoDate): string {
+function describeRelease(pencil: Pencil, isCrew: boolean, now: Date): string {
   if (pencil.replacedById !== null) return "A new offer has replaced it.";
   if (pencil.lostDates.length === 0) {
     return isCrew
       ? `${pencil.company.name} no longer holds these days.`
       : "These days are no longer held for you. Nothing was charged.";
   }
+  const today = toLondonDate(now);
   const lostDates = formatDates(pencil.lostDates, today);
   if (isCrew) return `You were booked for another job on ${lostDates}.`;
 
   const clash = `${pencil.crew.displayName} was booked elsewhere on ${lostDates}.`;
-  const remainingDates = listRemainingDates(pencil, today);
+  const remainingDates = listRemainingDates(pencil, now);
   if (remainingDates.length === 0) return clash;
   return `${clash} You can pencil ${formatDates(remainingDates, today)} again.`;
 }
@@ -80,7 +80,7 @@ export function summarisePencil(pencil: Pencil, isCrew: boolean, now: Date): Pen
     case "released":
       return {
         title: "Pencil released",
-        description: describeRelease(pencil, isCrew, toLondonDate(now)),
+        description: describeRelease(pencil, isCrew, now),
       };
   }
 }

@@ -1,3 +1,5 @@
+import { useQuery } from "@tanstack/react-query";
+
 import type { ChosenFile } from "@dailies/api/files";
 import { RateCardFormInput, RateMinimumInput } from "@dailies/api/rate-minimums";
 import type { RateCardPreview, RateMinimum } from "@dailies/api/types.gen";
@@ -8,6 +10,8 @@ import { formatMoneyText, parseMoneyText } from "../forms/text-values";
 import { useApiForm } from "../forms/use-api-form";
 import { readData } from "../http/read-data";
 import { useToday } from "../time/hooks";
+import { getRateScheduleQuery } from "./queries";
+import { isSuperseded } from "./schedule";
 
 const EMPTY_CARD_VALUES: { file: ChosenFile | null; effectiveFrom: string } = {
   file: null,
@@ -19,8 +23,9 @@ export function useRateMinimumForm(
   minimum: RateMinimum | null,
   onSuccess: (message: string) => unknown,
 ) {
-  const { http } = useClient();
+  const client = useClient();
   const today = useToday();
+  const schedule = useQuery(getRateScheduleQuery(client)).data?.items ?? [];
   return useApiForm({
     defaultValues: {
       department: minimum?.department ?? "",
@@ -28,9 +33,12 @@ export function useRateMinimumForm(
       minDayRatePence: formatMoneyText(minimum?.minDayRatePence),
       effectiveFrom: minimum?.effectiveFrom ?? today,
     },
-    schema: RateMinimumInput,
+    schema: RateMinimumInput.refine((input) => !isSuperseded(input, schedule, today), {
+      path: ["effectiveFrom"],
+      error: "A later minimum is already in force. Edit or remove it instead.",
+    }),
     toInput: (values) => ({ ...values, minDayRatePence: parseMoneyText(values.minDayRatePence) }),
-    send: (body) => http.PUT("/staff/rate-minimums", { body }),
+    send: (body) => client.http.PUT("/staff/rate-minimums", { body }),
     onSuccess: () => onSuccess("Minimum saved"),
   });
 }

@@ -15,16 +15,20 @@ export function groupByDepartment(minimums: RateMinimum[]) {
   })).filter((group) => group.minimums.length > 0);
 }
 
+/** True when a later minimum for the grade of `row` is already in force. */
+export function isSuperseded(row: RateMinimum, schedule: RateMinimum[], today: IsoDate): boolean {
+  return schedule.some(
+    ({ grade, effectiveFrom }) =>
+      grade === row.grade && effectiveFrom > row.effectiveFrom && effectiveFrom <= today,
+  );
+}
+
 /** Describes the effect of importing `row`. `schedule` lists each grade's minimums in date order. */
 export function describeChange(row: RateMinimum, schedule: RateMinimum[], today: IsoDate) {
-  const latestFirst = schedule.filter(({ grade }) => grade === row.grade).reverse();
-  if (
-    latestFirst.some(
-      ({ effectiveFrom }) => effectiveFrom > row.effectiveFrom && effectiveFrom <= today,
-    )
-  ) {
+  if (isSuperseded(row, schedule, today)) {
     return { label: "Superseded", tone: "neutral", isChange: false } as const;
   }
+  const latestFirst = schedule.filter(({ grade }) => grade === row.grade).reverse();
   const previous = latestFirst.find(({ effectiveFrom }) => effectiveFrom <= row.effectiveFrom);
   if (!previous) return { label: "New", tone: "free", isChange: true } as const;
   if (

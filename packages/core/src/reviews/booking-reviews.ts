@@ -26,6 +26,6 @@ export async function getBookingReviews(
   const received = reviews.find((review) => review !== written && !review.isHidden) ?? null;
   if (written) return { opensOn, written, received, state: "written" };
 
-  const isOpen = await isBookingReviewable(db, booking.id);
+  const isOpen = !actor.isSuspended && (await isBookingReviewable(db, booking.id));
   return { opensOn, written, received, state: isOpen ? "open" : "unavailable" };
 }

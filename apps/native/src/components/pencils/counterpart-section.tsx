@@ -10,7 +10,11 @@ import { Text } from "@/components/ui/text";
 import type { Contact, Pencil } from "@dailies/api/types.gen";
 import { useIsCrew } from "@dailies/client/accounts/queries";
 import { formatContactPerson } from "@dailies/client/bookings/contact";
-import { useCounterpart, useCounterpartTitle } from "@dailies/client/pencils/parties";
+import {
+  useCanContact,
+  useCounterpart,
+  useCounterpartTitle,
+} from "@dailies/client/pencils/parties";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {
@@ -22,6 +26,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
   const isCrew = useIsCrew();
   const title = useCounterpartTitle();
   const counterpart = useCounterpart(pencil);
+  const canContact = useCanContact(counterpart);
   const profilePath = isCrew
     ? `/companies/${pencil.company.id}/reviews`
     : `/crew/${pencil.crewUserId}`;
@@ -31,7 +36,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
       <ListRow
         leading={<Avatar {...counterpart} />}
         title={counterpart.name}
-        onPress={counterpart.isDeleted ? undefined : () => router.navigate(profilePath)}
+        onPress={canContact ? () => router.navigate(profilePath) : undefined}
       >
         {isCrew ? (
           <Rating average={pencil.company.ratingAvg} count={pencil.company.ratingCount} />
@@ -41,7 +46,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
         {contactPerson ? <Text variant="caption">{contactPerson}</Text> : null}
       </ListRow>
       {contact && <ContactDetails contact={contact} />}
-      {!counterpart.isDeleted && (
+      {canContact && (
         <MessageButton jobId={pencil.jobId} crewUserId={pencil.crewUserId} size="small" />
       )}
     </Section>

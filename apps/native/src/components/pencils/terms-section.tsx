@@ -6,6 +6,8 @@ import { ExpandableText } from "@/components/ui/expandable-text";
 import { LinkRow } from "@/components/ui/link-row";
 import { Section } from "@/components/ui/section";
 import type { Pencil } from "@dailies/api/types.gen";
+import { canViewJobs } from "@dailies/client/accounts/permissions";
+import { useAccount } from "@dailies/client/accounts/queries";
 import { CREW_LABELS } from "@dailies/client/crew/labels";
 import { JOB_LABELS } from "@dailies/client/jobs/labels";
 import { PENCIL_LABELS } from "@dailies/client/pencils/labels";
@@ -15,11 +17,14 @@ import { useToday } from "@dailies/client/time/hooks";
 export function TermsSection({ pencil, hasCallSheet }: { pencil: Pencil; hasCallSheet?: boolean }) {
   const terms = listPencilTerms(pencil, useToday(), { hasCallSheet });
   const kit = formatPencilKit(pencil);
+  const account = useAccount();
   return (
     <>
       <Section title={PENCIL_LABELS.terms}>
         <DetailList details={terms} />
-        <LinkRow href={`/jobs/${pencil.jobId}`} icon={IconBriefcase} title={JOB_LABELS.view} />
+        {canViewJobs(account) && (
+          <LinkRow href={`/jobs/${pencil.jobId}`} icon={IconBriefcase} title={JOB_LABELS.view} />
+        )}
       </Section>
       {kit ? (
         <Section title={CREW_LABELS.kit}>

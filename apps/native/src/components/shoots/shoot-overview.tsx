@@ -3,7 +3,6 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconUsers from "@tabler/icons-react-native/IconUsers";
 import IconWand from "@tabler/icons-react-native/IconWand";
 import { router } from "expo-router";
-import { useState } from "react";
 import { View } from "react-native";
 import { twJoin } from "tailwind-merge";
 
@@ -36,11 +35,9 @@ import { SuggestionsSheet } from "./suggestions-sheet";
 
 export function ShootOverview({ shoot }: { shoot: Shoot }) {
   const crewing = useCrewing(shoot);
-  const { grid, bestMatches, releases, results } = crewing;
+  const { grid, bestMatches, releases, results, selectedRow, setSelectedJobId } = crewing;
   const today = useToday();
   const facts = listShootFacts(shoot, today);
-  const [selectedJobId, setSelectedJobId] = useState<string>();
-  const selectedRow = grid.rows.find((row) => row.role.id === selectedJobId);
   useUnsavedChangesGuard(crewing.offers.drafts.length > 0);
 
   // A role's card is drawn in parts, so that the list can recycle each person's line.
@@ -99,13 +96,15 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
         <View className="-mb-2 gap-1">
           <View className="flex-row items-center justify-between gap-3">
             <Section title={SHOOT_LABELS.roles} />
-            <Button
-              label={SHOOT_LABELS.addRole}
-              variant="secondary"
-              size="small"
-              icon={IconPlus}
-              onPress={() => router.navigate(`/shoots/${shoot.id}/add-role`)}
-            />
+            {crewing.canAddRole && (
+              <Button
+                label={SHOOT_LABELS.addRole}
+                variant="secondary"
+                size="small"
+                icon={IconPlus}
+                onPress={() => router.navigate(`/shoots/${shoot.id}/add-role`)}
+              />
+            )}
           </View>
           {grid.openPencils.length > 0 && (
             <Checkbox

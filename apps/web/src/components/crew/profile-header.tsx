@@ -7,10 +7,12 @@ import { Rating } from "@/components/ui/rating";
 import type { CrewProfile } from "@dailies/api/types.gen";
 import { useAccount } from "@dailies/client/accounts/queries";
 import { describeCrew } from "@dailies/client/crew/labels";
+import { useActionJobIds } from "@dailies/client/crew/profile-actions";
 import { getDepartmentName } from "@dailies/rules/roles";
 
 export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: string }) {
   const isProduction = useAccount().role === "production";
+  const { messageJobId, offerJobId } = useActionJobIds(jobId);
   return (
     <div className="grid grid-cols-1 gap-x-5 gap-y-3 sm:grid-cols-[auto_minmax(0,1fr)]">
       <Avatar
@@ -22,7 +24,6 @@ export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: stri
       />
       <PageHeader
         title={crew.displayName}
-
         eyebrow={getDepartmentName(crew.department)}
         actions={
           isProduction && (
@@ -30,10 +31,10 @@ export function ProfileHeader({ crew, jobId }: { crew: CrewProfile; jobId?: stri
               <MessageCrewButton
                 crewUserId={crew.userId}
                 crewGrade={crew.grade}
-                jobId={jobId}
+                jobId={messageJobId}
                 size="lg"
               />
-              <OfferDialog crew={crew} jobId={jobId} variant="primary" size="lg" />
+              <OfferDialog crew={crew} jobId={offerJobId} variant="primary" size="lg" />
             </>
           )
         }

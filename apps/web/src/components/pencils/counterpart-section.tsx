@@ -10,7 +10,11 @@ import type { Contact, Pencil } from "@dailies/api/types.gen";
 import { useIsCrew } from "@dailies/client/accounts/queries";
 import { formatContactPerson } from "@dailies/client/bookings/contact";
 import { CREW_LABELS } from "@dailies/client/crew/labels";
-import { useCounterpart, useCounterpartTitle } from "@dailies/client/pencils/parties";
+import {
+  useCanContact,
+  useCounterpart,
+  useCounterpartTitle,
+} from "@dailies/client/pencils/parties";
 import { getGradeName } from "@dailies/rules/roles";
 
 interface CounterpartSectionProps {
@@ -22,6 +26,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
   const isCrew = useIsCrew();
   const title = useCounterpartTitle();
   const counterpart = useCounterpart(pencil);
+  const canContact = useCanContact(counterpart);
   const contactPerson = formatContactPerson(contact, counterpart.name);
   return (
     <DetailSection title={title}>
@@ -38,7 +43,7 @@ export function CounterpartSection({ pencil, contact = null }: CounterpartSectio
           </p>
           {contactPerson && <p className="text-muted text-[0.8125rem]">{contactPerson}</p>}
         </div>
-        {!counterpart.isDeleted && (
+        {canContact && (
           <div className="flex flex-wrap items-center gap-2">
             {isCrew ? (
               <CompanyReviewsLink company={pencil.company} />

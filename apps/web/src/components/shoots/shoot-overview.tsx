@@ -1,5 +1,5 @@
 import { IconUsers, IconWand } from "@tabler/icons-react";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { flushSync } from "react-dom";
 
 import { Button } from "@/components/ui/button";
@@ -28,14 +28,12 @@ import { ShootSummary } from "./shoot-summary";
 
 export function ShootOverview({ shoot }: { shoot: Shoot }) {
   const crewing = useCrewing(shoot);
-  const { grid, bestMatches, results } = crewing;
+  const { grid, bestMatches, results, selectedRow, setSelectedJobId } = crewing;
   const idleNote = hasJobEnded(grid, useToday())
     ? SHOOT_LABELS.ended
     : "No open places. Select a role to see who else is free.";
   const gridRef = useRef<HTMLDivElement>(null);
   const panelRef = useRef<HTMLElement>(null);
-  const [selectedJobId, setSelectedJobId] = useState<string>();
-  const selectedRow = grid.rows.find((row) => row.role.id === selectedJobId);
 
   function selectRole(jobId: string): void {
     flushSync(() => setSelectedJobId(jobId));
@@ -65,7 +63,7 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
             <p aria-live="polite" className="text-muted grow basis-56 text-[0.8125rem]">
               {bestMatches.isAvailable ? bestMatches.prompt : idleNote}
             </p>
-            <AddRoleDialog shootId={shoot.id} />
+            {crewing.canAddRole && <AddRoleDialog shootId={shoot.id} />}
             {bestMatches.isAvailable && (
               <Button
                 size="sm"
@@ -79,14 +77,18 @@ export function ShootOverview({ shoot }: { shoot: Shoot }) {
             )}
           </div>
           {grid.rows.length > 0 ? (
-            <CrewGrid crewing={crewing} selectedJobId={selectedJobId} onSelectRole={selectRole} />
+            <CrewGrid
+              crewing={crewing}
+              selectedJobId={selectedRow?.role.id}
+              onSelectRole={selectRole}
+            />
           ) : (
             <EmptyState icon={IconUsers} className="border-0" {...NO_ROLES} />
           )}
         </Card>
         {selectedRow && (
           <section
-            key={selectedJobId}
+            key={selectedRow.role.id}
             ref={panelRef}
             tabIndex={-1}
             aria-label="Suggested crew"

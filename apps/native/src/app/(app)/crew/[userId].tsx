@@ -26,20 +26,22 @@ import { useAccount } from "@dailies/client/accounts/queries";
 import { useClient } from "@dailies/client/context";
 import { getCrewListEntryQuery } from "@dailies/client/crew-list/queries";
 import { listCrewDetails } from "@dailies/client/crew/labels";
+import { useActionJobIds } from "@dailies/client/crew/profile-actions";
 import { getCrewProfileQuery } from "@dailies/client/crew/queries";
 import { usePagedList } from "@dailies/client/paging";
 import { getCrewReviewsQuery } from "@dailies/client/reviews/queries";
 
 function ProfileActions({ crew, jobId }: { crew: CrewProfile; jobId?: string }) {
+  const { messageJobId, offerJobId } = useActionJobIds(jobId);
   return (
     <View className="flex-row flex-wrap gap-2">
       <MessageButton
         crewGrade={crew.grade}
         crewUserId={crew.userId}
-        jobId={jobId}
+        jobId={messageJobId}
         className="grow"
       />
-      <OfferButton crew={crew} jobId={jobId} className="grow-2" />
+      <OfferButton crew={crew} jobId={offerJobId} className="grow-2" />
     </View>
   );
 }
