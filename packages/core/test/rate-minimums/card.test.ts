@@ -55,6 +55,15 @@ describe("layout", () => {
     "Rate,5 day rate",
     "Day rate,Min £/hr",
     "Day rate,Min OT",
+    "Day rate,Minimum (ex VAT) per week",
+    "Day rate,Day rate inc. kit",
+    "Day rate,Day rate plus kit",
+    "Rate ex VAT per day,Rate ex VAT per hour",
+    "Day rate (OT after 10 hrs),Night rate",
+    "Shoot & prep day rate,Night rate",
+    "Holiday-inclusive day rate,Night rate",
+    "2026/7 day rate (rest of UK),Prep day",
+    "Day rate (plus travel),Rest day",
     "Day rate (excluding overtime),Holiday pay",
   ])("the day rate is the first of %s", (headings) => {
     expect(parseLines(`Role,${headings},From`, "Gaffer,1200,825,2027-04-01").rows).toEqual([

@@ -28,8 +28,9 @@ const RATE_RULE: HeadingRule = {
   label: "minimum day rate",
   patterns: [/\b(min|minimum|floor)\b/, /\b(day|daily)\b/, /\b(rate|fee|pay|price|amount|gbp)s?\b/],
   exclusions: [
-    /\b(hourly|per hour|min(imum)? hours|(?<!\d )hrs?|p h|half|week|weekly|wk|[5-7] ?days?)\b/,
-    /\b(overtime|ot|kit|prep|recce|travel|rest|[67]th|sixth|seventh)\b|^(bank )?holiday\b/,
+    /\b(hourly|per hour|min(imum)? hours|(?<!\d )hrs?|p h|half|week|weekly|wk|(?<!\d )[5-7] ?days?)\b/,
+    /\b(overtime|ot|kit|rest day|[67]th|sixth|seventh)\b/,
+    /^(min |minimum )?(night|prep|recce|travel|(bank )?holiday)\b(?!.*\b(shoot|inclusive)\b)/,
     /\b(max|maximum|pence|date|effective|valid|role|grade)\b/,
   ],
 };
@@ -43,13 +44,17 @@ const DATE_RULE: HeadingRule = {
   exclusions: [/\b(to|until|ends?|expiry|expires|review|updated)\b/],
 };
 
+/** Names an extra that a day rate leaves out, so it does not make the column that extra's. */
+const EXCLUDED_EXTRA =
+  / (ex|exc(l|luding|ludes)?|before|no) (kit|overtime|ot|travel)\b| (overtime|ot) after\b/g;
+
 /** Example: "minDayRate_(£, excl. kit)" gives "min day rate". */
 function normaliseHeading(heading: string): string {
   return heading
     .replace(/([a-z])([A-Z])/g, "$1 $2")
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, " ")
-    .replace(/ (ex|(ex|in)c(l|luding|ludes)?) .*/, "")
+    .replace(EXCLUDED_EXTRA, "")
     .trim();
 }
 
