@@ -21,7 +21,8 @@ const NON_NAME_WORD = buildWordPattern(`i me us you him her them it we they this
   (?:web)?site page profile cv credits stills photos pics footage clips? trailer samples examples
   details specs? lists? rates prices? tickets? forms? links? files? maps? directions manual menu
   terms stock kit gear schedule sheets? forecast weather guidance updates? account lunch today
-  tomorrow follow ig insta(?:gram)? tiktok`);
+  tomorrow`);
+const HANDLE_LABEL = buildWordPattern("follow ig insta instagram tiktok");
 /** An inflected word, as in "Permits at example.org" or "Looked at example.org". */
 const INFLECTION_SUFFIX = /[a-z]{3}(?:[^aius]s|[^elmr]ed|ing|tion|ment)$/i;
 /** Mailbox names that are ordinary nouns elsewhere, as in "email kit at example dot com". */
@@ -58,6 +59,7 @@ function readAddress(text: string, match: RegExpExecArray, minStart: number): Sp
   if (isExplicit) return span;
   const isObjectOfEmail = EMAIL_VERB_WITH_OBJECT.test(getTextBefore(text, match.index));
   if (NON_NAME_WORD.test(localPart) && !isObjectOfEmail) return null;
+  if (HANDLE_LABEL.test(localPart) && !domain.impliesEmail) return null;
   const textBefore = getTextBefore(text, span.start);
   // "sam at example.com" and "lenses at example.com" differ only in their context.
   const isAddress =

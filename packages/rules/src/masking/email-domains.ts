@@ -25,7 +25,10 @@ const LABEL = `(${SPACED_LETTERS}|[a-z\\d]+(?:-(?!dot-)[a-z\\d]+)*)`;
 /** A space or comma also ends a clause, so it joins labels only before an unmistakable suffix. */
 const LOOSE_DOT = "(?:[.,] ?| dot| point | period | )(?=(?:com|co[ .]{1,2}uk|co dot uk)\\b)";
 const FIRST_LABEL = new RegExp(`^()${LABEL}`, "i");
-const NEXT_LABEL = new RegExp(`^(${DISGUISED_PUNCTUATION}|${LOOSE_DOT}|\\.)${LABEL}`, "i");
+const NEXT_LABEL = new RegExp(
+  `^(${DISGUISED_PUNCTUATION}|${LOOSE_DOT}| plus (?=[a-z]+ dot )|\\.)${LABEL}`,
+  "i",
+);
 const SPACED_UK_LABEL = /^(\.? )(uk)\b/i;
 /** The second word of a dictated host, as in "example films dot com". */
 const SPACED_HOST_LABEL = /^( )([a-z]+)(?= dot (?:com|co|org|net)\b)/i;

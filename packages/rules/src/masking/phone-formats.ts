@@ -105,11 +105,19 @@ function isUkNumber({ digits, groups, text, textBefore }: PhoneCandidate): boole
   // Nobody groups a reference like a mobile number, so a label does not exempt this grouping.
   if (/^07\d{3}-/.test(groups.join("-"))) return true;
   if (UK_LANDLINE_GROUPS.test(groups.join("-"))) return !hasExplicitReferenceLabel(textBefore);
-  if (UK_TIME_LIKE_GROUPS.test(text)) {
-    return !groups.slice(0, 2).every(isCallTime) && !hasReferenceLabel(textBefore);
-  }
   const grouping = groups.map((group) => group.length).join("-");
   return UK_GROUPING.test(grouping) && !isNumberList(groups) && !hasReferenceLabel(textBefore);
+}
+
+function isTimeLikeUkNumber({ groups, text, textBefore, textAfter }: PhoneCandidate): boolean {
+  return (
+    UK_TIME_LIKE_GROUPS.test(text) &&
+    !groups.slice(0, 2).every(isCallTime) &&
+    !isNumberList(groups) &&
+    // In "0730 0161 496 0321", the number starts at the second group.
+    !/^ \d{4}/.test(textAfter) &&
+    !hasReferenceLabel(textBefore)
+  );
 }
 
 function isRegroupedUkNumber({ digits, groups, isSpelled, textBefore }: PhoneCandidate): boolean {
@@ -138,7 +146,7 @@ function isUkMobileWithoutZero({ digits, groups, textBefore, textAfter }: PhoneC
 
 /** Detects formats that identify a phone number even when other numbers are adjacent. */
 export function isPhoneNumber(candidate: PhoneCandidate): boolean {
-  return isInternationalNumber(candidate) || isUkNumber(candidate);
+  return isInternationalNumber(candidate) || isUkNumber(candidate) || isTimeLikeUkNumber(candidate);
 }
 
 /** Detects a UK number that has an unconventional grouping or no leading zero. */
@@ -153,7 +161,7 @@ export function isAmbiguousPhoneNumber(candidate: PhoneCandidate): boolean {
     return false;
   }
   if (isCallTime(groups[0] ?? "")) return false;
-  if (isDayList(groups) && !hasPlus && !digits.startsWith("0")) return false;
+  if (isDayList(groups) && /^[1-3]\d,/.test(candidate.text)) return false;
   const isCallTimeLabel = groups.length > 1 && BARE_CALL_LABEL.test(textBefore);
   if (PHONE_LABEL.test(textBefore) && !isCallTimeLabel) return true;
   if (digits.length >= 10 && (hasPlus || (isSpelled && /^[07]/.test(digits)))) return true;
