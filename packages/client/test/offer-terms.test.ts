@@ -86,7 +86,6 @@ test("ticking all days of a long job leaves out the blocked ones", () => {
     name: "dates",
     state: { value: [], meta: { errors: [] } },
     handleChange,
-    handleBlur: () => {},
   };
 
   bindAllOfferDays(days, field)?.toggleAll();

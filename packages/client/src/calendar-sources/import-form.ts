@@ -38,7 +38,6 @@ export function useImportPreview() {
       ? { value: null, meta: { errors: [getErrorMessage(error)] } }
       : { value: variables ?? null, meta: { errors: [] } },
     handleChange: (file) => file && mutate(file),
-    handleBlur: () => {},
   };
   return { fileField, preview: data, uploadPercent: isPending ? upload.percent : null };
 }

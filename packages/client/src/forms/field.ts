@@ -3,7 +3,6 @@ export interface FormField<Value> {
   name: string;
   state: { value: Value; meta: { errors: readonly unknown[] } };
   handleChange: (value: NoInfer<Value>) => void;
-  handleBlur: () => void;
 }
 
 /** The part of `useApiForm`'s result that form-level components need. */

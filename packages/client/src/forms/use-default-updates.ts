@@ -31,7 +31,8 @@ export function useDefaultUpdates(form: AnyFormApi, defaultValues: unknown): voi
     const updates = listDefaultUpdates(form.state.values, previousDefaults.current, defaultValues);
     previousDefaults.current = defaultValues;
     for (const { name, value } of updates) {
-      form.setFieldValue(name, value, { dontUpdateMeta: true });
+      // Validation would clear the server's refusal.
+      form.setFieldValue(name, value, { dontUpdateMeta: true, dontValidate: true });
     }
   }, [form, defaultValues]);
 }

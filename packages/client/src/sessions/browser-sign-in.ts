@@ -26,7 +26,6 @@ function useSingleFieldForm(
     name,
     state: { value, meta: { errors: value === sentValue ? [fieldError] : [] } },
     handleChange: setValue,
-    handleBlur: () => {},
   };
   const form: FormStatus = {
     async submit() {

@@ -39,7 +39,6 @@ function describePrice({ pencil, vatPence, commissionPence }: BookingDetail): st
   return [...parts, `${formatRate(commissionPence)} commission`].join(" + ");
 }
 
-/** The holds to pay for. Only the payer adds to the selection, so a refetch never adds a charge. */
 function describeProblems(lostNames: string[], paymentError: Error | null): string | null {
   const problems = paymentError ? [getErrorMessage(paymentError)] : [];
   if (lostNames.length > 0) {
@@ -50,6 +49,7 @@ function describeProblems(lostNames: string[], paymentError: Error | null): stri
   return problems.join(" ") || null;
 }
 
+/** The holds to pay for. Only the payer adds to the selection, so a refetch never adds a charge. */
 export function useShootPayment({ roles }: Shoot, bookings: BookingDetail[]) {
   const today = useToday();
   const now = useNow();

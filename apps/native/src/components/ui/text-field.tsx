@@ -57,7 +57,6 @@ export function TextField({ field, label, hint, isOptional, ...input }: TextFiel
         error={error}
         value={field.state.value}
         onChangeText={field.handleChange}
-        onBlur={field.handleBlur}
         {...input}
       />
     </Field>

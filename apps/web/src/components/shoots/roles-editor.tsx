@@ -78,11 +78,10 @@ export function RolesEditor({ form }: { form: ShootForm }) {
         ))}
         <div className="flex flex-wrap items-center justify-between gap-x-6 gap-y-2 px-4.5 py-3">
           <form.Field name="roles" mode="array">
-            {({ name, state, handleBlur }) => (
+            {({ name, state }) => (
               <ComboboxField
                 field={{
                   name,
-                  handleBlur,
                   state: { value: "", meta: state.meta },
                   handleChange: (grade) => editor.addRow(grade),
                 }}

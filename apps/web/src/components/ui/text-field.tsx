@@ -27,7 +27,6 @@ export function TextField({
         name={field.name}
         value={field.state.value}
         onValueChange={(value) => field.handleChange(value)}
-        onBlur={field.handleBlur}
         className={inputClassName}
         {...inputProps}
       />
