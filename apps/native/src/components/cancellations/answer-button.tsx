@@ -7,6 +7,7 @@ import { SubmitButton } from "@/components/ui/submit-button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
+import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { useIsCrew } from "@dailies/client/accounts/queries";
 import { useAnswerForm } from "@dailies/client/cancellations/forms";
@@ -18,6 +19,7 @@ export function AnswerButton({ booking }: { booking: BookingDetail }) {
   const { toasts } = useDevice();
   const form = useAnswerForm(booking.id, toasts.showSuccess);
   const [isOpen, setIsOpen] = useState(false);
+  useUnsavedChangesGuard(form.hasUnsavedChanges);
   return (
     <>
       <Button label={title} size="small" onPress={() => setIsOpen(true)} />

@@ -8,6 +8,7 @@ import { SubmitButton } from "@/components/ui/submit-button";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useDevice } from "@/device/device";
+import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import type { BookingDetail } from "@dailies/api/types.gen";
 import { useReasonForm, useRequestAction } from "@dailies/client/cancellations/forms";
 import { CANCELLATION_PROMPT } from "@dailies/client/cancellations/labels";
@@ -19,6 +20,7 @@ function RequestButton({ booking }: { booking: BookingDetail }) {
   const [isOpen, setIsOpen] = useState(false);
   const action = useRequestAction(booking);
   const form = useReasonForm(action, (message) => message && toasts.showSuccess(message));
+  useUnsavedChangesGuard(form.hasUnsavedChanges);
   return (
     <>
       <Button

@@ -4,7 +4,7 @@ import { OfferDatesField } from "@/components/pencils/offer-dates-field";
 import { DayRateField } from "@/components/rate-minimums/day-rate-field";
 import { Button } from "@/components/ui/button";
 import { SegmentedField } from "@/components/ui/segmented";
-import { Sheet } from "@/components/ui/sheet";
+import { Sheet, type SheetProps } from "@/components/ui/sheet";
 import { SubmitButton } from "@/components/ui/submit-button";
 import type { Pencil } from "@dailies/api/types.gen";
 import {
@@ -15,10 +15,15 @@ import {
 import { PROPOSAL_LABELS, useAvailableProposal } from "@dailies/client/negotiations/proposals";
 import { EXPIRY_OPTIONS } from "@dailies/client/pencils/offer-terms";
 
-function CounterForm(props: ProposalFormProps) {
+/** A form renders its own sheet, because a closed sheet discards the state of its children. */
+interface ProposalSheetFormProps extends ProposalFormProps {
+  sheet: Omit<SheetProps, "children">;
+}
+
+function CounterForm({ sheet, ...props }: ProposalSheetFormProps) {
   const { form, days, datesHint, submitLabel } = useCounterForm(props);
   return (
-    <>
+    <Sheet {...sheet}>
       <form.Field name="dates">
         {(field) => <OfferDatesField field={field} days={days} hint={datesHint} />}
       </form.Field>
@@ -26,21 +31,21 @@ function CounterForm(props: ProposalFormProps) {
         {(field) => <DayRateField field={field} grade={props.pencil.job.grade} />}
       </form.Field>
       <SubmitButton form={form} label={submitLabel} />
-    </>
+    </Sheet>
   );
 }
 
-function RenewalForm(props: ProposalFormProps) {
+function RenewalForm({ sheet, ...props }: ProposalSheetFormProps) {
   const { form, label, hint, submitLabel } = useRenewalForm(props);
   return (
-    <>
+    <Sheet {...sheet}>
       <form.Field name="hours">
         {(field) => (
           <SegmentedField field={field} label={label} options={EXPIRY_OPTIONS} hint={hint} />
         )}
       </form.Field>
       <SubmitButton form={form} label={submitLabel} />
-    </>
+    </Sheet>
   );
 }
 
@@ -58,9 +63,11 @@ export function ProposalSheet({ pencil }: { pencil: Pencil }) {
         variant="secondary"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={PROPOSAL_LABELS[proposal]} isOpen={isOpen} onClose={closeSheet}>
-        <ProposalForm pencil={pencil} onSuccess={closeSheet} />
-      </Sheet>
+      <ProposalForm
+        pencil={pencil}
+        onSuccess={closeSheet}
+        sheet={{ title: PROPOSAL_LABELS[proposal], isOpen, onClose: closeSheet }}
+      />
     </>
   );
 }
