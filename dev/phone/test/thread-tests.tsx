@@ -2,7 +2,7 @@ import { expect, test } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createInMemoryChat } from "../src/in-memory/chat";
-import { pressButton, renderApp, restartApp } from "./support/render-app";
+import { openLink, pressButton, renderApp, restartApp } from "./support/render-app";
 import { readTestData } from "./support/test-data";
 import { createTestDevice } from "./support/test-device";
 
@@ -87,6 +87,16 @@ test("a thread is readable after a restart without a network", async () => {
     { ...device, fetch: () => Promise.reject(new TypeError("Network request failed")) },
     `/threads/${ids.thread}`,
   );
+
+  expect(await screen.findByText("Call time is 07:30.")).toBeTruthy();
+});
+
+test("a link to the open thread returns to its messages", async () => {
+  renderApp(createTestDevice(tokens.production), `/threads/${ids.thread}`);
+  fireEvent.press(await screen.findByRole("radio", { name: /^(Booking|Pencil|Job)$/ }));
+  await waitFor(() => expect(screen.queryByText("Call time is 07:30.")).toBeNull());
+
+  openLink(`/threads/${ids.thread}`);
 
   expect(await screen.findByText("Call time is 07:30.")).toBeTruthy();
 });

@@ -4,13 +4,13 @@ import { openPath } from "@/components/navigation/open-path";
 import { useDevice } from "@/device/device";
 import { PushData } from "@dailies/api/alert-prefs";
 import { useAccount } from "@dailies/client/accounts/queries";
-import { useMarkNotificationsRead } from "@dailies/client/notifications/mutations";
+import { useMarkOpened } from "@dailies/client/notifications/mutations";
 
 /** Opens a tapped push's screen, if the push was sent to the signed-in user. */
 export function usePushTaps(): void {
   const { pushNotifications, keyValueStore } = useDevice();
   const { id: userId } = useAccount();
-  const { mutate: markRead } = useMarkNotificationsRead();
+  const markOpened = useMarkOpened();
 
   useEffect(
     () =>
@@ -22,8 +22,8 @@ export function usePushTaps(): void {
         if (keyValueStore.get(openedKey)) return;
         keyValueStore.set(openedKey, "true");
         openPath(data.path);
-        markRead({ ids: [data.notificationId] });
+        markOpened({ id: data.notificationId, isRead: false });
       }),
-    [pushNotifications, keyValueStore, userId, markRead],
+    [pushNotifications, keyValueStore, userId, markOpened],
   );
 }

@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
+import { useCallback } from "react";
 
 import type { Notification } from "@dailies/api/types.gen";
 
 import { useClient } from "../context";
-import { useIsOnline } from "../http/use-is-online";
 
 /** Marks the notifications in `ids` read, or all of them when `ids` is omitted. */
 export function useMarkNotificationsRead() {
@@ -15,9 +15,12 @@ export function useMarkNotificationsRead() {
 
 /** Returns the function that records an opened notification. Offline, it stays unread. */
 export function useMarkOpened() {
-  const isOnline = useIsOnline();
-  const markRead = useMarkNotificationsRead();
-  return ({ id, isRead }: Notification): void => {
-    if (!isRead && isOnline) markRead.mutate({ ids: [id] });
-  };
+  const { connection } = useClient();
+  const { mutate: markRead } = useMarkNotificationsRead();
+  return useCallback(
+    ({ id, isRead }: Pick<Notification, "id" | "isRead">): void => {
+      if (!isRead && connection.isOnline()) markRead({ ids: [id] });
+    },
+    [connection, markRead],
+  );
 }

@@ -52,7 +52,7 @@ export function getActionLabels(pencil: Pencil): Record<PencilAction, string> {
 
 /** Without a `job`, the production chooses one of its open jobs in the offer form. */
 export function canOfferPencil(
-  job: Pick<Job, "status" | "dates" | "supersededDates"> | undefined,
+  job: (Pick<Job, "status" | "dates"> & { supersededDates?: IsoDate[] }) | undefined,
   today: IsoDate,
 ): boolean {
   return !job || (job.status === "open" && !hasJobEnded(job, today));

@@ -4,6 +4,7 @@ import type { IsoDate } from "@dailies/rules/dates";
 import { isPencilOpen } from "@dailies/rules/pencils";
 
 import { useIsCrew } from "../accounts/queries";
+import { canOfferPencil } from "../pencils/actions";
 import { useToday } from "../time/hooks";
 
 /** Lists the open pencils, and the latest one if it ended unbooked. The history covers the rest. */
@@ -25,10 +26,11 @@ export function formatPencilTitle(pencil: Pencil, today: IsoDate): string {
 
 export function useThreadJob({ job, crew, pencils }: ThreadDetail) {
   const canViewProfile = !useIsCrew() && !crew.isDeleted;
+  const today = useToday();
   return {
-    caption: `${summariseDates(job.dates, useToday())} · ${job.town}`,
+    caption: `${summariseDates(job.dates, today)} · ${job.town}`,
     canViewProfile,
     // After the first pencil, the latest pencil's own actions offer the next one.
-    canOfferPencil: canViewProfile && job.status === "open" && pencils.length === 0,
+    canOfferPencil: canViewProfile && canOfferPencil(job, today) && pencils.length === 0,
   };
 }

@@ -1,6 +1,5 @@
 import { usePrefetchInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { router, useLocalSearchParams } from "expo-router";
 
 import { Conversation } from "@/components/threads/conversation";
 import { MessagesSkeleton } from "@/components/threads/messages-skeleton";
@@ -15,7 +14,9 @@ import { THREAD_LABELS } from "@dailies/client/threads/labels";
 import { getMessagesQuery, getThreadQuery } from "@dailies/client/threads/queries";
 
 function ThreadPanes({ thread }: { thread: ThreadDetail }) {
-  const [pane, setPane] = useState<ThreadPane>("messages");
+  // A route parameter, so that a link to the open thread returns to its messages.
+  const { pane = "messages" } = useLocalSearchParams<{ pane?: ThreadPane }>();
+  const setPane = (nextPane: ThreadPane) => router.setParams({ pane: nextPane });
   const header = <ThreadHeader thread={thread} pane={pane} onPaneChange={setPane} />;
   return (
     <ScreenFrame topBar={header}>

@@ -47,6 +47,7 @@ export default function CalendarScreen() {
     return (
       <Agenda view={view} {...header}>
         {layoutControl}
+        <Clashes view={view} />
       </Agenda>
     );
   }
