@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, ne, notExists, or } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, ne, notExists, or, type SQL } from "drizzle-orm";
 
 import {
   ACTIVE_APPLICATION_STATUSES,
@@ -13,6 +13,11 @@ import { pencils } from "../schema/pencils";
 import { crewProfiles } from "../schema/profiles";
 import { isVisibleTo } from "./crew";
 import { isOpenAt } from "./day-facts";
+
+interface CompanyJob {
+  id: string;
+  companyId: string;
+}
 
 /** Returns undefined when the crew member already has an application for the job. */
 export async function insertApplication(
@@ -65,24 +70,26 @@ export async function markApplicationPencilled(
     );
 }
 
-function listApplicationsInStatus(
-  db: Database,
-  job: { id: string; companyId: string },
-  statuses: ApplicationStatus[],
-  bounds: PageBounds,
-) {
+/** Omits the applicants whom the job's company cannot see. */
+function selectVisibleApplications(db: Database, job: CompanyJob, condition: SQL | undefined) {
   return db
     .select(getTableColumns(applications))
     .from(applications)
     .innerJoin(crewProfiles, eq(crewProfiles.userId, applications.crewUserId))
-    .where(
-      and(
-        eq(applications.jobId, job.id),
-        isVisibleTo(job.companyId),
-        inArray(applications.status, statuses),
-        isBeforeCursor(applications.id, bounds),
-      ),
-    )
+    .where(and(eq(applications.jobId, job.id), isVisibleTo(job.companyId), condition));
+}
+
+function listApplicationsInStatus(
+  db: Database,
+  job: CompanyJob,
+  statuses: ApplicationStatus[],
+  bounds: PageBounds,
+) {
+  const condition = and(
+    inArray(applications.status, statuses),
+    isBeforeCursor(applications.id, bounds),
+  );
+  return selectVisibleApplications(db, job, condition)
     .orderBy(desc(applications.id))
     .limit(bounds.rowLimit);
 }
@@ -91,11 +98,7 @@ function listApplicationsInStatus(
  * Lists the active applications and then the declined ones, each newest first. The cursor names its
  * group, so that it keeps its position when its application is declined.
  */
-export async function listJobApplications(
-  db: Database,
-  job: { id: string; companyId: string },
-  page: PageRequest,
-) {
+export async function listJobApplications(db: Database, job: CompanyJob, page: PageRequest) {
   const { cursor, rowLimit } = toPageBounds(page);
   const declinedCursor = cursor?.startsWith(DECLINED_CURSOR_PREFIX)
     ? cursor.slice(DECLINED_CURSOR_PREFIX.length)
@@ -128,7 +131,7 @@ export async function listPendingApplicantIds(db: Database, jobId: string): Prom
 /** Lists the job's active, visible applicants who have no open or booked pencil on it. */
 export async function listUnpencilledApplicantIds(
   db: Database,
-  job: { id: string; companyId: string },
+  job: CompanyJob,
   now: Date,
 ): Promise<string[]> {
   const currentPencil = db
@@ -141,17 +144,10 @@ export async function listUnpencilledApplicantIds(
         or(isOpenAt(pencils, now), eq(pencils.status, "booked")),
       ),
     );
-  const rows = await db
-    .select({ crewUserId: applications.crewUserId })
-    .from(applications)
-    .innerJoin(crewProfiles, eq(crewProfiles.userId, applications.crewUserId))
-    .where(
-      and(
-        eq(applications.jobId, job.id),
-        isVisibleTo(job.companyId),
-        inArray(applications.status, ACTIVE_APPLICATION_STATUSES),
-        notExists(currentPencil),
-      ),
-    );
+  const rows = await selectVisibleApplications(
+    db,
+    job,
+    and(inArray(applications.status, ACTIVE_APPLICATION_STATUSES), notExists(currentPencil)),
+  );
   return rows.map((row) => row.crewUserId);
 }
