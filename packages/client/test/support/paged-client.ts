@@ -3,6 +3,8 @@ import { onTestFinished, vi } from "vitest";
 import { createClient } from "../../src/client";
 
 const DEFAULT_PAGE_SIZE = 20;
+/** Before the dates of the test records. */
+const SERVER_TIME = new Date("2027-03-01T09:00:00Z");
 
 /** Creates a client whose server answers every request with one page of `items`. */
 export function createPagedClient(items: unknown[]) {
@@ -18,6 +20,7 @@ export function createPagedClient(items: unknown[]) {
       return Response.json({ items: items.slice(start, end), nextCursor });
     },
   });
+  client.clock.setTime(SERVER_TIME);
   onTestFinished(client.dispose);
   return client;
 }
