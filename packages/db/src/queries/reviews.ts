@@ -17,9 +17,10 @@ export function isCrewActive(crewUserId: Column): SQL {
 
 /** A company is active until its last owner's account is deleted, even if that owner has left. */
 export function isCompanyActive(companyId: Column): SQL {
-  return sql`exists (select from ${companies} as company
+  // A scalar subquery, because `exists` with this join slows down as the tables grow.
+  return sql`(select company_owner.deleted_at is null from ${companies} as company
     join ${users} as company_owner on company_owner.id = company.owner_user_id
-    where company.id = ${companyId} and company_owner.deleted_at is null)`;
+    where company.id = ${companyId})`;
 }
 
 /** Excludes reviews of refunded bookings and of deleted accounts. Needs a join with `bookings`. */
