@@ -1,10 +1,9 @@
 import { onTestFinished, vi } from "vitest";
 
 import { createClient } from "../../src/client";
+import { NOW } from "./records";
 
 const DEFAULT_PAGE_SIZE = 20;
-/** Before the dates of the test records. */
-const SERVER_TIME = new Date("2027-03-01T09:00:00Z");
 
 /** Creates a client whose server answers every request with one page of `items`. */
 export function createPagedClient(items: unknown[]) {
@@ -20,7 +19,7 @@ export function createPagedClient(items: unknown[]) {
       return Response.json({ items: items.slice(start, end), nextCursor });
     },
   });
-  client.clock.setTime(SERVER_TIME);
+  client.clock.setTime(NOW);
   onTestFinished(client.dispose);
   return client;
 }
