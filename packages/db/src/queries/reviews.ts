@@ -1,4 +1,5 @@
 import { and, type Column, desc, eq, getTableColumns, isNull, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 
 import type { Database } from "../client";
 import { isBeforeCursor, type PageRequest, requireRow, toPage } from "../rows";
@@ -8,7 +9,7 @@ import { jobs } from "../schema/jobs";
 import { crewProfiles } from "../schema/profiles";
 import { reviews } from "../schema/reviews";
 import { getPartyRole, hasParty, type Party } from "./parties";
-import { crewSummary } from "./summaries";
+import { crewSummary, isUserDeleted } from "./summaries";
 
 export function isCrewActive(crewUserId: Column): SQL {
   return sql`exists (select from ${users} as crew_user
@@ -17,10 +18,10 @@ export function isCrewActive(crewUserId: Column): SQL {
 
 /** A company is active until its last owner's account is deleted, even if that owner has left. */
 export function isCompanyActive(companyId: Column): SQL {
-  // A scalar subquery, because `exists` with this join slows down as the tables grow.
-  return sql`(select company_owner.deleted_at is null from ${companies} as company
-    join ${users} as company_owner on company_owner.id = company.owner_user_id
-    where company.id = ${companyId})`;
+  const company = alias(companies, "company");
+  // Scalar subqueries, because `exists` with a join slows down as the tables grow.
+  return sql`(select not ${isUserDeleted(company.ownerUserId)} from ${companies} ${company}
+    where ${company.id} = ${companyId})`;
 }
 
 /** Excludes reviews of refunded bookings and of deleted accounts. Needs a join with `bookings`. */

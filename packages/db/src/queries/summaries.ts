@@ -6,7 +6,7 @@ import { crewProfiles } from "../schema/profiles";
 
 // The public columns that a record embeds of its company, crew member and job.
 
-function isUserDeleted(userId: Column) {
+export function isUserDeleted(userId: Column) {
   return sql<boolean>`(select account.deleted_at is not null from ${users} as account
     where account.id = ${userId})`;
 }
